@@ -1,0 +1,50 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+// Highest first. A layer imports only from the layers after it.
+const LAYERS = [
+  'platform',
+  'screens',
+  'components',
+  'drawing',
+  'design',
+  'constants',
+  'state',
+  'storage',
+  'progress',
+  'quiz',
+  'abg',
+  'ecg',
+  'random',
+  'calendar',
+];
+const PURE_LAYERS = LAYERS.slice(LAYERS.indexOf('storage'));
+
+const upwardImportZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((higherLayer) => `./src/${higherLayer}`),
+  message: `src/${layer} imports only from lower layers.`,
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'dist-native', '.expo', 'test-results', 'playwright-report'] },
+  expoConfig,
+  {
+    files: ['src/**', 'app/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [...upwardImportZones, { target: ['./src', './app'], from: ['./test', './e2e'] }],
+        },
+      ],
+    },
+  },
+  {
+    files: PURE_LAYERS.map((layer) => `src/${layer}/**`),
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@shopify/*'] }],
+    },
+  },
+]);

@@ -1,0 +1,30 @@
+export const PRIMARY_DISORDERS = [
+  'respiratoryAcidosis',
+  'respiratoryAlkalosis',
+  'metabolicAcidosis',
+  'metabolicAlkalosis',
+] as const;
+
+export type PrimaryDisorder = (typeof PRIMARY_DISORDERS)[number];
+
+export const COMPENSATIONS = ['none', 'partial', 'full'] as const;
+
+export type Compensation = (typeof COMPENSATIONS)[number];
+
+export interface GasValues {
+  readonly pH: number;
+  /** mmHg */
+  readonly paco2: number;
+  /** mEq/L */
+  readonly hco3: number;
+}
+
+export interface GasOutcome {
+  readonly primary: PrimaryDisorder;
+  readonly compensation: Compensation;
+}
+
+export interface AbgCase extends GasValues, GasOutcome {
+  /** mmHg on room air; informational only. */
+  readonly pao2: number;
+}

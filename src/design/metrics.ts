@@ -1,0 +1,24 @@
+export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28 } as const;
+
+export const CORNER = { hero: 32, tile: 24, control: 18, label: 6, pill: 999 } as const;
+
+export const SIZE = {
+  touchTarget: 44,
+  button: 50,
+  chip: 34,
+  border: 1,
+  meter: 5,
+  tabBar: 62,
+  tabBarMaxWidth: 460,
+  contentMaxWidth: 720,
+  dialogMaxWidth: 400,
+  tileMinWidth: 136,
+  tileMinHeight: 102,
+  answerMinWidth: 92,
+} as const;
+
+export const ICON_SIZE = { sm: 16, md: 20, lg: 24, xl: 40 } as const;
+
+export const OPACITY = { pressed: 0.7, disabled: 0.45 } as const;
+
+export const DURATION_MS = { fast: 200, slow: 350, doubleTap: 250 } as const;

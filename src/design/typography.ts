@@ -1,0 +1,35 @@
+import type { TextStyle } from 'react-native';
+
+export const FONT_FAMILY = {
+  headline: 'BricolageGrotesque_800ExtraBold',
+  prose: 'Inter_400Regular',
+  proseStrong: 'Inter_600SemiBold',
+  figure: 'JetBrainsMono_500Medium',
+} as const;
+
+const { headline, prose, proseStrong, figure } = FONT_FAMILY;
+
+export const TEXT_STYLES = {
+  display: { fontFamily: headline, fontSize: 38, lineHeight: 44, letterSpacing: -1 },
+  title: { fontFamily: headline, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
+  heading: { fontFamily: headline, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
+  button: { fontFamily: proseStrong, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: prose, fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontFamily: proseStrong, fontSize: 15, lineHeight: 22 },
+  caption: { fontFamily: prose, fontSize: 13, lineHeight: 18 },
+  label: { fontFamily: proseStrong, fontSize: 13, lineHeight: 16 },
+  tab: { fontFamily: proseStrong, fontSize: 12, lineHeight: 16 },
+  overline: {
+    fontFamily: figure,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 1.4,
+    textTransform: 'uppercase',
+  },
+  figureHero: { fontFamily: figure, fontSize: 38, lineHeight: 46 },
+  figureLarge: { fontFamily: figure, fontSize: 30, lineHeight: 36 },
+  figure: { fontFamily: figure, fontSize: 15, lineHeight: 22 },
+  figureSmall: { fontFamily: figure, fontSize: 12, lineHeight: 16 },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;

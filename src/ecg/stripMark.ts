@@ -1,0 +1,26 @@
+/** An annotation in strip time. The drawing layer positions it and keeps labels apart. */
+export type StripMark =
+  /** A short caption just above the trace, such as "P" or a count. */
+  | { readonly kind: 'caption'; readonly atMs: number; readonly text: string }
+  /** A dashed circle around a wave, with a label below the trace. */
+  | { readonly kind: 'circle'; readonly atMs: number; readonly text: string }
+  /** A measured interval: a bracket below the trace, with a label. */
+  | {
+      readonly kind: 'bracket';
+      readonly fromMs: number;
+      readonly toMs: number;
+      readonly text: string;
+    }
+  /** A tinted range of the paper, with a label above the trace. */
+  | {
+      readonly kind: 'band';
+      readonly fromMs: number;
+      readonly toMs: number;
+      readonly text: string;
+    };
+
+export interface StripMarkup {
+  readonly marks: readonly StripMark[];
+  /** The strip time to scroll to the centre of the view. */
+  readonly focusMs: number;
+}
