@@ -1,0 +1,65 @@
+import { createAbgSteps } from './abgSteps';
+import { GAS_POOL } from './gasPool';
+import { formatOutcome } from './gasWording';
+
+const getCorrectOptions = (gas) =>
+  createAbgSteps(gas).map((step) => step.options[step.correctIndex]);
+
+describe('createAbgSteps', () => {
+  test('reads 7.30 / 55 / 24 as uncompensated respiratory acidosis', () => {
+    expect(getCorrectOptions({ pH: 7.3, paco2: 55, hco3: 24 })).toEqual([
+      'Acidosis',
+      'High, pushes towards acid',
+      'Normal',
+      'Respiratory acidosis, uncompensated',
+    ]);
+  });
+
+  test('expects a normal pH in full compensation', () => {
+    expect(getCorrectOptions({ pH: 7.43, paco2: 28, hco3: 18 })).toEqual([
+      'Normal',
+      'Low, pushes towards alkaline',
+      'Low, pushes towards acid',
+      'Respiratory alkalosis, fully compensated',
+    ]);
+  });
+
+  test('explains full compensation by the side of 7.40', () => {
+    expect(createAbgSteps({ pH: 7.36, paco2: 31, hco3: 17 })[3].reason).toBe(
+      'The pH of 7.36 is normal, but on the acid side of 7.40. ' +
+        'The low HCO₃⁻ of 17 pushes it that way, so this is metabolic acidosis. ' +
+        'The low PaCO₂ of 31 shows the lungs pushing back, and the pH is back in range, ' +
+        'so compensation is full.',
+    );
+  });
+
+  test('marks the label of every pooled gas as correct', () => {
+    expect(GAS_POOL.map((gas) => getCorrectOptions(gas)[3])).toEqual(GAS_POOL.map(formatOutcome));
+  });
+
+  test("quotes the case's own numbers in every reason", () => {
+    for (const gas of GAS_POOL) {
+      const steps = createAbgSteps(gas);
+      const quotes = [
+        `pH of ${gas.pH.toFixed(2)}`,
+        `PaCO₂ of ${gas.paco2}`,
+        `HCO₃⁻ of ${gas.hco3}`,
+      ];
+      quotes.forEach((quote, index) => {
+        expect(steps[index].reason).toContain(quote);
+        expect(steps[3].reason).toContain(quote);
+      });
+    }
+  });
+
+  test('orders the twelve outcomes row-major over their two axes', () => {
+    const { axes, correctIndex } = createAbgSteps({ pH: 7.29, paco2: 26, hco3: 12 })[3];
+    const [rows, columns] = axes;
+    expect(rows.options[Math.floor(correctIndex / 3)]).toBe('Metabolic acidosis');
+    expect(columns.options[correctIndex % 3]).toBe('Partial');
+  });
+
+  test('throws for a gas without a single outcome', () => {
+    expect(() => createAbgSteps({ pH: 7.4, paco2: 40, hco3: 24 })).toThrow('no single outcome');
+  });
+});

@@ -1,0 +1,29 @@
+import type { GasValues } from './abgCase';
+
+export const ANALYTES = ['pH', 'paco2', 'hco3'] as const;
+
+export type Analyte = (typeof ANALYTES)[number];
+
+export const LEVELS = ['low', 'normal', 'high'] as const;
+
+export type Level = (typeof LEVELS)[number];
+
+/** Both limits are inclusive. */
+export interface ValueRange {
+  readonly min: number;
+  readonly max: number;
+}
+
+export const NORMAL_RANGES: Readonly<Record<Analyte, ValueRange>> = {
+  pH: { min: 7.35, max: 7.45 },
+  paco2: { min: 35, max: 45 },
+  hco3: { min: 22, max: 26 },
+};
+
+export const MIDPOINT_PH = 7.4;
+
+export function getLevel(gas: GasValues, analyte: Analyte): Level {
+  const { min, max } = NORMAL_RANGES[analyte];
+  if (gas[analyte] < min) return 'low';
+  return gas[analyte] > max ? 'high' : 'normal';
+}
