@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export const FONT_FAMILY = {
   headline: 'BricolageGrotesque_800ExtraBold',
@@ -9,7 +9,7 @@ export const FONT_FAMILY = {
 
 const { headline, prose, proseStrong, figure } = FONT_FAMILY;
 
-export const TEXT_STYLES = {
+export const TEXT_STYLES = StyleSheet.create({
   display: { fontFamily: headline, fontSize: 38, lineHeight: 44, letterSpacing: -1 },
   title: { fontFamily: headline, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
   heading: { fontFamily: headline, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
@@ -30,6 +30,6 @@ export const TEXT_STYLES = {
   figureLarge: { fontFamily: figure, fontSize: 30, lineHeight: 36 },
   figure: { fontFamily: figure, fontSize: 15, lineHeight: 22 },
   figureSmall: { fontFamily: figure, fontSize: 12, lineHeight: 16 },
-} as const satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SHELL_TEXT } from '@/constants/shellText';
+import { SIZE, SPACE } from '@/design/metrics';
+
+import { FigureText } from './FigureText';
+import { ModalLayer } from './ModalLayer';
+import { Panel } from './Panel';
+import { PillButton } from './PillButton';
+import { Typography } from './Typography';
+
+interface ConfirmDialogProps {
+  readonly isOpen: boolean;
+  readonly title: string;
+  readonly message: string;
+  readonly confirmLabel: string;
+  readonly cancelLabel?: string;
+  readonly onConfirm: () => void;
+  readonly onCancel: () => void;
+}
+
+/** Replaces React Native's Alert, which does nothing on the web. */
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = SHELL_TEXT.cancel,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement | null {
+  if (!isOpen) return null;
+  return (
+    <ModalLayer label={title} onClose={onCancel} style={styles.layer}>
+      <Panel style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Typography variant="heading" headingLevel={2}>
+            {title}
+          </Typography>
+          <FigureText color="muted">{message}</FigureText>
+          {/* Cancel comes first, so that it takes the initial keyboard focus. */}
+          <PillButton label={cancelLabel} tone="outline" onPress={onCancel} />
+          <PillButton label={confirmLabel} onPress={onConfirm} />
+        </ScrollView>
+      </Panel>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { justifyContent: 'center', padding: SPACE.xl },
+  dialog: { flexShrink: 1, width: '100%', maxWidth: SIZE.dialogMaxWidth },
+  content: { gap: SPACE.md, padding: SPACE.xs },
+});

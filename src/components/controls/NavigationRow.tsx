@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/design/metrics';
+
+import { FigureText } from './FigureText';
+import { Glyph } from './Glyph';
+import { Touchable, type TouchableProps } from './Touchable';
+import { Typography } from './Typography';
+
+interface NavigationRowProps extends Omit<TouchableProps, 'children'> {
+  readonly title: string;
+  readonly detail?: string;
+  readonly leading?: ReactNode;
+  readonly trailing?: ReactNode;
+}
+
+/** A row of a RowPanel that opens another screen. */
+export function NavigationRow({
+  title,
+  detail,
+  leading,
+  trailing,
+  style,
+  ...touchableProps
+}: NavigationRowProps): ReactElement {
+  return (
+    <Touchable {...touchableProps} style={[styles.row, style]}>
+      {leading}
+      <View style={styles.text}>
+        <Typography variant="bodyStrong">{title}</Typography>
+        {detail !== undefined && (
+          <FigureText variant="caption" color="muted">
+            {detail}
+          </FigureText>
+        )}
+      </View>
+      {trailing}
+      <Glyph name="chevron-forward" color="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export function moveFocus(element: HTMLElement): void {
+  element.focus({ preventScroll: true });
+}

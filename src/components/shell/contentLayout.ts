@@ -1,0 +1,33 @@
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZE, SPACE } from '@/design/metrics';
+
+/** The side margin that centres the content column and keeps it clear of a notch. */
+export function useContentMargin(): number {
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return Math.max(insets.left, insets.right, (width - SIZE.contentMaxWidth) / 2) + SPACE.lg;
+}
+
+/** The distance from the bottom edge to the tab bar or a footer. */
+export function useBottomMargin(): number {
+  return Math.max(useSafeAreaInsets().bottom, SPACE.md);
+}
+
+/** The contentContainerStyle of a tab's ScrollView or FlashList: it ends above the tab bar. */
+export function useTabContentPadding(): ViewStyle {
+  return {
+    paddingTop: SPACE.xl,
+    paddingHorizontal: useContentMargin(),
+    paddingBottom: useBottomMargin() + SIZE.tabBar + SPACE.lg,
+  };
+}
+
+/** How many columns of minColumnWidth, scaled with the system's text size, fit the content. */
+export function useColumnCount(minColumnWidth: number, maxColumnCount: number): number {
+  const { width, fontScale } = useWindowDimensions();
+  const contentWidth = width - 2 * useContentMargin();
+  const fittingCount = Math.floor(contentWidth / (minColumnWidth * fontScale));
+  return Math.min(Math.max(fittingCount, 1), maxColumnCount);
+}
