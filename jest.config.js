@@ -1,15 +1,41 @@
-const moduleNameMapper = {
-  '^@/(.*)$': '<rootDir>/src/$1',
-  '^@test/(.*)$': '<rootDir>/test/$1',
+// These packages publish code that Node cannot load as it is.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify',
+  'standard-navigation',
+];
+
+const logicProject = {
+  displayName: 'logic',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
 };
 
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: [
+      '@shopify/react-native-skia/jestSetup.js',
+      'react-native-gesture-handler/jestSetup.js',
+    ],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
 module.exports = {
-  projects: [
-    {
-      displayName: 'logic',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
-      moduleNameMapper,
-    },
-  ],
+  projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+  // With a cold cache, the first flow of a file also waits for Babel to transform every screen.
+  testTimeout: 120_000,
 };
