@@ -1,0 +1,97 @@
+import type { RhythmId } from '@/ecg/rhythmIds';
+import { MODES, type ModeId } from '@/quiz/modes';
+import type { Attempt, RateMethod } from '@/quiz/question';
+import { getScore } from '@/quiz/score';
+import type { Session } from '@/quiz/session';
+
+import { EMPTY_CONFUSION_COUNTS, tallyConfusion } from './confusedPairs';
+import { addResult, EMPTY_RHYTHM_STATS, type RhythmStat } from './rhythmStats';
+
+/** The reducer's accumulator. It is mutated so that a replay does not copy it for each attempt. */
+interface Tally {
+  rhythmStats: Record<RhythmId, RhythmStat>;
+  confusionCounts: number[];
+  currentStreak: number;
+  bestStreak: number;
+  openMissCount: number;
+  resolvedMissCount: number;
+  correctRateCounts: Record<RateMethod, number>;
+  /** The most correct answers in an ended session of each mode. */
+  bestScores: Record<ModeId, number>;
+  /** The Speed Round that set `bestScores.speed`. */
+  speedBestSessionId: string | null;
+  nextSequence: number;
+}
+
+/** A pure function of history, whose size does not grow with it. */
+export type Progress = Readonly<Tally>;
+
+export const EMPTY_PROGRESS: Progress = {
+  rhythmStats: EMPTY_RHYTHM_STATS,
+  confusionCounts: [...EMPTY_CONFUSION_COUNTS],
+  currentStreak: 0,
+  bestStreak: 0,
+  openMissCount: 0,
+  resolvedMissCount: 0,
+  correctRateCounts: { largeBoxes: 0, sixSecond: 0 },
+  bestScores: { rhythm: 0, speed: 0, rate: 0, abg: 0, mock: 0, daily: 0, weak: 0, review: 0 },
+  speedBestSessionId: null,
+  nextSequence: 0,
+};
+
+function createTally(progress: Progress): Tally {
+  return {
+    ...progress,
+    rhythmStats: { ...progress.rhythmStats },
+    confusionCounts: [...progress.confusionCounts],
+    correctRateCounts: { ...progress.correctRateCounts },
+    bestScores: { ...progress.bestScores },
+  };
+}
+
+function tallyAttempt(tally: Tally, attempt: Attempt, mode: ModeId): void {
+  tally.nextSequence = attempt.sequence + 1;
+  if (attempt.kind === 'rate' && attempt.isCorrect) tally.correctRateCounts[attempt.method] += 1;
+  if (attempt.kind !== 'strip' || !MODES[mode].isTracked) return;
+  if (attempt.missState === 'open') tally.openMissCount += 1;
+  if (attempt.missState === 'resolved') tally.resolvedMissCount += 1;
+  // A blank Mock Exam question may never have been seen.
+  if (attempt.chosen === null) return;
+  const { rhythmId, isCorrect } = attempt;
+  tally.rhythmStats[rhythmId] = addResult(tally.rhythmStats[rhythmId], isCorrect);
+  tally.currentStreak = isCorrect ? tally.currentStreak + 1 : 0;
+  tally.bestStreak = Math.max(tally.bestStreak, tally.currentStreak);
+  tallyConfusion(tally.confusionCounts, attempt);
+}
+
+function tallyScore(tally: Tally, session: Session): void {
+  if (session.state === 'inProgress') return;
+  const { correctCount } = getScore(session.attempts);
+  if (correctCount <= tally.bestScores[session.mode]) return;
+  tally.bestScores[session.mode] = correctCount;
+  if (session.mode === 'speed') tally.speedBestSessionId = session.id;
+}
+
+/** Adds the `newAttempts` of `session`, and its score if it has ended. */
+export function advanceProgress(
+  progress: Progress,
+  session: Session,
+  newAttempts: readonly Attempt[],
+): Progress {
+  const tally = createTally(progress);
+  for (const attempt of newAttempts) tallyAttempt(tally, attempt, session.mode);
+  tallyScore(tally, session);
+  return tally;
+}
+
+export function replayProgress(sessions: readonly Session[]): Progress {
+  const tally = createTally(EMPTY_PROGRESS);
+  const entries: { attempt: Attempt; mode: ModeId }[] = [];
+  for (const session of sessions) {
+    tallyScore(tally, session);
+    for (const attempt of session.attempts) entries.push({ attempt, mode: session.mode });
+  }
+  entries.sort((first, second) => first.attempt.sequence - second.attempt.sequence);
+  for (const { attempt, mode } of entries) tallyAttempt(tally, attempt, mode);
+  return tally;
+}

@@ -1,0 +1,24 @@
+import type { AbgCase } from '@/abg/abgCase';
+import type { KeyValueStorage } from '@/storage/keyValueStorage';
+
+export interface Clock {
+  readonly getNowMs: () => number;
+}
+
+export interface Haptics {
+  readonly signalVerdict: (isCorrect: boolean) => void;
+}
+
+export interface QuestionSource {
+  /** Returns a uint32. */
+  readonly createSeed: () => number;
+  readonly createAbgCase: (seed: number) => AbgCase;
+}
+
+/** Everything that the entry point hands to the app. */
+export interface AppDependencies {
+  readonly storage: KeyValueStorage;
+  readonly clock: Clock;
+  readonly haptics: Haptics;
+  readonly questionSource: QuestionSource;
+}

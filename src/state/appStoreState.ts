@@ -1,0 +1,81 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { LocalDate } from '@/calendar/localDate';
+import type { RhythmId } from '@/ecg/rhythmIds';
+import type { LessonId } from '@/progress/lessons';
+import type { LearnerSettings } from '@/progress/profile';
+import type { Progress } from '@/progress/progress';
+import type { AttemptKey } from '@/quiz/question';
+import type { Session, SessionOptions } from '@/quiz/session';
+import type { SavedData, SaveStatus } from '@/storage/savedData';
+
+export interface AppData extends SavedData {
+  readonly isLoaded: boolean;
+  readonly saveStatus: SaveStatus;
+  readonly today: LocalDate;
+  readonly progress: Progress;
+  /** The sessions of `history` that are in progress, oldest first; at most one for each mode. */
+  readonly openSessions: readonly Session[];
+  /** Sessions that ended with no answers. They are held for their result screens and not saved. */
+  readonly discardedSessions: readonly Session[];
+}
+
+export interface StartOptions extends SessionOptions {
+  /** Review: the misses to retry. Defaults to every open miss. */
+  readonly misses?: readonly AttemptKey[];
+}
+
+/** An action does nothing if its session has ended or `questionIndex` is not the current one. */
+export interface SessionActions {
+  /** Returns the id of the new or resumed session, or null if there is nothing to ask. */
+  readonly startSession: (options: StartOptions) => string | null;
+  /** In a Mock Exam this sets the question's draft. */
+  readonly answerStrip: (sessionId: string, questionIndex: number, chosen: RhythmId) => void;
+  readonly answerRate: (sessionId: string, questionIndex: number, enteredBpm: number) => void;
+  /** Answers an ABG or reading step. The last ABG step makes the attempt. */
+  readonly answerStep: (
+    sessionId: string,
+    questionIndex: number,
+    stepIndex: number,
+    optionIndex: number,
+  ) => void;
+  /** Leaves the explanation of `questionIndex`. */
+  readonly goToNextQuestion: (sessionId: string, questionIndex: number) => void;
+  readonly toggleFlag: (sessionId: string, questionIndex: number) => void;
+  /** Mock Exam: shows the question at `targetIndex`. */
+  readonly jumpToQuestion: (sessionId: string, targetIndex: number) => void;
+  readonly submitExam: (sessionId: string) => void;
+  readonly quitSession: (sessionId: string) => void;
+}
+
+export interface ProfileActions {
+  readonly acceptDisclaimer: () => void;
+  readonly updateSettings: (settings: Partial<LearnerSettings>) => void;
+  readonly markLessonRead: (lessonId: LessonId) => void;
+}
+
+export interface HistoryActions {
+  readonly deleteSession: (sessionId: string) => void;
+  readonly deleteMiss: (miss: AttemptKey) => void;
+}
+
+export interface LifecycleActions {
+  /** Never rejects, and reads storage only once. No other action has an effect before it ends. */
+  readonly loadState: () => Promise<void>;
+  /** Retries any failed write, and resolves when the write queue is idle. */
+  readonly flushWrites: () => Promise<void>;
+  /** Clears everything except the acceptance of the disclaimer. */
+  readonly resetAll: () => void;
+  /** Updates `today` and ends overdue sessions. */
+  readonly refreshClock: () => void;
+  /** The injected clock, for countdowns. */
+  readonly getNowMs: () => number;
+}
+
+export type AppStoreState = AppData &
+  SessionActions &
+  ProfileActions &
+  HistoryActions &
+  LifecycleActions;
+
+export type AppStore = StoreApi<AppStoreState>;

@@ -1,0 +1,33 @@
+import { findSession } from '@/progress/history';
+import type { ModeId } from '@/quiz/modes';
+import type { Session } from '@/quiz/session';
+
+import type { AppData } from './appStoreState';
+
+export type DailyStatus =
+  | { readonly state: 'notStarted' }
+  | { readonly state: 'inProgress'; readonly session: Session }
+  /** `session` is undefined if it has been deleted. */
+  | { readonly state: 'done'; readonly session: Session | undefined };
+
+export function selectSession(data: AppData, sessionId: string): Session | undefined {
+  return (
+    data.discardedSessions.find(({ id }) => id === sessionId) ??
+    findSession(data.history, sessionId)
+  );
+}
+
+export function selectOpenSession(data: AppData, mode: ModeId): Session | undefined {
+  return data.openSessions.find((session) => session.mode === mode);
+}
+
+export function selectDailyStatus({ history, openSessions, profile, today }: AppData): DailyStatus {
+  const isTodaysSet = ({ dailyDate, state }: Session): boolean =>
+    dailyDate === today && state !== 'abandoned';
+  if (profile.dailyDates.includes(today)) {
+    const page = history.findLast((sessions) => sessions.some(isTodaysSet));
+    return { state: 'done', session: page?.find(isTodaysSet) };
+  }
+  const session = openSessions.find(isTodaysSet);
+  return session ? { state: 'inProgress', session } : { state: 'notStarted' };
+}
