@@ -1,0 +1,29 @@
+/** The five steps of reading a strip, in order. */
+export const FINDING_KINDS = ['rate', 'regularity', 'pWaves', 'pr', 'qrs'] as const;
+
+export type FindingKind = (typeof FINDING_KINDS)[number];
+
+export const FINDING_NAMES: Readonly<Record<FindingKind, string>> = {
+  rate: 'Rate',
+  regularity: 'Rhythm',
+  pWaves: 'P waves',
+  pr: 'PR',
+  qrs: 'QRS',
+};
+
+/** What a reader concludes at each step. Textbook criteria list the values that they allow. */
+export interface Findings {
+  readonly rate: 'slow' | 'normal' | 'fast' | 'none';
+  readonly regularity: 'regular' | 'irregular' | 'earlyBeats' | 'pauses' | 'chaotic' | 'flat';
+  readonly pWaves:
+    | 'upright'
+    | 'sinusBeatsOnly'
+    | 'someBlocked'
+    | 'dissociated'
+    | 'inverted'
+    | 'flutter'
+    | 'fibrillatory'
+    | 'absent';
+  readonly pr: 'short' | 'normal' | 'long' | 'lengthening' | 'unrelated' | 'none';
+  readonly qrs: 'narrow' | 'wide' | 'mixed' | 'none';
+}

@@ -1,0 +1,55 @@
+import type { RhythmDef } from '../rhythmDef';
+import { NO_PR, NO_QRS } from '../sharedCriteria';
+
+export const asystole: RhythmDef = {
+  id: 'asystole',
+  name: 'Asystole',
+  nameInSentence: 'asystole',
+  fullName: 'Asystole',
+  otherNames: ['flatline', 'cardiac standstill'],
+  group: 'ventricular',
+  isLethal: true,
+  hallmark: 'An almost flat line',
+  mechanism:
+    'No pacemaker is driving the ventricles, so they have no electrical activity to record. What is left is the slow drift of the baseline.',
+  criteria: {
+    rate: { allowed: ['none'], summary: '0 bpm', clause: 'the rate is 0' },
+    regularity: { allowed: ['flat'], summary: 'None', clause: 'the line is almost flat' },
+    pWaves: {
+      allowed: ['absent'],
+      summary: 'Usually none',
+      clause: 'there are usually no P waves',
+    },
+    pr: NO_PR,
+    qrs: NO_QRS,
+  },
+  decidingFindings: ['regularity'],
+  ruleOutOrder: ['qrs', 'regularity'],
+  explain: ({ durationS }) =>
+    `There is not one complex in ${durationS} seconds. The line drifts a little, but it does not oscillate.`,
+  lookAlikes: [
+    {
+      rhythmId: 'ventricularFibrillation',
+      decidingFeature:
+        'Fine VF ripples several times a second. In asystole there is only a slow drift.',
+    },
+  ],
+  mistakes: [
+    'Forgetting the patient, the leads and the gain. A lead that has come off also draws a flat line, often a perfectly straight one.',
+    'Calling lone P waves complete heart block. Complete block has escape beats; with no QRS at all, it is asystole.',
+  ],
+  caveats: [
+    'The atria sometimes carry on for a while, leaving P waves with no QRS. That is P-wave asystole, or ventricular standstill. It is never asked here.',
+  ],
+  significance:
+    'It is a cardiac arrest, and the one with the poorest outlook. It is a non-shockable rhythm, which is why telling it from fine VF matters.',
+  causes: [
+    'The end stage of VF or of pulseless electrical activity',
+    'The Hs: hypoxia, hypovolaemia, hydrogen ions (acidosis), high or low potassium and hypothermia',
+    'The Ts: tension pneumothorax, tamponade, toxins and thrombosis, coronary or pulmonary',
+  ],
+  source: {
+    title: 'StatPearls: Asystole',
+    url: 'https://statpearls.com/ArticleLibrary/viewarticle/17935',
+  },
+};

@@ -1,0 +1,74 @@
+import type { RhythmDef } from '../rhythmDef';
+import { REGULAR_RHYTHM } from '../sharedCriteria';
+
+export const completeHeartBlock: RhythmDef = {
+  id: 'completeHeartBlock',
+  name: 'Complete heart block',
+  nameInSentence: 'complete heart block',
+  fullName: 'Complete heart block',
+  otherNames: ['third-degree AV block', 'CHB'],
+  group: 'blocks',
+  isLethal: true,
+  hallmark: 'P waves and QRS keep separate time',
+  mechanism:
+    'No impulse gets from the atria to the ventricles. An escape pacemaker takes over below the block: narrow at 40 to 60 from the junction, or wide at 20 to 40 from a ventricle.',
+  criteria: {
+    rate: {
+      allowed: ['slow'],
+      summary: '40–60 if narrow, 20–40 if wide',
+      clause: 'the ventricles escape at 20 to 60',
+    },
+    regularity: REGULAR_RHYTHM,
+    pWaves: {
+      allowed: ['dissociated'],
+      summary: 'Regular, faster, unrelated',
+      clause: 'upright P waves march on, unrelated to the QRS',
+    },
+    pr: {
+      allowed: ['unrelated'],
+      summary: 'No true PR',
+      clause: 'the gap from P to QRS wanders',
+    },
+    qrs: {
+      allowed: ['narrow', 'wide'],
+      summary: 'Narrow or wide',
+      clause: 'slow escape complexes keep coming',
+    },
+  },
+  decidingFindings: ['pWaves', 'regularity'],
+  ruleOutOrder: ['regularity', 'pWaves'],
+  explain: ({ atrialRateBpm, rateBpm }) =>
+    `The P waves march at ${atrialRateBpm} a minute and the complexes at ${rateBpm}. Each is regular, but neither takes any notice of the other.`,
+  lookAlikes: [
+    {
+      rhythmId: 'mobitzII',
+      decidingFeature:
+        'Measure from P to QRS on each beat. In complete block the gap wanders; in Mobitz II it is fixed.',
+    },
+    {
+      rhythmId: 'mobitzI',
+      decidingFeature:
+        'A changing PR with a regular QRS is complete block. With pauses, it is Mobitz I.',
+    },
+  ],
+  mistakes: [
+    'Missing P waves that are buried in a QRS or T wave. Set the calipers on two clear ones and march them along.',
+    'Mistaking coincidence for conduction. One P wave may land at a normal distance from a QRS, so check the next beat.',
+  ],
+  caveats: [
+    'AV dissociation is not always a block: it also occurs in VT. In complete block the atria are the faster of the two.',
+  ],
+  significance:
+    'It is life-threatening. The circulation depends on an escape pacemaker that may be too slow or may stop, above all when the QRS is wide. Fainting, heart failure and cardiac arrest can follow.',
+  causes: [
+    'Fibrosis of the conduction system with age',
+    'Inferior or anterior myocardial infarction',
+    'Toxicity from beta blockers, calcium channel blockers or digoxin',
+    'Valve procedures and heart surgery',
+    'Lyme disease and hyperkalaemia',
+  ],
+  source: {
+    title: 'ECGwaves: Third-degree AV block',
+    url: 'https://ecgwaves.com/topic/ecg-third-degree-av-block-iii-3-criteria-management/',
+  },
+};

@@ -1,0 +1,71 @@
+import { getGroupPrsMs } from '../findings/measurements';
+import type { RhythmDef } from '../rhythmDef';
+import {
+  SECOND_DEGREE_P_WAVES,
+  SECOND_DEGREE_RATE,
+  TWO_TO_ONE_BLOCK_CAVEAT,
+  USUALLY_NARROW_QRS,
+} from '../sharedCriteria';
+
+export const mobitzI: RhythmDef = {
+  id: 'mobitzI',
+  name: 'Mobitz I',
+  nameInSentence: 'Mobitz I',
+  fullName: 'Mobitz I (Wenckebach)',
+  otherNames: ['second-degree AV block type I'],
+  group: 'blocks',
+  isLethal: false,
+  hallmark: 'The PR grows, then a QRS drops',
+  mechanism:
+    'The AV node conducts more slowly with each beat until one impulse fails. The pause lets it recover, and the cycle starts again.',
+  criteria: {
+    rate: SECOND_DEGREE_RATE,
+    regularity: {
+      allowed: ['pauses'],
+      summary: 'Grouped beats',
+      clause: 'beats come in groups, each ended by a dropped QRS',
+    },
+    pWaves: SECOND_DEGREE_P_WAVES,
+    pr: {
+      allowed: ['lengthening'],
+      summary: 'Lengthens, then resets',
+      clause: 'the PR grows before the dropped beat',
+    },
+    qrs: USUALLY_NARROW_QRS,
+  },
+  decidingFindings: ['pr', 'pWaves'],
+  ruleOutOrder: ['regularity', 'pr'],
+  explain: (strip) => {
+    const prsMs = getGroupPrsMs(strip);
+    return `The PR grows from ${Math.min(...prsMs)} to ${Math.max(...prsMs)} ms, until a P wave is not conducted. Then it resets.`;
+  },
+  lookAlikes: [
+    {
+      rhythmId: 'mobitzII',
+      decidingFeature:
+        'Compare the PR just before the pause with the one just after. In Mobitz I the one after is shorter.',
+    },
+    {
+      rhythmId: 'completeHeartBlock',
+      decidingFeature:
+        'The PR seems to change in both. Mobitz I has pauses; in complete block the QRS is regular.',
+    },
+  ],
+  mistakes: [
+    'Expecting the R-R to lengthen too. The PR grows by less each time, so the R-R typically shortens before the pause.',
+    'Calling the uneven beats atrial fibrillation. Here the P waves are clear and the groups repeat.',
+  ],
+  caveats: [TWO_TO_ONE_BLOCK_CAVEAT],
+  significance:
+    'The block is usually within the AV node. It is often temporary, seldom causes symptoms, and goes on to complete block far less often than Mobitz II.',
+  causes: [
+    'High vagal tone, in athletes and in sleep',
+    'Beta blockers, calcium channel blockers and digoxin',
+    'Inferior myocardial infarction',
+    'Myocarditis and heart surgery',
+  ],
+  source: {
+    title: 'Healio, Learn the Heart: Second degree type I AV block',
+    url: 'https://www.healio.com/cardiology/learn-the-heart/cardiology-review/topic-reviews/second-degree-type-i-av-block',
+  },
+};

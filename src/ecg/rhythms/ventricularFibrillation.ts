@@ -1,0 +1,65 @@
+import type { RhythmDef } from '../rhythmDef';
+import { NO_PR, NO_QRS } from '../sharedCriteria';
+
+export const ventricularFibrillation: RhythmDef = {
+  id: 'ventricularFibrillation',
+  name: 'Ventricular fibrillation',
+  nameInSentence: 'ventricular fibrillation',
+  fullName: 'Ventricular fibrillation',
+  otherNames: ['VF', 'V-fib'],
+  group: 'ventricular',
+  isLethal: true,
+  hallmark: 'Chaotic waves, no complexes',
+  mechanism:
+    'Wavefronts break up and scatter through the ventricles. The muscle quivers without ever contracting as one, so there is no QRS and no pulse.',
+  criteria: {
+    rate: { allowed: ['none'], summary: 'Not measurable', clause: 'there are no beats to count' },
+    regularity: {
+      allowed: ['chaotic'],
+      summary: 'Chaotic',
+      clause: 'the trace never stops oscillating',
+    },
+    pWaves: { allowed: ['absent'], summary: 'None', clause: 'there are no P waves' },
+    pr: NO_PR,
+    qrs: NO_QRS,
+  },
+  decidingFindings: ['regularity'],
+  ruleOutOrder: ['qrs', 'regularity'],
+  explain: ({ fibrillation }) =>
+    `The waves keep changing in height, width and shape, with no QRS among them. They are ${fibrillation === 'fine' ? 'small' : 'large'}, so this is ${fibrillation} VF.`,
+  lookAlikes: [
+    {
+      rhythmId: 'ventricularTachycardia',
+      fibrillation: 'coarse',
+      decidingFeature:
+        'Coarse VF can be as tall as VT, but no two waves match. VT repeats one shape at one spacing.',
+    },
+    {
+      rhythmId: 'asystole',
+      fibrillation: 'fine',
+      decidingFeature:
+        'Fine VF is small, but oscillates several times a second. Asystole only drifts.',
+    },
+  ],
+  mistakes: [
+    'Calling fine VF a flat line. Look closely for quick, continuous ripples.',
+    'Counting the waves as beats. None of them is a QRS, so there is no heart rate.',
+  ],
+  caveats: [
+    'VF tends to fade from coarse to fine as the minutes pass. Authors put the boundary at 2 or 3 mm.',
+    'Movement or a loose lead can imitate it. A patient who stays awake and talking is not in VF.',
+  ],
+  significance:
+    'It is a cardiac arrest: no blood is pumped, and it is fatal within minutes unless it is ended. It is one of the two shockable rhythms.',
+  causes: [
+    'Myocardial infarction and ischaemia',
+    'VT that has decayed',
+    'Scar and cardiomyopathy',
+    'Hypoxia, abnormal potassium and hypothermia',
+    'Electric shock',
+  ],
+  source: {
+    title: 'CCAGEM, EKG Epistemology: Ventricular fibrillation',
+    url: 'https://www.ccagem.com/ekg-epistemology/ventricular-fibrillation',
+  },
+};
