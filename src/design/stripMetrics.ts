@@ -1,0 +1,37 @@
+/** Sizes on and around the ECG paper, in points. */
+export const STRIP_SIZE = {
+  minMillimeter: 5,
+  maxMillimeter: 8,
+  smallBoxLine: 0.6,
+  largeBoxLine: 1,
+  traceLine: 1.6,
+  overviewLine: 1,
+  heroLine: 1.8,
+  markLine: 1.5,
+  markDash: 4,
+  markCircleRadius: 17,
+  bracketHeight: 7,
+  timeTickWidth: 2,
+  timeTickHeight: 15,
+  /** The top margin that holds the lead, scale and time labels. */
+  legendHeight: 16,
+  legendFont: 10,
+  labelFont: 12,
+  caliperHandle: 20,
+  /** The bottom margin that the trace never enters. */
+  caliperRail: 24,
+  /** Handles spread to this distance on a short span, so that each has its own touch target. */
+  caliperMinBar: 68,
+  readoutHeight: 22,
+  heroHeight: 56,
+  /** From this width, the overview shares a row with the caliper tools. */
+  singleRowMinWidth: 640,
+} as const;
+
+export const STRIP_OPACITY = { band: 0.12, overviewWindow: 0.06 } as const;
+
+/** The advance of every JetBrains Mono glyph, as a fraction of the font size. */
+export const FIGURE_ADVANCE_EM = 0.6;
+
+/** The paper does not grow with the system's text size, so the text on it grows only this far. */
+export const PAPER_MAX_FONT_SCALE = 1.15;
