@@ -1,0 +1,47 @@
+import { hashText } from '@/random/hash';
+import { createRandom, UINT32_RANGE } from '@/random/mulberry32';
+
+import { LAYOUTS } from './layouts/layouts';
+import { isRhythmId, RHYTHM_IDS, type RhythmId } from './rhythmIds';
+import { STRIP_DURATIONS_S, type Strip, type StripDurationS, type StripKey } from './strip';
+import { sampleBreathing } from './timing/breathing';
+import { sampleLayout } from './timing/sampleLayout';
+import { summarizeLayout } from './timing/summarizeLayout';
+import { SAMPLE_RATE_HZ } from './waves/curve';
+import { renderSamples } from './waves/renderSamples';
+
+function validateKey({ rhythmId, seed, durationS }: StripKey): void {
+  if (!isRhythmId(rhythmId)) {
+    throw new RangeError(`rhythmId must be one of ${RHYTHM_IDS.join(', ')}; received ${rhythmId}`);
+  }
+  if (!Number.isInteger(seed) || seed < 0 || seed >= UINT32_RANGE) {
+    throw new RangeError(`seed must be an integer from 0 to ${UINT32_RANGE - 1}; received ${seed}`);
+  }
+  if (!STRIP_DURATIONS_S.includes(durationS)) {
+    throw new RangeError(
+      `durationS must be ${STRIP_DURATIONS_S.join(' or ')}; received ${durationS}`,
+    );
+  }
+}
+
+/**
+ * The same arguments give the same strip on every engine and in every release: saved misses and
+ * the Daily Challenge depend on it. So the generator uses only the PRNG, arithmetic and sqrt.
+ */
+export function generateStrip(rhythmId: RhythmId, seed: number, durationS: StripDurationS): Strip {
+  validateKey({ rhythmId, seed, durationS });
+  const durationMs = durationS * 1000;
+  // Separate streams, so that a change to a wave's shape cannot move a beat.
+  const timingRandom = createRandom(hashText(`timing:${rhythmId}:${seed}`));
+  const shapeRandom = createRandom(hashText(`shape:${rhythmId}:${seed}`));
+  const breathing = sampleBreathing(timingRandom);
+  const layout = sampleLayout(LAYOUTS[rhythmId], { random: timingRandom, durationMs, breathing });
+  return {
+    rhythmId,
+    seed,
+    durationS,
+    ...summarizeLayout(layout, durationMs),
+    sampleRateHz: SAMPLE_RATE_HZ,
+    samples: renderSamples(layout, { random: shapeRandom, durationMs, breathing }),
+  };
+}

@@ -1,0 +1,5 @@
+import type { RhythmLayout } from '@/ecg/timing/layout';
+
+export function layOutAsystole(): RhythmLayout {
+  return { complexes: [], pWaves: [] };
+}

@@ -1,0 +1,13 @@
+import { sampleFibrillation, type FibrillationRanges } from '@/ecg/timing/fibrillation';
+import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
+
+const WAVE_RANGES: FibrillationRanges = {
+  chamber: 'ventricles',
+  frequencyHz: [3.8, 6.2],
+  fineProbability: 0.2,
+  peakToPeakMv: { fine: [0.28, 0.32], coarse: [0.6, 1.3] },
+};
+
+export function layOutVentricularFibrillation({ random }: LayoutContext): RhythmLayout {
+  return { complexes: [], pWaves: [], fibrillation: sampleFibrillation(random, WAVE_RANGES) };
+}

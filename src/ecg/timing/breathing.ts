@@ -1,0 +1,19 @@
+import type { Random } from '@/random/mulberry32';
+
+import { sampleRange, type Range } from './range';
+
+/** The respiratory signal at a strip time, from -1 to 1. */
+export type Breathing = (timeMs: number) => number;
+
+const BREATH_PERIOD_MS: Range = [2800, 5500];
+
+/** Two parabolas stand in for a sine, because Math.sin differs between JavaScript engines. */
+export function sampleBreathing(random: Random): Breathing {
+  const periodMs = sampleRange(random, BREATH_PERIOD_MS);
+  const startPhase = random();
+  return (timeMs) => {
+    const cycles = timeMs / periodMs + startPhase;
+    const ramp = 2 * (cycles - Math.floor(cycles)) - 1;
+    return 4 * ramp * (1 - Math.abs(ramp));
+  };
+}

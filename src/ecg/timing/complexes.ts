@@ -1,0 +1,78 @@
+import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
+import type { Beat } from '@/ecg/strip';
+import type { Random } from '@/random/mulberry32';
+
+import type { Morphology, VentricularEvent } from './layout';
+import { sampleNearMidpoint, sampleRange, type Range } from './range';
+
+const QRS_MS: Record<Morphology, Range> = {
+  narrow: [72, 95],
+  bundleBranchBlock: [142, 165],
+  ectopic: [145, 180],
+  secondEctopic: [145, 180],
+  sustained: [160, 200],
+};
+const PEAK_FRACTION_OF_QRS: Record<Morphology, Range> = {
+  narrow: [0.43, 0.53],
+  bundleBranchBlock: [0.3, 0.38],
+  ectopic: [0.38, 0.52],
+  secondEctopic: [0.38, 0.52],
+  sustained: [0.4, 0.56],
+};
+const QT_AT_60_BPM_MS: Range = [365, 440];
+const TYPICAL_QRS_MS = 90;
+/** The share of the time from QRS end to T end that is ST segment. */
+const ST_FRACTION = 0.3;
+
+/** What all complexes from one source on a strip have in common. */
+export interface ComplexTiming {
+  readonly origin: Beat['origin'];
+  readonly morphology: Morphology;
+  readonly qrsMs: number;
+  readonly onsetToPeakMs: number;
+  readonly qtMs: number;
+}
+
+export interface ComplexSource {
+  readonly origin: Beat['origin'];
+  readonly morphology: Morphology;
+  readonly cycleMs: number;
+  /** Ends the T wave before the next wave starts. */
+  readonly maxQtMs?: number;
+}
+
+/** QT scales with the cycle to the power 3/8, which square roots give alike on every engine. */
+function getQtScale(cycleMs: number): number {
+  const fourthRoot = Math.sqrt(Math.sqrt(cycleMs / 1000));
+  return fourthRoot * Math.sqrt(fourthRoot);
+}
+
+export function sampleComplexTiming(random: Random, source: ComplexSource): ComplexTiming {
+  const { origin, morphology, cycleMs, maxQtMs = cycleMs } = source;
+  const qrsMs = Math.round(sampleRange(random, QRS_MS[morphology]));
+  const onsetToPeakMs = qrsMs * sampleRange(random, PEAK_FRACTION_OF_QRS[morphology]);
+  const narrowQtMs = sampleNearMidpoint(random, QT_AT_60_BPM_MS) * getQtScale(cycleMs);
+  const qtMs = Math.min(narrowQtMs + Math.max(0, qrsMs - TYPICAL_QRS_MS), maxQtMs);
+  return { origin, morphology, qrsMs, onsetToPeakMs, qtMs };
+}
+
+export function createComplex(
+  timing: ComplexTiming,
+  onsetMs: number,
+  prMs: number | null = null,
+): VentricularEvent {
+  const { origin, morphology, qrsMs, onsetToPeakMs, qtMs } = timing;
+  const qrs = { onsetMs, endMs: onsetMs + qrsMs };
+  const tWave = { onsetMs: qrs.endMs + ST_FRACTION * (qtMs - qrsMs), endMs: onsetMs + qtMs };
+  return { morphology, beat: { origin, qrs, peakMs: onsetMs + onsetToPeakMs, tWave, prMs } };
+}
+
+/** The beats whose peak lies between the left edge and `endMs`. */
+export function getBeatsUntil(complexes: readonly VentricularEvent[], endMs: number): Beat[] {
+  return complexes.map(({ beat }) => beat).filter(({ peakMs }) => peakMs >= 0 && peakMs < endMs);
+}
+
+/** The beats within the marked six seconds. */
+export function getCountedBeats(complexes: readonly VentricularEvent[]): Beat[] {
+  return getBeatsUntil(complexes, COUNTING_WINDOW_MS);
+}

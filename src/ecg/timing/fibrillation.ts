@@ -1,0 +1,21 @@
+import type { Random } from '@/random/mulberry32';
+
+import type { Fibrillation } from './layout';
+import { sampleRange, type Range } from './range';
+
+export interface FibrillationRanges {
+  readonly chamber: Fibrillation['chamber'];
+  readonly frequencyHz: Range;
+  readonly fineProbability: number;
+  readonly peakToPeakMv: Record<Fibrillation['size'], Range>;
+}
+
+export function sampleFibrillation(random: Random, ranges: FibrillationRanges): Fibrillation {
+  const size = random() < ranges.fineProbability ? 'fine' : 'coarse';
+  return {
+    chamber: ranges.chamber,
+    size,
+    frequencyHz: sampleRange(random, ranges.frequencyHz),
+    peakToPeakMv: sampleRange(random, ranges.peakToPeakMv[size]),
+  };
+}

@@ -1,0 +1,35 @@
+import { MS_PER_MINUTE } from '@/ecg/paperScale';
+import type { Random } from '@/random/mulberry32';
+
+import type { LayoutContext } from './layout';
+import { sampleJitter, sampleRange, type Range } from './range';
+
+/** The share of cycle variation that follows breathing; the rest is random. */
+const RESPIRATORY_SHARE = 0.8;
+
+export interface Pacemaker {
+  readonly cycleMs: number;
+  /** The most by which the longest and shortest cycles can differ. */
+  readonly spreadMs: number;
+  /** Defaults to a random phase, early enough for a T wave to cross the left edge. */
+  readonly startMs?: number;
+}
+
+export function sampleCycleMs(random: Random, rateBpm: Range): number {
+  return MS_PER_MINUTE / sampleRange(random, rateBpm);
+}
+
+/** The times at which a pacemaker fires, up to the right edge of the strip. */
+export function sampleImpulseTimes(context: LayoutContext, pacemaker: Pacemaker): number[] {
+  const { random, durationMs, breathing } = context;
+  const { cycleMs, spreadMs, startMs = -cycleMs * (1 + random()) } = pacemaker;
+  const timesMs: number[] = [];
+  let timeMs = startMs;
+  while (timeMs < durationMs) {
+    timesMs.push(timeMs);
+    const drift =
+      RESPIRATORY_SHARE * breathing(timeMs) + sampleJitter(random, 1 - RESPIRATORY_SHARE);
+    timeMs += cycleMs + (drift * spreadMs) / 2;
+  }
+  return timesMs;
+}

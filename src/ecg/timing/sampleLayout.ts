@@ -1,0 +1,29 @@
+import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
+import type { Beat } from '@/ecg/strip';
+
+import type { LayoutContext, LayOutRhythm, RhythmLayout } from './layout';
+
+/** A peak nearer than this to a six-second mark or an edge could be counted either way. */
+const PEAK_CLEARANCE_MS = 60;
+const MAX_DRAW_COUNT = 1000;
+
+function isAmbiguousBeat({ peakMs, qrs, prMs }: Beat, durationMs: number): boolean {
+  const isPWaveCutOff = peakMs > 0 && qrs.onsetMs - (prMs ?? 0) < 0;
+  const clearanceMs = Math.min(
+    Math.abs(peakMs),
+    Math.abs(peakMs - COUNTING_WINDOW_MS),
+    Math.abs(peakMs - durationMs),
+  );
+  return isPWaveCutOff || clearanceMs < PEAK_CLEARANCE_MS;
+}
+
+/** Draws from the context's stream until a layout has its required features and clear edges. */
+export function sampleLayout(layOut: LayOutRhythm, context: LayoutContext): RhythmLayout {
+  for (let drawCount = 0; drawCount < MAX_DRAW_COUNT; drawCount += 1) {
+    const layout = layOut(context);
+    if (layout?.complexes.every(({ beat }) => !isAmbiguousBeat(beat, context.durationMs))) {
+      return layout;
+    }
+  }
+  throw new Error(`sampleLayout: layOut gave no acceptable layout in ${MAX_DRAW_COUNT} draws`);
+}

@@ -1,0 +1,49 @@
+import { MS_PER_MINUTE } from '@/ecg/paperScale';
+import type { Strip, StripKey, WaveSpan } from '@/ecg/strip';
+
+import { getBeatsUntil } from './complexes';
+import { getDifferences } from './intervals';
+import type { RhythmLayout } from './layout';
+
+type LayoutSummary = Omit<Strip, keyof StripKey | 'sampleRateHz' | 'samples'>;
+
+function getMeanRateBpm(intervalsMs: readonly number[]): number {
+  if (intervalsMs.length === 0) return 0;
+  const totalMs = intervalsMs.reduce((sumMs, intervalMs) => sumMs + intervalMs);
+  return Math.round((MS_PER_MINUTE * intervalsMs.length) / totalMs);
+}
+
+function getWavesOnStrip<Wave extends WaveSpan>(
+  waves: readonly Wave[],
+  durationMs: number,
+): Wave[] {
+  return waves.filter(({ onsetMs, endMs }) => {
+    const midpointMs = (onsetMs + endMs) / 2;
+    return midpointMs >= 0 && midpointMs < durationMs;
+  });
+}
+
+/** Measures the events that are on the strip, so that each stated figure is one the trace has. */
+export function summarizeLayout(layout: RhythmLayout, durationMs: number): LayoutSummary {
+  const beats = getBeatsUntil(layout.complexes, durationMs);
+  const pWaves = getWavesOnStrip(layout.pWaves, durationMs);
+  const flutterWaves = getWavesOnStrip(layout.flutterWaves ?? [], durationMs);
+  const rrMs = getDifferences(beats.map(({ peakMs }) => peakMs));
+  const prsMs = beats.map(({ prMs }) => prMs).filter((prMs) => prMs !== null);
+  const qrs = beats.find(({ origin }) => origin !== 'premature')?.qrs;
+  const hasOwnAtrialRate =
+    flutterWaves.length > 0 ||
+    pWaves.some(({ conduction }) => conduction === 'blocked' || conduction === 'dissociated');
+  const atrialOnsetsMs = [...pWaves, ...flutterWaves].map(({ onsetMs }) => onsetMs);
+  return {
+    rateBpm: getMeanRateBpm(rrMs),
+    atrialRateBpm: hasOwnAtrialRate ? getMeanRateBpm(getDifferences(atrialOnsetsMs)) : null,
+    rrMs,
+    prMs: prsMs.length > 0 ? Math.min(...prsMs) : null,
+    qrsMs: qrs ? Math.round(qrs.endMs - qrs.onsetMs) : 0,
+    beats,
+    pWaves,
+    flutterWaves,
+    fibrillation: layout.fibrillation?.size ?? null,
+  };
+}

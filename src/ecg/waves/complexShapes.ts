@@ -1,0 +1,54 @@
+import type { Morphology } from '@/ecg/timing/layout';
+import { sampleJitter, sampleRange, type Range } from '@/ecg/timing/range';
+import type { Random } from '@/random/mulberry32';
+import { sampleItem } from '@/random/sampling';
+
+import { sampleNarrowShape } from './narrowShape';
+import type { ComplexShape, WaveShape } from './waveShape';
+import { BUNDLE_BRANCH_TEMPLATES, ECTOPIC_TEMPLATES, SUSTAINED_TEMPLATES } from './wideTemplates';
+
+const BUNDLE_BRANCH_PEAK_MV: Range = [0.65, 1.25];
+const POSITIVE_PEAK_MV: Range = [0.85, 1.5];
+const NEGATIVE_PEAK_MV: Range = [-0.95, -0.75];
+const FRACTION_JITTER = 0.04;
+const VOLTAGE_JITTER = 0.12;
+
+/** Scales a template and moves its inner points, so that no two patients share a shape. */
+function varyShape(random: Random, template: WaveShape, peakMv: number): WaveShape {
+  return template.map(([fraction, level]) =>
+    Number.isInteger(fraction)
+      ? [fraction, level * peakMv]
+      : [
+          fraction + sampleJitter(random, FRACTION_JITTER),
+          level * peakMv * (1 + sampleJitter(random, VOLTAGE_JITTER)),
+        ],
+  );
+}
+
+function sampleWideShape(
+  random: Random,
+  templates: readonly ComplexShape[],
+  peakRangeMv: Range,
+): ComplexShape {
+  const template = sampleItem(random, templates);
+  const peakMv = sampleRange(random, peakRangeMv);
+  return {
+    initial: varyShape(random, template.initial, peakMv),
+    terminal: varyShape(random, template.terminal, peakMv),
+    repolarization: varyShape(random, template.repolarization, peakMv),
+  };
+}
+
+/** One patient's QRS-T shapes. The two ectopic foci point opposite ways, so they plainly differ. */
+export function sampleComplexShapes(random: Random): Record<Morphology, ComplexShape> {
+  const isPositive = random() < 0.5;
+  const peakMv = isPositive ? POSITIVE_PEAK_MV : NEGATIVE_PEAK_MV;
+  const oppositePeakMv = isPositive ? NEGATIVE_PEAK_MV : POSITIVE_PEAK_MV;
+  return {
+    narrow: sampleNarrowShape(random),
+    bundleBranchBlock: sampleWideShape(random, BUNDLE_BRANCH_TEMPLATES, BUNDLE_BRANCH_PEAK_MV),
+    ectopic: sampleWideShape(random, ECTOPIC_TEMPLATES, peakMv),
+    secondEctopic: sampleWideShape(random, ECTOPIC_TEMPLATES, oppositePeakMv),
+    sustained: sampleWideShape(random, SUSTAINED_TEMPLATES, peakMv),
+  };
+}

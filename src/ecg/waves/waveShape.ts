@@ -1,0 +1,23 @@
+import type { Knot } from './curve';
+
+/** A point of a wave: how far through its span (0 to 1), and its voltage. */
+export type ShapePoint = readonly [fraction: number, mv: number];
+
+export type WaveShape = readonly ShapePoint[];
+
+/** Each part is stretched over its own span, so the drawn landmarks are the beat's stated ones. */
+export interface ComplexShape {
+  /** From QRS onset to the peak. */
+  readonly initial: WaveShape;
+  /** From the peak to QRS end. */
+  readonly terminal: WaveShape;
+  /** From QRS end to T end. Points beyond 1 are the U wave. */
+  readonly repolarization: WaveShape;
+}
+
+export function stretchShape(shape: WaveShape, fromMs: number, toMs: number, gain: number): Knot[] {
+  return shape.map((point) => ({
+    timeMs: fromMs + point[0] * (toMs - fromMs),
+    mv: point[1] * gain,
+  }));
+}
