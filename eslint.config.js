@@ -15,6 +15,7 @@ const LAYERS = [
   'quiz',
   'abg',
   'ecg',
+  'steps',
   'random',
   'calendar',
 ];
