@@ -1,3 +1,5 @@
+import type { Strip } from '@/ecg/strip';
+
 /** The five steps of reading a strip, in order. */
 export const FINDING_KINDS = ['rate', 'regularity', 'pWaves', 'pr', 'qrs'] as const;
 
@@ -27,3 +29,18 @@ export interface Findings {
   readonly pr: 'short' | 'normal' | 'long' | 'lengthening' | 'unrelated' | 'none';
   readonly qrs: 'narrow' | 'wide' | 'mixed' | 'none';
 }
+
+export interface FindingWording {
+  /** A cell of the findings table. */
+  readonly summary: string;
+  /** Full sentences in the strip's own numbers. They never name a rhythm. */
+  readonly evidence: string;
+}
+
+export interface Finding<Kind extends FindingKind> extends FindingWording {
+  readonly value: Findings[Kind];
+}
+
+export type WordingTable<Kind extends FindingKind> = Readonly<
+  Record<Findings[Kind], (strip: Strip) => FindingWording>
+>;

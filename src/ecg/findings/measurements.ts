@@ -1,7 +1,37 @@
-import type { Beat, PWave, Strip, WaveSpan } from '../strip';
+import { SMALL_BOX_MS } from '@/ecg/paperScale';
+import type { Beat, PWave, Strip, WaveSpan } from '@/ecg/strip';
 
-export function getWidthMs(span: WaveSpan): number {
-  return Math.round(span.endMs - span.onsetMs);
+export interface Interval {
+  readonly fromMs: number;
+  readonly toMs: number;
+}
+
+export function getLengthMs({ fromMs, toMs }: Interval): number {
+  return Math.round(toMs - fromMs);
+}
+
+export function getWidthMs({ onsetMs, endMs }: WaveSpan): number {
+  return Math.round(endMs - onsetMs);
+}
+
+export function getMidpointMs({ onsetMs, endMs }: WaveSpan): number {
+  return (onsetMs + endMs) / 2;
+}
+
+/** To the nearest half box, which is as finely as a strip can be read. */
+export function countSmallBoxes(durationMs: number): number {
+  return Math.round((2 * durationMs) / SMALL_BOX_MS) / 2;
+}
+
+export function findMinimum<Item>(items: readonly Item[], getScore: (item: Item) => number): Item {
+  return items.reduce((best, item) => (getScore(item) < getScore(best) ? item : best));
+}
+
+export function getRrIntervals({ beats }: Strip): Interval[] {
+  return beats.flatMap(({ peakMs }, index) => {
+    const next = beats[index + 1];
+    return next ? { fromMs: peakMs, toMs: next.peakMs } : [];
+  });
 }
 
 export function getRrRangeMs(strip: Strip): { shortestMs: number; longestMs: number } {
@@ -9,6 +39,21 @@ export function getRrRangeMs(strip: Strip): { shortestMs: number; longestMs: num
     shortestMs: Math.round(Math.min(...strip.rrMs)),
     longestMs: Math.round(Math.max(...strip.rrMs)),
   };
+}
+
+/** From the last P wave before each QRS, whether or not the two are related. */
+export function getPToQrsIntervals({ beats, pWaves }: Strip): Interval[] {
+  return beats.flatMap(({ qrs }) => {
+    const pWave = pWaves.filter(({ onsetMs }) => onsetMs >= 0 && onsetMs < qrs.onsetMs).pop();
+    return pWave ? { fromMs: pWave.onsetMs, toMs: qrs.onsetMs } : [];
+  });
+}
+
+/** The PR of each conducted beat whose P wave starts on the strip. */
+export function getPrIntervals({ beats }: Strip): Interval[] {
+  return beats.flatMap(({ qrs, prMs }) =>
+    prMs !== null && qrs.onsetMs >= prMs ? { fromMs: qrs.onsetMs - prMs, toMs: qrs.onsetMs } : [],
+  );
 }
 
 export function getPrematureBeats(strip: Strip): Beat[] {
@@ -24,23 +69,31 @@ export function getBlockedPWaves(strip: Strip): PWave[] {
   return strip.pWaves.filter((pWave) => pWave.conduction === 'blocked');
 }
 
+export function isWithinWave(timeMs: number, { onsetMs, endMs }: WaveSpan): boolean {
+  return timeMs >= onsetMs && timeMs <= endMs;
+}
+
+export function isBuriedInQrs(strip: Strip, wave: WaveSpan): boolean {
+  return strip.beats.some(({ qrs }) => isWithinWave(getMidpointMs(wave), qrs));
+}
+
 export function countFlutterWavesPerBeat(strip: Strip): number {
   return Math.round((strip.atrialRateBpm ?? 0) / strip.rateBpm);
 }
 
-/** The first of the longest runs of beats that end in a blocked P. An edge may cut the others. */
-export function findWholeGroup(strip: Strip): Beat[] {
-  const endsMs = getBlockedPWaves(strip).map((pWave) => pWave.onsetMs);
-  return endsMs
-    .map((endMs, index) =>
-      strip.beats.filter(
-        ({ qrs, prMs }) =>
-          prMs !== null && qrs.onsetMs - prMs >= (endsMs[index - 1] ?? 0) && qrs.onsetMs < endMs,
-      ),
-    )
-    .reduce((longest, group) => (group.length > longest.length ? group : longest), []);
+export interface BeatGroup {
+  readonly prsMs: readonly number[];
+  readonly blockedPWave: PWave;
 }
 
-export function getGroupPrsMs(strip: Strip): number[] {
-  return findWholeGroup(strip).map((beat) => Math.round(beat.prMs ?? 0));
+/** The first of the longest runs of beats that end in a blocked P. An edge may cut the others. */
+export function findWholeGroup(strip: Strip): BeatGroup {
+  const groups = getBlockedPWaves(strip).map((blockedPWave, index, blockedPWaves) => {
+    const startMs = blockedPWaves[index - 1]?.onsetMs ?? 0;
+    const prsMs = getPrIntervals(strip)
+      .filter(({ fromMs }) => fromMs >= startMs && fromMs < blockedPWave.onsetMs)
+      .map(getLengthMs);
+    return { prsMs, blockedPWave };
+  });
+  return findMinimum(groups, ({ prsMs }) => -prsMs.length);
 }

@@ -1,6 +1,6 @@
-import { getRrRangeMs } from '../findings/measurements';
-import type { RhythmDef } from '../rhythmDef';
-import { NO_PR, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '../sharedCriteria';
+import { getRrRangeMs } from '@/ecg/findings/measurements';
+import type { RhythmDef } from '@/ecg/rhythmDef';
+import { NO_PR, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
 
 export const atrialFibrillation: RhythmDef = {
   id: 'atrialFibrillation',

@@ -1,11 +1,11 @@
-import { countFlutterWavesPerBeat } from '../findings/measurements';
-import type { RhythmDef } from '../rhythmDef';
+import { countFlutterWavesPerBeat } from '@/ecg/findings/measurements';
+import type { RhythmDef } from '@/ecg/rhythmDef';
 import {
   NO_PR,
   OVERLAPPING_RATES_CAVEAT,
   UNDERLYING_RATE,
   USUALLY_NARROW_QRS,
-} from '../sharedCriteria';
+} from '@/ecg/sharedCriteria';
 
 export const atrialFlutter: RhythmDef = {
   id: 'atrialFlutter',

@@ -1,5 +1,5 @@
-import type { RhythmDef } from '../rhythmDef';
-import { REGULAR_RHYTHM } from '../sharedCriteria';
+import type { RhythmDef } from '@/ecg/rhythmDef';
+import { REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
 
 export const completeHeartBlock: RhythmDef = {
   id: 'completeHeartBlock',

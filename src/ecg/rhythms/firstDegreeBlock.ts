@@ -1,5 +1,5 @@
-import type { RhythmDef } from '../rhythmDef';
-import { REGULAR_RHYTHM, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '../sharedCriteria';
+import type { RhythmDef } from '@/ecg/rhythmDef';
+import { REGULAR_RHYTHM, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
 
 export const firstDegreeBlock: RhythmDef = {
   id: 'firstDegreeBlock',

@@ -1,5 +1,5 @@
-import type { RhythmDef } from '../rhythmDef';
-import { NARROW_QRS, REGULAR_RHYTHM } from '../sharedCriteria';
+import type { RhythmDef } from '@/ecg/rhythmDef';
+import { NARROW_QRS, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
 
 export const junctional: RhythmDef = {
   id: 'junctional',

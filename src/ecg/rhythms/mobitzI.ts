@@ -1,11 +1,11 @@
-import { getGroupPrsMs } from '../findings/measurements';
-import type { RhythmDef } from '../rhythmDef';
+import { findWholeGroup } from '@/ecg/findings/measurements';
+import type { RhythmDef } from '@/ecg/rhythmDef';
 import {
   SECOND_DEGREE_P_WAVES,
   SECOND_DEGREE_RATE,
   TWO_TO_ONE_BLOCK_CAVEAT,
   USUALLY_NARROW_QRS,
-} from '../sharedCriteria';
+} from '@/ecg/sharedCriteria';
 
 export const mobitzI: RhythmDef = {
   id: 'mobitzI',
@@ -36,7 +36,7 @@ export const mobitzI: RhythmDef = {
   decidingFindings: ['pr', 'pWaves'],
   ruleOutOrder: ['regularity', 'pr'],
   explain: (strip) => {
-    const prsMs = getGroupPrsMs(strip);
+    const { prsMs } = findWholeGroup(strip);
     return `The PR grows from ${Math.min(...prsMs)} to ${Math.max(...prsMs)} ms, until a P wave is not conducted. Then it resets.`;
   },
   lookAlikes: [

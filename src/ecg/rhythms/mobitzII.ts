@@ -1,9 +1,9 @@
-import type { RhythmDef } from '../rhythmDef';
+import type { RhythmDef } from '@/ecg/rhythmDef';
 import {
   SECOND_DEGREE_P_WAVES,
   SECOND_DEGREE_RATE,
   TWO_TO_ONE_BLOCK_CAVEAT,
-} from '../sharedCriteria';
+} from '@/ecg/sharedCriteria';
 
 export const mobitzII: RhythmDef = {
   id: 'mobitzII',

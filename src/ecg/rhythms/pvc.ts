@@ -1,6 +1,6 @@
-import { getPrematureBeats, getPrematureQrsMs } from '../findings/measurements';
-import type { RhythmDef } from '../rhythmDef';
-import { NORMAL_PR, UNDERLYING_RATE } from '../sharedCriteria';
+import { getPrematureBeats, getPrematureQrsMs } from '@/ecg/findings/measurements';
+import type { RhythmDef } from '@/ecg/rhythmDef';
+import { NORMAL_PR, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
 
 export const pvc: RhythmDef = {
   id: 'pvc',

@@ -1,5 +1,5 @@
-import type { RhythmDef } from '../rhythmDef';
-import { NARROW_QRS, NORMAL_PR, REGULAR_RHYTHM, SINUS_P_WAVES } from '../sharedCriteria';
+import type { RhythmDef } from '@/ecg/rhythmDef';
+import { NARROW_QRS, NORMAL_PR, REGULAR_RHYTHM, SINUS_P_WAVES } from '@/ecg/sharedCriteria';
 
 export const sinusBradycardia: RhythmDef = {
   id: 'sinusBradycardia',

@@ -1,11 +1,11 @@
-import type { RhythmDef } from '../rhythmDef';
+import type { RhythmDef } from '@/ecg/rhythmDef';
 import {
   NARROW_QRS,
   NORMAL_PR,
   OVERLAPPING_RATES_CAVEAT,
   REGULAR_RHYTHM,
   SINUS_P_WAVES,
-} from '../sharedCriteria';
+} from '@/ecg/sharedCriteria';
 
 export const sinusTachycardia: RhythmDef = {
   id: 'sinusTachycardia',

@@ -1,5 +1,5 @@
-import type { RhythmDef } from '../rhythmDef';
-import { NO_PR, OVERLAPPING_RATES_CAVEAT, REGULAR_RHYTHM } from '../sharedCriteria';
+import type { RhythmDef } from '@/ecg/rhythmDef';
+import { NO_PR, OVERLAPPING_RATES_CAVEAT, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
 
 export const svt: RhythmDef = {
   id: 'svt',

@@ -1,5 +1,5 @@
-import type { RhythmDef } from '../rhythmDef';
-import { NO_PR, NO_QRS } from '../sharedCriteria';
+import type { RhythmDef } from '@/ecg/rhythmDef';
+import { NO_PR, NO_QRS } from '@/ecg/sharedCriteria';
 
 export const ventricularFibrillation: RhythmDef = {
   id: 'ventricularFibrillation',

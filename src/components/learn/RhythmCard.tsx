@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureText } from '@/components/controls/FigureText';
+import { Glyph } from '@/components/controls/Glyph';
+import { Touchable } from '@/components/controls/Touchable';
+import { Typography } from '@/components/controls/Typography';
+import { LEARN_TEXT } from '@/constants/learnText';
+import { SPACE } from '@/design/metrics';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import type { RhythmDef } from '@/ecg/rhythmDef';
+
+import { BulletList } from './BulletList';
+import { CriteriaTable } from './CriteriaTable';
+
+interface RhythmCardProps {
+  readonly rhythm: RhythmDef;
+}
+
+/** A rhythm for looking up in the middle of a question. It links to nothing. */
+export function RhythmCard({ rhythm }: RhythmCardProps): ReactElement {
+  const header = (
+    <View style={styles.header}>
+      <Typography variant="heading" headingLevel={3}>
+        {rhythm.fullName}
+      </Typography>
+      <FigureText color="muted">{rhythm.hallmark}</FigureText>
+    </View>
+  );
+  return (
+    <CriteriaTable
+      criteria={rhythm.criteria}
+      header={header}
+      footer={<Pitfalls rhythm={rhythm} />}
+    />
+  );
+}
+
+function Pitfalls({ rhythm }: RhythmCardProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={`${LEARN_TEXT.sheet.pitfalls}: ${rhythm.name}`}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.toggle}
+      >
+        <Typography variant="label" style={styles.toggleLabel}>
+          {LEARN_TEXT.sheet.pitfalls}
+        </Typography>
+        <Glyph name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />
+      </Touchable>
+      {isExpanded && <PitfallDetails rhythm={rhythm} />}
+    </>
+  );
+}
+
+function PitfallDetails({ rhythm }: RhythmCardProps): ReactElement {
+  return (
+    <View style={styles.details}>
+      {rhythm.lookAlikes.map(({ rhythmId, decidingFeature }) => (
+        <View key={rhythmId}>
+          <Typography variant="bodyStrong">
+            {LEARN_TEXT.sheet.formatLookAlike(getRhythm(rhythmId).nameInSentence)}
+          </Typography>
+          <FigureText>{decidingFeature}</FigureText>
+        </View>
+      ))}
+      <View>
+        <Typography variant="bodyStrong">{LEARN_TEXT.rhythm.mistakes}</Typography>
+        <BulletList items={rhythm.mistakes} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACE.lg, paddingBottom: SPACE.md },
+  toggle: { flexDirection: 'row', alignItems: 'center' },
+  toggleLabel: { flex: 1 },
+  details: { gap: SPACE.md, paddingBottom: SPACE.lg },
+});

@@ -1,0 +1,64 @@
+import type { Beat, Strip } from '@/ecg/strip';
+import type { StripMark } from '@/ecg/stripMark';
+
+import {
+  findMinimum,
+  getBlockedPWaves,
+  getLengthMs,
+  getPrematureBeats,
+  getPrIntervals,
+  getPToQrsIntervals,
+  getRrIntervals,
+  getWidthMs,
+  type Interval,
+} from './measurements';
+import { markMissingPWave } from './pWaveMarks';
+import { markSixSeconds } from './rateMarks';
+import { classifyPr } from './readPr';
+import { classifyRegularity } from './readRegularity';
+
+function markInterval(interval: Interval, prefix = ''): StripMark {
+  return { kind: 'bracket', ...interval, text: `${prefix}${getLengthMs(interval)}` };
+}
+
+function markComplex({ qrs }: Beat, text: string): StripMark {
+  return { kind: 'band', fromMs: qrs.onsetMs, toMs: qrs.endMs, text };
+}
+
+function isPause(strip: Strip, { fromMs, toMs }: Interval): boolean {
+  return (
+    getPrematureBeats(strip).some(({ peakMs }) => peakMs === fromMs) ||
+    getBlockedPWaves(strip).some(({ onsetMs }) => onsetMs > fromMs && onsetMs < toMs)
+  );
+}
+
+export function markRate(strip: Strip, focusBeat: Beat): readonly StripMark[] {
+  if (classifyRegularity(strip) !== 'regular') return markSixSeconds(strip).marks;
+  const interval = findMinimum(getRrIntervals(strip), ({ toMs }) =>
+    Math.abs(toMs - focusBeat.peakMs),
+  );
+  return [{ kind: 'bracket', ...interval, text: `${strip.rateBpm} bpm` }];
+}
+
+export function markRegularity(strip: Strip): StripMark[] {
+  return [
+    ...getRrIntervals(strip).map((interval) =>
+      markInterval(interval, isPause(strip, interval) ? 'pause ' : ''),
+    ),
+    ...getPrematureBeats(strip).map((beat) => markComplex(beat, 'early, wide')),
+  ];
+}
+
+export function markPr(strip: Strip, focusBeat: Beat): StripMark[] {
+  const pr = classifyPr(strip);
+  if (pr === 'none') return [markMissingPWave(focusBeat, 'no PR')];
+  const intervals = pr === 'unrelated' ? getPToQrsIntervals(strip) : getPrIntervals(strip);
+  return intervals.map((interval) => markInterval(interval));
+}
+
+/** Measures one of the underlying beats, and every premature one. */
+export function markQrs(strip: Strip, focusBeat: Beat): StripMark[] {
+  return [focusBeat, ...getPrematureBeats(strip)].map((beat) =>
+    markComplex(beat, `QRS ${getWidthMs(beat.qrs)}`),
+  );
+}

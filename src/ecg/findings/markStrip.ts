@@ -1,0 +1,61 @@
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import type { Beat, Strip } from '@/ecg/strip';
+import type { StripMark, StripMarkup } from '@/ecg/stripMark';
+
+import type { FindingKind } from './findingKinds';
+import { markPr, markQrs, markRate, markRegularity } from './intervalMarks';
+import { findMinimum, findWholeGroup, getBlockedPWaves, getPrematureBeats } from './measurements';
+import { markPWaves } from './pWaveMarks';
+
+/** The stretch that the narrowest phone shows before any scrolling. */
+const OPENING_VIEW = { fromMs: 300, toMs: 2300 };
+const OPENING_FOCUS_MS = (OPENING_VIEW.fromMs + OPENING_VIEW.toMs) / 2;
+/** Keeps two PR intervals before a blocked P wave in view, and the one after it. */
+const BLOCKED_P_FOCUS_OFFSET_MS = -200;
+
+type Marker = (strip: Strip, focusBeat: Beat) => readonly StripMark[];
+
+const MARKERS: Readonly<Record<FindingKind, Marker>> = {
+  rate: markRate,
+  regularity: markRegularity,
+  pWaves: markPWaves,
+  pr: markPr,
+  qrs: markQrs,
+};
+
+function markWithoutComplexes({ fibrillation }: Strip, kind: FindingKind): StripMark {
+  const texts: Record<FindingKind, string> = {
+    rate: 'no beats to count',
+    regularity: fibrillation ? 'no two waves alike' : 'only a slow drift',
+    pWaves: 'no P waves',
+    pr: 'no PR',
+    qrs: 'no QRS',
+  };
+  return { kind: 'band', ...OPENING_VIEW, text: texts[kind] };
+}
+
+/** One focus serves every finding, so the paper stays still while the learner compares them. */
+function findFocusMs(strip: Strip): number {
+  if (getBlockedPWaves(strip).length > 0) {
+    return findWholeGroup(strip).blockedPWave.onsetMs + BLOCKED_P_FOCUS_OFFSET_MS;
+  }
+  return getPrematureBeats(strip)[0]?.peakMs ?? OPENING_FOCUS_MS;
+}
+
+/** The underlying beat nearest the focus. It carries the marks that every beat could have. */
+export function findFocusBeat(strip: Strip): Beat {
+  const focusMs = findFocusMs(strip);
+  const underlyingBeats = strip.beats.filter(({ origin }) => origin !== 'premature');
+  return findMinimum(underlyingBeats, ({ peakMs }) => Math.abs(peakMs - focusMs));
+}
+
+/** Marks one finding or, without `kind`, the findings that decide the strip's rhythm. */
+export function markStrip(strip: Strip, kind?: FindingKind): StripMarkup {
+  const kinds = kind ? [kind] : getRhythm(strip.rhythmId).decidingFindings;
+  const marks = kinds.flatMap((markedKind) =>
+    strip.beats.length === 0
+      ? markWithoutComplexes(strip, markedKind)
+      : MARKERS[markedKind](strip, findFocusBeat(strip)),
+  );
+  return { marks, focusMs: findFocusMs(strip) };
+}

@@ -1,0 +1,45 @@
+import {
+  COUNTING_WINDOW_MS,
+  LARGE_BOX_MS,
+  MS_PER_MINUTE,
+  SMALL_BOX_MS,
+  SMALL_BOXES_PER_LARGE_BOX,
+} from '@/ecg/paperScale';
+import type { Strip } from '@/ecg/strip';
+
+import { findMinimum, getLengthMs, getRrIntervals, type Interval } from './measurements';
+
+export interface LargeBoxCount extends Interval {
+  /** To the nearest small box, which adds 0.2. */
+  readonly largeBoxCount: number;
+  readonly rateBpm: number;
+}
+
+export interface SixSecondCount {
+  readonly peaksMs: readonly number[];
+  readonly rateBpm: number;
+}
+
+function getDistanceToHeavyLineMs(timeMs: number): number {
+  return Math.abs(timeMs - Math.round(timeMs / LARGE_BOX_MS) * LARGE_BOX_MS);
+}
+
+/** Counts from the R wave nearest a heavy line, as a reader does. `strip` needs two complexes. */
+export function countLargeBoxes(strip: Strip): LargeBoxCount {
+  const interval = findMinimum(getRrIntervals(strip), ({ fromMs }) =>
+    getDistanceToHeavyLineMs(fromMs),
+  );
+  const smallBoxCount = Math.round(getLengthMs(interval) / SMALL_BOX_MS);
+  return {
+    ...interval,
+    largeBoxCount: smallBoxCount / SMALL_BOXES_PER_LARGE_BOX,
+    rateBpm: Math.round(MS_PER_MINUTE / (smallBoxCount * SMALL_BOX_MS)),
+  };
+}
+
+export function countSixSeconds(strip: Strip): SixSecondCount {
+  const peaksMs = strip.beats
+    .map(({ peakMs }) => peakMs)
+    .filter((peakMs) => peakMs < COUNTING_WINDOW_MS);
+  return { peaksMs, rateBpm: (peaksMs.length * MS_PER_MINUTE) / COUNTING_WINDOW_MS };
+}
