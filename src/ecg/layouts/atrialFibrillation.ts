@@ -6,12 +6,13 @@ import { sampleFibrillation, type FibrillationRanges } from '@/ecg/timing/fibril
 import { sampleRange, type Range } from '@/ecg/timing/range';
 
 const MEAN_RATE_BPM: Range = [70, 140];
-const RR_DEVIATION_FRACTION: Range = [0.24, 0.38];
+const RR_DEVIATION_FRACTION: Range = [0.26, 0.42];
 const MIN_RR_MS = 300;
 const MIN_RR_SPREAD_MS = 160;
 const VISIBLE_RR_CHANGE_MS = 60;
+/** T waves are flatter in real AF, which also leaves the fibrillatory waves in view. */
+const T_WAVE_GAIN = 0.6;
 const WAVE_RANGES: FibrillationRanges = {
-  chamber: 'atria',
   frequencyHz: [5.2, 7.6],
   fineProbability: 0.6,
   peakToPeakMv: { fine: [0.05, 0.07], coarse: [0.1, 0.15] },
@@ -44,5 +45,6 @@ export function layOutAtrialFibrillation({
     onsetMs += sampleRange(random, [shortestRrMs, cycleMs + deviationMs]);
   }
   if (!isPlainlyIrregular(complexes)) return null;
-  return { complexes, pWaves: [], fibrillation: sampleFibrillation(random, WAVE_RANGES) };
+  const fibrillation = sampleFibrillation(random, WAVE_RANGES);
+  return { complexes, pWaves: [], fibrillation, tWaveGain: T_WAVE_GAIN };
 }

@@ -6,9 +6,11 @@ import { sampleItem } from '@/random/sampling';
 
 const ATRIAL_RATE_BPM: Range = [280, 320];
 const CONDUCTION_RATIOS = [2, 3, 4];
-/** Starts the QRS between two negative tips, so that both teeth show at 2:1. */
-const QRS_ONSET_FRACTION_OF_WAVE: Range = [0.7, 0.82];
-const CONDUCTION_JITTER_MS = 2;
+/** Starts the QRS just after a crest, so that its onset and both teeth show at 2:1. */
+const QRS_ONSET_FRACTION_OF_WAVE: Range = [0.86, 0.94];
+const CONDUCTION_JITTER_MS = 3;
+/** A full-sized T wave would hide a tooth. */
+const T_WAVE_GAIN = 0.25;
 
 export function layOutAtrialFlutter(context: LayoutContext): RhythmLayout {
   const { random } = context;
@@ -29,5 +31,5 @@ export function layOutAtrialFlutter(context: LayoutContext): RhythmLayout {
       createComplex(timing, onsetMs + qrsDelayMs + sampleJitter(random, CONDUCTION_JITTER_MS)),
     );
   const flutterWaves = onsetsMs.map((onsetMs) => ({ onsetMs, endMs: onsetMs + waveMs }));
-  return { complexes, pWaves: [], flutterWaves };
+  return { complexes, pWaves: [], flutterWaves, tWaveGain: T_WAVE_GAIN };
 }

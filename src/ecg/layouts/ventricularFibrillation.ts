@@ -2,10 +2,9 @@ import { sampleFibrillation, type FibrillationRanges } from '@/ecg/timing/fibril
 import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
 
 const WAVE_RANGES: FibrillationRanges = {
-  chamber: 'ventricles',
   frequencyHz: [3.8, 6.2],
   fineProbability: 0.2,
-  peakToPeakMv: { fine: [0.28, 0.32], coarse: [0.6, 1.3] },
+  peakToPeakMv: { fine: [0.28, 0.32], coarse: [0.65, 1.7] },
 };
 
 export function layOutVentricularFibrillation({ random }: LayoutContext): RhythmLayout {

@@ -3,23 +3,23 @@ import type { Beat } from '@/ecg/strip';
 import type { Random } from '@/random/mulberry32';
 
 import type { Morphology, VentricularEvent } from './layout';
-import { sampleNearMidpoint, sampleRange, type Range } from './range';
+import { sampleRange, type Range } from './range';
 
 const QRS_MS: Record<Morphology, Range> = {
-  narrow: [72, 95],
+  narrow: [70, 95],
   bundleBranchBlock: [142, 165],
   ectopic: [145, 180],
   secondEctopic: [145, 180],
   sustained: [160, 200],
 };
 const PEAK_FRACTION_OF_QRS: Record<Morphology, Range> = {
-  narrow: [0.43, 0.53],
+  narrow: [0.42, 0.54],
   bundleBranchBlock: [0.3, 0.38],
   ectopic: [0.38, 0.52],
   secondEctopic: [0.38, 0.52],
   sustained: [0.4, 0.56],
 };
-const QT_AT_60_BPM_MS: Range = [365, 440];
+const QT_AT_60_BPM_MS: Range = [372, 448];
 const TYPICAL_QRS_MS = 90;
 /** The share of the time from QRS end to T end that is ST segment. */
 const ST_FRACTION = 0.3;
@@ -51,7 +51,7 @@ export function sampleComplexTiming(random: Random, source: ComplexSource): Comp
   const { origin, morphology, cycleMs, maxQtMs = cycleMs } = source;
   const qrsMs = Math.round(sampleRange(random, QRS_MS[morphology]));
   const onsetToPeakMs = qrsMs * sampleRange(random, PEAK_FRACTION_OF_QRS[morphology]);
-  const narrowQtMs = sampleNearMidpoint(random, QT_AT_60_BPM_MS) * getQtScale(cycleMs);
+  const narrowQtMs = sampleRange(random, QT_AT_60_BPM_MS) * getQtScale(cycleMs);
   const qtMs = Math.min(narrowQtMs + Math.max(0, qrsMs - TYPICAL_QRS_MS), maxQtMs);
   return { origin, morphology, qrsMs, onsetToPeakMs, qtMs };
 }

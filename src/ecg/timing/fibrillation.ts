@@ -4,7 +4,6 @@ import type { Fibrillation } from './layout';
 import { sampleRange, type Range } from './range';
 
 export interface FibrillationRanges {
-  readonly chamber: Fibrillation['chamber'];
   readonly frequencyHz: Range;
   readonly fineProbability: number;
   readonly peakToPeakMv: Record<Fibrillation['size'], Range>;
@@ -13,7 +12,6 @@ export interface FibrillationRanges {
 export function sampleFibrillation(random: Random, ranges: FibrillationRanges): Fibrillation {
   const size = random() < ranges.fineProbability ? 'fine' : 'coarse';
   return {
-    chamber: ranges.chamber,
     size,
     frequencyHz: sampleRange(random, ranges.frequencyHz),
     peakToPeakMv: sampleRange(random, ranges.peakToPeakMv[size]),

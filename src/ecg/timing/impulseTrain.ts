@@ -4,8 +4,8 @@ import type { Random } from '@/random/mulberry32';
 import type { LayoutContext } from './layout';
 import { sampleJitter, sampleRange, type Range } from './range';
 
-/** The share of cycle variation that follows breathing; the rest is random. */
-const RESPIRATORY_SHARE = 0.8;
+/** Beat-to-beat variation in the cycle, relative to the variation from breathing. */
+const RANDOM_DRIFT = 0.5;
 
 export interface Pacemaker {
   readonly cycleMs: number;
@@ -19,17 +19,16 @@ export function sampleCycleMs(random: Random, rateBpm: Range): number {
   return MS_PER_MINUTE / sampleRange(random, rateBpm);
 }
 
-/** The times at which a pacemaker fires, up to the right edge of the strip. */
+/** The times at which a pacemaker fires, until it has passed the right edge of the strip. */
 export function sampleImpulseTimes(context: LayoutContext, pacemaker: Pacemaker): number[] {
   const { random, durationMs, breathing } = context;
   const { cycleMs, spreadMs, startMs = -cycleMs * (1 + random()) } = pacemaker;
   const timesMs: number[] = [];
   let timeMs = startMs;
-  while (timeMs < durationMs) {
+  while (timeMs < durationMs + 2 * cycleMs) {
     timesMs.push(timeMs);
-    const drift =
-      RESPIRATORY_SHARE * breathing(timeMs) + sampleJitter(random, 1 - RESPIRATORY_SHARE);
-    timeMs += cycleMs + (drift * spreadMs) / 2;
+    const drift = breathing(timeMs) + sampleJitter(random, RANDOM_DRIFT);
+    timeMs += cycleMs + (Math.max(-1, Math.min(1, drift)) * spreadMs) / 2;
   }
   return timesMs;
 }

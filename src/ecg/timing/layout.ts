@@ -12,7 +12,6 @@ export interface VentricularEvent {
 }
 
 export interface Fibrillation {
-  readonly chamber: 'atria' | 'ventricles';
   readonly size: 'fine' | 'coarse';
   readonly frequencyHz: number;
   readonly peakToPeakMv: number;
@@ -24,6 +23,8 @@ export interface RhythmLayout {
   readonly pWaves: readonly PWave[];
   readonly flutterWaves?: readonly WaveSpan[];
   readonly fibrillation?: Fibrillation;
+  /** Scales every T wave; defaults to 1. */
+  readonly tWaveGain?: number;
 }
 
 export interface LayoutContext {

@@ -1,20 +1,18 @@
 import type { Random } from '@/random/mulberry32';
-import { sampleUniform } from '@/random/sampling';
+import { sampleInteger, sampleUniform } from '@/random/sampling';
 
 export type Range = readonly [min: number, max: number];
+
+/** A skewed distribution, as evenly spaced quantiles from its minimum to its maximum. */
+export type Quantiles = readonly [number, number, ...number[]];
 
 export function sampleRange(random: Random, range: Range): number {
   return sampleUniform(random, range[0], range[1]);
 }
 
-/** Triangular distribution with its mode at the midpoint. */
-export function sampleNearMidpoint(random: Random, range: Range): number {
-  return (sampleRange(random, range) + sampleRange(random, range)) / 2;
-}
-
-/** Triangular distribution with its mode at the minimum. */
-export function sampleNearMinimum(random: Random, range: Range): number {
-  return Math.min(sampleRange(random, range), sampleRange(random, range));
+export function sampleQuantiles(random: Random, quantiles: Quantiles): number {
+  const index = sampleInteger(random, 1, quantiles.length - 1);
+  return sampleUniform(random, quantiles[index - 1] as number, quantiles[index] as number);
 }
 
 /** Uniform between -limit and limit. */

@@ -11,10 +11,11 @@ export const STEADY_SPREAD_MS = 14;
 /** The least time from the end of a T wave to the next sinus P wave. */
 export const MIN_TP_SEGMENT_MS = 25;
 
-const P_DURATION_MS: Range = [86, 108];
+const P_DURATION_MS: Range = [84, 114];
 const MAX_SPREAD_FRACTION = 0.08;
-const MAX_SPREAD_MS = 60;
-const SPREAD_SCALE: Range = [0.35, 1];
+const MAX_SPREAD_MS = 59;
+/** Many real patients vary by more than a fair strip may; draws above 1 take the maximum. */
+const SPREAD_SCALE: Range = [0.25, 1.3];
 
 export function sampleSinusPWaves(
   context: LayoutContext,
@@ -44,7 +45,7 @@ export function layOutSinusRhythm(
   maxSpreadMs: number = getMaxSpreadMs(cycleMs),
 ): RhythmLayout {
   const { random } = context;
-  const spreadMs = maxSpreadMs * sampleRange(random, SPREAD_SCALE);
+  const spreadMs = maxSpreadMs * Math.min(1, sampleRange(random, SPREAD_SCALE));
   const prMs = Math.round(sampleRange(random, prRangeMs));
   const timing = sampleComplexTiming(random, {
     origin: 'sinus',

@@ -8,8 +8,8 @@ import type { ComplexShape, WaveShape } from './waveShape';
 import { BUNDLE_BRANCH_TEMPLATES, ECTOPIC_TEMPLATES, SUSTAINED_TEMPLATES } from './wideTemplates';
 
 const BUNDLE_BRANCH_PEAK_MV: Range = [0.65, 1.25];
-const POSITIVE_PEAK_MV: Range = [0.85, 1.5];
-const NEGATIVE_PEAK_MV: Range = [-0.95, -0.75];
+const POSITIVE_PEAK_MV: Range = [0.85, 1.7];
+const NEGATIVE_PEAK_MV: Range = [-1.05, -0.75];
 const FRACTION_JITTER = 0.04;
 const VOLTAGE_JITTER = 0.12;
 

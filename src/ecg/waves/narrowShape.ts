@@ -1,66 +1,72 @@
-import { sampleNearMidpoint, sampleNearMinimum, sampleRange, type Range } from '@/ecg/timing/range';
+import { sampleQuantiles, type Quantiles } from '@/ecg/timing/range';
 import type { Random } from '@/random/mulberry32';
 import { sampleItem, sampleUniform } from '@/random/sampling';
 
 import type { ComplexShape, WaveShape } from './waveShape';
 
 const QRS_PATTERNS = ['qRs', 'qRs', 'qR', 'Rs'] as const;
-const R_HEIGHT_MV: Range = [0.45, 1.55];
-const Q_DEPTH_MV: Range = [0.035, 0.16];
-const S_DEPTH_FRACTION_OF_R: Range = [0.06, 0.5];
-const T_HEIGHT_MV: Range = [0.13, 0.6];
-const J_POINT_MV: Range = [-0.03, 0.04];
+const R_HEIGHT_MV: Quantiles = [0.5, 0.82, 1.06, 1.34, 1.82];
+const Q_DEPTH_FRACTION_OF_R: Quantiles = [0.025, 0.042, 0.06, 0.085, 0.15];
+const S_DEPTH_FRACTION_OF_R: Quantiles = [0.03, 0.07, 0.12, 0.22, 0.48];
+const T_HEIGHT_MV: Quantiles = [0.11, 0.18, 0.26, 0.37, 0.54];
+/** A taller T wave could be counted as a complex. */
+const MAX_T_FRACTION_OF_R = 0.42;
+const J_POINT_MV: Quantiles = [-0.06, -0.025, -0.005, 0.015, 0.055];
 
 function sampleInitial(random: Random, rMv: number, hasQ: boolean): WaveShape {
+  const midUpstroke = sampleUniform(random, 0.67, 0.82);
   const foot: WaveShape = hasQ
-    ? [[sampleUniform(random, 0.22, 0.3), -sampleNearMinimum(random, Q_DEPTH_MV)]]
-    : [[0.25, rMv * sampleUniform(random, 0.07, 0.14)]];
-  return [[0, 0], ...foot, [0.66, rMv * sampleUniform(random, 0.42, 0.6)], [1, rMv]];
+    ? [[midUpstroke - 0.43, -rMv * sampleQuantiles(random, Q_DEPTH_FRACTION_OF_R)]]
+    : [[0.28, rMv * sampleUniform(random, 0.04, 0.08)]];
+  return [[0, 0], ...foot, [midUpstroke, rMv * sampleUniform(random, 0.42, 0.56)], [1, rMv]];
 }
 
 function sampleTerminal(random: Random, rMv: number, hasS: boolean, jMv: number): WaveShape {
+  const midDownstroke = sampleUniform(random, 0.18, 0.32);
+  const midDownstrokeMv = rMv * sampleUniform(random, 0.36, 0.5);
   if (!hasS) {
     return [
-      [sampleUniform(random, 0.42, 0.55), jMv + rMv * sampleUniform(random, 0.16, 0.3)],
-      [0.8, jMv + sampleUniform(random, 0.04, 0.06)],
+      [midDownstroke, midDownstrokeMv],
+      [midDownstroke + 0.27, jMv + rMv * sampleUniform(random, 0.09, 0.17)],
+      [0.8, jMv + rMv * sampleUniform(random, 0.04, 0.08)],
       [1, jMv],
     ];
   }
-  const sMv = Math.min(0, jMv) - rMv * sampleNearMinimum(random, S_DEPTH_FRACTION_OF_R);
+  const sMv = Math.min(0, jMv) - rMv * sampleQuantiles(random, S_DEPTH_FRACTION_OF_R);
   return [
-    [sampleUniform(random, 0.54, 0.68), sMv],
+    [midDownstroke, midDownstrokeMv],
+    [midDownstroke + sampleUniform(random, 0.27, 0.38), sMv],
     [1, jMv],
   ];
 }
 
-/** The ST segment curves into a T wave that rises more slowly than it falls. */
-export function sampleRepolarization(random: Random, jMv: number, tMv: number): WaveShape {
-  const peak = sampleUniform(random, 0.64, 0.71);
-  const stMv = jMv + tMv * sampleUniform(random, 0.04, 0.22);
-  const uMv = tMv * sampleUniform(random, 0, 0.05);
+/** The ST segment curves into a T wave that usually rises more slowly than it falls. */
+function sampleRepolarization(random: Random, jMv: number, tMv: number): WaveShape {
+  const peak = sampleUniform(random, 0.64, 0.75);
+  const riseWidth = sampleUniform(random, 0.32, 0.44);
+  const stMv = jMv + tMv * sampleUniform(random, 0, 0.22);
+  // Low and broad, so that it cannot pass for a blocked P wave.
+  const uMv = sampleUniform(random, 0, 0.022);
   return [
-    [peak - 0.4, stMv],
-    [peak - 0.17, stMv + (tMv - stMv) * sampleUniform(random, 0.42, 0.58)],
+    [peak - riseWidth, stMv],
+    [peak - 0.42 * riseWidth, stMv + (tMv - stMv) * sampleUniform(random, 0.44, 0.6)],
     [peak, tMv],
-    [(1 + peak) / 2 + 0.03, tMv * sampleUniform(random, 0.3, 0.42)],
-    [1, tMv * 0.04],
-    [1.12, uMv / 2],
-    [1.3, uMv],
-    [1.8, 0],
+    [(1 + peak) / 2 + 0.02, tMv * sampleUniform(random, 0.32, 0.52)],
+    [1, tMv * sampleUniform(random, 0.01, 0.08)],
+    [1.14, uMv / 2],
+    [1.35, uMv],
+    [2, 0],
   ];
 }
 
 export function sampleNarrowShape(random: Random): ComplexShape {
   const pattern = sampleItem(random, QRS_PATTERNS);
-  const rMv = sampleNearMidpoint(random, R_HEIGHT_MV);
-  const jMv = sampleRange(random, J_POINT_MV);
+  const rMv = sampleQuantiles(random, R_HEIGHT_MV);
+  const jMv = sampleQuantiles(random, J_POINT_MV);
+  const tMv = Math.min(sampleQuantiles(random, T_HEIGHT_MV), MAX_T_FRACTION_OF_R * rMv);
   return {
     initial: sampleInitial(random, rMv, pattern !== 'Rs'),
     terminal: sampleTerminal(random, rMv, pattern !== 'qR', jMv),
-    repolarization: sampleRepolarization(
-      random,
-      jMv,
-      Math.min(sampleNearMinimum(random, T_HEIGHT_MV), 0.45 * rMv),
-    ),
+    repolarization: sampleRepolarization(random, jMv, tMv),
   };
 }

@@ -1,0 +1,51 @@
+import { sampleJitter, sampleQuantiles, type Quantiles } from '@/ecg/timing/range';
+import type { Random } from '@/random/mulberry32';
+import { sampleUniform } from '@/random/sampling';
+
+import type { Curve, Knot } from './curve';
+
+interface BaselineArtifact {
+  readonly limitMv: Quantiles;
+  readonly bands: readonly { readonly spacingMs: number; readonly gain: number }[];
+}
+
+const WANDER: BaselineArtifact = {
+  limitMv: [0.01, 0.028, 0.048, 0.08, 0.15],
+  bands: [
+    { spacingMs: 1400, gain: 1 },
+    { spacingMs: 420, gain: 0.36 },
+  ],
+};
+/** Ripple can be as wide as a P wave, so each band stays under a sixth of the smallest one. */
+const RIPPLE: BaselineArtifact = {
+  limitMv: [0.004, 0.007, 0.009, 0.012, 0.015],
+  bands: [
+    { spacingMs: 130, gain: 1 },
+    { spacingMs: 24, gain: 0.8 },
+  ],
+};
+
+/** A smooth random curve between -limitMv and limitMv, with knots about `spacingMs` apart. */
+export function sampleNoiseCurve(
+  random: Random,
+  spacingMs: number,
+  limitMv: number,
+  durationMs: number,
+): Curve {
+  const knots: Knot[] = [];
+  let timeMs = -spacingMs * random();
+  while (timeMs < durationMs + 1.5 * spacingMs) {
+    knots.push({ timeMs, mv: sampleJitter(random, limitMv) });
+    timeMs += spacingMs * sampleUniform(random, 0.5, 1.5);
+  }
+  return knots;
+}
+
+export function sampleBaselineCurves(random: Random, durationMs: number): Curve[] {
+  return [WANDER, RIPPLE].flatMap((artifact) => {
+    const limitMv = sampleQuantiles(random, artifact.limitMv);
+    return artifact.bands.map(({ spacingMs, gain }) =>
+      sampleNoiseCurve(random, spacingMs, gain * limitMv, durationMs),
+    );
+  });
+}
