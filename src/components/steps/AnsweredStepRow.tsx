@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureText } from '@/components/controls/FigureText';
+import { Typography } from '@/components/controls/Typography';
+import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
+import { STEP_TEXT } from '@/constants/stepText';
+import { SPACE } from '@/design/metrics';
+import type { AnsweredStep } from '@/quiz/gatedSteps';
+
+/** The learner's choice and its verdict. A wrong choice adds the right answer and the reason. */
+export function AnsweredStepRow({ step, choice, isCorrect }: AnsweredStep): ReactElement {
+  return (
+    <View style={styles.row}>
+      <VerdictGlyph isCorrect={isCorrect} />
+      <View style={styles.body}>
+        <View style={styles.row}>
+          <View style={styles.choice}>
+            <Typography variant="bodyStrong">{step.title}</Typography>
+            <FigureText variant="caption" color="muted">
+              {step.options[choice] ?? ''}
+            </FigureText>
+          </View>
+          <Typography variant="bodyStrong" color={isCorrect ? 'correct' : 'incorrect'}>
+            {isCorrect ? STEP_TEXT.correct : STEP_TEXT.wrong}
+          </Typography>
+        </View>
+        {!isCorrect && (
+          <>
+            <FigureText variant="label">
+              {STEP_TEXT.formatCorrection(step.options[step.correctIndex] ?? '')}
+            </FigureText>
+            <FigureText variant="caption">{step.reason}</FigureText>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  body: { flex: 1, gap: SPACE.xxs },
+  choice: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.sm,
+  },
+});
