@@ -34,6 +34,8 @@ export interface BadgeAward {
 
 export type EarnedBadges = Readonly<Partial<Record<BadgeId, BadgeAward>>>;
 
+export const NO_BADGES: EarnedBadges = {};
+
 export interface LearnerRecord {
   readonly progress: Progress;
   readonly profile: Profile;

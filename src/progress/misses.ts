@@ -1,6 +1,7 @@
-import type { AttemptKey, StripAttempt } from '@/quiz/question';
+import type { AttemptKey, StripAttempt, StripQuestion } from '@/quiz/question';
 
-import type { History } from './history';
+import { findSession, replaceSession, type History } from './history';
+import type { Progress } from './progress';
 
 export interface Miss extends AttemptKey {
   /** Holds the strip's key, the rhythm chosen, the time and the miss's state. */
@@ -22,4 +23,40 @@ export function listMisses(history: History, missState: 'open' | 'resolved'): Mi
     });
   }
   return misses.reverse();
+}
+
+/** The strips of the open misses among `keys`, or of every open miss if `keys` is undefined. */
+export function listMissQuestions(history: History, keys?: readonly AttemptKey[]): StripQuestion[] {
+  const missIds = keys && new Set(keys.map(getMissId));
+  return listMisses(history, 'open')
+    .filter((miss) => !missIds || missIds.has(getMissId(miss)))
+    .map(({ sessionId, attemptIndex, attempt: { rhythmId, seed, durationS } }) => ({
+      kind: 'strip',
+      rhythmId,
+      seed,
+      durationS,
+      reviewedMiss: { sessionId, attemptIndex },
+    }));
+}
+
+/** Returns `data` itself unless the attempt at the given key is an open miss. */
+export function closeMiss<Data extends { readonly history: History; readonly progress: Progress }>(
+  data: Data,
+  { sessionId, attemptIndex }: AttemptKey,
+  missState: 'resolved' | 'deleted',
+): Data {
+  const session = findSession(data.history, sessionId);
+  const attempt = session?.attempts[attemptIndex];
+  if (!session || attempt?.kind !== 'strip' || attempt.missState !== 'open') return data;
+  const attempts = [...session.attempts];
+  attempts[attemptIndex] = { ...attempt, missState };
+  return {
+    ...data,
+    history: replaceSession(data.history, { ...session, attempts }),
+    progress: {
+      ...data.progress,
+      openMissCount: data.progress.openMissCount - 1,
+      resolvedMissCount: data.progress.resolvedMissCount + Number(missState === 'resolved'),
+    },
+  };
 }

@@ -19,11 +19,31 @@ export function sampleItem<Item>(random: Random, items: readonly Item[]): Item {
   return item;
 }
 
-export function shuffleItems<Item>(random: Random, items: readonly Item[]): Item[] {
-  const remaining = [...items];
-  const shuffled: Item[] = [];
-  while (remaining.length > 0) {
-    shuffled.push(...remaining.splice(Math.floor(random() * remaining.length), 1));
+/** Draws an item with a probability proportional to its weight. */
+export function sampleWeightedItem<Item>(
+  random: Random,
+  items: readonly Item[],
+  getWeight: (item: Item) => number,
+): Item {
+  const threshold = random() * items.reduce((sum, item) => sum + getWeight(item), 0);
+  let cumulativeWeight = 0;
+  for (const item of items) {
+    cumulativeWeight += getWeight(item);
+    if (threshold < cumulativeWeight) return item;
   }
-  return shuffled;
+  throw new RangeError('sampleWeightedItem: items must have a positive total weight');
+}
+
+/** Draws up to `count` items without replacement. */
+export function sampleItems<Item>(random: Random, items: readonly Item[], count: number): Item[] {
+  const remaining = [...items];
+  const sampled: Item[] = [];
+  while (remaining.length > 0 && sampled.length < count) {
+    sampled.push(...remaining.splice(Math.floor(random() * remaining.length), 1));
+  }
+  return sampled;
+}
+
+export function shuffleItems<Item>(random: Random, items: readonly Item[]): Item[] {
+  return sampleItems(random, items, items.length);
 }

@@ -1,0 +1,72 @@
+import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
+import { getGroupRhythmIds } from '@/quiz/pickRhythms';
+import { RATE_METHODS, type RateMethod } from '@/quiz/question';
+
+import { BASICS_TOPIC_IDS, type LessonId } from './lessons';
+import type { Profile } from './profile';
+import type { Progress } from './progress';
+
+/** The practice of Basics: this many correct rates by each method. */
+const BASICS_RATE_TARGET = 3;
+
+export type StageId = 'basics' | RhythmGroup;
+
+export interface Stage {
+  readonly id: StageId;
+  readonly lessonIds: readonly LessonId[];
+  /** Empty for Basics. */
+  readonly rhythmIds: readonly RhythmId[];
+  readonly readCount: number;
+  readonly masteredCount: number;
+  readonly isComplete: boolean;
+}
+
+export interface PathRecord {
+  readonly progress: Progress;
+  readonly profile: Profile;
+}
+
+function countRead(lessonIds: readonly LessonId[], { lessonsRead }: Profile): number {
+  return lessonIds.filter((lessonId) => lessonsRead.includes(lessonId)).length;
+}
+
+/** The first rate method that Basics still needs practice in. */
+export function findUnpracticedRateMethod(progress: Progress): RateMethod | undefined {
+  return RATE_METHODS.find((method) => progress.correctRateCounts[method] < BASICS_RATE_TARGET);
+}
+
+function getBasicsStage({ progress, profile }: PathRecord): Stage {
+  const readCount = countRead(BASICS_TOPIC_IDS, profile);
+  return {
+    id: 'basics',
+    lessonIds: BASICS_TOPIC_IDS,
+    rhythmIds: [],
+    readCount,
+    masteredCount: 0,
+    isComplete: readCount === BASICS_TOPIC_IDS.length && !findUnpracticedRateMethod(progress),
+  };
+}
+
+function getGroupStage(group: RhythmGroup, { progress, profile }: PathRecord): Stage {
+  const rhythmIds = getGroupRhythmIds(group);
+  const masteredCount = rhythmIds.filter((id) => progress.rhythmStats[id].isMastered).length;
+  return {
+    id: group,
+    lessonIds: rhythmIds,
+    rhythmIds,
+    readCount: countRead(rhythmIds, profile),
+    masteredCount,
+    isComplete: masteredCount === rhythmIds.length,
+  };
+}
+
+export function listStages(record: PathRecord): Stage[] {
+  return [getBasicsStage(record), ...RHYTHM_GROUPS.map((group) => getGroupStage(group, record))];
+}
+
+/** The first incomplete stage. Whoever has mastered a rhythm group is not sent back to Basics. */
+export function findCurrentStage(stages: readonly Stage[]): Stage | undefined {
+  const groupStages = stages.filter(({ id }) => id !== 'basics');
+  const candidates = groupStages.some(({ isComplete }) => isComplete) ? groupStages : stages;
+  return candidates.find(({ isComplete }) => !isComplete);
+}

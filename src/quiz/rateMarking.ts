@@ -1,0 +1,25 @@
+import { countSixSeconds } from '@/ecg/findings/rateMethods';
+import type { Strip } from '@/ecg/strip';
+
+import type { RateMethod } from './question';
+
+const TOLERANCE_PERCENT = 10;
+const MIN_TOLERANCE_BPM = 5;
+
+/** Both bounds are inclusive integers. */
+export interface RateRange {
+  readonly minBpm: number;
+  readonly maxBpm: number;
+}
+
+export function getToleranceRange(rateBpm: number): RateRange {
+  const toleranceBpm = Math.max(MIN_TOLERANCE_BPM, Math.floor((rateBpm * TOLERANCE_PERCENT) / 100));
+  return { minBpm: Math.max(0, rateBpm - toleranceBpm), maxBpm: rateBpm + toleranceBpm };
+}
+
+/** A perfect six-second count can fall outside the tolerance in a slow or irregular rhythm. */
+export function isRateCorrect(strip: Strip, method: RateMethod, enteredBpm: number): boolean {
+  if (method === 'sixSecond' && enteredBpm === countSixSeconds(strip).rateBpm) return true;
+  const { minBpm, maxBpm } = getToleranceRange(strip.rateBpm);
+  return enteredBpm >= minBpm && enteredBpm <= maxBpm;
+}

@@ -1,0 +1,44 @@
+import type { LocalDate } from '@/calendar/localDate';
+import { NO_BADGES } from '@/progress/badges';
+import { addEarnedDates, DEFAULT_PROFILE, type Profile } from '@/progress/profile';
+import { EMPTY_PROGRESS, replayProgress } from '@/progress/progress';
+import type { SavedData } from '@/storage/savedData';
+
+import type { AppData } from './appStoreState';
+
+/** Returns `data` itself to signal that nothing changed. */
+export type DataUpdate = (data: AppData, nowMs: number) => AppData;
+
+/** Brings the store up to the clock, applies `update` and queues a write of what changed. */
+export type Commit = (update: DataUpdate) => void;
+
+export function createEmptySavedData(profile: Profile): SavedData {
+  return { profile, badges: NO_BADGES, history: [] };
+}
+
+export function createInitialData(today: LocalDate): AppData {
+  return {
+    ...createEmptySavedData(DEFAULT_PROFILE),
+    isLoaded: false,
+    saveStatus: 'ok',
+    today,
+    progress: EMPTY_PROGRESS,
+    openSessions: [],
+    discardedSessions: [],
+  };
+}
+
+/** Replaces the saved part of `data`, and recomputes everything that derives from it. */
+export function rebuildData(data: AppData, { history, profile, badges }: SavedData): AppData {
+  const sessions = history.flat();
+  return {
+    ...data,
+    history,
+    badges,
+    // A kill can come between the write of a session and the write of the dates that it earned.
+    profile: addEarnedDates(profile, sessions),
+    progress: replayProgress(sessions),
+    openSessions: sessions.filter(({ state }) => state === 'inProgress'),
+    discardedSessions: [],
+  };
+}

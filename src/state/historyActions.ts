@@ -1,0 +1,16 @@
+import { removeSession } from '@/progress/history';
+import { closeMiss } from '@/progress/misses';
+
+import { rebuildData, type Commit } from './appData';
+import type { HistoryActions } from './appStoreState';
+
+export function createHistoryActions(commit: Commit): HistoryActions {
+  return {
+    deleteSession: (sessionId) =>
+      commit((data) => {
+        const history = removeSession(data.history, sessionId);
+        return history === data.history ? data : rebuildData(data, { ...data, history });
+      }),
+    deleteMiss: (miss) => commit((data) => closeMiss(data, miss, 'deleted')),
+  };
+}

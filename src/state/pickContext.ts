@@ -1,0 +1,22 @@
+import { getSelectionWeight, listWeakRhythms, type RhythmStats } from '@/progress/rhythmStats';
+import type { PickContext } from '@/quiz/pickQuestions';
+import type { StripQuestion } from '@/quiz/question';
+import { createRandom } from '@/random/mulberry32';
+
+import type { QuestionSource } from './appDependencies';
+
+/** Takes one seed from `questionSource`. */
+export function createPickContext(
+  questionSource: QuestionSource,
+  rhythmStats: RhythmStats,
+  missQuestions: readonly StripQuestion[] = [],
+): PickContext {
+  return {
+    random: createRandom(questionSource.createSeed()),
+    createAbgCase: questionSource.createAbgCase,
+    getWeight: (rhythmId) => getSelectionWeight(rhythmStats[rhythmId]),
+    isMastered: (rhythmId) => rhythmStats[rhythmId].isMastered,
+    weakRhythmIds: listWeakRhythms(rhythmStats),
+    missQuestions,
+  };
+}

@@ -1,0 +1,82 @@
+import {
+  advanceQuestion,
+  applyRateAnswer,
+  applyStepAnswer,
+  applyStripAnswer,
+  type AnswerResult,
+} from '@/quiz/answerQuestion';
+import type { EventTime } from '@/quiz/attempts';
+import { jumpToDraft, toggleDraftFlag } from '@/quiz/drafts';
+import { leaveSession, submitDrafts } from '@/quiz/endSession';
+import { refillQuestions } from '@/quiz/pickQuestions';
+import type { Session } from '@/quiz/session';
+
+import type { Commit } from './appData';
+import type { AppDependencies } from './appDependencies';
+import type { SessionActions, StartOptions } from './appStoreState';
+import { openSession } from './openSession';
+import { createPickContext } from './pickContext';
+import { updateOpenSession, type SessionTransition } from './sessionUpdates';
+
+export function createSessionActions(
+  commit: Commit,
+  { haptics, questionSource }: AppDependencies,
+): SessionActions {
+  function startSession(options: StartOptions): string | null {
+    let sessionId: string | null = null;
+    commit((data, nowMs) => {
+      const result = openSession(data, options, nowMs, questionSource);
+      sessionId = result.sessionId;
+      return result.data;
+    });
+    return sessionId;
+  }
+
+  function updateSession(sessionId: string, transition: SessionTransition): void {
+    commit((data, nowMs) => updateOpenSession(data, sessionId, nowMs, transition));
+  }
+
+  function updateQuestion(
+    sessionId: string,
+    questionIndex: number,
+    applyInput: (session: Session, time: EventTime) => AnswerResult,
+  ): void {
+    commit((data, nowMs) =>
+      updateOpenSession(data, sessionId, nowMs, (previous, time) => {
+        if (previous.questionIndex !== questionIndex) return previous;
+        const { session, isCorrect } = applyInput(previous, time);
+        if (isCorrect !== undefined && data.profile.isVibrationOn) haptics.signalVerdict(isCorrect);
+        const { rhythmStats } = data.progress;
+        return refillQuestions(session, () => createPickContext(questionSource, rhythmStats));
+      }),
+    );
+  }
+
+  return {
+    startSession,
+    answerStrip: (sessionId, questionIndex, chosen) =>
+      updateQuestion(sessionId, questionIndex, (session, time) =>
+        applyStripAnswer(session, chosen, time),
+      ),
+    answerRate: (sessionId, questionIndex, enteredBpm) =>
+      updateQuestion(sessionId, questionIndex, (session, time) =>
+        applyRateAnswer(session, enteredBpm, time),
+      ),
+    answerStep: (sessionId, questionIndex, stepIndex, optionIndex) =>
+      updateQuestion(sessionId, questionIndex, (session, time) =>
+        applyStepAnswer(session, stepIndex, optionIndex, time),
+      ),
+    goToNextQuestion: (sessionId, questionIndex) =>
+      updateQuestion(sessionId, questionIndex, (session, { nowMs }) => ({
+        session: advanceQuestion(session, nowMs),
+      })),
+    toggleFlag: (sessionId, questionIndex) =>
+      updateQuestion(sessionId, questionIndex, (session, { nowMs }) => ({
+        session: toggleDraftFlag(session, nowMs),
+      })),
+    jumpToQuestion: (sessionId, targetIndex) =>
+      updateSession(sessionId, (session, { nowMs }) => jumpToDraft(session, targetIndex, nowMs)),
+    submitExam: (sessionId) => updateSession(sessionId, submitDrafts),
+    quitSession: (sessionId) => updateSession(sessionId, leaveSession),
+  };
+}

@@ -1,0 +1,69 @@
+import { getLocalDate } from '@/calendar/localDate';
+import { awardBadges } from '@/progress/badges';
+import { removeSession, replaceSession } from '@/progress/history';
+import { closeMiss } from '@/progress/misses';
+import { addEarnedDates } from '@/progress/profile';
+import { advanceProgress } from '@/progress/progress';
+import { hasAnswers, type EventTime } from '@/quiz/attempts';
+import { enforceDeadline } from '@/quiz/endSession';
+import type { Session } from '@/quiz/session';
+
+import type { AppData } from './appStoreState';
+
+/** Returns `session` itself to signal that nothing changed. */
+export type SessionTransition = (session: Session, time: EventTime) => Session;
+
+function resolveReviewedMiss(data: AppData, previous: Session, session: Session): AppData {
+  const question = previous.pendingQuestions[0];
+  const isCorrect = session.attempts[previous.attempts.length]?.isCorrect;
+  if (!isCorrect || question?.kind !== 'strip' || !question.reviewedMiss) return data;
+  return closeMiss(data, question.reviewedMiss, 'resolved');
+}
+
+/** Adds what `session` has gained since `previous` to progress, dates and badges. */
+function recordResults(data: AppData, previous: Session, session: Session, nowMs: number): AppData {
+  const newAttempts = session.attempts.slice(previous.attempts.length);
+  if (newAttempts.length === 0 && session.state === 'inProgress') return data;
+  const resolved = resolveReviewedMiss(data, previous, session);
+  const progress = advanceProgress(resolved.progress, session, newAttempts);
+  const profile = session.studyDay ? addEarnedDates(data.profile, [session]) : data.profile;
+  const badges = awardBadges(
+    data.badges,
+    { progress, profile, today: session.studyDay ?? data.today },
+    { earnedAtMs: session.endedAtMs ?? nowMs, sessionId: session.id },
+  );
+  return { ...resolved, progress, profile, badges };
+}
+
+/** Does nothing unless `sessionId` is an open session. */
+export function updateOpenSession(
+  data: AppData,
+  sessionId: string,
+  nowMs: number,
+  transition: SessionTransition,
+): AppData {
+  const previous = data.openSessions.find(({ id }) => id === sessionId);
+  if (!previous) return data;
+  const session = transition(previous, { nowMs, nextSequence: data.progress.nextSequence });
+  if (session === previous) return data;
+
+  const openSessions = data.openSessions
+    .map((openSession) => (openSession === previous ? session : openSession))
+    .filter(({ state }) => state === 'inProgress');
+  if (session.state !== 'inProgress' && !hasAnswers(session)) {
+    const history = removeSession(data.history, sessionId);
+    const discardedSessions = [...data.discardedSessions, session];
+    return { ...data, openSessions, history, discardedSessions };
+  }
+  const history = replaceSession(data.history, session);
+  return recordResults({ ...data, openSessions, history }, previous, session, nowMs);
+}
+
+/** Sets `today` and ends overdue sessions. */
+export function advanceClock(data: AppData, nowMs: number): AppData {
+  const today = getLocalDate(nowMs);
+  return data.openSessions.reduce(
+    (current, { id }) => updateOpenSession(current, id, nowMs, enforceDeadline),
+    today === data.today ? data : { ...data, today },
+  );
+}

@@ -1,0 +1,11 @@
+export const PROFILE_KEY = 'marchout/profile';
+export const BADGES_KEY = 'marchout/badges';
+
+export function getPageKey(pageIndex: number): string {
+  return `marchout/history/${pageIndex}`;
+}
+
+/** Where the text of a malformed document is kept before `key` is started afresh. */
+export function getBackupKey(key: string): string {
+  return `${key}.malformed`;
+}

@@ -1,0 +1,20 @@
+import type { Clock } from '@/state/appDependencies';
+
+export interface ManualClock extends Clock {
+  advanceBy(durationMs: number): void;
+  setNowMs(timestampMs: number): void;
+}
+
+/** Starts by default at local noon on Thursday 7 January 2027. */
+export function createManualClock(startMs = new Date(2027, 0, 7, 12).getTime()): ManualClock {
+  let nowMs = startMs;
+  return {
+    getNowMs: () => nowMs,
+    advanceBy(durationMs) {
+      nowMs += durationMs;
+    },
+    setNowMs(timestampMs) {
+      nowMs = timestampMs;
+    },
+  };
+}

@@ -1,0 +1,123 @@
+import { createAbgSteps } from '@/abg/abgSteps';
+import { createReadingSteps } from '@/ecg/findings/readingSteps';
+import { generateStrip } from '@/ecg/generateStrip';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import type { RhythmId } from '@/ecg/rhythmIds';
+import type { StripKey } from '@/ecg/strip';
+import { getQuestion } from '@/quiz/session';
+import type { StartOptions } from '@/state/appStoreState';
+import { createAppStore } from '@/state/createAppStore';
+import { selectSession } from '@/state/selectors';
+import type { GatedStep } from '@/steps/gatedStep';
+
+import { createStandInDependencies, type StandInDependencies } from './standInDependencies';
+
+const ANSWER_TIME_MS = 2000;
+
+export type StoreDriver = Awaited<ReturnType<typeof launchStore>>;
+
+export function getWrongAnswer(rhythmId: RhythmId) {
+  return getRhythm(rhythmId).lookAlikes[0]!.rhythmId;
+}
+
+export function repeatResult(isCorrect: boolean, count: number): boolean[] {
+  return Array(count).fill(isCorrect);
+}
+
+function getStrip({ rhythmId, seed, durationS }: StripKey) {
+  return generateStrip(rhythmId, seed, durationS);
+}
+
+/** Loads a real store over stand-ins, and plays sessions on it as a learner would. */
+export async function launchStore(overrides: Partial<StandInDependencies> = {}) {
+  const dependencies = createStandInDependencies(overrides);
+  const store = createAppStore(dependencies);
+  const { getState } = store;
+  await getState().loadState();
+
+  function getSession(sessionId: string) {
+    const session = selectSession(getState(), sessionId);
+    if (!session) throw new Error(`No session has the id ${sessionId}`);
+    return session;
+  }
+
+  function startSession(options: StartOptions) {
+    const sessionId = getState().startSession(options);
+    if (sessionId === null) throw new Error(`startSession refused ${JSON.stringify(options)}`);
+    return sessionId;
+  }
+
+  function answerSteps(sessionId: string, steps: readonly GatedStep[], isCorrect: boolean) {
+    const { questionIndex } = getSession(sessionId);
+    steps.forEach(({ correctIndex, options }, stepIndex) => {
+      const optionIndex = isCorrect ? correctIndex : (correctIndex + 1) % options.length;
+      getState().answerStep(sessionId, questionIndex, stepIndex, optionIndex);
+    });
+  }
+
+  /** Answers the current question and stays on its explanation. */
+  function answerQuestion(sessionId: string, isCorrect: boolean) {
+    const session = getSession(sessionId);
+    const question = getQuestion(session, session.questionIndex)!;
+    if (question.kind === 'abg') {
+      answerSteps(sessionId, createAbgSteps(question.abgCase), isCorrect);
+    } else if (question.kind === 'rate') {
+      const enteredBpm = getStrip(question).rateBpm + (isCorrect ? 0 : 55);
+      getState().answerRate(sessionId, session.questionIndex, enteredBpm);
+    } else {
+      if (session.isStepByStep)
+        answerSteps(sessionId, createReadingSteps(getStrip(question)), true);
+      const chosen = isCorrect ? question.rhythmId : getWrongAnswer(question.rhythmId);
+      getState().answerStrip(sessionId, session.questionIndex, chosen);
+    }
+  }
+
+  /** Answers one question for each of `results`, and moves on after each. */
+  function answerQuestions(
+    sessionId: string,
+    results: readonly boolean[],
+    answerTimeMs = ANSWER_TIME_MS,
+  ) {
+    for (const isCorrect of results) {
+      const { questionIndex, mode } = getSession(sessionId);
+      dependencies.clock.advanceBy(answerTimeMs);
+      answerQuestion(sessionId, isCorrect);
+      if (mode === 'mock') getState().jumpToQuestion(sessionId, questionIndex + 1);
+      else getState().goToNextQuestion(sessionId, questionIndex);
+    }
+  }
+
+  /** Submits a Mock Exam, lets a Speed Round time out, and leaves any other open session. */
+  function endSession(sessionId: string) {
+    const { mode, deadlineAtMs } = getSession(sessionId);
+    if (mode === 'mock') getState().submitExam(sessionId);
+    if (mode === 'speed') dependencies.clock.setNowMs(deadlineAtMs!);
+    getState().quitSession(sessionId);
+  }
+
+  function playSession(options: StartOptions, results: readonly boolean[]) {
+    const sessionId = startSession(options);
+    answerQuestions(sessionId, results);
+    endSession(sessionId);
+    return sessionId;
+  }
+
+  return {
+    ...dependencies,
+    dependencies,
+    store,
+    getState,
+    getSession,
+    startSession,
+    answerQuestion,
+    answerQuestions,
+    endSession,
+    playSession,
+  };
+}
+
+/** Waits for the writes of `driver`, then launches a new store over the same stand-ins. */
+export async function relaunchStore(driver: StoreDriver) {
+  await driver.getState().flushWrites();
+  return launchStore(driver.dependencies);
+}
