@@ -11,6 +11,8 @@ export const STRIP_SIZE = {
   markDash: 4,
   markCircleRadius: 17,
   bracketHeight: 7,
+  /** A bracket and the label below it. */
+  bracketRowHeight: 32,
   timeTickWidth: 2,
   timeTickHeight: 15,
   /** The top margin that holds the lead, scale and time labels. */
@@ -22,13 +24,20 @@ export const STRIP_SIZE = {
   caliperRail: 24,
   /** Handles spread to this distance on a short span, so that each has its own touch target. */
   caliperMinBar: 68,
-  readoutHeight: 22,
+  caliperBar: 3,
+  caliperTip: 5,
+  readoutHeight: 24,
+  readoutFont: 12.5,
   heroHeight: 56,
   /** From this width, the overview shares a row with the caliper tools. */
   singleRowMinWidth: 640,
+  /** Below this width, the caliper tools displace the description button. */
+  allToolsMinWidth: 360,
 } as const;
 
-export const STRIP_OPACITY = { band: 0.12, overviewWindow: 0.06 } as const;
+export const STRIP_ZOOM = 2;
+
+export const STRIP_OPACITY = { band: 0.12 } as const;
 
 /** The advance of every JetBrains Mono glyph, as a fraction of the font size. */
 export const FIGURE_ADVANCE_EM = 0.6;

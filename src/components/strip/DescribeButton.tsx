@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { FigureText } from '@/components/controls/FigureText';
+import { GlyphButton } from '@/components/controls/GlyphButton';
+import { ModalSheet } from '@/components/controls/ModalSheet';
+import { STRIP_TEXT } from '@/constants/stripText';
+import { describeStrip } from '@/ecg/findings/explainStrip';
+import type { Strip } from '@/ecg/strip';
+
+import { useStripState } from './useStripState';
+
+interface DescribeButtonProps {
+  readonly strip: Strip;
+}
+
+/** Opens the strip's text alternative, which gives its findings but not its name. */
+export function DescribeButton({ strip }: DescribeButtonProps): ReactElement {
+  const [isOpen, setIsOpen] = useStripState(strip, false);
+  return (
+    <>
+      <GlyphButton
+        icon="reader-outline"
+        color="muted"
+        label={STRIP_TEXT.describe}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ModalSheet isOpen title={STRIP_TEXT.descriptionTitle} onClose={() => setIsOpen(false)}>
+          <FigureText>{describeStrip(strip)}</FigureText>
+        </ModalSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useColors } from '@/design/colorScheme';
+import { PAPER_MAX_FONT_SCALE, STRIP_SIZE } from '@/design/stripMetrics';
+import type { Drawing } from '@/drawing/drawingContext';
+import { drawMark } from '@/drawing/drawMark';
+import { drawPaper } from '@/drawing/drawPaper';
+import { layOutMarks } from '@/drawing/markLayout';
+import type { PaperGeometry } from '@/drawing/paperGeometry';
+import type { Strip } from '@/ecg/strip';
+import type { StripMark } from '@/ecg/stripMark';
+
+import { TiledCanvas } from './canvas/TiledCanvas';
+import { MarkLabels } from './MarkLabels';
+import { PaperLegend } from './PaperLegend';
+import { ScrollLayer } from './scroll/ScrollLayer';
+import type { Viewport } from './scroll/viewport';
+
+interface StripPaperProps {
+  readonly strip: Strip;
+  readonly marks?: readonly StripMark[];
+  readonly geometry: PaperGeometry;
+  readonly viewport: Viewport;
+}
+
+/** The full length of the paper, with its trace, legend and marks. */
+export const StripPaper = memo(function StripPaper(props: StripPaperProps): ReactElement {
+  const { strip, marks, geometry, viewport } = props;
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const fontSize = STRIP_SIZE.labelFont * Math.min(fontScale, PAPER_MAX_FONT_SCALE);
+  const layout = useMemo(
+    () => layOutMarks(marks ?? [], strip, geometry, fontSize),
+    [marks, strip, geometry, fontSize],
+  );
+  const draw = useCallback<Drawing>(
+    (context) => {
+      drawPaper(context, strip, geometry, colors);
+      for (const shape of layout.shapes) drawMark(context, shape, colors.measurement);
+    },
+    [strip, geometry, colors, layout],
+  );
+  return (
+    <ScrollLayer viewport={viewport}>
+      <TiledCanvas draw={draw} geometry={geometry} />
+      <PaperLegend strip={strip} geometry={geometry} />
+      <MarkLabels layout={layout} />
+    </ScrollLayer>
+  );
+});

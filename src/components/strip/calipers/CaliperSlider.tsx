@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+
+import { CALIPER_TEXT, STRIP_TEXT } from '@/constants/stripText';
+import { CORNER, SIZE } from '@/design/metrics';
+
+import { getScrollX, type Viewport } from '../scroll/viewport';
+import { getSliderProps } from '../sliderProps';
+import { getHandleX } from './caliperHitTest';
+import { formatReading, getPartTimeMs, type CaliperPart } from './caliperSpan';
+import type { Calipers } from './useCalipers';
+
+interface CaliperSliderProps {
+  readonly part: CaliperPart;
+  readonly calipers: Calipers;
+  readonly viewport: Viewport;
+  readonly isRateHidden: boolean;
+}
+
+/**
+ * The keyboard and screen reader target of one part. It stays inside the viewport, because TalkBack
+ * skips a clipped view and a browser scrolls the clipping element to show one.
+ */
+export function CaliperSlider(props: CaliperSliderProps): ReactElement {
+  const { part, calipers, viewport, isRateHidden } = props;
+  const { liveSpan, settledSpan, nudgePart } = calipers;
+  const position = useAnimatedStyle(() => {
+    const centerX = getHandleX(liveSpan.get(), part, viewport.ptPerMs) - getScrollX(viewport);
+    const x = clamp(centerX - SIZE.touchTarget / 2, 0, viewport.width - SIZE.touchTarget);
+    return { transform: [{ translateX: x }] };
+  });
+  const timeMs = getPartTimeMs(settledSpan, part);
+  const reading = formatReading({ ...settledSpan, activePart: part }, isRateHidden);
+  const sliderProps = getSliderProps({
+    label: CALIPER_TEXT.parts[part],
+    value: timeMs,
+    maxValue: viewport.durationMs,
+    valueText: STRIP_TEXT.caliperValue(reading, timeMs / 1000),
+    onStep: (stepCount) => nudgePart(stepCount, part),
+  });
+  return <Animated.View {...sliderProps} style={[styles.slider, position]} />;
+}
+
+const styles = StyleSheet.create({
+  slider: {
+    position: 'absolute',
+    bottom: 0,
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
+    borderRadius: CORNER.label,
+  },
+});

@@ -1,0 +1,33 @@
+import { PAPER_GAIN_MM_PER_MV, PAPER_SPEED_MM_PER_S } from '@/ecg/paperScale';
+
+export const STRIP_TEXT = {
+  paper: (durationS: number) => `ECG strip, lead II, ${durationS} seconds`,
+  legend: `Lead II · ${PAPER_SPEED_MM_PER_S} mm/s · ${PAPER_GAIN_MM_PER_MV} mm/mV`,
+  timeTick: (timeS: number) => `${timeS} s`,
+  overview: 'Position on the strip',
+  visibleRange: (fromS: number, toS: number) => `${fromS.toFixed(1)} to ${toS.toFixed(1)} seconds`,
+  zoomLevel: (zoom: number) => `${zoom}×`,
+  zoom: (zoom: number) => `Zoom ${zoom}×`,
+  caliperValue: (reading: string, timeS: number) => `${reading}, at ${timeS.toFixed(2)} seconds`,
+  describe: 'Describe this strip',
+  descriptionTitle: 'This strip in words',
+  loading: 'Loading the strip…',
+  loadFailed: 'The strip could not be drawn. Check your connection, then reload.',
+  reload: 'Reload',
+} as const;
+
+/** Strings only, because the readout is formatted on the UI thread. */
+export const CALIPER_TEXT = {
+  toggle: 'Calipers',
+  march: 'March',
+  hint: 'Drag across the strip to measure',
+  readout: 'Caliper reading',
+  separator: ' · ',
+  milliseconds: 'ms',
+  smallBox: 'small box',
+  smallBoxes: 'small boxes',
+  beatsPerMinute: 'bpm',
+  parts: { leftLeg: 'Left caliper leg', bar: 'Caliper bar', rightLeg: 'Right caliper leg' },
+  nudgeLeft: 'Nudge left',
+  nudgeRight: 'Nudge right',
+} as const;

@@ -1,0 +1,69 @@
+import type { SkRect, SkSize } from '@shopify/react-native-skia';
+
+import { SPACE } from '@/design/metrics';
+import { FIGURE_ADVANCE_EM, STRIP_SIZE } from '@/design/stripMetrics';
+import type { StripMark } from '@/ecg/stripMark';
+
+import { positionLabel, type LabelRequest } from './labelPlacement';
+import { createMarkShapes, type MarkShape } from './markShapes';
+import type { PaperGeometry } from './paperGeometry';
+import type { Signal } from './projection';
+
+export interface MarkLabel {
+  readonly text: string;
+  readonly rect: SkRect;
+  readonly isFilled: boolean;
+}
+
+export interface MarkLayout {
+  readonly shapes: readonly MarkShape[];
+  readonly labels: readonly MarkLabel[];
+  readonly fontSize: number;
+}
+
+function measureLabel({ kind, text }: StripMark, fontSize: number): SkSize {
+  const padding = kind === 'caption' ? SPACE.xxs : SPACE.sm;
+  return {
+    width: Math.ceil(text.length * fontSize * FIGURE_ADVANCE_EM) + padding,
+    height: Math.ceil(fontSize) + SPACE.xs,
+  };
+}
+
+function createLabelRequest({ mark, rect }: MarkShape, fontSize: number): LabelRequest {
+  const label = { ...measureLabel(mark, fontSize), centerX: rect.x + rect.width / 2 };
+  switch (mark.kind) {
+    case 'caption':
+      return { ...label, direction: 'up', preferredY: rect.y - label.height - SPACE.xs };
+    case 'band':
+      return { ...label, direction: 'down', preferredY: STRIP_SIZE.legendHeight + SPACE.xs };
+    case 'circle':
+    case 'bracket':
+      return { ...label, direction: 'down', preferredY: rect.y + rect.height + SPACE.xs };
+  }
+}
+
+/** Positions marks on the paper. Labels stay on it and never overlap; earlier marks choose first. */
+export function layOutMarks(
+  marks: readonly StripMark[],
+  signal: Signal,
+  geometry: PaperGeometry,
+  fontSize: number,
+): MarkLayout {
+  const shapes = createMarkShapes(marks, signal, geometry);
+  const occupiedRects = shapes
+    .filter(({ mark }) => mark.kind === 'bracket')
+    .map(({ rect }) => rect);
+  const labels: MarkLabel[] = [];
+  for (const shape of shapes.filter(({ mark }) => mark.text !== '')) {
+    const rect = positionLabel(
+      createLabelRequest(shape, fontSize),
+      occupiedRects,
+      signal,
+      geometry,
+    );
+    if (!rect) continue;
+    occupiedRects.push(rect);
+    labels.push({ rect, text: shape.mark.text, isFilled: shape.mark.kind !== 'caption' });
+  }
+  return { shapes, labels, fontSize };
+}
