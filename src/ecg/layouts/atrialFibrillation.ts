@@ -16,6 +16,7 @@ const WAVE_RANGES: FibrillationRanges = {
   frequencyHz: [5.2, 7.6],
   fineProbability: 0.6,
   peakToPeakMv: { fine: [0.05, 0.07], coarse: [0.1, 0.15] },
+  minPeakToPeakMv: 0.04,
 };
 
 function isPlainlyIrregular(complexes: readonly VentricularEvent[]): boolean {

@@ -2,9 +2,10 @@ import { sampleFibrillation, type FibrillationRanges } from '@/ecg/timing/fibril
 import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
 
 const WAVE_RANGES: FibrillationRanges = {
-  frequencyHz: [3.8, 6.2],
+  frequencyHz: [3.6, 6],
   fineProbability: 0.2,
-  peakToPeakMv: { fine: [0.28, 0.32], coarse: [0.65, 1.7] },
+  peakToPeakMv: { fine: [0.23, 0.27], coarse: [0.65, 1.7] },
+  minPeakToPeakMv: 0.24,
 };
 
 export function layOutVentricularFibrillation({ random }: LayoutContext): RhythmLayout {

@@ -7,6 +7,7 @@ export interface FibrillationRanges {
   readonly frequencyHz: Range;
   readonly fineProbability: number;
   readonly peakToPeakMv: Record<Fibrillation['size'], Range>;
+  readonly minPeakToPeakMv: number;
 }
 
 export function sampleFibrillation(random: Random, ranges: FibrillationRanges): Fibrillation {
@@ -15,5 +16,6 @@ export function sampleFibrillation(random: Random, ranges: FibrillationRanges): 
     size,
     frequencyHz: sampleRange(random, ranges.frequencyHz),
     peakToPeakMv: sampleRange(random, ranges.peakToPeakMv[size]),
+    minPeakToPeakMv: ranges.minPeakToPeakMv,
   };
 }

@@ -14,7 +14,10 @@ export interface VentricularEvent {
 export interface Fibrillation {
   readonly size: 'fine' | 'coarse';
   readonly frequencyHz: number;
+  /** Over a typical second. */
   readonly peakToPeakMv: number;
+  /** Over the quietest second. */
+  readonly minPeakToPeakMv: number;
 }
 
 /** The events of one strip in time order. They overrun both edges, as a real recording does. */

@@ -19,15 +19,15 @@ const GAIN_JITTER = 0.08;
 
 /** A P wave of unit height, then the shallow opposite wave of atrial repolarization. */
 function samplePShape(random: Random): WaveShape {
-  const peak = sampleUniform(random, 0.44, 0.6);
-  const flankLevel = sampleUniform(random, 0.24, 0.5);
-  const repolarizationLevel = -sampleUniform(random, 0.08, 0.42);
+  const peak = sampleUniform(random, 0.42, 0.62);
+  const flankLevel = sampleUniform(random, 0.26, 0.5);
+  const repolarizationLevel = -sampleUniform(random, 0.05, 0.5);
   return [
     [0, 0],
     [0.14, flankLevel],
-    [peak - 0.16, flankLevel + sampleUniform(random, 0.3, 0.48)],
+    [peak - 0.13, flankLevel + sampleUniform(random, 0.16, 0.48)],
     [peak, 1],
-    [peak + 0.12, flankLevel + sampleUniform(random, 0.3, 0.48)],
+    [peak + 0.1, flankLevel + sampleUniform(random, 0.16, 0.48)],
     [0.85, flankLevel],
     [1, repolarizationLevel * 0.35],
     [1.7, repolarizationLevel],

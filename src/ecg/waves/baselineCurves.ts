@@ -1,3 +1,4 @@
+import type { LayoutContext } from '@/ecg/timing/layout';
 import { sampleJitter, sampleQuantiles, type Quantiles } from '@/ecg/timing/range';
 import type { Random } from '@/random/mulberry32';
 import { sampleUniform } from '@/random/sampling';
@@ -10,7 +11,7 @@ interface BaselineArtifact {
 }
 
 const WANDER: BaselineArtifact = {
-  limitMv: [0.01, 0.028, 0.048, 0.08, 0.15],
+  limitMv: [0.01, 0.026, 0.04, 0.056, 0.08, 0.11, 0.2],
   bands: [
     { spacingMs: 1400, gain: 1 },
     { spacingMs: 420, gain: 0.36 },
@@ -24,6 +25,7 @@ const RIPPLE: BaselineArtifact = {
     { spacingMs: 24, gain: 0.8 },
   ],
 };
+const FLAT_LINE = { spacingMs: 400, noiseLimitMv: 0.005, driftLimitMv: 0.015 };
 
 /** A smooth random curve between -limitMv and limitMv, with knots about `spacingMs` apart. */
 export function sampleNoiseCurve(
@@ -48,4 +50,13 @@ export function sampleBaselineCurves(random: Random, durationMs: number): Curve[
       sampleNoiseCurve(random, spacingMs, gain * limitMv, durationMs),
     );
   });
+}
+
+/** Follows ventilation, since a ruler-flat line suggests a loose lead rather than asystole. */
+export function sampleFlatLineCurve({ random, durationMs, breathing }: LayoutContext): Curve {
+  const { spacingMs, noiseLimitMv, driftLimitMv } = FLAT_LINE;
+  return sampleNoiseCurve(random, spacingMs, noiseLimitMv, durationMs).map(({ timeMs, mv }) => ({
+    timeMs,
+    mv: mv + driftLimitMv * breathing(timeMs),
+  }));
 }

@@ -1,0 +1,55 @@
+import type { Fibrillation } from '@/ecg/timing/layout';
+import type { Random } from '@/random/mulberry32';
+
+import { sampleNoiseCurve } from './baselineCurves';
+import { addCurve, SAMPLE_PERIOD_MS, SAMPLE_RATE_HZ } from './curve';
+import { sampleOscillation } from './oscillation';
+import { getVoltageRange } from './voltageRange';
+
+/** Wavefronts at unrelated frequencies interfere, so their sum never repeats. */
+const WAVEFRONTS = [
+  { frequencyRatio: 1, gain: 0.54 },
+  { frequencyRatio: 0.74, gain: 0.28 },
+  { frequencyRatio: 1.7, gain: 0.25 },
+];
+/** A slow swell and fine notches. */
+const NOISE_BANDS = [
+  { spacingMs: 190, gain: 0.17 },
+  { spacingMs: 22, gain: 0.065 },
+];
+/** Any second of the strip contains a whole block. */
+const BLOCK_SAMPLE_COUNT = SAMPLE_RATE_HZ / 2;
+
+/** Wavefronts can cancel for a while, and in fine VF that would look like asystole. */
+function amplifyQuietBlocks(samples: Float32Array, minPeakToPeakMv: number): void {
+  const blocks = Array.from({ length: samples.length / BLOCK_SAMPLE_COUNT }, (_, index) =>
+    samples.subarray(index * BLOCK_SAMPLE_COUNT, (index + 1) * BLOCK_SAMPLE_COUNT),
+  );
+  const gains = blocks.map(getVoltageRange).map(([min, max]) => minPeakToPeakMv / (max - min));
+  const getBoundaryGain = (index: number): number =>
+    Math.max(1, gains[index - 1] ?? 1, gains[index] ?? 1);
+  blocks.forEach((block, blockIndex) => {
+    const startGain = getBoundaryGain(blockIndex);
+    const gainStep = (getBoundaryGain(blockIndex + 1) - startGain) / block.length;
+    for (let index = 0; index < block.length; index += 1) {
+      (block[index] as number) *= startGain + index * gainStep;
+    }
+  });
+}
+
+export function renderFibrillation(
+  random: Random,
+  { frequencyHz, peakToPeakMv, minPeakToPeakMv }: Fibrillation,
+  durationMs: number,
+): Float32Array {
+  const samples = new Float32Array(durationMs / SAMPLE_PERIOD_MS);
+  for (const { frequencyRatio, gain } of WAVEFRONTS) {
+    const wavefrontHz = frequencyHz * frequencyRatio;
+    addCurve(samples, sampleOscillation(random, wavefrontHz, peakToPeakMv * gain, durationMs));
+  }
+  for (const { spacingMs, gain } of NOISE_BANDS) {
+    addCurve(samples, sampleNoiseCurve(random, spacingMs, peakToPeakMv * gain, durationMs));
+  }
+  amplifyQuietBlocks(samples, minPeakToPeakMv);
+  return samples;
+}
