@@ -4,7 +4,13 @@ import type { StripMark, StripMarkup } from '@/ecg/stripMark';
 
 import type { FindingKind } from './findingKinds';
 import { markPr, markQrs, markRate, markRegularity } from './intervalMarks';
-import { findMinimum, findWholeGroup, getBlockedPWaves, getPrematureBeats } from './measurements';
+import {
+  findMinimum,
+  findWholeGroup,
+  getBlockedPWaves,
+  getPrematureBeats,
+  getRrIntervals,
+} from './measurements';
 import { markPWaves } from './pWaveMarks';
 
 /** The stretch that the narrowest phone shows before any scrolling. */
@@ -39,7 +45,10 @@ function findFocusMs(strip: Strip): number {
   if (getBlockedPWaves(strip).length > 0) {
     return findWholeGroup(strip).blockedPWave.onsetMs + BLOCKED_P_FOCUS_OFFSET_MS;
   }
-  return getPrematureBeats(strip)[0]?.peakMs ?? OPENING_FOCUS_MS;
+  const [prematureBeat] = getPrematureBeats(strip);
+  if (prematureBeat) return prematureBeat.peakMs;
+  const [{ fromMs, toMs } = OPENING_VIEW] = getRrIntervals(strip);
+  return Math.max(OPENING_FOCUS_MS, (fromMs + toMs) / 2);
 }
 
 /** The underlying beat nearest the focus. It carries the marks that every beat could have. */

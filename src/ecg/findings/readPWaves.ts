@@ -10,7 +10,7 @@ import {
 import { describePToQrsGaps } from './readPr';
 import { classifyQrs } from './readQrs';
 
-export function classifyPWaves(strip: Strip): Findings['pWaves'] {
+function classifyPWaves(strip: Strip): Findings['pWaves'] {
   const { pWaves, flutterWaves, fibrillation, beats } = strip;
   if (flutterWaves.length > 0) return 'flutter';
   if (pWaves.length === 0) return fibrillation && beats.length > 0 ? 'fibrillatory' : 'absent';

@@ -16,7 +16,8 @@ export const atrialFibrillation: RhythmDef = {
   criteria: {
     rate: { ...UNDERLYING_RATE, summary: 'Any, often fast' },
     regularity: {
-      allowed: ['irregular'],
+      // Early beats and pauses occur in AF too, so there it takes P waves to rule it out.
+      allowed: ['irregular', 'earlyBeats', 'pauses'],
       summary: 'Irregularly irregular',
       clause: 'the beats are irregular, with no pattern',
     },
@@ -24,13 +25,13 @@ export const atrialFibrillation: RhythmDef = {
       // Fine fibrillatory waves can be invisible, so a quiet baseline does not rule AF out.
       allowed: ['fibrillatory', 'absent'],
       summary: 'None; the baseline quivers',
-      clause: 'the baseline quivers and no atrial wave repeats',
+      clause: 'there are no P waves, only a quivering baseline',
     },
     pr: NO_PR,
     qrs: USUALLY_NARROW_QRS,
   },
   decidingFindings: ['pWaves', 'regularity'],
-  ruleOutOrder: ['pWaves', 'regularity'],
+  ruleOutOrder: ['regularity', 'pWaves'],
   explain: (strip) => {
     const { shortestMs, longestMs } = getRrRangeMs(strip);
     return `The R-R jumps between ${shortestMs} and ${longestMs} ms with no pattern, and a quivering baseline has replaced the P waves.`;

@@ -30,7 +30,7 @@ export const junctional: RhythmDef = {
   decidingFindings: ['pWaves'],
   ruleOutOrder: ['regularity', 'pWaves', 'rate'],
   explain: ({ rateBpm, pWaves }) =>
-    `Narrow complexes come regularly at ${rateBpm} bpm, the junction’s own pace, and ${pWaves.length > 0 ? 'the P waves are upside down' : 'no P wave leads them'}.`,
+    `Narrow complexes come regularly at ${rateBpm} bpm, the junction’s own pace, and ${pWaves.length > 0 ? 'the P waves are upside down' : 'no P wave can be seen'}.`,
   lookAlikes: [
     {
       rhythmId: 'sinusBradycardia',

@@ -20,7 +20,7 @@ export const normalSinus: RhythmDef = {
     qrs: NARROW_QRS,
   },
   decidingFindings: ['pWaves', 'pr'],
-  ruleOutOrder: ['regularity', 'rate', 'pWaves', 'pr'],
+  ruleOutOrder: ['regularity', 'pWaves', 'rate', 'pr'],
   explain: ({ rateBpm, prMs }) =>
     `An upright P wave leads every narrow QRS, the PR is a normal ${prMs} ms, and the beats are regular at ${rateBpm} bpm.`,
   lookAlikes: [
