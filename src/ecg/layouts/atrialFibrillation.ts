@@ -1,26 +1,38 @@
-import { createComplex, getCountedBeats, sampleComplexTiming } from '@/ecg/timing/complexes';
-import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
-import { getDifferences, getSpread } from '@/ecg/timing/intervals';
-import type { LayoutContext, RhythmLayout, VentricularEvent } from '@/ecg/timing/layout';
+import type { Beat } from '@/ecg/strip';
+import {
+  createComplex,
+  getBeatsUntil,
+  getCountedBeats,
+  sampleComplexTiming,
+} from '@/ecg/timing/complexes';
 import { sampleFibrillation, type FibrillationRanges } from '@/ecg/timing/fibrillation';
-import { sampleRange, type Range } from '@/ecg/timing/range';
+import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
+import {
+  getDifferences,
+  getMeanRateBpm,
+  getRrIntervalsMs,
+  getSpread,
+} from '@/ecg/timing/intervals';
+import type { LayoutContext, RhythmLayout, VentricularEvent } from '@/ecg/timing/layout';
+import { sampleQuantiles, type Quantiles, type Range } from '@/ecg/timing/range';
 
 const MEAN_RATE_BPM: Range = [70, 140];
-const RR_DEVIATION_FRACTION: Range = [0.26, 0.42];
-const MIN_RR_MS = 300;
-const MIN_RR_SPREAD_MS = 160;
-const VISIBLE_RR_CHANGE_MS = 60;
+/** Skewed, because the AV node limits how short an interval can be but not how long. */
+const RR_FRACTION_OF_MEAN: Quantiles = [0.68, 0.8, 0.96, 1.16, 1.48];
+const MIN_RR_MS = 305;
+const MIN_RR_SPREAD_MS = 240;
+const VISIBLE_RR_CHANGE_MS = 80;
 /** T waves are flatter in real AF, which also leaves the fibrillatory waves in view. */
-const T_WAVE_GAIN = 0.6;
+const T_WAVE_GAIN = 0.7;
 const WAVE_RANGES: FibrillationRanges = {
-  frequencyHz: [5.2, 7.6],
+  frequencyHz: [5.4, 7.8],
   fineProbability: 0.6,
   peakToPeakMv: { fine: [0.05, 0.07], coarse: [0.1, 0.15] },
   minPeakToPeakMv: 0.04,
 };
 
-function isPlainlyIrregular(complexes: readonly VentricularEvent[]): boolean {
-  const rrMs = getDifferences(getCountedBeats(complexes).map(({ peakMs }) => peakMs));
+function isPlainlyIrregular(beats: readonly Beat[]): boolean {
+  const rrMs = getRrIntervalsMs(beats);
   const changesMs = getDifferences(rrMs);
   const visibleChanges = changesMs.filter((changeMs) => Math.abs(changeMs) >= VISIBLE_RR_CHANGE_MS);
   return getSpread(rrMs) >= MIN_RR_SPREAD_MS && visibleChanges.length * 2 >= changesMs.length;
@@ -31,21 +43,22 @@ export function layOutAtrialFibrillation({
   durationMs,
 }: LayoutContext): RhythmLayout | null {
   const cycleMs = sampleCycleMs(random, MEAN_RATE_BPM);
-  const deviationMs = cycleMs * sampleRange(random, RR_DEVIATION_FRACTION);
-  const shortestRrMs = Math.max(MIN_RR_MS, cycleMs - deviationMs);
+  const getRrMs = (fraction: number): number => Math.max(MIN_RR_MS, fraction * cycleMs);
   const timing = sampleComplexTiming(random, {
     origin: 'supraventricular',
     morphology: 'narrow',
     cycleMs,
-    maxQtMs: shortestRrMs,
+    maxQtMs: getRrMs(RR_FRACTION_OF_MEAN[0]),
   });
   const complexes: VentricularEvent[] = [];
   let onsetMs = -cycleMs * (1 + random());
-  while (onsetMs < durationMs) {
+  while (onsetMs < durationMs + cycleMs) {
     complexes.push(createComplex(timing, onsetMs));
-    onsetMs += sampleRange(random, [shortestRrMs, cycleMs + deviationMs]);
+    onsetMs += getRrMs(sampleQuantiles(random, RR_FRACTION_OF_MEAN));
   }
-  if (!isPlainlyIrregular(complexes)) return null;
+  const rateBpm = getMeanRateBpm(getRrIntervalsMs(getBeatsUntil(complexes, durationMs)));
+  if (rateBpm < MEAN_RATE_BPM[0] || rateBpm > MEAN_RATE_BPM[1]) return null;
+  if (!isPlainlyIrregular(getCountedBeats(complexes))) return null;
   const fibrillation = sampleFibrillation(random, WAVE_RANGES);
   return { complexes, pWaves: [], fibrillation, tWaveGain: T_WAVE_GAIN };
 }

@@ -7,7 +7,7 @@ import { sampleItem } from '@/random/sampling';
 const ATRIAL_RATE_BPM: Range = [280, 320];
 const CONDUCTION_RATIOS = [2, 3, 4];
 /** Starts the QRS just after a crest, so that its onset and both teeth show at 2:1. */
-const QRS_ONSET_FRACTION_OF_WAVE: Range = [0.86, 0.94];
+const QRS_ONSET_FRACTION_OF_WAVE: Range = [0.84, 0.9];
 const CONDUCTION_JITTER_MS = 3;
 /** A full-sized T wave would hide a tooth. */
 const T_WAVE_GAIN = 0.25;

@@ -11,6 +11,8 @@ const ESCAPE_PACEMAKERS = [
   { origin: 'junctional', morphology: 'narrow', rateBpm: [42, 50] },
   { origin: 'ventricular', morphology: 'ectopic', rateBpm: [32, 38] },
 ] as const;
+/** A P wave that rides on a steep T wave would barely deform it. */
+const T_WAVE_GAIN = 0.75;
 
 /** Near a whole-number ratio, P waves keep their distance from the QRS and look conducted. */
 function canImitateConduction(rateRatio: number): boolean {
@@ -37,6 +39,7 @@ export function layOutCompleteHeartBlock(context: LayoutContext): RhythmLayout |
   const layout = {
     pWaves: sampleSinusPWaves(context, sinusNode, () => 'dissociated'),
     complexes: sampleImpulseTimes(context, escape).map((onsetMs) => createComplex(timing, onsetMs)),
+    tWaveGain: T_WAVE_GAIN,
   };
   return hasWanderingPToQrsDistance(layout) ? layout : null;
 }

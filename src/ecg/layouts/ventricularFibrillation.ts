@@ -4,7 +4,7 @@ import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
 const WAVE_RANGES: FibrillationRanges = {
   frequencyHz: [3.6, 6],
   fineProbability: 0.2,
-  peakToPeakMv: { fine: [0.23, 0.27], coarse: [0.65, 1.7] },
+  peakToPeakMv: { fine: [0.23, 0.27], coarse: [0.7, 1.9] },
   minPeakToPeakMv: 0.24,
 };
 

@@ -1,17 +1,10 @@
-import { MS_PER_MINUTE } from '@/ecg/paperScale';
 import type { Strip, StripKey, WaveSpan } from '@/ecg/strip';
 
 import { getBeatsUntil } from './complexes';
-import { getDifferences } from './intervals';
+import { getDifferences, getMeanRateBpm, getRrIntervalsMs } from './intervals';
 import type { RhythmLayout } from './layout';
 
 type LayoutSummary = Omit<Strip, keyof StripKey | 'sampleRateHz' | 'samples'>;
-
-function getMeanRateBpm(intervalsMs: readonly number[]): number {
-  if (intervalsMs.length === 0) return 0;
-  const totalMs = intervalsMs.reduce((sumMs, intervalMs) => sumMs + intervalMs);
-  return Math.round((MS_PER_MINUTE * intervalsMs.length) / totalMs);
-}
 
 function getWavesOnStrip<Wave extends WaveSpan>(
   waves: readonly Wave[],
@@ -28,7 +21,7 @@ export function summarizeLayout(layout: RhythmLayout, durationMs: number): Layou
   const beats = getBeatsUntil(layout.complexes, durationMs);
   const pWaves = getWavesOnStrip(layout.pWaves, durationMs);
   const flutterWaves = getWavesOnStrip(layout.flutterWaves ?? [], durationMs);
-  const rrMs = getDifferences(beats.map(({ peakMs }) => peakMs));
+  const rrMs = getRrIntervalsMs(beats);
   const prsMs = beats.map(({ prMs }) => prMs).filter((prMs) => prMs !== null);
   const qrs = beats.find(({ origin }) => origin !== 'premature')?.qrs;
   const hasOwnAtrialRate =

@@ -13,6 +13,8 @@ import type { Curve } from './curve';
 import { sampleWave, type WaveShape } from './waveShape';
 
 const UPRIGHT_P_MV: Quantiles = [0.095, 0.105, 0.12, 0.145, 0.2];
+/** Without a QRS after it to show where to look, a P wave has to be taller to be found. */
+const NONCONDUCTED_P_MV: Quantiles = [0.13, 0.15, 0.2];
 const INVERTED_P_MV: Range = [-0.2, -0.13];
 const FLUTTER_PEAK_TO_PEAK_MV: Range = [0.19, 0.32];
 const GAIN_JITTER = 0.08;
@@ -25,9 +27,9 @@ function samplePShape(random: Random): WaveShape {
   return [
     [0, 0],
     [0.14, flankLevel],
-    [peak - 0.13, flankLevel + sampleUniform(random, 0.16, 0.48)],
+    [peak - 0.13, flankLevel + sampleUniform(random, 0.24, 0.48)],
     [peak, 1],
-    [peak + 0.1, flankLevel + sampleUniform(random, 0.16, 0.48)],
+    [peak + 0.1, flankLevel + sampleUniform(random, 0.24, 0.48)],
     [0.85, flankLevel],
     [1, repolarizationLevel * 0.35],
     [1.7, repolarizationLevel],
@@ -47,8 +49,9 @@ function sampleAtrialWave(
 
 export function samplePWaveCurves(random: Random, pWaves: readonly PWave[]): Curve[] {
   const shape = samplePShape(random);
+  const areAllConducted = pWaves.every(({ conduction }) => conduction === 'conducted');
   const heightMv = {
-    upright: sampleQuantiles(random, UPRIGHT_P_MV),
+    upright: sampleQuantiles(random, areAllConducted ? UPRIGHT_P_MV : NONCONDUCTED_P_MV),
     inverted: sampleRange(random, INVERTED_P_MV),
   };
   return pWaves.map((pWave) => sampleAtrialWave(random, shape, pWave, heightMv[pWave.polarity]));

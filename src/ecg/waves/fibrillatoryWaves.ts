@@ -1,4 +1,5 @@
 import type { Fibrillation } from '@/ecg/timing/layout';
+import { sampleRange, type Range } from '@/ecg/timing/range';
 import type { Random } from '@/random/mulberry32';
 
 import { sampleNoiseCurve } from './baselineCurves';
@@ -17,17 +18,22 @@ const NOISE_BANDS = [
   { spacingMs: 190, gain: 0.17 },
   { spacingMs: 22, gain: 0.065 },
 ];
+const ENVELOPE_GAIN: Range = [0.45, 1.2];
 /** Any second of the strip contains a whole block. */
 const BLOCK_SAMPLE_COUNT = SAMPLE_RATE_HZ / 2;
 
-/** Wavefronts can cancel for a while, and in fine VF that would look like asystole. */
-function amplifyQuietBlocks(samples: Float32Array, minPeakToPeakMv: number): void {
+/** Makes the waves wax and wane, but never below minPeakToPeakMv, where VF resembles asystole. */
+function applyEnvelope(samples: Float32Array, random: Random, minPeakToPeakMv: number): void {
   const blocks = Array.from({ length: samples.length / BLOCK_SAMPLE_COUNT }, (_, index) =>
     samples.subarray(index * BLOCK_SAMPLE_COUNT, (index + 1) * BLOCK_SAMPLE_COUNT),
   );
-  const gains = blocks.map(getVoltageRange).map(([min, max]) => minPeakToPeakMv / (max - min));
+  const gains = blocks
+    .map(getVoltageRange)
+    .map(([min, max]) =>
+      Math.max(sampleRange(random, ENVELOPE_GAIN), minPeakToPeakMv / (max - min)),
+    );
   const getBoundaryGain = (index: number): number =>
-    Math.max(1, gains[index - 1] ?? 1, gains[index] ?? 1);
+    Math.max(gains[index - 1] ?? 0, gains[index] ?? 0);
   blocks.forEach((block, blockIndex) => {
     const startGain = getBoundaryGain(blockIndex);
     const gainStep = (getBoundaryGain(blockIndex + 1) - startGain) / block.length;
@@ -50,6 +56,6 @@ export function renderFibrillation(
   for (const { spacingMs, gain } of NOISE_BANDS) {
     addCurve(samples, sampleNoiseCurve(random, spacingMs, peakToPeakMv * gain, durationMs));
   }
-  amplifyQuietBlocks(samples, minPeakToPeakMv);
+  applyEnvelope(samples, random, minPeakToPeakMv);
   return samples;
 }
