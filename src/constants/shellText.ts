@@ -5,7 +5,14 @@ export const SHELL_TEXT = {
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',
+  retry: 'Try again',
   goToPractice: 'Go to Practice',
+  saveWarnings: {
+    writeFailing:
+      'Progress is not being saved. Free some storage, and it will save at your next answer.',
+    notSaving:
+      'Progress is not being saved, because your history could not be read. Restart or update the app.',
+  },
   notFound: {
     title: 'Nothing here',
     message: 'This link is wrong, or what it pointed to has been deleted.',

@@ -13,16 +13,18 @@ export const SIZE = {
   meter: 5,
   tabBar: 62,
   tabBarMaxWidth: 460,
+  shortWindowHeight: 480,
+  tallWindowHeight: 800,
+  wideWindowWidth: 620,
   contentMaxWidth: 720,
   stripMaxWidth: 1050,
   dialogMaxWidth: 400,
   tileMinWidth: 136,
-  tileMinHeight: 102,
   answerMinWidth: 92,
 } as const;
 
-export const ICON_SIZE = { sm: 16, md: 20, lg: 24, xl: 40 } as const;
+export const ICON_SIZE = { xs: 12, sm: 16, md: 20, lg: 24, xl: 40 } as const;
 
-export const OPACITY = { pressed: 0.7, disabled: 0.45 } as const;
+export const OPACITY = { pressed: 0.7, disabled: 0.45, flash: 0.25 } as const;
 
 export const DURATION_MS = { fast: 200, slow: 350, doubleTap: 250 } as const;

@@ -5,7 +5,7 @@ import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE, SPACE } from '@/design/metrics';
 
 import { Touchable, type TouchableProps } from './Touchable';
-import { Typography } from './Typography';
+import { FigureText } from './FigureText';
 
 interface OptionButtonProps extends Omit<TouchableProps, 'children'> {
   readonly label: string;
@@ -37,13 +37,13 @@ export function OptionButton({
         style,
       ]}
     >
-      <Typography
+      <FigureText
         variant={isCompact ? 'label' : 'button'}
         color={isSelected ? 'page' : 'text'}
         style={styles.label}
       >
         {label}
-      </Typography>
+      </FigureText>
     </Touchable>
   );
 }

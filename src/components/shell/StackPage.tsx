@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { FocusTarget } from '@/components/controls/FocusTarget';
-import { SPACE } from '@/design/metrics';
 
 import { BackBar } from './BackBar';
-import { useBottomMargin, useContentMargin } from './contentLayout';
 import { Headline, type HeadlineProps } from './Headline';
 import { PageFooter } from './PageFooter';
+import { PageScrollView } from './PageScrollView';
 import { PageSurface } from './PageSurface';
 
 interface StackPageProps extends HeadlineProps {
@@ -25,25 +23,16 @@ export function StackPage({
   footer,
   children,
 }: StackPageProps): ReactElement {
-  const bottomMargin = useBottomMargin();
-  const contentPadding = {
-    paddingHorizontal: useContentMargin(),
-    paddingBottom: SPACE.lg + (footer ? 0 : bottomMargin),
-  };
   return (
     <PageSurface>
       <BackBar action={action} />
-      <ScrollView tabIndex={0} contentContainerStyle={[styles.content, contentPadding]}>
+      <PageScrollView resetKey={title} hasFooter={Boolean(footer)}>
         <FocusTarget focusKey={title}>
           <Headline overline={overline} title={title} />
         </FocusTarget>
         {children}
-      </ScrollView>
+      </PageScrollView>
       {footer && <PageFooter>{footer}</PageFooter>}
     </PageSurface>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACE.md },
-});

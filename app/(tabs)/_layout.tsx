@@ -1,0 +1,3 @@
+import { TabNavigator } from '@/components/shell/TabNavigator';
+
+export default TabNavigator;

@@ -1,0 +1,3 @@
+import { RootNavigator } from '@/screens/RootNavigator';
+
+export default RootNavigator;

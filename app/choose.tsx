@@ -1,0 +1,3 @@
+import { ChooseRhythmsScreen } from '@/screens/ChooseRhythmsScreen';
+
+export default ChooseRhythmsScreen;

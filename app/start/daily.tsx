@@ -1,0 +1,3 @@
+import { DailyStartScreen } from '@/screens/DailyStartScreen';
+
+export default DailyStartScreen;

@@ -1,0 +1,3 @@
+import { RateStartScreen } from '@/screens/RateStartScreen';
+
+export default RateStartScreen;

@@ -1,0 +1,37 @@
+/// <reference types="expo/types/metro-require" />
+
+// Must be the first import, or Fast Refresh does not work on the web.
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+
+import { generateCase } from '@/abg/generateCase';
+import { AppProvider } from '@/components/shell/AppProvider';
+import { signalVerdict } from '@/platform/signalVerdict';
+import { SingleInstanceGate } from '@/platform/SingleInstanceGate';
+import { sampleSeed } from '@/random/sampling';
+import type { AppDependencies } from '@/state/appDependencies';
+
+const dependencies: AppDependencies = {
+  storage: AsyncStorage,
+  clock: { getNowMs: () => Date.now() },
+  haptics: { signalVerdict },
+  questionSource: { createSeed: () => sampleSeed(Math.random), createAbgCase: generateCase },
+};
+
+export function App(): ReactElement {
+  return (
+    <SingleInstanceGate>
+      <AppProvider dependencies={dependencies}>
+        <ExpoRoot context={require.context('./app')} />
+      </AppProvider>
+    </SingleInstanceGate>
+  );
+}
+
+void preventAutoHideAsync();
+registerRootComponent(App);

@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+
+import { AnswerPicker } from '@/components/question/AnswerPicker';
+import type { PlayerProps } from '@/components/question/playerProps';
+import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
+import { useQuestionState } from '@/components/question/useQuestionState';
+import { useQuestionStrip } from '@/components/question/useQuestionStrip';
+import type { RhythmGroup } from '@/ecg/rhythmIds';
+import { useAppStore } from '@/state/appStoreContext';
+
+import { ExamToolbar } from './ExamToolbar';
+import { QuestionGridSheet } from './QuestionGridSheet';
+
+export function ExamPlayer({ session }: PlayerProps): ReactElement {
+  const answerStrip = useAppStore((state) => state.answerStrip);
+  const { id, questionIndex, drafts } = session;
+  const strip = useQuestionStrip(session);
+  const [group, setGroup] = useQuestionState<RhythmGroup | null>(questionIndex, null);
+  const [isGridOpen, setIsGridOpen] = useState(false);
+  return (
+    <StripQuestionFrame
+      session={session}
+      strip={strip}
+      learnGroup={group}
+      footer={<ExamToolbar session={session} onOpenGrid={() => setIsGridOpen(true)} />}
+    >
+      <AnswerPicker
+        group={group}
+        onSelectGroup={setGroup}
+        selectedId={drafts[questionIndex]?.chosen ?? null}
+        onSelect={(rhythmId) => answerStrip(id, questionIndex, rhythmId)}
+      />
+      {isGridOpen && <QuestionGridSheet session={session} onClose={() => setIsGridOpen(false)} />}
+    </StripQuestionFrame>
+  );
+}

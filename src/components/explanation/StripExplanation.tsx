@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useContext, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureText } from '@/components/controls/FigureText';
+import { NavigationRow } from '@/components/controls/NavigationRow';
+import { RowPanel } from '@/components/controls/RowPanel';
+import { Typography } from '@/components/controls/Typography';
+import { Verdict } from '@/components/controls/Verdict';
+import { FindingsTable } from '@/components/learn/FindingsTable';
+import { ScrollToTopContext } from '@/components/shell/PageScrollView';
+import { formatStripVerdict, SESSION_TEXT } from '@/constants/sessionText';
+import { SPACE } from '@/design/metrics';
+import { explainStrip } from '@/ecg/findings/explainStrip';
+import type { FindingKind } from '@/ecg/findings/findingKinds';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import type { RhythmId } from '@/ecg/rhythmIds';
+import type { Strip } from '@/ecg/strip';
+
+import { WhyNotChosen } from './WhyNotChosen';
+
+interface StripExplanationProps {
+  readonly strip: Strip;
+  readonly chosenId: RhythmId | null;
+  readonly selectedKind: FindingKind | undefined;
+  readonly onSelectKind: (kind: FindingKind | undefined) => void;
+}
+
+export function StripExplanation({
+  strip,
+  chosenId,
+  selectedKind,
+  onSelectKind,
+}: StripExplanationProps): ReactElement {
+  const scrollToTop = useContext(ScrollToTopContext);
+  const { why, lookAlike } = useMemo(() => explainStrip(strip), [strip]);
+  const isCorrect = chosenId === strip.rhythmId;
+
+  function showFinding(kind: FindingKind | undefined): void {
+    onSelectKind(kind);
+    scrollToTop();
+  }
+
+  return (
+    <View style={styles.explanation}>
+      <View style={styles.section}>
+        <Verdict isCorrect={isCorrect} text={formatStripVerdict(strip.rhythmId, chosenId)} />
+        <Typography variant="title" headingLevel={2}>
+          {SESSION_TEXT.formatAnswer(getRhythm(strip.rhythmId).nameInSentence)}
+        </Typography>
+        <FigureText>{why}</FigureText>
+      </View>
+      <FindingsTable strip={strip} selectedKind={selectedKind} onSelectKind={showFinding} />
+      {!isCorrect && chosenId !== null && <WhyNotChosen strip={strip} chosenId={chosenId} />}
+      <View style={styles.section}>
+        <Typography variant="overline" color="muted" headingLevel={3}>
+          {SESSION_TEXT.lookAlike}
+        </Typography>
+        <RowPanel>
+          <NavigationRow
+            title={getRhythm(lookAlike.rhythmId).name}
+            detail={lookAlike.decidingFeature}
+            onPress={() => router.navigate(`/rhythm/${lookAlike.rhythmId}`)}
+          />
+        </RowPanel>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { gap: SPACE.md, paddingTop: SPACE.xs },
+  section: { gap: SPACE.xs },
+});

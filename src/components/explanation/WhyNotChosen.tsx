@@ -1,0 +1,66 @@
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureText } from '@/components/controls/FigureText';
+import { Typography } from '@/components/controls/Typography';
+import { FullBleed } from '@/components/shell/FullBleed';
+import { StripViewer } from '@/components/strip/StripViewer';
+import { SESSION_TEXT } from '@/constants/sessionText';
+import { SPACE } from '@/design/metrics';
+import type { FindingKind } from '@/ecg/findings/findingKinds';
+import { markStrip } from '@/ecg/findings/markStrip';
+import { ruleOutRhythm } from '@/ecg/findings/ruleOutRhythm';
+import { generateStrip } from '@/ecg/generateStrip';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import type { RhythmId } from '@/ecg/rhythmIds';
+import type { Strip } from '@/ecg/strip';
+
+const EXAMPLE_DURATION_S = 6;
+
+interface ComparisonStripProps {
+  readonly rhythmId: RhythmId;
+  readonly seed: number;
+  readonly kind: FindingKind;
+}
+
+function ComparisonStrip({ rhythmId, seed, kind }: ComparisonStripProps): ReactElement {
+  const strip = useMemo(() => generateStrip(rhythmId, seed, EXAMPLE_DURATION_S), [rhythmId, seed]);
+  const markup = useMemo(() => markStrip(strip, kind), [strip, kind]);
+  return (
+    <FullBleed>
+      <StripViewer strip={strip} markup={markup} />
+    </FullBleed>
+  );
+}
+
+interface WhyNotChosenProps {
+  readonly strip: Strip;
+  readonly chosenId: RhythmId;
+}
+
+/** What on `strip` rules the chosen rhythm out, above an example of it with that finding marked. */
+export const WhyNotChosen = memo(function WhyNotChosen({
+  strip,
+  chosenId,
+}: WhyNotChosenProps): ReactElement {
+  const { kind, heading, reason } = ruleOutRhythm(strip, chosenId);
+  // The example starts below the fold, so it is drawn after the verdict has been painted.
+  const isExampleDue = useDeferredValue(true, false);
+  return (
+    <View style={styles.section}>
+      <Typography variant="overline" color="muted" headingLevel={3}>
+        {SESSION_TEXT.whyNot}
+      </Typography>
+      <FigureText variant="bodyStrong">{heading}</FigureText>
+      <FigureText>{reason}</FigureText>
+      <Typography variant="caption" color="muted">
+        {SESSION_TEXT.formatExampleCaption(getRhythm(chosenId).nameInSentence)}
+      </Typography>
+      {isExampleDue && <ComparisonStrip rhythmId={chosenId} seed={strip.seed} kind={kind} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.xs },
+});

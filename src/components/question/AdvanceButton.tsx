@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { PillButton } from '@/components/controls/PillButton';
+import { SESSION_TEXT } from '@/constants/sessionText';
+import { useAppStore } from '@/state/appStoreContext';
+
+import type { PlayerProps } from './playerProps';
+
+interface AdvanceButtonProps extends PlayerProps {
+  readonly canCheck: boolean;
+  readonly onCheck: () => void;
+}
+
+/** One button for each phase of a question, so that keyboard focus stays on it. */
+export function AdvanceButton({
+  session,
+  canCheck,
+  onCheck,
+  onFinish,
+}: AdvanceButtonProps): ReactElement {
+  const goToNextQuestion = useAppStore((state) => state.goToNextQuestion);
+  const { id, state, questionIndex, attempts } = session;
+  if (state !== 'inProgress')
+    return <PillButton label={SESSION_TEXT.seeResults} onPress={onFinish} />;
+  if (questionIndex < attempts.length) {
+    return (
+      <PillButton
+        label={SESSION_TEXT.nextStrip}
+        onPress={() => goToNextQuestion(id, questionIndex)}
+      />
+    );
+  }
+  return <PillButton label={SESSION_TEXT.checkAnswer} disabled={!canCheck} onPress={onCheck} />;
+}

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
+import { PillButton } from '@/components/controls/PillButton';
+import { useContentMargin } from '@/components/shell/contentLayout';
+import { PageFooter } from '@/components/shell/PageFooter';
+import { PageScrollView } from '@/components/shell/PageScrollView';
+import { PageSurface } from '@/components/shell/PageSurface';
+import { SESSION_TEXT } from '@/constants/sessionText';
+import { SIZE, SPACE } from '@/design/metrics';
+import type { Session } from '@/quiz/session';
+
+import { getDisplayedIndex } from './getDisplayedIndex';
+import { LeaveSessionButton } from './LeaveSessionButton';
+import { SessionStatus } from './SessionStatus';
+
+interface SessionFrameProps {
+  readonly session: Session;
+  readonly onOpenLearn: () => void;
+  /** The main action. It moves into the header on a landscape phone, to leave room for the strip. */
+  readonly footer?: ReactNode;
+  readonly children: ReactNode;
+}
+
+export function SessionFrame({
+  session,
+  onOpenLearn,
+  footer,
+  children,
+}: SessionFrameProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const margin = useContentMargin();
+  const isActionInHeader = height < SIZE.shortWindowHeight && width > SIZE.wideWindowWidth;
+  const phaseKey = `${getDisplayedIndex(session)}/${session.attempts.length}`;
+  const action = footer && (
+    <DoubleTapGuard guardKey={phaseKey} style={isActionInHeader && styles.headerAction}>
+      {footer}
+    </DoubleTapGuard>
+  );
+  const hasFooter = Boolean(footer) && !isActionInHeader;
+  return (
+    <PageSurface>
+      <View style={[styles.header, { paddingLeft: margin - SPACE.md, paddingRight: margin }]}>
+        <LeaveSessionButton session={session} />
+        <SessionStatus session={session} />
+        <PillButton
+          isCompact
+          tone="outline"
+          icon="book-outline"
+          label={SESSION_TEXT.learn}
+          onPress={onOpenLearn}
+          style={styles.learnButton}
+        />
+        {isActionInHeader && action}
+      </View>
+      <PageScrollView resetKey={phaseKey} hasFooter={hasFooter}>
+        {children}
+      </PageScrollView>
+      {hasFooter && <PageFooter>{action}</PageFooter>}
+    </PageSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.xs },
+  learnButton: { marginLeft: SPACE.md },
+  headerAction: { flex: 1, marginLeft: SPACE.md },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureText } from '@/components/controls/FigureText';
+import { FocusTarget } from '@/components/controls/FocusTarget';
+import { Meter } from '@/components/controls/Meter';
+import { Typography } from '@/components/controls/Typography';
+import { getSessionTitle } from '@/constants/modeText';
+import { SESSION_TEXT } from '@/constants/sessionText';
+import { SPACE } from '@/design/metrics';
+import { getAverageAnswerMs, getScore } from '@/quiz/score';
+import { getQuestionCount, type Session } from '@/quiz/session';
+
+import { Countdown } from './Countdown';
+import { getDisplayedIndex } from './getDisplayedIndex';
+
+interface SessionStatusProps {
+  readonly session: Session;
+}
+
+function SessionProgress({ session }: SessionStatusProps): ReactElement {
+  const { startedAtMs, deadlineAtMs, attempts } = session;
+  const questionCount = getQuestionCount(session);
+  if (deadlineAtMs !== null) {
+    return <Countdown startedAtMs={startedAtMs} deadlineAtMs={deadlineAtMs} />;
+  }
+  if (questionCount !== null) {
+    return <Meter fraction={(getDisplayedIndex(session) + 1) / questionCount} />;
+  }
+  return (
+    <FigureText variant="caption" color="muted">
+      {SESSION_TEXT.formatRollingScore(getScore(attempts), getAverageAnswerMs(attempts))}
+    </FigureText>
+  );
+}
+
+/** The mode's name and the question number, above the progress bar, timer or rolling score. */
+export function SessionStatus({ session }: SessionStatusProps): ReactElement {
+  const questionIndex = getDisplayedIndex(session);
+  return (
+    <View style={styles.status}>
+      <FocusTarget focusKey={questionIndex} style={styles.titleRow}>
+        <Typography variant="bodyStrong" headingLevel={1}>
+          {getSessionTitle(session)}
+        </Typography>
+        <Typography variant="figure">
+          {SESSION_TEXT.formatPosition(questionIndex + 1, getQuestionCount(session))}
+        </Typography>
+      </FocusTarget>
+      <SessionProgress session={session} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flex: 1, gap: SPACE.xxs },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.xs,
+  },
+});

@@ -1,0 +1,63 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { AdvanceButton } from '@/components/question/AdvanceButton';
+import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
+import type { PlayerProps } from '@/components/question/playerProps';
+import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
+import { useQuestionState } from '@/components/question/useQuestionState';
+import { useQuestionStrip } from '@/components/question/useQuestionStrip';
+import { parseRate, type RateInputError } from '@/quiz/parseRate';
+import type { RateMethod } from '@/quiz/question';
+import { useAppStore } from '@/state/appStoreContext';
+
+import { markRateWorking } from './markRateWorking';
+import { RateEntry } from './RateEntry';
+import { RateFeedback } from './RateFeedback';
+
+interface RatePlayerProps extends PlayerProps {
+  readonly method: RateMethod;
+}
+
+export function RatePlayer({ session, method, onFinish }: RatePlayerProps): ReactElement {
+  const answerRate = useAppStore((state) => state.answerRate);
+  const questionIndex = getDisplayedIndex(session);
+  const strip = useQuestionStrip(session);
+  const [text, setText] = useQuestionState(questionIndex, '');
+  const [error, setError] = useQuestionState<RateInputError | null>(questionIndex, null);
+  const attempt = session.attempts[questionIndex];
+  const markup = useMemo(() => attempt && markRateWorking(strip, method), [attempt, strip, method]);
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setError(null);
+  }
+
+  function submitRate(): void {
+    const rate = parseRate(text);
+    if (rate.isValid) answerRate(session.id, questionIndex, rate.bpm);
+    else setError(rate.error);
+  }
+
+  return (
+    <StripQuestionFrame
+      session={session}
+      strip={strip}
+      markup={markup}
+      isRateHidden={!attempt}
+      learnGroup={null}
+      footer={<AdvanceButton canCheck session={session} onCheck={submitRate} onFinish={onFinish} />}
+    >
+      {attempt?.kind === 'rate' ? (
+        <RateFeedback strip={strip} attempt={attempt} />
+      ) : (
+        <RateEntry
+          method={method}
+          text={text}
+          error={error}
+          onChangeText={changeText}
+          onSubmit={submitRate}
+        />
+      )}
+    </StripQuestionFrame>
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  createContext,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { SPACE } from '@/design/metrics';
+
+import { useBottomMargin, useContentMargin } from './contentLayout';
+
+/** Scrolls the enclosing page to its top, where its strip is. */
+export const ScrollToTopContext = createContext<() => void>(() => undefined);
+
+interface PageScrollViewProps {
+  /** The page returns to its top when this changes. */
+  readonly resetKey: string;
+  readonly hasFooter: boolean;
+  readonly children: ReactNode;
+}
+
+export function PageScrollView({
+  resetKey,
+  hasFooter,
+  children,
+}: PageScrollViewProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const bottomMargin = useBottomMargin();
+  const contentPadding = {
+    paddingHorizontal: useContentMargin(),
+    paddingBottom: SPACE.xs + (hasFooter ? 0 : bottomMargin),
+  };
+  const scrollToTop = useCallback(
+    () => scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced }),
+    [isMotionReduced],
+  );
+
+  useLayoutEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [resetKey]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      tabIndex={0}
+      contentContainerStyle={[styles.content, contentPadding]}
+    >
+      <ScrollToTopContext value={scrollToTop}>{children}</ScrollToTopContext>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.md },
+});

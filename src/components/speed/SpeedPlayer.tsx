@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
+import { FigureText } from '@/components/controls/FigureText';
+import { Typography } from '@/components/controls/Typography';
+import { Verdict } from '@/components/controls/Verdict';
+import { AnswerPicker } from '@/components/question/AnswerPicker';
+import type { PlayerProps } from '@/components/question/playerProps';
+import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
+import { useQuestionState } from '@/components/question/useQuestionState';
+import { useQuestionStrip } from '@/components/question/useQuestionStrip';
+import { SESSION_TEXT } from '@/constants/sessionText';
+import { SIZE, SPACE } from '@/design/metrics';
+import type { RhythmGroup } from '@/ecg/rhythmIds';
+import { getScore } from '@/quiz/score';
+import { useAppStore } from '@/state/appStoreContext';
+
+import { VerdictFlash } from './VerdictFlash';
+
+export function SpeedPlayer({ session }: PlayerProps): ReactElement {
+  const answerStrip = useAppStore((state) => state.answerStrip);
+  const { id, questionIndex, attempts } = session;
+  const strip = useQuestionStrip(session);
+  const [group, setGroup] = useQuestionState<RhythmGroup | null>(questionIndex, null);
+  const lastAttempt = attempts.at(-1);
+
+  const scoreLine = (
+    <View style={styles.scoreLine}>
+      {lastAttempt ? (
+        <Verdict
+          key={attempts.length}
+          isCorrect={lastAttempt.isCorrect}
+          text={lastAttempt.isCorrect ? SESSION_TEXT.correct : SESSION_TEXT.incorrect}
+        />
+      ) : (
+        <Typography color="muted">{SESSION_TEXT.speedHint}</Typography>
+      )}
+      <FigureText variant="bodyStrong">
+        {SESSION_TEXT.formatCorrectCount(getScore(attempts).correctCount)}
+      </FigureText>
+    </View>
+  );
+
+  return (
+    <StripQuestionFrame session={session} strip={strip} learnGroup={group} footer={scoreLine}>
+      <DoubleTapGuard guardKey={questionIndex}>
+        <AnswerPicker
+          group={group}
+          onSelectGroup={setGroup}
+          onSelect={(rhythmId) => answerStrip(id, questionIndex, rhythmId)}
+        />
+        {lastAttempt && <VerdictFlash key={attempts.length} isCorrect={lastAttempt.isCorrect} />}
+      </DoubleTapGuard>
+    </StripQuestionFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  scoreLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+    minHeight: SIZE.button,
+  },
+});

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PillButton } from '@/components/controls/PillButton';
+import { navigateBack } from '@/components/shell/navigateBack';
+import { useStartSession } from '@/components/shell/useStartSession';
+import { SUMMARY_TEXT } from '@/constants/summaryText';
+import { SPACE } from '@/design/metrics';
+import { MODES } from '@/quiz/modes';
+import type { Session } from '@/quiz/session';
+
+interface SummaryActionsProps {
+  readonly session: Session;
+}
+
+export function SummaryActions({ session }: SummaryActionsProps): ReactElement {
+  const startSession = useStartSession('replace');
+  const { mode, rhythmPool, stage, isStepByStep, rateMethod } = session;
+  const isRepeatable = mode !== 'daily' && mode !== 'review';
+
+  function repeatSession(): void {
+    // A timed mode returns to its start screen, so that the clock never starts unannounced.
+    if (MODES[mode].timeLimitMs !== null) router.replace(`/start/${mode}`);
+    else startSession({ mode, rhythmPool, stage, isStepByStep, rateMethod });
+  }
+
+  return (
+    <View style={styles.actions}>
+      {isRepeatable && (
+        <PillButton
+          label={SUMMARY_TEXT.playAgain}
+          tone="outline"
+          onPress={repeatSession}
+          style={styles.action}
+        />
+      )}
+      <PillButton label={SUMMARY_TEXT.done} onPress={navigateBack} style={styles.action} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACE.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,20 @@
+import type { Draft } from '@/quiz/session';
+
+export const EXAM_TEXT = {
+  previous: 'Previous question',
+  next: 'Next',
+  skip: 'Skip',
+  review: 'Review',
+  flag: 'Flag question',
+  grid: 'All questions',
+  submit: 'Submit exam',
+  blankWarningTitle: 'Submit with blanks?',
+  submitAnyway: 'Submit anyway',
+  keepGoing: 'Keep going',
+  formatBlankWarning: (blankCount: number): string =>
+    `${blankCount} ${blankCount === 1 ? 'question has' : 'questions have'} no answer, and will be marked wrong.`,
+  formatGridSummary: (answeredCount: number, questionCount: number, flagCount: number): string =>
+    `${answeredCount} of ${questionCount} answered · ${flagCount} flagged`,
+  formatGridCell: (questionNumber: number, { chosen, isFlagged }: Draft): string =>
+    `Question ${questionNumber}, ${chosen === null ? 'blank' : 'answered'}${isFlagged ? ', flagged' : ''}`,
+} as const;

@@ -1,0 +1,55 @@
+import type { LocalDate } from '@/calendar/localDate';
+
+/** Such as "Thu 7 Jan". A date-only string parses as UTC, so it is formatted in UTC. */
+function formatDay(date: LocalDate): string {
+  return new Date(date).toLocaleDateString('en-GB', {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  });
+}
+
+export const PRACTICE_TEXT = {
+  title: 'Read a strip',
+  heroDetail: 'Ten new strips. Name each one.',
+  startQuiz: 'Start quiz',
+  resumeQuiz: 'Resume quiz',
+  chooseRhythms: 'Choose your rhythms',
+  dailyNotStarted: 'Today’s five strips',
+  dailyDone: 'Done for today',
+  speedDetail: 'Beat the 60 s clock',
+  rateDetail: 'Count the boxes',
+  abgDetail: 'Four steps, ten cases',
+  mockDetail: '20 strips in 15 minutes',
+  resume: 'Resume',
+  resumeTimed: 'Resume: the clock is running',
+  weakDisabled: 'Practise more first',
+  missesDisabled: 'No misses to review',
+  beginner: {
+    title: 'New to strips?',
+    message: 'Start with the basics, then count some rates.',
+    learn: 'Learn the basics',
+    drill: 'Drill rates',
+  },
+  nextStep: {
+    rateDetail: 'Practise what Basics taught',
+    modeDetails: {
+      weak: 'Work on the rhythms you miss most',
+      daily: 'Keep all fifteen fresh',
+      review: 'Retry the strips you got wrong',
+      mock: 'Test yourself against the clock',
+    },
+    lessonDetail: 'A short lesson on your path',
+    formatTitle: (stepName: string): string => `Next: ${stepName}`,
+    formatStagePractice: (groupName: string): string => `${groupName} practice`,
+    stageDetail: 'Four right out of five masters a rhythm',
+  },
+  formatOverline: (today: LocalDate, streakDays: number): string =>
+    `${formatDay(today)} · ${streakDays === 0 ? 'No streak yet' : `${streakDays}-day streak`}`,
+  formatDoneCount: (doneCount: number, totalCount: number): string =>
+    `${doneCount} of ${totalCount} done`,
+  formatSpeedBest: (bestCount: number): string => `Best ${bestCount} in 60 s`,
+  formatWeakCount: (weakCount: number): string => `${weakCount} to work on`,
+  formatMissCount: (missCount: number): string => `${missCount} to retry`,
+} as const;

@@ -1,0 +1,42 @@
+import { MAX_RATE_BPM } from '@/quiz/parseRate';
+import type { RateRange } from '@/quiz/rateMarking';
+
+export const RATE_TEXT = {
+  methods: {
+    largeBoxes: {
+      name: 'Large boxes',
+      icon: 'grid-outline',
+      summary: 'For regular rhythms: 300 ÷ the large boxes between two R waves',
+      prompt: 'Divide 300 by the large boxes between two R waves. Each small box adds 0.2.',
+    },
+    sixSecond: {
+      name: 'Six-second',
+      icon: 'stopwatch-outline',
+      summary: 'For any rhythm: the complexes in six seconds × 10',
+      prompt: 'Count the QRS complexes in the marked six seconds, then multiply by 10.',
+    },
+  },
+  fieldLabel: 'Heart rate',
+  unit: 'bpm',
+  keypad: 'Number pad',
+  deleteDigit: 'Delete digit',
+  errors: {
+    empty: 'Enter the rate first.',
+    unreadable: 'That is not a number. Enter digits, such as 75.',
+    negative: 'A rate cannot be negative.',
+    tooHigh: `That is too high. Enter a rate up to ${MAX_RATE_BPM}.`,
+  },
+  working: 'The working',
+  noComplexes: 'There are no complexes to count.',
+  formatVerdict: (isCorrect: boolean, enteredBpm: number): string =>
+    `${isCorrect ? 'Correct' : 'Wrong'}. You entered ${enteredBpm}`,
+  formatRate: (rateBpm: number): string => `The rate is ${rateBpm} bpm`,
+  formatLargeBoxWorking: (largeBoxCount: number, resultBpm: number): string =>
+    `300 ÷ ${largeBoxCount} large boxes = ${resultBpm}`,
+  formatSixSecondWorking: (complexCount: number, resultBpm: number): string =>
+    `${complexCount} complexes × 10 = ${resultBpm}`,
+  formatTolerance: ({ minBpm, maxBpm }: RateRange): string =>
+    `Accepted: ${minBpm} to ${maxBpm} bpm, which is within 10% or 5 bpm, whichever is larger.`,
+  formatExactCount: (resultBpm: number): string =>
+    `${resultBpm} is accepted too: the count is exact, but it only estimates the rate.`,
+} as const;

@@ -1,0 +1,48 @@
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import type { RhythmId } from '@/ecg/rhythmIds';
+import type { Score } from '@/quiz/score';
+
+export function formatSeconds(durationMs: number): string {
+  return `${(durationMs / 1000).toFixed(1)} s`;
+}
+
+export const SESSION_TEXT = {
+  leave: 'Quit',
+  learn: 'Learn',
+  checkAnswer: 'Check answer',
+  nextStrip: 'Next strip',
+  seeResults: 'See results',
+  allGroups: 'All',
+  groupFilter: 'Rhythm group',
+  answers: 'Name the rhythm',
+  correct: 'Correct',
+  incorrect: 'Wrong',
+  whyNot: 'Why not my answer?',
+  lookAlike: 'Common look-alike',
+  speedHint: 'One tap answers',
+  quitExam: {
+    title: 'Quit the exam?',
+    message: 'Your answers so far will be discarded, and nothing will be marked.',
+    confirmLabel: 'Quit exam',
+    cancelLabel: 'Keep going',
+  },
+  formatAnswer: (rhythmName: string): string => `This is ${rhythmName}`,
+  formatExampleCaption: (rhythmName: string): string =>
+    `For comparison, an example of ${rhythmName}:`,
+  formatCorrectCount: (correctCount: number): string => `${correctCount} correct`,
+  formatPosition: (questionNumber: number, questionCount: number | null): string =>
+    questionCount === null ? `#${questionNumber}` : `${questionNumber} / ${questionCount}`,
+  formatClock: (totalS: number): string =>
+    `${Math.floor(totalS / 60)}:${String(totalS % 60).padStart(2, '0')}`,
+  formatTimeLeft: (clockText: string): string => `${clockText} left`,
+  formatRollingScore: ({ correctCount, attemptCount }: Score, averageMs: number | null): string =>
+    averageMs === null
+      ? 'No answers yet'
+      : `${correctCount} of ${attemptCount} right · avg ${formatSeconds(averageMs)}`,
+} as const;
+
+export function formatStripVerdict(correctId: RhythmId, chosenId: RhythmId | null): string {
+  if (chosenId === null) return 'Not answered';
+  if (chosenId === correctId) return SESSION_TEXT.correct;
+  return `Wrong. You chose ${getRhythm(chosenId).nameInSentence}`;
+}

@@ -1,0 +1,65 @@
+export const START_TEXT = {
+  timeLimit: 'Time limit',
+  bestScore: 'Your best score',
+  dailyOverline: 'Five strips a day',
+  speed: {
+    overline: '60 seconds',
+    action: 'Start the clock',
+    rules: [
+      {
+        icon: 'flash-outline',
+        heading: 'One tap answers',
+        body: 'Name as many strips as you can. Explanations wait until the end.',
+      },
+      {
+        icon: 'hand-left-outline',
+        heading: 'Guessing costs time',
+        body: 'A wrong answer locks the buttons for a second.',
+      },
+      {
+        icon: 'time-outline',
+        heading: 'The clock never pauses',
+        body: 'It keeps running if you open Learn or leave the app.',
+      },
+    ],
+  },
+  mock: {
+    overline: '20 strips · 15 minutes',
+    action: 'Start exam',
+    rules: [
+      {
+        icon: 'grid-outline',
+        heading: 'Answer in any order',
+        body: 'Skip, flag and change your answers until you submit.',
+      },
+      {
+        icon: 'eye-off-outline',
+        heading: 'Marked at the end',
+        body: 'There is no feedback before then. A blank counts as wrong.',
+      },
+      {
+        icon: 'time-outline',
+        heading: 'The clock never pauses',
+        body: 'The exam submits itself after 15 minutes, even if the app is closed.',
+      },
+    ],
+  },
+  rate: {
+    overline: 'Two methods',
+    prompt: 'Choose a method. New strips keep coming until you stop.',
+    lessonsTitle: 'See how it is done',
+    lessons: {
+      largeBoxes: 'Lesson: counting large boxes',
+      sixSecond: 'Lesson: the six-second count',
+    },
+  },
+  choose: {
+    title: 'Choose rhythms',
+    prompt: 'Pick two or more. You still answer from all fifteen.',
+    groups: 'Whole groups',
+    rhythms: 'Rhythms to quiz',
+    action: 'Start quiz',
+    formatGroupLabel: (groupName: string): string => `${groupName} group`,
+    formatCount: (selectedCount: number): string => `${selectedCount} selected`,
+  },
+} as const;

@@ -1,0 +1,30 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { SCHEME_COLORS, type ColorScheme } from './colors';
+import { ColorSchemeContext } from './colorScheme';
+import { setSystemChromeScheme } from './setSystemChromeScheme';
+
+interface ColorSchemeProviderProps {
+  readonly setting: ColorScheme | 'system';
+  readonly children: ReactNode;
+}
+
+export function ColorSchemeProvider({ setting, children }: ColorSchemeProviderProps): ReactElement {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = setting === 'system' ? systemScheme : setting;
+
+  useEffect(() => {
+    setSystemChromeScheme(scheme, setting === 'system');
+    void setBackgroundColorAsync(SCHEME_COLORS[scheme].page);
+  }, [scheme, setting]);
+
+  return (
+    <ColorSchemeContext value={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ColorSchemeContext>
+  );
+}

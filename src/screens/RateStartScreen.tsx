@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Glyph } from '@/components/controls/Glyph';
+import { NavigationRow } from '@/components/controls/NavigationRow';
+import { RowPanel } from '@/components/controls/RowPanel';
+import { Typography } from '@/components/controls/Typography';
+import { ActionTile } from '@/components/controls/ActionTile';
+import { StackPage } from '@/components/shell/StackPage';
+import { useStartSession } from '@/components/shell/useStartSession';
+import { MODE_NAMES } from '@/constants/modeText';
+import { RATE_TEXT } from '@/constants/rateText';
+import { START_TEXT } from '@/constants/startText';
+import type { BasicsTopicId } from '@/progress/lessons';
+import { RATE_METHODS, type RateMethod } from '@/quiz/question';
+
+const LESSON_IDS: Record<RateMethod, BasicsTopicId> = {
+  largeBoxes: 'largeBoxRate',
+  sixSecond: 'sixSecondRate',
+};
+
+export function RateStartScreen(): ReactElement {
+  const startSession = useStartSession('replace');
+  const { overline, prompt, lessonsTitle, lessons } = START_TEXT.rate;
+  return (
+    <StackPage overline={overline} title={MODE_NAMES.rate}>
+      <Typography color="muted">{prompt}</Typography>
+      {RATE_METHODS.map((rateMethod) => (
+        <ActionTile
+          key={rateMethod}
+          icon={RATE_TEXT.methods[rateMethod].icon}
+          title={RATE_TEXT.methods[rateMethod].name}
+          detail={RATE_TEXT.methods[rateMethod].summary}
+          onPress={() => startSession({ mode: 'rate', rateMethod })}
+        />
+      ))}
+      <Typography variant="heading" headingLevel={2}>
+        {lessonsTitle}
+      </Typography>
+      <RowPanel>
+        {RATE_METHODS.map((rateMethod) => (
+          <NavigationRow
+            key={rateMethod}
+            leading={<Glyph name="book-outline" />}
+            title={lessons[rateMethod]}
+            onPress={() => router.navigate(`/basics/${LESSON_IDS[rateMethod]}`)}
+          />
+        ))}
+      </RowPanel>
+    </StackPage>
+  );
+}

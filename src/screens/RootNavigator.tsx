@@ -1,0 +1,46 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SaveWarning } from '@/components/shell/SaveWarning';
+import { SkiaPreloader } from '@/components/strip/SkiaPreloader';
+import { useColors } from '@/design/colorScheme';
+import { useAppStore } from '@/state/appStoreContext';
+
+import { CrashScreen } from './CrashScreen';
+import { WelcomeScreen } from './WelcomeScreen';
+
+/** Every route shows the disclaimer until it is accepted, so no link can bypass it. */
+export function RootNavigator(): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const isAccepted = useAppStore((state) => state.profile.disclaimerAcceptedAtMs !== null);
+  return (
+    <View style={[styles.root, { paddingTop: insets.top, backgroundColor: colors.page }]}>
+      <SaveWarning />
+      <Stack
+        screenLayout={({ children }) => (isAccepted ? children : <WelcomeScreen />)}
+        unstable_screenErrorBoundary={CrashScreen}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          // From iOS 26 any horizontal drag goes back by default, which competes with a strip.
+          fullScreenGestureEnabled: false,
+          contentStyle: { backgroundColor: colors.page },
+        }}
+      >
+        <Stack.Screen name="(tabs)" />
+        {/* A caliper can sit at the left edge, where iOS's back gesture starts. */}
+        <Stack.Screen name="session/[sessionId]/index" options={{ gestureEnabled: false }} />
+      </Stack>
+      <SkiaPreloader />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { PillButton } from '@/components/controls/PillButton';
+import { PointList } from '@/components/controls/PointList';
+import { HeroFigures } from '@/components/controls/HeroFigures';
+import { StackPage } from '@/components/shell/StackPage';
+import { useStartSession } from '@/components/shell/useStartSession';
+import { MODE_NAMES } from '@/constants/modeText';
+import { SESSION_TEXT } from '@/constants/sessionText';
+import { START_TEXT } from '@/constants/startText';
+import { MODES } from '@/quiz/modes';
+import { useAppStore } from '@/state/appStoreContext';
+
+interface TimedStartScreenProps {
+  readonly mode: 'speed' | 'mock';
+}
+
+export function TimedStartScreen({ mode }: TimedStartScreenProps): ReactElement {
+  const startSession = useStartSession('replace');
+  const bestScore = useAppStore((state) => state.progress.bestScores[mode]);
+  const { overline, action, rules } = START_TEXT[mode];
+  return (
+    <StackPage
+      overline={overline}
+      title={MODE_NAMES[mode]}
+      footer={<PillButton label={action} onPress={() => startSession({ mode })} />}
+    >
+      <HeroFigures
+        figures={[
+          {
+            value: SESSION_TEXT.formatClock(MODES[mode].timeLimitMs / 1000),
+            label: START_TEXT.timeLimit,
+          },
+          { value: String(bestScore), label: START_TEXT.bestScore },
+        ]}
+      />
+      <PointList points={rules} />
+    </StackPage>
+  );
+}
