@@ -7,20 +7,20 @@ import { createPaperGeometry } from './paperGeometry';
 
 const colors = SCHEME_COLORS.light;
 
-// A square pulse of 1 mV from 500 ms to 1,500 ms.
-const PULSE = {
+// A square pulse of 1 mV in the last 400 ms of every 1,000 ms.
+const PULSES = {
   sampleRateHz: 250,
-  samples: Float32Array.from({ length: 500 }, (_, index) => (index >= 125 && index < 375 ? 1 : 0)),
+  samples: Float32Array.from({ length: 500 }, (_, index) => (index % 250 >= 150 ? 1 : 0)),
 };
 
 function renderPixels(constraints) {
-  const geometry = createPaperGeometry(PULSE, constraints);
+  const geometry = createPaperGeometry(PULSES, constraints);
   const width = Math.round(geometry.width * geometry.pixelRatio);
   const height = Math.round(geometry.height * geometry.pixelRatio);
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
   canvas.scale(geometry.pixelRatio, geometry.pixelRatio);
-  drawPaper({ skia: Skia, canvas, fromX: 0, toX: geometry.width }, PULSE, geometry, colors);
+  drawPaper({ skia: Skia, canvas, fromX: 0, toX: geometry.width }, PULSES, geometry, colors);
   const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
   const bytes = Buffer.from(canvas.readPixels(0, 0, { width, height, ...format }));
   surface.dispose();
@@ -28,12 +28,15 @@ function renderPixels(constraints) {
     const offset = 4 * (Math.round(y) * width + Math.round(x));
     return `#${bytes.toString('hex', offset, offset + 3).toUpperCase()}`;
   };
-  // Both scan lines pass through the middle of a small box, and cross the pulse twice.
+  // Scan lines pass through the middle of a small box.
   const pixelsPerMm = geometry.ptPerMm * geometry.pixelRatio;
   const rowY = (Math.floor(geometry.baselineY / geometry.ptPerMm) - 4.5) * pixelsPerMm;
+  const readColumn = (xMm) =>
+    Array.from({ length: height }, (_, y) => getColor(xMm * pixelsPerMm, y));
   return {
     row: Array.from({ length: width }, (_, x) => getColor(x, rowY)),
-    column: Array.from({ length: height }, (_, y) => getColor(25.5 * pixelsPerMm, y)),
+    baselineColumn: readColumn(7.5),
+    pulseColumn: readColumn(22.5),
   };
 }
 
@@ -62,21 +65,22 @@ describe.each([
   { pixelRatio: 2.625, availableWidth: 412, zoom: 1 },
   { pixelRatio: 1, availableWidth: 1050, zoom: 1 },
 ])('pixelRatio $pixelRatio, width $availableWidth, zoom $zoom', (constraints) => {
-  const { row, column } = renderPixels(constraints);
+  const { row, baselineColumn, pulseColumn } = renderPixels(constraints);
 
   test('1,000 ms of trace spans five large boxes', () => {
-    const [pulseWidth] = listSpacings(row, isTrace);
-    expect(pulseWidth / measureBox(row, isLargeBoxLine)).toBe(5);
+    const [pulseSpacing] = listSpacings(row, isTrace);
+    expect(pulseSpacing / measureBox(row, isLargeBoxLine)).toBe(5);
   });
 
   test('1 mV of trace spans two large boxes', () => {
-    const [pulseHeight] = listSpacings(column, isTrace);
-    expect(pulseHeight / measureBox(column, isLargeBoxLine)).toBe(2);
+    const pulseHeight =
+      findRunStarts(baselineColumn, isTrace)[0] - findRunStarts(pulseColumn, isTrace)[0];
+    expect(pulseHeight / measureBox(baselineColumn, isLargeBoxLine)).toBe(2);
   });
 
   test('small boxes are square, equal, and five to a large box', () => {
     const smallBox = measureBox(row, isLargeBoxLine) / 5;
-    for (const pixels of [row, column]) {
+    for (const pixels of [row, baselineColumn]) {
       expect(measureBox(pixels, isGridLine)).toBe(smallBox);
       expect(listSpacings(pixels, isGridLine).filter((spacing) => spacing % smallBox)).toEqual([]);
     }
