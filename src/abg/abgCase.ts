@@ -24,7 +24,9 @@ export interface GasOutcome {
   readonly compensation: Compensation;
 }
 
-export interface AbgCase extends GasValues, GasOutcome {
+export interface LabeledGas extends GasValues, GasOutcome {}
+
+export interface AbgCase extends LabeledGas {
   /** mmHg on room air; informational only. */
   readonly pao2: number;
 }

@@ -46,6 +46,6 @@ function createOutcomeStep(gas: GasValues): AbgStep {
       { title: 'Compensation', options: COMPENSATIONS.map((id) => COMPENSATION_NAMES[id]) },
     ],
     correctIndex: GAS_OUTCOMES.findIndex((candidate) => isSameOutcome(candidate, outcome)),
-    reason: explainOutcome(gas, outcome),
+    reason: explainOutcome({ ...gas, ...outcome }),
   };
 }

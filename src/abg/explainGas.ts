@@ -1,4 +1,4 @@
-import type { GasOutcome, GasValues, PrimaryDisorder } from './abgCase';
+import type { GasValues, LabeledGas, PrimaryDisorder } from './abgCase';
 import { ANALYTE_NAMES, DISORDER_NAMES, formatAnalyteValue, formatNormalRange } from './gasWording';
 import { getLevel, MIDPOINT_PH, type Analyte, type Level } from './normalRanges';
 
@@ -55,11 +55,12 @@ export function explainLevel(gas: GasValues, analyte: Analyte): string {
   return `The ${quoteValue(gas, analyte)} is ${position}. ${LEVEL_MEANINGS[analyte][level]}`;
 }
 
-export function explainOutcome(gas: GasValues, outcome: GasOutcome): string {
-  return `${explainPrimary(gas, outcome)} ${explainCompensation(gas, outcome)}`;
+export function explainOutcome(gas: LabeledGas): string {
+  return `${explainPrimary(gas)} ${explainCompensation(gas)}`;
 }
 
-function explainPrimary(gas: GasValues, { primary, compensation }: GasOutcome): string {
+function explainPrimary(gas: LabeledGas): string {
+  const { primary, compensation } = gas;
   const { cause } = DISORDER_ROLES[primary];
   const side = gas.pH < MIDPOINT_PH ? 'acid' : 'alkaline';
   const phState = compensation === 'full' ? `normal, but on the ${side} side of 7.40` : side;
@@ -70,7 +71,8 @@ function explainPrimary(gas: GasValues, { primary, compensation }: GasOutcome): 
   );
 }
 
-function explainCompensation(gas: GasValues, { primary, compensation }: GasOutcome): string {
+function explainCompensation(gas: LabeledGas): string {
+  const { primary, compensation } = gas;
   const { compensator, compensatingOrgans } = DISORDER_ROLES[primary];
   const value = quoteValue(gas, compensator);
   if (compensation === 'none') return `The ${value} is still normal, so it is uncompensated.`;

@@ -1,8 +1,6 @@
-import type { Compensation, GasOutcome, GasValues } from './abgCase';
+import type { Compensation, GasValues, LabeledGas } from './abgCase';
 import { classifyGas } from './classifyGas';
 import type { Analyte, ValueRange } from './normalRanges';
-
-type LabeledGas = GasValues & GasOutcome;
 
 export const GENERATED_RANGES: Readonly<Record<Analyte, ValueRange>> = {
   pH: { min: 7.1, max: 7.6 },

@@ -8,8 +8,18 @@ import { STEP_TEXT } from '@/constants/stepText';
 import { SPACE } from '@/design/metrics';
 import type { AnsweredStep } from '@/quiz/gatedSteps';
 
+interface AnsweredStepRowProps extends AnsweredStep {
+  /** For a step whose reason is already on screen. */
+  readonly isReasonHidden?: boolean;
+}
+
 /** The learner's choice and its verdict. A wrong choice adds the right answer and the reason. */
-export function AnsweredStepRow({ step, choice, isCorrect }: AnsweredStep): ReactElement {
+export function AnsweredStepRow({
+  step,
+  choice,
+  isCorrect,
+  isReasonHidden = false,
+}: AnsweredStepRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <VerdictGlyph isCorrect={isCorrect} />
@@ -30,7 +40,7 @@ export function AnsweredStepRow({ step, choice, isCorrect }: AnsweredStep): Reac
             <FigureText variant="label">
               {STEP_TEXT.formatCorrection(step.options[step.correctIndex] ?? '')}
             </FigureText>
-            <FigureText variant="caption">{step.reason}</FigureText>
+            {!isReasonHidden && <FigureText variant="caption">{step.reason}</FigureText>}
           </>
         )}
       </View>

@@ -1,0 +1,3 @@
+import { ProgressScreen } from '@/screens/ProgressScreen';
+
+export default ProgressScreen;

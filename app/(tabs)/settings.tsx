@@ -1,0 +1,3 @@
+import { SettingsTabScreen } from '@/screens/SettingsTabScreen';
+
+export default SettingsTabScreen;

@@ -1,0 +1,3 @@
+import { AbgMethodScreen } from '@/screens/AbgMethodScreen';
+
+export default AbgMethodScreen;

@@ -1,0 +1,3 @@
+import { MissesScreen } from '@/screens/MissesScreen';
+
+export default MissesScreen;

@@ -1,0 +1,3 @@
+import { NoticeScreen } from '@/screens/NoticeScreen';
+
+export default NoticeScreen;

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+
+import { createAbgSteps } from '@/abg/abgSteps';
+import { ModalSheet } from '@/components/controls/ModalSheet';
+import { PillButton } from '@/components/controls/PillButton';
+import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
+import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
+import type { PlayerProps } from '@/components/question/playerProps';
+import { SessionFrame } from '@/components/question/SessionFrame';
+import { GatedStepList } from '@/components/steps/GatedStepList';
+import { ABG_TEXT } from '@/constants/abgText';
+import { SESSION_TEXT } from '@/constants/sessionText';
+import { getQuestion, type Session } from '@/quiz/session';
+import { useAppStore } from '@/state/appStoreContext';
+
+import { AbgAnswerDetail } from './AbgAnswerDetail';
+import { CaseLayout } from './CaseLayout';
+import { MethodSteps } from './MethodSteps';
+
+export function AbgPlayer({ session, onFinish }: PlayerProps): ReactElement {
+  const [isMethodOpen, setIsMethodOpen] = useState(false);
+  const questionIndex = getDisplayedIndex(session);
+  const attempt = session.attempts[questionIndex];
+  return (
+    <>
+      <SessionFrame
+        session={session}
+        onOpenLearn={() => setIsMethodOpen(true)}
+        footer={attempt && <NextCaseButton session={session} onFinish={onFinish} />}
+      >
+        {/* On a small phone, the first step's options appear where "Next case" was. */}
+        <DoubleTapGuard guardKey={questionIndex}>
+          {attempt?.kind === 'abg' ? (
+            <AbgAnswerDetail attempt={attempt} />
+          ) : (
+            <PendingCase session={session} />
+          )}
+        </DoubleTapGuard>
+      </SessionFrame>
+      <ModalSheet
+        isOpen={isMethodOpen}
+        title={ABG_TEXT.method.title}
+        onClose={() => setIsMethodOpen(false)}
+      >
+        <MethodSteps headingLevel={3} />
+      </ModalSheet>
+    </>
+  );
+}
+
+function PendingCase({ session }: { readonly session: Session }): ReactElement {
+  const answerStep = useAppStore((state) => state.answerStep);
+  const { id, questionIndex, stepChoices } = session;
+  const question = getQuestion(session, questionIndex);
+  if (question?.kind !== 'abg') {
+    throw new Error(`Session ${id} has no ABG question at index ${questionIndex}`);
+  }
+  return (
+    <CaseLayout abgCase={question.abgCase} gaugeCount={stepChoices.length}>
+      <GatedStepList
+        steps={createAbgSteps(question.abgCase)}
+        choices={stepChoices}
+        onChoose={(stepIndex, optionIndex) => answerStep(id, questionIndex, stepIndex, optionIndex)}
+      />
+    </CaseLayout>
+  );
+}
+
+function NextCaseButton({ session, onFinish }: PlayerProps): ReactElement {
+  const goToNextQuestion = useAppStore((state) => state.goToNextQuestion);
+  if (session.state !== 'inProgress') {
+    return <PillButton label={SESSION_TEXT.seeResults} onPress={onFinish} />;
+  }
+  return (
+    <PillButton
+      label={ABG_TEXT.nextCase}
+      onPress={() => goToNextQuestion(session.id, session.questionIndex)}
+    />
+  );
+}

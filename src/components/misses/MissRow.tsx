@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
+import { DeletableRow } from '@/components/progress/DeletableRow';
+import { useStartSession } from '@/components/shell/useStartSession';
+import { MISS_TEXT } from '@/constants/missText';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import { getMissId, type Miss } from '@/progress/misses';
+import { useAppStore } from '@/state/appStoreContext';
+
+import { SwipeToDelete } from './SwipeToDelete';
+
+interface MissRowProps {
+  readonly miss: Miss;
+}
+
+export function MissRow({ miss }: MissRowProps): ReactElement {
+  const startSession = useStartSession();
+  const deleteMiss = useAppStore((state) => state.deleteMiss);
+  const { attempt, sessionId, attemptIndex } = miss;
+  const isResolved = attempt.missState === 'resolved';
+
+  function openMiss(): void {
+    if (isResolved) router.navigate(`/session/${sessionId}/${attemptIndex + 1}`);
+    else startSession({ mode: 'review', misses: [miss] });
+  }
+
+  return (
+    <SwipeToDelete itemId={getMissId(miss)} onDelete={() => deleteMiss(miss)}>
+      <DeletableRow
+        leading={<VerdictGlyph isCorrect={isResolved} />}
+        title={getRhythm(attempt.rhythmId).name}
+        detail={MISS_TEXT.formatDetail(attempt)}
+        accessibilityHint={isResolved ? MISS_TEXT.hints.resolved : MISS_TEXT.hints.open}
+        onPress={openMiss}
+        deleteLabel={MISS_TEXT.formatDeleteLabel(attempt)}
+        onDelete={() => deleteMiss(miss)}
+      />
+    </SwipeToDelete>
+  );
+}

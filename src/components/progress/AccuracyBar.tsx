@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureText } from '@/components/controls/FigureText';
+import { Glyph } from '@/components/controls/Glyph';
+import { Meter } from '@/components/controls/Meter';
+import { Typography } from '@/components/controls/Typography';
+import { PROGRESS_TEXT } from '@/constants/progressText';
+import { SIZE, SPACE } from '@/design/metrics';
+
+interface AccuracyBarProps {
+  readonly name: string;
+  readonly correctCount: number;
+  readonly attemptCount: number;
+  readonly isWeak?: boolean;
+}
+
+export function AccuracyBar({
+  name,
+  correctCount,
+  attemptCount,
+  isWeak = false,
+}: AccuracyBarProps): ReactElement {
+  const hasAttempts = attemptCount > 0;
+  return (
+    <View style={styles.bar}>
+      <View style={styles.labels}>
+        <Typography style={styles.name}>{name}</Typography>
+        {isWeak && <WeakFlag />}
+        <View style={styles.figures}>
+          <FigureText variant="caption" color="muted">
+            {hasAttempts
+              ? PROGRESS_TEXT.formatCount(correctCount, attemptCount)
+              : PROGRESS_TEXT.notTried}
+          </FigureText>
+          {hasAttempts && (
+            <Typography variant="figure" style={styles.percent}>
+              {PROGRESS_TEXT.formatAccuracy(correctCount, attemptCount)}
+            </Typography>
+          )}
+        </View>
+      </View>
+      <Meter fraction={hasAttempts ? correctCount / attemptCount : 0} />
+    </View>
+  );
+}
+
+function WeakFlag(): ReactElement {
+  return (
+    <View style={styles.flag}>
+      <Glyph name="flag" size="sm" color="incorrect" />
+      <Typography variant="caption" color="incorrect">
+        {PROGRESS_TEXT.weak}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: SPACE.xs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
+  name: { flexShrink: 1 },
+  flag: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
+  figures: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    gap: SPACE.xs,
+  },
+  percent: { minWidth: SIZE.percentColumn, textAlign: 'right' },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureText } from '@/components/controls/FigureText';
+import { Meter } from '@/components/controls/Meter';
+import { Panel } from '@/components/controls/Panel';
+import { Typography } from '@/components/controls/Typography';
+import { BADGE_TEXT } from '@/constants/badgeText';
+import { PROGRESS_TEXT } from '@/constants/progressText';
+import { useColors } from '@/design/colorScheme';
+import { SPACE } from '@/design/metrics';
+import type { BadgeAward, BadgeId, BadgeProgress } from '@/progress/badges';
+
+import { BadgeMedal } from './BadgeMedal';
+
+interface BadgeTileProps {
+  readonly badgeId: BadgeId;
+  /** Undefined while the badge is locked. */
+  readonly award: BadgeAward | undefined;
+  readonly progress: BadgeProgress;
+}
+
+export function BadgeTile({ badgeId, award, progress }: BadgeTileProps): ReactElement {
+  const { tile } = useColors();
+  const { name, requirement } = BADGE_TEXT[badgeId];
+  const detailColor = award ? 'onFillMuted' : 'muted';
+  return (
+    <Panel accessible style={[styles.tile, award && { backgroundColor: tile, borderColor: tile }]}>
+      <BadgeMedal badgeId={badgeId} isEarned={award !== undefined} />
+      <View style={styles.text}>
+        <Typography variant="bodyStrong" color={award ? 'onFill' : 'text'}>
+          {name}
+        </Typography>
+        <FigureText variant="caption" color={detailColor}>
+          {requirement}
+        </FigureText>
+      </View>
+      {!award && <Meter fraction={progress.current / progress.target} />}
+      <FigureText variant="caption" color={detailColor}>
+        {award
+          ? PROGRESS_TEXT.formatEarned(award.earnedAtMs)
+          : PROGRESS_TEXT.formatLocked(progress.current, progress.target)}
+      </FigureText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: SPACE.md },
+  text: { flexGrow: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GlyphButton } from '@/components/controls/GlyphButton';
+import { NavigationRow } from '@/components/controls/NavigationRow';
+import { Panel } from '@/components/controls/Panel';
+import { useColors } from '@/design/colorScheme';
+import { SIZE, SPACE } from '@/design/metrics';
+
+interface DeletableRowProps extends ComponentProps<typeof NavigationRow> {
+  readonly deleteLabel: string;
+  readonly onDelete: () => void;
+}
+
+export function DeletableRow({
+  deleteLabel,
+  onDelete,
+  ...rowProps
+}: DeletableRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Panel style={styles.card}>
+      <NavigationRow {...rowProps} style={styles.row} />
+      <View style={[styles.action, { borderColor: colors.border }]}>
+        <GlyphButton icon="trash-outline" color="muted" label={deleteLabel} onPress={onDelete} />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0, paddingRight: 0 },
+  row: { flex: 1 },
+  action: { paddingHorizontal: SPACE.xs, borderLeftWidth: SIZE.border },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { RowPanel } from '@/components/controls/RowPanel';
+import { SwitchRow } from '@/components/controls/SwitchRow';
+import { SETTINGS_TEXT } from '@/constants/settingsText';
+import { STRIP_DURATIONS_S } from '@/ecg/strip';
+import { THEME_SETTINGS } from '@/progress/profile';
+import { useAppStore } from '@/state/appStoreContext';
+
+import { ChoiceRow } from './ChoiceRow';
+
+const STRIP_LENGTH_OPTIONS = STRIP_DURATIONS_S.map((value) => ({
+  value,
+  label: SETTINGS_TEXT.formatStripLength(value),
+}));
+const THEME_OPTIONS = THEME_SETTINGS.map((value) => ({
+  value,
+  label: SETTINGS_TEXT.themeNames[value],
+}));
+
+export function PreferencesPanel(): ReactElement {
+  const profile = useAppStore((state) => state.profile);
+  const updateSettings = useAppStore((state) => state.updateSettings);
+  return (
+    <RowPanel>
+      <ChoiceRow
+        {...SETTINGS_TEXT.stripLength}
+        options={STRIP_LENGTH_OPTIONS}
+        selectedValue={profile.stripDurationS}
+        onSelect={(stripDurationS) => updateSettings({ stripDurationS })}
+      />
+      <ChoiceRow
+        {...SETTINGS_TEXT.theme}
+        options={THEME_OPTIONS}
+        selectedValue={profile.theme}
+        onSelect={(theme) => updateSettings({ theme })}
+      />
+      <SwitchRow
+        {...SETTINGS_TEXT.vibration}
+        isOn={profile.isVibrationOn}
+        onChange={(isVibrationOn) => updateSettings({ isVibrationOn })}
+      />
+    </RowPanel>
+  );
+}

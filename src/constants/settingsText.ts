@@ -1,0 +1,22 @@
+export const SETTINGS_TEXT = {
+  overline: 'No account · works offline',
+  title: 'Settings',
+  stripLength: {
+    label: 'Strip length',
+    detail: 'For new sessions. The Daily Challenge always uses 6 seconds.',
+  },
+  theme: { label: 'Theme', detail: 'System follows the light or dark setting of your device.' },
+  themeNames: { system: 'System', light: 'Light', dark: 'Dark' },
+  vibration: { label: 'Vibration', detail: 'Feel whether each answer was right or wrong.' },
+  notice: 'Educational notice',
+  about: 'About Marchout',
+  reset: 'Reset all progress',
+  resetDialog: {
+    title: 'Reset all progress?',
+    message:
+      'Every session, miss, streak and badge will be deleted, and settings will return to their defaults. This cannot be undone.',
+    confirmLabel: 'Reset everything',
+  },
+  resetDone: 'Your progress has been reset',
+  formatStripLength: (durationS: number): string => `${durationS} seconds`,
+} as const;

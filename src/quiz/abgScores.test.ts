@@ -1,0 +1,25 @@
+import { scoreByDisorder, scoreByStep } from './abgScores';
+
+const acidosis = { pH: 7.3, paco2: 55, hco3: 24, primary: 'respiratoryAcidosis' };
+const alkalosis = { pH: 7.5, paco2: 42, hco3: 32, primary: 'metabolicAlkalosis' };
+const attempts = [
+  { abgCase: alkalosis, stepChoices: [2, 1, 2, 0], isCorrect: false },
+  { abgCase: acidosis, stepChoices: [0, 2, 1, 0], isCorrect: true },
+  { abgCase: acidosis, stepChoices: [0, 0, 1, 1], isCorrect: false },
+];
+
+test('scoreByStep counts each step on its own', () => {
+  expect(scoreByStep(attempts)).toEqual([
+    { name: 'pH', correctCount: 3, attemptCount: 3 },
+    { name: 'PaCO₂', correctCount: 2, attemptCount: 3 },
+    { name: 'HCO₃⁻', correctCount: 3, attemptCount: 3 },
+    { name: 'Disorder and compensation', correctCount: 1, attemptCount: 3 },
+  ]);
+});
+
+test('scoreByDisorder counts whole cases of the disorders that were asked', () => {
+  expect(scoreByDisorder(attempts)).toEqual([
+    { name: 'Respiratory acidosis', correctCount: 1, attemptCount: 2 },
+    { name: 'Metabolic alkalosis', correctCount: 0, attemptCount: 1 },
+  ]);
+});

@@ -1,0 +1,77 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipGroup } from '@/components/controls/ChipGroup';
+import { filterMisses } from '@/components/misses/filterMisses';
+import { MissList } from '@/components/misses/MissList';
+import { RetryAllButton } from '@/components/misses/RetryAllButton';
+import { RhythmFilter } from '@/components/misses/RhythmFilter';
+import { useFocusedAppState } from '@/components/progress/useFocusedAppState';
+import { BackBar } from '@/components/shell/BackBar';
+import { Headline } from '@/components/shell/Headline';
+import { PageFooter } from '@/components/shell/PageFooter';
+import { PageSurface } from '@/components/shell/PageSurface';
+import { MISS_TEXT } from '@/constants/missText';
+import { MODE_NAMES } from '@/constants/modeText';
+import { SPACE } from '@/design/metrics';
+import type { RhythmId } from '@/ecg/rhythmIds';
+import { listMisses } from '@/progress/misses';
+
+const STATE_OPTIONS = [
+  { value: 'open', label: MISS_TEXT.states.open },
+  { value: 'resolved', label: MISS_TEXT.states.resolved },
+] as const;
+
+export function MissesScreen(): ReactElement {
+  const { history, progress } = useFocusedAppState();
+  const [missState, setMissState] = useState<'open' | 'resolved'>('open');
+  const [rhythmId, setRhythmId] = useState<RhythmId | null>(null);
+  const misses = useMemo(() => listMisses(history, missState), [history, missState]);
+  const filteredMisses = useMemo(() => filterMisses(misses, rhythmId), [misses, rhythmId]);
+  // The filter is cleared with its last miss, so that it never hides the only misses left.
+  if (rhythmId && filteredMisses.length === 0) setRhythmId(null);
+
+  const { openMissCount, resolvedMissCount } = progress;
+  const header = (
+    <View style={styles.header}>
+      <Headline
+        overline={MISS_TEXT.formatOverline(openMissCount, resolvedMissCount)}
+        title={MODE_NAMES.review}
+      />
+      <View style={styles.filters}>
+        <ChipGroup
+          label={MISS_TEXT.stateFilter}
+          options={STATE_OPTIONS}
+          selectedValue={missState}
+          onSelect={setMissState}
+          style={styles.stateFilter}
+        />
+        {misses.length > 0 && (
+          <RhythmFilter misses={misses} rhythmId={rhythmId} onSelect={setRhythmId} />
+        )}
+      </View>
+    </View>
+  );
+  return (
+    <PageSurface>
+      <BackBar />
+      <MissList misses={filteredMisses} missState={missState} header={header} />
+      {missState === 'open' && openMissCount > 0 && (
+        <PageFooter>
+          <RetryAllButton openMissCount={openMissCount} />
+        </PageFooter>
+      )}
+    </PageSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  stateFilter: { minWidth: '50%' },
+});

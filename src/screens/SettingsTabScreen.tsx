@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Glyph } from '@/components/controls/Glyph';
+import { NavigationRow } from '@/components/controls/NavigationRow';
+import { RowPanel } from '@/components/controls/RowPanel';
+import { PreferencesPanel } from '@/components/settings/PreferencesPanel';
+import { ResetButton } from '@/components/settings/ResetButton';
+import { TabPage } from '@/components/shell/TabPage';
+import { SETTINGS_TEXT } from '@/constants/settingsText';
+
+export function SettingsTabScreen(): ReactElement {
+  return (
+    <TabPage overline={SETTINGS_TEXT.overline} title={SETTINGS_TEXT.title}>
+      <PreferencesPanel />
+      <RowPanel>
+        <NavigationRow
+          leading={<Glyph name="school-outline" color="accent" />}
+          title={SETTINGS_TEXT.notice}
+          onPress={() => router.navigate('/notice')}
+        />
+        <NavigationRow
+          leading={<Glyph name="information-circle-outline" color="accent" />}
+          title={SETTINGS_TEXT.about}
+          onPress={() => router.navigate('/about')}
+        />
+      </RowPanel>
+      <ResetButton />
+    </TabPage>
+  );
+}
