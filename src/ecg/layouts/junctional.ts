@@ -8,7 +8,8 @@ import { sampleItem } from '@/random/sampling';
 const RATE_BPM: Range = [42, 56];
 const CYCLE_SPREAD_MS = 24;
 const P_POSITIONS = ['before', 'after', 'hidden'] as const;
-const PR_MS: Range = [80, 95];
+/** Leaves a flat PR segment, without which the P wave reads as a wide Q wave. */
+const PR_MS: Range = [88, 98];
 const QRS_END_TO_P_MS: Range = [20, 40];
 
 export function layOutJunctional(context: LayoutContext): RhythmLayout {

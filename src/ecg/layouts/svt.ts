@@ -6,6 +6,9 @@ import { createRetrogradePWave, RETROGRADE_P_MS } from '@/ecg/timing/retrogradeP
 
 const RATE_BPM: Range = [170, 220];
 const CYCLE_SPREAD_MS = 4;
+/** A low, brief T wave followed by a flat segment would pass for a sinus P wave. */
+const MAX_QT_FRACTION_OF_CYCLE = 0.94;
+const T_WAVE_GAIN = 1.2;
 const PSEUDO_S_PROBABILITY = 0.4;
 /** How far a pseudo-S outlasts the QRS. Any further, and the complex would measure as wide. */
 const PSEUDO_S_OVERHANG_MS = 12;
@@ -17,14 +20,14 @@ export function layOutSvt(context: LayoutContext): RhythmLayout {
     origin: 'supraventricular',
     morphology: 'narrow',
     cycleMs,
-    maxQtMs: 0.85 * cycleMs,
+    maxQtMs: MAX_QT_FRACTION_OF_CYCLE * cycleMs,
   });
   const onsetsMs = sampleImpulseTimes(context, { cycleMs, spreadMs: CYCLE_SPREAD_MS });
   const complexes = onsetsMs.map((onsetMs) => createComplex(timing, onsetMs));
-  if (random() >= PSEUDO_S_PROBABILITY) return { complexes, pWaves: [] };
   const pDelayMs = timing.qrsMs + PSEUDO_S_OVERHANG_MS - RETROGRADE_P_MS;
-  return {
-    complexes,
-    pWaves: onsetsMs.map((onsetMs) => createRetrogradePWave(onsetMs + pDelayMs)),
-  };
+  const pWaves =
+    random() < PSEUDO_S_PROBABILITY
+      ? onsetsMs.map((onsetMs) => createRetrogradePWave(onsetMs + pDelayMs))
+      : [];
+  return { complexes, pWaves, tWaveGain: T_WAVE_GAIN };
 }

@@ -47,14 +47,20 @@ function sampleAtrialWave(
   return sampleWave(random, shape, span.onsetMs, span.endMs, gain);
 }
 
-export function samplePWaveCurves(random: Random, pWaves: readonly PWave[]): Curve[] {
-  const shape = samplePShape(random);
+export function samplePHeightMv(random: Random, pWaves: readonly PWave[]): number {
+  if (pWaves.some(({ polarity }) => polarity === 'inverted'))
+    return sampleRange(random, INVERTED_P_MV);
   const areAllConducted = pWaves.every(({ conduction }) => conduction === 'conducted');
-  const heightMv = {
-    upright: sampleQuantiles(random, areAllConducted ? UPRIGHT_P_MV : NONCONDUCTED_P_MV),
-    inverted: sampleRange(random, INVERTED_P_MV),
-  };
-  return pWaves.map((pWave) => sampleAtrialWave(random, shape, pWave, heightMv[pWave.polarity]));
+  return sampleQuantiles(random, areAllConducted ? UPRIGHT_P_MV : NONCONDUCTED_P_MV);
+}
+
+export function samplePWaveCurves(
+  random: Random,
+  pWaves: readonly PWave[],
+  heightMv: number,
+): Curve[] {
+  const shape = samplePShape(random);
+  return pWaves.map((pWave) => sampleAtrialWave(random, shape, pWave, heightMv));
 }
 
 /** One unbroken sawtooth: a gentle slope, a steeper fall to the tip, and a quick rise. */

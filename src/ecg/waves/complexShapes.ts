@@ -1,4 +1,4 @@
-import type { Morphology } from '@/ecg/timing/layout';
+import type { VentricularEvent } from '@/ecg/timing/layout';
 import { sampleJitter, sampleRange, type Range } from '@/ecg/timing/range';
 import type { Random } from '@/random/mulberry32';
 import { sampleItem } from '@/random/sampling';
@@ -39,16 +39,17 @@ function sampleWideShape(
   };
 }
 
-/** One patient's QRS-T shapes. The two ectopic foci point opposite ways, so they plainly differ. */
-export function sampleComplexShapes(random: Random): Record<Morphology, ComplexShape> {
-  const isPositive = random() < 0.5;
-  const peakMv = isPositive ? POSITIVE_PEAK_MV : NEGATIVE_PEAK_MV;
-  const oppositePeakMv = isPositive ? NEGATIVE_PEAK_MV : POSITIVE_PEAK_MV;
-  return {
-    narrow: sampleNarrowShape(random),
-    bundleBranchBlock: sampleWideShape(random, BUNDLE_BRANCH_TEMPLATES, BUNDLE_BRANCH_PEAK_MV),
-    ectopic: sampleWideShape(random, ECTOPIC_TEMPLATES, peakMv),
-    secondEctopic: sampleWideShape(random, ECTOPIC_TEMPLATES, oppositePeakMv),
-    sustained: sampleWideShape(random, SUSTAINED_TEMPLATES, peakMv),
-  };
+/** A second ectopic focus points the opposite way to the first, so that the two plainly differ. */
+export function sampleComplexShape(
+  random: Random,
+  { morphology, beat }: VentricularEvent,
+  isFocusPositive: boolean,
+): ComplexShape {
+  if (morphology === 'narrow') return sampleNarrowShape(random, beat.tWave.endMs - beat.qrs.endMs);
+  if (morphology === 'bundleBranchBlock') {
+    return sampleWideShape(random, BUNDLE_BRANCH_TEMPLATES, BUNDLE_BRANCH_PEAK_MV);
+  }
+  const templates = morphology === 'sustained' ? SUSTAINED_TEMPLATES : ECTOPIC_TEMPLATES;
+  const isPositive = morphology === 'secondEctopic' ? !isFocusPositive : isFocusPositive;
+  return sampleWideShape(random, templates, isPositive ? POSITIVE_PEAK_MV : NEGATIVE_PEAK_MV);
 }

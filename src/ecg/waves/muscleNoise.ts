@@ -9,8 +9,8 @@ const POLE_COSINE: Range = [0.2, 0.8];
 const BURST_DEPTH: Range = [0.45, 0.88];
 const BURST_SAMPLE_COUNT = 13;
 
-export function addMuscleNoise(samples: Float32Array, random: Random, gain: number): void {
-  const limitMv = gain * sampleQuantiles(random, LIMIT_MV);
+export function addMuscleNoise(samples: Float32Array, random: Random, maxLimitMv: number): void {
+  const limitMv = Math.min(sampleQuantiles(random, LIMIT_MV), maxLimitMv);
   const radius = sampleRange(random, POLE_RADIUS);
   const feedback = 2 * radius * sampleRange(random, POLE_COSINE);
   const burstDepth = sampleRange(random, BURST_DEPTH);

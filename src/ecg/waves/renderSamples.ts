@@ -1,6 +1,6 @@
 import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
 
-import { sampleFlutterCurve, samplePWaveCurves } from './atrialCurves';
+import { sampleFlutterCurve, samplePHeightMv, samplePWaveCurves } from './atrialCurves';
 import { sampleBaselineCurves, sampleFlatLineCurve } from './baselineCurves';
 import { addCurve, SAMPLE_PERIOD_MS, type Curve } from './curve';
 import { renderFibrillation } from './fibrillatoryWaves';
@@ -8,13 +8,15 @@ import { addMuscleNoise } from './muscleNoise';
 import { sampleVentricularCurves } from './ventricularCurves';
 import { scaleToTraceLimits } from './voltageRange';
 
-const FLAT_LINE_NOISE_GAIN = 0.15;
+const FLAT_LINE_NOISE_LIMIT_MV = 0.008;
+/** A patient with small P waves gets a cleaner trace, so that noise never hides one. */
+const NOISE_LIMIT_FRACTION_OF_P = 0.38;
 
-function sampleCurves(layout: RhythmLayout, context: LayoutContext): Curve[] {
+function sampleCurves(layout: RhythmLayout, context: LayoutContext, pHeightMv: number): Curve[] {
   const { random, durationMs } = context;
   return [
     ...sampleVentricularCurves(context, layout),
-    ...samplePWaveCurves(random, layout.pWaves),
+    ...samplePWaveCurves(random, layout.pWaves, pHeightMv),
     sampleFlutterCurve(random, layout.flutterWaves ?? []),
     ...sampleBaselineCurves(random, durationMs),
   ];
@@ -28,8 +30,15 @@ export function renderSamples(layout: RhythmLayout, context: LayoutContext): Flo
     : new Float32Array(durationMs / SAMPLE_PERIOD_MS);
   // With nothing else on the strip, ordinary ripple and noise could be read as fine VF.
   const isFlatLine = layout.complexes.length === 0 && !layout.fibrillation;
-  const curves = isFlatLine ? [sampleFlatLineCurve(context)] : sampleCurves(layout, context);
+  const pHeightMv = samplePHeightMv(random, layout.pWaves);
+  const curves = isFlatLine
+    ? [sampleFlatLineCurve(context)]
+    : sampleCurves(layout, context, pHeightMv);
   for (const curve of curves) addCurve(samples, curve);
-  addMuscleNoise(samples, random, isFlatLine ? FLAT_LINE_NOISE_GAIN : 1);
+  addMuscleNoise(
+    samples,
+    random,
+    isFlatLine ? FLAT_LINE_NOISE_LIMIT_MV : NOISE_LIMIT_FRACTION_OF_P * Math.abs(pHeightMv),
+  );
   return scaleToTraceLimits(samples);
 }

@@ -1,0 +1,45 @@
+import { sampleQuantiles, type Quantiles } from '@/ecg/timing/range';
+import type { Random } from '@/random/mulberry32';
+import { sampleUniform } from '@/random/sampling';
+
+import type { WaveShape } from './waveShape';
+
+/** A lower T wave could be read as a P wave. */
+const MIN_T_MV = 0.16;
+const T_ABOVE_MINIMUM_MV: Quantiles = [0, 0.04, 0.11, 0.21, 0.4];
+/** A taller T wave could be counted as a complex. */
+const MAX_T_FRACTION_OF_R = 0.42;
+/** Low and broad, so that a U wave cannot pass for a blocked P wave. */
+const MAX_U_MV = 0.03;
+const RESTING_JT_MS = 300;
+
+/**
+ * The ST segment, T wave and U wave after a narrow QRS. The T rises more slowly than it falls.
+ * As a faster rate shortens `jtMs` (QRS end to T end), the T flattens and absorbs the ST segment.
+ */
+export function sampleRepolarization(
+  random: Random,
+  rMv: number,
+  jMv: number,
+  jtMs: number,
+): WaveShape {
+  const jtRatio = jtMs / RESTING_JT_MS;
+  const extraMv = sampleQuantiles(random, T_ABOVE_MINIMUM_MV) * Math.min(1, jtRatio * jtRatio);
+  const tMv = Math.min(MIN_T_MV + extraMv, MAX_T_FRACTION_OF_R * rMv);
+  const fall = sampleUniform(random, 0.25, 0.35) / Math.sqrt(jtRatio);
+  const peak = 1 - fall;
+  const rise = Math.min(sampleUniform(random, 0.35, 0.47) / Math.sqrt(jtRatio), peak - 0.1);
+  const stMv = jMv + tMv * sampleUniform(random, 0, 0.22);
+  const uMv = sampleUniform(random, 0, MAX_U_MV);
+  return [
+    [peak - rise, stMv],
+    [peak - 0.52 * rise, stMv + (tMv - stMv) * sampleUniform(random, 0.32, 0.46)],
+    [peak - 0.18 * rise, tMv * sampleUniform(random, 0.87, 0.92)],
+    [peak, tMv],
+    [peak + 0.62 * fall, tMv * sampleUniform(random, 0.32, 0.48)],
+    [1, tMv * sampleUniform(random, 0.02, 0.1)],
+    [1.14, uMv * 0.7],
+    [1.4, uMv],
+    [2.4, 0],
+  ];
+}
