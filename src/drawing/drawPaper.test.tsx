@@ -7,10 +7,10 @@ import { createPaperGeometry } from './paperGeometry';
 
 const colors = SCHEME_COLORS.light;
 
-// A square pulse of 1 mV in the last 400 ms of every 1,000 ms.
+// A square pulse of 1 mV every 1,000 ms, with its edges between grid lines.
 const PULSES = {
   sampleRateHz: 250,
-  samples: Float32Array.from({ length: 500 }, (_, index) => (index % 250 >= 150 ? 1 : 0)),
+  samples: Float32Array.from({ length: 500 }, (_, index) => ((index + 5) % 250 >= 150 ? 1 : 0)),
 };
 
 function renderPixels(constraints) {
@@ -68,8 +68,8 @@ describe.each([
   const { row, baselineColumn, pulseColumn } = renderPixels(constraints);
 
   test('1,000 ms of trace spans five large boxes', () => {
-    const [pulseSpacing] = listSpacings(row, isTrace);
-    expect(pulseSpacing / measureBox(row, isLargeBoxLine)).toBe(5);
+    const [firstRiseX, , secondRiseX] = findRunStarts(row, isTrace);
+    expect((secondRiseX - firstRiseX) / measureBox(row, isLargeBoxLine)).toBe(5);
   });
 
   test('1 mV of trace spans two large boxes', () => {
