@@ -7,7 +7,7 @@ import type { Profile } from './profile';
 import type { Progress } from './progress';
 
 /** The practice of Basics: this many correct rates by each method. */
-const BASICS_RATE_TARGET = 3;
+export const BASICS_RATE_TARGET = 3;
 
 export type StageId = 'basics' | RhythmGroup;
 

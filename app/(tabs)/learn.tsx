@@ -1,0 +1,3 @@
+import { LearnScreen } from '@/screens/LearnScreen';
+
+export default LearnScreen;

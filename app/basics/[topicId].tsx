@@ -1,0 +1,3 @@
+import { BasicsScreen } from '@/screens/BasicsScreen';
+
+export default BasicsScreen;

@@ -1,0 +1,3 @@
+import { RhythmScreen } from '@/screens/RhythmScreen';
+
+export default RhythmScreen;

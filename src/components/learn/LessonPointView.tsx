@@ -1,0 +1,52 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipGroup } from '@/components/controls/ChipGroup';
+import { FigureText } from '@/components/controls/FigureText';
+import { Panel } from '@/components/controls/Panel';
+import { Typography } from '@/components/controls/Typography';
+import { FullBleed } from '@/components/shell/FullBleed';
+import { StripViewer } from '@/components/strip/StripViewer';
+import { LEARN_TEXT } from '@/constants/learnText';
+import { SPACE } from '@/design/metrics';
+import type { LessonPoint } from '@/ecg/basics/basicsLesson';
+import type { Strip } from '@/ecg/strip';
+
+interface LessonPointViewProps {
+  readonly strip: Strip;
+  readonly points: readonly LessonPoint[];
+  readonly point: LessonPoint;
+  readonly onSelectPoint: (point: LessonPoint) => void;
+}
+
+export function LessonPointView({
+  strip,
+  points,
+  point,
+  onSelectPoint,
+}: LessonPointViewProps): ReactElement {
+  const markup = useMemo(() => point.mark(strip), [point, strip]);
+  return (
+    <View style={styles.view}>
+      <ChipGroup
+        label={LEARN_TEXT.basics.points}
+        options={points.map((value) => ({ value, label: value.label }))}
+        selectedValue={point}
+        onSelect={onSelectPoint}
+      />
+      <FullBleed>
+        <StripViewer strip={strip} markup={markup} hasCalipers={point.hasCalipers} />
+      </FullBleed>
+      <Panel aria-live="polite">
+        <Typography variant="heading" headingLevel={2}>
+          {point.heading}
+        </Typography>
+        <FigureText>{point.explain(strip)}</FigureText>
+      </Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { gap: SPACE.sm },
+});

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FigureText } from '@/components/controls/FigureText';
+import { HeroPanel } from '@/components/controls/HeroPanel';
+import { PillButton } from '@/components/controls/PillButton';
+import { Typography } from '@/components/controls/Typography';
+import { LEARN_TEXT } from '@/constants/learnText';
+import { SPACE } from '@/design/metrics';
+import { findCurrentStage, listStages } from '@/progress/guidedPath';
+import { getStageStep } from '@/progress/nextStep';
+
+import { describeStageStep, useOpenStageStep, type StepDescription } from './stageStep';
+import { usePathRecord } from './usePathRecord';
+
+/** The next step of the guided path. */
+export function PathHero(): ReactElement {
+  const record = usePathRecord();
+  const openStageStep = useOpenStageStep();
+  const stages = listStages(record);
+  const stage = findCurrentStage(stages);
+  if (!stage) {
+    return (
+      <StepPanel {...LEARN_TEXT.path.complete} onPress={() => router.navigate('/start/mock')} />
+    );
+  }
+  const step = getStageStep(stage, record);
+  const stageName = LEARN_TEXT.stageNames[stage.id];
+  return (
+    <StepPanel
+      overline={LEARN_TEXT.path.formatPosition(stages.indexOf(stage) + 1, stages.length, stageName)}
+      {...describeStageStep(step)}
+      onPress={() => openStageStep(step)}
+    />
+  );
+}
+
+interface StepPanelProps extends StepDescription {
+  readonly overline: string;
+  readonly onPress: () => void;
+}
+
+function StepPanel({
+  overline,
+  title,
+  detail,
+  actionLabel,
+  onPress,
+}: StepPanelProps): ReactElement {
+  return (
+    <HeroPanel style={styles.panel}>
+      <Typography variant="overline" color="onFillMuted">
+        {overline}
+      </Typography>
+      <Typography variant="title" color="onFill" headingLevel={2}>
+        {title}
+      </Typography>
+      <FigureText color="onFillMuted">{detail}</FigureText>
+      <PillButton tone="onHero" label={actionLabel} onPress={onPress} style={styles.button} />
+    </HeroPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACE.xs },
+  button: { marginTop: SPACE.md },
+});

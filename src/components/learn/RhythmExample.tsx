@@ -1,0 +1,66 @@
+import { useContext, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureText } from '@/components/controls/FigureText';
+import { SwitchRow } from '@/components/controls/SwitchRow';
+import { FullBleed } from '@/components/shell/FullBleed';
+import { ScrollToTopContext } from '@/components/shell/PageScrollView';
+import { StripViewer } from '@/components/strip/StripViewer';
+import { LEARN_TEXT } from '@/constants/learnText';
+import { SPACE } from '@/design/metrics';
+import { explainStrip } from '@/ecg/findings/explainStrip';
+import type { FindingKind } from '@/ecg/findings/findingKinds';
+import { markStrip } from '@/ecg/findings/markStrip';
+import type { RhythmId } from '@/ecg/rhythmIds';
+
+import { FindingsTable } from './FindingsTable';
+import { NewExampleButton } from './NewExampleButton';
+import { useExampleStrip } from './useExampleStrip';
+
+interface RhythmExampleProps {
+  readonly rhythmId: RhythmId;
+}
+
+export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
+  const scrollToTop = useContext(ScrollToTopContext);
+  const { strip, replaceStrip } = useExampleStrip(rhythmId);
+  const [areMarksShown, setAreMarksShown] = useState(true);
+  const [selectedKind, setSelectedKind] = useState<FindingKind>();
+  const markup = useMemo(() => markStrip(strip, selectedKind), [strip, selectedKind]);
+
+  function showMarks(areShown: boolean, kind?: FindingKind): void {
+    setAreMarksShown(areShown);
+    setSelectedKind(kind);
+    if (kind) scrollToTop();
+  }
+
+  return (
+    <View>
+      <FullBleed>
+        <StripViewer strip={strip} markup={areMarksShown ? markup : undefined} hasCalipers />
+      </FullBleed>
+      <View style={styles.controls}>
+        <SwitchRow label={LEARN_TEXT.rhythm.marks} isOn={areMarksShown} onChange={showMarks} />
+        <NewExampleButton onPress={replaceStrip} />
+      </View>
+      <FigureText aria-live="polite" style={styles.why}>
+        {explainStrip(strip).why}
+      </FigureText>
+      <FindingsTable
+        strip={strip}
+        selectedKind={selectedKind}
+        onSelectKind={(kind) => showMarks(true, kind)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  why: { marginTop: SPACE.xs, marginBottom: SPACE.md },
+});

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureText } from '@/components/controls/FigureText';
+import { NavigationRow } from '@/components/controls/NavigationRow';
+import { RowPanel } from '@/components/controls/RowPanel';
+import { SectionTitle } from '@/components/controls/SectionTitle';
+import { LEARN_TEXT } from '@/constants/learnText';
+import { SPACE } from '@/design/metrics';
+import type { LookAlike, RhythmDef } from '@/ecg/rhythmDef';
+
+import { BulletList } from './BulletList';
+import { CriteriaTable } from './CriteriaTable';
+import { getLessonDetails } from './lessonDetails';
+import { SourceLink } from './SourceLink';
+
+interface RhythmNotesProps {
+  readonly rhythm: RhythmDef;
+}
+
+/** The textbook part of a rhythm's page. */
+export function RhythmNotes({ rhythm }: RhythmNotesProps): ReactElement {
+  const titles = LEARN_TEXT.rhythm;
+  return (
+    <>
+      <SectionTitle>{titles.criteria}</SectionTitle>
+      <CriteriaTable criteria={rhythm.criteria} />
+      <NoteSection title={titles.mechanism} notes={[rhythm.mechanism]} />
+      <SectionTitle>{titles.lookAlikes}</SectionTitle>
+      <RowPanel>
+        {rhythm.lookAlikes.map((lookAlike) => (
+          <LookAlikeRow key={lookAlike.rhythmId} {...lookAlike} />
+        ))}
+      </RowPanel>
+      <NoteSection title={titles.mistakes} notes={rhythm.mistakes} />
+      <NoteSection title={titles.caveats} notes={rhythm.caveats} />
+      <NoteSection title={titles.significance} notes={[rhythm.significance]} />
+      <NoteSection title={titles.causes} notes={rhythm.causes} />
+      <SourceLink {...rhythm.source} />
+    </>
+  );
+}
+
+function LookAlikeRow({ rhythmId, decidingFeature }: LookAlike): ReactElement {
+  const { title, href } = getLessonDetails(rhythmId);
+  return (
+    <NavigationRow title={title} detail={decidingFeature} onPress={() => router.navigate(href)} />
+  );
+}
+
+interface NoteSectionProps {
+  readonly title: string;
+  readonly notes: readonly string[];
+}
+
+function NoteSection({ title, notes }: NoteSectionProps): ReactElement | null {
+  const [firstNote] = notes;
+  if (firstNote === undefined) return null;
+  return (
+    <View style={styles.section}>
+      <SectionTitle>{title}</SectionTitle>
+      {notes.length === 1 ? <FigureText>{firstNote}</FigureText> : <BulletList items={notes} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.sm },
+});

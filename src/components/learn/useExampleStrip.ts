@@ -1,0 +1,16 @@
+import { useMemo, useState } from 'react';
+
+import { generateStrip } from '@/ecg/generateStrip';
+import type { RhythmId } from '@/ecg/rhythmIds';
+import type { Strip } from '@/ecg/strip';
+import { useAppStore } from '@/state/appStoreContext';
+
+/** Fixed, because the lessons' wording counts on a six-second strip. */
+export const EXAMPLE_DURATION_S = 6;
+
+export function useExampleStrip(rhythmId: RhythmId): { strip: Strip; replaceStrip: () => void } {
+  const createSeed = useAppStore((state) => state.createSeed);
+  const [seed, setSeed] = useState(createSeed);
+  const strip = useMemo(() => generateStrip(rhythmId, seed, EXAMPLE_DURATION_S), [rhythmId, seed]);
+  return { strip, replaceStrip: () => setSeed(createSeed()) };
+}

@@ -1,0 +1,7 @@
+import { fiveSteps } from './fiveSteps';
+import { largeBoxRate } from './largeBoxRate';
+import { paper } from './paper';
+import { sixSecondRate } from './sixSecondRate';
+import { waves } from './waves';
+
+export const BASICS_LESSONS = { paper, waves, largeBoxRate, sixSecondRate, fiveSteps } as const;

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Glyph } from '@/components/controls/Glyph';
+import { NavigationRow } from '@/components/controls/NavigationRow';
+import { RowPanel } from '@/components/controls/RowPanel';
+import { SectionTitle } from '@/components/controls/SectionTitle';
+import { PathHero } from '@/components/learn/PathHero';
+import { StageSection } from '@/components/learn/StageSection';
+import { usePathRecord } from '@/components/learn/usePathRecord';
+import { TabPage } from '@/components/shell/TabPage';
+import { LEARN_TEXT } from '@/constants/learnText';
+import { MODE_ICONS } from '@/constants/modeText';
+import { RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { listStages } from '@/progress/guidedPath';
+
+export function LearnScreen(): ReactElement {
+  const stages = listStages(usePathRecord());
+  const masteredCount = stages.reduce((count, stage) => count + stage.masteredCount, 0);
+  return (
+    <TabPage
+      overline={LEARN_TEXT.formatOverline(masteredCount, RHYTHM_IDS.length)}
+      title={LEARN_TEXT.title}
+    >
+      <PathHero />
+      {stages.map((stage) => (
+        <StageSection key={stage.id} stage={stage} />
+      ))}
+      <SectionTitle>{LEARN_TEXT.abg.heading}</SectionTitle>
+      <RowPanel>
+        <NavigationRow
+          title={LEARN_TEXT.abg.title}
+          detail={LEARN_TEXT.abg.detail}
+          leading={<Glyph name={MODE_ICONS.abg} />}
+          onPress={() => router.navigate('/abg-method')}
+        />
+      </RowPanel>
+    </TabPage>
+  );
+}

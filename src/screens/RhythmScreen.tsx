@@ -1,0 +1,45 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Typography } from '@/components/controls/Typography';
+import { getLessonDetails } from '@/components/learn/lessonDetails';
+import { RhythmExample } from '@/components/learn/RhythmExample';
+import { NextRhythmButton, RhythmNextSteps } from '@/components/learn/RhythmNextSteps';
+import { RhythmNotes } from '@/components/learn/RhythmNotes';
+import { useMarkLessonRead } from '@/components/learn/useMarkLessonRead';
+import { StackPage } from '@/components/shell/StackPage';
+import { LEARN_TEXT } from '@/constants/learnText';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import { isRhythmId, type RhythmId } from '@/ecg/rhythmIds';
+
+import { NotFoundScreen } from './NotFoundScreen';
+
+export function RhythmScreen(): ReactElement {
+  const { rhythmId } = useLocalSearchParams();
+  return isRhythmId(rhythmId) ? (
+    <RhythmPage key={rhythmId} rhythmId={rhythmId} />
+  ) : (
+    <NotFoundScreen />
+  );
+}
+
+interface RhythmPageProps {
+  readonly rhythmId: RhythmId;
+}
+
+function RhythmPage({ rhythmId }: RhythmPageProps): ReactElement {
+  useMarkLessonRead(rhythmId);
+  const rhythm = getRhythm(rhythmId);
+  const { overline, title } = getLessonDetails(rhythmId);
+  const otherNames = [rhythm.fullName, ...rhythm.otherNames].filter((name) => name !== title);
+  return (
+    <StackPage overline={overline} title={title} action={<NextRhythmButton rhythm={rhythm} />}>
+      <Typography variant="caption" color="muted">
+        {LEARN_TEXT.rhythm.formatOtherNames(otherNames)}
+      </Typography>
+      <RhythmExample rhythmId={rhythmId} />
+      <RhythmNotes rhythm={rhythm} />
+      <RhythmNextSteps rhythm={rhythm} />
+    </StackPage>
+  );
+}
