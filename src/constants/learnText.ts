@@ -48,6 +48,7 @@ export const LEARN_TEXT = {
   findingHint: 'Marks this finding on the strip',
   basics: {
     points: 'Parts of this lesson',
+    done: 'Done',
     formatNextLesson: (title: string): string => `Next lesson: ${title}`,
   },
   rhythm: {
