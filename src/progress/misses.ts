@@ -25,18 +25,23 @@ export function listMisses(history: History, missState: 'open' | 'resolved'): Mi
   return misses.reverse();
 }
 
+function findOpenMisses(history: History, keys: readonly AttemptKey[]): Miss[] {
+  const sessionIds = new Set(keys.map(({ sessionId }) => sessionId));
+  const missIds = new Set(keys.map(getMissId));
+  const sessions = history.flat().filter(({ id }) => sessionIds.has(id));
+  return listMisses([sessions], 'open').filter((miss) => missIds.has(getMissId(miss)));
+}
+
 /** The strips of the open misses among `keys`, or of every open miss if `keys` is undefined. */
 export function listMissQuestions(history: History, keys?: readonly AttemptKey[]): StripQuestion[] {
-  const missIds = keys && new Set(keys.map(getMissId));
-  return listMisses(history, 'open')
-    .filter((miss) => !missIds || missIds.has(getMissId(miss)))
-    .map(({ sessionId, attemptIndex, attempt: { rhythmId, seed, durationS } }) => ({
-      kind: 'strip',
-      rhythmId,
-      seed,
-      durationS,
-      reviewedMiss: { sessionId, attemptIndex },
-    }));
+  const misses = keys ? findOpenMisses(history, keys) : listMisses(history, 'open');
+  return misses.map(({ sessionId, attemptIndex, attempt: { rhythmId, seed, durationS } }) => ({
+    kind: 'strip',
+    rhythmId,
+    seed,
+    durationS,
+    reviewedMiss: { sessionId, attemptIndex },
+  }));
 }
 
 /** Returns `data` itself unless the attempt at the given key is an open miss. */

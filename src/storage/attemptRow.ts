@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { STRIP_DURATIONS_S, type StripDurationS } from '@/ecg/strip';
+import type { ModeId } from '@/quiz/modes';
 import type {
   AbgAttempt,
   Attempt,
@@ -8,13 +10,12 @@ import type {
   StripAttempt,
 } from '@/quiz/question';
 
-import { stripDurationSchema } from './fieldSchemas';
 import {
-  COMPENSATION_TABLE,
-  DISORDER_TABLE,
-  MISS_STATE_TABLE,
-  RATE_METHOD_TABLE,
-  RHYTHM_TABLE,
+  COMPENSATION_CODES,
+  DISORDER_CODES,
+  MISS_STATE_CODES,
+  RATE_METHOD_CODES,
+  RHYTHM_CODES,
 } from './savedCodes';
 
 /** A row saves its sequence number and time as offsets from these values of its session. */
@@ -23,49 +24,16 @@ export interface RowOrigin {
   readonly startedAtMs: number;
 }
 
-const KIND_CODES = { strip: 0, rate: 1, abg: 2 } as const;
+/** Three timing columns, then five or more that depend on the session's mode. */
+type AttemptRow = [number, number, number, number, number, number, number, number, ...number[]];
 
-const numberSchema = v.number();
-const bitSchema = v.picklist([0, 1]);
-const timingColumns = [numberSchema, numberSchema, numberSchema] as const;
-const stripColumns = [RHYTHM_TABLE.schema, numberSchema, stripDurationSchema] as const;
-const gasColumns = [numberSchema, numberSchema, numberSchema, numberSchema] as const;
+const MIN_COLUMN_COUNT = 8;
+const BLANK_ANSWER_CODE = -1;
 
-const stripRowSchema = v.tuple([
-  v.literal(KIND_CODES.strip),
-  ...timingColumns,
-  ...stripColumns,
-  v.nullable(RHYTHM_TABLE.schema),
-  MISS_STATE_TABLE.schema,
-]);
-
-const rateRowSchema = v.tuple([
-  v.literal(KIND_CODES.rate),
-  ...timingColumns,
-  ...stripColumns,
-  RATE_METHOD_TABLE.schema,
-  numberSchema,
-  bitSchema,
-]);
-
-const abgRowSchema = v.tuple([
-  v.literal(KIND_CODES.abg),
-  ...timingColumns,
-  ...gasColumns,
-  DISORDER_TABLE.schema,
-  COMPENSATION_TABLE.schema,
-  v.array(numberSchema),
-  bitSchema,
-]);
-
-// A union would build an issue for each schema that a row does not match.
-export const attemptRowSchema = v.lazy((row) => {
-  const kindCode: unknown = Array.isArray(row) ? row[0] : undefined;
-  if (kindCode === KIND_CODES.abg) return abgRowSchema;
-  return kindCode === KIND_CODES.rate ? rateRowSchema : stripRowSchema;
-});
-
-type AttemptRow = v.InferInput<typeof attemptRowSchema>;
+// One check for the whole row: a schema for each column triples the time to load history.
+export const attemptRowSchema = v.custom<AttemptRow>(
+  (row) => Array.isArray(row) && row.length >= MIN_COLUMN_COUNT && row.every(Number.isFinite),
+);
 
 export function encodeAttempt(attempt: Attempt, origin: RowOrigin): AttemptRow {
   const timing = [
@@ -73,57 +41,76 @@ export function encodeAttempt(attempt: Attempt, origin: RowOrigin): AttemptRow {
     attempt.createdAtMs - origin.startedAtMs,
     attempt.answeredMs,
   ] as const;
-  const correctBit = attempt.isCorrect ? 1 : 0;
+  const correctBit = Number(attempt.isCorrect);
   if (attempt.kind === 'abg') {
     const { pH, paco2, hco3, pao2, primary, compensation } = attempt.abgCase;
     const gas = [pH, paco2, hco3, pao2] as const;
-    const label = [DISORDER_TABLE.codes[primary], COMPENSATION_TABLE.codes[compensation]] as const;
-    return [KIND_CODES.abg, ...timing, ...gas, ...label, [...attempt.stepChoices], correctBit];
+    const label = [DISORDER_CODES.encode(primary), COMPENSATION_CODES.encode(compensation)];
+    return [...timing, ...gas, correctBit, ...label, ...attempt.stepChoices];
   }
-  const strip = [RHYTHM_TABLE.codes[attempt.rhythmId], attempt.seed, attempt.durationS] as const;
+  const strip = [RHYTHM_CODES.encode(attempt.rhythmId), attempt.seed, attempt.durationS] as const;
   if (attempt.kind === 'rate') {
-    const methodCode = RATE_METHOD_TABLE.codes[attempt.method];
-    return [KIND_CODES.rate, ...timing, ...strip, methodCode, attempt.enteredBpm, correctBit];
+    const methodCode = RATE_METHOD_CODES.encode(attempt.method);
+    return [...timing, ...strip, attempt.enteredBpm, correctBit, methodCode];
   }
-  const chosenCode = attempt.chosen === null ? null : RHYTHM_TABLE.codes[attempt.chosen];
-  const missCode = MISS_STATE_TABLE.codes[attempt.missState];
-  return [KIND_CODES.strip, ...timing, ...strip, chosenCode, missCode];
+  const chosenCode = attempt.chosen ? RHYTHM_CODES.encode(attempt.chosen) : BLANK_ANSWER_CODE;
+  return [...timing, ...strip, chosenCode, MISS_STATE_CODES.encode(attempt.missState)];
 }
 
-function decodeStripRow(
-  row: v.InferOutput<typeof stripRowSchema>,
-  timing: AttemptTiming,
-): StripAttempt {
-  const [, , , , rhythmId, seed, durationS, chosen, missState] = row;
-  const isCorrect = chosen === rhythmId;
-  return { kind: 'strip', rhythmId, seed, durationS, chosen, isCorrect, missState, ...timing };
+function decodeDuration(seconds: number): StripDurationS {
+  const durationS = STRIP_DURATIONS_S.find((candidate) => candidate === seconds);
+  if (!durationS) throw new RangeError(`Unknown strip duration ${seconds}`);
+  return durationS;
 }
 
-function decodeRateRow(
-  row: v.InferOutput<typeof rateRowSchema>,
-  timing: AttemptTiming,
-): RateAttempt {
-  const [, , , , rhythmId, seed, durationS, method, enteredBpm, correctBit] = row;
-  const isCorrect = correctBit === 1;
-  return { kind: 'rate', rhythmId, seed, durationS, method, enteredBpm, isCorrect, ...timing };
+/** Most rows are of this kind, and a literal with no spread is much quicker to build and read. */
+function decodeStripRow(row: AttemptRow, timing: AttemptTiming): StripAttempt {
+  const { 3: rhythmCode, 4: seed, 5: seconds, 6: chosenCode, 7: missCode } = row;
+  return {
+    kind: 'strip',
+    rhythmId: RHYTHM_CODES.decode(rhythmCode),
+    seed,
+    durationS: decodeDuration(seconds),
+    chosen: chosenCode === BLANK_ANSWER_CODE ? null : RHYTHM_CODES.decode(chosenCode),
+    isCorrect: chosenCode === rhythmCode,
+    missState: MISS_STATE_CODES.decode(missCode),
+    sequence: timing.sequence,
+    createdAtMs: timing.createdAtMs,
+    answeredMs: timing.answeredMs,
+  };
 }
 
-function decodeAbgRow(row: v.InferOutput<typeof abgRowSchema>, timing: AttemptTiming): AbgAttempt {
-  const [, , , , pH, paco2, hco3, pao2, primary, compensation, stepChoices, correctBit] = row;
+function decodeRateRow(row: AttemptRow, timing: AttemptTiming): RateAttempt {
+  const { 3: rhythmCode, 4: seed, 5: seconds, 6: enteredBpm, 7: correctBit, 8: methodCode } = row;
+  return {
+    kind: 'rate',
+    rhythmId: RHYTHM_CODES.decode(rhythmCode),
+    seed,
+    durationS: decodeDuration(seconds),
+    method: RATE_METHOD_CODES.decode(methodCode),
+    enteredBpm,
+    isCorrect: correctBit === 1,
+    ...timing,
+  };
+}
+
+function decodeAbgRow(row: AttemptRow, timing: AttemptTiming): AbgAttempt {
+  const { 3: pH, 4: paco2, 5: hco3, 6: pao2, 7: correctBit } = row;
+  const [disorderCode, compensationCode, ...stepChoices] = row.slice(MIN_COLUMN_COUNT);
+  const primary = DISORDER_CODES.decode(disorderCode);
+  const compensation = COMPENSATION_CODES.decode(compensationCode);
   const abgCase = { pH, paco2, hco3, pao2, primary, compensation };
   return { kind: 'abg', abgCase, stepChoices, isCorrect: correctBit === 1, ...timing };
 }
 
-export function decodeAttempt(
-  row: v.InferOutput<typeof attemptRowSchema>,
-  origin: RowOrigin,
-): Attempt {
-  const [, sequenceOffset, timeOffsetMs, answeredMs] = row;
+/** Throws a RangeError if `row` holds an unknown code. */
+export function decodeAttempt(row: AttemptRow, mode: ModeId, origin: RowOrigin): Attempt {
+  const { 0: sequenceOffset, 1: timeOffsetMs, 2: answeredMs } = row;
   const timing = {
     sequence: origin.firstSequence + sequenceOffset,
     createdAtMs: origin.startedAtMs + timeOffsetMs,
     answeredMs,
   };
-  if (row[0] === KIND_CODES.abg) return decodeAbgRow(row, timing);
-  return row[0] === KIND_CODES.rate ? decodeRateRow(row, timing) : decodeStripRow(row, timing);
+  if (mode === 'abg') return decodeAbgRow(row, timing);
+  return mode === 'rate' ? decodeRateRow(row, timing) : decodeStripRow(row, timing);
 }

@@ -7,11 +7,7 @@ const FORMAT_VERSION = 1;
 // When a value shrinks to 1,024 characters or fewer, iOS deletes it before it writes the new one.
 const MIN_DOCUMENT_LENGTH = 1025;
 
-const envelopeSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ version: v.number(), data: v.optional(v.unknown()) }),
-);
+const envelopeSchema = v.object({ version: v.number(), data: v.optional(v.unknown()) });
 
 export type ReadResult<Value> =
   | { readonly status: 'loaded'; readonly value: Value }
@@ -22,11 +18,13 @@ function parseDocument<Value>(
   text: string,
   schema: v.GenericSchema<unknown, Value>,
 ): ReadResult<Value> {
-  const envelope = v.safeParse(envelopeSchema, text);
-  if (!envelope.success) return { status: 'malformed', text };
-  if (envelope.output.version > FORMAT_VERSION) return { status: 'newerVersion' };
-  const data = v.safeParse(schema, envelope.output.data, { abortEarly: true });
-  return data.success ? { status: 'loaded', value: data.output } : { status: 'malformed', text };
+  try {
+    const { version, data } = v.parse(envelopeSchema, JSON.parse(text));
+    if (version > FORMAT_VERSION) return { status: 'newerVersion' };
+    return { status: 'loaded', value: v.parse(schema, data) };
+  } catch {
+    return { status: 'malformed', text };
+  }
 }
 
 /** Never retries: iOS answers the retry of a failed read with null, which would read as absent. */

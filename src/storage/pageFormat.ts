@@ -8,11 +8,11 @@ import { getQuestion, IDLE_PLAY_STATE, type Session } from '@/quiz/session';
 import { attemptRowSchema, decodeAttempt, encodeAttempt } from './attemptRow';
 import { localDateSchema, stripDurationSchema, timestampSchema } from './fieldSchemas';
 import { encodePlayState, playStateSchema } from './playStateFormat';
-import { MODE_TABLE, RHYTHM_TABLE, SESSION_STATE_TABLE } from './savedCodes';
+import { MODE_CODES, RHYTHM_CODES, SESSION_STATE_CODES } from './savedCodes';
 
 /** The fields that most sessions lack. */
 const extrasSchema = v.object({
-  rhythmPool: v.optional(v.array(RHYTHM_TABLE.schema)),
+  rhythmPool: v.optional(v.array(v.number())),
   stage: v.optional(v.picklist(RHYTHM_GROUPS)),
   isStepByStep: v.optional(v.boolean()),
   rateMethod: v.optional(v.picklist(RATE_METHODS)),
@@ -21,10 +21,11 @@ const extrasSchema = v.object({
   playState: v.optional(playStateSchema),
 });
 
+/** decodeSession names the columns. */
 const sessionRowSchema = v.tuple([
   v.string(),
-  MODE_TABLE.schema,
-  SESSION_STATE_TABLE.schema,
+  v.number(),
+  v.number(),
   timestampSchema,
   v.nullable(v.number()),
   v.nullable(localDateSchema),
@@ -36,7 +37,7 @@ const sessionRowSchema = v.tuple([
 
 function encodeExtras(session: Session): v.InferInput<typeof extrasSchema> {
   return {
-    rhythmPool: session.rhythmPool?.map((rhythmId) => RHYTHM_TABLE.codes[rhythmId]),
+    rhythmPool: session.rhythmPool?.map((rhythmId) => RHYTHM_CODES.encode(rhythmId)),
     stage: session.stage,
     isStepByStep: session.isStepByStep,
     rateMethod: session.rateMethod,
@@ -51,8 +52,8 @@ function encodeSession(session: Session): v.InferInput<typeof sessionRowSchema> 
   const origin = { startedAtMs, firstSequence: attempts[0]?.sequence ?? 0 };
   return [
     session.id,
-    MODE_TABLE.codes[session.mode],
-    SESSION_STATE_TABLE.codes[session.state],
+    MODE_CODES.encode(session.mode),
+    SESSION_STATE_CODES.encode(session.state),
     startedAtMs,
     endedAtMs === null ? null : endedAtMs - startedAtMs,
     session.studyDay,
@@ -65,8 +66,8 @@ function encodeSession(session: Session): v.InferInput<typeof sessionRowSchema> 
 
 function decodeSession([
   id,
-  mode,
-  state,
+  modeCode,
+  stateCode,
   startedAtMs,
   durationMs,
   studyDay,
@@ -75,22 +76,23 @@ function decodeSession([
   extras,
   attemptRows,
 ]: v.InferOutput<typeof sessionRowSchema>): Session {
+  const mode = MODE_CODES.decode(modeCode);
   const origin = { startedAtMs, firstSequence };
   return {
     id,
     mode,
-    state,
+    state: SESSION_STATE_CODES.decode(stateCode),
     startedAtMs,
     endedAtMs: durationMs === null ? null : startedAtMs + durationMs,
     studyDay,
     stripDurationS,
-    rhythmPool: extras.rhythmPool,
+    rhythmPool: extras.rhythmPool?.map(RHYTHM_CODES.decode),
     stage: extras.stage,
     isStepByStep: extras.isStepByStep,
     rateMethod: extras.rateMethod,
     deadlineAtMs: extras.deadlineAtMs ?? null,
     dailyDate: extras.dailyDate ?? null,
-    attempts: attemptRows.map((attemptRow) => decodeAttempt(attemptRow, origin)),
+    attempts: attemptRows.map((attemptRow) => decodeAttempt(attemptRow, mode, origin)),
     ...(extras.playState ?? IDLE_PLAY_STATE),
   };
 }

@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-
 import type { Compensation, PrimaryDisorder } from '@/abg/abgCase';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { ModeId } from '@/quiz/modes';
@@ -7,24 +5,27 @@ import type { MissState, RateMethod } from '@/quiz/question';
 import type { SessionState } from '@/quiz/session';
 
 interface CodeTable<Value extends string> {
-  readonly codes: Readonly<Record<Value, number>>;
-  /** Checks a code and outputs its value. */
-  readonly schema: v.GenericSchema<number, Value>;
+  readonly encode: (value: Value) => number;
+  /** Throws a RangeError for an unknown code. */
+  readonly decode: (code: unknown) => Value;
 }
 
 function createCodeTable<Value extends string>(codes: Record<Value, number>): CodeTable<Value> {
-  const values: Value[] = [];
-  for (const value in codes) values[codes[value]] = value;
-  const schema = v.pipe(
-    v.picklist(Object.values<number>(codes)),
-    v.transform((code) => values[code] as Value),
-  );
-  return { codes, schema };
+  const values = new Map<unknown, Value>();
+  for (const value in codes) values.set(codes[value], value);
+  return {
+    encode: (value) => codes[value],
+    decode: (code) => {
+      const value = values.get(code);
+      if (value === undefined) throw new RangeError(`Unknown saved code ${code}`);
+      return value;
+    },
+  };
 }
 
 // These codes are in learners' saved history. Add new ones; never change or reuse one.
 
-export const RHYTHM_TABLE = createCodeTable<RhythmId>({
+export const RHYTHM_CODES = createCodeTable<RhythmId>({
   normalSinus: 0,
   sinusBradycardia: 1,
   sinusTachycardia: 2,
@@ -42,7 +43,7 @@ export const RHYTHM_TABLE = createCodeTable<RhythmId>({
   completeHeartBlock: 14,
 });
 
-export const MODE_TABLE = createCodeTable<ModeId>({
+export const MODE_CODES = createCodeTable<ModeId>({
   rhythm: 0,
   speed: 1,
   rate: 2,
@@ -53,27 +54,27 @@ export const MODE_TABLE = createCodeTable<ModeId>({
   review: 7,
 });
 
-export const SESSION_STATE_TABLE = createCodeTable<SessionState>({
+export const SESSION_STATE_CODES = createCodeTable<SessionState>({
   inProgress: 0,
   completed: 1,
   abandoned: 2,
   timedOut: 3,
 });
 
-export const MISS_STATE_TABLE = createCodeTable<MissState>({
+export const MISS_STATE_CODES = createCodeTable<MissState>({
   none: 0,
   open: 1,
   resolved: 2,
   deleted: 3,
 });
 
-export const RATE_METHOD_TABLE = createCodeTable<RateMethod>({ largeBoxes: 0, sixSecond: 1 });
+export const RATE_METHOD_CODES = createCodeTable<RateMethod>({ largeBoxes: 0, sixSecond: 1 });
 
-export const DISORDER_TABLE = createCodeTable<PrimaryDisorder>({
+export const DISORDER_CODES = createCodeTable<PrimaryDisorder>({
   respiratoryAcidosis: 0,
   respiratoryAlkalosis: 1,
   metabolicAcidosis: 2,
   metabolicAlkalosis: 3,
 });
 
-export const COMPENSATION_TABLE = createCodeTable<Compensation>({ none: 0, partial: 1, full: 2 });
+export const COMPENSATION_CODES = createCodeTable<Compensation>({ none: 0, partial: 1, full: 2 });
