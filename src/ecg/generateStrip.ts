@@ -1,7 +1,7 @@
 import { hashText } from '@/random/hash';
 import { createRandom, UINT32_RANGE } from '@/random/mulberry32';
 
-import { LAYOUTS } from './layouts/layouts';
+import { getRhythm } from './rhythmCatalog';
 import { isRhythmId, RHYTHM_IDS, type RhythmId } from './rhythmIds';
 import { STRIP_DURATIONS_S, type Strip, type StripDurationS, type StripKey } from './strip';
 import { sampleBreathing } from './timing/breathing';
@@ -35,7 +35,8 @@ export function generateStrip(rhythmId: RhythmId, seed: number, durationS: Strip
   const timingRandom = createRandom(hashText(`timing:${rhythmId}:${seed}`));
   const shapeRandom = createRandom(hashText(`shape:${rhythmId}:${seed}`));
   const breathing = sampleBreathing(timingRandom);
-  const layout = sampleLayout(LAYOUTS[rhythmId], { random: timingRandom, durationMs, breathing });
+  const { layOutEvents } = getRhythm(rhythmId);
+  const layout = sampleLayout(layOutEvents, { random: timingRandom, durationMs, breathing });
   return {
     rhythmId,
     seed,

@@ -1,5 +1,38 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { NARROW_QRS, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
+import { createComplex, sampleComplexTiming } from '@/ecg/timing/complexes';
+import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
+import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
+import { sampleRange, type Range } from '@/ecg/timing/range';
+import { createRetrogradePWave } from '@/ecg/timing/retrogradePWave';
+import { sampleItem } from '@/random/sampling';
+
+const RATE_BPM: Range = [42, 56];
+const CYCLE_SPREAD_MS = 24;
+const P_POSITIONS = ['before', 'after', 'hidden'] as const;
+/** Leaves a flat PR segment, without which the P wave reads as a wide Q wave. */
+const PR_MS: Range = [88, 98];
+const QRS_END_TO_P_MS: Range = [20, 40];
+
+function layOutJunctional(context: LayoutContext): RhythmLayout {
+  const { random } = context;
+  const cycleMs = sampleCycleMs(random, RATE_BPM);
+  const timing = sampleComplexTiming(random, {
+    origin: 'junctional',
+    morphology: 'narrow',
+    cycleMs,
+  });
+  const pPosition = sampleItem(random, P_POSITIONS);
+  const prMs = pPosition === 'before' ? Math.round(sampleRange(random, PR_MS)) : null;
+  const onsetsMs = sampleImpulseTimes(context, { cycleMs, spreadMs: CYCLE_SPREAD_MS });
+  const complexes = onsetsMs.map((onsetMs) => createComplex(timing, onsetMs, prMs));
+  if (pPosition === 'hidden') return { complexes, pWaves: [] };
+  const pDelayMs = prMs === null ? timing.qrsMs + sampleRange(random, QRS_END_TO_P_MS) : -prMs;
+  return {
+    complexes,
+    pWaves: onsetsMs.map((onsetMs) => createRetrogradePWave(onsetMs + pDelayMs)),
+  };
+}
 
 export const junctional: RhythmDef = {
   id: 'junctional',
@@ -62,4 +95,5 @@ export const junctional: RhythmDef = {
     title: 'Florida International University, Essential ECG: Escape junctional rhythm',
     url: 'https://ilearn.courses.med.fiu.edu/published/Essential_ECG/ECG_arrhythmias/escapejunc.html',
   },
+  layOutEvents: layOutJunctional,
 };

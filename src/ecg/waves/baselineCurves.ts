@@ -11,10 +11,10 @@ interface BaselineArtifact {
 }
 
 const WANDER: BaselineArtifact = {
-  limitMv: [0.01, 0.026, 0.04, 0.056, 0.08, 0.11, 0.2],
+  limitMv: [0.01, 0.026, 0.04, 0.056, 0.08, 0.11, 0.18],
   bands: [
     { spacingMs: 1400, gain: 1 },
-    { spacingMs: 420, gain: 0.36 },
+    { spacingMs: 400, gain: 0.45 },
   ],
 };
 /** Ripple can be as wide as a P wave, so each band stays under a sixth of the smallest one. */

@@ -6,7 +6,7 @@ const LIMIT_MV: Quantiles = [0.004, 0.016, 0.027, 0.036, 0.045, 0.064];
 const POLE_RADIUS: Range = [0.15, 0.6];
 const POLE_COSINE: Range = [0.2, 0.8];
 /** Muscle tone changes from moment to moment, so the noise comes in bursts. */
-const BURST_DEPTH: Range = [0.45, 0.88];
+const BURST_DEPTH: Range = [0.3, 0.88];
 const BURST_SAMPLE_COUNT = 13;
 
 export function addMuscleNoise(samples: Float32Array, random: Random, maxLimitMv: number): void {

@@ -17,17 +17,21 @@ function sampleInitial(random: Random, rMv: number, hasQ: boolean): WaveShape {
   const midUpstroke = sampleUniform(random, 0.64, 0.81);
   const foot: WaveShape = hasQ
     ? [[midUpstroke - 0.4, -VISIBLE_MV - rMv * sampleQuantiles(random, Q_DEPTH_FRACTION_OF_R)]]
-    : [[0.28, VISIBLE_MV + rMv * sampleUniform(random, 0, 0.02)]];
+    : [
+        [0.24, VISIBLE_MV],
+        [midUpstroke - 0.22, VISIBLE_MV + rMv * sampleUniform(random, 0.05, 0.14)],
+      ];
   return [[0, 0], ...foot, [midUpstroke, rMv * sampleUniform(random, 0.42, 0.56)], [1, rMv]];
 }
 
 function sampleTerminal(random: Random, rMv: number, hasS: boolean, jMv: number): WaveShape {
-  const midDownstroke = sampleUniform(random, 0.18, 0.34);
-  const midDownstrokeMv = jMv + rMv * sampleUniform(random, 0.3, 0.46);
+  const midDownstroke = sampleUniform(random, 0.19, 0.36);
+  const midDownstrokeMv = jMv + rMv * sampleUniform(random, 0.24, 0.44);
   if (!hasS) {
     return [
       [midDownstroke, midDownstrokeMv],
-      [0.72, jMv + VISIBLE_MV + rMv * sampleUniform(random, 0, 0.03)],
+      [midDownstroke + 0.18, jMv + VISIBLE_MV + rMv * sampleUniform(random, -0.04, 0.14)],
+      [0.74, jMv + VISIBLE_MV + rMv * sampleUniform(random, 0, 0.02)],
       [1, jMv],
     ];
   }

@@ -4,9 +4,9 @@ import { sampleUniform } from '@/random/sampling';
 
 import type { WaveShape } from './waveShape';
 
-/** A lower T wave could be read as a P wave. */
-const MIN_T_MV = 0.16;
-const T_ABOVE_MINIMUM_MV: Quantiles = [0, 0.04, 0.11, 0.21, 0.4];
+/** At rest. A briefer T wave must be taller, or it could be read as a P wave. */
+const MIN_T_MV = 0.11;
+const T_ABOVE_MINIMUM_MV: Quantiles = [0, 0.06, 0.14, 0.25, 0.44];
 /** A taller T wave could be counted as a complex. */
 const MAX_T_FRACTION_OF_R = 0.42;
 /** Low and broad, so that a U wave cannot pass for a blocked P wave. */
@@ -24,11 +24,13 @@ export function sampleRepolarization(
   jtMs: number,
 ): WaveShape {
   const jtRatio = jtMs / RESTING_JT_MS;
-  const extraMv = sampleQuantiles(random, T_ABOVE_MINIMUM_MV) * Math.min(1, jtRatio * jtRatio);
-  const tMv = Math.min(MIN_T_MV + extraMv, MAX_T_FRACTION_OF_R * rMv);
-  const fall = sampleUniform(random, 0.25, 0.35) / Math.sqrt(jtRatio);
+  const shortening = Math.min(1, jtRatio);
+  const extraMv =
+    sampleQuantiles(random, T_ABOVE_MINIMUM_MV) * shortening * shortening * shortening;
+  const tMv = Math.min(MIN_T_MV / shortening + extraMv, MAX_T_FRACTION_OF_R * rMv);
+  const fall = sampleUniform(random, 0.23, 0.35) / Math.sqrt(jtRatio);
   const peak = 1 - fall;
-  const rise = Math.min(sampleUniform(random, 0.35, 0.47) / Math.sqrt(jtRatio), peak - 0.1);
+  const rise = Math.min(sampleUniform(random, 0.32, 0.46) / Math.sqrt(jtRatio), peak - 0.1);
   const stMv = jMv + tMv * sampleUniform(random, 0, 0.22);
   const uMv = sampleUniform(random, 0, MAX_U_MV);
   return [

@@ -1,5 +1,0 @@
-import type { RhythmLayout } from '@/ecg/timing/layout';
-
-export function layOutAsystole(): RhythmLayout {
-  return { complexes: [], pWaves: [] };
-}
