@@ -1,0 +1,52 @@
+import { generateStrip } from '@/ecg/generateStrip';
+import { sampleStrips } from '@test/findings/sampleStrips';
+
+import { BASICS_LESSONS } from './basicsCatalog';
+
+const { paper, largeBoxRate, sixSecondRate } = BASICS_LESSONS;
+
+const findPoint = ({ points }, label) => points.find((point) => point.label === label);
+const matchFigures = (text, pattern) => text.match(pattern).slice(1).map(Number);
+
+test.each(Object.values(BASICS_LESSONS))('$title fills in every figure', ({ rhythmId, points }) => {
+  const texts = sampleStrips(rhythmId).flatMap((strip) =>
+    points.flatMap(({ explain, mark }) => [explain(strip), JSON.stringify(mark(strip))]),
+  );
+  expect(texts.join('\n')).not.toMatch(/null|undefined|NaN|Infinity/);
+});
+
+test.each([
+  ['Small box', 40],
+  ['Large box', 200],
+  ['Second', 1000],
+])('%s tints %d ms from a heavy line', (label, expectedMs) => {
+  const [{ fromMs, toMs }] = findPoint(paper, label).mark(generateStrip('normalSinus', 1, 6)).marks;
+  expect([fromMs % 200, toMs - fromMs]).toEqual([0, expectedMs]);
+});
+
+test('the stated R height is the rise of the marked samples', () => {
+  for (const strip of sampleStrips(paper.rhythmId)) {
+    const [{ fromMs, toMs, text }] = findPoint(paper, 'Height').mark(strip).marks;
+    const samplesPerMs = strip.sampleRateHz / 1000;
+    const samples = strip.samples.slice(fromMs * samplesPerMs, toMs * samplesPerMs);
+    const riseMm = 10 * (Math.max(...samples) - samples[0]);
+    expect(Math.abs(parseInt(text, 10) - riseMm)).toBeLessThan(1);
+  }
+});
+
+test('the large-box working comes within 10% of the rate', () => {
+  for (const strip of sampleStrips(largeBoxRate.rhythmId)) {
+    const text = findPoint(largeBoxRate, 'Divide').explain(strip);
+    const [boxCount, rateBpm] = matchFigures(text, /300 ÷ ([\d.]+) = (\d+)/);
+    expect(rateBpm).toBe(Math.round(300 / boxCount));
+    expect(Math.abs(rateBpm / strip.rateBpm - 1)).toBeLessThan(0.1);
+  }
+});
+
+test('the six-second working counts the complexes on the strip', () => {
+  const strip = generateStrip(sixSecondRate.rhythmId, 1, 6);
+  const beatCount = strip.beats.length;
+  expect(findPoint(sixSecondRate, 'Multiply').explain(strip)).toContain(
+    `${beatCount} × 10 = ${beatCount * 10}`,
+  );
+});
