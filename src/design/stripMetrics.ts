@@ -9,7 +9,7 @@ export const STRIP_SIZE = {
   heroLine: 1.8,
   markLine: 1.5,
   markDash: 4,
-  markCircleRadius: 17,
+  markCircleRadius: 20,
   bracketHeight: 7,
   /** A bracket and the label below it. */
   bracketRowHeight: 32,
@@ -21,7 +21,9 @@ export const STRIP_SIZE = {
   labelFont: 12,
   caliperHandle: 20,
   /** The bottom margin that the trace never enters. */
-  caliperRail: 24,
+  caliperRail: 32,
+  /** From the paper's bottom edge to the handles' centers, so that a low touch misses the overview. */
+  caliperBarOffset: 20,
   /** Handles spread to this distance on a short span, so that each has its own touch target. */
   caliperMinBar: 68,
   caliperBar: 3,

@@ -5,7 +5,7 @@ import { FIGURE_ADVANCE_EM, STRIP_SIZE } from '@/design/stripMetrics';
 import type { StripMark } from '@/ecg/stripMark';
 
 import { positionLabel, type LabelRequest } from './labelPlacement';
-import { createMarkShapes, type MarkShape } from './markShapes';
+import { createMarkShape, findBracketY, type MarkShape } from './markShapes';
 import type { PaperGeometry } from './paperGeometry';
 import type { Signal } from './projection';
 
@@ -29,7 +29,11 @@ function measureLabel({ kind, text }: StripMark, fontSize: number): SkSize {
   };
 }
 
-function createLabelRequest({ mark, rect }: MarkShape, fontSize: number): LabelRequest {
+function createLabelRequest(
+  { mark, rect }: MarkShape,
+  fontSize: number,
+  bracketY: number,
+): LabelRequest {
   const label = { ...measureLabel(mark, fontSize), centerX: rect.x + rect.width / 2 };
   switch (mark.kind) {
     case 'caption':
@@ -37,8 +41,10 @@ function createLabelRequest({ mark, rect }: MarkShape, fontSize: number): LabelR
     case 'band':
       return { ...label, direction: 'down', preferredY: STRIP_SIZE.legendHeight + SPACE.xs };
     case 'circle':
-    case 'bracket':
-      return { ...label, direction: 'down', preferredY: rect.y + rect.height + SPACE.xs };
+    case 'bracket': {
+      const bottomY = Math.max(rect.y + rect.height, bracketY + STRIP_SIZE.bracketHeight);
+      return { ...label, direction: 'down', preferredY: bottomY + SPACE.xs };
+    }
   }
 }
 
@@ -49,14 +55,15 @@ export function layOutMarks(
   geometry: PaperGeometry,
   fontSize: number,
 ): MarkLayout {
-  const shapes = createMarkShapes(marks, signal, geometry);
+  const bracketY = findBracketY(signal, geometry);
+  const shapes = marks.map((mark) => createMarkShape(mark, signal, geometry, bracketY));
   const occupiedRects = shapes
     .filter(({ mark }) => mark.kind === 'bracket')
     .map(({ rect }) => rect);
   const labels: MarkLabel[] = [];
   for (const shape of shapes.filter(({ mark }) => mark.text !== '')) {
     const rect = positionLabel(
-      createLabelRequest(shape, fontSize),
+      createLabelRequest(shape, fontSize, bracketY),
       occupiedRects,
       signal,
       geometry,

@@ -6,7 +6,7 @@ import { SMALL_BOX_MS } from '@/ecg/paperScale';
 import type { StripMark } from '@/ecg/stripMark';
 
 import type { PaperGeometry } from './paperGeometry';
-import { findVoltageRange, projectVoltage, type Signal } from './projection';
+import { findVoltageRange, projectVoltage, sliceSamples, type Signal } from './projection';
 
 export interface MarkShape {
   readonly mark: StripMark;
@@ -14,40 +14,47 @@ export interface MarkShape {
   readonly rect: SkRect;
 }
 
-type PointMark = Extract<StripMark, { atMs: number }>;
-type RangeMark = Extract<StripMark, { fromMs: number }>;
+const P_WAVE_HALF_WIDTH_MS = 60;
 
-function getPointRect(mark: PointMark, signal: Signal, geometry: PaperGeometry): SkRect {
-  const { maxMv } = findVoltageRange(signal, mark.atMs - SMALL_BOX_MS, mark.atMs + SMALL_BOX_MS);
-  const radius = mark.kind === 'circle' ? STRIP_SIZE.markCircleRadius : 0;
+/** Brackets share one row below the trace. */
+export function findBracketY(signal: Signal, geometry: PaperGeometry): number {
+  return Math.min(
+    projectVoltage(geometry, findVoltageRange(signal).minMv) + SPACE.sm,
+    geometry.height - STRIP_SIZE.bracketRowHeight,
+  );
+}
+
+function getCaptionAnchor(atMs: number, signal: Signal, geometry: PaperGeometry): SkRect {
+  const { maxMv } = findVoltageRange(signal, atMs - SMALL_BOX_MS, atMs + SMALL_BOX_MS);
+  return { x: atMs * geometry.ptPerMs, y: projectVoltage(geometry, maxMv), width: 0, height: 0 };
+}
+
+/** Centers on the median voltage, so that a circle around a buried P wave ignores the R wave. */
+function getCircleRect(atMs: number, signal: Signal, geometry: PaperGeometry): SkRect {
+  const samples = sliceSamples(signal, atMs - P_WAVE_HALF_WIDTH_MS, atMs + P_WAVE_HALF_WIDTH_MS);
+  const medianMv = samples.slice().sort()[Math.floor(samples.length / 2)] ?? 0;
+  const radius = STRIP_SIZE.markCircleRadius;
+  // Raised, to hold the wave's caption too.
+  const centerY = projectVoltage(geometry, medianMv) - SPACE.sm;
   return {
-    x: mark.atMs * geometry.ptPerMs - radius,
-    y: projectVoltage(geometry, maxMv) - radius,
+    x: atMs * geometry.ptPerMs - radius,
+    y: centerY - radius,
     width: 2 * radius,
     height: 2 * radius,
   };
 }
 
-function getRangeRect(mark: RangeMark, signal: Signal, geometry: PaperGeometry): SkRect {
-  const x = Math.max(mark.fromMs * geometry.ptPerMs, 0);
-  const width = Math.min(mark.toMs * geometry.ptPerMs, geometry.width) - x;
-  if (mark.kind === 'band') return { x, width, y: 0, height: geometry.height };
-  const { minMv } = findVoltageRange(signal);
-  const y = Math.min(
-    projectVoltage(geometry, minMv) + SPACE.xs,
-    geometry.height - STRIP_SIZE.bracketRowHeight,
-  );
-  return { x, width, y, height: STRIP_SIZE.bracketHeight };
-}
-
-export function createMarkShapes(
-  marks: readonly StripMark[],
+export function createMarkShape(
+  mark: StripMark,
   signal: Signal,
   geometry: PaperGeometry,
-): MarkShape[] {
-  return marks.map((mark) => ({
-    mark,
-    rect:
-      'atMs' in mark ? getPointRect(mark, signal, geometry) : getRangeRect(mark, signal, geometry),
-  }));
+  bracketY: number,
+): MarkShape {
+  if (mark.kind === 'caption') return { mark, rect: getCaptionAnchor(mark.atMs, signal, geometry) };
+  if (mark.kind === 'circle') return { mark, rect: getCircleRect(mark.atMs, signal, geometry) };
+  const x = Math.max(mark.fromMs * geometry.ptPerMs, 0);
+  const width = Math.min(mark.toMs * geometry.ptPerMs, geometry.width) - x;
+  return mark.kind === 'band'
+    ? { mark, rect: { x, width, y: 0, height: geometry.height } }
+    : { mark, rect: { x, width, y: bracketY, height: STRIP_SIZE.bracketHeight } };
 }

@@ -22,21 +22,25 @@ export function getDurationMs({ samples, sampleRateHz }: Signal): number {
   return (samples.length * 1000) / sampleRateHz;
 }
 
-/** The extremes between two times, which are clamped to the signal. */
-export function findVoltageRange(
+/** A view of the samples between two times. It holds at least the nearest sample. */
+export function sliceSamples(
   { samples, sampleRateHz }: Signal,
-  fromMs = 0,
-  toMs = Infinity,
-): VoltageRange {
+  fromMs: number,
+  toMs: number,
+): Float32Array {
   const clampIndex = (index: number): number => Math.min(Math.max(index, 0), samples.length - 1);
-  const firstIndex = clampIndex(Math.floor((fromMs * sampleRateHz) / 1000));
-  const lastIndex = clampIndex(Math.ceil((toMs * sampleRateHz) / 1000));
+  return samples.subarray(
+    clampIndex(Math.floor((fromMs * sampleRateHz) / 1000)),
+    clampIndex(Math.ceil((toMs * sampleRateHz) / 1000)) + 1,
+  );
+}
+
+export function findVoltageRange(signal: Signal, fromMs = 0, toMs = Infinity): VoltageRange {
   let minMv = Infinity;
   let maxMv = -Infinity;
-  for (let index = firstIndex; index <= lastIndex; index += 1) {
-    const voltageMv = samples[index] ?? 0;
-    minMv = Math.min(minMv, voltageMv);
-    maxMv = Math.max(maxMv, voltageMv);
+  for (const voltageMv of sliceSamples(signal, fromMs, toMs)) {
+    if (voltageMv < minMv) minMv = voltageMv;
+    if (voltageMv > maxMv) maxMv = voltageMv;
   }
   return { minMv, maxMv };
 }

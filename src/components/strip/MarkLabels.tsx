@@ -17,7 +17,8 @@ export function MarkLabels({ layout: { labels, fontSize } }: MarkLabelsProps): R
       key={index}
       style={[
         styles.label,
-        { left: x, top: y, width, height, backgroundColor: isFilled ? measurement : paper },
+        { left: x, top: y, width, height },
+        isFilled && { backgroundColor: measurement },
       ]}
     >
       <Text

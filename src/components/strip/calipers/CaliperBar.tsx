@@ -8,7 +8,7 @@ import { STRIP_SIZE } from '@/design/stripMetrics';
 import { getHandleX } from './caliperHitTest';
 import type { CaliperSpan } from './caliperSpan';
 
-const { caliperBar, caliperMinBar, caliperRail } = STRIP_SIZE;
+const { caliperBar, caliperMinBar, caliperBarOffset } = STRIP_SIZE;
 
 interface CaliperBarProps {
   readonly span: SharedValue<CaliperSpan>;
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
     left: -caliperMinBar / 2,
-    bottom: (caliperRail - caliperBar) / 2,
+    bottom: caliperBarOffset - caliperBar / 2,
     width: caliperMinBar,
     height: caliperBar,
   },

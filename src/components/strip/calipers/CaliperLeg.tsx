@@ -13,7 +13,7 @@ import { DrawingCanvas } from '../canvas/DrawingCanvas';
 import { getHandleX } from './caliperHitTest';
 import { getPartTimeMs, type CaliperSpan } from './caliperSpan';
 
-const { caliperHandle, caliperRail, caliperTip, readoutHeight } = STRIP_SIZE;
+const { caliperHandle, caliperBarOffset, caliperTip, readoutHeight } = STRIP_SIZE;
 
 interface CaliperLegProps {
   readonly part: 'leftLeg' | 'rightLeg';
@@ -25,7 +25,7 @@ interface CaliperLegProps {
 export function CaliperLeg({ part, span, geometry }: CaliperLegProps): ReactElement {
   const { measurement, paper } = useColors();
   const { ptPerMs } = geometry;
-  const length = geometry.height - readoutHeight - caliperRail / 2;
+  const length = geometry.height - readoutHeight - caliperBarOffset;
   const draw = useCallback<Drawing>(
     (context) => drawCaliperLeg(context, length, measurement),
     [length, measurement],
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   handle: {
     position: 'absolute',
     left: -caliperHandle / 2,
-    bottom: (caliperRail - caliperHandle) / 2,
+    bottom: caliperBarOffset - caliperHandle / 2,
     width: caliperHandle,
     height: caliperHandle,
     alignItems: 'center',

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   line: {
     position: 'absolute',
     top: STRIP_SIZE.readoutHeight,
-    bottom: STRIP_SIZE.caliperRail,
+    bottom: STRIP_SIZE.caliperBarOffset,
     left: -STRIP_SIZE.markLine / 2,
     width: STRIP_SIZE.markLine,
     overflow: 'hidden',

@@ -70,8 +70,8 @@ export function formatReading(span: CaliperSpan, isRateHidden: boolean): string 
 }
 
 /**
- * The time of one of lineCount repeats of the span, or null past the strip's end. The repeats cover
- * the strip; where a short span would need more lines, they surround the legs.
+ * The time of one of lineCount repeats of the span, or null on a leg or past the strip's end. The
+ * repeats cover the strip; where a short span would need more lines, they surround the legs.
  */
 export function getMarchTimeMs(
   { fromMs, toMs }: CaliperSpan,
@@ -86,5 +86,5 @@ export function getMarchTimeMs(
   const maxCountBefore = Math.max(Math.floor(lineCount / 2), lineCount - countAfter);
   const countBefore = Math.min(Math.floor(fromMs / spanMs), maxCountBefore);
   const timeMs = fromMs + (lineIndex - countBefore) * spanMs;
-  return timeMs <= durationMs ? timeMs : null;
+  return timeMs > durationMs || timeMs === fromMs || timeMs === toMs ? null : timeMs;
 }
