@@ -25,7 +25,7 @@ const RIPPLE: BaselineArtifact = {
     { spacingMs: 24, gain: 0.8 },
   ],
 };
-const FLAT_LINE = { spacingMs: 400, noiseLimitMv: 0.005, driftLimitMv: 0.015 };
+const FLAT_LINE = { spacingMs: 450, noiseLimitMv: 0.008, driftLimitMv: 0.016 };
 
 /** A smooth random curve between -limitMv and limitMv, with knots about `spacingMs` apart. */
 export function sampleNoiseCurve(

@@ -5,7 +5,7 @@ import { sampleUniform } from '@/random/sampling';
 import type { WaveShape } from './waveShape';
 
 /** At rest. A briefer T wave must be taller, or it could be read as a P wave. */
-const MIN_T_MV = 0.11;
+const MIN_T_MV = 0.105;
 const T_ABOVE_MINIMUM_MV: Quantiles = [0, 0.06, 0.14, 0.25, 0.44];
 /** A taller T wave could be counted as a complex. */
 const MAX_T_FRACTION_OF_R = 0.42;
@@ -27,7 +27,10 @@ export function sampleRepolarization(
   const shortening = Math.min(1, jtRatio);
   const extraMv =
     sampleQuantiles(random, T_ABOVE_MINIMUM_MV) * shortening * shortening * shortening;
-  const tMv = Math.min(MIN_T_MV / shortening + extraMv, MAX_T_FRACTION_OF_R * rMv);
+  const tMv = Math.min(
+    MIN_T_MV / (shortening * Math.sqrt(shortening)) + extraMv,
+    MAX_T_FRACTION_OF_R * rMv,
+  );
   const fall = sampleUniform(random, 0.23, 0.35) / Math.sqrt(jtRatio);
   const peak = 1 - fall;
   const rise = Math.min(sampleUniform(random, 0.32, 0.46) / Math.sqrt(jtRatio), peak - 0.1);
