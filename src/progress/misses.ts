@@ -1,7 +1,6 @@
 import type { AttemptKey, StripAttempt, StripQuestion } from '@/quiz/question';
 
-import { findSession, replaceSession, type History } from './history';
-import type { Progress } from './progress';
+import type { History } from './history';
 
 export interface Miss extends AttemptKey {
   /** Holds the strip's key, the rhythm chosen, the time and the miss's state. */
@@ -42,26 +41,4 @@ export function listMissQuestions(history: History, keys?: readonly AttemptKey[]
     durationS,
     reviewedMiss: { sessionId, attemptIndex },
   }));
-}
-
-/** Returns `data` itself unless the attempt at the given key is an open miss. */
-export function closeMiss<Data extends { readonly history: History; readonly progress: Progress }>(
-  data: Data,
-  { sessionId, attemptIndex }: AttemptKey,
-  missState: 'resolved' | 'deleted',
-): Data {
-  const session = findSession(data.history, sessionId);
-  const attempt = session?.attempts[attemptIndex];
-  if (!session || attempt?.kind !== 'strip' || attempt.missState !== 'open') return data;
-  const attempts = [...session.attempts];
-  attempts[attemptIndex] = { ...attempt, missState };
-  return {
-    ...data,
-    history: replaceSession(data.history, { ...session, attempts }),
-    progress: {
-      ...data.progress,
-      openMissCount: data.progress.openMissCount - 1,
-      resolvedMissCount: data.progress.resolvedMissCount + Number(missState === 'resolved'),
-    },
-  };
 }

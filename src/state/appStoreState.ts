@@ -70,6 +70,8 @@ export interface LifecycleActions {
   readonly refreshClock: () => void;
   /** The injected clock, for countdowns. */
   readonly getNowMs: () => number;
+  /** The injected source of seeds, for the examples in Learn. */
+  readonly createSeed: () => number;
 }
 
 export type AppStoreState = AppData &

@@ -16,7 +16,7 @@ import { createSessionActions } from './sessionActions';
 import { advanceClock } from './sessionUpdates';
 
 export function createAppStore(dependencies: AppDependencies): AppStore {
-  const { storage, clock } = dependencies;
+  const { storage, clock, questionSource } = dependencies;
 
   return createStore<AppStoreState>((set, get) => {
     let loadPromise: Promise<void> | undefined;
@@ -68,7 +68,8 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
       flushWrites: async () => writeQueue?.flush(),
       resetAll,
       refreshClock: () => commit((data) => data),
-      getNowMs: () => clock.getNowMs(),
+      getNowMs: clock.getNowMs,
+      createSeed: questionSource.createSeed,
     };
   });
 }

@@ -1,8 +1,8 @@
 import { removeSession } from '@/progress/history';
-import { closeMiss } from '@/progress/misses';
 
 import { rebuildData, type Commit } from './appData';
 import type { HistoryActions } from './appStoreState';
+import { closeMiss } from './closeMiss';
 
 export function createHistoryActions(commit: Commit): HistoryActions {
   return {

@@ -1,7 +1,6 @@
 import { getLocalDate } from '@/calendar/localDate';
 import { awardBadges } from '@/progress/badges';
 import { removeSession, replaceSession } from '@/progress/history';
-import { closeMiss } from '@/progress/misses';
 import { addEarnedDates } from '@/progress/profile';
 import { advanceProgress } from '@/progress/progress';
 import { hasAnswers, type EventTime } from '@/quiz/attempts';
@@ -9,6 +8,7 @@ import { enforceDeadline } from '@/quiz/endSession';
 import type { Session } from '@/quiz/session';
 
 import type { AppData } from './appStoreState';
+import { closeMiss } from './closeMiss';
 
 /** Returns `session` itself to signal that nothing changed. */
 export type SessionTransition = (session: Session, time: EventTime) => Session;

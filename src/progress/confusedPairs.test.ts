@@ -1,0 +1,23 @@
+import { listSessionConfusions } from './confusedPairs';
+
+function createAttempt(rhythmId, chosen) {
+  return { kind: 'strip', rhythmId, chosen, isCorrect: rhythmId === chosen };
+}
+
+test('counts both directions as one pair, most confused first', () => {
+  const attempts = [
+    createAttempt('svt', 'atrialFlutter'),
+    createAttempt('mobitzII', 'mobitzI'),
+    createAttempt('mobitzI', 'mobitzII'),
+  ];
+  expect(listSessionConfusions(attempts)).toEqual([
+    { rhythmIds: ['mobitzI', 'mobitzII'], count: 2 },
+    { rhythmIds: ['atrialFlutter', 'svt'], count: 1 },
+  ]);
+});
+
+test('ignores correct, blank and rate attempts', () => {
+  const rateAttempt = { kind: 'rate', rhythmId: 'svt', isCorrect: false };
+  const attempts = [createAttempt('svt', 'svt'), createAttempt('svt', null), rateAttempt];
+  expect(listSessionConfusions(attempts)).toEqual([]);
+});

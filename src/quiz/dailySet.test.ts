@@ -1,0 +1,32 @@
+import { addDays } from '@/calendar/localDate';
+import { RHYTHM_IDS } from '@/ecg/rhythmIds';
+
+import { createDailySet } from './dailySet';
+
+const yearOfSets = Array.from({ length: 365 }, (_, day) =>
+  createDailySet(addDays('2027-01-01', day)),
+);
+
+test('the set of a date is the same in every release', () => {
+  const keys = createDailySet('2027-01-07').map(({ rhythmId, seed }) => `${rhythmId} ${seed}`);
+  expect(keys).toEqual([
+    'ventricularFibrillation 196543172',
+    'firstDegreeBlock 454260344',
+    'svt 2718524410',
+    'mobitzII 152685275',
+    'sinusBradycardia 4032212274',
+  ]);
+});
+
+test('each set has five different rhythms', () => {
+  for (const set of yearOfSets) expect(new Set(set.map(({ rhythmId }) => rhythmId)).size).toBe(5);
+});
+
+test('no seed repeats within a year', () => {
+  expect(new Set(yearOfSets.flat().map(({ seed }) => seed)).size).toBe(365 * 5);
+});
+
+test.each(RHYTHM_IDS)('%s appears on about a third of days', (rhythmId) => {
+  const dayCount = yearOfSets.flat().filter((question) => question.rhythmId === rhythmId).length;
+  expect(Math.abs(dayCount - 365 / 3)).toBeLessThan(30);
+});

@@ -1,0 +1,52 @@
+import { countLargeBoxes } from '@/ecg/findings/rateMethods';
+import { generateStrip } from '@/ecg/generateStrip';
+import { RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { createRandom } from '@/random/mulberry32';
+
+import { pickRateQuestion } from './pickRateQuestion';
+import { isRateCorrect } from './rateMarking';
+
+function pickStrips(method, count) {
+  const random = createRandom(1);
+  return Array.from({ length: count }, (_, index) => {
+    const { rhythmId, seed, durationS } = pickRateQuestion(method, index % 2 ? 6 : 10, random);
+    return generateStrip(rhythmId, seed, durationS);
+  });
+}
+
+describe('large boxes', () => {
+  const strips = pickStrips('largeBoxes', 400);
+
+  test('rates lie between 40 and 150 bpm', () => {
+    const rates = strips.map(({ rateBpm }) => rateBpm);
+    expect(Math.min(...rates)).toBeGreaterThanOrEqual(40);
+    expect(Math.max(...rates)).toBeLessThanOrEqual(150);
+  });
+
+  test('the result of the working always passes', () => {
+    for (const strip of strips) {
+      expect(isRateCorrect(strip, 'largeBoxes', countLargeBoxes(strip).rateBpm)).toBe(true);
+    }
+  });
+
+  test('any R-R interval, read to the nearest small box, passes', () => {
+    for (const strip of strips) {
+      const rates = strip.rrMs.map((rrMs) => Math.round(1500 / Math.round(rrMs / 40)));
+      expect(rates.filter((bpm) => !isRateCorrect(strip, 'largeBoxes', bpm))).toEqual([]);
+    }
+  });
+});
+
+describe('six seconds', () => {
+  const strips = pickStrips('sixSecond', 150);
+
+  test('every rhythm appears', () => {
+    expect(new Set(strips.map(({ rhythmId }) => rhythmId))).toEqual(new Set(RHYTHM_IDS));
+  });
+
+  test.each(['ventricularFibrillation', 'asystole'])('%s expects 0', (rhythmId) => {
+    const strip = strips.find((candidate) => candidate.rhythmId === rhythmId);
+    expect(isRateCorrect(strip, 'sixSecond', 0)).toBe(true);
+    expect(isRateCorrect(strip, 'sixSecond', 10)).toBe(false);
+  });
+});

@@ -1,0 +1,84 @@
+import { BADGE_IDS, getBadgeProgress, listSessionBadges } from '@/progress/badges';
+import { getGroupRhythmIds } from '@/quiz/pickRhythms';
+import { RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { launchStore, repeatResult } from '@test/standIns/storeDriver';
+
+const DAY_MS = 86_400_000;
+const ARREST_IDS = ['ventricularTachycardia', 'ventricularFibrillation', 'asystole'];
+
+let app;
+beforeEach(async () => {
+  app = await launchStore();
+});
+
+function playCorrect(mode, count, options = {}) {
+  return app.playSession({ mode, ...options }, repeatResult(true, count));
+}
+
+/** Names the rhythms of `rhythmPool` correctly in rotation, `count` times in all. */
+function nameRhythms(rhythmPool, count) {
+  for (let index = 0; index < count;) {
+    const sessionId = app.startSession({ mode: 'rhythm', rhythmPool });
+    const [{ rhythmId }] = app.getSession(sessionId).pendingQuestions;
+    if (rhythmId !== rhythmPool[index % rhythmPool.length]) continue;
+    app.answerQuestion(sessionId, true);
+    index += 1;
+  }
+}
+
+function playDailies(dayCount) {
+  for (let day = 0; day < dayCount; day += 1) {
+    app.clock.advanceBy(DAY_MS);
+    playCorrect('daily', 5);
+  }
+}
+
+function readRates(count) {
+  playCorrect('rate', 15, { rateMethod: 'largeBoxes' });
+  playCorrect('rate', count - 10, { rateMethod: 'sixSecond' });
+}
+
+function resolveMisses(count) {
+  app.playSession({ mode: 'rhythm' }, repeatResult(false, 10));
+  playCorrect('review', count);
+}
+
+const SCENARIOS = {
+  firstSession: [1, playDailies],
+  perfectQuiz: [10, (count) => playCorrect('rhythm', count)],
+  tenInARow: [10, (count) => playCorrect('speed', count)],
+  twentyFiveInARow: [25, (count) => playCorrect('speed', count)],
+  allRhythms: [15, (count) => nameRhythms(RHYTHM_IDS, count)],
+  allBlocks: [20, (count) => nameRhythms(getGroupRhythmIds('blocks'), count)],
+  arrestRhythms: [15, (count) => nameRhythms(ARREST_IDS, count)],
+  speedTen: [10, (count) => playCorrect('speed', count)],
+  bothRateMethods: [20, readRates],
+  perfectAbg: [10, (count) => playCorrect('abg', count)],
+  mockPass: [17, (count) => playCorrect('mock', count)],
+  fiveDailies: [5, playDailies],
+  sevenDayStreak: [7, playDailies],
+  tenMissesResolved: [10, resolveMisses],
+};
+
+describe.each(BADGE_IDS)('%s', (badgeId) => {
+  const [target, play] = SCENARIOS[badgeId];
+
+  test(`is locked at ${target - 1} of ${target}`, () => {
+    play(target - 1);
+    expect(getBadgeProgress(badgeId, app.getState())).toEqual({ current: target - 1, target });
+    expect(app.getState().badges).not.toHaveProperty(badgeId);
+  });
+
+  test(`is earned at ${target}`, () => {
+    play(target);
+    expect(app.getState().badges).toHaveProperty(badgeId);
+  });
+});
+
+test('a badge belongs to the session that first earned it', () => {
+  const firstId = playCorrect('rhythm', 10);
+  const secondId = playCorrect('rhythm', 10);
+  const { badges } = app.getState();
+  expect(listSessionBadges(badges, firstId)).toEqual(['firstSession', 'perfectQuiz', 'tenInARow']);
+  expect(listSessionBadges(badges, secondId)).toEqual([]);
+});

@@ -1,0 +1,67 @@
+import { DEFAULT_PROFILE } from '@/progress/profile';
+import { EMPTY_PROGRESS } from '@/progress/progress';
+import { PROFILE_KEY } from '@/storage/storageKeys';
+import { launchStore, relaunchStore, repeatResult } from '@test/standIns/storeDriver';
+
+let app;
+beforeEach(async () => {
+  app = await launchStore();
+});
+
+test('the answer streak runs across sessions', () => {
+  app.playSession({ mode: 'rhythm' }, [false, true, true]);
+  app.playSession({ mode: 'speed' }, [true, false, true]);
+  expect(app.getState().progress).toMatchObject({ bestStreak: 3, currentStreak: 1 });
+});
+
+test('interleaved sessions replay in answer order, even if the clock was set back', async () => {
+  const dailyId = app.startSession({ mode: 'daily' });
+  app.answerQuestions(dailyId, [true, true]);
+  app.playSession({ mode: 'rhythm' }, [false]);
+  app.clock.advanceBy(-3_600_000);
+  app.answerQuestions(dailyId, [true, true, true]);
+  const { progress } = (await relaunchStore(app)).getState();
+  expect(progress).toMatchObject({ bestStreak: 3, currentStreak: 3 });
+});
+
+test('deleting a session restores the progress from before it', () => {
+  app.playSession({ mode: 'speed' }, [true, false]);
+  const progressBefore = app.getState().progress;
+  const sessionId = app.playSession({ mode: 'speed' }, [...repeatResult(true, 10), false]);
+  app.getState().deleteSession(sessionId);
+  expect(app.getState().progress).toEqual(progressBefore);
+});
+
+test('deleting a session keeps its badges and study day', async () => {
+  app.getState().deleteSession(app.playSession({ mode: 'rhythm' }, repeatResult(true, 10)));
+  const { history, badges, profile } = (await relaunchStore(app)).getState();
+  expect(history.flat()).toEqual([]);
+  expect(badges).toHaveProperty('perfectQuiz');
+  expect(profile.studyDays).toEqual(['2027-01-07']);
+});
+
+test('settings and lessons read survive a relaunch', async () => {
+  const settings = { stripDurationS: 10, isVibrationOn: false, theme: 'dark' };
+  app.getState().updateSettings(settings);
+  for (const lessonId of ['paper', 'svt', 'paper']) app.getState().markLessonRead(lessonId);
+  const { profile } = (await relaunchStore(app)).getState();
+  expect(profile).toMatchObject({ ...settings, lessonsRead: ['paper', 'svt'] });
+});
+
+test('Reset all clears everything except the disclaimer', async () => {
+  const disclaimerAcceptedAtMs = app.clock.getNowMs();
+  app.getState().acceptDisclaimer();
+  app.getState().updateSettings({ theme: 'dark' });
+  app.playSession({ mode: 'daily' }, repeatResult(false, 5));
+  app.startSession({ mode: 'mock' });
+  await app.getState().flushWrites();
+
+  app.getState().resetAll();
+
+  for (const state of [app.getState(), (await relaunchStore(app)).getState()]) {
+    expect(state).toMatchObject({ history: [], openSessions: [], progress: EMPTY_PROGRESS });
+    expect(state.badges).toEqual({});
+    expect(state.profile).toEqual({ ...DEFAULT_PROFILE, disclaimerAcceptedAtMs });
+  }
+  expect([...app.storage.items.keys()]).toEqual([PROFILE_KEY]);
+});

@@ -1,0 +1,168 @@
+import { listEndedSessions } from '@/progress/history';
+import { listWeakRhythms, sumRhythmStats } from '@/progress/rhythmStats';
+import { getQuestion } from '@/quiz/session';
+import { launchStore, relaunchStore, repeatResult } from '@test/standIns/storeDriver';
+
+const PAIR = ['mobitzI', 'mobitzII'];
+
+let app;
+beforeEach(async () => {
+  app = await launchStore();
+});
+
+const getRhythmIds = (sessionId) =>
+  app.getSession(sessionId).pendingQuestions.map(({ rhythmId }) => rhythmId);
+
+describe('answering', () => {
+  let sessionId;
+  beforeEach(() => {
+    sessionId = app.startSession({ mode: 'rhythm' });
+  });
+
+  test('the tenth answer completes the session and earns a study day', () => {
+    app.answerQuestions(sessionId, repeatResult(true, 9));
+    expect(app.getSession(sessionId).state).toBe('inProgress');
+    app.answerQuestion(sessionId, false);
+    expect(app.getSession(sessionId).state).toBe('completed');
+    expect(app.getState().profile.studyDays).toEqual(['2027-01-07']);
+  });
+
+  test('a double tap on an answer is one attempt', () => {
+    app.getState().answerStrip(sessionId, 0, 'svt');
+    app.getState().answerStrip(sessionId, 0, 'pvc');
+    expect(app.getSession(sessionId).attempts).toMatchObject([{ chosen: 'svt' }]);
+  });
+
+  test('a double tap on Next advances once', () => {
+    app.answerQuestion(sessionId, true);
+    app.getState().goToNextQuestion(sessionId, 0);
+    app.getState().goToNextQuestion(sessionId, 0);
+    expect(app.getSession(sessionId).questionIndex).toBe(1);
+  });
+
+  test('an unanswered question cannot be skipped or submitted', () => {
+    const stateBefore = app.getState();
+    app.getState().goToNextQuestion(sessionId, 0);
+    app.getState().jumpToQuestion(sessionId, 3);
+    app.getState().answerStrip(sessionId, 1, 'svt');
+    app.getState().submitExam(sessionId);
+    expect(app.getState()).toBe(stateBefore);
+  });
+
+  test('the answer time excludes reading the previous explanation', () => {
+    app.answerQuestion(sessionId, true);
+    app.clock.advanceBy(30_000);
+    app.getState().goToNextQuestion(sessionId, 0);
+    app.answerQuestions(sessionId, [true], 4200);
+    expect(app.getSession(sessionId).attempts[1].answeredMs).toBe(4200);
+  });
+
+  test('each verdict vibrates until Vibration is turned off', () => {
+    app.answerQuestions(sessionId, [true, false]);
+    app.getState().updateSettings({ isVibrationOn: false });
+    app.answerQuestions(sessionId, [true]);
+    expect(app.haptics.verdicts).toEqual([true, false]);
+  });
+
+  test('a relaunch during an explanation resumes on that explanation', async () => {
+    app.answerQuestions(sessionId, [true, true]);
+    app.answerQuestion(sessionId, false);
+    const session = (await relaunchStore(app)).getSession(sessionId);
+    expect(session).toEqual(app.getSession(sessionId));
+    expect(session.attempts[session.questionIndex].isCorrect).toBe(false);
+  });
+});
+
+describe('leaving', () => {
+  test('quitting keeps the answers and earns no study day', () => {
+    const sessionId = app.playSession({ mode: 'rhythm' }, [true, false]);
+    const { progress, profile } = app.getState();
+    expect(app.getSession(sessionId).state).toBe('abandoned');
+    expect(sumRhythmStats(progress.rhythmStats)).toEqual({ attemptCount: 2, correctCount: 1 });
+    expect(profile.studyDays).toEqual([]);
+  });
+
+  test('a session with no answers is not kept', () => {
+    app.playSession({ mode: 'rhythm' }, []);
+    expect(app.getState().history.flat()).toEqual([]);
+  });
+
+  test('a new session ends an open quiz, but not a Daily Challenge or Mock Exam', () => {
+    for (const mode of ['daily', 'mock', 'rhythm', 'abg']) {
+      app.answerQuestions(app.startSession({ mode }), [true]);
+    }
+    const { openSessions, history } = app.getState();
+    expect(openSessions.map(({ mode }) => mode)).toEqual(['daily', 'mock', 'abg']);
+    expect(listEndedSessions(history)).toMatchObject([{ mode: 'rhythm', state: 'abandoned' }]);
+  });
+
+  test('a session that cannot start leaves the open one alone', () => {
+    const sessionId = app.startSession({ mode: 'rhythm' });
+    app.getState().startSession({ mode: 'weak' });
+    expect(app.getSession(sessionId).state).toBe('inProgress');
+  });
+});
+
+describe('picking', () => {
+  test.each([
+    { mode: 'rhythm', rhythmPool: [] },
+    { mode: 'rhythm', rhythmPool: ['svt', 'svt'] },
+    { mode: 'weak' },
+    { mode: 'review' },
+    { mode: 'rate' },
+  ])('%j has nothing to ask', (options) => {
+    expect(app.getState().startSession(options)).toBeNull();
+  });
+
+  test('a pool limits the rhythms asked', () => {
+    const sessionId = app.startSession({ mode: 'rhythm', rhythmPool: PAIR });
+    expect(new Set(getRhythmIds(sessionId))).toEqual(new Set(PAIR));
+  });
+
+  test('a stage limits the rhythms asked', () => {
+    const sessionId = app.startSession({ mode: 'rhythm', stage: 'sinus' });
+    expect(getRhythmIds(sessionId)).toEqual(Array(10).fill(expect.stringMatching(/sinus/i)));
+  });
+
+  test('a missed rhythm is asked about four times as often as a known one', () => {
+    app.playSession({ mode: 'rhythm', rhythmPool: PAIR }, repeatResult(false, 10));
+    app.playSession({ mode: 'rhythm', rhythmPool: ['svt', 'pvc'] }, repeatResult(true, 10));
+    const picks = Array.from({ length: 1000 }, () =>
+      getRhythmIds(app.startSession({ mode: 'rhythm' })),
+    ).flat();
+    const countPicks = (rhythmId) => picks.filter((pick) => pick === rhythmId).length;
+    expect(countPicks('mobitzI') / countPicks('svt')).toBeCloseTo(4, 0);
+  });
+
+  test('Weak Areas asks only weak rhythms', () => {
+    app.playSession({ mode: 'rhythm', rhythmPool: PAIR }, repeatResult(false, 10));
+    const weakIds = listWeakRhythms(app.getState().progress.rhythmStats);
+    expect(new Set(getRhythmIds(app.startSession({ mode: 'weak' })))).toEqual(new Set(weakIds));
+  });
+
+  test('a session keeps the strip length that it started with', () => {
+    app.getState().updateSettings({ stripDurationS: 10 });
+    const sessionId = app.startSession({ mode: 'speed' });
+    app.getState().updateSettings({ stripDurationS: 6 });
+    app.answerQuestions(sessionId, repeatResult(true, 4));
+    expect(app.getSession(sessionId).attempts).toMatchObject(Array(4).fill({ durationS: 10 }));
+  });
+
+  test.each([
+    { mode: 'rhythm' },
+    { mode: 'speed' },
+    { mode: 'rate', rateMethod: 'sixSecond' },
+    { mode: 'abg' },
+    { mode: 'mock' },
+    { mode: 'daily' },
+  ])('%j knows each next question in advance', (options) => {
+    const sessionId = app.startSession(options);
+    for (let nextIndex = 1; nextIndex < 5; nextIndex += 1) {
+      const nextQuestion = getQuestion(app.getSession(sessionId), nextIndex);
+      expect(nextQuestion).toBeDefined();
+      app.answerQuestions(sessionId, [true]);
+      const session = app.getSession(sessionId);
+      expect(getQuestion(session, session.questionIndex)).toBe(nextQuestion);
+    }
+  });
+});
