@@ -12,7 +12,6 @@ export const ABG_TEXT = {
     overline: 'Four steps, always in order',
     title: 'ABG method',
     workedExample: 'Worked example',
-    newExample: 'New example',
     disorders: 'The four disorders',
     caveats: 'Beyond the exam',
     startQuiz: 'Start ABG Quiz',

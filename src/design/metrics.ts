@@ -13,7 +13,7 @@ export const SIZE = {
   meter: 5,
   gaugeTrack: 8,
   gaugeMarker: 16,
-  medal: 40,
+  medal: 36,
   termColumn: 60,
   percentColumn: 40,
   panelMinWidth: 264,

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { createAbgSteps } from '@/abg/abgSteps';
 import { generateCase } from '@/abg/generateCase';
 import { FigureText } from '@/components/controls/FigureText';
-import { PillButton } from '@/components/controls/PillButton';
 import { RowPanel } from '@/components/controls/RowPanel';
 import { SectionTitle } from '@/components/controls/SectionTitle';
 import { Typography } from '@/components/controls/Typography';
+import { NewExampleButton } from '@/components/learn/NewExampleButton';
 import { ABG_TEXT } from '@/constants/abgText';
 import { SPACE } from '@/design/metrics';
 import { useAppStore } from '@/state/appStoreContext';
@@ -22,13 +22,7 @@ export function WorkedExample(): ReactElement {
     <>
       <View style={styles.header}>
         <SectionTitle>{ABG_TEXT.method.workedExample}</SectionTitle>
-        <PillButton
-          isCompact
-          tone="outline"
-          icon="shuffle-outline"
-          label={ABG_TEXT.method.newExample}
-          onPress={() => setSeed(createSeed())}
-        />
+        <NewExampleButton onPress={() => setSeed(createSeed())} />
       </View>
       <CaseLayout abgCase={abgCase}>
         <RowPanel>

@@ -26,15 +26,15 @@ export function BadgeTile({ badgeId, award, progress }: BadgeTileProps): ReactEl
   const detailColor = award ? 'onFillMuted' : 'muted';
   return (
     <Panel accessible style={[styles.tile, award && { backgroundColor: tile, borderColor: tile }]}>
-      <BadgeMedal badgeId={badgeId} isEarned={award !== undefined} />
-      <View style={styles.text}>
-        <Typography variant="bodyStrong" color={award ? 'onFill' : 'text'}>
+      <View style={styles.header}>
+        <BadgeMedal badgeId={badgeId} isEarned={award !== undefined} />
+        <Typography variant="label" color={award ? 'onFill' : 'text'} style={styles.name}>
           {name}
         </Typography>
-        <FigureText variant="caption" color={detailColor}>
-          {requirement}
-        </FigureText>
       </View>
+      <FigureText variant="caption" color={detailColor} style={styles.requirement}>
+        {requirement}
+      </FigureText>
       {!award && <Meter fraction={progress.current / progress.target} />}
       <FigureText variant="caption" color={detailColor}>
         {award
@@ -47,5 +47,7 @@ export function BadgeTile({ badgeId, award, progress }: BadgeTileProps): ReactEl
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: SPACE.md },
-  text: { flexGrow: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  name: { flex: 1 },
+  requirement: { flexGrow: 1 },
 });
