@@ -10,7 +10,7 @@ export const ABOUT_TEXT = {
     {
       icon: 'water-outline',
       heading: 'The blood gases',
-      body: 'Each gas obeys the Henderson-Hasselbalch equation and has one right answer. Mixed and borderline gases are left out.',
+      body: 'Each gas obeys the Henderson-Hasselbalch equation and has one right answer. Mixed and normal gases are left out.',
     },
     {
       icon: 'phone-portrait-outline',

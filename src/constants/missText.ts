@@ -26,7 +26,9 @@ export const MISS_TEXT = {
   formatRetryInBatches: (batchSize: number): string => `Retry all, ${batchSize} at a time`,
   formatFilterOption: (name: string, missCount: number): string => `${name} (${missCount})`,
   formatDetail: ({ chosen, createdAtMs }: StripAttempt): string => {
-    const answer = chosen ? `You chose ${getRhythm(chosen).name}` : 'Left blank in a Mock Exam';
+    const answer = chosen
+      ? `You chose ${getRhythm(chosen).nameInSentence}`
+      : 'Left blank in a Mock Exam';
     return `${answer}\n${formatDateTime(createdAtMs)}`;
   },
   formatDeleteLabel: ({ rhythmId, createdAtMs }: StripAttempt): string =>

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { Glyph } from '@/components/controls/Glyph';
 import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
 import { DeletableRow } from '@/components/progress/DeletableRow';
 import { useStartSession } from '@/components/shell/useStartSession';
 import { MISS_TEXT } from '@/constants/missText';
+import { MODE_ICONS } from '@/constants/modeText';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { getMissId, type Miss } from '@/progress/misses';
 import { useAppStore } from '@/state/appStoreContext';
@@ -29,7 +31,13 @@ export function MissRow({ miss }: MissRowProps): ReactElement {
   return (
     <SwipeToDelete itemId={getMissId(miss)} onDelete={() => deleteMiss(miss)}>
       <DeletableRow
-        leading={<VerdictGlyph isCorrect={isResolved} />}
+        leading={
+          isResolved ? (
+            <VerdictGlyph isCorrect />
+          ) : (
+            <Glyph name={MODE_ICONS.review} color="accent" />
+          )
+        }
         title={getRhythm(attempt.rhythmId).name}
         detail={MISS_TEXT.formatDetail(attempt)}
         accessibilityHint={isResolved ? MISS_TEXT.hints.resolved : MISS_TEXT.hints.open}

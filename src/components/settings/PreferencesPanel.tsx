@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { RowPanel } from '@/components/controls/RowPanel';
 import { SwitchRow } from '@/components/controls/SwitchRow';
 import { SETTINGS_TEXT } from '@/constants/settingsText';
+import { SPACE } from '@/design/metrics';
 import { STRIP_DURATIONS_S } from '@/ecg/strip';
 import { THEME_SETTINGS } from '@/progress/profile';
 import { useAppStore } from '@/state/appStoreContext';
@@ -35,11 +37,17 @@ export function PreferencesPanel(): ReactElement {
         selectedValue={profile.theme}
         onSelect={(theme) => updateSettings({ theme })}
       />
-      <SwitchRow
-        {...SETTINGS_TEXT.vibration}
-        isOn={profile.isVibrationOn}
-        onChange={(isVibrationOn) => updateSettings({ isVibrationOn })}
-      />
+      <View style={styles.switchRow}>
+        <SwitchRow
+          {...SETTINGS_TEXT.vibration}
+          isOn={profile.isVibrationOn}
+          onChange={(isVibrationOn) => updateSettings({ isVibrationOn })}
+        />
+      </View>
     </RowPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  switchRow: { paddingVertical: SPACE.sm },
+});
