@@ -1,0 +1,3 @@
+import { AnswerScreen } from '@/screens/AnswerScreen';
+
+export default AnswerScreen;

@@ -1,0 +1,3 @@
+import { SessionScreen } from '@/screens/SessionScreen';
+
+export default SessionScreen;
