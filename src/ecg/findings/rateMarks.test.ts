@@ -4,10 +4,10 @@ const createStrip = (peaksMs) => ({ beats: peaksMs.map((peakMs) => ({ peakMs }))
 
 test('boxes are counted from the R wave nearest a heavy line, to the nearest small box', () => {
   expect(markLargeBoxes(createStrip([330, 1005, 1680, 2355])).marks).toEqual([
-    { kind: 'caption', atMs: 1105, text: '1' },
-    { kind: 'caption', atMs: 1305, text: '2' },
-    { kind: 'caption', atMs: 1505, text: '3' },
-    { kind: 'bracket', fromMs: 1005, toMs: 1680, text: '3.4 large boxes' },
+    { kind: 'band', fromMs: 1005, toMs: 1680, text: '3.4 large boxes' },
+    { kind: 'bracket', fromMs: 1005, toMs: 1205, text: '1' },
+    { kind: 'bracket', fromMs: 1205, toMs: 1405, text: '2' },
+    { kind: 'bracket', fromMs: 1405, toMs: 1605, text: '3' },
   ]);
 });
 

@@ -4,27 +4,26 @@ import type { StripMark, StripMarkup } from '@/ecg/stripMark';
 
 import { countLargeBoxes, countSixSeconds } from './rateMethods';
 
-function createCountMarks(timesMs: readonly number[]): StripMark[] {
-  return timesMs.map((atMs, index) => ({ kind: 'caption', atMs, text: `${index + 1}` }));
-}
-
-/** Numbers the whole large boxes of one R-R interval. */
+/** Tints one R-R interval, and numbers the whole large boxes in it. */
 export function markLargeBoxes(strip: Strip): StripMarkup {
   const { fromMs, toMs, largeBoxCount } = countLargeBoxes(strip);
-  const boxCentersMs = Array.from(
-    { length: Math.floor(largeBoxCount) },
-    (_, index) => fromMs + (index + 0.5) * LARGE_BOX_MS,
-  );
+  const boxMarks = Array.from({ length: Math.floor(largeBoxCount) }, (_, index): StripMark => ({
+    kind: 'bracket',
+    fromMs: fromMs + index * LARGE_BOX_MS,
+    toMs: fromMs + (index + 1) * LARGE_BOX_MS,
+    text: `${index + 1}`,
+  }));
   return {
-    marks: [
-      ...createCountMarks(boxCentersMs),
-      { kind: 'bracket', fromMs, toMs, text: `${largeBoxCount} large boxes` },
-    ],
+    marks: [{ kind: 'band', fromMs, toMs, text: `${largeBoxCount} large boxes` }, ...boxMarks],
     focusMs: (fromMs + toMs) / 2,
   };
 }
 
 /** Numbers the complexes in the marked six seconds. */
 export function markSixSeconds(strip: Strip): StripMarkup {
-  return { marks: createCountMarks(countSixSeconds(strip).peaksMs), focusMs: 0 };
+  const { peaksMs } = countSixSeconds(strip);
+  return {
+    marks: peaksMs.map((atMs, index) => ({ kind: 'caption', atMs, text: `${index + 1}` })),
+    focusMs: 0,
+  };
 }
