@@ -11,17 +11,15 @@ export const STRIP_SIZE = {
   markDash: 4,
   markCircleRadius: 20,
   bracketHeight: 7,
-  /** A bracket and the label below it. */
-  bracketRowHeight: 32,
   timeTickWidth: 2,
   timeTickHeight: 15,
   /** The top margin that holds the lead, scale and time labels. */
   legendHeight: 16,
+  /** The trace never enters it. It holds the caliper handles, or a bracket and its label. */
+  bottomMargin: 32,
   legendFont: 10,
   labelFont: 12,
   caliperHandle: 20,
-  /** The bottom margin that the trace never enters. */
-  caliperRail: 32,
   /** From the paper's bottom edge to the handles' centers, so that a low touch misses the overview. */
   caliperBarOffset: 20,
   /** Handles spread to this distance on a short span, so that each has its own touch target. */

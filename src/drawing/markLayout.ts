@@ -42,8 +42,11 @@ function createLabelRequest(
       return { ...label, direction: 'down', preferredY: STRIP_SIZE.legendHeight + SPACE.xs };
     case 'circle':
     case 'bracket': {
-      const bottomY = Math.max(rect.y + rect.height, bracketY + STRIP_SIZE.bracketHeight);
-      return { ...label, direction: 'down', preferredY: bottomY + SPACE.xs };
+      // A circle's label joins the brackets' row when that is near.
+      const shapeBottomY = rect.y + rect.height;
+      const rowDistance = bracketY + STRIP_SIZE.bracketHeight - shapeBottomY;
+      const offset = rowDistance > 0 && rowDistance <= SPACE.xl ? rowDistance : 0;
+      return { ...label, direction: 'down', preferredY: shapeBottomY + offset + SPACE.xs };
     }
   }
 }
@@ -61,7 +64,7 @@ export function layOutMarks(
     .filter(({ mark }) => mark.kind === 'bracket')
     .map(({ rect }) => rect);
   const labels: MarkLabel[] = [];
-  for (const shape of shapes.filter(({ mark }) => mark.text !== '')) {
+  for (const shape of shapes) {
     const rect = positionLabel(
       createLabelRequest(shape, fontSize, bracketY),
       occupiedRects,

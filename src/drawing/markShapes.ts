@@ -20,7 +20,7 @@ const P_WAVE_HALF_WIDTH_MS = 60;
 export function findBracketY(signal: Signal, geometry: PaperGeometry): number {
   return Math.min(
     projectVoltage(geometry, findVoltageRange(signal).minMv) + SPACE.sm,
-    geometry.height - STRIP_SIZE.bracketRowHeight,
+    geometry.height - STRIP_SIZE.bottomMargin + SPACE.xxs,
   );
 }
 

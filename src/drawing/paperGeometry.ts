@@ -1,7 +1,6 @@
 import { STRIP_SIZE } from '@/design/stripMetrics';
 import {
   COUNTING_WINDOW_MS,
-  PAPER_BOTTOM_MV,
   PAPER_GAIN_MM_PER_MV,
   PAPER_TOP_MV,
   SMALL_BOX_MS,
@@ -10,7 +9,7 @@ import {
 
 import { findVoltageRange, getDurationMs, type Projection, type Signal } from './projection';
 
-const PAPER_HEIGHT_MM = (PAPER_TOP_MV - PAPER_BOTTOM_MV) * PAPER_GAIN_MM_PER_MV;
+const LOWEST_TRACE_MM = (PAPER_TOP_MV - TRACE_MIN_MV) * PAPER_GAIN_MM_PER_MV;
 const COUNTING_WINDOW_MM = COUNTING_WINDOW_MS / SMALL_BOX_MS;
 
 export interface PaperGeometry extends Projection {
@@ -25,8 +24,6 @@ export interface PaperConstraints {
   readonly pixelRatio: number;
   readonly availableWidth: number;
   readonly availableHeight?: number;
-  /** The clear height needed below the trace, for caliper handles or labels. */
-  readonly bottomMargin?: number;
   readonly zoom?: number;
 }
 
@@ -40,7 +37,7 @@ function fitPtPerMm(constraints: PaperConstraints): number {
   const { pixelRatio, availableWidth, availableHeight = Infinity } = constraints;
   const fittingPtPerMm = Math.min(
     availableWidth / COUNTING_WINDOW_MM,
-    availableHeight / PAPER_HEIGHT_MM,
+    (availableHeight - STRIP_SIZE.bottomMargin) / LOWEST_TRACE_MM,
     STRIP_SIZE.maxMillimeter,
   );
   const minPixelsPerMm = Math.ceil(STRIP_SIZE.minMillimeter * pixelRatio);
@@ -56,10 +53,9 @@ function findZoomedBaselineY(signal: Signal, ptPerMv: number, bottomY: number): 
 
 /** Zooming magnifies both axes and keeps the height, so it crops the paper vertically. */
 export function createPaperGeometry(signal: Signal, constraints: PaperConstraints): PaperGeometry {
-  const { pixelRatio, bottomMargin = 0, zoom = 1 } = constraints;
+  const { pixelRatio, zoom = 1 } = constraints;
   const basePtPerMm = fitPtPerMm(constraints);
-  const lowestTraceY = (PAPER_TOP_MV - TRACE_MIN_MV) * PAPER_GAIN_MM_PER_MV * basePtPerMm;
-  const height = Math.max(PAPER_HEIGHT_MM * basePtPerMm, lowestTraceY + bottomMargin);
+  const lowestTraceY = LOWEST_TRACE_MM * basePtPerMm;
   const ptPerMm = basePtPerMm * zoom;
   const ptPerMv = ptPerMm * PAPER_GAIN_MM_PER_MV;
   return {
@@ -68,10 +64,8 @@ export function createPaperGeometry(signal: Signal, constraints: PaperConstraint
     ptPerMv,
     ptPerMs: ptPerMm / SMALL_BOX_MS,
     width: (getDurationMs(signal) / SMALL_BOX_MS) * ptPerMm,
-    height: roundToPixel(height, pixelRatio),
+    height: roundToPixel(lowestTraceY + STRIP_SIZE.bottomMargin, pixelRatio),
     baselineY:
-      zoom === 1
-        ? PAPER_TOP_MV * ptPerMv
-        : findZoomedBaselineY(signal, ptPerMv, height - STRIP_SIZE.caliperRail),
+      zoom === 1 ? PAPER_TOP_MV * ptPerMv : findZoomedBaselineY(signal, ptPerMv, lowestTraceY),
   };
 }

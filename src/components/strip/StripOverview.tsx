@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -27,6 +27,7 @@ interface StripOverviewProps {
 export function StripOverview({ strip, viewport }: StripOverviewProps): ReactElement {
   const colors = useColors();
   const { width, onLayout } = useLayoutWidth(viewport.width);
+  const deferredStrip = useDeferredValue(strip);
   const gesture = useOverviewGesture(viewport, width);
   const startMs = useSettledStartMs(viewport);
   const { visibleMs, durationMs, ptPerMs } = viewport;
@@ -50,7 +51,7 @@ export function StripOverview({ strip, viewport }: StripOverviewProps): ReactEle
       >
         <View style={[StyleSheet.absoluteFill, styles.content]}>
           <FittedTrace
-            signal={strip}
+            signal={deferredStrip}
             width={width}
             height={SIZE.touchTarget}
             color={colors.text}

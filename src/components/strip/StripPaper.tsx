@@ -1,6 +1,8 @@
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
+import { STRIP_TEXT } from '@/constants/stripText';
 import { useColors } from '@/design/colorScheme';
 import { PAPER_MAX_FONT_SCALE, STRIP_SIZE } from '@/design/stripMetrics';
 import type { Drawing } from '@/drawing/drawingContext';
@@ -15,19 +17,23 @@ import { TiledCanvas } from './canvas/TiledCanvas';
 import { MarkLabels } from './MarkLabels';
 import { PaperLegend } from './PaperLegend';
 import { ScrollLayer } from './scroll/ScrollLayer';
-import type { Viewport } from './scroll/viewport';
+import { useScrollGesture } from './scroll/useScrollGesture';
+import { clampCenterMs, type Viewport } from './scroll/viewport';
 
 interface StripPaperProps {
   readonly strip: Strip;
   readonly marks?: readonly StripMark[];
   readonly geometry: PaperGeometry;
   readonly viewport: Viewport;
+  /** Where the viewport is centered when the drawing changes. That part is drawn first. */
+  readonly anchorMs: number;
 }
 
-/** The full length of the paper, with its trace, legend and marks. */
+/** The scrolling paper, with its trace, legend and marks. */
 export const StripPaper = memo(function StripPaper(props: StripPaperProps): ReactElement {
-  const { strip, marks, geometry, viewport } = props;
+  const { strip, marks, geometry, viewport, anchorMs } = props;
   const colors = useColors();
+  const gesture = useScrollGesture(viewport);
   const { fontScale } = useWindowDimensions();
   const fontSize = STRIP_SIZE.labelFont * Math.min(fontScale, PAPER_MAX_FONT_SCALE);
   const layout = useMemo(
@@ -41,11 +47,18 @@ export const StripPaper = memo(function StripPaper(props: StripPaperProps): Reac
     },
     [strip, geometry, colors, layout],
   );
+  const fromX = clampCenterMs(viewport, anchorMs) * geometry.ptPerMs - viewport.width / 2;
+  const urgentRange = { urgentFromX: fromX, urgentToX: fromX + viewport.width };
+  const label = STRIP_TEXT.paper(strip.durationS);
   return (
-    <ScrollLayer viewport={viewport}>
-      <TiledCanvas draw={draw} geometry={geometry} />
-      <PaperLegend strip={strip} geometry={geometry} />
-      <MarkLabels layout={layout} />
-    </ScrollLayer>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
+        <ScrollLayer viewport={viewport}>
+          <TiledCanvas draw={draw} geometry={geometry} {...urgentRange} />
+          <PaperLegend strip={strip} geometry={geometry} />
+          <MarkLabels layout={layout} />
+        </ScrollLayer>
+      </View>
+    </GestureDetector>
   );
 });

@@ -17,13 +17,14 @@ interface StripToolbarProps {
   readonly strip: Strip;
   readonly viewport: Viewport;
   readonly calipers?: Calipers;
-  readonly isZoomed: boolean;
-  readonly onToggleZoom: () => void;
+  readonly zoom: number;
+  readonly onChangeZoom: (zoom: number) => void;
 }
 
 /** The overview and the tools. They share one row, except beside calipers on a narrow screen. */
 export function StripToolbar(props: StripToolbarProps): ReactElement {
-  const { strip, viewport, calipers, isZoomed, onToggleZoom } = props;
+  const { strip, viewport, calipers, zoom, onChangeZoom } = props;
+  const isZoomed = zoom === STRIP_ZOOM;
   const hasTwoRows = calipers !== undefined && viewport.width < STRIP_SIZE.singleRowMinWidth;
   const isRowFull = calipers?.isOn && viewport.width < STRIP_SIZE.allToolsMinWidth;
   const overview = viewport.isScrollable && <StripOverview strip={strip} viewport={viewport} />;
@@ -40,7 +41,7 @@ export function StripToolbar(props: StripToolbarProps): ReactElement {
           text={STRIP_TEXT.zoomLevel(STRIP_ZOOM)}
           label={STRIP_TEXT.zoom(STRIP_ZOOM)}
           isOn={isZoomed}
-          onToggle={onToggleZoom}
+          onToggle={() => onChangeZoom(isZoomed ? 1 : STRIP_ZOOM)}
         />
       </View>
     </>

@@ -19,12 +19,14 @@ interface CaliperOverlayProps {
   readonly calipers: Calipers;
   readonly geometry: PaperGeometry;
   readonly viewport: Viewport;
-  readonly isRateHidden: boolean;
 }
 
 /** Covers the paper and takes its drags, which leaves scrolling to the overview. */
-export function CaliperOverlay({ geometry, ...sliderProps }: CaliperOverlayProps): ReactElement {
-  const { calipers, viewport, isRateHidden } = sliderProps;
+export function CaliperOverlay({
+  calipers,
+  geometry,
+  viewport,
+}: CaliperOverlayProps): ReactElement {
   const { liveSpan, isMarching } = calipers;
   const { ptPerMs, durationMs } = viewport;
   const gesture = useCaliperGesture(calipers, viewport, geometry.height);
@@ -37,9 +39,9 @@ export function CaliperOverlay({ geometry, ...sliderProps }: CaliperOverlayProps
           <CaliperLeg part="leftLeg" span={liveSpan} geometry={geometry} />
           <CaliperLeg part="rightLeg" span={liveSpan} geometry={geometry} />
         </ScrollLayer>
-        <CaliperReadout calipers={calipers} isRateHidden={isRateHidden} />
+        <CaliperReadout calipers={calipers} />
         {CALIPER_PARTS.map((part) => (
-          <CaliperSlider key={part} part={part} {...sliderProps} />
+          <CaliperSlider key={part} part={part} calipers={calipers} viewport={viewport} />
         ))}
       </View>
     </GestureDetector>

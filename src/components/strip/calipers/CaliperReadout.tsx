@@ -8,7 +8,7 @@ import { SIZE } from '@/design/metrics';
 import { PAPER_MAX_FONT_SCALE, STRIP_SIZE } from '@/design/stripMetrics';
 import { FONT_FAMILY } from '@/design/typography';
 
-import { formatReading } from './caliperSpan';
+import { formatReading } from './formatReading';
 import type { Calipers } from './useCalipers';
 
 // TextInput is the only core component whose text can be set from the UI thread.
@@ -16,13 +16,12 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
 interface CaliperReadoutProps {
   readonly calipers: Calipers;
-  readonly isRateHidden: boolean;
 }
 
 /** Covers the paper's top margin, where the measuring thumb cannot hide it. */
-export function CaliperReadout({ calipers, isRateHidden }: CaliperReadoutProps): ReactElement {
+export function CaliperReadout({ calipers }: CaliperReadoutProps): ReactElement {
   const colors = useColors();
-  const { liveSpan } = calipers;
+  const { liveSpan, isRateHidden } = calipers;
   const animatedProps = useAnimatedProps(() => {
     const text = formatReading(liveSpan.get(), isRateHidden);
     // Reanimated returns settled props to React, where TextInput takes its text from defaultValue.

@@ -8,23 +8,22 @@ import { CORNER, SIZE } from '@/design/metrics';
 import { getScrollX, type Viewport } from '../scroll/viewport';
 import { getSliderProps } from '../sliderProps';
 import { getHandleX } from './caliperHitTest';
-import { formatReading, getPartTimeMs, type CaliperPart } from './caliperSpan';
+import { getPartTimeMs, type CaliperPart } from './caliperSpan';
+import { formatReading } from './formatReading';
 import type { Calipers } from './useCalipers';
 
 interface CaliperSliderProps {
   readonly part: CaliperPart;
   readonly calipers: Calipers;
   readonly viewport: Viewport;
-  readonly isRateHidden: boolean;
 }
 
 /**
  * The keyboard and screen reader target of one part. It stays inside the viewport, because TalkBack
  * skips a clipped view and a browser scrolls the clipping element to show one.
  */
-export function CaliperSlider(props: CaliperSliderProps): ReactElement {
-  const { part, calipers, viewport, isRateHidden } = props;
-  const { liveSpan, settledSpan, nudgePart } = calipers;
+export function CaliperSlider({ part, calipers, viewport }: CaliperSliderProps): ReactElement {
+  const { liveSpan, settledSpan, isRateHidden, nudgePart } = calipers;
   const position = useAnimatedStyle(() => {
     const centerX = getHandleX(liveSpan.get(), part, viewport.ptPerMs) - getScrollX(viewport);
     const x = clamp(centerX - SIZE.touchTarget / 2, 0, viewport.width - SIZE.touchTarget);

@@ -1,13 +1,9 @@
-import { CALIPER_TEXT } from '@/constants/stripText';
-import { MS_PER_MINUTE, SMALL_BOX_MS } from '@/ecg/paperScale';
+import { SMALL_BOX_MS } from '@/ecg/paperScale';
 
 /** Legs rest on multiples of a quarter of a small box. */
 export const CALIPER_STEP_MS = SMALL_BOX_MS / 4;
 
 const INITIAL_SPAN_MS = 600;
-// 250 bpm to 20 bpm.
-const MIN_RR_MS = 240;
-const MAX_RR_MS = 3000;
 
 export const CALIPER_PARTS = ['leftLeg', 'bar', 'rightLeg'] as const;
 
@@ -36,6 +32,12 @@ export function getPartTimeMs({ fromMs, toMs }: CaliperSpan, part: CaliperPart):
   return part === 'leftLeg' ? fromMs : toMs;
 }
 
+/** The time to center in a view of visibleMs: the whole span if it fits, or else the active leg. */
+export function getSpanFocusMs(span: CaliperSpan, visibleMs: number): number {
+  if (span.toMs - span.fromMs < visibleMs) return getPartTimeMs(span, 'bar');
+  return span.activePart === 'rightLeg' ? span.toMs : span.fromMs;
+}
+
 /** Moves a part by whole steps within the strip. A leg that passes the other one swaps with it. */
 export function movePart(
   span: CaliperSpan,
@@ -51,22 +53,6 @@ export function movePart(
   const toMs = part === 'leftLeg' ? span.toMs : span.toMs + shiftMs;
   if (fromMs <= toMs) return { fromMs, toMs, activePart: part };
   return { fromMs: toMs, toMs: fromMs, activePart: part === 'leftLeg' ? 'rightLeg' : 'leftLeg' };
-}
-
-/** The initial span has no reading, because its rate could be mistaken for the strip's. */
-export function formatReading(span: CaliperSpan, isRateHidden: boolean): string {
-  'worklet';
-  if (span.activePart === null) return CALIPER_TEXT.hint;
-  const spanMs = span.toMs - span.fromMs;
-  const boxCount = spanMs / SMALL_BOX_MS;
-  const segments = [
-    `${spanMs} ${CALIPER_TEXT.milliseconds}`,
-    `${boxCount} ${boxCount === 1 ? CALIPER_TEXT.smallBox : CALIPER_TEXT.smallBoxes}`,
-  ];
-  if (!isRateHidden && spanMs >= MIN_RR_MS && spanMs <= MAX_RR_MS) {
-    segments.push(`${Math.round(MS_PER_MINUTE / spanMs)} ${CALIPER_TEXT.beatsPerMinute}`);
-  }
-  return segments.join(CALIPER_TEXT.separator);
 }
 
 /**

@@ -17,6 +17,7 @@ import {
 export interface Calipers {
   readonly isOn: boolean;
   readonly isMarching: boolean;
+  readonly isRateHidden: boolean;
   /** Follows a drag on the UI thread. */
   readonly liveSpan: SharedValue<CaliperSpan>;
   /** React's copy of liveSpan, updated when a drag ends. */
@@ -28,7 +29,7 @@ export interface Calipers {
   readonly nudgePart: (stepCount: number, part?: CaliperPart) => void;
 }
 
-export function useCalipers(strip: Strip, viewport: Viewport): Calipers {
+export function useCalipers(strip: Strip, viewport: Viewport, isRateHidden: boolean): Calipers {
   const [isOn, setIsOn] = useStripState(strip, false);
   const [isMarching, setIsMarching] = useStripState(strip, false);
   const [settledSpan, setSettledSpan] = useState(() => createInitialSpan(viewport.visibleMs / 2));
@@ -40,6 +41,7 @@ export function useCalipers(strip: Strip, viewport: Viewport): Calipers {
   return {
     isOn,
     isMarching,
+    isRateHidden,
     liveSpan,
     settledSpan,
     setSettledSpan,

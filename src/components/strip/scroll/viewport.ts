@@ -16,21 +16,21 @@ export interface Viewport {
   readonly isScrollable: boolean;
 }
 
-export function useViewport(geometry: PaperGeometry, availableWidth: number): Viewport {
+export function useViewport(geometry: PaperGeometry, width: number): Viewport {
   const centerMs = useSharedValue(0);
   const { ptPerMs, pixelRatio, width: paperWidth } = geometry;
-  return useMemo(() => {
-    const width = Math.min(availableWidth, paperWidth);
-    return {
+  return useMemo(
+    () => ({
       centerMs,
       width,
       ptPerMs,
       pixelRatio,
       visibleMs: width / ptPerMs,
       durationMs: Math.round(paperWidth / ptPerMs),
-      isScrollable: width < paperWidth,
-    };
-  }, [centerMs, availableWidth, paperWidth, ptPerMs, pixelRatio]);
+      isScrollable: paperWidth - width >= 1,
+    }),
+    [centerMs, width, paperWidth, ptPerMs, pixelRatio],
+  );
 }
 
 export function clampCenterMs({ visibleMs, durationMs }: Viewport, centerMs: number): number {
