@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 
 import { generateCase } from '@/abg/generateCase';
 import { AppProvider } from '@/components/shell/AppProvider';
+import { enableOfflineUse } from '@/platform/enableOfflineUse';
 import { signalVerdict } from '@/platform/signalVerdict';
 import { SingleInstanceGate } from '@/platform/SingleInstanceGate';
 import { sampleSeed } from '@/random/sampling';
@@ -34,4 +35,5 @@ export function App(): ReactElement {
 }
 
 void preventAutoHideAsync();
+enableOfflineUse();
 registerRootComponent(App);

@@ -1,0 +1,2 @@
+/** An installed phone app already holds its files, and the system never evicts its storage. */
+export function enableOfflineUse(): void {}
