@@ -30,6 +30,7 @@ function createPlatformProject(platform) {
       '@shopify/react-native-skia/jestSetup.js',
       'react-native-gesture-handler/jestSetup.js',
     ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };
 }

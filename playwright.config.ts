@@ -16,11 +16,13 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    // Precaching copies the whole export, so only the offline tests allow it.
+    serviceWorkers: 'block',
     launchOptions: getLaunchOptions(),
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: `npm run preview -- --listen tcp://127.0.0.1:${port} --no-request-logging`,
+    command: `npm run preview -- --listen tcp://127.0.0.1:${port} --no-request-logging --no-compression`,
     env: { NO_UPDATE_CHECK: '1' },
     port,
   },

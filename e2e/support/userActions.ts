@@ -1,0 +1,56 @@
+import type { Page } from '@playwright/test';
+
+import type { StoreDriver } from '@test/standIns/storeDriver';
+import { getAnswerLabel } from '@test/support/savedSessions';
+
+import { createSavedItems, readQuestion, writeLocalStorage } from './savedState';
+
+/** Opens `url` with the disclaimer accepted. `prepare` adds to the saved state first. */
+export async function openApp(page: Page, url = '/', prepare?: (driver: StoreDriver) => void) {
+  await writeLocalStorage(page, await createSavedItems(prepare));
+  await page.goto(url);
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getHeading(page: Page, name: string | RegExp) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+/** Screens lower in the stack stay in the document, so a text query must skip hidden matches. */
+export function getText(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return getButton(page, name).click();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Selects the right answer or its look-alike, without checking it. */
+export async function selectRhythm(page: Page, isCorrect: boolean) {
+  const name = getAnswerLabel(await readQuestion(page), isCorrect);
+  await page
+    .getByRole('radiogroup', { name: 'Name the rhythm' })
+    .getByRole('radio', { name, exact: true })
+    .click();
+}
+
+/** Names the current strip and stays on its explanation. */
+export async function answerStrip(page: Page, isCorrect: boolean) {
+  await selectRhythm(page, isCorrect);
+  await pressButton(page, 'Check answer');
+}
+
+/** Names one strip for each of `results`, and leaves each explanation. */
+export async function answerStrips(page: Page, results: readonly boolean[]) {
+  for (const isCorrect of results) {
+    await answerStrip(page, isCorrect);
+    await pressButton(page, /^(Next strip|See results)$/);
+  }
+}

@@ -1,0 +1,40 @@
+import { screen, userEvent, within } from '@testing-library/react-native';
+
+import { DURATION_MS } from '@/design/metrics';
+
+import { advanceTimers, type TestApp } from './launchApp';
+import { getAnswerLabel } from './savedSessions';
+
+/** Presses a control, then waits until the double-tap guard accepts touches again. */
+export async function pressControl(role: string, name: string | RegExp, scope = screen) {
+  await userEvent.press(scope.getByRole(role, { name }));
+  await advanceTimers(DURATION_MS.doubleTap);
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export function openTab(name: string) {
+  return pressControl('tab', name);
+}
+
+/** Selects the right answer or its look-alike, without checking it. */
+export async function selectRhythm(app: TestApp, isCorrect: boolean) {
+  const name = getAnswerLabel(await app.readQuestion(), isCorrect);
+  await pressControl('radio', name, within(screen.getByLabelText('Name the rhythm')));
+}
+
+/** Names the current strip and stays on its explanation. */
+export async function answerStrip(app: TestApp, isCorrect: boolean) {
+  await selectRhythm(app, isCorrect);
+  await pressButton('Check answer');
+}
+
+/** Names one strip for each of `results`, and leaves each explanation. */
+export async function answerStrips(app: TestApp, results: readonly boolean[]) {
+  for (const isCorrect of results) {
+    await answerStrip(app, isCorrect);
+    await pressButton(/^(Next strip|See results)$/);
+  }
+}
