@@ -17,5 +17,5 @@ export function sampleQuantiles(random: Random, quantiles: Quantiles): number {
 
 /** Uniform between -limit and limit. */
 export function sampleJitter(random: Random, limit: number): number {
-  return sampleUniform(random, -limit, limit);
+  return limit * (2 * random() - 1);
 }

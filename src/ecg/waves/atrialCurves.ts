@@ -9,7 +9,7 @@ import {
 import type { Random } from '@/random/mulberry32';
 import { sampleUniform } from '@/random/sampling';
 
-import type { Curve } from './curve';
+import { joinCurves, type Curve } from './curve';
 import { sampleWave, type WaveShape } from './waveShape';
 
 const UPRIGHT_P_MV: Quantiles = [0.095, 0.105, 0.12, 0.145, 0.2];
@@ -72,5 +72,7 @@ export function sampleFlutterCurve(random: Random, flutterWaves: readonly WaveSp
     [sampleUniform(random, 0.74, 0.82), 0.44],
     [1, sampleUniform(random, 0.2, 0.3)],
   ];
-  return flutterWaves.flatMap((span) => sampleAtrialWave(random, shape, span, peakToPeakMv));
+  return joinCurves(
+    flutterWaves.map((span) => sampleAtrialWave(random, shape, span, peakToPeakMv)),
+  );
 }

@@ -1,7 +1,6 @@
 import type { LayoutContext } from '@/ecg/timing/layout';
 import { sampleJitter, sampleQuantiles, type Quantiles } from '@/ecg/timing/range';
 import type { Random } from '@/random/mulberry32';
-import { sampleUniform } from '@/random/sampling';
 
 import type { Curve, Knot } from './curve';
 
@@ -38,7 +37,7 @@ export function sampleNoiseCurve(
   let timeMs = -spacingMs * random();
   while (timeMs < durationMs + 1.5 * spacingMs) {
     knots.push({ timeMs, mv: sampleJitter(random, limitMv) });
-    timeMs += spacingMs * sampleUniform(random, 0.5, 1.5);
+    timeMs += spacingMs * (0.5 + random());
   }
   return knots;
 }

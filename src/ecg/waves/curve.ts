@@ -9,35 +9,42 @@ export interface Knot {
 /** Knots in time order. */
 export type Curve = readonly Knot[];
 
-/** The harmonic mean of the two secants, or zero at an extremum: this is what bars overshoot. */
-function getTangent(previous: Knot, knot: Knot, next: Knot | undefined): number {
-  if (!next) return 0;
-  const slopeBefore = (knot.mv - previous.mv) / (knot.timeMs - previous.timeMs);
-  const slopeAfter = (next.mv - knot.mv) / (next.timeMs - knot.timeMs);
+export function joinCurves(curves: readonly Curve[]): Curve {
+  // Several times faster than Array.prototype.flat.
+  return ([] as Knot[]).concat(...curves);
+}
+
+function getSlope(start: Knot, end: Knot | undefined): number {
+  return end ? (end.mv - start.mv) / (end.timeMs - start.timeMs) : 0;
+}
+
+/** The harmonic mean of the two slopes, or zero at an extremum. This prevents overshoot. */
+function getTangent(slopeBefore: number, slopeAfter: number): number {
   const product = slopeBefore * slopeAfter;
   return product > 0 ? (2 * product) / (slopeBefore + slopeAfter) : 0;
 }
 
 /**
  * Adds a monotone cubic spline to the samples that it spans. The spline stays between
- * neighbouring knots, so the knots alone bound the trace.
+ * neighboring knots, so a wave starts, peaks and ends exactly at its knots.
  */
 export function addCurve(samples: Float32Array, curve: Curve): void {
+  let start = curve[0];
+  if (!start) return;
   let startTangent = 0;
+  let index = Math.max(0, Math.ceil(start.timeMs / SAMPLE_PERIOD_MS));
   for (let knotIndex = 1; knotIndex < curve.length; knotIndex += 1) {
-    const start = curve[knotIndex - 1] as Knot;
     const end = curve[knotIndex] as Knot;
-    const endTangent = getTangent(start, end, curve[knotIndex + 1]);
     const widthMs = end.timeMs - start.timeMs;
-    const secant = (end.mv - start.mv) / widthMs;
-    const quadratic = (3 * secant - 2 * startTangent - endTangent) / widthMs;
-    const cubic = (startTangent + endTangent - 2 * secant) / (widthMs * widthMs);
-    const startIndex = Math.max(0, Math.ceil(start.timeMs / SAMPLE_PERIOD_MS));
-    const endIndex = Math.min(samples.length, Math.ceil(end.timeMs / SAMPLE_PERIOD_MS));
-    for (let index = startIndex; index < endIndex; index += 1) {
+    const slope = getSlope(start, end);
+    const endTangent = getTangent(slope, getSlope(end, curve[knotIndex + 1]));
+    const quadratic = (3 * slope - 2 * startTangent - endTangent) / widthMs;
+    const cubic = (startTangent + endTangent - 2 * slope) / (widthMs * widthMs);
+    for (; index < samples.length && index * SAMPLE_PERIOD_MS < end.timeMs; index += 1) {
       const ms = index * SAMPLE_PERIOD_MS - start.timeMs;
       (samples[index] as number) += start.mv + ms * (startTangent + ms * (quadratic + ms * cubic));
     }
+    start = end;
     startTangent = endTangent;
   }
 }

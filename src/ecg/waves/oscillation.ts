@@ -1,4 +1,4 @@
-import { sampleJitter, sampleRange, type Range } from '@/ecg/timing/range';
+import { sampleJitter } from '@/ecg/timing/range';
 import type { Random } from '@/random/mulberry32';
 
 import type { Curve, Knot } from './curve';
@@ -6,7 +6,7 @@ import type { Curve, Knot } from './curve';
 const PERIOD_DRIFT = 0.12;
 const PERIOD_JITTER = 0.3;
 const HEIGHT_DRIFT = 0.3;
-const HEIGHT_SCALE: Range = [0.55, 1];
+const HEIGHT_JITTER = 0.45;
 const DRIFT_STEP = 0.7;
 
 /** One step of a random walk that is reflected at -1 and 1. */
@@ -33,7 +33,7 @@ export function sampleOscillation(
   while (timeMs < durationMs + 2 * halfPeriodMs) {
     const sign = knots.length % 2 === 0 ? 1 : -1;
     const envelopeMv = limitMv * (1 + HEIGHT_DRIFT * (heightDrift - 1));
-    knots.push({ timeMs, mv: sign * envelopeMv * sampleRange(random, HEIGHT_SCALE) });
+    knots.push({ timeMs, mv: sign * envelopeMv * (1 - HEIGHT_JITTER * random()) });
     periodDrift = stepDrift(random, periodDrift);
     heightDrift = stepDrift(random, heightDrift);
     timeMs += halfPeriodMs * (1 + PERIOD_DRIFT * periodDrift + sampleJitter(random, PERIOD_JITTER));

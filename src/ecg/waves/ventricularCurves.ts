@@ -2,7 +2,7 @@ import type { LayoutContext, Morphology, RhythmLayout } from '@/ecg/timing/layou
 import { sampleJitter, sampleQuantiles, type Quantiles } from '@/ecg/timing/range';
 
 import { sampleComplexShape } from './complexShapes';
-import type { Curve } from './curve';
+import { joinCurves, type Curve } from './curve';
 import { sampleWave, type ComplexShape } from './waveShape';
 
 const RESPIRATORY_GAIN: Quantiles = [0.005, 0.016, 0.028, 0.046, 0.09];
@@ -30,5 +30,5 @@ export function sampleVentricularCurves(
     );
   });
   // Sustained complexes never return to the baseline, so one spline must join them.
-  return shapes.sustained ? [curves.flat()] : curves;
+  return shapes.sustained ? [joinCurves(curves)] : curves;
 }
