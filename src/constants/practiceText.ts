@@ -40,11 +40,7 @@ export const PRACTICE_TEXT = {
       review: 'Retry the strips you got wrong',
       mock: 'Test yourself against the clock',
     },
-    lessonDetail: 'A short lesson on your path',
-    formatTitle: (stepName: string): string => `Next: ${stepName}`,
-    formatStagePractice: (groupName: string): string => `${groupName} practice`,
-    stageDetail: 'Four right out of five masters a rhythm',
-  },
+  formatNextStep: (stepName: string): string => `Next: ${stepName}`,
   formatOverline: (today: LocalDate, streakDays: number): string =>
     `${formatDay(today)} · ${streakDays === 0 ? 'No streak yet' : `${streakDays}-day streak`}`,
   formatDoneCount: (doneCount: number, totalCount: number): string =>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Glyph } from '@/components/controls/Glyph';
 import { NavigationRow } from '@/components/controls/NavigationRow';
 import { RowPanel } from '@/components/controls/RowPanel';
+import { SectionTitle } from '@/components/controls/SectionTitle';
 import { Typography } from '@/components/controls/Typography';
 import { ActionTile } from '@/components/controls/ActionTile';
 import { StackPage } from '@/components/shell/StackPage';
@@ -34,9 +35,7 @@ export function RateStartScreen(): ReactElement {
           onPress={() => startSession({ mode: 'rate', rateMethod })}
         />
       ))}
-      <Typography variant="heading" headingLevel={2}>
-        {lessonsTitle}
-      </Typography>
+      <SectionTitle>{lessonsTitle}</SectionTitle>
       <RowPanel>
         {RATE_METHODS.map((rateMethod) => (
           <NavigationRow

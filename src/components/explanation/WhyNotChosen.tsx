@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FigureText } from '@/components/controls/FigureText';
 import { Typography } from '@/components/controls/Typography';
+import { EXAMPLE_DURATION_S } from '@/components/learn/useExampleStrip';
 import { FullBleed } from '@/components/shell/FullBleed';
 import { StripViewer } from '@/components/strip/StripViewer';
 import { SESSION_TEXT } from '@/constants/sessionText';
@@ -14,8 +15,6 @@ import { generateStrip } from '@/ecg/generateStrip';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { Strip } from '@/ecg/strip';
-
-const EXAMPLE_DURATION_S = 6;
 
 interface ComparisonStripProps {
   readonly rhythmId: RhythmId;

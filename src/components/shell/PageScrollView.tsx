@@ -56,5 +56,5 @@ export function PageScrollView({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.md },
+  content: { gap: SPACE.md },
 });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { formatOutcome } from '@/abg/gasWording';
 import { NavigationRow } from '@/components/controls/NavigationRow';
 import { RowPanel } from '@/components/controls/RowPanel';
-import { Typography } from '@/components/controls/Typography';
+import { SectionTitle } from '@/components/controls/SectionTitle';
 import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
 import { RATE_TEXT } from '@/constants/rateText';
 import { formatStripVerdict, SESSION_TEXT } from '@/constants/sessionText';
@@ -35,9 +35,7 @@ interface AnswerListProps {
 export function AnswerList({ session }: AnswerListProps): ReactElement {
   return (
     <>
-      <Typography variant="heading" headingLevel={2}>
-        {SUMMARY_TEXT.answers}
-      </Typography>
+      <SectionTitle>{SUMMARY_TEXT.answers}</SectionTitle>
       <RowPanel>
         {session.attempts.map((attempt, index) => (
           <NavigationRow

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Glyph } from '@/components/controls/Glyph';
 import { NavigationRow } from '@/components/controls/NavigationRow';
 import { Panel } from '@/components/controls/Panel';
+import { SectionTitle } from '@/components/controls/SectionTitle';
 import { Typography } from '@/components/controls/Typography';
 import { AccuracyBar } from '@/components/progress/AccuracyBar';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
@@ -46,10 +47,8 @@ export function ExamBreakdown({ attempts }: ExamBreakdownProps): ReactElement {
   return (
     <>
       <LethalMisses attempts={attempts} />
+      <SectionTitle>{SUMMARY_TEXT.byGroup}</SectionTitle>
       <Panel>
-        <Typography variant="heading" headingLevel={2}>
-          {SUMMARY_TEXT.byGroup}
-        </Typography>
         {listGroupScores(attempts).map((score) => (
           <AccuracyBar key={score.group} name={GROUP_NAMES[score.group]} {...score} />
         ))}
