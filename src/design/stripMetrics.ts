@@ -13,8 +13,8 @@ export const STRIP_SIZE = {
   bracketHeight: 7,
   timeTickWidth: 2,
   timeTickHeight: 15,
-  /** The top margin that holds the lead, scale and time labels. */
-  legendHeight: 16,
+  /** It holds the legend, or the caliper readout. */
+  topMargin: 24,
   /** The trace never enters it. It holds the caliper handles, or a bracket and its label. */
   bottomMargin: 32,
   legendFont: 10,
@@ -26,7 +26,6 @@ export const STRIP_SIZE = {
   caliperMinBar: 68,
   caliperBar: 3,
   caliperTip: 5,
-  readoutHeight: 24,
   readoutFont: 12.5,
   heroHeight: 56,
   /** From this width, the overview shares a row with the caliper tools. */

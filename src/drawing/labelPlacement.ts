@@ -26,7 +26,7 @@ function areTooClose(first: SkRect, second: SkRect): boolean {
 }
 
 function listCandidateYs(request: LabelRequest, paperHeight: number): number[] {
-  const minY = STRIP_SIZE.legendHeight;
+  const minY = STRIP_SIZE.topMargin;
   const maxY = paperHeight - request.height - LABEL_GAP;
   const startY = Math.min(Math.max(request.preferredY, minY), maxY);
   const upwardYs: number[] = [];

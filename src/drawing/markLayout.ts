@@ -39,7 +39,7 @@ function createLabelRequest(
     case 'caption':
       return { ...label, direction: 'up', preferredY: rect.y - label.height - SPACE.xs };
     case 'band':
-      return { ...label, direction: 'down', preferredY: STRIP_SIZE.legendHeight + SPACE.xs };
+      return { ...label, direction: 'down', preferredY: STRIP_SIZE.topMargin + SPACE.xxs };
     case 'circle':
     case 'bracket': {
       // A circle's label joins the brackets' row when that is near.

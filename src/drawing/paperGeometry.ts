@@ -47,7 +47,7 @@ function fitPtPerMm(constraints: PaperConstraints): number {
 /** Centers the trace above bottomY. One that is too tall loses its peaks, never its baseline. */
 function findZoomedBaselineY(signal: Signal, ptPerMv: number, bottomY: number): number {
   const { minMv, maxMv } = findVoltageRange(signal);
-  const spareHeight = bottomY - STRIP_SIZE.readoutHeight - (maxMv - minMv) * ptPerMv;
+  const spareHeight = bottomY - STRIP_SIZE.topMargin - (maxMv - minMv) * ptPerMv;
   return bottomY + minMv * ptPerMv - Math.max(spareHeight, 0) / 2;
 }
 

@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useColors } from '@/design/colorScheme';
 import { SIZE } from '@/design/metrics';
-import { STRIP_ZOOM } from '@/design/stripMetrics';
 import { createPaperGeometry } from '@/drawing/paperGeometry';
 import type { Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';

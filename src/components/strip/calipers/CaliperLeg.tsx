@@ -13,7 +13,7 @@ import { DrawingCanvas } from '../canvas/DrawingCanvas';
 import { getHandleX } from './caliperHitTest';
 import { getPartTimeMs, type CaliperSpan } from './caliperSpan';
 
-const { caliperHandle, caliperBarOffset, caliperTip, readoutHeight } = STRIP_SIZE;
+const { caliperHandle, caliperBarOffset, caliperTip, topMargin } = STRIP_SIZE;
 
 interface CaliperLegProps {
   readonly part: 'leftLeg' | 'rightLeg';
@@ -25,7 +25,7 @@ interface CaliperLegProps {
 export function CaliperLeg({ part, span, geometry }: CaliperLegProps): ReactElement {
   const { measurement, paper } = useColors();
   const { ptPerMs } = geometry;
-  const length = geometry.height - readoutHeight - caliperBarOffset;
+  const length = geometry.height - topMargin - caliperBarOffset;
   const draw = useCallback<Drawing>(
     (context) => drawCaliperLeg(context, length, measurement),
     [length, measurement],
@@ -53,7 +53,7 @@ export function CaliperLeg({ part, span, geometry }: CaliperLegProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  leg: { position: 'absolute', top: readoutHeight, left: -caliperTip },
+  leg: { position: 'absolute', top: topMargin, left: -caliperTip },
   handle: {
     position: 'absolute',
     left: -caliperHandle / 2,

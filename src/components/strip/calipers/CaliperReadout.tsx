@@ -42,7 +42,7 @@ export function CaliperReadout({ calipers }: CaliperReadoutProps): ReactElement 
 
 const styles = StyleSheet.create({
   bar: {
-    height: STRIP_SIZE.readoutHeight,
+    height: STRIP_SIZE.topMargin,
     borderTopWidth: SIZE.border,
     borderBottomWidth: SIZE.border,
     pointerEvents: 'none',

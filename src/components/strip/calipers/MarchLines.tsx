@@ -50,7 +50,7 @@ export const MarchLines = memo(function MarchLines(props: MarchLinesProps): Reac
 const styles = StyleSheet.create({
   line: {
     position: 'absolute',
-    top: STRIP_SIZE.readoutHeight,
+    top: STRIP_SIZE.topMargin,
     bottom: STRIP_SIZE.caliperBarOffset,
     left: -STRIP_SIZE.markLine / 2,
     width: STRIP_SIZE.markLine,
