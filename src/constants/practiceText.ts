@@ -32,14 +32,12 @@ export const PRACTICE_TEXT = {
     learn: 'Learn the basics',
     drill: 'Drill rates',
   },
-  nextStep: {
-    rateDetail: 'Practise what Basics taught',
-    modeDetails: {
-      weak: 'Work on the rhythms you miss most',
-      daily: 'Keep all fifteen fresh',
-      review: 'Retry the strips you got wrong',
-      mock: 'Test yourself against the clock',
-    },
+  nextModeDetails: {
+    weak: 'Work on the rhythms you miss most',
+    daily: 'Keep all fifteen fresh',
+    review: 'Retry the strips you got wrong',
+    mock: 'Test yourself against the clock',
+  },
   formatNextStep: (stepName: string): string => `Next: ${stepName}`,
   formatOverline: (today: LocalDate, streakDays: number): string =>
     `${formatDay(today)} · ${streakDays === 0 ? 'No streak yet' : `${streakDays}-day streak`}`,
