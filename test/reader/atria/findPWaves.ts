@@ -1,0 +1,80 @@
+import { smoothSignal } from '../signal/filters';
+import { findFoot, findPeaks } from '../signal/search';
+import { averageWindows, getSample, toSampleCount, type Signal } from '../signal/signal';
+import { getQuantile } from '../signal/statistics';
+import type { MeasuredBeat } from '../ventricles/measureBeats';
+
+export const MAX_PR_MS = 440;
+const P_RADIUS_MS = 56;
+const MIN_P_HEIGHT_MV = 0.035;
+const MIN_RELATIVE_HEIGHT = 0.5;
+const MIN_SYMMETRY = 0.22;
+const MIN_P_DISTANCE_MS = 80;
+const ONSET_SEARCH_MS = 88;
+
+export interface PWave {
+  readonly onsetIndex: number;
+  readonly peakIndex: number;
+}
+
+/** Replaces each QRS with the level at its onset, so that it cannot distort a P wave beside it. */
+export function blankComplexes(trace: Signal, beats: readonly MeasuredBeat[]): Signal {
+  const blanked = [...trace];
+  for (const { onsetIndex, endIndex } of beats) {
+    blanked.fill(getSample(trace, onsetIndex), Math.max(0, onsetIndex), endIndex);
+  }
+  return blanked;
+}
+
+export function isInQrsOrT(index: number, beats: readonly MeasuredBeat[]): boolean {
+  return beats.some((beat) => index >= beat.onsetIndex && index <= beat.tEndIndex);
+}
+
+/** How far each sample stands above the trace half a P wave to either side; 0 on a slope or step. */
+function getHeights(trace: Signal): Signal {
+  const smoothed = smoothSignal(trace, 12);
+  const radius = toSampleCount(P_RADIUS_MS);
+  return smoothed.map((value, index) => {
+    const riseMv = value - getSample(smoothed, index - radius);
+    const fallMv = value - getSample(smoothed, index + radius);
+    return Math.min(riseMv, fallMv) >= MIN_SYMMETRY * Math.max(riseMv, fallMv)
+      ? (riseMv + fallMv) / 2
+      : 0;
+  });
+}
+
+function measureRise(trace: Signal, peaks: readonly number[]): number {
+  const wave = smoothSignal(averageWindows(trace, peaks, ONSET_SEARCH_MS), 4);
+  const peak = (wave.length - 1) / 2;
+  return peak - findFoot(wave, 0, peak - 4);
+}
+
+/** Before this index, a wave may be the T wave of a beat that is off the strip. */
+function findSearchStart(beats: readonly MeasuredBeat[]): number {
+  const gaps = beats
+    .slice(1)
+    .map((beat, index) =>
+      beat.isEctopic ? Infinity : beat.onsetIndex - (beats[index]?.tEndIndex ?? 0),
+    );
+  return (beats[0]?.onsetIndex ?? 0) - Math.min(toSampleCount(MAX_PR_MS), ...gaps);
+}
+
+/** Finds the upright waves of P size outside every QRS and T wave. */
+export function findPWaves(trace: Signal, beats: readonly MeasuredBeat[]): PWave[] {
+  const atrialTrace = blankComplexes(trace, beats);
+  const heights = getHeights(atrialTrace);
+  const searchStart = findSearchStart(beats);
+  const candidates = findPeaks(heights, MIN_P_HEIGHT_MV, MIN_P_DISTANCE_MS).filter(
+    (index) => index >= searchStart && !isInQrsOrT(index, beats),
+  );
+  const typicalMv = getQuantile(
+    candidates.map((index) => getSample(heights, index)),
+    0.75,
+  );
+  const peaks = candidates.filter(
+    (index) => getSample(heights, index) >= MIN_RELATIVE_HEIGHT * typicalMv,
+  );
+  if (peaks.length === 0) return [];
+  const rise = measureRise(atrialTrace, peaks);
+  return peaks.map((peakIndex) => ({ peakIndex, onsetIndex: peakIndex - rise }));
+}

@@ -1,0 +1,83 @@
+import type { Findings } from '@/ecg/findings/findingKinds';
+
+import { SAMPLE_MS } from '../signal/signal';
+import { getDifferences, getMedian, getRange } from '../signal/statistics';
+import { classifyPr } from '../textbookLimits';
+import type { MeasuredBeat } from '../ventricles/measureBeats';
+import { MAX_PR_MS, type PWave } from './findPWaves';
+import { marchOutPWaves } from './marchOutPWaves';
+import { areRegular } from '../ventricles/readRegularity';
+
+const MAX_CONSTANT_PR_RANGE_MS = 40;
+
+export interface AtrialReading extends Pick<Findings, 'pWaves' | 'pr'> {
+  /** The shortest PR where it lengthens; null unless a related P wave leads each QRS. */
+  readonly prMs: number | null;
+}
+
+interface Cycle {
+  /** From the last P wave since the previous QRS; Infinity without one. */
+  readonly prMs: number;
+  readonly hasBlockedP: boolean;
+}
+
+export function listCycles(pWaves: readonly PWave[], beats: readonly MeasuredBeat[]): Cycle[] {
+  return beats.flatMap((beat, index) => {
+    const fromIndex = beats[index - 1]?.onsetIndex ?? -Infinity;
+    const waves = pWaves.filter(
+      ({ peakIndex }) => peakIndex > fromIndex && peakIndex < beat.onsetIndex,
+    );
+    // The first beat's P wave can be off the strip.
+    if (beat.isEctopic || (index === 0 && waves.length === 0)) return [];
+    const prMs = (beat.onsetIndex - (waves.at(-1)?.onsetIndex ?? -Infinity)) * SAMPLE_MS;
+    return [{ prMs, hasBlockedP: waves.length > 1 }];
+  });
+}
+
+/** The PR that every cycle shares, or null. */
+export function findConstantPrMs(cycles: readonly Cycle[]): number | null {
+  const intervalsMs = cycles.map((cycle) => cycle.prMs);
+  const isConstant =
+    Math.max(...intervalsMs) <= MAX_PR_MS && getRange(intervalsMs) <= MAX_CONSTANT_PR_RANGE_MS;
+  return cycles.length > 1 && isConstant ? getMedian(intervalsMs) : null;
+}
+
+function doesPrLengthenAndReset(cycles: readonly Cycle[]): boolean {
+  return cycles.every(({ prMs, hasBlockedP }, index) => {
+    const previous = cycles[index - 1];
+    if (prMs > MAX_PR_MS) return false;
+    if (!previous) return true;
+    return hasBlockedP ? prMs < previous.prMs && !previous.hasBlockedP : prMs > previous.prMs;
+  });
+}
+
+/** Relates a regular train of upright P waves to the QRS complexes. */
+export function readConduction(
+  pWaves: readonly PWave[],
+  beats: readonly MeasuredBeat[],
+): AtrialReading | null {
+  const atrialCycle = marchOutPWaves(pWaves, beats);
+  if (atrialCycle === null) return null;
+
+  const cycles = listCycles(pWaves, beats);
+  const hasBlockedP = cycles.some((cycle) => cycle.hasBlockedP);
+  const prMs = findConstantPrMs(cycles);
+  if (prMs !== null) {
+    const conducted = beats.some((beat) => beat.isEctopic) ? 'sinusBeatsOnly' : 'upright';
+    return { pWaves: hasBlockedP ? 'someBlocked' : conducted, pr: classifyPr(prMs), prMs };
+  }
+  // Complexes that followed their P waves after a changing delay could not be evenly spaced.
+  const intervals = getDifferences(beats.map((beat) => beat.tipIndex));
+  if (areRegular(intervals))
+    return atrialCycle < 0.9 * getMedian(intervals)
+      ? { pWaves: 'dissociated', pr: 'unrelated', prMs: null }
+      : null;
+  if (hasBlockedP && doesPrLengthenAndReset(cycles)) {
+    return {
+      pWaves: 'someBlocked',
+      pr: 'lengthening',
+      prMs: Math.min(...cycles.map((cycle) => cycle.prMs)),
+    };
+  }
+  return null;
+}
