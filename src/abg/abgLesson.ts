@@ -17,7 +17,7 @@ export const LESSON_STEPS: readonly LessonStep[] = [
   {
     title: 'Read the pH',
     analyte: 'pH',
-    introduction: 'The pH tells you which way the blood has gone.',
+    introduction: 'The pH shows whether the blood is too acid or too alkaline.',
     rules: [
       { term: 'Low', meaning: 'Acidosis' },
       { term: 'High', meaning: 'Alkalosis' },

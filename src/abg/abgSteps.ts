@@ -9,7 +9,7 @@ import { ANALYTES, getLevel, LEVELS, type Analyte } from './normalRanges';
 
 export type AbgStep = GatedStep<Analyte | 'outcome'>;
 
-/** In the order of LEVELS. */
+/** In the order of LEVELS. Saved attempts hold indexes into these lists. */
 const LEVEL_OPTIONS: Readonly<Record<Analyte, readonly string[]>> = {
   pH: ['Acidosis', 'Normal', 'Alkalosis'],
   paco2: ['Low, pushes towards alkaline', 'Normal', 'High, pushes towards acid'],

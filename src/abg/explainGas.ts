@@ -1,6 +1,6 @@
 import type { GasValues, LabeledGas, PrimaryDisorder } from './abgCase';
 import { ANALYTE_NAMES, DISORDER_NAMES, formatAnalyteValue, formatNormalRange } from './gasWording';
-import { getLevel, MIDPOINT_PH, type Analyte, type Level } from './normalRanges';
+import { getLevel, MIDPOINT_PH, NORMAL_RANGES, type Analyte, type Level } from './normalRanges';
 
 interface DisorderRoles {
   readonly cause: Analyte;
@@ -34,7 +34,7 @@ const LEVEL_PREPOSITIONS: Readonly<Record<Level, string>> = {
 const LEVEL_MEANINGS: Readonly<Record<Analyte, Readonly<Record<Level, string>>>> = {
   pH: {
     low: 'A low pH means acidosis.',
-    normal: 'Keep going: a normal pH can hide a fully compensated disorder.',
+    normal: 'A normal pH can still hide a fully compensated disorder.',
     high: 'A high pH means alkalosis.',
   },
   paco2: {
@@ -52,7 +52,9 @@ const LEVEL_MEANINGS: Readonly<Record<Analyte, Readonly<Record<Level, string>>>>
 export function explainLevel(gas: GasValues, analyte: Analyte): string {
   const level = getLevel(gas, analyte);
   const position = `${LEVEL_PREPOSITIONS[level]} the normal ${formatNormalRange(analyte)}`;
-  return `The ${quoteValue(gas, analyte)} is ${position}. ${LEVEL_MEANINGS[analyte][level]}`;
+  const { min, max } = NORMAL_RANGES[analyte];
+  const limitNote = [min, max].includes(gas[analyte]) ? ', which includes its limits' : '';
+  return `The ${quoteValue(gas, analyte)} is ${position}${limitNote}. ${LEVEL_MEANINGS[analyte][level]}`;
 }
 
 export function explainOutcome(gas: LabeledGas): string {

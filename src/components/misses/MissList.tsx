@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { EmptyPanel } from '@/components/controls/EmptyPanel';
 import { PillButton } from '@/components/controls/PillButton';
 import { PagedList } from '@/components/progress/PagedList';
@@ -25,26 +23,19 @@ export function MissList({ misses, missState, header }: MissListProps): ReactEle
     paddingBottom: useBottomMargin(),
   };
   return (
-    // After a deletion, the next row's delete button is under the finger.
-    <DoubleTapGuard guardKey={misses.length} style={styles.list}>
-      <PagedList
-        data={misses}
-        keyExtractor={getMissId}
-        renderItem={({ item }) => <MissRow miss={item} />}
-        contentContainerStyle={contentPadding}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyPanel icon="checkmark-done-outline" {...MISS_TEXT.empty[missState]}>
-            {missState === 'open' && (
-              <PillButton label={SHELL_TEXT.goToPractice} onPress={() => router.dismissTo('/')} />
-            )}
-          </EmptyPanel>
-        }
-      />
-    </DoubleTapGuard>
+    <PagedList
+      data={misses}
+      keyExtractor={getMissId}
+      renderItem={({ item }) => <MissRow miss={item} rowCount={misses.length} />}
+      contentContainerStyle={contentPadding}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyPanel icon="checkmark-done-outline" {...MISS_TEXT.empty[missState]}>
+          {missState === 'open' && (
+            <PillButton label={SHELL_TEXT.goToPractice} onPress={() => router.dismissTo('/')} />
+          )}
+        </EmptyPanel>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-});

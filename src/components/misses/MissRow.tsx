@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { Glyph } from '@/components/controls/Glyph';
 import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
 import { DeletableRow } from '@/components/progress/DeletableRow';
@@ -8,16 +9,17 @@ import { useStartSession } from '@/components/shell/useStartSession';
 import { MISS_TEXT } from '@/constants/missText';
 import { MODE_ICONS } from '@/constants/modeText';
 import { getRhythm } from '@/ecg/rhythmCatalog';
-import { getMissId, type Miss } from '@/progress/misses';
+import type { Miss } from '@/progress/misses';
 import { useAppStore } from '@/state/appStoreContext';
 
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface MissRowProps {
   readonly miss: Miss;
+  readonly rowCount: number;
 }
 
-export function MissRow({ miss }: MissRowProps): ReactElement {
+export function MissRow({ miss, rowCount }: MissRowProps): ReactElement {
   const startSession = useStartSession();
   const deleteMiss = useAppStore((state) => state.deleteMiss);
   const { attempt, sessionId, attemptIndex } = miss;
@@ -29,22 +31,30 @@ export function MissRow({ miss }: MissRowProps): ReactElement {
   }
 
   return (
-    <SwipeToDelete itemId={getMissId(miss)} onDelete={() => deleteMiss(miss)}>
-      <DeletableRow
-        leading={
-          isResolved ? (
-            <VerdictGlyph isCorrect />
-          ) : (
-            <Glyph name={MODE_ICONS.review} color="accent" />
-          )
-        }
-        title={getRhythm(attempt.rhythmId).name}
-        detail={MISS_TEXT.formatDetail(attempt)}
-        accessibilityHint={isResolved ? MISS_TEXT.hints.resolved : MISS_TEXT.hints.open}
-        onPress={openMiss}
-        deleteLabel={MISS_TEXT.formatDeleteLabel(attempt)}
-        onDelete={() => deleteMiss(miss)}
-      />
-    </SwipeToDelete>
+    <SwipeToDelete
+      onDelete={() => deleteMiss(miss)}
+      renderRow={(isSwiping) => (
+        // After a deletion, the next row's delete button moves under the finger.
+        <DoubleTapGuard guardKey={rowCount}>
+          {' '}
+          <DeletableRow
+            leading={
+              isResolved ? (
+                <VerdictGlyph isCorrect />
+              ) : (
+                <Glyph name={MODE_ICONS.review} color="accent" />
+              )
+            }
+            title={getRhythm(attempt.rhythmId).name}
+            detail={MISS_TEXT.formatDetail(attempt)}
+            accessibilityHint={isResolved ? MISS_TEXT.hints.resolved : MISS_TEXT.hints.open}
+            onPress={openMiss}
+            deleteLabel={MISS_TEXT.formatDeleteLabel(attempt)}
+            onDelete={() => deleteMiss(miss)}
+            disabled={isSwiping}
+          />
+        </DoubleTapGuard>
+      )}
+    />
   );
 }

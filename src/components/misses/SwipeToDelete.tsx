@@ -1,6 +1,6 @@
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Glyph } from '@/components/controls/Glyph';
 import { Typography } from '@/components/controls/Typography';
@@ -9,25 +9,34 @@ import { useColors } from '@/design/colorScheme';
 import { CORNER, SPACE } from '@/design/metrics';
 
 interface SwipeToDeleteProps {
-  readonly itemId: string;
   readonly onDelete: () => void;
-  readonly children: ReactNode;
+  /** The row must disable its buttons while isSwiping, because a mouse drag ends in a click. */
+  readonly renderRow: (isSwiping: boolean) => ReactNode;
 }
 
 /** Deletes on a leftward swipe across half of the row. */
-export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  // FlashList reuses a swiped-away row for another item.
-  useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
+export function SwipeToDelete({ onDelete, renderRow }: SwipeToDeleteProps): ReactElement {
+  const [isSwiping, setIsSwiping] = useState(false);
+  const [deleteCount, setDeleteCount] = useState(0);
+
+  function handleOpen(): void {
+    onDelete();
+    // FlashList reuses this row for another item, so a new key remounts it closed.
+    setDeleteCount(deleteCount + 1);
+    setIsSwiping(false);
+  }
+
   return (
     <Swipeable
-      ref={swipeableRef}
+      key={deleteCount}
       overshootRight={false}
       renderRightActions={() => <DeleteBackdrop />}
-      onSwipeableOpen={onDelete}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableOpen={handleOpen}
       containerStyle={styles.container}
     >
-      {children}
+      {renderRow(isSwiping)}
     </Swipeable>
   );
 }

@@ -22,7 +22,13 @@ export function DeletableRow({
     <Panel style={styles.card}>
       <NavigationRow {...rowProps} style={styles.row} />
       <View style={[styles.action, { borderColor: colors.border }]}>
-        <GlyphButton icon="trash-outline" color="muted" label={deleteLabel} onPress={onDelete} />
+        <GlyphButton
+          icon="trash-outline"
+          color="muted"
+          label={deleteLabel}
+          disabled={rowProps.disabled}
+          onPress={onDelete}
+        />
       </View>
     </Panel>
   );

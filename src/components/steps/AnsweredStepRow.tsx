@@ -9,7 +9,6 @@ import { SPACE } from '@/design/metrics';
 import type { AnsweredStep } from '@/quiz/gatedSteps';
 
 interface AnsweredStepRowProps extends AnsweredStep {
-  /** For a step whose reason is already on screen. */
   readonly isReasonHidden?: boolean;
 }
 

@@ -37,5 +37,5 @@ export function CurrentStep({ step, overline, onChoose }: CurrentStepProps): Rea
 }
 
 const styles = StyleSheet.create({
-  step: { gap: SPACE.sm, paddingVertical: SPACE.xs },
+  step: { gap: SPACE.sm, paddingTop: SPACE.sm },
 });

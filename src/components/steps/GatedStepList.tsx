@@ -20,15 +20,16 @@ interface GatedStepListProps {
   readonly onChoose: (stepIndex: number, optionIndex: number) => void;
 }
 
+/** Only the latest answer shows its reason, which keeps the current step on screen. */
 export function GatedStepList({ steps, choices, onChoose }: GatedStepListProps): ReactElement {
   const { answered, current, locked } = partitionSteps(steps, choices);
   const stepIndex = answered.length;
   return (
     <DoubleTapGuard guardKey={stepIndex} style={styles.list}>
-      {answered.map((answer) => (
+      {answered.map((answer, index) => (
         // A new verdict takes the focus that its removed button held, which also announces it.
         <FocusTarget key={answer.step.id} focusKey={answer.step.id}>
-          <AnsweredStepRow {...answer} />
+          <AnsweredStepRow {...answer} isReasonHidden={index < stepIndex - 1} />
         </FocusTarget>
       ))}
       {current && (
