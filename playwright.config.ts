@@ -16,6 +16,7 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    actionTimeout: 30_000,
     // Precaching copies the whole export, so only the offline tests allow it.
     serviceWorkers: 'block',
     launchOptions: getLaunchOptions(),

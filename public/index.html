@@ -19,12 +19,7 @@
         height: 100%;
       }
       html {
-        background-color: #faf4ee;
-      }
-      @media (prefers-color-scheme: dark) {
-        html {
-          background-color: #1a1118;
-        }
+        background-color: light-dark(#faf4ee, #1a1118);
       }
       body {
         overflow: hidden;
@@ -33,6 +28,11 @@
         display: flex;
       }
     </style>
+    <script>
+      // Applies a theme chosen in Settings to the first paint, which precedes the bundle.
+      document.documentElement.style.colorScheme =
+        localStorage.getItem('marchout/profile')?.match(/"theme":"(light|dark)"/)?.[1] ?? '';
+    </script>
   </head>
   <body>
     <noscript>Marchout needs JavaScript. Turn it on, then reload this page.</noscript>

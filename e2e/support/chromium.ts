@@ -10,7 +10,7 @@ function findChromiumOnPath() {
     .find(existsSync);
 }
 
-export function getLaunchOptions() {
+export function getLaunchOptions(extraArgs: string[] = []) {
   const executablePath = process.env.CHROMIUM_PATH || findChromiumOnPath();
   if (!executablePath) {
     throw new Error(
@@ -18,5 +18,5 @@ export function getLaunchOptions() {
     );
   }
   // Playwright already disables background networking, component updates and sync.
-  return { executablePath, args: ['--disable-quic'] };
+  return { executablePath, args: ['--disable-quic', ...extraArgs] };
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { GatedStep } from '@/steps/gatedStep';
 import type { StoreDriver } from '@test/standIns/storeDriver';
 import { getAnswerLabel } from '@test/support/savedSessions';
 
@@ -53,4 +54,36 @@ export async function answerStrips(page: Page, results: readonly boolean[]) {
     await answerStrip(page, isCorrect);
     await pressButton(page, /^(Next strip|See results)$/);
   }
+}
+
+export async function startSpeedRound(page: Page) {
+  await pressButton(page, /^Speed Round/);
+  await pressButton(page, 'Start the clock');
+}
+
+export async function answerSpeedStrip(page: Page, isCorrect: boolean) {
+  await pressButton(page, getAnswerLabel(await readQuestion(page), isCorrect));
+}
+
+export async function startMockExam(page: Page) {
+  await pressButton(page, /^Mock Exam/);
+  await pressButton(page, 'Start exam');
+}
+
+export async function startRateDrill(page: Page, methodName: 'Large boxes' | 'Six-second') {
+  await pressButton(page, /^Rate Drill/);
+  await pressButton(page, new RegExp(`^${methodName}`));
+}
+
+export async function answerRate(page: Page, rateBpm: number) {
+  await page.getByRole('textbox', { name: 'Heart rate' }).fill(String(rateBpm));
+  await pressButton(page, 'Check answer');
+}
+
+export async function answerStepCorrectly(page: Page, { options, axes, correctIndex }: GatedStep) {
+  if (!axes) return pressButton(page, options[correctIndex]);
+  const [firstOptions, secondOptions] = axes.map((axis) => axis.options);
+  const name = firstOptions[Math.floor(correctIndex / secondOptions.length)];
+  await page.getByRole('radio', { name, exact: true }).click();
+  await pressButton(page, secondOptions[correctIndex % secondOptions.length]);
 }
