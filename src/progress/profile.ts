@@ -33,15 +33,25 @@ export const DEFAULT_PROFILE: Profile = {
   lessonsRead: [],
 };
 
+/** Returns `dates` itself if it already holds every one of `earnedDates`. */
+function addDates(dates: readonly LocalDate[], earnedDates: LocalDate[]): readonly LocalDate[] {
+  const newDates = new Set(earnedDates);
+  for (const date of dates) newDates.delete(date);
+  return newDates.size === 0 ? dates : [...dates, ...newDates];
+}
+
 /** Adds the study days and Daily dates of `sessions`. Returns `profile` itself if it has them. */
 export function addEarnedDates(profile: Profile, sessions: readonly Session[]): Profile {
-  const studyDays = new Set(profile.studyDays);
-  const dailyDates = new Set(profile.dailyDates);
-  const initialCount = studyDays.size + dailyDates.size;
-  for (const { studyDay, dailyDate, state } of sessions) {
-    if (studyDay !== null) studyDays.add(studyDay);
-    if (dailyDate !== null && state === 'completed') dailyDates.add(dailyDate);
-  }
-  if (studyDays.size + dailyDates.size === initialCount) return profile;
-  return { ...profile, studyDays: [...studyDays], dailyDates: [...dailyDates] };
+  const studyDays = addDates(
+    profile.studyDays,
+    sessions.flatMap(({ studyDay }) => studyDay ?? []),
+  );
+  const dailyDates = addDates(
+    profile.dailyDates,
+    sessions.flatMap(({ dailyDate, state }) =>
+      dailyDate && state === 'completed' ? dailyDate : [],
+    ),
+  );
+  const isUnchanged = studyDays === profile.studyDays && dailyDates === profile.dailyDates;
+  return isUnchanged ? profile : { ...profile, studyDays, dailyDates };
 }
