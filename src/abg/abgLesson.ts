@@ -17,7 +17,7 @@ export const LESSON_STEPS: readonly LessonStep[] = [
   {
     title: 'Read the pH',
     analyte: 'pH',
-    introduction: 'The pH shows whether the blood is too acid or too alkaline.',
+    introduction: 'The pH shows whether the blood is too acidic or too alkaline.',
     rules: [
       { term: 'Low', meaning: 'Acidosis' },
       { term: 'High', meaning: 'Alkalosis' },

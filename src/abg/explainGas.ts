@@ -64,7 +64,7 @@ export function explainOutcome(gas: LabeledGas): string {
 function explainPrimary(gas: LabeledGas): string {
   const { primary, compensation } = gas;
   const { cause } = DISORDER_ROLES[primary];
-  const side = gas.pH < MIDPOINT_PH ? 'acid' : 'alkaline';
+  const side = gas.pH < MIDPOINT_PH ? 'acidic' : 'alkaline';
   const phState = compensation === 'full' ? `normal, but on the ${side} side of 7.40` : side;
   return (
     `The ${quoteValue(gas, 'pH')} is ${phState}. ` +

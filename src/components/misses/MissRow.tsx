@@ -36,7 +36,6 @@ export function MissRow({ miss, rowCount }: MissRowProps): ReactElement {
       renderRow={(isSwiping) => (
         // After a deletion, the next row's delete button moves under the finger.
         <DoubleTapGuard guardKey={rowCount}>
-          {' '}
           <DeletableRow
             leading={
               isResolved ? (

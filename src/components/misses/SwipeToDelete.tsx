@@ -22,7 +22,7 @@ export function SwipeToDelete({ onDelete, renderRow }: SwipeToDeleteProps): Reac
   function handleOpen(): void {
     onDelete();
     // FlashList reuses this row for another item, so a new key remounts it closed.
-    setDeleteCount(deleteCount + 1);
+    setDeleteCount((count) => count + 1);
     setIsSwiping(false);
   }
 
