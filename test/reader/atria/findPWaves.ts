@@ -1,14 +1,14 @@
 import { smoothSignal } from '../signal/filters';
 import { findFoot, findPeaks } from '../signal/search';
-import { averageWindows, getSample, toSampleCount, type Signal } from '../signal/signal';
-import { getQuantile } from '../signal/statistics';
+import { averageWindows, getSample, getWindow, toSampleCount, type Signal } from '../signal/signal';
+import { getMedian, getQuantile } from '../signal/statistics';
 import type { MeasuredBeat } from '../ventricles/measureBeats';
 
 export const MAX_PR_MS = 440;
 const P_RADIUS_MS = 56;
 const MIN_P_HEIGHT_MV = 0.035;
 const MIN_RELATIVE_HEIGHT = 0.5;
-const MIN_SYMMETRY = 0.22;
+const PR_SEGMENT_MS = 16;
 const MIN_P_DISTANCE_MS = 80;
 const ONSET_SEARCH_MS = 88;
 
@@ -17,11 +17,12 @@ export interface PWave {
   readonly peakIndex: number;
 }
 
-/** Replaces each QRS with the level at its onset, so that it cannot distort a P wave beside it. */
+/** Replaces each QRS with the level just before it, so that it cannot distort a P wave beside it. */
 export function blankComplexes(trace: Signal, beats: readonly MeasuredBeat[]): Signal {
   const blanked = [...trace];
   for (const { onsetIndex, endIndex } of beats) {
-    blanked.fill(getSample(trace, onsetIndex), Math.max(0, onsetIndex), endIndex);
+    const fromIndex = Math.max(0, onsetIndex - toSampleCount(PR_SEGMENT_MS / 2));
+    blanked.fill(getMedian(getWindow(trace, fromIndex, PR_SEGMENT_MS / 2)), fromIndex, endIndex);
   }
   return blanked;
 }
@@ -30,16 +31,14 @@ export function isInQrsOrT(index: number, beats: readonly MeasuredBeat[]): boole
   return beats.some((beat) => index >= beat.onsetIndex && index <= beat.tEndIndex);
 }
 
-/** How far each sample stands above the trace half a P wave to either side; 0 on a slope or step. */
+/** The harmonic mean of each sample's rise and fall over half a P wave. A slope or step scores low. */
 function getHeights(trace: Signal): Signal {
   const smoothed = smoothSignal(trace, 12);
   const radius = toSampleCount(P_RADIUS_MS);
   return smoothed.map((value, index) => {
     const riseMv = value - getSample(smoothed, index - radius);
     const fallMv = value - getSample(smoothed, index + radius);
-    return Math.min(riseMv, fallMv) >= MIN_SYMMETRY * Math.max(riseMv, fallMv)
-      ? (riseMv + fallMv) / 2
-      : 0;
+    return riseMv > 0 && fallMv > 0 ? (2 * riseMv * fallMv) / (riseMv + fallMv) : 0;
   });
 }
 

@@ -9,6 +9,7 @@ import { marchOutPWaves } from './marchOutPWaves';
 import { areRegular } from '../ventricles/readRegularity';
 
 const MAX_CONSTANT_PR_RANGE_MS = 40;
+const MIN_DISSOCIATED_RATE_RATIO = 1.1;
 
 export interface AtrialReading extends Pick<Findings, 'pWaves' | 'pr'> {
   /** The shortest PR where it lengthens; null unless a related P wave leads each QRS. */
@@ -51,33 +52,31 @@ function doesPrLengthenAndReset(cycles: readonly Cycle[]): boolean {
   });
 }
 
-/** Relates a regular train of upright P waves to the QRS complexes. */
+/** Relates upright P waves to the QRS complexes; null if they neither lead them nor march out. */
 export function readConduction(
   pWaves: readonly PWave[],
   beats: readonly MeasuredBeat[],
 ): AtrialReading | null {
   const atrialCycle = marchOutPWaves(pWaves, beats);
-  if (atrialCycle === null) return null;
-
   const cycles = listCycles(pWaves, beats);
-  const hasBlockedP = cycles.some((cycle) => cycle.hasBlockedP);
+  // An extra wave that does not march out with the others is an artifact or a U wave.
+  const hasBlockedP = atrialCycle !== null && cycles.some((cycle) => cycle.hasBlockedP);
+
   const prMs = findConstantPrMs(cycles);
   if (prMs !== null) {
     const conducted = beats.some((beat) => beat.isEctopic) ? 'sinusBeatsOnly' : 'upright';
     return { pWaves: hasBlockedP ? 'someBlocked' : conducted, pr: classifyPr(prMs), prMs };
   }
+
   // Complexes that followed their P waves after a changing delay could not be evenly spaced.
   const intervals = getDifferences(beats.map((beat) => beat.tipIndex));
-  if (areRegular(intervals))
-    return atrialCycle < 0.9 * getMedian(intervals)
-      ? { pWaves: 'dissociated', pr: 'unrelated', prMs: null }
-      : null;
-  if (hasBlockedP && doesPrLengthenAndReset(cycles)) {
-    return {
-      pWaves: 'someBlocked',
-      pr: 'lengthening',
-      prMs: Math.min(...cycles.map((cycle) => cycle.prMs)),
-    };
+  if (areRegular(intervals)) {
+    const areAtriaFaster =
+      getMedian(intervals) >= MIN_DISSOCIATED_RATE_RATIO * (atrialCycle ?? Infinity);
+    return areAtriaFaster ? { pWaves: 'dissociated', pr: 'unrelated', prMs: null } : null;
   }
-  return null;
+
+  if (!hasBlockedP || !doesPrLengthenAndReset(cycles)) return null;
+  const shortestPrMs = Math.min(...cycles.map((cycle) => cycle.prMs));
+  return { pWaves: 'someBlocked', pr: 'lengthening', prMs: shortestPrMs };
 }

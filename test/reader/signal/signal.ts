@@ -12,7 +12,8 @@ export function toSampleCount(durationMs: number): number {
 
 /** An index beyond either end reads the value at that end. */
 export function getSample(signal: Signal, index: number): number {
-  return signal[Math.max(0, Math.min(signal.length - 1, index))] ?? 0;
+  if (index < 0) return signal[0] ?? 0;
+  return signal[index < signal.length ? index : signal.length - 1] ?? 0;
 }
 
 /** Both bounds are inclusive. */
@@ -29,6 +30,17 @@ export function getWindow(signal: Signal, centerIndex: number, radiusMs: number)
     window.push(getSample(signal, index));
   }
   return window;
+}
+
+/** Every fourth sample between the inclusive bounds, which is enough for a statistic of slow waves. */
+export function decimateSignal(
+  signal: Signal,
+  fromIndex = 0,
+  toIndex = signal.length - 1,
+): number[] {
+  const values: number[] = [];
+  for (let index = fromIndex; index <= toIndex; index += 4) values.push(getSample(signal, index));
+  return values;
 }
 
 export function resampleSignal(samples: ArrayLike<number>, sampleRateHz: number): Signal {

@@ -1,30 +1,34 @@
 import { detrendSignal, smoothSignal } from '../signal/filters';
-import { toSampleCount, type Signal } from '../signal/signal';
-import { getQuantile, getRootMeanSquare } from '../signal/statistics';
+import { decimateSignal, toSampleCount, type Signal } from '../signal/signal';
+import { getMedian, getQuantile } from '../signal/statistics';
 import { findRepeatingComplexes } from './findRepeatingComplexes';
 import { findSharpComplexes, getSharpness } from './findSharpComplexes';
 
 const MIN_SHARPNESS_CONTRAST = 5.5;
-/** That of a sine wave 1 mm from peak to trough. */
-const MIN_OSCILLATION_RMS_MV = 0.035;
+/** That of a sine wave 0.6 mm from peak to trough. */
+const MIN_MEDIAN_DEFLECTION_MV = 0.021;
 /** A complex that peaks closer than this to an edge is cut by it. */
 const EDGE_MARGIN_MS = 48;
 
-/** The trace without noise and baseline wander. */
-function getWaves(trace: Signal): Signal {
-  return detrendSignal(smoothSignal(trace, 8), 300);
+/** The trace without noise and without waves longer than about 2 * radiusMs. */
+function getWaves(trace: Signal, radiusMs: number): Signal {
+  return detrendSignal(smoothSignal(trace, 8), radiusMs);
 }
 
+/** Whether the trace is in motion most of the time, which lone P waves and drift are not. */
 export function isOscillating(trace: Signal): boolean {
-  return getRootMeanSquare(getWaves(trace)) >= MIN_OSCILLATION_RMS_MV;
+  return getMedian(decimateSignal(getWaves(trace, 140)).map(Math.abs)) >= MIN_MEDIAN_DEFLECTION_MV;
+}
+
+function hasQuietBaseline(sharpness: Signal): boolean {
+  const values = decimateSignal(sharpness);
+  return getQuantile(values, 0.97) >= MIN_SHARPNESS_CONTRAST * getQuantile(values, 0.3);
 }
 
 function findTips(trace: Signal): number[] {
   const sharpness = getSharpness(trace);
-  const hasBaseline =
-    getQuantile(sharpness, 0.97) >= MIN_SHARPNESS_CONTRAST * getQuantile(sharpness, 0.3);
-  if (hasBaseline) return findSharpComplexes(trace, sharpness);
-  return isOscillating(trace) ? findRepeatingComplexes(getWaves(trace)) : [];
+  if (hasQuietBaseline(sharpness)) return findSharpComplexes(trace, sharpness);
+  return isOscillating(trace) ? findRepeatingComplexes(getWaves(trace, 300)) : [];
 }
 
 /** Returns the index of the tip of each whole QRS complex's largest deflection. */

@@ -1,5 +1,11 @@
 import { findPeaks } from '../signal/search';
-import { SAMPLE_MS, listIndices, toSampleCount, type Signal } from '../signal/signal';
+import {
+  SAMPLE_MS,
+  decimateSignal,
+  listIndices,
+  toSampleCount,
+  type Signal,
+} from '../signal/signal';
 import { getConcordance, getMean, getRootMeanSquare } from '../signal/statistics';
 
 const MIN_CYCLE_MS = 220;
@@ -10,7 +16,11 @@ const REFRACTORY_CYCLE_FRACTION = 0.7;
 /** The tips of a continuous wave whose shape repeats at a tachycardia's rate; none if it does not. */
 export function findRepeatingComplexes(waves: Signal): number[] {
   const cycle = listIndices(toSampleCount(MIN_CYCLE_MS), toSampleCount(MAX_CYCLE_MS)).find(
-    (lag) => getConcordance(waves.slice(lag), waves.slice(0, -lag)) >= MIN_REPEAT_CONCORDANCE,
+    (lag) =>
+      getConcordance(
+        decimateSignal(waves, lag),
+        decimateSignal(waves, 0, waves.length - 1 - lag),
+      ) >= MIN_REPEAT_CONCORDANCE,
   );
   if (cycle === undefined) return [];
 

@@ -1,14 +1,22 @@
 import { detrendSignal, differentiateSignal, smoothSignal } from '../signal/filters';
 import { findBestIndex, findPeaks } from '../signal/search';
-import { SAMPLE_MS, getSample, getWindow, toSampleCount, type Signal } from '../signal/signal';
+import {
+  SAMPLE_MS,
+  decimateSignal,
+  getSample,
+  getWindow,
+  toSampleCount,
+  type Signal,
+} from '../signal/signal';
 import { getMedian, getRange } from '../signal/statistics';
 
 const REFRACTORY_MS = 200;
 const MIN_SHARPNESS_MV = 0.03;
 const MIN_SHARPNESS_RATIO = 0.6;
 const MIN_COUPLING_MS = 340;
-const MIN_WIDE_SLOPE_MV_PER_S = 11;
-const MIN_WIDE_HEIGHT_RATIO = 0.35;
+const MIN_WIDE_SLOPE_RANGE_MV_PER_S = 23;
+const MIN_WIDE_HEIGHT_MV = 0.5;
+const WIDE_QRS_RADIUS_MS = 120;
 const QRS_RADIUS_MS = 80;
 const MAX_R_TO_S_MS = 60;
 const MIN_R_TO_S_RATIO = 0.5;
@@ -20,19 +28,18 @@ export function getSharpness(trace: Signal): Signal {
   return smoothSignal(smoothSignal(briefWaves.map(Math.abs), 28), 16);
 }
 
-/** A wide complex is blunt beside a narrow one, but taller and steeper than a T wave. */
-function isTallAndSteep(trace: Signal, index: number, referenceIndex: number): boolean {
-  const wave = getWindow(trace, index, QRS_RADIUS_MS);
-  const referenceMv = getRange(getWindow(trace, referenceIndex, QRS_RADIUS_MS));
-  const maxSlope = Math.max(...differentiateSignal(wave, 12).map(Math.abs));
+/** A wide complex is blunt beside a narrow one, but unlike a T wave it is steep on both sides. */
+function isTallAndSteep(trace: Signal, index: number): boolean {
+  const wave = getWindow(trace, index, WIDE_QRS_RADIUS_MS);
   return (
-    getRange(wave) >= MIN_WIDE_HEIGHT_RATIO * referenceMv && maxSlope >= MIN_WIDE_SLOPE_MV_PER_S
+    getRange(wave) >= MIN_WIDE_HEIGHT_MV &&
+    getRange(differentiateSignal(wave, 12)) >= MIN_WIDE_SLOPE_RANGE_MV_PER_S
   );
 }
 
 /** The tip of the R wave, or of the downward wave where the R wave is small or absent. */
 function findTip(trace: Signal, index: number): number {
-  const baselineMv = getMedian(getWindow(trace, index, BASELINE_RADIUS_MS));
+  const baselineMv = getMedian(decimateSignal(getWindow(trace, index, BASELINE_RADIUS_MS)));
   const getHeightMv = (candidate: number): number => getSample(trace, candidate) - baselineMv;
   const radius = toSampleCount(QRS_RADIUS_MS);
   const largest = findBestIndex(index - radius, index + radius, (candidate) =>
@@ -52,8 +59,7 @@ export function findSharpComplexes(trace: Signal, sharpness: Signal): number[] {
     const isSharp =
       getSample(sharpness, index) >= MIN_SHARPNESS_RATIO * getSample(sharpness, referenceIndex);
     const isAfterT = (index - (previousIndex ?? -Infinity)) * SAMPLE_MS >= MIN_COUPLING_MS;
-    if (isSharp || (isAfterT && isTallAndSteep(trace, index, referenceIndex)))
-      complexes.push(index);
+    if (isSharp || (isAfterT && isTallAndSteep(trace, index))) complexes.push(index);
   }
   // Both corners of a very wide complex can be sharp, and lead to the same tip.
   return [...new Set(complexes.map((index) => findTip(trace, findTip(trace, index))))];

@@ -4,7 +4,8 @@ import { getWindow, toSampleCount, type Signal } from '../signal/signal';
 import { getConcordance, getDifferences } from '../signal/statistics';
 
 const SHAPE_RADIUS_MS = 100;
-const MAX_ALIGNMENT_SHIFT_MS = 48;
+const FINE_SHIFT_MS = 12;
+const COARSE_SHIFT_MS = 60;
 const MIN_SAME_SHAPE_CONCORDANCE = 0.8;
 
 export interface ComplexGroups {
@@ -19,14 +20,24 @@ export function groupComplexes(trace: Signal, tips: readonly number[]): ComplexG
   // The complex that ends the longest R-R interval cannot be premature.
   const referenceTip = tips[intervals.indexOf(Math.max(...intervals)) + 1] ?? 0;
   const reference = getWindow(slope, referenceTip, SHAPE_RADIUS_MS);
-  const getSimilarity = (index: number): number =>
-    getConcordance(reference, getWindow(slope, index, SHAPE_RADIUS_MS));
+  const getSimilarity = (index: number): number => {
+    // The right edge can cut the end off a wide complex.
+    const length = slope.length - Math.max(index, referenceTip) + toSampleCount(SHAPE_RADIUS_MS);
+    return getConcordance(
+      reference.slice(0, length),
+      getWindow(slope, index, SHAPE_RADIUS_MS).slice(0, length),
+    );
+  };
 
-  const maxShift = toSampleCount(MAX_ALIGNMENT_SHIFT_MS);
   const underlyingTips: number[] = [];
   const otherTips: number[] = [];
   for (const tip of tips) {
-    const alignedTip = findBestIndex(tip - maxShift, tip + maxShift, getSimilarity);
+    // Where a complex has two peaks of one height, either can be its tip.
+    const shift =
+      getSimilarity(tip) >= MIN_SAME_SHAPE_CONCORDANCE
+        ? toSampleCount(FINE_SHIFT_MS)
+        : toSampleCount(COARSE_SHIFT_MS);
+    const alignedTip = findBestIndex(tip - shift, tip + shift, getSimilarity);
     if (getSimilarity(alignedTip) >= MIN_SAME_SHAPE_CONCORDANCE) underlyingTips.push(alignedTip);
     else otherTips.push(tip);
   }

@@ -4,21 +4,21 @@ import { SAMPLE_MS, getSample, listIndices, toSampleCount, type Signal } from '.
 import { getMedian } from '../signal/statistics';
 import { getLimbs, type QrsBounds } from './limbs';
 
-const STROKE_BASE_FRACTION = 0.18;
-const LOOKAHEAD_MS = 12;
-const BACKGROUND_MS = 44;
+const STROKE_BASE_FRACTION = 0.2;
+const LOOKAHEAD_MS = 8;
+const BACKGROUND_MS = 40;
 const MIN_STROKE_SLOPE_MV_PER_S = 2;
 const MIN_RETURN_SLOPE_MV_PER_S = 2;
-const MIN_RETURN_MV = 0.006;
+const MIN_RETURN_MV = 0.004;
 const RETURN_NOISE_FACTOR = 2;
 const MAX_S_LEVEL_MV = 0.04;
-const DEEP_S_MV = 0.12;
+const DEEP_S_MV = 0.05;
 const S_RECOVERY_FRACTION = 0.8;
-const MAX_S_BOTTOM_MS = 80;
+const MAX_S_BOTTOM_MS = 64;
 const MIN_S_RETURN_FRACTION = 0.35;
 const NOTCH_TOP_MS = 12;
 const NOTCH_FALL_MS = 16;
-const MIN_NOTCH_MV = 0.035;
+const MIN_NOTCH_MV = 0.03;
 
 function toMvPerSample(slopeMvPerS: number): number {
   return (slopeMvPerS * SAMPLE_MS) / 1000;

@@ -1,14 +1,20 @@
 import type { Findings } from '@/ecg/findings/findingKinds';
 
+import { toSampleCount } from '../signal/signal';
 import { getDifferences, getMean, getRange } from '../signal/statistics';
 import type { MeasuredBeat } from './measureBeats';
 
 const MAX_REGULAR_SPREAD = 0.15;
+const MAX_REGULAR_RANGE_MS = 80;
 const MIN_PAUSE_RATIO = 1.25;
 
-/** Whether the longest and shortest intervals are within MAX_REGULAR_SPREAD of the mean apart. */
+/** Whether intervals, in samples, are within two small boxes or a small fraction of each other. */
 export function areRegular(intervals: readonly number[]): boolean {
-  return getRange(intervals) <= MAX_REGULAR_SPREAD * getMean(intervals);
+  const maxRange = Math.max(
+    toSampleCount(MAX_REGULAR_RANGE_MS),
+    MAX_REGULAR_SPREAD * getMean(intervals),
+  );
+  return getRange(intervals) <= maxRange;
 }
 
 export function readRegularity(
