@@ -13,6 +13,7 @@ function formatDay(date: LocalDate): string {
 export const PRACTICE_TEXT = {
   title: 'Read a strip',
   heroDetail: 'Ten new strips. Name each one.',
+  heroResumeDetail: 'Pick up where you left off.',
   startQuiz: 'Start quiz',
   resumeQuiz: 'Resume quiz',
   chooseRhythms: 'Choose your rhythms',

@@ -1,6 +1,7 @@
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { Score } from '@/quiz/score';
+import type { GatedStep } from '@/steps/gatedStep';
 
 export function formatSeconds(durationMs: number): string {
   return `${(durationMs / 1000).toFixed(1)} s`;
@@ -15,6 +16,7 @@ export const SESSION_TEXT = {
   allGroups: 'All',
   groupFilter: 'Rhythm group',
   answers: 'Name the rhythm',
+  nameAfterSteps: 'So which rhythm is it?',
   correct: 'Correct',
   incorrect: 'Wrong',
   whyNot: 'Why not my answer?',
@@ -26,6 +28,10 @@ export const SESSION_TEXT = {
     confirmLabel: 'Quit exam',
     cancelLabel: 'Keep going',
   },
+  formatStepRecap: (steps: readonly GatedStep[]): string =>
+    steps
+      .map(({ title, options, correctIndex }) => `${title}: ${options[correctIndex]}.`)
+      .join(' '),
   formatAnswer: (rhythmName: string): string => `This is ${rhythmName}`,
   formatExampleCaption: (rhythmName: string): string =>
     `For comparison, an example of ${rhythmName}:`,

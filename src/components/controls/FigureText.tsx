@@ -11,12 +11,14 @@ interface FigureTextProps extends TypographyProps {
 
 // The capture group makes split() return the figures at the odd indexes.
 const FIGURE_PATTERN = /(\d+(?:[.,:]\d+)*%?)/;
+const UNIT_SPACE_PATTERN = /(\d) (ms|mm|mV|bpm|mmHg|mEq|s)\b/g;
 
-/** Prose in which every number is set in the monospaced face. */
+/** Prose in which every number is set in the monospaced face and stays on its unit's line. */
 export function FigureText({ children, ...typographyProps }: FigureTextProps): ReactElement {
+  const segments = children.replace(UNIT_SPACE_PATTERN, '$1\u00a0$2').split(FIGURE_PATTERN);
   return (
     <Typography {...typographyProps}>
-      {children.split(FIGURE_PATTERN).map((segment, index) =>
+      {segments.map((segment, index) =>
         index % 2 === 0 ? (
           segment
         ) : (

@@ -21,7 +21,9 @@ export function QuizHero(): ReactElement {
       <Typography variant="title" color="onFill" headingLevel={2}>
         {MODE_NAMES.rhythm}
       </Typography>
-      <Typography color="onFillMuted">{PRACTICE_TEXT.heroDetail}</Typography>
+      <Typography color="onFillMuted">
+        {isResumable ? PRACTICE_TEXT.heroResumeDetail : PRACTICE_TEXT.heroDetail}
+      </Typography>
       <View style={styles.trace}>
         <HeroTrace />
       </View>

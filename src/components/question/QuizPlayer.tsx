@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { StripExplanation } from '@/components/explanation/StripExplanation';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { markStrip } from '@/ecg/findings/markStrip';
@@ -13,10 +14,10 @@ import { AdvanceButton } from './AdvanceButton';
 import { AnswerPicker } from './AnswerPicker';
 import { getDisplayedIndex } from './getDisplayedIndex';
 import type { PlayerProps } from './playerProps';
+import { ReadingSteps } from './ReadingSteps';
 import { StripQuestionFrame } from './StripQuestionFrame';
 import { useQuestionState } from './useQuestionState';
 import { useQuestionStrip } from './useQuestionStrip';
-import { GatedStepList } from '@/components/steps/GatedStepList';
 
 /** Plays the modes that explain each strip as soon as it is named. */
 export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
@@ -62,24 +63,26 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
         )
       }
     >
-      {isStepByStep && !attempt && (
-        <GatedStepList
-          steps={steps}
-          choices={stepChoices}
-          onChoose={(stepIndex, optionIndex) =>
-            answerStep(id, questionIndex, stepIndex, optionIndex)
-          }
-        />
-      )}
-      {/* Hidden rather than unmounted, so that the next strip does not wait for 21 controls. */}
-      <View style={(isReading || attempt) && styles.hidden}>
-        <AnswerPicker
-          group={group}
-          onSelectGroup={setGroup}
-          selectedId={selectedId}
-          onSelect={setSelectedId}
-        />
-      </View>
+      <DoubleTapGuard guardKey={isStepByStep ? stepChoices.length : 0}>
+        {isStepByStep && !attempt && (
+          <ReadingSteps
+            steps={steps}
+            choices={stepChoices}
+            onChoose={(stepIndex, optionIndex) =>
+              answerStep(id, questionIndex, stepIndex, optionIndex)
+            }
+          />
+        )}
+        {/* Hidden rather than unmounted, so that the next strip does not wait for 21 controls. */}
+        <View style={(isReading || attempt) && styles.hidden}>
+          <AnswerPicker
+            group={group}
+            onSelectGroup={setGroup}
+            selectedId={selectedId}
+            onSelect={setSelectedId}
+          />
+        </View>
+      </DoubleTapGuard>
       {attempt?.kind === 'strip' && (
         <StripExplanation
           strip={strip}

@@ -26,9 +26,11 @@ export function VerdictFlash({ isCorrect }: VerdictFlashProps): ReactElement | n
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View style={[StyleSheet.absoluteFill, styles.tint, fill]} />
-      <View style={[styles.disc, fill]}>
-        <Glyph name={isCorrect ? 'checkmark' : 'close'} size="xl" color="page" />
-      </View>
+      {!isCorrect && (
+        <View style={[styles.disc, fill]}>
+          <Glyph name="close" size="xl" color="page" />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,0 +1,63 @@
+import { useContext, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureText } from '@/components/controls/FigureText';
+import { FocusTarget } from '@/components/controls/FocusTarget';
+import { Typography } from '@/components/controls/Typography';
+import { ScrollToTopContext } from '@/components/shell/PageScrollView';
+import { AnsweredStepRow } from '@/components/steps/AnsweredStepRow';
+import { CurrentStep } from '@/components/steps/CurrentStep';
+import { SESSION_TEXT } from '@/constants/sessionText';
+import { STEP_TEXT } from '@/constants/stepText';
+import { SPACE } from '@/design/metrics';
+import { partitionSteps } from '@/quiz/gatedSteps';
+import type { GatedStep } from '@/steps/gatedStep';
+
+interface ReadingStepsProps {
+  readonly steps: readonly GatedStep[];
+  readonly choices: readonly number[];
+  readonly onChoose: (stepIndex: number, optionIndex: number) => void;
+}
+
+/** Shows only the latest verdict, so that the strip and the current step fit on one screen. */
+export function ReadingSteps({ steps, choices, onChoose }: ReadingStepsProps): ReactElement {
+  const scrollToTop = useContext(ScrollToTopContext);
+  const { answered, current } = partitionSteps(steps, choices);
+  const latest = answered.at(-1);
+
+  function chooseOption(optionIndex: number): void {
+    onChoose(answered.length, optionIndex);
+    scrollToTop();
+  }
+
+  return (
+    <View style={styles.steps}>
+      {latest && (
+        <FocusTarget focusKey={latest.step.id} key={latest.step.id}>
+          <AnsweredStepRow {...latest} />
+        </FocusTarget>
+      )}
+      {current ? (
+        <CurrentStep
+          key={current.id}
+          step={current}
+          overline={STEP_TEXT.formatPosition(answered.length + 1, steps.length)}
+          onChoose={chooseOption}
+        />
+      ) : (
+        <View>
+          <Typography variant="title" headingLevel={2}>
+            {SESSION_TEXT.nameAfterSteps}
+          </Typography>
+          <FigureText variant="caption" color="muted">
+            {SESSION_TEXT.formatStepRecap(steps)}
+          </FigureText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { gap: SPACE.sm },
+});

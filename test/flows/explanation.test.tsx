@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+
+import { generateStrip } from '@/ecg/generateStrip';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import { launchApp } from '@test/support/launchApp';
+import { answerStrip, pressButton, pressControl } from '@test/support/userActions';
+
+const INCLUDE_MARKS = { includeHiddenElements: true };
+
+/** Both rhythms block a P wave, so either strip has a "no QRS" mark. */
+async function startMobitzQuiz() {
+  const app = await launchApp({ url: '/choose' });
+  await pressControl('checkbox', 'Mobitz I');
+  await pressControl('checkbox', 'Mobitz II');
+  await pressButton('Start quiz');
+  const { rhythmId, seed, durationS } = await app.readQuestion();
+  return { app, strip: generateStrip(rhythmId, seed, durationS) };
+}
+
+test('the deciding finding is marked only after the answer', async () => {
+  const { app } = await startMobitzQuiz();
+  expect(screen.queryAllByText('no QRS', INCLUDE_MARKS)).toEqual([]);
+
+  await answerStrip(app, true);
+
+  expect(screen.queryAllByText('no QRS', INCLUDE_MARKS)).not.toEqual([]);
+});
+
+test('the findings state the rates of this strip', async () => {
+  const { app, strip } = await startMobitzQuiz();
+
+  await answerStrip(app, true);
+
+  expect(screen.getByText(`${strip.rateBpm} bpm, atrial ${strip.atrialRateBpm}`)).toBeVisible();
+});
+
+test('selecting the QRS row marks the QRS width', async () => {
+  const { app, strip } = await startMobitzQuiz();
+  await answerStrip(app, true);
+
+  await pressControl('checkbox', /^QRS/);
+
+  expect(screen.queryAllByText(`QRS ${strip.qrsMs}`, INCLUDE_MARKS)).not.toEqual([]);
+});
+
+test('a wrong answer is ruled out beside an example of the chosen rhythm', async () => {
+  await startMobitzQuiz();
+
+  await pressControl('radio', 'Atrial flutter');
+  await pressButton('Check answer');
+
+  expect(screen.getByText(/^In atrial flutter /)).toBeVisible();
+  expect(screen.getAllByLabelText(/^ECG strip/)).toHaveLength(2);
+});
+
+test('a right answer has no "Why not my answer?" section', async () => {
+  const { app } = await startMobitzQuiz();
+
+  await answerStrip(app, true);
+
+  expect(screen.queryByText('Why not my answer?')).toBeNull();
+});
+
+test('the look-alike links to its Learn page', async () => {
+  const { app, strip } = await startMobitzQuiz();
+  const lookAlike = getRhythm(getRhythm(strip.rhythmId).lookAlikes[0].rhythmId);
+  await answerStrip(app, true);
+
+  await pressButton(lookAlike.name);
+
+  expect(app.getPathname()).toBe(`/rhythm/${lookAlike.id}`);
+});
