@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getMissId, listMisses } from '@/progress/misses';
 import { MODE_IDS } from '@/quiz/modes';
