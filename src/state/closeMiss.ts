@@ -1,17 +1,25 @@
 import { findSession, replaceSession } from '@/progress/history';
-import type { AttemptKey } from '@/quiz/question';
+import type { AttemptKey, MissState } from '@/quiz/question';
 
 import type { AppData } from './appStoreState';
 
-/** Returns `data` itself unless the attempt at the given key is an open miss. */
+const PRIOR_STATES: Record<'resolved' | 'deleted', readonly MissState[]> = {
+  resolved: ['open'],
+  deleted: ['open', 'resolved'],
+};
+
+/** Returns `data` itself unless the attempt at the given key has a miss that can take `missState`. */
 export function closeMiss(
   data: AppData,
   { sessionId, attemptIndex }: AttemptKey,
-  missState: 'resolved' | 'deleted',
+  missState: keyof typeof PRIOR_STATES,
 ): AppData {
   const previous = findSession(data.history, sessionId);
   const attempt = previous?.attempts[attemptIndex];
-  if (!previous || attempt?.kind !== 'strip' || attempt.missState !== 'open') return data;
+  if (!previous || attempt?.kind !== 'strip') return data;
+  if (!PRIOR_STATES[missState].includes(attempt.missState)) return data;
+  const getCountChange = (state: MissState): number =>
+    Number(missState === state) - Number(attempt.missState === state);
   const attempts = [...previous.attempts];
   attempts[attemptIndex] = { ...attempt, missState };
   const session = { ...previous, attempts };
@@ -21,8 +29,8 @@ export function closeMiss(
     openSessions: data.openSessions.map((open) => (open.id === sessionId ? session : open)),
     progress: {
       ...data.progress,
-      openMissCount: data.progress.openMissCount - 1,
-      resolvedMissCount: data.progress.resolvedMissCount + Number(missState === 'resolved'),
+      openMissCount: data.progress.openMissCount + getCountChange('open'),
+      resolvedMissCount: data.progress.resolvedMissCount + getCountChange('resolved'),
     },
   };
 }

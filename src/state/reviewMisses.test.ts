@@ -55,6 +55,14 @@ test('deleting a miss twice removes one miss and keeps its attempt', () => {
   expect(app.getSession(quizId).attempts).toHaveLength(10);
 });
 
+test('a resolved miss can be deleted', () => {
+  const [miss] = getOpenMisses();
+  app.playSession({ mode: 'review', misses: [miss] }, [true]);
+  app.getState().deleteMiss(miss);
+  expect(listMisses(app.getState().history, 'resolved')).toEqual([]);
+  expect(app.getState().progress).toMatchObject({ openMissCount: 7, resolvedMissCount: 0 });
+});
+
 test('a deleted miss cannot be reviewed', () => {
   const [miss] = getOpenMisses();
   app.getState().deleteMiss(miss);
