@@ -28,9 +28,9 @@ const VISIBLE_RR_CHANGE_MS = 80;
 /** T waves are flatter in real AF, which also leaves the fibrillatory waves in view. */
 const T_WAVE_GAIN = 0.7;
 const WAVE_RANGES: FibrillationRanges = {
-  frequencyHz: [5.4, 7.8],
+  frequencyHz: [5.2, 7.4],
   fineProbability: 0.6,
-  peakToPeakMv: { fine: [0.05, 0.07], coarse: [0.1, 0.15] },
+  peakToPeakMv: { fine: [0.05, 0.08], coarse: [0.11, 0.17] },
   minPeakToPeakMv: 0.04,
 };
 

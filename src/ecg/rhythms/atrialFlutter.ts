@@ -13,7 +13,8 @@ import { sampleJitter, sampleRange, type Range } from '@/ecg/timing/range';
 import { sampleItem } from '@/random/sampling';
 
 const ATRIAL_RATE_BPM: Range = [280, 320];
-const CONDUCTION_RATIOS = [2, 3, 4];
+/** Weighted as in practice, where 2:1 is the most common and a fixed 3:1 the least. */
+const CONDUCTION_RATIOS = [2, 2, 2, 3, 4, 4];
 /** Starts the QRS just after a crest, so that its onset and both teeth show at 2:1. */
 const QRS_ONSET_FRACTION_OF_WAVE: Range = [0.84, 0.9];
 const CONDUCTION_JITTER_MS = 3;

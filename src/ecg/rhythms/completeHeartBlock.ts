@@ -9,12 +9,11 @@ import { sampleSinusPWaves, STEADY_SPREAD_MS } from '@/ecg/timing/sinusRhythm';
 import { sampleItem } from '@/random/sampling';
 
 const ATRIAL_RATE_BPM: Range = [70, 100];
+/** T waves are lowered, because a P wave that rides on a steep one would barely deform it. */
 const ESCAPE_PACEMAKERS = [
-  { origin: 'junctional', morphology: 'narrow', rateBpm: [42, 50] },
-  { origin: 'ventricular', morphology: 'ectopic', rateBpm: [32, 38] },
+  { origin: 'junctional', morphology: 'narrow', rateBpm: [42, 50], tWaveGain: 0.75 },
+  { origin: 'ventricular', morphology: 'ectopic', rateBpm: [32, 38], tWaveGain: 0.55 },
 ] as const;
-/** A P wave that rides on a steep T wave would barely deform it. */
-const T_WAVE_GAIN = 0.75;
 
 /** Near a whole-number ratio, P waves keep their distance from the QRS and look conducted. */
 function canImitateConduction(rateRatio: number): boolean {
@@ -33,7 +32,7 @@ function hasWanderingPToQrsDistance({ complexes, pWaves }: RhythmLayout): boolea
 
 function layOutCompleteHeartBlock(context: LayoutContext): RhythmLayout | null {
   const { random } = context;
-  const { origin, morphology, rateBpm } = sampleItem(random, ESCAPE_PACEMAKERS);
+  const { origin, morphology, rateBpm, tWaveGain } = sampleItem(random, ESCAPE_PACEMAKERS);
   const escape = { cycleMs: sampleCycleMs(random, rateBpm), spreadMs: STEADY_SPREAD_MS };
   const sinusNode = { cycleMs: sampleCycleMs(random, ATRIAL_RATE_BPM), spreadMs: STEADY_SPREAD_MS };
   if (canImitateConduction(escape.cycleMs / sinusNode.cycleMs)) return null;
@@ -41,7 +40,7 @@ function layOutCompleteHeartBlock(context: LayoutContext): RhythmLayout | null {
   const layout = {
     pWaves: sampleSinusPWaves(context, sinusNode, () => 'dissociated'),
     complexes: sampleImpulseTimes(context, escape).map((onsetMs) => createComplex(timing, onsetMs)),
-    tWaveGain: T_WAVE_GAIN,
+    tWaveGain,
   };
   return hasWanderingPToQrsDistance(layout) ? layout : null;
 }

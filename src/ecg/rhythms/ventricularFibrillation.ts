@@ -4,10 +4,10 @@ import { sampleFibrillation, type FibrillationRanges } from '@/ecg/timing/fibril
 import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
 
 const WAVE_RANGES: FibrillationRanges = {
-  frequencyHz: [3.6, 6],
+  frequencyHz: [3.6, 5.8],
   fineProbability: 0.2,
-  peakToPeakMv: { fine: [0.23, 0.27], coarse: [0.7, 1.9] },
-  minPeakToPeakMv: 0.24,
+  peakToPeakMv: { fine: [0.2, 0.25], coarse: [0.7, 1.9] },
+  minPeakToPeakMv: 0.23,
 };
 
 function layOutVentricularFibrillation({ random }: LayoutContext): RhythmLayout {

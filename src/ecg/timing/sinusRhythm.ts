@@ -11,7 +11,7 @@ export const STEADY_SPREAD_MS = 14;
 /** The least time from the end of a T wave to the next sinus P wave. */
 export const MIN_TP_SEGMENT_MS = 25;
 
-const P_DURATION_MS: Range = [84, 114];
+const P_DURATION_MS: Range = [86, 114];
 const MAX_SPREAD_FRACTION = 0.08;
 const MAX_SPREAD_MS = 59;
 /** Many real patients vary by more than a fair strip may; draws above 1 take the maximum. */

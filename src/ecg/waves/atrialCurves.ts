@@ -12,12 +12,12 @@ import { sampleUniform } from '@/random/sampling';
 import { joinCurves, type Curve } from './curve';
 import { sampleWave, type WaveShape } from './waveShape';
 
-const UPRIGHT_P_MV: Quantiles = [0.095, 0.105, 0.12, 0.145, 0.2];
+const UPRIGHT_P_MV: Quantiles = [0.095, 0.103, 0.116, 0.138, 0.175];
 /** Without a QRS after it to show where to look, a P wave has to be taller to be found. */
-const NONCONDUCTED_P_MV: Quantiles = [0.13, 0.15, 0.2];
+const NONCONDUCTED_P_MV: Quantiles = [0.13, 0.145, 0.175];
 const INVERTED_P_MV: Range = [-0.2, -0.13];
-const FLUTTER_PEAK_TO_PEAK_MV: Range = [0.19, 0.32];
-const GAIN_JITTER = 0.08;
+const FLUTTER_PEAK_TO_PEAK_MV: Range = [0.2, 0.34];
+const GAIN_JITTER = 0.07;
 
 /** A P wave of unit height, then the shallow opposite wave of atrial repolarization. */
 function samplePShape(random: Random): WaveShape {

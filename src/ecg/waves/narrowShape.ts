@@ -5,13 +5,15 @@ import { sampleItem, sampleUniform } from '@/random/sampling';
 import { sampleRepolarization } from './repolarization';
 import type { ComplexShape, WaveShape } from './waveShape';
 
-const QRS_PATTERNS = ['qRs', 'qR', 'Rs'] as const;
+const QRS_PATTERNS = ['qRs', 'qRs', 'qR', 'Rs'] as const;
 const R_HEIGHT_MV: Quantiles = [0.5, 0.82, 1.06, 1.34, 1.82];
 const Q_DEPTH_FRACTION_OF_R: Quantiles = [0, 0.008, 0.02, 0.045, 0.11];
-const S_DEPTH_FRACTION_OF_R: Quantiles = [0.005, 0.03, 0.075, 0.17, 0.44];
+const S_DEPTH_FRACTION_OF_R: Quantiles = [0.04, 0.07, 0.115, 0.2, 0.42];
 const J_POINT_MV: Quantiles = [-0.05, -0.02, 0, 0.02, 0.06];
 /** The first and last deflections are at least this large, so that calipers find the QRS edges. */
 const VISIBLE_MV = 0.05;
+/** Without an s wave the R ends in a slur, which needs more height than a wave to be seen. */
+const TERMINAL_SLUR_MV = 0.085;
 
 function sampleInitial(random: Random, rMv: number, hasQ: boolean): WaveShape {
   const midUpstroke = sampleUniform(random, 0.64, 0.81);
@@ -30,12 +32,12 @@ function sampleTerminal(random: Random, rMv: number, hasS: boolean, jMv: number)
   if (!hasS) {
     return [
       [midDownstroke, midDownstrokeMv],
-      [midDownstroke + 0.18, jMv + VISIBLE_MV + rMv * sampleUniform(random, -0.04, 0.14)],
-      [0.74, jMv + VISIBLE_MV + rMv * sampleUniform(random, 0, 0.02)],
+      [midDownstroke + 0.2, jMv + TERMINAL_SLUR_MV + rMv * sampleUniform(random, 0, 0.1)],
+      [0.74, jMv + TERMINAL_SLUR_MV],
       [1, jMv],
     ];
   }
-  const depthMv = VISIBLE_MV + rMv * sampleQuantiles(random, S_DEPTH_FRACTION_OF_R);
+  const depthMv = Math.max(VISIBLE_MV, rMv * sampleQuantiles(random, S_DEPTH_FRACTION_OF_R));
   // A shallow s comes late, or its return to the baseline would be too gradual to see.
   const trough = Math.max(midDownstroke + sampleUniform(random, 0.27, 0.38), 0.87 - 3 * depthMv);
   return [

@@ -10,7 +10,7 @@ import { scaleToTraceLimits } from './voltageRange';
 
 const FLAT_LINE_NOISE_LIMIT_MV = 0.012;
 /** A patient with small P waves gets a cleaner trace, so that noise never hides one. */
-const NOISE_LIMIT_FRACTION_OF_P = 0.32;
+const NOISE_LIMIT_FRACTION_OF_P = 0.28;
 
 function sampleCurves(layout: RhythmLayout, context: LayoutContext, pHeightMv: number): Curve[] {
   const { random, durationMs } = context;

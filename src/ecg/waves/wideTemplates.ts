@@ -44,7 +44,7 @@ export const ECTOPIC_TEMPLATES: readonly ComplexShape[] = [
 // prettier-ignore
 export const SUSTAINED_TEMPLATES: readonly ComplexShape[] = [
   { // Rounded, close to a sine wave.
-    initial: [[0, -0.2], [0.2, 0.05], [0.6, 0.72], [1, 1]],
+    initial: [[0, -0.2], [0.2, 0.05], [0.6, 0.64], [1, 1]],
     terminal: [[0.4, 0.58], [0.82, -0.16], [1, -0.4]],
     repolarization: [[0.35, -0.58], [0.75, -0.32]],
   },
@@ -59,7 +59,7 @@ export const SUSTAINED_TEMPLATES: readonly ComplexShape[] = [
     repolarization: [[0.42, -0.52], [0.8, -0.2]],
   },
   { // Broad summit, with a shoulder before the T wave.
-    initial: [[0, -0.04], [0.2, 0.2], [0.55, 0.74], [1, 1]],
+    initial: [[0, -0.04], [0.2, 0.2], [0.55, 0.66], [1, 1]],
     terminal: [[0.4, 0.6], [0.84, -0.04], [1, -0.24]],
     repolarization: [[0.2, -0.32], [0.52, -0.52], [0.84, -0.14]],
   },

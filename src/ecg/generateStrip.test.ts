@@ -1,0 +1,135 @@
+import { getSampleIndex, sliceSamples } from '@test/strips/signalAnalysis';
+import { getAutocorrelations, getMean } from '@test/strips/statistics';
+import { assertForStrips, expectWithin } from '@test/strips/stripAssertions';
+import { sliceWave } from '@test/strips/waveMeasures';
+
+import { generateStrip } from './generateStrip';
+import { TRACE_MAX_MV, TRACE_MIN_MV } from './paperScale';
+import { RHYTHM_IDS } from './rhythmIds';
+import { getDifferences } from './timing/intervals';
+import { SAMPLE_PERIOD_MS } from './waves/curve';
+
+const BEATING_RHYTHM_IDS = RHYTHM_IDS.filter(
+  (rhythmId) => rhythmId !== 'ventricularFibrillation' && rhythmId !== 'asystole',
+);
+const ENGINE_DEPENDENT_FUNCTIONS = ['sin', 'cos', 'tan', 'exp', 'log', 'pow', 'cbrt', 'random'];
+
+/** The time of the sample in the QRS that lies furthest from the level at QRS onset. */
+function findDrawnPeakMs(strip, { qrs }) {
+  const wave = sliceWave(strip, qrs);
+  const deflections = wave.map((mv) => Math.abs(mv - wave[0]));
+  const peakOffset = deflections.indexOf(Math.max(...deflections));
+  return (getSampleIndex(qrs.onsetMs) + peakOffset) * SAMPLE_PERIOD_MS;
+}
+
+describe('arguments', () => {
+  test.each(['torsades', 'toString', '', undefined])('rejects the rhythm id %p', (rhythmId) => {
+    expect(() => generateStrip(rhythmId, 1, 6)).toThrow(/^rhythmId must be one of normalSinus/);
+  });
+
+  test.each([-1, 0.5, 2 ** 32, NaN, '7', undefined])('rejects the seed %p', (seed) => {
+    expect(() => generateStrip('svt', seed, 6)).toThrow(/^seed must be an integer from 0/);
+  });
+
+  test.each([0, 7, '6', undefined])('rejects the duration %p', (durationS) => {
+    expect(() => generateStrip('svt', 1, durationS)).toThrow(/^durationS must be 6 or 10/);
+  });
+});
+
+describe.each(RHYTHM_IDS)('%s', (rhythmId) => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([0, 1, 2 ** 32 - 1])('seed %d gives 250 finite samples a second', (seed) => {
+    const { samples } = generateStrip(rhythmId, seed, 10);
+    expect(samples.filter(Number.isFinite)).toHaveLength(2500);
+  });
+
+  test('the same arguments give the same strip', () => {
+    expect(generateStrip(rhythmId, 42, 6)).toEqual(generateStrip(rhythmId, 42, 6));
+  });
+
+  test('calls no Math function whose result depends on the engine', () => {
+    const spies = ENGINE_DEPENDENT_FUNCTIONS.map((name) => jest.spyOn(Math, name));
+    generateStrip(rhythmId, 42, 6);
+    expect(spies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+  });
+
+  test('neighboring seeds give unrelated traces', () => {
+    const peaksMv = Array.from({ length: 200 }, (_, seed) =>
+      Math.max(...generateStrip(rhythmId, seed, 6).samples),
+    );
+    expectWithin(getAutocorrelations(peaksMv, [1, 2]), -0.25, 0.25);
+  });
+
+  test('the trace stays on the paper', () => {
+    assertForStrips(rhythmId, ({ samples }) =>
+      expectWithin([...samples], TRACE_MIN_MV, TRACE_MAX_MV),
+    );
+  });
+});
+
+describe.each(BEATING_RHYTHM_IDS)('beats of %s', (rhythmId) => {
+  test('regression: the stated rate is the rate of the drawn peaks', () => {
+    assertForStrips(rhythmId, (strip) => {
+      const peaksMs = strip.beats.map((beat) => findDrawnPeakMs(strip, beat));
+      expectWithin(60_000 / getMean(getDifferences(peaksMs)) - strip.rateBpm, -1, 1);
+    });
+  });
+
+  test('each stated peak is the tip of the largest drawn deflection', () => {
+    assertForStrips(rhythmId, (strip) => {
+      expectWithin(
+        strip.beats.map((beat) => findDrawnPeakMs(strip, beat) - beat.peakMs),
+        -12,
+        12,
+      );
+    });
+  });
+
+  test('the trace has no step or unlisted complex between two beats', () => {
+    assertForStrips(rhythmId, (strip) => {
+      const stepsMv = strip.beats
+        .slice(1)
+        .flatMap(({ qrs }, index) =>
+          getDifferences(sliceSamples(strip, strip.beats[index].qrs.endMs, qrs.onsetMs)),
+        );
+      expectWithin(stepsMv, -0.15, 0.15);
+    });
+  });
+
+  test('no peak is within 60 ms of a six-second mark or the right edge', () => {
+    assertForStrips(rhythmId, ({ beats, durationS }) => {
+      const distancesMs = [0, 6000, durationS * 1000].flatMap((markMs) =>
+        beats.map(({ peakMs }) => Math.abs(peakMs - markMs)),
+      );
+      expectWithin(distancesMs, 60, Infinity);
+    });
+  });
+
+  test('every QRS is at least half a small box from the 120 ms boundary', () => {
+    assertForStrips(rhythmId, ({ beats }) => {
+      expectWithin(
+        beats.map(({ qrs }) => Math.abs(qrs.endMs - qrs.onsetMs - 120)),
+        20,
+        Infinity,
+      );
+    });
+  });
+});
+
+test.each([
+  ['normalSinus', 63, 95],
+  ['sinusBradycardia', 39, 56],
+  ['sinusTachycardia', 107, 136],
+  ['atrialFibrillation', 70, 140],
+  ['atrialFlutter', 70, 160],
+  ['svt', 170, 220],
+  ['junctional', 42, 56],
+  ['ventricularTachycardia', 138, 202],
+  ['ventricularFibrillation', 0, 0],
+  ['asystole', 0, 0],
+  ['firstDegreeBlock', 63, 86],
+  ['completeHeartBlock', 32, 50],
+])('the rate of %s is %d to %d', (rhythmId, minBpm, maxBpm) => {
+  assertForStrips(rhythmId, ({ rateBpm }) => expectWithin(rateBpm, minBpm, maxBpm));
+});
