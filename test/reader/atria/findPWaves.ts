@@ -10,7 +10,8 @@ const MIN_P_HEIGHT_MV = 0.035;
 const MIN_RELATIVE_HEIGHT = 0.5;
 const PR_SEGMENT_MS = 16;
 const MIN_P_DISTANCE_MS = 80;
-const ONSET_SEARCH_MS = 88;
+const MAX_RISE_MS = 128;
+const FOOT_SEARCH_MS = 56;
 
 export interface PWave {
   readonly onsetIndex: number;
@@ -18,7 +19,7 @@ export interface PWave {
 }
 
 /** Replaces each QRS with the level just before it, so that it cannot distort a P wave beside it. */
-export function blankComplexes(trace: Signal, beats: readonly MeasuredBeat[]): Signal {
+function blankComplexes(trace: Signal, beats: readonly MeasuredBeat[]): Signal {
   const blanked = [...trace];
   for (const { onsetIndex, endIndex } of beats) {
     const fromIndex = Math.max(0, onsetIndex - toSampleCount(PR_SEGMENT_MS / 2));
@@ -42,10 +43,13 @@ function getHeights(trace: Signal): Signal {
   });
 }
 
+/** The samples from onset to peak of the average P wave. */
 function measureRise(trace: Signal, peaks: readonly number[]): number {
-  const wave = smoothSignal(averageWindows(trace, peaks, ONSET_SEARCH_MS), 4);
-  const peak = (wave.length - 1) / 2;
-  return peak - findFoot(wave, 0, peak - 4);
+  const wave = smoothSignal(averageWindows(trace, peaks, MAX_RISE_MS), 4);
+  const upslope = wave.slice(0, toSampleCount(MAX_RISE_MS) + 1).reverse();
+  const halfHeightMv = (getSample(upslope, 0) + Math.min(...upslope)) / 2;
+  const halfHeight = upslope.findIndex((value) => value <= halfHeightMv);
+  return findFoot(upslope, halfHeight - 1, halfHeight + toSampleCount(FOOT_SEARCH_MS));
 }
 
 /** Before this index, a wave may be the T wave of a beat that is off the strip. */

@@ -42,7 +42,7 @@ export function marchOutPWaves(
   const peaks = pWaves.map((wave) => wave.peakIndex);
   const shortestGap = Math.min(...getDifferences(peaks));
   return (
-    [shortestGap, shortestGap / 2].find(
+    [shortestGap, shortestGap / 2, shortestGap / 3].find(
       (cycle) => cycle >= toSampleCount(MIN_SINUS_CYCLE_MS) && fitsCycle(peaks, cycle, beats),
     ) ?? null
   );

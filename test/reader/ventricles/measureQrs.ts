@@ -93,7 +93,11 @@ function findNotchEnd(limb: Signal, mainEnd: number): number | null {
     getSample(limb, index) - getSample(limb, index + fallLength);
   const top = findBestIndex(mainEnd + 1, mainEnd + toSampleCount(NOTCH_TOP_MS), getFallMv);
   const isNotch = getSample(limb, mainEnd) > -MIN_NOTCH_MV && getFallMv(top) >= MIN_NOTCH_MV;
-  return isNotch ? top + fallLength : null;
+  // A trace that falls on below the baseline is entering a retrograde P wave.
+  const levelsOut =
+    getSample(limb, top + 2 * fallLength) > -MIN_NOTCH_MV ||
+    getFallMv(top + fallLength) < MIN_NOTCH_MV / 2;
+  return isNotch && levelsOut ? top + fallLength : null;
 }
 
 /** Measures a QRS that leaves and rejoins a baseline. `beat` is centered on its tip. */
