@@ -54,3 +54,14 @@ test('an escape rhythm under 40 is wide, and a faster one is narrow', () => {
     expect(qrsMs >= 120).toBe(rateBpm < 40),
   );
 });
+
+test('two P waves in the marked six seconds are consecutive and clear of every QRS and T', () => {
+  assertForStrips('completeHeartBlock', ({ pWaves, beats }) => {
+    const isBuried = ({ onsetMs, endMs }) =>
+      beats.some(({ qrs, tWave }) => endMs > qrs.onsetMs && onsetMs < tWave.endMs);
+    const states = pWaves
+      .filter(({ endMs }) => endMs <= 6000)
+      .map((pWave) => (isBuried(pWave) ? 'buried' : 'clear'));
+    expect(states.join()).toContain('clear,clear');
+  });
+});

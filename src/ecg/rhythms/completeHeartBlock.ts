@@ -1,3 +1,4 @@
+import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
 import { createComplex, getCountedBeats, sampleComplexTiming } from '@/ecg/timing/complexes';
@@ -12,7 +13,7 @@ const ATRIAL_RATE_BPM: Range = [70, 100];
 /** T waves are lowered, because a P wave that rides on a steep one would barely deform it. */
 const ESCAPE_PACEMAKERS = [
   { origin: 'junctional', morphology: 'narrow', rateBpm: [42, 50], tWaveGain: 0.75 },
-  { origin: 'ventricular', morphology: 'ectopic', rateBpm: [32, 38], tWaveGain: 0.55 },
+  { origin: 'ventricular', morphology: 'ectopic', rateBpm: [32, 38], tWaveGain: 0.48 },
 ] as const;
 
 /** Near a whole-number ratio, P waves keep their distance from the QRS and look conducted. */
@@ -30,6 +31,17 @@ function hasWanderingPToQrsDistance({ complexes, pWaves }: RhythmLayout): boolea
   return changesMs.some((changeMs) => changeMs > 0) && changesMs.some((changeMs) => changeMs < 0);
 }
 
+/** A reader sets the calipers on two consecutive P waves that no QRS or T wave touches. */
+function hasClearPWavePair({ complexes, pWaves }: RhythmLayout): boolean {
+  const clearFlags = pWaves.map(
+    ({ onsetMs, endMs }) =>
+      onsetMs >= 0 &&
+      endMs <= COUNTING_WINDOW_MS &&
+      complexes.every(({ beat }) => endMs < beat.qrs.onsetMs || onsetMs > beat.tWave.endMs),
+  );
+  return clearFlags.some((isClear, index) => isClear && clearFlags[index + 1]);
+}
+
 function layOutCompleteHeartBlock(context: LayoutContext): RhythmLayout | null {
   const { random } = context;
   const { origin, morphology, rateBpm, tWaveGain } = sampleItem(random, ESCAPE_PACEMAKERS);
@@ -42,7 +54,7 @@ function layOutCompleteHeartBlock(context: LayoutContext): RhythmLayout | null {
     complexes: sampleImpulseTimes(context, escape).map((onsetMs) => createComplex(timing, onsetMs)),
     tWaveGain,
   };
-  return hasWanderingPToQrsDistance(layout) ? layout : null;
+  return hasWanderingPToQrsDistance(layout) && hasClearPWavePair(layout) ? layout : null;
 }
 
 export const completeHeartBlock: RhythmDef = {

@@ -4,12 +4,14 @@ import { createComplex, sampleComplexTiming } from '@/ecg/timing/complexes';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
 import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
 import { sampleRange, type Range } from '@/ecg/timing/range';
-import { createRetrogradePWave } from '@/ecg/timing/retrogradePWave';
+import { createRetrogradePWaves } from '@/ecg/timing/retrogradePWave';
 import { sampleItem } from '@/random/sampling';
 
 const RATE_BPM: Range = [42, 56];
 const CYCLE_SPREAD_MS = 24;
 const P_POSITIONS = ['before', 'after', 'hidden'] as const;
+/** Shorter than a sinus P wave, because both atria depolarize at once from the septum. */
+const P_DURATION_MS = 66;
 /** Leaves a flat PR segment, without which the P wave reads as a wide Q wave. */
 const PR_MS: Range = [88, 98];
 const QRS_END_TO_P_MS: Range = [20, 40];
@@ -28,10 +30,7 @@ function layOutJunctional(context: LayoutContext): RhythmLayout {
   const complexes = onsetsMs.map((onsetMs) => createComplex(timing, onsetMs, prMs));
   if (pPosition === 'hidden') return { complexes, pWaves: [] };
   const pDelayMs = prMs === null ? timing.qrsMs + sampleRange(random, QRS_END_TO_P_MS) : -prMs;
-  return {
-    complexes,
-    pWaves: onsetsMs.map((onsetMs) => createRetrogradePWave(onsetMs + pDelayMs)),
-  };
+  return { complexes, pWaves: createRetrogradePWaves(onsetsMs, pDelayMs, P_DURATION_MS) };
 }
 
 export const junctional: RhythmDef = {

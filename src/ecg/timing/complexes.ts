@@ -7,6 +7,7 @@ import { sampleRange, type Range } from './range';
 
 const QRS_MS: Record<Morphology, Range> = {
   narrow: [70, 95],
+  tallNarrow: [70, 88],
   bundleBranchBlock: [142, 165],
   ectopic: [145, 180],
   secondEctopic: [145, 180],
@@ -14,6 +15,7 @@ const QRS_MS: Record<Morphology, Range> = {
 };
 const PEAK_FRACTION_OF_QRS: Record<Morphology, Range> = {
   narrow: [0.42, 0.54],
+  tallNarrow: [0.42, 0.5],
   bundleBranchBlock: [0.3, 0.38],
   ectopic: [0.38, 0.52],
   secondEctopic: [0.38, 0.52],
@@ -37,6 +39,7 @@ export interface ComplexSource {
   readonly origin: Beat['origin'];
   readonly morphology: Morphology;
   readonly cycleMs: number;
+  readonly maxQrsMs?: number;
   /** Ends the T wave before the next wave starts. */
   readonly maxQtMs?: number;
 }
@@ -48,8 +51,8 @@ function getQtScale(cycleMs: number): number {
 }
 
 export function sampleComplexTiming(random: Random, source: ComplexSource): ComplexTiming {
-  const { origin, morphology, cycleMs, maxQtMs = cycleMs } = source;
-  const qrsMs = Math.round(sampleRange(random, QRS_MS[morphology]));
+  const { origin, morphology, cycleMs, maxQrsMs = cycleMs, maxQtMs = cycleMs } = source;
+  const qrsMs = Math.round(Math.min(sampleRange(random, QRS_MS[morphology]), maxQrsMs));
   const onsetToPeakMs = qrsMs * sampleRange(random, PEAK_FRACTION_OF_QRS[morphology]);
   const narrowQtMs = sampleRange(random, QT_AT_60_BPM_MS) * getQtScale(cycleMs);
   const qtMs = Math.min(narrowQtMs + Math.max(0, qrsMs - TYPICAL_QRS_MS), maxQtMs);

@@ -4,7 +4,8 @@ import type { Random } from '@/random/mulberry32';
 import type { Breathing } from './breathing';
 
 /** Selects a QRS-T shape. Complexes of one morphology look alike throughout a strip. */
-export type Morphology = 'narrow' | 'bundleBranchBlock' | 'ectopic' | 'secondEctopic' | 'sustained';
+export type Morphology =
+  'narrow' | 'tallNarrow' | 'bundleBranchBlock' | 'ectopic' | 'secondEctopic' | 'sustained';
 
 export interface VentricularEvent {
   readonly beat: Beat;

@@ -1,13 +1,15 @@
 import type { PWave } from '@/ecg/strip';
 
-/** Shorter than a sinus P wave, because both atria depolarise at once from the septum. */
-export const RETROGRADE_P_MS = 66;
-
-export function createRetrogradePWave(onsetMs: number): PWave {
-  return {
-    onsetMs,
-    endMs: onsetMs + RETROGRADE_P_MS,
+/** One inverted P wave for each QRS onset, starting delayMs after it. */
+export function createRetrogradePWaves(
+  qrsOnsetsMs: readonly number[],
+  delayMs: number,
+  durationMs: number,
+): PWave[] {
+  return qrsOnsetsMs.map((qrsOnsetMs) => ({
+    onsetMs: qrsOnsetMs + delayMs,
+    endMs: qrsOnsetMs + delayMs + durationMs,
     polarity: 'inverted',
     conduction: 'retrograde',
-  };
+  }));
 }

@@ -16,14 +16,14 @@ const UPRIGHT_P_MV: Quantiles = [0.095, 0.103, 0.116, 0.138, 0.175];
 /** Without a QRS after it to show where to look, a P wave has to be taller to be found. */
 const NONCONDUCTED_P_MV: Quantiles = [0.13, 0.145, 0.175];
 const INVERTED_P_MV: Range = [-0.2, -0.13];
+const REPOLARIZATION_LEVEL: Range = [-0.5, -0.05];
 const FLUTTER_PEAK_TO_PEAK_MV: Range = [0.2, 0.34];
 const GAIN_JITTER = 0.07;
 
 /** A P wave of unit height, then the shallow opposite wave of atrial repolarization. */
-function samplePShape(random: Random): WaveShape {
+function samplePShape(random: Random, repolarizationLevel: number): WaveShape {
   const peak = sampleUniform(random, 0.42, 0.62);
   const flankLevel = sampleUniform(random, 0.26, 0.5);
-  const repolarizationLevel = -sampleUniform(random, 0.05, 0.5);
   return [
     [0, 0],
     [0.14, flankLevel],
@@ -59,7 +59,8 @@ export function samplePWaveCurves(
   pWaves: readonly PWave[],
   heightMv: number,
 ): Curve[] {
-  const shape = samplePShape(random);
+  // After an inverted P, atrial repolarization would imitate ST elevation and blur the QRS end.
+  const shape = samplePShape(random, heightMv > 0 ? sampleRange(random, REPOLARIZATION_LEVEL) : 0);
   return pWaves.map((pWave) => sampleAtrialWave(random, shape, pWave, heightMv));
 }
 

@@ -45,7 +45,9 @@ export function sampleComplexShape(
   { morphology, beat }: VentricularEvent,
   isFocusPositive: boolean,
 ): ComplexShape {
-  if (morphology === 'narrow') return sampleNarrowShape(random, beat.tWave.endMs - beat.qrs.endMs);
+  if (morphology === 'narrow' || morphology === 'tallNarrow') {
+    return sampleNarrowShape(random, morphology, beat.tWave.endMs - beat.qrs.endMs);
+  }
   if (morphology === 'bundleBranchBlock') {
     return sampleWideShape(random, BUNDLE_BRANCH_TEMPLATES, BUNDLE_BRANCH_PEAK_MV);
   }

@@ -5,8 +5,10 @@ import { sampleItem, sampleUniform } from '@/random/sampling';
 import { sampleRepolarization } from './repolarization';
 import type { ComplexShape, WaveShape } from './waveShape';
 
-const QRS_PATTERNS = ['qRs', 'qRs', 'qR', 'Rs'] as const;
-const R_HEIGHT_MV: Quantiles = [0.5, 0.82, 1.06, 1.34, 1.82];
+const QRS_RANGES = {
+  narrow: { patterns: ['qRs', 'qRs', 'qR', 'Rs'], rHeightMv: [0.5, 0.84, 1.08, 1.36, 1.84] },
+  tallNarrow: { patterns: ['qRs', 'Rs'], rHeightMv: [0.8, 1, 1.25, 1.8] },
+} as const;
 const Q_DEPTH_FRACTION_OF_R: Quantiles = [0, 0.008, 0.02, 0.045, 0.11];
 const S_DEPTH_FRACTION_OF_R: Quantiles = [0.04, 0.07, 0.115, 0.2, 0.42];
 const J_POINT_MV: Quantiles = [-0.05, -0.02, 0, 0.02, 0.06];
@@ -47,9 +49,14 @@ function sampleTerminal(random: Random, rMv: number, hasS: boolean, jMv: number)
   ];
 }
 
-export function sampleNarrowShape(random: Random, jtMs: number): ComplexShape {
-  const pattern = sampleItem(random, QRS_PATTERNS);
-  const rMv = sampleQuantiles(random, R_HEIGHT_MV);
+export function sampleNarrowShape(
+  random: Random,
+  morphology: keyof typeof QRS_RANGES,
+  jtMs: number,
+): ComplexShape {
+  const { patterns, rHeightMv } = QRS_RANGES[morphology];
+  const pattern = sampleItem(random, patterns);
+  const rMv = sampleQuantiles(random, rHeightMv);
   const jMv = sampleQuantiles(random, J_POINT_MV);
   return {
     initial: sampleInitial(random, rMv, pattern !== 'Rs'),

@@ -33,7 +33,7 @@ export function sampleRepolarization(
   );
   const fall = sampleUniform(random, 0.23, 0.35) / Math.sqrt(jtRatio);
   const peak = 1 - fall;
-  const rise = Math.min(sampleUniform(random, 0.32, 0.46) / Math.sqrt(jtRatio), peak - 0.1);
+  const rise = Math.min(sampleUniform(random, 0.32, 0.46) / Math.sqrt(jtRatio), peak - 0.18);
   const stMv = jMv + tMv * sampleUniform(random, 0, 0.22);
   const uMv = sampleUniform(random, 0, MAX_U_MV);
   return [
