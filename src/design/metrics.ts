@@ -26,6 +26,8 @@ export const SIZE = {
   stripMaxWidth: 1050,
   dialogMaxWidth: 400,
   tileMinWidth: 136,
+  inlineRateField: 132,
+  inlineNumberPad: 524,
   answerMinWidth: 92,
 } as const;
 

@@ -1,68 +1,56 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
-import { ColumnGrid } from '@/components/controls/ColumnGrid';
 import { FigureText } from '@/components/controls/FigureText';
-import { Glyph } from '@/components/controls/Glyph';
+import { FocusTarget } from '@/components/controls/FocusTarget';
 import { ModalSheet } from '@/components/controls/ModalSheet';
-import { OptionButton } from '@/components/controls/OptionButton';
+import { PillButton } from '@/components/controls/PillButton';
 import { EXAM_TEXT } from '@/constants/examText';
-import { SPACE } from '@/design/metrics';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
-import { ExamSubmission } from './ExamSubmission';
-
-const COLUMN_COUNT = 5;
+import { QuestionGrid } from './QuestionGrid';
 
 interface QuestionGridSheetProps {
   readonly session: Session;
   readonly onClose: () => void;
 }
 
+/** The warning about blanks replaces the grid, because iOS mishandles stacked modals. */
 export function QuestionGridSheet({ session, onClose }: QuestionGridSheetProps): ReactElement {
   const jumpToQuestion = useAppStore((state) => state.jumpToQuestion);
   const submitExam = useAppStore((state) => state.submitExam);
+  const [isWarning, setIsWarning] = useState(false);
   const { id, drafts } = session;
   const blankCount = drafts.filter(({ chosen }) => chosen === null).length;
-  const flagCount = drafts.filter(({ isFlagged }) => isFlagged).length;
+  const firstBlankIndex = drafts.findIndex(({ chosen }) => chosen === null);
 
   function openQuestion(questionIndex: number): void {
     jumpToQuestion(id, questionIndex);
     onClose();
   }
 
+  if (isWarning) {
+    return (
+      <ModalSheet isOpen title={EXAM_TEXT.blankWarningTitle} onClose={onClose}>
+        <FocusTarget focusKey={blankCount}>
+          <FigureText>{EXAM_TEXT.formatBlankWarning(blankCount)}</FigureText>
+        </FocusTarget>
+        <PillButton label={EXAM_TEXT.submitAnyway} onPress={() => submitExam(id)} />
+        <PillButton
+          label={EXAM_TEXT.keepGoing}
+          tone="outline"
+          onPress={() => openQuestion(firstBlankIndex)}
+        />
+      </ModalSheet>
+    );
+  }
   return (
     <ModalSheet isOpen title={EXAM_TEXT.grid} onClose={onClose}>
-      <FigureText color="muted">
-        {EXAM_TEXT.formatGridSummary(drafts.length - blankCount, drafts.length, flagCount)}
-      </FigureText>
-      <ColumnGrid columnCount={COLUMN_COUNT} gap={SPACE.sm}>
-        {drafts.map((draft, index) => (
-          <View key={index}>
-            <OptionButton
-              label={String(index + 1)}
-              aria-label={EXAM_TEXT.formatGridCell(index + 1, draft)}
-              isSelected={draft.chosen !== null}
-              onPress={() => openQuestion(index)}
-            />
-            {draft.isFlagged && (
-              <View style={styles.flag}>
-                <Glyph name="flag" size="xs" color={draft.chosen === null ? 'text' : 'page'} />
-              </View>
-            )}
-          </View>
-        ))}
-      </ColumnGrid>
-      <ExamSubmission
-        blankCount={blankCount}
-        onSubmit={() => submitExam(id)}
-        onCancel={() => openQuestion(drafts.findIndex(({ chosen }) => chosen === null))}
+      <QuestionGrid drafts={drafts} onOpenQuestion={openQuestion} />
+      <PillButton
+        label={EXAM_TEXT.submit}
+        onPress={() => (blankCount > 0 ? setIsWarning(true) : submitExam(id))}
       />
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  flag: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, pointerEvents: 'none' },
-});

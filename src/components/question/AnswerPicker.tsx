@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChipGroup, type ChipOption } from '@/components/controls/ChipGroup';
 import { SESSION_TEXT } from '@/constants/sessionText';
@@ -31,13 +31,20 @@ export const AnswerPicker = memo(function AnswerPicker({
 }: AnswerPickerProps): ReactElement {
   return (
     <View style={styles.picker}>
-      <ChipGroup
-        label={SESSION_TEXT.groupFilter}
-        options={GROUP_OPTIONS}
-        selectedValue={group}
-        onSelect={onSelectGroup}
-        style={styles.filter}
-      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.filterScroll}
+        contentContainerStyle={styles.filterContent}
+      >
+        <ChipGroup
+          label={SESSION_TEXT.groupFilter}
+          options={GROUP_OPTIONS}
+          selectedValue={group}
+          onSelect={onSelectGroup}
+          style={styles.filter}
+        />
+      </ScrollView>
       <RhythmGrid
         label={SESSION_TEXT.answers}
         rhythms={group === null ? RHYTHMS : getRhythmsInGroup(group)}
@@ -51,5 +58,7 @@ export const AnswerPicker = memo(function AnswerPicker({
 
 const styles = StyleSheet.create({
   picker: { gap: SPACE.xxs },
-  filter: { marginRight: -SPACE.sm },
+  filterScroll: { marginHorizontal: -SPACE.lg },
+  filterContent: { flexGrow: 1, paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
+  filter: { flexGrow: 1, flexWrap: 'nowrap' },
 });

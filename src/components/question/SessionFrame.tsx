@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { PillButton } from '@/components/controls/PillButton';
-import { useContentMargin } from '@/components/shell/contentLayout';
+import { useContentMargin, useIsLandscapePhone } from '@/components/shell/contentLayout';
 import { PageFooter } from '@/components/shell/PageFooter';
 import { PageScrollView } from '@/components/shell/PageScrollView';
 import { PageSurface } from '@/components/shell/PageSurface';
 import { SESSION_TEXT } from '@/constants/sessionText';
-import { SIZE, SPACE } from '@/design/metrics';
+import { SPACE } from '@/design/metrics';
 import type { Session } from '@/quiz/session';
 
 import { getDisplayedIndex } from './getDisplayedIndex';
@@ -29,9 +29,8 @@ export function SessionFrame({
   footer,
   children,
 }: SessionFrameProps): ReactElement {
-  const { width, height } = useWindowDimensions();
   const margin = useContentMargin();
-  const isActionInHeader = height < SIZE.shortWindowHeight && width > SIZE.wideWindowWidth;
+  const isActionInHeader = useIsLandscapePhone();
   const phaseKey = `${getDisplayedIndex(session)}/${session.attempts.length}`;
   const action = footer && (
     <DoubleTapGuard guardKey={phaseKey} style={isActionInHeader && styles.headerAction}>

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { ColumnGrid } from '@/components/controls/ColumnGrid';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { OptionButton } from '@/components/controls/OptionButton';
+import { useIsLandscapePhone } from '@/components/shell/contentLayout';
 import { RATE_TEXT } from '@/constants/rateText';
 import { SIZE, SPACE } from '@/design/metrics';
 
@@ -14,9 +15,17 @@ interface NumberPadProps {
   readonly onDelete: () => void;
 }
 
-/** The telephone layout where the window is tall enough, otherwise two rows. */
+const COLUMN_COUNTS = { telephone: 3, twoRows: 6, oneRow: 11 } as const;
+
+/** The shorter the window, the fewer rows, so that the strip stays in view. */
+function usePadLayout(): keyof typeof COLUMN_COUNTS {
+  const { height } = useWindowDimensions();
+  if (useIsLandscapePhone()) return 'oneRow';
+  return height >= SIZE.tallWindowHeight ? 'telephone' : 'twoRows';
+}
+
 export function NumberPad({ onDigit, onDelete }: NumberPadProps): ReactElement {
-  const isTall = useWindowDimensions().height >= SIZE.tallWindowHeight;
+  const layout = usePadLayout();
   const renderKey = (digit: string): ReactElement => (
     <OptionButton key={digit} label={digit} onPress={() => onDigit(digit)} />
   );
@@ -24,11 +33,11 @@ export function NumberPad({ onDigit, onDelete }: NumberPadProps): ReactElement {
     <ColumnGrid
       role="group"
       aria-label={RATE_TEXT.keypad}
-      columnCount={isTall ? 3 : 6}
+      columnCount={COLUMN_COUNTS[layout]}
       gap={SPACE.xs}
     >
       {NONZERO_DIGITS.map(renderKey)}
-      {isTall && <View />}
+      {layout === 'telephone' && <View />}
       {renderKey('0')}
       <GlyphButton icon="backspace-outline" label={RATE_TEXT.deleteDigit} onPress={onDelete} />
     </ColumnGrid>

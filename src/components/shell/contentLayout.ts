@@ -31,3 +31,9 @@ export function useColumnCount(minColumnWidth: number, maxColumnCount: number): 
   const fittingCount = Math.floor(contentWidth / (minColumnWidth * fontScale));
   return Math.min(Math.max(fittingCount, 1), maxColumnCount);
 }
+
+/** True in a window so short that a strip takes most of its height. */
+export function useIsLandscapePhone(): boolean {
+  const { width, height } = useWindowDimensions();
+  return height < SIZE.shortWindowHeight && width > SIZE.wideWindowWidth;
+}

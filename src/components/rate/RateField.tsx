@@ -1,0 +1,70 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { moveFocus } from '@/components/controls/moveFocus';
+import { Typography } from '@/components/controls/Typography';
+import { RATE_TEXT } from '@/constants/rateText';
+import { useColors } from '@/design/colorScheme';
+import { CORNER, SIZE, SPACE } from '@/design/metrics';
+import { TEXT_STYLES } from '@/design/typography';
+import type { RateInputError } from '@/quiz/parseRate';
+
+export interface RateFieldProps {
+  readonly text: string;
+  readonly error: RateInputError | null;
+  readonly isLabelHidden?: boolean;
+  readonly onChangeText: (text: string) => void;
+  readonly onSubmit: () => void;
+}
+
+/** The system keyboard would cover the strip on small phones and in landscape, so it stays hidden. */
+export function RateField({
+  text,
+  error,
+  isLabelHidden,
+  onChangeText,
+  onSubmit,
+}: RateFieldProps): ReactElement {
+  const colors = useColors();
+  const inputRef = useRef<TextInput>(null);
+  const borderColor = error ? colors.incorrect : colors.muted;
+
+  useEffect(() => {
+    if (inputRef.current) moveFocus(inputRef.current);
+  }, []);
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <Typography variant="heading">{RATE_TEXT.fieldLabel}</Typography>}
+      <TextInput
+        ref={inputRef}
+        aria-label={RATE_TEXT.fieldLabel}
+        inputMode="none"
+        autoComplete="off"
+        autoCorrect={false}
+        value={text}
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
+        style={[
+          TEXT_STYLES.figureLarge,
+          styles.input,
+          { color: colors.text, backgroundColor: colors.card, borderColor },
+        ]}
+      />
+      <Typography color="muted">{RATE_TEXT.unit}</Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.button,
+    paddingVertical: 0,
+    borderRadius: CORNER.control,
+    borderWidth: SIZE.border,
+    textAlign: 'center',
+  },
+});
