@@ -1,6 +1,7 @@
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
+import type { WaveSpan } from '@/ecg/strip';
 import { createComplex, getCountedBeats, sampleComplexTiming } from '@/ecg/timing/complexes';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
 import { getDifferences } from '@/ecg/timing/intervals';
@@ -10,11 +11,12 @@ import { sampleSinusPWaves, STEADY_SPREAD_MS } from '@/ecg/timing/sinusRhythm';
 import { sampleItem } from '@/random/sampling';
 
 const ATRIAL_RATE_BPM: Range = [70, 100];
-/** T waves are lowered, because a P wave that rides on a steep one would barely deform it. */
+/** A wide beat's T wave is lowered, because a P wave would barely deform one of full size. */
 const ESCAPE_PACEMAKERS = [
-  { origin: 'junctional', morphology: 'narrow', rateBpm: [42, 50], tWaveGain: 0.75 },
-  { origin: 'ventricular', morphology: 'ectopic', rateBpm: [32, 38], tWaveGain: 0.48 },
+  { origin: 'junctional', morphology: 'narrow', rateBpm: [42, 50], tWaveGain: 0.8 },
+  { origin: 'ventricular', morphology: 'ectopic', rateBpm: [32, 38], tWaveGain: 0.5 },
 ] as const;
+const QRS_MARGIN_MS = 15;
 
 /** Near a whole-number ratio, P waves keep their distance from the QRS and look conducted. */
 function canImitateConduction(rateRatio: number): boolean {
@@ -31,15 +33,30 @@ function hasWanderingPToQrsDistance({ complexes, pWaves }: RhythmLayout): boolea
   return changesMs.some((changeMs) => changeMs > 0) && changesMs.some((changeMs) => changeMs < 0);
 }
 
-/** A reader sets the calipers on two consecutive P waves that no QRS or T wave touches. */
+function overlapsRange({ onsetMs, endMs }: WaveSpan, fromMs: number, toMs: number): boolean {
+  return endMs > fromMs && onsetMs < toMs;
+}
+
+/** A learner sets the calipers on two consecutive P waves that no QRS or T wave touches. */
 function hasClearPWavePair({ complexes, pWaves }: RhythmLayout): boolean {
-  const clearFlags = pWaves.map(
-    ({ onsetMs, endMs }) =>
-      onsetMs >= 0 &&
-      endMs <= COUNTING_WINDOW_MS &&
-      complexes.every(({ beat }) => endMs < beat.qrs.onsetMs || onsetMs > beat.tWave.endMs),
-  );
+  const clearFlags = pWaves
+    .filter(({ onsetMs, endMs }) => onsetMs >= 0 && endMs <= COUNTING_WINDOW_MS)
+    .map(
+      (pWave) =>
+        !complexes.some(({ beat }) => overlapsRange(pWave, beat.qrs.onsetMs, beat.tWave.endMs)),
+    );
   return clearFlags.some((isClear, index) => isClear && clearFlags[index + 1]);
+}
+
+/** A P wave that touches a QRS makes it measure wider than it is. */
+function areMostComplexesClear({ complexes, pWaves }: RhythmLayout): boolean {
+  const beats = getCountedBeats(complexes);
+  const touchedBeats = beats.filter(({ qrs }) =>
+    pWaves.some((pWave) =>
+      overlapsRange(pWave, qrs.onsetMs - QRS_MARGIN_MS, qrs.endMs + QRS_MARGIN_MS),
+    ),
+  );
+  return touchedBeats.length * 2 < beats.length;
 }
 
 function layOutCompleteHeartBlock(context: LayoutContext): RhythmLayout | null {
@@ -54,7 +71,11 @@ function layOutCompleteHeartBlock(context: LayoutContext): RhythmLayout | null {
     complexes: sampleImpulseTimes(context, escape).map((onsetMs) => createComplex(timing, onsetMs)),
     tWaveGain,
   };
-  return hasWanderingPToQrsDistance(layout) && hasClearPWavePair(layout) ? layout : null;
+  const isFair =
+    hasWanderingPToQrsDistance(layout) &&
+    hasClearPWavePair(layout) &&
+    areMostComplexesClear(layout);
+  return isFair ? layout : null;
 }
 
 export const completeHeartBlock: RhythmDef = {

@@ -14,7 +14,7 @@ const P_POSITIONS = ['before', 'after', 'hidden'] as const;
 const P_DURATION_MS = 66;
 /** Leaves a flat PR segment, without which the P wave reads as a wide Q wave. */
 const PR_MS: Range = [88, 98];
-const QRS_END_TO_P_MS: Range = [20, 40];
+const QRS_END_TO_P_MS: Range = [28, 48];
 
 function layOutJunctional(context: LayoutContext): RhythmLayout {
   const { random } = context;

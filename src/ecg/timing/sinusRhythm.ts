@@ -9,7 +9,7 @@ export const NORMAL_PR_MS: Range = [140, 180];
 /** Where calipers must march P waves through a pause, cycles differ by under half a small box. */
 export const STEADY_SPREAD_MS = 14;
 /** The least time from the end of a T wave to the next sinus P wave. */
-export const MIN_TP_SEGMENT_MS = 25;
+export const MIN_TP_SEGMENT_MS = 35;
 
 const P_DURATION_MS: Range = [86, 114];
 const MAX_SPREAD_FRACTION = 0.08;

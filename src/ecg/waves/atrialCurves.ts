@@ -14,8 +14,8 @@ import { sampleWave, type WaveShape } from './waveShape';
 
 const UPRIGHT_P_MV: Quantiles = [0.095, 0.103, 0.116, 0.138, 0.175];
 /** Without a QRS after it to show where to look, a P wave has to be taller to be found. */
-const NONCONDUCTED_P_MV: Quantiles = [0.13, 0.145, 0.175];
-const INVERTED_P_MV: Range = [-0.2, -0.13];
+const NONCONDUCTED_P_MV: Quantiles = [0.135, 0.15, 0.175];
+const INVERTED_P_MV: Range = [-0.22, -0.15];
 const REPOLARIZATION_LEVEL: Range = [-0.5, -0.05];
 const FLUTTER_PEAK_TO_PEAK_MV: Range = [0.2, 0.34];
 const GAIN_JITTER = 0.07;

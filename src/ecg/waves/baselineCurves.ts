@@ -24,7 +24,7 @@ const RIPPLE: BaselineArtifact = {
     { spacingMs: 24, gain: 0.8 },
   ],
 };
-const FLAT_LINE = { spacingMs: 450, noiseLimitMv: 0.008, driftLimitMv: 0.016 };
+const FLAT_LINE = { spacingMs: 600, noiseLimitMv: 0.013, driftLimitMv: 0.021 };
 
 /** A smooth random curve between -limitMv and limitMv, with knots about `spacingMs` apart. */
 export function sampleNoiseCurve(

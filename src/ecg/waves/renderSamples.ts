@@ -8,7 +8,7 @@ import { addMuscleNoise } from './muscleNoise';
 import { sampleVentricularCurves } from './ventricularCurves';
 import { scaleToTraceLimits } from './voltageRange';
 
-const FLAT_LINE_NOISE_LIMIT_MV = 0.012;
+const FLAT_LINE_NOISE_LIMIT_MV = 0.009;
 /** A patient with small P waves gets a cleaner trace, so that noise never hides one. */
 const NOISE_LIMIT_FRACTION_OF_P = 0.28;
 
