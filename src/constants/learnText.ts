@@ -27,7 +27,7 @@ export const LEARN_TEXT = {
     startPractice: 'Start practice',
     practice: 'Practise',
     stepByStep: 'Step by step',
-    quiz: 'Quiz',
+    quiz: 'Custom quiz',
     statuses: { unread: 'Not read yet', read: 'Read', mastered: 'Mastered' },
     complete: {
       overline: 'Path complete',

@@ -27,6 +27,7 @@ export interface RhythmDef {
   /** Completes "This is ...". */
   readonly nameInSentence: string;
   readonly fullName: string;
+  /** Names in use besides `name`, with abbreviations spelt out. */
   readonly otherNames: readonly string[];
   readonly group: RhythmGroup;
   readonly isLethal: boolean;

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BasicsNextButton } from '@/components/learn/BasicsNextButton';
 import { getLessonDetails } from '@/components/learn/lessonDetails';
@@ -34,9 +35,16 @@ function BasicsPage({ topicId }: BasicsPageProps): ReactElement {
       overline={getLessonDetails(topicId).overline}
       title={title}
       action={<NewExampleButton onPress={replaceStrip} />}
-      footer={<BasicsNextButton topicId={topicId} nextPoint={nextPoint} onSelectPoint={setPoint} />}
     >
       <LessonPointView strip={strip} points={points} point={point} onSelectPoint={setPoint} />
+      {/* Not a fixed footer, which on a short screen would hide the text that it skips. */}
+      <View style={styles.nextButton}>
+        <BasicsNextButton topicId={topicId} nextPoint={nextPoint} onSelectPoint={setPoint} />
+      </View>
     </StackPage>
   );
 }
+
+const styles = StyleSheet.create({
+  nextButton: { marginTop: 'auto' },
+});

@@ -31,11 +31,10 @@ function RhythmPage({ rhythmId }: RhythmPageProps): ReactElement {
   useMarkLessonRead(rhythmId);
   const rhythm = getRhythm(rhythmId);
   const { overline, title } = getLessonDetails(rhythmId);
-  const otherNames = [rhythm.fullName, ...rhythm.otherNames].filter((name) => name !== title);
   return (
     <StackPage overline={overline} title={title} action={<NextRhythmButton rhythm={rhythm} />}>
       <Typography variant="caption" color="muted">
-        {LEARN_TEXT.rhythm.formatOtherNames(otherNames)}
+        {LEARN_TEXT.rhythm.formatOtherNames(rhythm.otherNames)}
       </Typography>
       <RhythmExample rhythmId={rhythmId} />
       <RhythmNotes rhythm={rhythm} />

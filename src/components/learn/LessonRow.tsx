@@ -12,7 +12,7 @@ import { useAppStore } from '@/state/appStoreContext';
 import { getLessonDetails } from './lessonDetails';
 
 const STATUS_GLYPHS = {
-  unread: { name: 'ellipse-outline', color: 'muted' },
+  unread: { name: 'book-outline', color: 'muted' },
   read: { name: 'checkmark-circle-outline', color: 'text' },
   mastered: { name: 'star', color: 'correct' },
 } as const;

@@ -1,12 +1,24 @@
 import { findFocusBeat } from '@/ecg/findings/markStrip';
 import { LARGE_BOX_MS, PAPER_GAIN_MM_PER_MV, SMALL_BOX_MS } from '@/ecg/paperScale';
 import type { Strip } from '@/ecg/strip';
+import type { StripMarkup } from '@/ecg/stripMark';
 
 import type { BasicsLesson } from './basicsLesson';
 import { markSpan } from './markSpan';
 
 const MS_PER_SECOND = 1000;
 const HEAVY_LINE_MS = 4 * LARGE_BOX_MS;
+
+function markBoxes(durationMs: number, text: string): StripMarkup {
+  const span = { fromMs: HEAVY_LINE_MS, toMs: HEAVY_LINE_MS + durationMs };
+  return {
+    marks: [
+      { kind: 'band', ...span, text },
+      { kind: 'bracket', ...span, text: `${durationMs} ms` },
+    ],
+    focusMs: (span.fromMs + span.toMs) / 2,
+  };
+}
 
 function measureRWaveMm(strip: Strip): number {
   const { peakMs, qrs } = findFocusBeat(strip);
@@ -25,27 +37,20 @@ export const paper: BasicsLesson = {
       heading: 'A small box is 40 ms',
       explain: () =>
         'The paper runs at 25 mm a second, so distance across it is time. A small box is 1 mm wide and lasts 40 milliseconds (ms), or 0.04 seconds.',
-      mark: () => markSpan('band', HEAVY_LINE_MS, HEAVY_LINE_MS + SMALL_BOX_MS, '40 ms'),
+      mark: () => markBoxes(SMALL_BOX_MS, '1 small box'),
     },
     {
       label: 'Large box',
       heading: 'A large box is 200 ms',
       explain: () =>
-        'Every fifth line is heavier. From one heavy line to the next is a large box: five small boxes, 200 ms, or 0.2 seconds.',
-      mark: () => markSpan('band', HEAVY_LINE_MS, HEAVY_LINE_MS + LARGE_BOX_MS, '200 ms'),
-    },
-    {
-      label: 'Second',
-      heading: 'Five large boxes are one second',
-      explain: () =>
-        'This strip is 30 large boxes long, or six seconds, with a mark on its top edge every three. Drag it sideways to see it all, and always read to the end.',
-      mark: () => markSpan('band', HEAVY_LINE_MS, HEAVY_LINE_MS + MS_PER_SECOND, '1 second'),
+        'Every fifth line is heavier. From one heavy line to the next is a large box: five small boxes, or 200 ms. Five of those make a second, and this strip is six seconds long. Drag it sideways, and always read to the end.',
+      mark: () => markBoxes(LARGE_BOX_MS, '1 large box'),
     },
     {
       label: 'Height',
       heading: 'Height is voltage',
       explain: (strip) =>
-        `Ten small boxes upwards are 1 millivolt (mV). The marked spike is about ${measureRWaveMm(strip)} tall, or ${measureRWaveMm(strip) / PAPER_GAIN_MM_PER_MV} mV. Height varies from patient to patient; for the rhythm, timing matters far more.`,
+        `Ten small boxes upwards are 1 millivolt (mV). The marked spike is about ${measureRWaveMm(strip)} boxes tall, or ${measureRWaveMm(strip) / PAPER_GAIN_MM_PER_MV} mV. Height varies from patient to patient; for the rhythm, timing matters far more.`,
       mark: (strip) => {
         const { qrs } = findFocusBeat(strip);
         return markSpan('band', qrs.onsetMs, qrs.endMs, `${measureRWaveMm(strip)} mm tall`);

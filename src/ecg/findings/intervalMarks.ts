@@ -2,7 +2,7 @@ import type { Beat, Strip } from '@/ecg/strip';
 import type { StripMark } from '@/ecg/stripMark';
 
 import {
-  findMinimum,
+  findRrInterval,
   getBlockedPWaves,
   getLengthMs,
   getPrematureBeats,
@@ -12,7 +12,7 @@ import {
   getWidthMs,
   type Interval,
 } from './measurements';
-import { markMissingPWave } from './pWaveMarks';
+import { markPWaves } from './pWaveMarks';
 import { markSixSeconds } from './rateMarks';
 import { classifyPr } from './readPr';
 import { classifyRegularity } from './readRegularity';
@@ -34,10 +34,7 @@ function isPause(strip: Strip, { fromMs, toMs }: Interval): boolean {
 
 export function markRate(strip: Strip, focusBeat: Beat): readonly StripMark[] {
   if (classifyRegularity(strip) !== 'regular') return markSixSeconds(strip).marks;
-  const interval = findMinimum(getRrIntervals(strip), ({ toMs }) =>
-    Math.abs(toMs - focusBeat.peakMs),
-  );
-  return [{ kind: 'bracket', ...interval, text: `${strip.rateBpm} bpm` }];
+  return [{ kind: 'bracket', ...findRrInterval(strip, focusBeat), text: `${strip.rateBpm} bpm` }];
 }
 
 export function markRegularity(strip: Strip): StripMark[] {
@@ -49,11 +46,11 @@ export function markRegularity(strip: Strip): StripMark[] {
   ];
 }
 
+/** Includes the P waves, since a PR is read from them and may be missing because they are. */
 export function markPr(strip: Strip, focusBeat: Beat): StripMark[] {
-  const pr = classifyPr(strip);
-  if (pr === 'none') return [markMissingPWave(focusBeat, 'no PR')];
-  const intervals = pr === 'unrelated' ? getPToQrsIntervals(strip) : getPrIntervals(strip);
-  return intervals.map((interval) => markInterval(interval));
+  const intervals =
+    classifyPr(strip) === 'unrelated' ? getPToQrsIntervals(strip) : getPrIntervals(strip);
+  return [...intervals.map((interval) => markInterval(interval)), ...markPWaves(strip, focusBeat)];
 }
 
 /** Measures one of the underlying beats, and every premature one. */

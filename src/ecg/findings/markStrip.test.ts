@@ -30,6 +30,13 @@ describe.each(RHYTHM_IDS)('the marks of %s', (rhythmId) => {
     expect(outOfView.map(({ strip, marks }) => [strip.seed, marks])).toEqual([]);
   });
 
+  test('are never drawn twice', () => {
+    const duplicated = markups.filter(
+      ({ marks }) => new Set(marks.map((mark) => JSON.stringify(mark))).size < marks.length,
+    );
+    expect(duplicated.map(({ strip }) => strip.seed)).toEqual([]);
+  });
+
   test('state the length that they span', () => {
     const mislabeled = markups
       .flatMap(({ marks }) => marks)
@@ -77,7 +84,7 @@ test('complete block captions every P wave, buried ones included', () => {
 
 test('flutter captions every tooth', () => {
   const [strip] = sampleStrips('atrialFlutter');
-  expect(markStrip(strip).marks.map(({ atMs }) => atMs)).toEqual(
+  expect(getMarksOfKind(markStrip(strip), 'caption').map(({ atMs }) => atMs)).toEqual(
     strip.flutterWaves.map(getMidpointMs),
   );
 });

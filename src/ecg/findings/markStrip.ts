@@ -1,3 +1,4 @@
+import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { Beat, Strip } from '@/ecg/strip';
 import type { StripMark, StripMarkup } from '@/ecg/stripMark';
@@ -8,10 +9,12 @@ import {
   findMinimum,
   findWholeGroup,
   getBlockedPWaves,
+  getLengthMs,
   getPrematureBeats,
   getRrIntervals,
 } from './measurements';
 import { markPWaves } from './pWaveMarks';
+import { classifyRegularity } from './readRegularity';
 
 /** The stretch that the narrowest phone shows before any scrolling. */
 const OPENING_VIEW = { fromMs: 300, toMs: 2300 };
@@ -47,6 +50,11 @@ function findFocusMs(strip: Strip): number {
   }
   const [prematureBeat] = getPrematureBeats(strip);
   if (prematureBeat) return prematureBeat.peakMs;
+  if (classifyRegularity(strip) === 'irregular') {
+    // The longest R-R shows the most baseline.
+    const intervals = getRrIntervals(strip).filter(({ toMs }) => toMs < COUNTING_WINDOW_MS);
+    return findMinimum(intervals, (interval) => -getLengthMs(interval)).toMs;
+  }
   const [{ fromMs, toMs } = OPENING_VIEW] = getRrIntervals(strip);
   return Math.max(OPENING_FOCUS_MS, (fromMs + toMs) / 2);
 }

@@ -34,6 +34,11 @@ export function getRrIntervals({ beats }: Strip): Interval[] {
   });
 }
 
+/** The R-R interval that ends at `beat`, or the first one if `beat` is the first. */
+export function findRrInterval(strip: Strip, beat: Beat): Interval {
+  return findMinimum(getRrIntervals(strip), ({ toMs }) => Math.abs(toMs - beat.peakMs));
+}
+
 export function getRrRangeMs(strip: Strip): { shortestMs: number; longestMs: number } {
   return {
     shortestMs: Math.round(Math.min(...strip.rrMs)),
@@ -73,8 +78,11 @@ export function isWithinWave(timeMs: number, { onsetMs, endMs }: WaveSpan): bool
   return timeMs >= onsetMs && timeMs <= endMs;
 }
 
-export function isBuriedInQrs(strip: Strip, wave: WaveSpan): boolean {
-  return strip.beats.some(({ qrs }) => isWithinWave(getMidpointMs(wave), qrs));
+/** A retrograde P wave that overlaps the end of the beat's QRS. */
+export function findPseudoS({ pWaves }: Strip, { qrs }: Beat): PWave | undefined {
+  return pWaves.find(
+    (pWave) => pWave.polarity === 'inverted' && isWithinWave(getMidpointMs(pWave), qrs),
+  );
 }
 
 export function countFlutterWavesPerBeat(strip: Strip): number {

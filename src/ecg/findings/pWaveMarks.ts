@@ -2,19 +2,30 @@ import { LARGE_BOX_MS } from '@/ecg/paperScale';
 import type { Beat, PWave, Strip } from '@/ecg/strip';
 import type { StripMark } from '@/ecg/stripMark';
 
-import { getMidpointMs, getPrematureBeats, isBuriedInQrs, isWithinWave } from './measurements';
+import {
+  countFlutterWavesPerBeat,
+  findRrInterval,
+  getMidpointMs,
+  getPrematureBeats,
+  isWithinWave,
+} from './measurements';
 
-/** Tints the stretch before a QRS in which a sinus P wave would lie. */
-export function markMissingPWave({ qrs }: Beat, text: string): StripMark {
-  return { kind: 'band', fromMs: qrs.onsetMs - LARGE_BOX_MS, toMs: qrs.onsetMs, text };
+/** Tints the stretch before a QRS in which a sinus P wave would lie. A T wave may fill it. */
+function markMissingPWave({ beats }: Strip, { qrs }: Beat): StripMark {
+  const span = { onsetMs: qrs.onsetMs - LARGE_BOX_MS, endMs: qrs.onsetMs };
+  const hasTWave = beats.some(({ tWave }) => isWithinWave(getMidpointMs(span), tWave));
+  const text = hasTWave ? 'T wave, no P' : 'no P wave';
+  return { kind: 'band', fromMs: span.onsetMs, toMs: span.endMs, text };
 }
 
 function getPWaveNote(strip: Strip, pWave: PWave): string | null {
   if (pWave.conduction === 'blocked') return 'no QRS';
   if (pWave.conduction === 'conducted') return null;
-  if (isBuriedInQrs(strip, pWave)) return 'in QRS';
   if (pWave.polarity === 'inverted') return 'inverted';
-  return strip.beats.some(({ tWave }) => isWithinWave(getMidpointMs(pWave), tWave)) ? 'on T' : null;
+  const isBuried = strip.beats.some(({ qrs, tWave }) =>
+    isWithinWave(getMidpointMs(pWave), { onsetMs: qrs.onsetMs, endMs: tWave.endMs }),
+  );
+  return isBuried ? 'buried' : null;
 }
 
 function markPWave(strip: Strip, pWave: PWave): StripMark[] {
@@ -24,19 +35,27 @@ function markPWave(strip: Strip, pWave: PWave): StripMark[] {
   return note === null ? [caption] : [caption, { kind: 'circle', atMs, text: note }];
 }
 
+function markFlutterWaves(strip: Strip, focusBeat: Beat): StripMark[] {
+  const text = `${countFlutterWavesPerBeat(strip)} F waves per QRS`;
+  return [
+    ...strip.flutterWaves.map((wave): StripMark => ({
+      kind: 'caption',
+      atMs: getMidpointMs(wave),
+      text: 'F',
+    })),
+    { kind: 'bracket', ...findRrInterval(strip, focusBeat), text },
+  ];
+}
+
 export function markPWaves(strip: Strip, focusBeat: Beat): StripMark[] {
   const { pWaves, flutterWaves } = strip;
-  if (flutterWaves.length > 0) {
-    return flutterWaves.map((wave) => ({ kind: 'caption', atMs: getMidpointMs(wave), text: 'F' }));
-  }
-  if (pWaves.length === 0) return [markMissingPWave(focusBeat, 'no P wave')];
+  if (flutterWaves.length > 0) return markFlutterWaves(strip, focusBeat);
+  if (pWaves.length === 0) return [markMissingPWave(strip, focusBeat)];
   // A pseudo-S is on every beat of a fast strip, where one circle is clearer than twenty.
-  const pseudoS = pWaves.find(
-    (pWave) => pWave.polarity === 'inverted' && isWithinWave(getMidpointMs(pWave), focusBeat.qrs),
-  );
+  const pseudoS = findPseudoS(strip, focusBeat);
   if (pseudoS) return [{ kind: 'circle', atMs: getMidpointMs(pseudoS), text: 'buried P' }];
   return [
     ...pWaves.flatMap((pWave) => markPWave(strip, pWave)),
-    ...getPrematureBeats(strip).map((beat) => markMissingPWave(beat, 'no P wave')),
+    ...getPrematureBeats(strip).map((beat) => markMissingPWave(strip, beat)),
   ];
 }

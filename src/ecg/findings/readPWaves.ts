@@ -3,9 +3,9 @@ import type { Strip } from '@/ecg/strip';
 import type { Finding, Findings, FindingWording, WordingTable } from './findingKinds';
 import {
   countFlutterWavesPerBeat,
+  findPseudoS,
   getBlockedPWaves,
   getPrematureBeats,
-  isBuriedInQrs,
 } from './measurements';
 import { describePToQrsGaps } from './readPr';
 import { classifyQrs } from './readQrs';
@@ -21,7 +21,7 @@ function classifyPWaves(strip: Strip): Findings['pWaves'] {
 }
 
 function describeInverted(strip: Strip): FindingWording {
-  if (strip.pWaves.some((pWave) => isBuriedInQrs(strip, pWave))) {
+  if (strip.beats.some((beat) => findPseudoS(strip, beat))) {
     return {
       summary: 'Buried in the QRS',
       evidence:

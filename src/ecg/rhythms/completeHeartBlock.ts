@@ -112,7 +112,7 @@ export const completeHeartBlock: RhythmDef = {
       clause: 'slow escape complexes keep coming',
     },
   },
-  decidingFindings: ['pWaves', 'regularity'],
+  decidingFindings: ['pr'],
   ruleOutOrder: ['regularity', 'pWaves'],
   explain: ({ atrialRateBpm, rateBpm }) =>
     `The P waves march at ${atrialRateBpm} a minute and the complexes at ${rateBpm}. Each is regular, but neither takes any notice of the other.`,

@@ -38,7 +38,7 @@ export const firstDegreeBlock: RhythmDef = {
     },
     qrs: USUALLY_NARROW_QRS,
   },
-  decidingFindings: ['pr', 'pWaves'],
+  decidingFindings: ['pr'],
   ruleOutOrder: ['pWaves', 'pr'],
   explain: ({ prMs }) =>
     `The PR is ${prMs} ms, over the limit of 200. It is the same on every beat, and every P wave has its QRS.`,

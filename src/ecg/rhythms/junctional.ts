@@ -88,11 +88,12 @@ export const junctional: RhythmDef = {
     'Sinus node disease',
     'Ischaemia, above all inferior myocardial infarction',
     'Digoxin toxicity, beta blockers and calcium channel blockers',
+    'Hyperkalaemia',
     'High vagal tone',
   ],
   source: {
-    title: 'Florida International University, Essential ECG: Escape junctional rhythm',
-    url: 'https://ilearn.courses.med.fiu.edu/published/Essential_ECG/ECG_arrhythmias/escapejunc.html',
+    title: 'StatPearls: Junctional rhythm',
+    url: 'https://statpearls.com/point-of-care/23829',
   },
   layOutEvents: layOutJunctional,
 };

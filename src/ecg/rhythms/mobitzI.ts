@@ -36,7 +36,7 @@ export const mobitzI: RhythmDef = {
   name: 'Mobitz I',
   nameInSentence: 'Mobitz I',
   fullName: 'Mobitz I (Wenckebach)',
-  otherNames: ['second-degree AV block type I'],
+  otherNames: ['Wenckebach', 'second-degree AV block type I'],
   group: 'blocks',
   isLethal: false,
   hallmark: 'The PR grows, then a QRS drops',
@@ -57,7 +57,7 @@ export const mobitzI: RhythmDef = {
     },
     qrs: USUALLY_NARROW_QRS,
   },
-  decidingFindings: ['pr', 'pWaves'],
+  decidingFindings: ['pr'],
   ruleOutOrder: ['regularity', 'pr'],
   explain: (strip) => {
     const { prsMs } = findWholeGroup(strip);

@@ -56,7 +56,7 @@ export const mobitzII: RhythmDef = {
       clause: 'there are clear complexes, often wide',
     },
   },
-  decidingFindings: ['pr', 'pWaves'],
+  decidingFindings: ['pr'],
   ruleOutOrder: ['pWaves', 'pr'],
   explain: ({ prMs }) =>
     `A P wave arrives on time and no QRS follows. The PR gives no warning: it is ${prMs} ms before the pause and after it.`,

@@ -16,7 +16,7 @@ export const normalSinus: RhythmDef = {
   name: 'Normal sinus',
   nameInSentence: 'normal sinus rhythm',
   fullName: 'Normal sinus rhythm',
-  otherNames: ['NSR', 'sinus rhythm'],
+  otherNames: ['normal sinus rhythm', 'NSR'],
   group: 'sinus',
   isLethal: false,
   hallmark: 'All five steps are normal',
@@ -29,7 +29,7 @@ export const normalSinus: RhythmDef = {
     pr: NORMAL_PR,
     qrs: NARROW_QRS,
   },
-  decidingFindings: ['pWaves', 'pr'],
+  decidingFindings: ['pr'],
   ruleOutOrder: ['regularity', 'pWaves', 'rate', 'pr'],
   explain: ({ rateBpm, prMs }) =>
     `An upright P wave leads every narrow QRS, the PR is a normal ${prMs} ms, and the beats are regular at ${rateBpm} bpm.`,

@@ -62,7 +62,7 @@ export const pvc: RhythmDef = {
   name: 'PVC',
   nameInSentence: 'sinus rhythm with PVCs',
   fullName: 'Premature ventricular complexes',
-  otherNames: ['PVCs', 'ventricular ectopics', 'ventricular premature beats'],
+  otherNames: ['premature ventricular complex or contraction', 'ventricular ectopic'],
   group: 'ventricular',
   isLethal: false,
   hallmark: 'An early, wide beat, then a pause',

@@ -38,7 +38,7 @@ export const svt: RhythmDef = {
   name: 'SVT',
   nameInSentence: 'SVT',
   fullName: 'Supraventricular tachycardia',
-  otherNames: ['SVT', 'paroxysmal SVT (PSVT)'],
+  otherNames: ['supraventricular tachycardia', 'PSVT'],
   group: 'atrial',
   isLethal: false,
   hallmark: 'Very fast and narrow, no upright P',
@@ -83,7 +83,7 @@ export const svt: RhythmDef = {
     'Strictly, SVT covers every tachycardia that starts above the ventricles. On a rhythm exam it means the regular re-entrant kinds, AVNRT and AVRT.',
   ],
   significance:
-    'It starts and stops abruptly, often in a healthy heart. The ventricles have little time to fill, so it can cause palpitations, dizziness, chest pain or hypotension.',
+    'It is paroxysmal, starting and stopping abruptly, often in a healthy heart. The ventricles have little time to fill, so it can cause palpitations, dizziness, chest pain or hypotension.',
   causes: [
     'Two pathways within the AV node (AVNRT)',
     'An accessory pathway, as in Wolff-Parkinson-White syndrome (AVRT)',
