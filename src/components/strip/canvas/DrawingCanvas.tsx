@@ -6,8 +6,7 @@ import { recordPicture, type DrawingCanvasProps } from './recordPicture';
 export const DrawingCanvas = memo(function DrawingCanvas(props: DrawingCanvasProps): ReactElement {
   const { width, height } = props;
   return (
-    // In the default P3 color space, the paper would not match the views around it.
-    <Canvas colorSpace="srgb" style={{ width, height, pointerEvents: 'none' }}>
+    <Canvas style={{ width, height, pointerEvents: 'none' }}>
       <Picture picture={recordPicture(Skia, props, 1)} />
     </Canvas>
   );

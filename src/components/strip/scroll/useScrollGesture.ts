@@ -1,12 +1,16 @@
 import { useMemo } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
-import { cancelAnimation, withDecay } from 'react-native-reanimated';
+import { cancelAnimation, useSharedValue, withDecay } from 'react-native-reanimated';
 
 import { createHorizontalPan } from './horizontalPan';
 import { clampCenterMs, scrollByDistance, type Viewport } from './viewport';
 
+// On the web, a pointer that has stopped still reports the velocity of its last move.
+const MAX_FLING_DELAY_MS = 80;
+
 /** Scrolls by touch or mouse drag, with momentum. A ScrollView cannot be dragged with a mouse. */
 export function useScrollGesture(viewport: Viewport): PanGesture {
+  const lastMoveAtMs = useSharedValue(0);
   return useMemo(
     () =>
       createHorizontalPan()
@@ -20,9 +24,11 @@ export function useScrollGesture(viewport: Viewport): PanGesture {
         .onChange(({ changeX }) => {
           'worklet';
           scrollByDistance(viewport, -changeX);
+          lastMoveAtMs.set(performance.now());
         })
         .onEnd(({ velocityX }) => {
           'worklet';
+          if (performance.now() - lastMoveAtMs.get() > MAX_FLING_DELAY_MS) return;
           viewport.centerMs.set(
             withDecay({
               velocity: -velocityX / viewport.ptPerMs,
@@ -30,6 +36,6 @@ export function useScrollGesture(viewport: Viewport): PanGesture {
             }),
           );
         }),
-    [viewport],
+    [viewport, lastMoveAtMs],
   );
 }

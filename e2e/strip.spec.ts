@@ -1,0 +1,72 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+import {
+  dragMouse,
+  dragTouch,
+  findLargeBoxLineXs,
+  getOverview,
+  getPaper,
+  getPaperCenterY,
+  readScrollMs,
+  startQuiz,
+} from './support/stripActions';
+import { getText, openApp, pressButton } from './support/userActions';
+
+test.use({ deviceScaleFactor: 3, hasTouch: true });
+
+const SCROLL_INPUTS = {
+  'a touch drag': (page) => dragTouch(page, 300, -200, 30),
+  'a mouse drag': (page) => dragMouse(page, 300, 100),
+  'a wheel': async (page) => {
+    await getPaper(page).hover();
+    await page.mouse.wheel(600, 0);
+  },
+  'the keyboard': (page) => getOverview(page).press('Shift+ArrowRight'),
+  'a tap on the overview': (page) => getOverview(page).tap(),
+};
+
+for (const [inputName, scrollStrip] of Object.entries(SCROLL_INPUTS)) {
+  test(`the strip scrolls with ${inputName}`, async ({ page }) => {
+    await startQuiz(page);
+    await scrollStrip(page);
+    await expect.poll(() => readScrollMs(page)).toBeGreaterThan(1000);
+    expect((await getText(page, '3 s').boundingBox()).x).toBeLessThan(250);
+  });
+}
+
+test('a vertical touch drag on the paper scrolls the page and not the strip', async ({ page }) => {
+  await openApp(page, '/rhythm/normalSinus');
+  await getPaper(page).click({ trial: true });
+  const initialY = await getPaperCenterY(page);
+  const initialTickX = (await getText(page, '3 s').boundingBox()).x;
+  await dragTouch(page, 200, -20, -150);
+  await expect.poll(() => getPaperCenterY(page)).toBeLessThan(initialY - 100);
+  expect((await getText(page, '3 s').boundingBox()).x).toBe(initialTickX);
+});
+
+test('a landscape phone shows thirty equal large boxes and no overview', async ({ page }) => {
+  // 844 pt less two notch insets of 47 pt.
+  await page.setViewportSize({ width: 750, height: 390 });
+  await startQuiz(page);
+  const lineXs = await findLargeBoxLineXs(page);
+  expect(lineXs.map(Math.round)).toEqual(
+    Array.from({ length: 30 }, (_, index) => 25 * (index + 1)),
+  );
+  await expect(getOverview(page)).toBeHidden();
+});
+
+test.describe('on a slow connection', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('the paper keeps its size while the wasm loads', async ({ page }) => {
+    const wasmRoute = new Promise((resolve) => page.route('**/canvaskit.wasm', resolve));
+    await openApp(page);
+    await pressButton(page, 'Start quiz');
+    await getText(page, 'Loading the strip…').click({ trial: true });
+    const loadingBounds = await getPaper(page).boundingBox();
+    await (await wasmRoute).continue();
+    await expect(getText(page, 'Loading the strip…')).toBeHidden();
+    expect(await getPaper(page).boundingBox()).toEqual(loadingBounds);
+  });
+});

@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { describeStrip } from '@/ecg/findings/explainStrip';
+import { markStrip } from '@/ecg/findings/markStrip';
+import { generateStrip } from '@/ecg/generateStrip';
+import {
+  dragHorizontally,
+  getSlider,
+  readScrollMs,
+  startQuizOnPhone,
+} from '@test/support/stripActions';
+import { answerStrip, pressButton } from '@test/support/userActions';
+
+const VISIBLE_MS = 3120;
+const MAX_SCROLL_MS = 6000 - VISIBLE_MS;
+
+async function readStrip(app) {
+  const { rhythmId, seed, durationS } = await app.readQuestion();
+  return generateStrip(rhythmId, seed, durationS);
+}
+
+test('a drag scrolls the paper no further than its end', async () => {
+  await startQuizOnPhone();
+  await dragHorizontally('strip-scroll', 385, 5);
+  expect(await readScrollMs()).toBe(MAX_SCROLL_MS);
+});
+
+test("dragging the overview's window by a sixth scrolls one second", async () => {
+  await startQuizOnPhone();
+  await dragHorizontally('strip-overview', 30, 30 + 390 / 6);
+  expect(await readScrollMs()).toBe(1000);
+});
+
+test('a screen reader scrolls by adjusting the overview', async () => {
+  await startQuizOnPhone();
+  fireEvent(getSlider('Position on the strip'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  expect(await readScrollMs()).toBe(400);
+});
+
+test("the explanation scrolls its marks' focus to the center", async () => {
+  const app = await startQuizOnPhone();
+  const { focusMs } = markStrip(await readStrip(app));
+  const expectedMs = Math.min(Math.max(focusMs - VISIBLE_MS / 2, 0), MAX_SCROLL_MS);
+  await dragHorizontally('strip-scroll', 300, 100);
+  await answerStrip(app, true);
+  expect(await readScrollMs()).toBeCloseTo(expectedMs, -1);
+});
+
+test('a strip is described only on request', async () => {
+  const description = describeStrip(await readStrip(await startQuizOnPhone()));
+  expect(screen.queryByText(description)).toBeNull();
+  await pressButton('Describe this strip');
+  expect(screen.getByText(description)).toBeOnTheScreen();
+});

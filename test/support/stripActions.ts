@@ -1,0 +1,45 @@
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { DURATION_MS } from '@/design/metrics';
+
+import { advanceTimers, launchApp } from './launchApp';
+import { pressButton } from './userActions';
+
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+/** On this phone a millimeter is 5 pt, so a large box is 25 pt and a point is 8 ms. */
+export function launchOnPhone() {
+  Dimensions.set({ window: PHONE, screen: PHONE });
+  return launchApp();
+}
+
+export async function startQuizOnPhone() {
+  const app = await launchOnPhone();
+  await pressButton('Start quiz');
+  return app;
+}
+
+export async function dragHorizontally(gestureTestId: string, fromX: number, toX: number, y = 100) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId(gestureTestId), [
+      { state: State.BEGAN, x: fromX, y },
+      { state: State.ACTIVE, x: fromX, y, translationX: 0 },
+      { state: State.ACTIVE, x: toX, y, translationX: toX - fromX },
+      { state: State.END, x: toX, y, velocityX: 0 },
+    ]),
+  );
+  await advanceTimers(DURATION_MS.slow);
+}
+
+export function getSlider(name: string) {
+  return screen.getByRole('adjustable', { name });
+}
+
+/** The strip time at the paper's left edge, once scrolling has settled. */
+export async function readScrollMs() {
+  await advanceTimers(2 * DURATION_MS.slow);
+  return getSlider('Position on the strip').props['aria-valuenow'];
+}
