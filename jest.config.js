@@ -12,6 +12,8 @@ const logicProject = {
   displayName: 'logic',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
+  // Looking up Math through the sandbox's global object slows signal code several times over.
+  sandboxInjectedGlobals: ['Math'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
@@ -25,7 +27,7 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/**/*.test.tsx'],
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
-    resolver: 'react-native-worklets/jest/resolver.js',
+    resolver: '<rootDir>/test/support/resolver.js',
     setupFiles: [
       '@shopify/react-native-skia/jestSetup.js',
       'react-native-gesture-handler/jestSetup.js',
