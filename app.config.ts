@@ -57,7 +57,8 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', lang: 'en-GB', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    // The generated /_sitemap route renders outside the root layout, bypassing the disclaimer.
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {
