@@ -1,0 +1,21 @@
+import { gzipSync } from 'node:zlib';
+
+import type { Page, Response } from '@playwright/test';
+
+import { getButton } from './userActions';
+
+/**
+ * The gzipped size of every file that a first visit loads before the wasm. The wasm's request is
+ * never answered, so this times out if the first screen waits for it.
+ */
+export async function measureFirstScreenBytes(page: Page) {
+  const responses: Response[] = [];
+  page.on('response', (response) => responses.push(response));
+  await page.route('**/*.wasm', () => {});
+
+  await Promise.all([page.waitForRequest('**/*.wasm'), page.goto('/')]);
+  await getButton(page, 'I understand').waitFor();
+
+  const bodies = await Promise.all(responses.map((response) => response.body()));
+  return bodies.reduce((totalBytes, body) => totalBytes + gzipSync(body).length, 0);
+}
