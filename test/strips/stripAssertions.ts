@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { STRIP_DURATIONS_S, type Strip } from '@/ecg/strip';

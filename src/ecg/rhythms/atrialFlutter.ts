@@ -19,7 +19,7 @@ const CONDUCTION_RATIOS = [2, 2, 2, 3, 4, 4];
 const QRS_ONSET_FRACTION_OF_WAVE: Range = [0.84, 0.9];
 const CONDUCTION_JITTER_MS = 3;
 /** A full-sized T wave would hide a tooth. */
-const T_WAVE_GAIN = 0.25;
+const T_WAVE_GAIN = 0.16;
 
 function layOutAtrialFlutter(context: LayoutContext): RhythmLayout {
   const { random } = context;
