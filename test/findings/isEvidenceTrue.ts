@@ -105,10 +105,6 @@ const P_WAVE_CLAIMS: Claim[] = [
       pWaveCount === uprightCount && beatCount === strip.beats.length && isRegular,
   ],
   [
-    /buried, inverted P/,
-    (measured) => hasInvertedPWaves(measured, (p, qrs) => isClose(p.endMs, qrs.endMs, 30)),
-  ],
-  [
     /dip just before/,
     (measured) => hasInvertedPWaves(measured, (p, qrs) => isClose(qrs.onsetMs - p.endMs, 30, 30)),
   ],
@@ -130,8 +126,10 @@ const P_WAVE_CLAIMS: Claim[] = [
   ],
   [
     /^No (atrial|P) waves can be/,
-    ({ atrialRateBpm, widthsMs }, [widthMs]) =>
-      atrialRateBpm === 0 && (widthMs === undefined || widthsMs.includes(widthMs)),
+    (measured, [widthMs]) =>
+      (measured.atrialRateBpm === 0 ||
+        hasInvertedPWaves(measured, (p, qrs) => isClose(p.endMs, qrs.endMs, 30))) &&
+      (widthMs === undefined || measured.widthsMs.includes(widthMs)),
   ],
 ];
 

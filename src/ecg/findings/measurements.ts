@@ -78,11 +78,9 @@ export function isWithinWave(timeMs: number, { onsetMs, endMs }: WaveSpan): bool
   return timeMs >= onsetMs && timeMs <= endMs;
 }
 
-/** A retrograde P wave that overlaps the end of the beat's QRS. */
-export function findPseudoS({ pWaves }: Strip, { qrs }: Beat): PWave | undefined {
-  return pWaves.find(
-    (pWave) => pWave.polarity === 'inverted' && isWithinWave(getMidpointMs(pWave), qrs),
-  );
+/** A P wave inside every QRS does not count: on one strip it looks like an ordinary s wave. */
+export function hasVisiblePWaves({ pWaves, beats }: Strip): boolean {
+  return pWaves.some((pWave) => !beats.some(({ qrs }) => isWithinWave(getMidpointMs(pWave), qrs)));
 }
 
 export function countFlutterWavesPerBeat(strip: Strip): number {

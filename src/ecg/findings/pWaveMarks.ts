@@ -7,6 +7,7 @@ import {
   findRrInterval,
   getMidpointMs,
   getPrematureBeats,
+  hasVisiblePWaves,
   isWithinWave,
 } from './measurements';
 
@@ -50,10 +51,7 @@ function markFlutterWaves(strip: Strip, focusBeat: Beat): StripMark[] {
 export function markPWaves(strip: Strip, focusBeat: Beat): StripMark[] {
   const { pWaves, flutterWaves } = strip;
   if (flutterWaves.length > 0) return markFlutterWaves(strip, focusBeat);
-  if (pWaves.length === 0) return [markMissingPWave(strip, focusBeat)];
-  // A pseudo-S is on every beat of a fast strip, where one circle is clearer than twenty.
-  const pseudoS = findPseudoS(strip, focusBeat);
-  if (pseudoS) return [{ kind: 'circle', atMs: getMidpointMs(pseudoS), text: 'buried P' }];
+  if (!hasVisiblePWaves(strip)) return [markMissingPWave(strip, focusBeat)];
   return [
     ...pWaves.flatMap((pWave) => markPWave(strip, pWave)),
     ...getPrematureBeats(strip).map((beat) => markMissingPWave(strip, beat)),

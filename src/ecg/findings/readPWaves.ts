@@ -3,9 +3,9 @@ import type { Strip } from '@/ecg/strip';
 import type { Finding, Findings, FindingWording, WordingTable } from './findingKinds';
 import {
   countFlutterWavesPerBeat,
-  findPseudoS,
   getBlockedPWaves,
   getPrematureBeats,
+  hasVisiblePWaves,
 } from './measurements';
 import { describePToQrsGaps } from './readPr';
 import { classifyQrs } from './readQrs';
@@ -13,7 +13,7 @@ import { classifyQrs } from './readQrs';
 function classifyPWaves(strip: Strip): Findings['pWaves'] {
   const { pWaves, flutterWaves, fibrillation, beats } = strip;
   if (flutterWaves.length > 0) return 'flutter';
-  if (pWaves.length === 0) return fibrillation && beats.length > 0 ? 'fibrillatory' : 'absent';
+  if (!hasVisiblePWaves(strip)) return fibrillation && beats.length > 0 ? 'fibrillatory' : 'absent';
   if (pWaves.every(({ polarity }) => polarity === 'inverted')) return 'inverted';
   if (beats.every(({ prMs }) => prMs === null)) return 'dissociated';
   if (getPrematureBeats(strip).length > 0) return 'sinusBeatsOnly';
@@ -21,13 +21,6 @@ function classifyPWaves(strip: Strip): Findings['pWaves'] {
 }
 
 function describeInverted(strip: Strip): FindingWording {
-  if (strip.beats.some((beat) => findPseudoS(strip, beat))) {
-    return {
-      summary: 'Buried in the QRS',
-      evidence:
-        'No P wave leads the QRS here, and the one hump between complexes is the T. The dip that ends each QRS is a buried, inverted P.',
-    };
-  }
   const position = strip.prMs === null ? 'after' : 'before';
   return {
     summary: `Inverted, ${position} the QRS`,
@@ -44,7 +37,7 @@ function describeAbsent(strip: Strip): FindingWording {
     evidence:
       classifyQrs(strip) === 'wide'
         ? `No atrial waves can be seen here. The large waves are QRS complexes, ${strip.qrsMs} ms wide, and their T waves.`
-        : 'No atrial waves can be seen here. The only wave between one QRS and the next is the T.',
+        : 'No atrial waves can be seen here. The only wave between one QRS and the next is the T, so any P is hidden in the QRS.',
   };
 }
 

@@ -43,7 +43,7 @@ export const svt: RhythmDef = {
   isLethal: false,
   hallmark: 'Very fast and narrow, no upright P',
   mechanism:
-    'An impulse is caught in a loop that runs through the AV node. Each lap fires the atria and the ventricles almost together, so the P wave is lost in the QRS.',
+    'An impulse is caught in a loop that runs through the AV node. Each lap fires the atria and the ventricles almost together, so the P wave is lost in the QRS, or at most deepens the dip at its end (a pseudo-S wave).',
   criteria: {
     rate: { allowed: ['fast'], summary: '150–250 bpm', clause: 'the rate is 150 to 250' },
     regularity: { ...REGULAR_RHYTHM, summary: 'Very regular' },
