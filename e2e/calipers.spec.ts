@@ -54,7 +54,7 @@ for (const [orientation, viewport] of Object.entries({
       }) => {
         await page.setViewportSize(viewport);
         await startMeasuring(page, ({ getState }) =>
-          getState().updateSettings({ stripLengthS: 10 }),
+          getState().updateSettings({ stripDurationS: 10 }),
         );
         if (zoom === 2) await toggleTool(page, 'Zoom 2×');
         for (const key of keys) await getOverview(page).press(key);
@@ -82,7 +82,7 @@ test('the legs stay on their grid lines through a rotation', async ({ page }) =>
 
 test('a leg held at the edge scrolls the strip and stops at its end', async ({ page }) => {
   await startMeasuring(page);
-  await startMouseDrag(page, 125, 395);
+  await startMouseDrag(page, 125, PORTRAIT.width - 0.25);
   await expect.poll(() => readScrollMs(page)).toBe(2880);
   await expect(getReadout(page)).toHaveValue('5000 ms · 125 small boxes');
 });

@@ -56,6 +56,27 @@ test('a landscape phone shows thirty equal large boxes and no overview', async (
   await expect(getOverview(page)).toBeHidden();
 });
 
+test('drawing strips frees all the wasm memory that it allocates', async ({ page }) => {
+  // A large allocation starts where the heap's live objects end.
+  const readHeapEnd = () =>
+    page.evaluate(() => {
+      const allocation = CanvasKit.Malloc(Uint8Array, 2 ** 25);
+      const { byteOffset } = allocation;
+      CanvasKit.Free(allocation);
+      return byteOffset;
+    });
+  const drawExamples = async (count) => {
+    for (let index = 0; index < count; index += 1) await pressButton(page, 'New example');
+  };
+  await openApp(page, '/rhythm/mobitzI');
+  await getPaper(page).click({ trial: true });
+  await drawExamples(3);
+  const initialHeapEnd = await readHeapEnd();
+  await drawExamples(20);
+  expect(initialHeapEnd).toBeGreaterThan(0);
+  expect(await readHeapEnd()).toBe(initialHeapEnd);
+});
+
 test.describe('on a slow connection', () => {
   test.use({ serviceWorkers: 'block' });
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from '@/design/colorScheme';
@@ -9,19 +9,21 @@ import { generateStrip } from '@/ecg/generateStrip';
 import { FittedTrace } from './FittedTrace';
 import { useLayoutWidth } from './useLayoutWidth';
 
-const HERO_SEED = 1;
-const HERO_DURATION_S = 4;
+// A seed with little noise and a level baseline.
+const HERO_SEED = 381;
+const HERO_PT_PER_S = 105;
 
-function createHeroSignal(): Signal {
-  const { samples, sampleRateHz } = generateStrip('normalSinus', HERO_SEED, 6);
-  return { sampleRateHz, samples: samples.subarray(0, HERO_DURATION_S * sampleRateHz) };
+function createHeroSignal(width: number): Signal {
+  const { samples, sampleRateHz } = generateStrip('normalSinus', HERO_SEED, 10);
+  const sampleCount = Math.round((width / HERO_PT_PER_S) * sampleRateHz);
+  return { sampleRateHz, samples: samples.subarray(0, sampleCount) };
 }
 
 /** The decorative trace on the Practice card. It fills its parent's width. */
 export function HeroTrace(): ReactElement {
   const colors = useColors();
-  const [signal] = useState(createHeroSignal);
   const { width, onLayout } = useLayoutWidth(0);
+  const signal = useMemo(() => createHeroSignal(width), [width]);
   return (
     <View aria-hidden onLayout={onLayout} style={{ height: STRIP_SIZE.heroHeight }}>
       <FittedTrace
