@@ -21,6 +21,7 @@ export const SIZE = {
   tabBarMaxWidth: 460,
   shortWindowHeight: 480,
   tallWindowHeight: 800,
+  tabletWindowHeight: 960,
   wideWindowWidth: 620,
   contentMaxWidth: 720,
   stripMaxWidth: 1050,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ColumnGrid } from '@/components/controls/ColumnGrid';
 import { OptionButton } from '@/components/controls/OptionButton';
@@ -8,7 +8,7 @@ import { SIZE, SPACE } from '@/design/metrics';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import type { RhythmId } from '@/ecg/rhythmIds';
 
-const MAX_COLUMN_COUNT = 5;
+const MAX_COLUMN_COUNTS = { portraitTablet: 3, default: 5 };
 
 interface RhythmGridProps {
   readonly label: string;
@@ -25,7 +25,12 @@ export function RhythmGrid({
   selectedIds,
   onSelect,
 }: RhythmGridProps): ReactElement {
-  const columnCount = useColumnCount(SIZE.answerMinWidth, MAX_COLUMN_COUNT);
+  const { width, height } = useWindowDimensions();
+  const isPortraitTablet = width > SIZE.wideWindowWidth && height > SIZE.tabletWindowHeight;
+  const columnCount = useColumnCount(
+    SIZE.answerMinWidth,
+    MAX_COLUMN_COUNTS[isPortraitTablet ? 'portraitTablet' : 'default'],
+  );
   return (
     <ColumnGrid
       role={optionRole === 'radio' ? 'radiogroup' : 'group'}
@@ -36,12 +41,12 @@ export function RhythmGrid({
       {rhythms.map(({ id, name }) => (
         <OptionButton
           key={id}
-          isCompact
+          isCompact={!isPortraitTablet}
           role={optionRole}
           label={name}
           isSelected={selectedIds.includes(id)}
           onPress={() => onSelect(id)}
-          style={styles.option}
+          style={[styles.option, isPortraitTablet && styles.tabletOption]}
         />
       ))}
     </ColumnGrid>
@@ -50,4 +55,5 @@ export function RhythmGrid({
 
 const styles = StyleSheet.create({
   option: { flexGrow: 1 },
+  tabletOption: { paddingVertical: SPACE.xl },
 });

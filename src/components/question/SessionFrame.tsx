@@ -13,7 +13,7 @@ import type { Session } from '@/quiz/session';
 
 import { getDisplayedIndex } from './getDisplayedIndex';
 import { LeaveSessionButton } from './LeaveSessionButton';
-import { SessionStatus } from './SessionStatus';
+import { QuestionCounter } from './QuestionCounter';
 
 interface SessionFrameProps {
   readonly session: Session;
@@ -42,7 +42,7 @@ export function SessionFrame({
     <PageSurface>
       <View style={[styles.header, { paddingLeft: margin - SPACE.md, paddingRight: margin }]}>
         <LeaveSessionButton session={session} />
-        <SessionStatus session={session} />
+        <QuestionCounter session={session} />
         <PillButton
           isCompact
           tone="outline"

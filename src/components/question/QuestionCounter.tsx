@@ -14,11 +14,11 @@ import { getQuestionCount, type Session } from '@/quiz/session';
 import { Countdown } from './Countdown';
 import { getDisplayedIndex } from './getDisplayedIndex';
 
-interface SessionStatusProps {
+interface QuestionCounterProps {
   readonly session: Session;
 }
 
-function SessionProgress({ session }: SessionStatusProps): ReactElement {
+function SessionProgress({ session }: QuestionCounterProps): ReactElement {
   const { startedAtMs, deadlineAtMs, attempts } = session;
   const questionCount = getQuestionCount(session);
   if (deadlineAtMs !== null) {
@@ -35,7 +35,7 @@ function SessionProgress({ session }: SessionStatusProps): ReactElement {
 }
 
 /** The mode's name and the question number, above the progress bar, timer or rolling score. */
-export function SessionStatus({ session }: SessionStatusProps): ReactElement {
+export function QuestionCounter({ session }: QuestionCounterProps): ReactElement {
   const questionIndex = getDisplayedIndex(session);
   return (
     <View style={styles.status}>
