@@ -3,7 +3,7 @@ import type { Strip } from '@/ecg/strip';
 
 const stripsByKey = new Map<string, Strip>();
 
-/** Generation is far slower in Jest's sandbox, so the tests of a file share strips. */
+/** The tests of a file examine the same seeds, so each strip is generated once. */
 export function getCachedStrip(...args: Parameters<typeof generateStrip>): Strip {
   const key = args.join();
   if (!stripsByKey.has(key)) stripsByKey.set(key, generateStrip(...args));

@@ -27,7 +27,7 @@ const TYPICAL_QRS_MS = 90;
 const ST_FRACTION = 0.3;
 
 /** What all complexes from one source on a strip have in common. */
-export interface ComplexTiming {
+interface ComplexTiming {
   readonly origin: Beat['origin'];
   readonly morphology: Morphology;
   readonly qrsMs: number;
@@ -35,7 +35,7 @@ export interface ComplexTiming {
   readonly qtMs: number;
 }
 
-export interface ComplexSource {
+interface ComplexSource {
   readonly origin: Beat['origin'];
   readonly morphology: Morphology;
   readonly cycleMs: number;

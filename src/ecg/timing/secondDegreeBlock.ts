@@ -9,7 +9,7 @@ const EARLIEST_GROUP_START_MS = 80;
 /** Room after a group for the next P wave, its QRS and any accumulated drift. */
 const NEXT_BEAT_MS = 480;
 
-export interface ConductionPattern {
+interface ConductionPattern {
   readonly atrialCycleMs: number;
   /** The PR of each conducted beat in a group. One blocked P wave ends the group. */
   readonly prsMs: readonly number[];

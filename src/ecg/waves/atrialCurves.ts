@@ -31,8 +31,8 @@ function samplePShape(random: Random, repolarizationLevel: number): WaveShape {
     [peak, 1],
     [peak + 0.1, flankLevel + sampleUniform(random, 0.24, 0.48)],
     [0.85, flankLevel],
-    [1, repolarizationLevel * 0.35],
-    [1.7, repolarizationLevel],
+    [1, repolarizationLevel * 0.35], // P end
+    [1.7, repolarizationLevel], // Trough of atrial repolarization
     [3.8, 0],
   ];
 }
@@ -48,8 +48,7 @@ function sampleAtrialWave(
 }
 
 export function samplePHeightMv(random: Random, pWaves: readonly PWave[]): number {
-  if (pWaves.some(({ polarity }) => polarity === 'inverted'))
-    return sampleRange(random, INVERTED_P_MV);
+  if (pWaves[0]?.polarity === 'inverted') return sampleRange(random, INVERTED_P_MV);
   const areAllConducted = pWaves.every(({ conduction }) => conduction === 'conducted');
   return sampleQuantiles(random, areAllConducted ? UPRIGHT_P_MV : NONCONDUCTED_P_MV);
 }
@@ -69,8 +68,8 @@ export function sampleFlutterCurve(random: Random, flutterWaves: readonly WaveSp
   const peakToPeakMv = sampleRange(random, FLUTTER_PEAK_TO_PEAK_MV);
   const shape: WaveShape = [
     [0.27, sampleUniform(random, -0.2, -0.04)],
-    [0.5, -0.56],
-    [sampleUniform(random, 0.74, 0.82), 0.44],
+    [0.5, -0.56], // Tip
+    [sampleUniform(random, 0.74, 0.82), 0.44], // Crest
     [1, sampleUniform(random, 0.2, 0.3)],
   ];
   return joinCurves(

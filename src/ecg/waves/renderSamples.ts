@@ -35,10 +35,7 @@ export function renderSamples(layout: RhythmLayout, context: LayoutContext): Flo
     ? [sampleFlatLineCurve(context)]
     : sampleCurves(layout, context, pHeightMv);
   for (const curve of curves) addCurve(samples, curve);
-  addMuscleNoise(
-    samples,
-    random,
-    isFlatLine ? FLAT_LINE_NOISE_LIMIT_MV : NOISE_LIMIT_FRACTION_OF_P * Math.abs(pHeightMv),
-  );
+  const noiseLimitMv = NOISE_LIMIT_FRACTION_OF_P * Math.abs(pHeightMv);
+  addMuscleNoise(samples, random, isFlatLine ? FLAT_LINE_NOISE_LIMIT_MV : noiseLimitMv);
   return scaleToTraceLimits(samples);
 }

@@ -37,14 +37,14 @@ export function sampleRepolarization(
   const stMv = jMv + tMv * sampleUniform(random, 0, 0.22);
   const uMv = sampleUniform(random, 0, MAX_U_MV);
   return [
-    [peak - rise, stMv],
+    [peak - rise, stMv], // ST end
     [peak - 0.52 * rise, stMv + (tMv - stMv) * sampleUniform(random, 0.32, 0.46)],
     [peak - 0.18 * rise, tMv * sampleUniform(random, 0.87, 0.92)],
-    [peak, tMv],
+    [peak, tMv], // T peak
     [peak + 0.62 * fall, tMv * sampleUniform(random, 0.32, 0.48)],
-    [1, tMv * sampleUniform(random, 0.02, 0.1)],
+    [1, tMv * sampleUniform(random, 0.02, 0.1)], // T end
     [1.14, uMv * 0.7],
-    [1.4, uMv],
+    [1.4, uMv], // U peak
     [2.4, 0],
   ];
 }
