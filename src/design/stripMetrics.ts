@@ -9,7 +9,7 @@ export const STRIP_SIZE = {
   heroLine: 1.8,
   markLine: 1.5,
   markDash: 4,
-  markCircleRadius: 20,
+  minCircleRadius: 20,
   bracketHeight: 7,
   timeTickWidth: 2,
   timeTickHeight: 15,
@@ -20,7 +20,7 @@ export const STRIP_SIZE = {
   legendFont: 10,
   labelFont: 12,
   caliperHandle: 20,
-  /** From the paper's bottom edge to the handles' centers, so that a low touch misses the overview. */
+  /** Above the paper's bottom edge, far enough that a low touch misses the overview. */
   caliperBarOffset: 20,
   /** Handles spread to this distance on a short span, so that each has its own touch target. */
   caliperMinBar: 68,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FINDING_KINDS } from '@/ecg/findings/findingKinds';
 import { markStrip } from '@/ecg/findings/markStrip';

@@ -33,7 +33,7 @@ function getCaptionAnchor(atMs: number, signal: Signal, geometry: PaperGeometry)
 function getCircleRect(atMs: number, signal: Signal, geometry: PaperGeometry): SkRect {
   const samples = sliceSamples(signal, atMs - P_WAVE_HALF_WIDTH_MS, atMs + P_WAVE_HALF_WIDTH_MS);
   const medianMv = samples.slice().sort()[Math.floor(samples.length / 2)] ?? 0;
-  const radius = STRIP_SIZE.markCircleRadius;
+  const radius = Math.max(2 * P_WAVE_HALF_WIDTH_MS * geometry.ptPerMs, STRIP_SIZE.minCircleRadius);
   // Raised, to hold the wave's caption too.
   const centerY = projectVoltage(geometry, medianMv) - SPACE.sm;
   return {

@@ -5,6 +5,7 @@ export type WebSkia =
   | { readonly status: 'loading' | 'failed' }
   | { readonly status: 'ready'; readonly skia: typeof Skia };
 
+let loadPromise: Promise<WebSkia> | undefined;
 let loadResult: WebSkia = { status: 'loading' };
 
 /** Skia binds CanvasKit when it is imported, so the import has to follow the wasm. */
@@ -20,11 +21,16 @@ async function loadSkia(): Promise<WebSkia> {
   return loadResult;
 }
 
+function loadSkiaOnce(): Promise<WebSkia> {
+  loadPromise ??= loadSkia();
+  return loadPromise;
+}
+
 /** Web only. Starts the load on first use; once it has finished, returns Skia on the first render. */
 export function useWebSkia(): WebSkia {
   const [webSkia, setWebSkia] = useState(loadResult);
   useEffect(() => {
-    if (webSkia.status === 'loading') void loadSkia().then(setWebSkia);
+    if (webSkia.status === 'loading') void loadSkiaOnce().then(setWebSkia);
   }, [webSkia]);
   return webSkia;
 }
