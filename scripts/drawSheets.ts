@@ -21,7 +21,7 @@ interface SheetCell {
 }
 
 const STRIPS_PER_RHYTHM = 21;
-const OVERVIEW_SEED = 1;
+const OVERVIEW_SEED = 14;
 const OVERVIEW_PATH = 'docs/images/rhythms.png';
 const FONT_PATH = require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
 const COLUMN_COUNT = 3;
