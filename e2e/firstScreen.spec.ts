@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { SCHEME_COLORS } from '@/design/colors';
 
-import { measureFirstScreenBytes } from './support/firstScreenSize';
+import { MAX_FIRST_SCREEN_BYTES, measureFirstScreenBytes } from './support/firstScreenSize';
 import { test } from './support/fixtures';
 import { getHeading, openApp, pressButton } from './support/userActions';
 
@@ -16,7 +16,7 @@ function omitScripts(page: Page) {
 }
 
 test('the first screen shows without the wasm, in under 1.5 MB compressed', async ({ page }) => {
-  expect(await measureFirstScreenBytes(page)).toBeLessThan(1_500_000);
+  expect(await measureFirstScreenBytes(page)).toBeLessThan(MAX_FIRST_SCREEN_BYTES);
 });
 
 test.describe('before the bundle runs', () => {

@@ -4,6 +4,8 @@ import type { Page, Response } from '@playwright/test';
 
 import { getButton } from './userActions';
 
+export const MAX_FIRST_SCREEN_BYTES = 1_500_000;
+
 /**
  * The gzipped size of every file that a first visit loads before the wasm. The wasm's request is
  * never answered, so this times out if the first screen waits for it.
