@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 
 import type { SkCanvas, SkFont } from '@shopify/react-native-skia';
 import {
+  ClipOp,
   getSkiaExports,
   makeOffscreenSurface,
 } from '@shopify/react-native-skia/lib/commonjs/headless';
@@ -25,9 +26,14 @@ const OVERVIEW_SEED = 14;
 const OVERVIEW_PATH = 'docs/images/rhythms.png';
 const FONT_PATH = require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
 const COLUMN_COUNT = 3;
-const SIZE_PX = { paperWidth: 750, paperHeight: 200, gap: 20, captionRow: 32, font: 22 };
-const COLUMN_WIDTH_PX = SIZE_PX.paperWidth + SIZE_PX.gap;
-const ROW_HEIGHT_PX = SIZE_PX.captionRow + SIZE_PX.paperHeight + SIZE_PX.gap;
+/** Every six-second strip has the same paper. */
+const PAPER = createPaperGeometry(generateStrip('asystole', 0, 6), {
+  pixelRatio: 1,
+  availableWidth: 750,
+});
+const SIZE_PX = { gap: 20, captionRow: 32, font: 22 };
+const COLUMN_WIDTH_PX = PAPER.width + SIZE_PX.gap;
+const ROW_HEIGHT_PX = SIZE_PX.captionRow + PAPER.height + SIZE_PX.gap;
 const colors = SCHEME_COLORS.light;
 
 function drawCell(canvas: SkCanvas, font: SkFont, { caption, strip }: SheetCell): void {
@@ -37,11 +43,8 @@ function drawCell(canvas: SkCanvas, font: SkFont, { caption, strip }: SheetCell)
   canvas.drawText(caption, 0, SIZE_PX.font, paint, font);
   paint.dispose();
   canvas.translate(0, SIZE_PX.captionRow);
-  const geometry = createPaperGeometry(strip, {
-    pixelRatio: 1,
-    availableWidth: SIZE_PX.paperWidth,
-  });
-  drawPaper({ skia, canvas, fromX: 0, toX: geometry.width }, strip, geometry, colors);
+  canvas.clipRect(skia.XYWHRect(0, 0, PAPER.width, PAPER.height), ClipOp.Intersect, false);
+  drawPaper({ skia, canvas, fromX: 0, toX: PAPER.width }, strip, PAPER, colors);
 }
 
 function writeSheet(outputPath: string, font: SkFont, cells: readonly SheetCell[]): void {

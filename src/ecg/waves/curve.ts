@@ -32,12 +32,13 @@ export function addCurve(samples: Float32Array, curve: Curve): void {
   let start = curve[0];
   if (!start) return;
   let startTangent = 0;
+  let slope = getSlope(start, curve[1]);
   let index = Math.max(0, Math.ceil(start.timeMs / SAMPLE_PERIOD_MS));
   for (let knotIndex = 1; knotIndex < curve.length; knotIndex += 1) {
     const end = curve[knotIndex] as Knot;
     const widthMs = end.timeMs - start.timeMs;
-    const slope = getSlope(start, end);
-    const endTangent = getTangent(slope, getSlope(end, curve[knotIndex + 1]));
+    const nextSlope = getSlope(end, curve[knotIndex + 1]);
+    const endTangent = getTangent(slope, nextSlope);
     const quadratic = (3 * slope - 2 * startTangent - endTangent) / widthMs;
     const cubic = (startTangent + endTangent - 2 * slope) / (widthMs * widthMs);
     for (; index < samples.length && index * SAMPLE_PERIOD_MS < end.timeMs; index += 1) {
@@ -45,6 +46,7 @@ export function addCurve(samples: Float32Array, curve: Curve): void {
       (samples[index] as number) += start.mv + ms * (startTangent + ms * (quadratic + ms * cubic));
     }
     start = end;
+    slope = nextSlope;
     startTangent = endTangent;
   }
 }

@@ -19,6 +19,8 @@ const NOISE_BANDS = [
   { spacingMs: 22, gain: 0.065 },
 ];
 const ENVELOPE_GAIN: Range = [0.45, 1.2];
+/** A smaller band is lost in the baseline's own ripple, and would only cost time. */
+const MIN_VISIBLE_BAND_MV = 0.012;
 /** Any second of the strip contains a whole block. */
 const BLOCK_SAMPLE_COUNT = SAMPLE_RATE_HZ / 2;
 
@@ -54,7 +56,9 @@ export function renderFibrillation(
     addCurve(samples, sampleOscillation(random, wavefrontHz, peakToPeakMv * gain, durationMs));
   }
   for (const { spacingMs, gain } of NOISE_BANDS) {
-    addCurve(samples, sampleNoiseCurve(random, spacingMs, peakToPeakMv * gain, durationMs));
+    const limitMv = peakToPeakMv * gain;
+    if (limitMv < MIN_VISIBLE_BAND_MV) continue;
+    addCurve(samples, sampleNoiseCurve(random, spacingMs, limitMv, durationMs));
   }
   applyEnvelope(samples, random, minPeakToPeakMv);
   return samples;
