@@ -1,0 +1,76 @@
+import { getScore } from '@/quiz/score';
+import { selectOpenSession } from '@/state/selectors';
+import { createManualClock } from '@test/standIns/manualClock';
+import { createMemoryStorage } from '@test/standIns/memoryStorage';
+import { launchStore } from '@test/standIns/storeDriver';
+
+// Version 1.0.0's web build saved these keys. Never regenerate them: add a fixture for a new format.
+import decodedFixture from './fixtures/history-v1.decoded.json';
+import savedFixture from './fixtures/history-v1.saved.json';
+
+function launchWithFixture() {
+  return launchStore({
+    storage: createMemoryStorage(new Map(Object.entries(savedFixture.items))),
+    clock: createManualClock(savedFixture.savedAtMs),
+  });
+}
+
+describe('a history saved by version 1.0.0', () => {
+  test('loads as writable', async () => {
+    const { getState } = await launchWithFixture();
+
+    expect(getState().saveStatus).toBe('ok');
+  });
+
+  test('has every session with the score that was played', async () => {
+    const { getState } = await launchWithFixture();
+
+    const results = getState()
+      .history.flat()
+      .map(({ mode, state, attempts }) => [
+        mode,
+        state,
+        getScore(attempts).correctCount,
+        attempts.length,
+      ]);
+
+    expect(results).toEqual([
+      ['rhythm', 'completed', 7, 10],
+      ['rhythm', 'abandoned', 1, 1],
+      ['rhythm', 'completed', 0, 10],
+      ['speed', 'timedOut', 3, 4],
+      ['rate', 'completed', 4, 5],
+      ['rate', 'abandoned', 1, 2],
+      ['abg', 'abandoned', 2, 3],
+      ['mock', 'completed', 2, 20],
+      ['daily', 'completed', 4, 5],
+      ['weak', 'abandoned', 1, 2],
+      ['review', 'abandoned', 2, 3],
+      ['mock', 'inProgress', 0, 0],
+    ]);
+  });
+
+  test('keeps every field that version 1.0.0 decoded', async () => {
+    const { profile, badges, history } = (await launchWithFixture()).getState();
+
+    expect({ profile, badges, sessions: history.flat() }).toMatchObject(decodedFixture);
+  });
+
+  test('has 31 of its 34 misses open, with two resolved and one deleted', async () => {
+    const { getState } = await launchWithFixture();
+
+    expect(getState().progress).toMatchObject({ openMissCount: 31, resolvedMissCount: 2 });
+  });
+
+  test('resumes its open Mock Exam and marks the saved drafts', async () => {
+    const driver = await launchWithFixture();
+    const exam = selectOpenSession(driver.getState(), 'mock');
+
+    driver.answerQuestions(exam.id, [true]);
+    driver.endSession(exam.id);
+
+    const { attempts } = driver.getSession(exam.id);
+    const answered = attempts.filter(({ chosen }) => chosen !== null);
+    expect(answered.map(({ isCorrect }) => isCorrect)).toEqual([true, false, true, true, true]);
+  });
+});
