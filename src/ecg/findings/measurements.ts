@@ -87,7 +87,7 @@ export function countFlutterWavesPerBeat(strip: Strip): number {
   return Math.round((strip.atrialRateBpm ?? 0) / strip.rateBpm);
 }
 
-export interface BeatGroup {
+interface BeatGroup {
   readonly prsMs: readonly number[];
   readonly blockedPWave: PWave;
 }

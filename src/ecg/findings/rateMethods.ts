@@ -9,13 +9,13 @@ import type { Strip } from '@/ecg/strip';
 
 import { findMinimum, getLengthMs, getRrIntervals, type Interval } from './measurements';
 
-export interface LargeBoxCount extends Interval {
+interface LargeBoxCount extends Interval {
   /** To the nearest small box, which adds 0.2. */
   readonly largeBoxCount: number;
   readonly rateBpm: number;
 }
 
-export interface SixSecondCount {
+interface SixSecondCount {
   readonly peaksMs: readonly number[];
   readonly rateBpm: number;
 }

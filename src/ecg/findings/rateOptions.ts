@@ -2,12 +2,15 @@ import type { Strip } from '@/ecg/strip';
 import { createRandom } from '@/random/mulberry32';
 import { sampleInteger } from '@/random/sampling';
 
+import { countSixSeconds } from './rateMethods';
+
 const MIN_OPTION_BPM = 20;
 const MAX_OPTION_BPM = 300;
 const ROUNDING_BPM = 5;
 /** Options are far enough apart that either counting method lands nearest the right one. */
 const MIN_SPACING_BPM = 30;
 const SPACING_FRACTION = 0.3;
+const COUNT_ERROR_FACTOR = 3;
 const NUMERIC_OPTION_COUNT = 3;
 const DECOY_RANGE_BPM = [40, 180] as const;
 
@@ -22,7 +25,10 @@ function roundRate(rateBpm: number): number {
 export function createRateOptions(strip: Strip): { options: string[]; correctIndex: number } {
   const random = createRandom(strip.seed);
   const centerBpm = roundRate(strip.rateBpm || sampleInteger(random, ...DECOY_RANGE_BPM));
-  const spacingBpm = Math.max(MIN_SPACING_BPM, roundRate(centerBpm * SPACING_FRACTION));
+  const countErrorBpm = Math.abs(countSixSeconds(strip).rateBpm - strip.rateBpm);
+  const spacingBpm = roundRate(
+    Math.max(MIN_SPACING_BPM, centerBpm * SPACING_FRACTION, countErrorBpm * COUNT_ERROR_FACTOR),
+  );
   const candidatesBpm = [-2, -1, 0, 1, 2]
     .map((offset) => centerBpm + offset * spacingBpm)
     .filter((rateBpm) => rateBpm >= MIN_OPTION_BPM && rateBpm <= MAX_OPTION_BPM);

@@ -10,7 +10,7 @@ import { classifyRate } from './readRate';
 /** How far a careful count of the rate can be out. */
 const RATE_ERROR_FACTORS = [0.9, 1.1];
 
-export interface RuleOut {
+interface RuleOut {
   readonly kind: FindingKind;
   /** What the textbook requires of the chosen rhythm. */
   readonly heading: string;
