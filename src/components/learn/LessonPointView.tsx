@@ -5,6 +5,7 @@ import { ChipGroup } from '@/components/controls/ChipGroup';
 import { FigureText } from '@/components/controls/FigureText';
 import { Panel } from '@/components/controls/Panel';
 import { Typography } from '@/components/controls/Typography';
+import { useIsLandscapePhone } from '@/components/shell/contentLayout';
 import { FullBleed } from '@/components/shell/FullBleed';
 import { StripViewer } from '@/components/strip/StripViewer';
 import { LEARN_TEXT } from '@/constants/learnText';
@@ -26,6 +27,8 @@ export function LessonPointView({
   onSelectPoint,
 }: LessonPointViewProps): ReactElement {
   const markup = useMemo(() => point.mark(strip), [point, strip]);
+  const isSideBySide = useIsLandscapePhone();
+  const viewer = <StripViewer strip={strip} markup={markup} hasCalipers={point.hasCalipers} />;
   return (
     <View style={styles.view}>
       <ChipGroup
@@ -34,19 +37,25 @@ export function LessonPointView({
         selectedValue={point}
         onSelect={onSelectPoint}
       />
-      <FullBleed>
-        <StripViewer strip={strip} markup={markup} hasCalipers={point.hasCalipers} />
-      </FullBleed>
-      <Panel aria-live="polite">
-        <Typography variant="heading" headingLevel={2}>
-          {point.heading}
-        </Typography>
-        <FigureText>{point.explain(strip)}</FigureText>
-      </Panel>
+      <View style={isSideBySide ? styles.row : styles.view}>
+        {isSideBySide ? (
+          <View style={styles.column}>{viewer}</View>
+        ) : (
+          <FullBleed>{viewer}</FullBleed>
+        )}
+        <Panel aria-live="polite" style={isSideBySide && styles.column}>
+          <Typography variant="heading" headingLevel={2}>
+            {point.heading}
+          </Typography>
+          <FigureText>{point.explain(strip)}</FigureText>
+        </Panel>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   view: { gap: SPACE.sm },
+  row: { flexDirection: 'row', gap: SPACE.md },
+  column: { flex: 1 },
 });
