@@ -1,4 +1,5 @@
 import type { Strip } from '@/ecg/strip';
+import { getVoltageRange } from '@/ecg/waves/voltageRange';
 
 export type Signal = Pick<Strip, 'samples' | 'sampleRateHz'>;
 
@@ -36,11 +37,6 @@ export function sliceSamples(
 }
 
 export function findVoltageRange(signal: Signal, fromMs = 0, toMs = Infinity): VoltageRange {
-  let minMv = Infinity;
-  let maxMv = -Infinity;
-  for (const voltageMv of sliceSamples(signal, fromMs, toMs)) {
-    if (voltageMv < minMv) minMv = voltageMv;
-    if (voltageMv > maxMv) maxMv = voltageMv;
-  }
+  const [minMv, maxMv] = getVoltageRange(sliceSamples(signal, fromMs, toMs));
   return { minMv, maxMv };
 }
