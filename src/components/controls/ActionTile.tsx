@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE, SPACE } from '@/design/metrics';
@@ -15,6 +15,7 @@ export interface ActionTileProps {
   readonly detail: string;
   readonly isDone?: boolean;
   readonly isDisabled?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
   readonly onPress: () => void;
 }
 
@@ -24,6 +25,7 @@ export function ActionTile({
   detail,
   isDone,
   isDisabled,
+  style,
   onPress,
 }: ActionTileProps): ReactElement {
   const colors = useColors();
@@ -37,6 +39,7 @@ export function ActionTile({
         isDisabled
           ? [styles.disabled, { borderColor: colors.muted }]
           : { backgroundColor: colors.tile },
+        style,
       ]}
     >
       <View style={styles.icons}>
@@ -55,7 +58,6 @@ export function ActionTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
     justifyContent: 'flex-start',
     paddingVertical: SPACE.lg - SPACE.xxs,
     paddingHorizontal: SPACE.lg,

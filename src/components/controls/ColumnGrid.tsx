@@ -32,6 +32,6 @@ export function ColumnGrid({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexGrow: 1 },
+  row: { flexDirection: 'row' },
   cell: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionTile, type ActionTileProps } from '@/components/controls/ActionTile';
 import { MODE_ICONS, MODE_NAMES } from '@/constants/modeText';
@@ -9,5 +10,16 @@ interface ModeTileProps extends Omit<ActionTileProps, 'icon' | 'title'> {
 }
 
 export function ModeTile({ mode, ...tileProps }: ModeTileProps): ReactElement {
-  return <ActionTile icon={MODE_ICONS[mode]} title={MODE_NAMES[mode]} {...tileProps} />;
+  return (
+    <ActionTile
+      icon={MODE_ICONS[mode]}
+      title={MODE_NAMES[mode]}
+      style={styles.tile}
+      {...tileProps}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1 },
+});

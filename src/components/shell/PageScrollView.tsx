@@ -56,5 +56,5 @@ export function PageScrollView({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.md },
+  content: { flexGrow: 1, gap: SPACE.md },
 });
