@@ -1,0 +1,151 @@
+import { screen, userEvent, within } from '@testing-library/react-native';
+
+import { RangeGauge } from '@/components/abg/RangeGauge';
+import { createSuppliedQuestionSource } from '@test/standIns/questionSources';
+import { launchApp } from '@test/support/launchApp';
+import { getFigure } from '@test/support/screenQueries';
+import { pressButton, pressControl } from '@test/support/userActions';
+
+const ACCEPTANCE_CASE = {
+  pH: 7.3,
+  paco2: 55,
+  hco3: 24,
+  pao2: 68,
+  primary: 'respiratoryAcidosis',
+  compensation: 'none',
+};
+
+async function startAbgQuiz() {
+  const abgCases = Array(10).fill(ACCEPTANCE_CASE);
+  const app = await launchApp({ questionSource: createSuppliedQuestionSource({ abgCases }) });
+  await pressButton(/^ABG Quiz/);
+  return app;
+}
+
+async function answerLevelSteps() {
+  await pressButton('Acidosis');
+  await pressButton('High, pushes towards acid');
+  await pressButton('Normal');
+}
+
+async function answerCase(compensation = 'None') {
+  await answerLevelSteps();
+  await pressControl('radio', 'Respiratory acidosis');
+  await pressButton(compensation);
+}
+
+function getStepState() {
+  return {
+    prompt: screen.getByRole('heading', { name: /^What/ }).props.children,
+    lockedCount: screen.queryAllByLabelText(/, locked$/).length,
+    gaugeCount: screen.UNSAFE_queryAllByType(RangeGauge).length,
+  };
+}
+
+test('Acceptance check 8: ABG step gating', async () => {
+  await startAbgQuiz();
+  for (const value of ['7.30', '55', '24']) expect(screen.getByText(value)).toBeVisible();
+  expect(getStepState()).toEqual({ prompt: 'What is the pH?', lockedCount: 3, gaugeCount: 0 });
+
+  await pressButton('Acidosis');
+  expect(getStepState()).toEqual({ prompt: 'What is the PaCO₂?', lockedCount: 2, gaugeCount: 1 });
+
+  await pressButton('High, pushes towards acid');
+  expect(getStepState()).toEqual({ prompt: 'What is the HCO₃⁻?', lockedCount: 1, gaugeCount: 2 });
+
+  await pressButton('Normal');
+  await pressControl('radio', 'Respiratory acidosis');
+  await pressButton('None');
+  expect(screen.getByText('Correct at every step')).toBeVisible();
+  expect(
+    screen.getByRole('heading', { name: 'Respiratory acidosis, uncompensated' }),
+  ).toBeVisible();
+});
+
+describe('an ABG case', () => {
+  test('gives the reason for a wrong step, then continues', async () => {
+    await startAbgQuiz();
+
+    await pressButton('Alkalosis');
+
+    expect(screen.getByText('Answer: Acidosis')).toBeVisible();
+    expect(screen.getByText(/^The pH of 7.30 is below the normal 7.35 to 7.45/)).toBeVisible();
+    expect(getStepState().prompt).toBe('What is the PaCO₂?');
+  });
+
+  test('takes a double tap as one answer', async () => {
+    const app = await startAbgQuiz();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Normal' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Normal' }));
+
+    expect((await app.readSession()).stepChoices).toHaveLength(1);
+  });
+
+  test('asks for the disorder before its compensation', async () => {
+    await startAbgQuiz();
+
+    await answerLevelSteps();
+
+    expect(screen.getByRole('button', { name: 'Partial' })).toBeDisabled();
+  });
+
+  test('resumes on the same step after a relaunch', async () => {
+    const app = await startAbgQuiz();
+    await pressButton('Acidosis');
+
+    await app.relaunch({ url: app.getPathname() });
+
+    expect(getStepState().prompt).toBe('What is the PaCO₂?');
+  });
+
+  test('opens the method from its Learn button', async () => {
+    await startAbgQuiz();
+
+    await pressButton('Learn');
+
+    expect(screen.getByText('Normal 35 to 45 mmHg')).toBeVisible();
+  });
+});
+
+describe('the ABG summary', () => {
+  test('follows the tenth case, with scores by step and by disorder', async () => {
+    await startAbgQuiz();
+    for (let caseIndex = 0; caseIndex < 9; caseIndex += 1) {
+      await answerCase();
+      await pressButton('Next case');
+    }
+    await answerCase('Full');
+
+    await pressButton('See results');
+
+    const getScoreRow = (name) => within(screen.UNSAFE_getByProps({ name }));
+    expect(getFigure('Correct')).toBe('9/10');
+    expect(getScoreRow('pH').getByText('10 of 10')).toBeVisible();
+    expect(getScoreRow('Disorder and compensation').getByText('9 of 10')).toBeVisible();
+    expect(getScoreRow('Respiratory acidosis').getByText('9 of 10')).toBeVisible();
+  });
+
+  test('reopens a case with its answers', async () => {
+    await startAbgQuiz();
+    await answerCase('Partial');
+    await pressButton('Quit');
+
+    await pressButton(/^1\. Respiratory acidosis/);
+
+    expect(screen.getByText('Wrong at 1 of 4 steps')).toBeVisible();
+    expect(screen.getByText('Respiratory acidosis, partially compensated')).toBeVisible();
+  });
+});
+
+test('the ABG method page works through a new example on request', async () => {
+  await launchApp({ url: '/abg-method' });
+  const getExample = () => screen.UNSAFE_getAllByType(RangeGauge).map(({ props }) => props.value);
+  const firstExample = getExample();
+
+  await pressButton('New example');
+
+  const [, paco2] = getExample();
+  expect(getExample()).not.toEqual(firstExample);
+  expect(screen.getByText(new RegExp(`^The PaCO₂ of ${paco2} is`))).toBeVisible();
+});

@@ -1,0 +1,14 @@
+import { launchStore, type StoreDriver } from '@test/standIns/storeDriver';
+
+import { launchApp } from './launchApp';
+
+/** Launches the app at `url` on the history that `playSessions` saves. */
+export async function launchAfterSessions(
+  url: string,
+  playSessions: (driver: StoreDriver) => void,
+) {
+  const driver = await launchStore();
+  playSessions(driver);
+  await driver.getState().flushWrites();
+  return launchApp({ ...driver.dependencies, url });
+}
