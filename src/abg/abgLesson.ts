@@ -61,5 +61,5 @@ export const LESSON_CAVEATS: readonly string[] = [
   'When PaCO₂ and HCO₃⁻ push the pH the same way (one high, the other low), the disorder is mixed. The quiz leaves mixed and normal gases out.',
   'Strictly, a low pH is acidaemia and a high pH is alkalaemia. Acidosis and alkalosis are the processes behind them.',
   'PaO₂ describes oxygenation. It plays no part in naming the disorder.',
-  'Normal ranges vary a little between courses and laboratories. A PaCO₂ of 35–45 mmHg is 4.7–6.0 kPa.',
+  'Normal ranges vary a little between courses and laboratories. A PaCO₂ of 35 to 45 mmHg is 4.7 to 6.0 kPa.',
 ];

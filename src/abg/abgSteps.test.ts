@@ -35,7 +35,7 @@ describe('createAbgSteps', () => {
 
   test('explains that a value on a limit is normal', () => {
     expect(createAbgSteps({ pH: 7.45, paco2: 28, hco3: 19 })[0].reason).toContain(
-      'The pH of 7.45 is within the normal 7.35–7.45, which includes its limits.',
+      'The pH of 7.45 is within the normal 7.35 to 7.45, which includes its limits.',
     );
   });
 

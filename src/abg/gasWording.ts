@@ -42,5 +42,5 @@ export function formatAnalyteValue(analyte: Analyte, value: number): string {
 
 export function formatNormalRange(analyte: Analyte): string {
   const { min, max } = NORMAL_RANGES[analyte];
-  return `${formatAnalyteValue(analyte, min)}–${formatAnalyteValue(analyte, max)}`;
+  return `${formatAnalyteValue(analyte, min)} to ${formatAnalyteValue(analyte, max)}`;
 }

@@ -1,19 +1,15 @@
-const LOCALE = 'en-GB';
+// Each toLocaleDateString call constructs a formatter, which is too slow for the rows of a list.
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 /** In the device's time zone, such as "8 Jan 2027". */
 export function formatDate(timestampMs: number): string {
-  return new Date(timestampMs).toLocaleDateString(LOCALE, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
+  const date = new Date(timestampMs);
+  return `${date.getDate()} ${MONTH_NAMES[date.getMonth()]} ${date.getFullYear()}`;
 }
 
-/** In the device's time zone, such as "8 Jan 2027, 15:53". */
+/** In the device's time zone, such as "8 Jan 2027, 09:05". */
 export function formatDateTime(timestampMs: number): string {
-  const time = new Date(timestampMs).toLocaleTimeString(LOCALE, {
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-  return `${formatDate(timestampMs)}, ${time}`;
+  const date = new Date(timestampMs);
+  const time = [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, '0'));
+  return `${formatDate(timestampMs)}, ${time.join(':')}`;
 }

@@ -25,9 +25,10 @@ export const MISS_TEXT = {
     `${openCount} to retry · ${resolvedCount} resolved`,
   formatRetryInBatches: (batchSize: number): string => `Retry all, ${batchSize} at a time`,
   formatFilterOption: (name: string, missCount: number): string => `${name} (${missCount})`,
-  formatDetail: ({ chosen, createdAtMs }: StripAttempt): string => {
+  formatDetail: ({ chosen, missState, createdAtMs }: StripAttempt): string => {
+    const prefix = missState === 'resolved' ? 'You first chose' : 'You chose';
     const answer = chosen
-      ? `You chose ${getRhythm(chosen).nameInSentence}`
+      ? `${prefix} ${getRhythm(chosen).nameInSentence}`
       : 'Left blank in a Mock Exam';
     return `${answer}\n${formatDateTime(createdAtMs)}`;
   },

@@ -1,4 +1,4 @@
-export const SETTINGS_TEXT = {
+export const SETTINGS_TAB_TEXT = {
   overline: 'No account · works offline',
   title: 'Settings',
   stripLength: {

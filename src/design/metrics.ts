@@ -17,6 +17,7 @@ export const SIZE = {
   termColumn: 60,
   percentColumn: 40,
   panelMinWidth: 264,
+  listDrawDistance: 200,
   tabBar: 62,
   tabBarMaxWidth: 460,
   shortWindowHeight: 480,

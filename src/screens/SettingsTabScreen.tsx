@@ -7,21 +7,21 @@ import { RowPanel } from '@/components/controls/RowPanel';
 import { PreferencesPanel } from '@/components/settings/PreferencesPanel';
 import { ResetButton } from '@/components/settings/ResetButton';
 import { TabPage } from '@/components/shell/TabPage';
-import { SETTINGS_TEXT } from '@/constants/settingsText';
+import { SETTINGS_TAB_TEXT } from '@/constants/settingsText';
 
 export function SettingsTabScreen(): ReactElement {
   return (
-    <TabPage overline={SETTINGS_TEXT.overline} title={SETTINGS_TEXT.title}>
+    <TabPage overline={SETTINGS_TAB_TEXT.overline} title={SETTINGS_TAB_TEXT.title}>
       <PreferencesPanel />
       <RowPanel>
         <NavigationRow
           leading={<Glyph name="school-outline" color="accent" />}
-          title={SETTINGS_TEXT.notice}
+          title={SETTINGS_TAB_TEXT.notice}
           onPress={() => router.navigate('/notice')}
         />
         <NavigationRow
           leading={<Glyph name="information-circle-outline" color="accent" />}
-          title={SETTINGS_TEXT.about}
+          title={SETTINGS_TAB_TEXT.about}
           onPress={() => router.navigate('/about')}
         />
       </RowPanel>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { Glyph } from '@/components/controls/Glyph';
@@ -19,7 +19,7 @@ interface MissRowProps {
   readonly rowCount: number;
 }
 
-export function MissRow({ miss, rowCount }: MissRowProps): ReactElement {
+export const MissRow = memo(function MissRow({ miss, rowCount }: MissRowProps): ReactElement {
   const startSession = useStartSession();
   const deleteMiss = useAppStore((state) => state.deleteMiss);
   const { attempt, sessionId, attemptIndex } = miss;
@@ -56,4 +56,4 @@ export function MissRow({ miss, rowCount }: MissRowProps): ReactElement {
       )}
     />
   );
-}
+});

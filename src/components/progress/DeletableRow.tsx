@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { NavigationRow } from '@/components/controls/NavigationRow';
 import { Panel } from '@/components/controls/Panel';
+import { useColumnCount } from '@/components/shell/contentLayout';
 import { useColors } from '@/design/colorScheme';
 import { SIZE, SPACE } from '@/design/metrics';
 
@@ -13,14 +14,17 @@ interface DeletableRowProps extends ComponentProps<typeof NavigationRow> {
 }
 
 export function DeletableRow({
+  leading,
   deleteLabel,
   onDelete,
   ...rowProps
 }: DeletableRowProps): ReactElement {
   const colors = useColors();
+  // At large text sizes the icon gives up its width, so that words stay whole.
+  const hasRoomForIcon = useColumnCount(SIZE.tileMinWidth, 2) === 2;
   return (
     <Panel style={styles.card}>
-      <NavigationRow {...rowProps} style={styles.row} />
+      <NavigationRow {...rowProps} leading={hasRoomForIcon && leading} style={styles.row} />
       <View style={[styles.action, { borderColor: colors.border }]}>
         <GlyphButton
           icon="trash-outline"

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '@/design/metrics';
+import { SIZE, SPACE } from '@/design/metrics';
 
 interface PagedListProps<Item> extends FlashListProps<Item> {
   readonly data: readonly Item[];
@@ -19,6 +19,7 @@ export function PagedList<Item>({ data, ...listProps }: PagedListProps<Item>): R
       {...listProps}
       data={pagedData}
       onEndReached={() => setItemLimit(pagedData.length + PAGE_SIZE)}
+      drawDistance={SIZE.listDrawDistance}
       onEndReachedThreshold={2}
       ItemSeparatorComponent={ItemSeparator}
       maintainVisibleContentPosition={{ disabled: true }}

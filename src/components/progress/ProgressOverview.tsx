@@ -4,11 +4,7 @@ import { HeroFigures } from '@/components/controls/HeroFigures';
 import { useStartSession } from '@/components/shell/useStartSession';
 import { PROGRESS_TEXT } from '@/constants/progressText';
 import type { LearnerRecord } from '@/progress/badges';
-import {
-  listConfusedPairs,
-  type ConfusedPair,
-  type ConfusionCounts,
-} from '@/progress/confusedPairs';
+import { listConfusedPairs } from '@/progress/confusedPairs';
 import { sumRhythmStats } from '@/progress/rhythmStats';
 import { getStudyStreak } from '@/progress/studyStreak';
 
@@ -19,12 +15,13 @@ interface ProgressOverviewProps {
   readonly record: LearnerRecord;
 }
 
-const MAX_PAIR_COUNT = 3;
+const MAX_PAIR_COUNT = 2;
 
 export function ProgressOverview({ record }: ProgressOverviewProps): ReactElement {
   const startSession = useStartSession();
   const { progress, profile, today } = record;
   const { correctCount, attemptCount } = sumRhythmStats(progress.rhythmStats);
+  const pairs = listConfusedPairs(progress.confusionCounts).slice(0, MAX_PAIR_COUNT);
   const figures = [
     {
       label: PROGRESS_TEXT.accuracy,
@@ -36,7 +33,7 @@ export function ProgressOverview({ record }: ProgressOverviewProps): ReactElemen
   return (
     <>
       <HeroFigures figures={figures} />
-      {listPairsToDrill(progress.confusionCounts).map((pair) => (
+      {pairs.map((pair) => (
         <ConfusedPairCard
           key={pair.rhythmIds.join()}
           pair={pair}
@@ -46,11 +43,4 @@ export function ProgressOverview({ record }: ProgressOverviewProps): ReactElemen
       <RhythmAccuracyPanel stats={progress.rhythmStats} />
     </>
   );
-}
-
-/** After the first, a pair that was confused only once is not worth a card. */
-function listPairsToDrill(counts: ConfusionCounts): ConfusedPair[] {
-  return listConfusedPairs(counts)
-    .slice(0, MAX_PAIR_COUNT)
-    .filter(({ count }, index) => index === 0 || count > 1);
 }

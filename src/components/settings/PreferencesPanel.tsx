@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowPanel } from '@/components/controls/RowPanel';
 import { SwitchRow } from '@/components/controls/SwitchRow';
-import { SETTINGS_TEXT } from '@/constants/settingsText';
+import { SETTINGS_TAB_TEXT } from '@/constants/settingsText';
 import { SPACE } from '@/design/metrics';
 import { STRIP_DURATIONS_S } from '@/ecg/strip';
 import { THEME_SETTINGS } from '@/progress/profile';
@@ -13,11 +13,11 @@ import { ChoiceRow } from './ChoiceRow';
 
 const STRIP_LENGTH_OPTIONS = STRIP_DURATIONS_S.map((value) => ({
   value,
-  label: SETTINGS_TEXT.formatStripLength(value),
+  label: SETTINGS_TAB_TEXT.formatStripLength(value),
 }));
 const THEME_OPTIONS = THEME_SETTINGS.map((value) => ({
   value,
-  label: SETTINGS_TEXT.themeNames[value],
+  label: SETTINGS_TAB_TEXT.themeNames[value],
 }));
 
 export function PreferencesPanel(): ReactElement {
@@ -26,20 +26,20 @@ export function PreferencesPanel(): ReactElement {
   return (
     <RowPanel>
       <ChoiceRow
-        {...SETTINGS_TEXT.stripLength}
+        {...SETTINGS_TAB_TEXT.stripLength}
         options={STRIP_LENGTH_OPTIONS}
         selectedValue={profile.stripDurationS}
         onSelect={(stripDurationS) => updateSettings({ stripDurationS })}
       />
       <ChoiceRow
-        {...SETTINGS_TEXT.theme}
+        {...SETTINGS_TAB_TEXT.theme}
         options={THEME_OPTIONS}
         selectedValue={profile.theme}
         onSelect={(theme) => updateSettings({ theme })}
       />
       <View style={styles.switchRow}>
         <SwitchRow
-          {...SETTINGS_TEXT.vibration}
+          {...SETTINGS_TAB_TEXT.vibration}
           isOn={profile.isVibrationOn}
           onChange={(isVibrationOn) => updateSettings({ isVibrationOn })}
         />

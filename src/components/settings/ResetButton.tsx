@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '@/components/controls/ConfirmDialog';
 import { PillButton } from '@/components/controls/PillButton';
 import { Verdict } from '@/components/controls/Verdict';
-import { SETTINGS_TEXT } from '@/constants/settingsText';
+import { SETTINGS_TAB_TEXT } from '@/constants/settingsText';
 import { SIZE } from '@/design/metrics';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -24,17 +24,17 @@ export function ResetButton(): ReactElement {
     <>
       {phase === 'done' && (
         <View style={styles.confirmation}>
-          <Verdict isCorrect text={SETTINGS_TEXT.resetDone} />
+          <Verdict isCorrect text={SETTINGS_TAB_TEXT.resetDone} />
         </View>
       )}
       <PillButton
         tone="outline"
         icon="trash-outline"
-        label={SETTINGS_TEXT.reset}
+        label={SETTINGS_TAB_TEXT.reset}
         onPress={() => setPhase('confirming')}
       />
       <ConfirmDialog
-        {...SETTINGS_TEXT.resetDialog}
+        {...SETTINGS_TAB_TEXT.resetDialog}
         isOpen={phase === 'confirming'}
         onConfirm={confirmReset}
         onCancel={() => setPhase('idle')}

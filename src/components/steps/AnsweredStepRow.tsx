@@ -23,7 +23,7 @@ export function AnsweredStepRow({
     <View style={styles.row}>
       <VerdictGlyph isCorrect={isCorrect} />
       <View style={styles.body}>
-        <View style={styles.row}>
+        <View style={styles.summary}>
           <View style={styles.choice}>
             <Typography variant="bodyStrong">{step.title}</Typography>
             <FigureText variant="caption" color="muted">
@@ -50,8 +50,11 @@ export function AnsweredStepRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
   body: { flex: 1, gap: SPACE.xxs },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   choice: {
-    flex: 1,
+    // At large text sizes the verdict no longer fits beside this, and wraps below it.
+    flexBasis: '65%',
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
