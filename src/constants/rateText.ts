@@ -26,6 +26,7 @@ export const RATE_TEXT = {
     negative: 'A rate cannot be negative.',
     tooHigh: `That is too high. Enter a rate up to ${MAX_RATE_BPM}.`,
   },
+  finish: 'Finish drill',
   working: 'The working',
   noComplexes: 'There are no complexes to count.',
   formatVerdict: (isCorrect: boolean, enteredBpm: number): string =>

@@ -1,5 +1,3 @@
-import type { Score } from '@/quiz/score';
-
 export const SUMMARY_TEXT = {
   titles: {
     inProgress: 'In progress',
@@ -26,7 +24,8 @@ export const SUMMARY_TEXT = {
   dailyDoneMessage: 'Today’s five are done. A new set arrives at midnight.',
   noAnswersTitle: 'No answers',
   noAnswersMessage: 'This round was not saved. Go again when you are ready.',
-  formatScore: ({ correctCount, attemptCount }: Score): string =>
-    `${correctCount} of ${attemptCount}`,
+  stageComplete: 'This stage is complete.',
+  formatUnmastered: (rhythmNames: readonly string[]): string =>
+    `Still to master: ${rhythmNames.join(', ')}.`,
   formatAnswerTitle: (answerNumber: number): string => `Answer ${answerNumber}`,
 } as const;

@@ -1,4 +1,5 @@
 import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
+import { MODES } from '@/quiz/modes';
 import { getGroupRhythmIds } from '@/quiz/pickRhythms';
 import { RATE_METHODS, type RateMethod } from '@/quiz/question';
 
@@ -7,7 +8,7 @@ import type { Profile } from './profile';
 import type { Progress } from './progress';
 
 /** The practice of Basics: this many correct rates by each method. */
-export const BASICS_RATE_TARGET = 3;
+export const BASICS_RATE_TARGET = MODES.rate.attemptsToComplete;
 
 export type StageId = 'basics' | RhythmGroup;
 

@@ -12,3 +12,5 @@ export const BASICS_TOPIC_IDS = [
 export type BasicsTopicId = (typeof BASICS_TOPIC_IDS)[number];
 
 export type LessonId = BasicsTopicId | RhythmId;
+
+export const RATE_LESSON_IDS = { largeBoxes: 'largeBoxRate', sixSecond: 'sixSecondRate' } as const;

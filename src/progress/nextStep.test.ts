@@ -9,7 +9,7 @@ import { addResult } from './rhythmStats';
 
 const TODAY = '2027-01-07';
 const SINUS_IDS = ['normalSinus', 'sinusBradycardia', 'sinusTachycardia'];
-const PRACTICED_RATES = { correctRateCounts: { largeBoxes: 3, sixSecond: 3 } };
+const PRACTICED_RATES = { correctRateCounts: { largeBoxes: 5, sixSecond: 5 } };
 
 function createRecord({ masteredIds = [], weakIds = [], progress = {}, profile = {} } = {}) {
   const rhythmStats = { ...EMPTY_PROGRESS.rhythmStats };
@@ -48,7 +48,7 @@ test('a beginner starts with the first lesson', () => {
 test('the Basics lessons lead to the rate method that lacks practice', () => {
   const record = createRecord({
     profile: { lessonsRead: BASICS_TOPIC_IDS },
-    progress: { correctRateCounts: { largeBoxes: 3, sixSecond: 2 } },
+    progress: { correctRateCounts: { largeBoxes: 5, sixSecond: 4 } },
   });
   expect(getNextStep(record)).toEqual({ kind: 'rateDrill', rateMethod: 'sixSecond' });
 });

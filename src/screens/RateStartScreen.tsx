@@ -12,13 +12,8 @@ import { useStartSession } from '@/components/shell/useStartSession';
 import { MODE_NAMES } from '@/constants/modeText';
 import { RATE_TEXT } from '@/constants/rateText';
 import { START_TEXT } from '@/constants/startText';
-import type { BasicsTopicId } from '@/progress/lessons';
-import { RATE_METHODS, type RateMethod } from '@/quiz/question';
-
-const LESSON_IDS: Record<RateMethod, BasicsTopicId> = {
-  largeBoxes: 'largeBoxRate',
-  sixSecond: 'sixSecondRate',
-};
+import { RATE_LESSON_IDS } from '@/progress/lessons';
+import { RATE_METHODS } from '@/quiz/question';
 
 export function RateStartScreen(): ReactElement {
   const startSession = useStartSession('replace');
@@ -42,7 +37,7 @@ export function RateStartScreen(): ReactElement {
             key={rateMethod}
             leading={<Glyph name="book-outline" />}
             title={lessons[rateMethod]}
-            onPress={() => router.navigate(`/basics/${LESSON_IDS[rateMethod]}`)}
+            onPress={() => router.navigate(`/basics/${RATE_LESSON_IDS[rateMethod]}`)}
           />
         ))}
       </RowPanel>

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 
-import { useStartSession } from '@/components/shell/useStartSession';
+import { useStartSession, type NavigationMethod } from '@/components/shell/useStartSession';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { BASICS_RATE_TARGET } from '@/progress/guidedPath';
+import { RATE_LESSON_IDS } from '@/progress/lessons';
 import type { StageStep } from '@/progress/nextStep';
 
 import { getLessonDetails } from './lessonDetails';
-
-const RATE_LESSON_IDS = { largeBoxes: 'largeBoxRate', sixSecond: 'sixSecondRate' } as const;
 
 export interface StepDescription {
   readonly title: string;
@@ -39,7 +38,7 @@ export function describeStageStep(step: StageStep): StepDescription {
 
 /** With "replace", Back from the step skips the screen that opened it. */
 export function useOpenStageStep(
-  navigationMethod: 'navigate' | 'replace' = 'navigate',
+  navigationMethod: NavigationMethod = 'navigate',
 ): (step: StageStep) => void {
   const startSession = useStartSession(navigationMethod);
   return (step) => {

@@ -1,32 +1,42 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Glyph } from '@/components/controls/Glyph';
 import { NavigationRow } from '@/components/controls/NavigationRow';
 import { RowPanel } from '@/components/controls/RowPanel';
 import { describeStageStep, useOpenStageStep } from '@/components/learn/stageStep';
-import { useStartSession } from '@/components/shell/useStartSession';
+import { useStartSession, type NavigationMethod } from '@/components/shell/useStartSession';
 import { MODE_NAMES } from '@/constants/modeText';
 import { PRACTICE_TEXT } from '@/constants/practiceText';
 import { getNextStep } from '@/progress/nextStep';
 import { useAppStore } from '@/state/appStoreContext';
 
-export function NextStepRow(): ReactElement {
+interface NextStepRowProps {
+  readonly navigationMethod?: NavigationMethod;
+}
+
+export function NextStepRow({ navigationMethod = 'navigate' }: NextStepRowProps): ReactElement {
   const step = useAppStore(getNextStep);
-  const startSession = useStartSession();
-  const openStageStep = useOpenStageStep();
+  const startSession = useStartSession(navigationMethod);
+  const openStageStep = useOpenStageStep(navigationMethod);
   const { title, detail } =
     step.kind === 'mode'
       ? { title: MODE_NAMES[step.mode], detail: PRACTICE_TEXT.nextModeDetails[step.mode] }
       : describeStageStep(step);
+
+  function openStep(): void {
+    if (step.kind !== 'mode') openStageStep(step);
+    else if (step.mode === 'mock') router[navigationMethod]('/start/mock');
+    else startSession({ mode: step.mode });
+  }
+
   return (
     <RowPanel>
       <NavigationRow
         leading={<Glyph name="trail-sign-outline" size="lg" color="accent" />}
         title={PRACTICE_TEXT.formatNextStep(title)}
         detail={detail}
-        onPress={() =>
-          step.kind === 'mode' ? startSession({ mode: step.mode }) : openStageStep(step)
-        }
+        onPress={openStep}
       />
     </RowPanel>
   );

@@ -10,6 +10,7 @@ import { parseRate, type RateInputError } from '@/quiz/parseRate';
 import type { RateMethod } from '@/quiz/question';
 import { useAppStore } from '@/state/appStoreContext';
 
+import { FinishDrillButton } from './FinishDrillButton';
 import { markRateWorking } from './markRateWorking';
 import { RateEntry } from './RateEntry';
 import { RateFeedback } from './RateFeedback';
@@ -48,7 +49,10 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
       footer={<AdvanceButton canCheck session={session} onCheck={submitRate} onFinish={onFinish} />}
     >
       {attempt?.kind === 'rate' ? (
-        <RateFeedback strip={strip} attempt={attempt} />
+        <>
+          <RateFeedback strip={strip} attempt={attempt} />
+          <FinishDrillButton session={session} />
+        </>
       ) : (
         <RateEntry
           method={method}

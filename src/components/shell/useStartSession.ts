@@ -3,12 +3,14 @@ import { router } from 'expo-router';
 import { useAppStore } from '@/state/appStoreContext';
 import type { StartOptions } from '@/state/appStoreState';
 
+export type NavigationMethod = 'navigate' | 'replace';
+
 /**
  * Returns a function that starts a session and opens its screen. With "replace", Back from the
  * session skips the screen that started it.
  */
 export function useStartSession(
-  navigationMethod: 'navigate' | 'replace' = 'navigate',
+  navigationMethod: NavigationMethod = 'navigate',
 ): (options: StartOptions) => void {
   const startSession = useAppStore((state) => state.startSession);
   return (options) => {

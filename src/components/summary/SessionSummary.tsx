@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AbgBreakdown } from '@/components/abg/AbgBreakdown';
 import { EmptyPanel } from '@/components/controls/EmptyPanel';
+import { NextStepRow } from '@/components/practice/NextStepRow';
 import { ConfusedPairCard } from '@/components/progress/ConfusedPairCard';
 import { EarnedBadges } from '@/components/progress/EarnedBadges';
 import { StackPage } from '@/components/shell/StackPage';
@@ -16,6 +17,7 @@ import { useAppStore } from '@/state/appStoreContext';
 import { AnswerList } from './AnswerList';
 import { DailyDonePanel } from './DailyDonePanel';
 import { ExamBreakdown } from './ExamBreakdown';
+import { PathOutcome } from './PathOutcome';
 import { SummaryActions } from './SummaryActions';
 import { SummaryFigures } from './SummaryFigures';
 
@@ -39,6 +41,8 @@ export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
     >
       <SummaryFigures session={session} />
       {isTodaysDaily && state === 'completed' && <DailyDonePanel />}
+      {session.stage && <PathOutcome stage={session.stage} />}
+      {mode === 'rate' && <NextStepRow navigationMethod="replace" />}
       <EarnedBadges badgeIds={badgeIds} />
       {mode === 'mock' && <ExamBreakdown attempts={attempts} />}
       {mode === 'abg' && <AbgBreakdown session={session} />}

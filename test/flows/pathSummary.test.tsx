@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchStore, repeatResult } from '@test/standIns/storeDriver';
+import { launchApp } from '@test/support/launchApp';
+import { pressButton } from '@test/support/userActions';
+
+async function openSession(driver, sessionId) {
+  await driver.getState().flushWrites();
+  return launchApp({ ...driver.dependencies, url: `/session/${sessionId}` });
+}
+
+test('the summary of a stage lists its unmastered rhythms', async () => {
+  const driver = await launchStore();
+  const sessionId = driver.playSession(
+    { mode: 'rhythm', stage: 'junctional' },
+    repeatResult(false, 10),
+  );
+
+  await openSession(driver, sessionId);
+
+  expect(screen.getByText('Still to master: Junctional.')).toBeVisible();
+});
+
+test('the summary of a mastered stage opens the next step', async () => {
+  const driver = await launchStore();
+  const sessionId = driver.playSession(
+    { mode: 'rhythm', stage: 'junctional' },
+    repeatResult(true, 10),
+  );
+  const app = await openSession(driver, sessionId);
+
+  await pressButton(/^Next: /);
+
+  expect(app.getPathname()).toBe('/rhythm/normalSinus');
+});
+
+test('Finish drill completes a Rate Drill of five answers', async () => {
+  const driver = await launchStore();
+  const sessionId = driver.startSession({ mode: 'rate', rateMethod: 'largeBoxes' });
+  driver.answerQuestions(sessionId, repeatResult(true, 4));
+  driver.answerQuestion(sessionId, true);
+  const app = await openSession(driver, sessionId);
+
+  await pressButton('Finish drill');
+
+  expect((await app.readSession()).state).toBe('completed');
+});
