@@ -14,11 +14,11 @@ const MAX_CYCLE_MS = 60_000 / 250;
 const CONDUCTION_RATIOS = [2, 3, 4, 5, 6];
 const QRS_RADIUS_MS = 68;
 const MIN_REPEAT_CONCORDANCE = 0.66;
-/** Flutter leaves no level baseline: at most this fraction of it slopes less than the limit below. */
+/** Flutter is unbroken, so little of the trace between complexes is level. */
 const MAX_LEVEL_FRACTION = 0.3;
 const LEVEL_SLOPE_MV_PER_S = 0.6;
 
-/** Every R-R interval holds about two flutter cycles or more, and a whole number if it is constant. */
+/** The mean R-R interval holds two or more flutter cycles, and a whole number if it is regular. */
 function listPossibleCycles(tips: readonly number[]): number[] {
   const intervals = getDifferences(tips);
   const cycles = listIndices(toSampleCount(MIN_CYCLE_MS), toSampleCount(MAX_CYCLE_MS));
@@ -34,8 +34,9 @@ export function findFlutterCycle(trace: Signal, tips: readonly number[]): number
   const slope = differentiateSignal(smoothSignal(trace, 8), 12);
   const qrsRadius = toSampleCount(QRS_RADIUS_MS);
   const isOutsideQrs = trace.map(() => true);
-  for (const tip of tips)
+  for (const tip of tips) {
     isOutsideQrs.fill(false, Math.max(0, tip - qrsRadius), tip + qrsRadius + 1);
+  }
   const indices = listIndices(0, trace.length - 1).filter((index) => isOutsideQrs[index]);
 
   const steepness = decimateSignal(indices.map((index) => Math.abs(getSample(slope, index))));

@@ -1,24 +1,26 @@
 import { smoothSignal } from '../signal/filters';
-import { findFoot, findPeaks } from '../signal/search';
+import { findBestIndex, findPeaks } from '../signal/search';
 import { averageWindows, getSample, getWindow, toSampleCount, type Signal } from '../signal/signal';
 import { getMedian, getQuantile } from '../signal/statistics';
 import type { MeasuredBeat } from '../ventricles/measureBeats';
 
-export const MAX_PR_MS = 440;
 const P_RADIUS_MS = 56;
 const MIN_P_HEIGHT_MV = 0.035;
+const TYPICAL_HEIGHT_QUANTILE = 0.75;
 const MIN_RELATIVE_HEIGHT = 0.5;
 const PR_SEGMENT_MS = 16;
 const MIN_P_DISTANCE_MS = 80;
 const MAX_RISE_MS = 128;
-const FOOT_SEARCH_MS = 56;
+const FOOT_HEIGHT_FRACTION = 0.4;
+const FOOT_SEARCH_MS = 48;
 
 export interface PWave {
   readonly onsetIndex: number;
   readonly peakIndex: number;
+  readonly heightMv: number;
 }
 
-/** Replaces each QRS with the level just before it, so that it cannot distort a P wave beside it. */
+/** Replaces each QRS with the level just before it, so that it cannot distort a nearby P wave. */
 function blankComplexes(trace: Signal, beats: readonly MeasuredBeat[]): Signal {
   const blanked = [...trace];
   for (const { onsetIndex, endIndex } of beats) {
@@ -32,7 +34,7 @@ export function isInQrsOrT(index: number, beats: readonly MeasuredBeat[]): boole
   return beats.some((beat) => index >= beat.onsetIndex && index <= beat.tEndIndex);
 }
 
-/** The harmonic mean of each sample's rise and fall over half a P wave. A slope or step scores low. */
+/** The harmonic mean of the rise and fall over half a P wave, so a slope or step scores low. */
 function getHeights(trace: Signal): Signal {
   const smoothed = smoothSignal(trace, 12);
   const radius = toSampleCount(P_RADIUS_MS);
@@ -47,9 +49,17 @@ function getHeights(trace: Signal): Signal {
 function measureRise(trace: Signal, peaks: readonly number[]): number {
   const wave = smoothSignal(averageWindows(trace, peaks, MAX_RISE_MS), 4);
   const upslope = wave.slice(0, toSampleCount(MAX_RISE_MS) + 1).reverse();
-  const halfHeightMv = (getSample(upslope, 0) + Math.min(...upslope)) / 2;
-  const halfHeight = upslope.findIndex((value) => value <= halfHeightMv);
-  return findFoot(upslope, halfHeight - 1, halfHeight + toSampleCount(FOOT_SEARCH_MS));
+  const baseMv = Math.min(...upslope);
+  const heightMv = getSample(upslope, 0) - baseMv;
+  const lowIndex = upslope.findIndex((value) => value <= baseMv + FOOT_HEIGHT_FRACTION * heightMv);
+  const searchLength = toSampleCount(FOOT_SEARCH_MS);
+  // The wave begins where it is no steeper than half its height over the search length.
+  const minSlope = heightMv / 2 / searchLength;
+  return findBestIndex(
+    lowIndex,
+    lowIndex + searchLength,
+    (index) => -getSample(upslope, index) - minSlope * index,
+  );
 }
 
 /** Before this index, a wave may be the T wave of a beat that is off the strip. */
@@ -59,7 +69,7 @@ function findSearchStart(beats: readonly MeasuredBeat[]): number {
     .map((beat, index) =>
       beat.isEctopic ? Infinity : beat.onsetIndex - (beats[index]?.tEndIndex ?? 0),
     );
-  return (beats[0]?.onsetIndex ?? 0) - Math.min(toSampleCount(MAX_PR_MS), ...gaps);
+  return (beats[0]?.onsetIndex ?? 0) - Math.min(...gaps);
 }
 
 /** Finds the upright waves of P size outside every QRS and T wave. */
@@ -72,12 +82,16 @@ export function findPWaves(trace: Signal, beats: readonly MeasuredBeat[]): PWave
   );
   const typicalMv = getQuantile(
     candidates.map((index) => getSample(heights, index)),
-    0.75,
+    TYPICAL_HEIGHT_QUANTILE,
   );
   const peaks = candidates.filter(
     (index) => getSample(heights, index) >= MIN_RELATIVE_HEIGHT * typicalMv,
   );
   if (peaks.length === 0) return [];
   const rise = measureRise(atrialTrace, peaks);
-  return peaks.map((peakIndex) => ({ peakIndex, onsetIndex: peakIndex - rise }));
+  return peaks.map((peakIndex) => ({
+    peakIndex,
+    onsetIndex: peakIndex - rise,
+    heightMv: getSample(heights, peakIndex),
+  }));
 }

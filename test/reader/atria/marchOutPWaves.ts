@@ -33,7 +33,7 @@ function fitsCycle(
   return areRegular(steps) && unseenPeaks.every((index) => canBeBuried(index, beats));
 }
 
-/** The caliper setting, in samples, at which every step lands on a P wave or a buried one; or null. */
+/** The caliper step, in samples, that always lands on a P wave or a buried one; or null. */
 export function marchOutPWaves(
   pWaves: readonly PWave[],
   beats: readonly MeasuredBeat[],
@@ -41,9 +41,9 @@ export function marchOutPWaves(
   if (pWaves.length < MIN_P_WAVE_COUNT) return null;
   const peaks = pWaves.map((wave) => wave.peakIndex);
   const shortestGap = Math.min(...getDifferences(peaks));
-  return (
-    [shortestGap, shortestGap / 2, shortestGap / 3].find(
-      (cycle) => cycle >= toSampleCount(MIN_SINUS_CYCLE_MS) && fitsCycle(peaks, cycle, beats),
-    ) ?? null
+  // Even the shortest gap can hold a buried P wave.
+  const cycles = [shortestGap / 2, shortestGap].filter(
+    (cycle) => cycle >= toSampleCount(MIN_SINUS_CYCLE_MS),
   );
+  return cycles.find((cycle) => fitsCycle(peaks, cycle, beats)) ?? null;
 }

@@ -4,12 +4,13 @@ import { SAMPLE_MS } from '../signal/signal';
 import { getDifferences, getMedian, getRange } from '../signal/statistics';
 import { classifyPr } from '../textbookLimits';
 import type { MeasuredBeat } from '../ventricles/measureBeats';
-import { MAX_PR_MS, type PWave } from './findPWaves';
-import { marchOutPWaves } from './marchOutPWaves';
 import { areRegular } from '../ventricles/readRegularity';
+import type { PWave } from './findPWaves';
+import { marchOutPWaves } from './marchOutPWaves';
 
+const MAX_PR_MS = 440;
 const MAX_CONSTANT_PR_RANGE_MS = 40;
-const MIN_DISSOCIATED_RATE_RATIO = 1.1;
+const MIN_DISSOCIATED_RATE_RATIO = 1.25;
 
 export interface AtrialReading extends Pick<Findings, 'pWaves' | 'pr'> {
   /** The shortest PR where it lengthens; null unless a related P wave leads each QRS. */

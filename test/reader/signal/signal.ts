@@ -32,7 +32,7 @@ export function getWindow(signal: Signal, centerIndex: number, radiusMs: number)
   return window;
 }
 
-/** Every fourth sample between the inclusive bounds, which is enough for a statistic of slow waves. */
+/** Every fourth sample between the inclusive bounds: enough for a statistic of slow waves. */
 export function decimateSignal(
   signal: Signal,
   fromIndex = 0,

@@ -13,7 +13,7 @@ const MAX_CYCLE_MS = 600;
 const MIN_REPEAT_CONCORDANCE = 0.85;
 const REFRACTORY_CYCLE_FRACTION = 0.7;
 
-/** The tips of a continuous wave whose shape repeats at a tachycardia's rate; none if it does not. */
+/** The tips of a continuous wave; none unless its shape repeats at a tachycardia's rate. */
 export function findRepeatingComplexes(waves: Signal): number[] {
   const cycle = listIndices(toSampleCount(MIN_CYCLE_MS), toSampleCount(MAX_CYCLE_MS)).find(
     (lag) =>

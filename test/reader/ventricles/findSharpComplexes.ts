@@ -11,11 +11,11 @@ import {
 import { getMedian, getRange } from '../signal/statistics';
 
 const REFRACTORY_MS = 200;
-const MIN_SHARPNESS_MV = 0.03;
+/** Above that of a tall P wave. */
+const MIN_SHARPNESS_MV = 0.045;
 const MIN_SHARPNESS_RATIO = 0.6;
 const MIN_COUPLING_MS = 340;
-const MIN_WIDE_SLOPE_RANGE_MV_PER_S = 23;
-const MIN_WIDE_HEIGHT_MV = 0.5;
+const MIN_SLOPE_RANGE_MV_PER_S = 23;
 const WIDE_QRS_RADIUS_MS = 120;
 const QRS_RADIUS_MS = 80;
 const MAX_R_TO_S_MS = 60;
@@ -29,12 +29,9 @@ export function getSharpness(trace: Signal): Signal {
 }
 
 /** A wide complex is blunt beside a narrow one, but unlike a T wave it is steep on both sides. */
-function isTallAndSteep(trace: Signal, index: number): boolean {
-  const wave = getWindow(trace, index, WIDE_QRS_RADIUS_MS);
-  return (
-    getRange(wave) >= MIN_WIDE_HEIGHT_MV &&
-    getRange(differentiateSignal(wave, 12)) >= MIN_WIDE_SLOPE_RANGE_MV_PER_S
-  );
+function isSteepOnBothSides(trace: Signal, index: number): boolean {
+  const slope = differentiateSignal(getWindow(trace, index, WIDE_QRS_RADIUS_MS), 12);
+  return getRange(slope) >= MIN_SLOPE_RANGE_MV_PER_S;
 }
 
 /** The tip of the R wave, or of the downward wave where the R wave is small or absent. */
@@ -59,8 +56,8 @@ export function findSharpComplexes(trace: Signal, sharpness: Signal): number[] {
     const isSharp =
       getSample(sharpness, index) >= MIN_SHARPNESS_RATIO * getSample(sharpness, referenceIndex);
     const isAfterT = (index - (previousIndex ?? -Infinity)) * SAMPLE_MS >= MIN_COUPLING_MS;
-    if (isSharp || (isAfterT && isTallAndSteep(trace, index))) complexes.push(index);
+    if (isSharp || (isAfterT && isSteepOnBothSides(trace, index))) complexes.push(index);
   }
-  // Both corners of a very wide complex can be sharp, and lead to the same tip.
+  // A very wide complex can be found at both corners, each up to two searches away from its tip.
   return [...new Set(complexes.map((index) => findTip(trace, findTip(trace, index))))];
 }

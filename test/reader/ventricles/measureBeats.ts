@@ -45,7 +45,7 @@ function findTEndOffset(beat: Signal, qrs: QrsBounds, cycleMs: number): number {
   return apexOffset + toSampleCount(CORRECTED_T_FALL_MS * bazettFactor);
 }
 
-/** Underlying beats are measured together, on their average; each ectopic beat is measured alone. */
+/** Underlying beats are measured on their average, and each ectopic beat alone. */
 export function measureBeats(trace: Signal, tips: readonly number[]): MeasuredBeat[] {
   const { underlyingTips, otherTips } = groupComplexes(trace, tips);
   const cycleMs = Math.min(

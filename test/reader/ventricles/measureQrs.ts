@@ -2,23 +2,23 @@ import { detrendSignal, smoothSignal } from '../signal/filters';
 import { findBestIndex } from '../signal/search';
 import { SAMPLE_MS, getSample, listIndices, toSampleCount, type Signal } from '../signal/signal';
 import { getMedian } from '../signal/statistics';
+import { WIDE_QRS_MS } from '../textbookLimits';
 import { getLimbs, type QrsBounds } from './limbs';
 
 const STROKE_BASE_FRACTION = 0.2;
 const LOOKAHEAD_MS = 8;
-const BACKGROUND_MS = 40;
+const BACKGROUND_MS = 36;
 const MIN_STROKE_SLOPE_MV_PER_S = 2;
 const MIN_RETURN_SLOPE_MV_PER_S = 2;
-const MIN_RETURN_MV = 0.004;
-const RETURN_NOISE_FACTOR = 2;
-const MAX_S_LEVEL_MV = 0.04;
+const MIN_RETURN_MV = 0.003;
+const MAX_S_LEVEL_MV = 0.06;
 const DEEP_S_MV = 0.05;
 const S_RECOVERY_FRACTION = 0.8;
 const MAX_S_BOTTOM_MS = 64;
-const MIN_S_RETURN_FRACTION = 0.35;
+const MIN_S_RETURN_FRACTION = 0.2;
 const NOTCH_TOP_MS = 12;
 const NOTCH_FALL_MS = 16;
-const MIN_NOTCH_MV = 0.03;
+const MIN_NOTCH_MV = 0.045;
 
 function toMvPerSample(slopeMvPerS: number): number {
   return (slopeMvPerS * SAMPLE_MS) / 1000;
@@ -43,7 +43,7 @@ function findStrokeEnd(limb: Signal, fromIndex: number): number {
       (next) => -getSample(limb, next) - minSlope * next,
     );
   let end = fromIndex;
-  while (findNext(end) !== end) end = findNext(end);
+  while (findNext(end) > end) end = findNext(end);
   return end;
 }
 
@@ -68,7 +68,7 @@ function findReturnEnd(limb: Signal, fromIndex: number, noiseMv: number): number
   const getRiseMv = (index: number): number =>
     getSample(limb, index) - getSample(limb, start) - minSlope * (index - start);
   const end = findBestIndex(start, start + toSampleCount(BACKGROUND_MS), getRiseMv);
-  return getRiseMv(end) >= MIN_RETURN_MV + RETURN_NOISE_FACTOR * noiseMv ? end : null;
+  return getRiseMv(end) >= MIN_RETURN_MV + noiseMv ? end : null;
 }
 
 /** `limb` is measured from the level at QRS onset. */
@@ -114,6 +114,10 @@ export function measureQrs(beat: Signal): QrsBounds {
 
   const limb = after.map((value) => value - getSample(before, onset));
   const mainEnd = findMainWaveEnd(limb);
+  // A wide main wave is followed by an opposite ST segment, which would pass for an S wave.
+  if ((mainOnset + mainEnd) * SAMPLE_MS >= WIDE_QRS_MS)
+    return { onsetOffset: -onset, endOffset: mainEnd };
+
   const end = findNotchEnd(limb, mainEnd) ?? findSWaveEnd(limb, mainEnd, noiseMv) ?? mainEnd;
   return { onsetOffset: -onset, endOffset: end };
 }
