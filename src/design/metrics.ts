@@ -28,6 +28,7 @@ export const SIZE = {
   stripMaxWidth: 1050,
   dialogMaxWidth: 400,
   tileMinWidth: 136,
+  rateInputMinWidth: 86,
   inlineRateField: 132,
   inlineNumberPad: 524,
   answerMinWidth: 92,

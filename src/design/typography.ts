@@ -33,3 +33,12 @@ export const TEXT_STYLES = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+// Large styles grow less than body text, as the system's own do, so that words stay whole.
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
+  title: 1.5,
+  figureHero: 1.25,
+  figureLarge: 1.5,
+  tab: 1.2,
+};

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -18,24 +18,30 @@ export function RootNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isAccepted = useAppStore((state) => state.profile.disclaimerAcceptedAtMs !== null);
+  // The native stack shows the theme's background behind its screens during a transition.
+  const navigationTheme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: colors.page },
+  };
   return (
     <View style={[styles.root, { paddingTop: insets.top, backgroundColor: colors.page }]}>
       <SaveWarning />
-      <Stack
-        screenLayout={({ children }) => (isAccepted ? children : <WelcomeScreen />)}
-        unstable_screenErrorBoundary={CrashScreen}
-        screenOptions={{
-          headerShown: false,
-          animation: isMotionReduced ? 'none' : 'default',
-          // From iOS 26 any horizontal drag goes back by default, which competes with a strip.
-          fullScreenGestureEnabled: false,
-          contentStyle: { backgroundColor: colors.page },
-        }}
-      >
-        <Stack.Screen name="(tabs)" />
-        {/* A caliper can sit at the left edge, where iOS's back gesture starts. */}
-        <Stack.Screen name="session/[sessionId]/index" options={{ gestureEnabled: false }} />
-      </Stack>
+      <ThemeProvider value={navigationTheme}>
+        <Stack
+          screenLayout={({ children }) => (isAccepted ? children : <WelcomeScreen />)}
+          unstable_screenErrorBoundary={CrashScreen}
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? 'none' : 'default',
+            // From iOS 26 any horizontal drag goes back by default, which competes with a strip.
+            fullScreenGestureEnabled: false,
+          }}
+        >
+          <Stack.Screen name="(tabs)" />
+          {/* A caliper can sit at the left edge, where iOS's back gesture starts. */}
+          <Stack.Screen name="session/[sessionId]/index" options={{ gestureEnabled: false }} />
+        </Stack>
+      </ThemeProvider>
       <SkiaPreloader />
     </View>
   );

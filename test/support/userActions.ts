@@ -1,5 +1,6 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/shell/PillTabBar';
 import { DURATION_MS } from '@/design/metrics';
 
 import { advanceTimers, type TestApp } from './launchApp';
@@ -16,7 +17,7 @@ export function pressButton(name: string | RegExp) {
 }
 
 export function openTab(name: string) {
-  return pressControl('tab', name);
+  return pressControl(TAB_ROLE, name);
 }
 
 /** Selects the right answer or its look-alike, without checking it. */

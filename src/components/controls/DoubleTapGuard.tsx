@@ -22,7 +22,14 @@ export function DoubleTapGuard({
     const timeoutId = setTimeout(() => setSettledKey(guardKey), DURATION_MS.doubleTap);
     return () => clearTimeout(timeoutId);
   }, [guardKey, settledKey]);
-  return <View {...viewProps} style={[style, settledKey !== guardKey && styles.blocked]} />;
+  // A flattened view would reparent its native children each time pointerEvents changed.
+  return (
+    <View
+      collapsable={false}
+      {...viewProps}
+      style={[style, settledKey !== guardKey && styles.blocked]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { moveFocus } from './moveFocus';
+import { useFocusRef } from './useFocusRef';
 
 interface FocusTargetProps extends ViewProps {
   readonly focusKey: string | number;
@@ -12,10 +12,7 @@ const TAB_INDEX = Platform.select({ web: -1 as const });
 
 /** Takes keyboard and screen reader focus on mount and whenever focusKey changes. */
 export function FocusTarget({ focusKey, style, ...viewProps }: FocusTargetProps): ReactElement {
-  const viewRef = useRef<View>(null);
-  useEffect(() => {
-    if (viewRef.current) moveFocus(viewRef.current);
-  }, [focusKey]);
+  const viewRef = useFocusRef<View>(focusKey);
   return (
     <View
       ref={viewRef}

@@ -48,8 +48,14 @@ export function SwitchRow({ label, detail, isOn, onChange }: SwitchRowProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
-  text: { flexGrow: 1, flexShrink: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
+  text: { flexShrink: 1 },
   track: { width: SIZE.switchTrack, padding: SPACE.xs, borderRadius: CORNER.pill },
   trackOn: { alignItems: 'flex-end' },
   thumb: { width: SIZE.switchThumb, height: SIZE.switchThumb, borderRadius: CORNER.pill },

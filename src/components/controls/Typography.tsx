@@ -3,22 +3,13 @@ import { Text, type TextProps } from 'react-native';
 
 import type { ColorRole } from '@/design/colors';
 import { useColors } from '@/design/colorScheme';
-import { TEXT_STYLES, type TextVariant } from '@/design/typography';
+import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '@/design/typography';
 
 export interface TypographyProps extends TextProps {
   readonly variant?: TextVariant;
   readonly color?: ColorRole;
   readonly headingLevel?: 1 | 2 | 3;
 }
-
-// Large styles grow less than body text, as the system's own do, so that words stay whole.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  display: 1.25,
-  title: 1.5,
-  figureHero: 1.25,
-  figureLarge: 1.5,
-  tab: 1.2,
-};
 
 export function Typography({
   variant = 'body',

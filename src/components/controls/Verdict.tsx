@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/design/metrics';
 
 import { FigureText } from './FigureText';
+import { useAnnouncement } from './useAnnouncement';
 import { VerdictGlyph } from './VerdictGlyph';
 
 interface VerdictProps {
@@ -12,11 +13,9 @@ interface VerdictProps {
   readonly text: string;
 }
 
-/** Announced when it appears: by role "alert" on the web, by AccessibilityInfo on phones. */
+/** A result in an icon and words, which screen readers announce when it appears. */
 export function Verdict({ isCorrect, text }: VerdictProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
   return (
     <View role="alert" style={styles.row}>
       <VerdictGlyph isCorrect={isCorrect} />

@@ -5,6 +5,7 @@ import { ChipGroup } from '@/components/controls/ChipGroup';
 import { FigureText } from '@/components/controls/FigureText';
 import { Panel } from '@/components/controls/Panel';
 import { Typography } from '@/components/controls/Typography';
+import { useAnnouncement } from '@/components/controls/useAnnouncement';
 import { useIsLandscapePhone } from '@/components/shell/contentLayout';
 import { FullBleed } from '@/components/shell/FullBleed';
 import { StripViewer } from '@/components/strip/StripViewer';
@@ -28,6 +29,8 @@ export function LessonPointView({
 }: LessonPointViewProps): ReactElement {
   const markup = useMemo(() => point.mark(strip), [point, strip]);
   const isSideBySide = useIsLandscapePhone();
+  const explanation = point.explain(strip);
+  useAnnouncement(`${point.heading}. ${explanation}`);
   const viewer = <StripViewer strip={strip} markup={markup} hasCalipers={point.hasCalipers} />;
   return (
     <View style={styles.view}>
@@ -47,7 +50,7 @@ export function LessonPointView({
           <Typography variant="heading" headingLevel={2}>
             {point.heading}
           </Typography>
-          <FigureText>{point.explain(strip)}</FigureText>
+          <FigureText>{explanation}</FigureText>
         </Panel>
       </View>
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FigureText } from '@/components/controls/FigureText';
 import { SwitchRow } from '@/components/controls/SwitchRow';
+import { useAnnouncement } from '@/components/controls/useAnnouncement';
 import { FullBleed } from '@/components/shell/FullBleed';
 import { ScrollToTopContext } from '@/components/shell/PageScrollView';
 import { StripViewer } from '@/components/strip/StripViewer';
@@ -27,6 +28,8 @@ export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
   const [areMarksShown, setAreMarksShown] = useState(true);
   const [selectedKind, setSelectedKind] = useState<FindingKind>();
   const markup = useMemo(() => markStrip(strip, selectedKind), [strip, selectedKind]);
+  const { why } = explainStrip(strip);
+  useAnnouncement(why);
 
   function showMarks(areShown: boolean, kind?: FindingKind): void {
     setAreMarksShown(areShown);
@@ -44,7 +47,7 @@ export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
         <NewExampleButton onPress={replaceStrip} />
       </View>
       <FigureText aria-live="polite" style={styles.why}>
-        {explainStrip(strip).why}
+        {why}
       </FigureText>
       <FindingsTable
         strip={strip}

@@ -4,6 +4,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { Glyph } from '@/components/controls/Glyph';
 import { Touchable } from '@/components/controls/Touchable';
 import { Typography } from '@/components/controls/Typography';
+import { Verdict } from '@/components/controls/Verdict';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SPACE } from '@/design/metrics';
 import type { RhythmDef } from '@/ecg/rhythmDef';
@@ -27,9 +28,7 @@ export function SourceLink({ title, url }: RhythmDef['source']): ReactElement {
         <Glyph name="open-outline" size="sm" color="muted" />
       </Touchable>
       {hasOpenFailed && (
-        <Typography role="alert" selectable variant="caption" color="incorrect">
-          {LEARN_TEXT.rhythm.formatSourceFailure(url)}
-        </Typography>
+        <Verdict isCorrect={false} text={LEARN_TEXT.rhythm.formatSourceFailure(url)} />
       )}
     </View>
   );

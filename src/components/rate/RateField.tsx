@@ -1,12 +1,12 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { moveFocus } from '@/components/controls/moveFocus';
+import { useFocusRef } from '@/components/controls/useFocusRef';
 import { Typography } from '@/components/controls/Typography';
 import { RATE_TEXT } from '@/constants/rateText';
 import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE, SPACE } from '@/design/metrics';
-import { TEXT_STYLES } from '@/design/typography';
+import { MAX_FONT_SCALES, TEXT_STYLES } from '@/design/typography';
 import type { RateInputError } from '@/quiz/parseRate';
 
 export interface RateFieldProps {
@@ -26,13 +26,8 @@ export function RateField({
   onSubmit,
 }: RateFieldProps): ReactElement {
   const colors = useColors();
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useFocusRef<TextInput>();
   const borderColor = error ? colors.incorrect : colors.muted;
-
-  useEffect(() => {
-    if (inputRef.current) moveFocus(inputRef.current);
-  }, []);
-
   return (
     <View style={styles.field}>
       {!isLabelHidden && <Typography variant="heading">{RATE_TEXT.fieldLabel}</Typography>}
@@ -42,6 +37,7 @@ export function RateField({
         inputMode="none"
         autoComplete="off"
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.figureLarge}
         value={text}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
@@ -57,10 +53,10 @@ export function RateField({
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  field: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
   input: {
-    flex: 1,
-    minWidth: 0,
+    flexGrow: 1,
+    width: SIZE.rateInputMinWidth,
     minHeight: SIZE.button,
     paddingVertical: 0,
     borderRadius: CORNER.control,

@@ -48,6 +48,7 @@ export function PageScrollView({
     <ScrollView
       ref={scrollViewRef}
       tabIndex={0}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentPadding]}
     >
       <ScrollToTopContext value={scrollToTop}>{children}</ScrollToTopContext>

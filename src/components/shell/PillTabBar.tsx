@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/controls/Glyph';
 import { Touchable } from '@/components/controls/Touchable';
@@ -19,6 +19,9 @@ export const TAB_ROUTES = [
   { name: 'progress', label: SHELL_TEXT.tabs.progress, icon: 'stats-chart-outline' },
   { name: 'settings', label: SHELL_TEXT.tabs.settings, icon: 'options-outline' },
 ] as const;
+
+// React Native maps the tab role to no iOS trait, so VoiceOver would not present it as a control.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function PillTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const colors = useColors();
@@ -43,7 +46,7 @@ export function PillTabBar({ state, navigation }: BottomTabBarProps): ReactEleme
             return (
               <Touchable
                 key={name}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(name)}
                 style={styles.tab}
