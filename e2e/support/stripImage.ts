@@ -2,14 +2,13 @@ import { createHash } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
+import { getPaper } from './stripActions';
+
 /** The flattest trace, asystole, still covers more than this across a phone's width. */
 const MIN_TRACE_PIXEL_COUNT = 200;
 
 function getFirstTile(page: Page) {
-  return page
-    .getByRole('img', { name: /^ECG strip/ })
-    .locator('canvas')
-    .first();
+  return getPaper(page).locator('canvas').first();
 }
 
 /** In the light theme, only the trace is opaque with a red channel this low. */
