@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/components/controls/ChipGroup';
+import { FocusTarget } from '@/components/controls/FocusTarget';
 import { filterMisses } from '@/components/misses/filterMisses';
 import { MissList } from '@/components/misses/MissList';
 import { RetryAllButton } from '@/components/misses/RetryAllButton';
@@ -34,10 +35,12 @@ export function MissesScreen(): ReactElement {
   const { openMissCount, resolvedMissCount } = progress;
   const header = (
     <View style={styles.header}>
-      <Headline
-        overline={MISS_TEXT.formatOverline(openMissCount, resolvedMissCount)}
-        title={MODE_NAMES.review}
-      />
+      <FocusTarget focusKey={MODE_NAMES.review}>
+        <Headline
+          overline={MISS_TEXT.formatOverline(openMissCount, resolvedMissCount)}
+          title={MODE_NAMES.review}
+        />
+      </FocusTarget>
       <View style={styles.filters}>
         <ChipGroup
           label={MISS_TEXT.stateFilter}
