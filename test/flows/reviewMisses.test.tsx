@@ -58,6 +58,16 @@ describe('Review Misses', () => {
     );
   });
 
+  test('returns to the list straight from the explanation of one retry', async () => {
+    const { app, firstName } = await launchWithFiveMisses();
+    await pressButton(firstName);
+    await answerStrip(app, true);
+
+    await pressButton('Done');
+
+    expect(app.getPathname()).toBe('/misses');
+  });
+
   test('keeps a miss open after a wrong retry', async () => {
     const { app, firstName } = await launchWithFiveMisses();
     await pressButton(firstName);

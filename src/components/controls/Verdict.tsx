@@ -17,7 +17,7 @@ interface VerdictProps {
 export function Verdict({ isCorrect, text }: VerdictProps): ReactElement {
   useAnnouncement(text);
   return (
-    <View role="alert" style={styles.row}>
+    <View accessible role="alert" style={styles.row}>
       <VerdictGlyph isCorrect={isCorrect} />
       <FigureText
         variant="bodyStrong"

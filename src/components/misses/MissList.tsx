@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyPanel } from '@/components/controls/EmptyPanel';
 import { PillButton } from '@/components/controls/PillButton';
 import { PagedList } from '@/components/progress/PagedList';
 import { useBottomMargin, useContentMargin } from '@/components/shell/contentLayout';
+import { navigateToPractice } from '@/components/shell/navigateToPractice';
 import { MISS_TEXT } from '@/constants/missText';
 import { SHELL_TEXT } from '@/constants/shellText';
 import { getMissId, type Miss } from '@/progress/misses';
@@ -32,7 +32,7 @@ export function MissList({ misses, missState, header }: MissListProps): ReactEle
       ListEmptyComponent={
         <EmptyPanel icon="checkmark-done-outline" {...MISS_TEXT.empty[missState]}>
           {missState === 'open' && (
-            <PillButton label={SHELL_TEXT.goToPractice} onPress={() => router.dismissTo('/')} />
+            <PillButton label={SHELL_TEXT.goToPractice} onPress={navigateToPractice} />
           )}
         </EmptyPanel>
       }

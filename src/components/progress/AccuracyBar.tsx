@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'baseline',
     justifyContent: 'flex-end',
-    gap: SPACE.xs,
+    gap: SPACE.md,
   },
   percent: { minWidth: SIZE.percentColumn, textAlign: 'right' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PillButton } from '@/components/controls/PillButton';
 import { SESSION_TEXT } from '@/constants/sessionText';
+import { SUMMARY_TEXT } from '@/constants/summaryText';
 import { useAppStore } from '@/state/appStoreContext';
 
 import type { PlayerProps } from './playerProps';
@@ -20,8 +21,10 @@ export function AdvanceButton({
 }: AdvanceButtonProps): ReactElement {
   const goToNextQuestion = useAppStore((state) => state.goToNextQuestion);
   const { id, state, questionIndex, attempts } = session;
-  if (state !== 'inProgress')
-    return <PillButton label={SESSION_TEXT.seeResults} onPress={onFinish} />;
+  if (state !== 'inProgress') {
+    const label = attempts.length > 1 ? SESSION_TEXT.seeResults : SUMMARY_TEXT.done;
+    return <PillButton label={label} onPress={onFinish} />;
+  }
   if (questionIndex < attempts.length) {
     return (
       <PillButton

@@ -5,18 +5,19 @@ import { StyleSheet } from 'react-native';
 import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { navigateBack } from '@/components/shell/navigateBack';
 import { SessionSummary } from '@/components/summary/SessionSummary';
+import { listSessionBadges } from '@/progress/badges';
 import { MODES } from '@/quiz/modes';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
 import { SessionPlayer } from './SessionPlayer';
 
-/** An open-ended drill is completed by leaving it, so Back quits it. Other modes stay resumable. */
-function useQuitDrillOnBack({ id, mode }: Session): void {
+/** Back completes a drill, and returns a review's misses to their list. Other modes stay open. */
+function useQuitOnBack({ id, mode }: Session): void {
   const navigation = useNavigation();
   const quitSession = useAppStore((state) => state.quitSession);
   useEffect(() => {
-    if (MODES[mode].attemptsToComplete === null) return;
+    if (mode !== 'rate' && mode !== 'review') return;
     return navigation.addListener('beforeRemove', () => quitSession(id));
   }, [id, mode, navigation, quitSession]);
 }
@@ -36,7 +37,10 @@ export function SessionView({ session }: SessionViewProps): ReactElement | null 
   const [isFinished, setIsFinished] = useState(!isInProgress);
   const isPlaying = isInProgress || (!isFinished && isEndedByExplainedAnswer(session));
   const hasNoResult = session.state === 'abandoned' && session.attempts.length === 0;
-  useQuitDrillOnBack(session);
+  const hasNewBadge = useAppStore(({ badges }) => listSessionBadges(badges, session.id).length > 0);
+  // The summary of one retried miss would only repeat its verdict.
+  const hasSummary = session.attempts.length > 1 || hasNewBadge;
+  useQuitOnBack(session);
 
   useFocusEffect(
     useCallback(() => {
@@ -48,7 +52,10 @@ export function SessionView({ session }: SessionViewProps): ReactElement | null 
   return (
     <DoubleTapGuard guardKey={String(isPlaying)} style={styles.screen}>
       {isPlaying ? (
-        <SessionPlayer session={session} onFinish={() => setIsFinished(true)} />
+        <SessionPlayer
+          session={session}
+          onFinish={hasSummary ? () => setIsFinished(true) : navigateBack}
+        />
       ) : (
         <SessionSummary session={session} />
       )}
