@@ -1,9 +1,10 @@
 // Usage: npm run check:strips -- [--first-seed 0] [--seeds 2000] [--list]
+import { fork } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 
-import { MIN_AGREEMENT, checkRhythm, getAgreement, type StripResult } from './checkRhythm';
+import { MIN_AGREEMENT, getAgreement, type checkRhythm, type StripResult } from './checkRhythm';
 import { CHECKS } from './compareReading';
 
 function printRow(label: string, cells: readonly string[]): void {
@@ -22,6 +23,52 @@ function printDisagreements(results: readonly StripResult[]): void {
   }
 }
 
+function checkInChildProcess(
+  ...parameters: Parameters<typeof checkRhythm>
+): Promise<StripResult[]> {
+  return new Promise((resolve, reject) => {
+    const child = fork(require.resolve('./checkRhythmProcess'));
+    child.once('message', (results: StripResult[]) => resolve(results));
+    child.once('close', (exitCode) =>
+      reject(
+        new Error(
+          `checkRhythm(${parameters.join(', ')}) exited with code ${exitCode} and no results`,
+        ),
+      ),
+    );
+    child.send(parameters);
+  });
+}
+
+async function checkStrips(
+  firstSeed: number,
+  seedCount: number,
+  shouldList: boolean,
+): Promise<void> {
+  const resultsByRhythm = await Promise.all(
+    RHYTHM_IDS.map(async (rhythmId) => ({
+      rhythmId,
+      results: await checkInChildProcess(rhythmId, firstSeed, seedCount),
+    })),
+  );
+
+  printRow('rhythm', ['strips', ...CHECKS]);
+  for (const { rhythmId, results } of resultsByRhythm) {
+    printAgreement(rhythmId, results);
+    if (shouldList) printDisagreements(results);
+  }
+  const allResults = resultsByRhythm.flatMap(({ results }) => results);
+  printAgreement('all', allResults);
+
+  const isGoalMet = resultsByRhythm.every(({ results }) =>
+    CHECKS.every((check) => getAgreement(results, check) >= MIN_AGREEMENT),
+  );
+  if (!isGoalMet) {
+    console.error(`Agreement is under ${100 * MIN_AGREEMENT}% for at least one rhythm and check.`);
+    process.exitCode = 1;
+  }
+}
+
 const { values: options } = parseArgs({
   options: {
     'first-seed': { type: 'string', default: '0' },
@@ -30,19 +77,4 @@ const { values: options } = parseArgs({
   },
 });
 
-printRow('rhythm', ['strips', ...CHECKS]);
-const resultsByRhythm = RHYTHM_IDS.map((rhythmId) => {
-  const results = checkRhythm(rhythmId, Number(options['first-seed']), Number(options.seeds));
-  printAgreement(rhythmId, results);
-  if (options.list) printDisagreements(results);
-  return results;
-});
-printAgreement('all', resultsByRhythm.flat());
-
-const isGoalMet = resultsByRhythm.every((results) =>
-  CHECKS.every((check) => getAgreement(results, check) >= MIN_AGREEMENT),
-);
-if (!isGoalMet) {
-  console.error(`Agreement is under ${100 * MIN_AGREEMENT}% for at least one rhythm and check.`);
-  process.exitCode = 1;
-}
+checkStrips(Number(options['first-seed']), Number(options.seeds), options.list);
