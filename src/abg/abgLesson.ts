@@ -46,7 +46,7 @@ export const LESSON_STEPS: readonly LessonStep[] = [
     title: 'Name the disorder and its compensation',
     analyte: null,
     introduction:
-      'The value that pushes the way the pH has gone is the primary disorder: PaCO₂ makes it respiratory, HCO₃⁻ metabolic. If the pH is normal, go by its side of 7.40. Then see whether the other value is pushing back.',
+      'The value that pushes the way the pH has gone names the primary disorder: PaCO₂ makes it respiratory, HCO₃⁻ metabolic. If the pH is normal, go by its side of 7.40. Then see whether the other value is pushing back.',
     rules: [
       { term: 'None', meaning: 'The other value is still normal' },
       { term: 'Partial', meaning: 'The other value pushes back, but the pH is still abnormal' },
@@ -57,7 +57,7 @@ export const LESSON_STEPS: readonly LessonStep[] = [
 
 export const LESSON_CAVEATS: readonly string[] = [
   'Exams ask about full compensation, but in patients compensation rarely brings the pH all the way back to normal.',
-  'Compensation that is missing, or greater than expected, suggests a second disorder.',
+  'An acute respiratory disorder is uncompensated because the kidneys need days. Otherwise, too little or too much compensation suggests a second disorder.',
   'When PaCO₂ and HCO₃⁻ push the pH the same way (one high, the other low), the disorder is mixed. The quiz leaves mixed and normal gases out.',
   'Strictly, a low pH is acidaemia and a high pH is alkalaemia. Acidosis and alkalosis are the processes behind them.',
   'PaO₂ describes oxygenation. It plays no part in naming the disorder.',

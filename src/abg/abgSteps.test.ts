@@ -35,8 +35,16 @@ describe('createAbgSteps', () => {
 
   test('explains that a value on a limit is normal', () => {
     expect(createAbgSteps({ pH: 7.45, paco2: 28, hco3: 19 })[0].reason).toContain(
-      'The pH of 7.45 is within the normal 7.35 to 7.45, which includes its limits.',
+      'The pH of 7.45 is within the normal range of 7.35 to 7.45, which includes its limits.',
     );
+  });
+
+  test('no reason before the last step mentions compensation', () => {
+    const reasons = GAS_POOL.flatMap((gas) => createAbgSteps(gas).slice(0, 3)).map(
+      ({ reason }) => reason,
+    );
+
+    expect(reasons.filter((reason) => /compensat/.test(reason))).toEqual([]);
   });
 
   test('marks the label of every pooled gas as correct', () => {

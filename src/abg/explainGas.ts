@@ -34,7 +34,7 @@ const LEVEL_PREPOSITIONS: Readonly<Record<Level, string>> = {
 const LEVEL_MEANINGS: Readonly<Record<Analyte, Readonly<Record<Level, string>>>> = {
   pH: {
     low: 'A low pH means acidosis.',
-    normal: 'A normal pH can still hide a fully compensated disorder.',
+    normal: 'A normal pH does not rule out a disorder, so note which side of 7.40 it is on.',
     high: 'A high pH means alkalosis.',
   },
   paco2: {
@@ -51,7 +51,7 @@ const LEVEL_MEANINGS: Readonly<Record<Analyte, Readonly<Record<Level, string>>>>
 
 export function explainLevel(gas: GasValues, analyte: Analyte): string {
   const level = getLevel(gas, analyte);
-  const position = `${LEVEL_PREPOSITIONS[level]} the normal ${formatNormalRange(analyte)}`;
+  const position = `${LEVEL_PREPOSITIONS[level]} the normal range of ${formatNormalRange(analyte)}`;
   const { min, max } = NORMAL_RANGES[analyte];
   const limitNote = [min, max].includes(gas[analyte]) ? ', which includes its limits' : '';
   return `The ${quoteValue(gas, analyte)} is ${position}${limitNote}. ${LEVEL_MEANINGS[analyte][level]}`;
@@ -77,7 +77,8 @@ function explainCompensation(gas: LabeledGas): string {
   const { primary, compensation } = gas;
   const { compensator, compensatingOrgans } = DISORDER_ROLES[primary];
   const value = quoteValue(gas, compensator);
-  if (compensation === 'none') return `The ${value} is still normal, so it is uncompensated.`;
+  if (compensation === 'none')
+    return `The ${value} is still normal, so the disorder is uncompensated.`;
 
   const response = `The ${getLevel(gas, compensator)} ${value} shows the ${compensatingOrgans} pushing back`;
   return compensation === 'partial'

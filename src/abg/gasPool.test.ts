@@ -31,7 +31,7 @@ describe('GAS_POOL', () => {
     expect(GAS_POOL.filter(({ pH }) => [7.39, 7.4, 7.41].includes(pH))).toEqual([]);
   });
 
-  test("keeps partially compensated metabolic acidosis within Winter's formula", () => {
+  test("keeps partially compensated metabolic acidosis within Winters' formula", () => {
     const deviations = GAS_POOL.filter((gas) =>
       isSameOutcome(gas, { primary: 'metabolicAcidosis', compensation: 'partial' }),
     ).map(({ paco2, hco3 }) => Math.abs(paco2 - (1.5 * hco3 + 8)));

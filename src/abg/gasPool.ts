@@ -66,7 +66,7 @@ function hasPlausibleCompensation({ pH, paco2, hco3, primary, compensation }: La
         isInRange(hco3, { min: 22 + (5 * paco2Change) / 10, max: 26 + (2 * paco2Change) / 10 }) &&
         hco3 >= MIN_COMPENSATED_HCO3
       );
-    // Winter's formula.
+    // Winters' formula.
     case 'metabolicAcidosis':
       return (
         isInRange(paco2 - ((15 * hco3) / 10 + 8), ACIDOSIS_PACO2_MARGINS[compensation]) &&

@@ -17,7 +17,7 @@ function isEveryWideBeatEarly({ widthsMs, wideCount, rrMs }) {
 }
 
 function hasAtrialRate({ atrialRateBpm, rateBpm }, statedBpm) {
-  return statedBpm === undefined || (statedBpm === atrialRateBpm && statedBpm > rateBpm);
+  return statedBpm === atrialRateBpm && statedBpm > rateBpm;
 }
 
 function hasRrRange({ shortestRrMs, longestRrMs }, [shortestMs, longestMs]) {
@@ -35,18 +35,16 @@ function hasInvertedPWaves({ strip, uprightCount }, isPositioned) {
 const RATE_CLAIMS: Claim[] = [
   [
     /^The rate here is/,
-    (measured, [rateBpm, boxCount, atrialBpm]) =>
+    (measured, [rateBpm, boxCount]) =>
       rateBpm === measured.rateBpm &&
-      measured.rrMs.every((rrMs) => isClose(rrMs, boxCount * 200, 70)) &&
-      hasAtrialRate(measured, atrialBpm),
+      measured.rrMs.every((rrMs) => isClose(rrMs, boxCount * 200, 70)),
   ],
   [
     /^The rate here averages/,
-    (measured, [rateBpm, count, estimateBpm, atrialBpm]) =>
+    (measured, [rateBpm, count, estimateBpm]) =>
       rateBpm === measured.rateBpm &&
       count === measured.strip.beats.filter((beat) => beat.peakMs < 6000).length &&
-      estimateBpm === count * 10 &&
-      hasAtrialRate(measured, atrialBpm),
+      estimateBpm === count * 10,
   ],
   [/no beats to count/, hasNoBeats],
 ];
@@ -58,7 +56,7 @@ const REGULARITY_CLAIMS: Claim[] = [
     (measured, figures) => hasRrRange(measured, figures) && figures[1] - figures[0] >= 120,
   ],
   [
-    /wide beats? (here comes|come) early/,
+    /beats? (here comes|come) early/,
     (measured, figures) =>
       isEveryWideBeatEarly(measured) &&
       hasRrRange(measured, figures.slice(-2)) &&
@@ -88,7 +86,7 @@ const P_WAVE_CLAIMS: Claim[] = [
       [0, 1].includes(uprightCount - strip.beats.length),
   ],
   [
-    /leads every narrow beat/,
+    /leads every beat that comes on time/,
     (measured) =>
       isEveryWideBeatEarly(measured) &&
       measured.blockedCount === 0 &&
@@ -96,13 +94,19 @@ const P_WAVE_CLAIMS: Claim[] = [
   ],
   [
     /^Upright P waves come regularly/,
-    ({ blockedCount, uprightCount }, [statedBlocked, statedTotal]) =>
-      blockedCount > 0 && statedBlocked === blockedCount && statedTotal === uprightCount,
+    (measured, [atrialBpm, blockedCount, pWaveCount]) =>
+      hasAtrialRate(measured, atrialBpm) &&
+      blockedCount > 0 &&
+      blockedCount === measured.blockedCount &&
+      pWaveCount === measured.uprightCount,
   ],
   [
-    /P waves march past/,
-    ({ strip, uprightCount, isRegular }, [pWaveCount, beatCount]) =>
-      pWaveCount === uprightCount && beatCount === strip.beats.length && isRegular,
+    /P waves march at/,
+    (measured, [pWaveCount, atrialBpm, beatCount]) =>
+      pWaveCount === measured.uprightCount &&
+      hasAtrialRate(measured, atrialBpm) &&
+      beatCount === measured.strip.beats.length &&
+      measured.isRegular,
   ],
   [
     /dip just before/,
@@ -126,10 +130,13 @@ const P_WAVE_CLAIMS: Claim[] = [
   ],
   [
     /^No (atrial|P) waves can be/,
-    (measured, [widthMs]) =>
-      (measured.atrialRateBpm === 0 ||
-        hasInvertedPWaves(measured, (p, qrs) => isClose(p.endMs, qrs.endMs, 30))) &&
-      (widthMs === undefined || measured.widthsMs.includes(widthMs)),
+    (measured) =>
+      measured.atrialRateBpm === 0 ||
+      hasInvertedPWaves(measured, (p, qrs) => isClose(p.endMs, qrs.endMs, 30)),
+  ],
+  [
+    /large waves are the QRS/,
+    ({ wideCount, widthsMs }) => wideCount > 0 && wideCount === widthsMs.length,
   ],
 ];
 

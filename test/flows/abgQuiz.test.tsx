@@ -69,7 +69,9 @@ describe('an ABG case', () => {
     await pressButton('Alkalosis');
 
     expect(screen.getByText('Answer: Acidosis')).toBeVisible();
-    expect(screen.getByText(/^The pH of 7.30 is below the normal 7.35 to 7.45/)).toBeVisible();
+    expect(
+      screen.getByText(/^The pH of 7.30 is below the normal range of 7.35 to 7.45/),
+    ).toBeVisible();
     expect(getStepState().prompt).toBe('What is the PaCO₂?');
   });
 

@@ -33,7 +33,7 @@ export interface Findings {
 export interface FindingWording {
   /** A cell of the findings table. */
   readonly summary: string;
-  /** Full sentences in the strip's own numbers. They never name a rhythm. */
+  /** Sentences in the strip's own numbers. They name no rhythm, and avoid later steps' findings. */
   readonly evidence: string;
 }
 

@@ -42,7 +42,7 @@ export function markRegularity(strip: Strip): StripMark[] {
     ...getRrIntervals(strip).map((interval) =>
       markInterval(interval, isPause(strip, interval) ? 'pause ' : ''),
     ),
-    ...getPrematureBeats(strip).map((beat) => markComplex(beat, 'early, wide')),
+    ...getPrematureBeats(strip).map((beat) => markComplex(beat, 'early beat')),
   ];
 }
 

@@ -36,7 +36,7 @@ function describeAbsent(strip: Strip): FindingWording {
     summary: 'None seen',
     evidence:
       classifyQrs(strip) === 'wide'
-        ? `No atrial waves can be seen here. The large waves are QRS complexes, ${strip.qrsMs} ms wide, and their T waves.`
+        ? 'No atrial waves can be seen here. The large waves are the QRS complexes and their T waves.'
         : 'No atrial waves can be seen here. The only wave between one QRS and the next is the T, so any P is hidden in the QRS.',
   };
 }
@@ -45,7 +45,7 @@ function describeSomeBlocked(strip: Strip): FindingWording {
   const count = getBlockedPWaves(strip).length;
   return {
     summary: `Regular, ${count} blocked`,
-    evidence: `Upright P waves come regularly here, but ${count} of the ${strip.pWaves.length} ${count === 1 ? 'gets' : 'get'} no QRS. The rest conduct.`,
+    evidence: `Upright P waves come regularly here at ${strip.atrialRateBpm} a minute, but ${count} of the ${strip.pWaves.length} ${count === 1 ? 'gets' : 'get'} no QRS. The rest conduct.`,
   };
 }
 
@@ -57,12 +57,12 @@ const WORDING: WordingTable<'pWaves'> = {
   sinusBeatsOnly: () => ({
     summary: 'None before early beats',
     evidence:
-      'An upright P wave leads every narrow beat here, and none stands alone in a pause. Only an early, wide beat comes without one.',
+      'An upright P wave leads every beat that comes on time here, and none stands alone in a pause. Only an early beat has no P wave.',
   }),
   someBlocked: describeSomeBlocked,
   dissociated: (strip) => ({
     summary: 'Regular, unrelated to QRS',
-    evidence: `Here ${strip.pWaves.length} upright P waves march past ${strip.beats.length} complexes, and none conducts: ${describePToQrsGaps(strip)}.`,
+    evidence: `Here ${strip.pWaves.length} upright P waves march at ${strip.atrialRateBpm} a minute past ${strip.beats.length} complexes, and none conducts: ${describePToQrsGaps(strip)}.`,
   }),
   inverted: describeInverted,
   flutter: (strip) => ({

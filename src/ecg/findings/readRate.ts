@@ -31,11 +31,10 @@ export function readRate(strip: Strip): Finding<'rate'> {
     const summary = fibrillation ? 'No beats to count' : '0 bpm';
     return { value, summary, evidence: 'There is no QRS here, so there are no beats to count.' };
   }
-  const evidence = explainVentricularRate(strip);
-  if (atrialRateBpm === null) return { value, summary: `${rateBpm} bpm`, evidence };
+  const atrialSuffix = atrialRateBpm === null ? '' : `, atrial ${atrialRateBpm}`;
   return {
     value,
-    summary: `${rateBpm} bpm, atrial ${atrialRateBpm}`,
-    evidence: `${evidence} The atria are faster, at ${atrialRateBpm}.`,
+    summary: `${rateBpm} bpm${atrialSuffix}`,
+    evidence: explainVentricularRate(strip),
   };
 }

@@ -38,11 +38,11 @@ function describeEarlyBeats(strip: Strip): FindingWording {
   return count === 1
     ? {
         summary: 'Regular, but 1 early beat',
-        evidence: `One wide beat here comes early, only ${shortestMs} ms after the last, and a pause of ${longestMs} ms follows it.`,
+        evidence: `One beat here comes early, only ${shortestMs} ms after the beat before, and a pause of ${longestMs} ms follows it.`,
       }
     : {
         summary: `Broken by ${count} early beats`,
-        evidence: `Here ${count} wide beats come early, as little as ${shortestMs} ms after the last. A pause of up to ${longestMs} ms follows each.`,
+        evidence: `Here ${count} beats come early, as little as ${shortestMs} ms after the beat before. A pause of up to ${longestMs} ms follows each.`,
       };
 }
 
@@ -50,7 +50,7 @@ function describePauses(strip: Strip): FindingWording {
   const beatCount = findWholeGroup(strip).prsMs.length;
   return {
     summary: `Grouped beats, ${beatCount + 1}:${beatCount}`,
-    evidence: `The beats here come in groups of ${beatCount}. Then a P wave gets no QRS, which leaves a pause of up to ${getRrRangeMs(strip).longestMs} ms.`,
+    evidence: `The beats here come in groups of ${beatCount}. A pause of up to ${getRrRangeMs(strip).longestMs} ms separates one group from the next.`,
   };
 }
 

@@ -2,6 +2,7 @@ import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { measureStrip } from '@test/findings/measureStrip';
 import { sampleStrips } from '@test/findings/sampleStrips';
 
+import { markStrip } from './markStrip';
 import { createReadingSteps } from './readingSteps';
 
 const SINUS = [/^Regular/, /exactly one/, /120 to 200/, /^All narrow/];
@@ -87,4 +88,17 @@ test('the options have one form for every strip, so they reveal nothing', () => 
       .replace(/About \d+/g, 'About'),
   );
   expect(new Set(forms).size).toBe(1);
+});
+
+test.each([
+  ['rate', /atria|P wave|wide|narrow/],
+  ['regularity', /atria|P wave|wide|narrow/],
+  ['pWaves', /wide|narrow/],
+])('the reason and marks of the %s step do not match %p, a later finding', (kind, pattern) => {
+  const texts = ALL_STRIPS.flatMap((strip) => [
+    createReadingSteps(strip).find(({ id }) => id === kind).reason,
+    ...markStrip(strip, kind).marks.map(({ text }) => text),
+  ]);
+
+  expect(texts.filter((text) => pattern.test(text))).toEqual([]);
 });

@@ -88,7 +88,7 @@ export const completeHeartBlock: RhythmDef = {
   isLethal: true,
   hallmark: 'P waves and QRS keep separate time',
   mechanism:
-    'No impulse gets from the atria to the ventricles. An escape pacemaker takes over below the block: narrow at 40 to 60 from the junction, or wide at 20 to 40 from a ventricle.',
+    'No impulse gets from the atria to the ventricles. An escape pacemaker takes over below the block. The junction gives narrow beats at 40 to 60 bpm, and a ventricle gives wide ones at 20 to 40.',
   criteria: {
     rate: {
       allowed: ['slow'],

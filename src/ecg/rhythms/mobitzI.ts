@@ -47,7 +47,7 @@ export const mobitzI: RhythmDef = {
     regularity: {
       allowed: ['pauses'],
       summary: 'Grouped beats',
-      clause: 'beats come in groups, each ended by a dropped QRS',
+      clause: 'the beats come in groups, each ended by a dropped QRS',
     },
     pWaves: SECOND_DEGREE_P_WAVES,
     pr: {

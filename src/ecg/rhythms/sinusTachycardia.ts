@@ -57,7 +57,7 @@ export const sinusTachycardia: RhythmDef = {
     {
       rhythmId: 'atrialFlutter',
       decidingFeature:
-        'Sinus tachycardia has one upright P wave a beat. Flutter has two or more downward teeth.',
+        'Sinus tachycardia has one upright P wave for each QRS. Flutter has two or more downward teeth.',
     },
   ],
   mistakes: [

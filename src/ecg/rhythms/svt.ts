@@ -67,7 +67,7 @@ export const svt: RhythmDef = {
     },
     {
       rhythmId: 'atrialFlutter',
-      decidingFeature: 'Near 150, look for two downward teeth a beat. SVT has no sawtooth.',
+      decidingFeature: 'Near 150, look for two downward teeth for each QRS. SVT has no sawtooth.',
     },
     {
       rhythmId: 'ventricularTachycardia',
@@ -76,7 +76,7 @@ export const svt: RhythmDef = {
   ],
   mistakes: [
     'Reading the T wave as a P wave. Every QRS has a T, so a lone hump between two complexes is the T.',
-    'Calling it VT because it is so fast. The width of the QRS separates the two, and the rate does not.',
+    'Calling it VT because it is so fast. Their rates overlap, so go by the QRS: a narrow one points to SVT.',
   ],
   caveats: [
     OVERLAPPING_RATES_CAVEAT,

@@ -30,7 +30,7 @@ export const ventricularFibrillation: RhythmDef = {
     regularity: {
       allowed: ['chaotic'],
       summary: 'Chaotic',
-      clause: 'the trace never stops oscillating',
+      clause: 'the trace swings chaotically, without a break',
     },
     pWaves: { allowed: ['absent'], summary: 'None', clause: 'there are no P waves' },
     pr: NO_PR,
@@ -63,10 +63,10 @@ export const ventricularFibrillation: RhythmDef = {
     'Movement or a loose lead can imitate it. A patient who stays awake and talking is not in VF.',
   ],
   significance:
-    'It is a cardiac arrest: no blood is pumped, and it is fatal within minutes unless it is ended. It is one of the two shockable rhythms.',
+    'It is a cardiac arrest: no blood is pumped, and it is fatal within minutes unless it is stopped. It is one of the two shockable rhythms.',
   causes: [
     'Myocardial infarction and ischaemia',
-    'VT that has decayed',
+    'VT that has degenerated',
     'Scar and cardiomyopathy',
     'Hypoxia, abnormal potassium and hypothermia',
     'Electric shock',

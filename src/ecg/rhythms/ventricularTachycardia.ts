@@ -72,7 +72,7 @@ export const ventricularTachycardia: RhythmDef = {
     'VT is called sustained once it lasts 30 seconds, or sooner if the circulation fails.',
   ],
   significance:
-    'It is life-threatening. Output can fall sharply, and it can decay into VF. Without a pulse it is a cardiac arrest, and one of the two shockable rhythms.',
+    'It is life-threatening. Output can fall sharply, and it can degenerate into VF. Without a pulse it is a cardiac arrest, and one of the two shockable rhythms.',
   causes: [
     'Scar from an old myocardial infarction',
     'Acute ischaemia',
