@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 
 import { generateCase } from '@/abg/generateCase';
 import { AppProvider } from '@/components/shell/AppProvider';
-import { enableOfflineUse } from '@/platform/enableOfflineUse';
+import { OfflineSupport } from '@/platform/OfflineSupport';
 import { signalVerdict } from '@/platform/signalVerdict';
 import { SingleInstanceGate } from '@/platform/SingleInstanceGate';
 import { sampleSeed } from '@/random/sampling';
@@ -29,11 +29,11 @@ export function App(): ReactElement {
     <SingleInstanceGate>
       <AppProvider dependencies={dependencies}>
         <ExpoRoot context={require.context('./app')} />
+        <OfflineSupport />
       </AppProvider>
     </SingleInstanceGate>
   );
 }
 
 void preventAutoHideAsync();
-enableOfflineUse();
 registerRootComponent(App);

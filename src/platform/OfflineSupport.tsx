@@ -1,2 +1,4 @@
 /** An installed phone app already holds its files, and the system never evicts its storage. */
-export function enableOfflineUse(): void {}
+export function OfflineSupport(): null {
+  return null;
+}
