@@ -39,6 +39,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+  // The default leaves one core idle, which doubles the run on a two-core machine.
+  maxWorkers: '100%',
   // With a cold cache, the first flow of a file also waits for Babel to transform every screen.
   testTimeout: 120_000,
 };
