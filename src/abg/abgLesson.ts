@@ -5,7 +5,7 @@ export interface LessonRule {
   readonly meaning: string;
 }
 
-export interface LessonStep {
+interface LessonStep {
   readonly title: string;
   /** The value that this step reads; null for the step that combines them. */
   readonly analyte: Analyte | null;

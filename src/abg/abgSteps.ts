@@ -7,7 +7,7 @@ import { GAS_OUTCOMES, isSameOutcome } from './gasOutcomes';
 import { ANALYTE_NAMES, COMPENSATION_NAMES, DISORDER_NAMES, formatOutcome } from './gasWording';
 import { ANALYTES, getLevel, LEVELS, type Analyte } from './normalRanges';
 
-export type AbgStep = GatedStep<Analyte | 'outcome'>;
+type AbgStep = GatedStep<Analyte | 'outcome'>;
 
 /** In the order of LEVELS. Saved attempts hold indexes into these lists. */
 const LEVEL_OPTIONS: Readonly<Record<Analyte, readonly string[]>> = {

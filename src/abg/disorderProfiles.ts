@@ -1,6 +1,6 @@
 import type { PrimaryDisorder } from './abgCase';
 
-export interface DisorderProfile {
+interface DisorderProfile {
   readonly pattern: string;
   readonly mechanism: string;
   readonly causes: readonly string[];

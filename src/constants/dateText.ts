@@ -1,3 +1,5 @@
+import type { LocalDate } from '@/calendar/localDate';
+
 // Each toLocaleDateString call constructs a formatter, which is too slow for the rows of a list.
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
@@ -12,4 +14,14 @@ export function formatDateTime(timestampMs: number): string {
   const date = new Date(timestampMs);
   const time = [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, '0'));
   return `${formatDate(timestampMs)}, ${time.join(':')}`;
+}
+
+/** Such as "Thu 7 Jan". A date-only string parses as UTC, so it is formatted in UTC. */
+export function formatDay(date: LocalDate): string {
+  return new Date(date).toLocaleDateString('en-GB', {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  });
 }

@@ -1,14 +1,6 @@
 import type { LocalDate } from '@/calendar/localDate';
 
-/** Such as "Thu 7 Jan". A date-only string parses as UTC, so it is formatted in UTC. */
-function formatDay(date: LocalDate): string {
-  return new Date(date).toLocaleDateString('en-GB', {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    timeZone: 'UTC',
-  });
-}
+import { formatDay } from './dateText';
 
 export const PRACTICE_TEXT = {
   title: 'Read a strip',

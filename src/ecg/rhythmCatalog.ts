@@ -43,3 +43,7 @@ export const RHYTHMS: readonly RhythmDef[] = RHYTHM_IDS.map(getRhythm);
 export function getRhythmsInGroup(group: RhythmGroup): RhythmDef[] {
   return RHYTHMS.filter((rhythm) => rhythm.group === group);
 }
+
+export function getGroupRhythmIds(group: RhythmGroup): RhythmId[] {
+  return getRhythmsInGroup(group).map(({ id }) => id);
+}

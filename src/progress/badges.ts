@@ -1,4 +1,5 @@
 import type { LocalDate } from '@/calendar/localDate';
+import { getGroupRhythmIds } from '@/ecg/rhythmCatalog';
 import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
 import { MODES } from '@/quiz/modes';
 import { RATE_METHODS } from '@/quiz/question';
@@ -48,45 +49,47 @@ export interface BadgeProgress {
   readonly target: number;
 }
 
-function requireEach(counts: readonly number[], targetEach: number): BadgeProgress {
+function getCombinedProgress(counts: readonly number[], targetPerCount: number): BadgeProgress {
   return {
-    current: counts.reduce((sum, count) => sum + Math.min(count, targetEach), 0),
-    target: counts.length * targetEach,
+    current: counts.reduce((sum, count) => sum + Math.min(count, targetPerCount), 0),
+    target: counts.length * targetPerCount,
   };
 }
 
-function requireCount(count: number, target: number): BadgeProgress {
-  return requireEach([count], target);
+function getCountProgress(count: number, target: number): BadgeProgress {
+  return getCombinedProgress([count], target);
 }
 
 function getCorrectCounts(progress: Progress, rhythmIds: readonly RhythmId[]): number[] {
   return rhythmIds.map((rhythmId) => progress.rhythmStats[rhythmId].correctCount);
 }
 
-const BLOCK_IDS = ['firstDegreeBlock', 'mobitzI', 'mobitzII', 'completeHeartBlock'] as const;
+const BLOCK_IDS = getGroupRhythmIds('blocks');
 const ARREST_IDS = ['ventricularTachycardia', 'ventricularFibrillation', 'asystole'] as const;
-const MOCK_PASS_COUNT = Math.ceil((MODES.mock.questionLimit * 85) / 100);
+const MOCK_PASS_PERCENT = 85;
+const MOCK_PASS_COUNT = Math.ceil((MODES.mock.questionLimit * MOCK_PASS_PERCENT) / 100);
 
 const BADGE_RULES: Record<BadgeId, (record: LearnerRecord) => BadgeProgress> = {
-  firstSession: ({ profile }) => requireCount(profile.studyDays.length, 1),
+  firstSession: ({ profile }) => getCountProgress(profile.studyDays.length, 1),
   perfectQuiz: ({ progress }) =>
-    requireCount(progress.bestScores.rhythm, MODES.rhythm.questionLimit),
-  tenInARow: ({ progress }) => requireCount(progress.bestStreak, 10),
-  twentyFiveInARow: ({ progress }) => requireCount(progress.bestStreak, 25),
-  allRhythms: ({ progress }) => requireEach(getCorrectCounts(progress, RHYTHM_IDS), 1),
-  allBlocks: ({ progress }) => requireEach(getCorrectCounts(progress, BLOCK_IDS), 5),
-  arrestRhythms: ({ progress }) => requireEach(getCorrectCounts(progress, ARREST_IDS), 5),
-  speedTen: ({ progress }) => requireCount(progress.bestScores.speed, 10),
+    getCountProgress(progress.bestScores.rhythm, MODES.rhythm.questionLimit),
+  tenInARow: ({ progress }) => getCountProgress(progress.bestStreak, 10),
+  twentyFiveInARow: ({ progress }) => getCountProgress(progress.bestStreak, 25),
+  allRhythms: ({ progress }) => getCombinedProgress(getCorrectCounts(progress, RHYTHM_IDS), 1),
+  allBlocks: ({ progress }) => getCombinedProgress(getCorrectCounts(progress, BLOCK_IDS), 5),
+  arrestRhythms: ({ progress }) => getCombinedProgress(getCorrectCounts(progress, ARREST_IDS), 5),
+  speedTen: ({ progress }) => getCountProgress(progress.bestScores.speed, 10),
   bothRateMethods: ({ progress }) =>
-    requireEach(
+    getCombinedProgress(
       RATE_METHODS.map((method) => progress.correctRateCounts[method]),
       10,
     ),
-  perfectAbg: ({ progress }) => requireCount(progress.bestScores.abg, MODES.abg.questionLimit),
-  mockPass: ({ progress }) => requireCount(progress.bestScores.mock, MOCK_PASS_COUNT),
-  fiveDailies: ({ profile }) => requireCount(profile.dailyDates.length, 5),
-  sevenDayStreak: ({ profile, today }) => requireCount(getStudyStreak(profile.studyDays, today), 7),
-  tenMissesResolved: ({ progress }) => requireCount(progress.resolvedMissCount, 10),
+  perfectAbg: ({ progress }) => getCountProgress(progress.bestScores.abg, MODES.abg.questionLimit),
+  mockPass: ({ progress }) => getCountProgress(progress.bestScores.mock, MOCK_PASS_COUNT),
+  fiveDailies: ({ profile }) => getCountProgress(profile.dailyDates.length, 5),
+  sevenDayStreak: ({ profile, today }) =>
+    getCountProgress(getStudyStreak(profile.studyDays, today), 7),
+  tenMissesResolved: ({ progress }) => getCountProgress(progress.resolvedMissCount, 10),
 };
 
 export function getBadgeProgress(badgeId: BadgeId, record: LearnerRecord): BadgeProgress {

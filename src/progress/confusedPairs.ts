@@ -8,7 +8,7 @@ export interface ConfusedPair {
 }
 
 /** One count for each unordered pair of rhythms, at the pair's getPairIndex. */
-export type ConfusionCounts = readonly number[];
+type ConfusionCounts = readonly number[];
 
 export const EMPTY_CONFUSION_COUNTS: ConfusionCounts = Array(RHYTHM_IDS.length ** 2).fill(0);
 

@@ -1,6 +1,6 @@
+import { getGroupRhythmIds } from '@/ecg/rhythmCatalog';
 import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
 import { MODES } from '@/quiz/modes';
-import { getGroupRhythmIds } from '@/quiz/pickRhythms';
 import { RATE_METHODS, type RateMethod } from '@/quiz/question';
 
 import { BASICS_TOPIC_IDS, type LessonId } from './lessons';
@@ -65,7 +65,7 @@ export function listStages(record: PathRecord): Stage[] {
   return [getBasicsStage(record), ...RHYTHM_GROUPS.map((group) => getGroupStage(group, record))];
 }
 
-/** The first incomplete stage. Whoever has mastered a rhythm group is not sent back to Basics. */
+/** The first incomplete stage. Basics is skipped once any rhythm group is complete. */
 export function findCurrentStage(stages: readonly Stage[]): Stage | undefined {
   const groupStages = stages.filter(({ id }) => id !== 'basics');
   const candidates = groupStages.some(({ isComplete }) => isComplete) ? groupStages : stages;

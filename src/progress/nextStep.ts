@@ -17,7 +17,7 @@ export type StageStep =
   | { readonly kind: 'rateDrill'; readonly rateMethod: RateMethod }
   | { readonly kind: 'stagePractice'; readonly stage: RhythmGroup };
 
-export type NextStep =
+type NextStep =
   StageStep | { readonly kind: 'mode'; readonly mode: 'weak' | 'daily' | 'review' | 'mock' };
 
 /** Study comes before practice, except for rhythms that are already mastered. */

@@ -6,7 +6,7 @@ import type { LessonId } from './lessons';
 
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 
-export type ThemeSetting = (typeof THEME_SETTINGS)[number];
+type ThemeSetting = (typeof THEME_SETTINGS)[number];
 
 export interface LearnerSettings {
   readonly stripDurationS: StripDurationS;

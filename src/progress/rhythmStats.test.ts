@@ -12,7 +12,7 @@ test('counts every attempt and keeps the last ten', () => {
   expect(createStat('001111111111')).toMatchObject({
     attemptCount: 12,
     correctCount: 10,
-    recent: Array(10).fill(true),
+    recentResults: Array(10).fill(true),
   });
 });
 

@@ -4,7 +4,7 @@ export interface RhythmStat {
   readonly attemptCount: number;
   readonly correctCount: number;
   /** Whether each of the last ten attempts was correct, oldest first. */
-  readonly recent: readonly boolean[];
+  readonly recentResults: readonly boolean[];
   /** Stays true once any five consecutive attempts held four correct ones. */
   readonly isMastered: boolean;
 }
@@ -18,7 +18,12 @@ const WEAK_MIN_ATTEMPTS = 5;
 const WEAK_ACCURACY = 0.7;
 const UNATTEMPTED_ACCURACY = 0.5;
 
-const EMPTY_STAT: RhythmStat = { attemptCount: 0, correctCount: 0, recent: [], isMastered: false };
+const EMPTY_STAT: RhythmStat = {
+  attemptCount: 0,
+  correctCount: 0,
+  recentResults: [],
+  isMastered: false,
+};
 
 export const EMPTY_RHYTHM_STATS = Object.fromEntries(
   RHYTHM_IDS.map((rhythmId) => [rhythmId, EMPTY_STAT]),
@@ -28,26 +33,28 @@ function countCorrect(results: readonly boolean[]): number {
   return results.filter(Boolean).length;
 }
 
-function showsMastery(recent: readonly boolean[]): boolean {
+function showsMastery(recentResults: readonly boolean[]): boolean {
   return (
-    recent.length >= MASTERY_WINDOW &&
-    countCorrect(recent.slice(-MASTERY_WINDOW)) >= MASTERY_CORRECT_COUNT
+    recentResults.length >= MASTERY_WINDOW &&
+    countCorrect(recentResults.slice(-MASTERY_WINDOW)) >= MASTERY_CORRECT_COUNT
   );
 }
 
 export function addResult(stat: RhythmStat, isCorrect: boolean): RhythmStat {
-  const recent = stat.recent.slice(1 - RECENT_WINDOW);
-  recent.push(isCorrect);
+  const recentResults = stat.recentResults.slice(1 - RECENT_WINDOW);
+  recentResults.push(isCorrect);
   return {
     attemptCount: stat.attemptCount + 1,
     correctCount: stat.correctCount + Number(isCorrect),
-    recent,
-    isMastered: stat.isMastered || showsMastery(recent),
+    recentResults,
+    isMastered: stat.isMastered || showsMastery(recentResults),
   };
 }
 
-function getRecentAccuracy({ recent }: RhythmStat): number {
-  return recent.length === 0 ? UNATTEMPTED_ACCURACY : countCorrect(recent) / recent.length;
+function getRecentAccuracy({ recentResults }: RhythmStat): number {
+  return recentResults.length === 0
+    ? UNATTEMPTED_ACCURACY
+    : countCorrect(recentResults) / recentResults.length;
 }
 
 export function isWeak(stat: RhythmStat): boolean {

@@ -4,7 +4,7 @@ import { MODES, type ModeId } from './modes';
 import type { AttemptTiming, StripAttempt, StripQuestion } from './question';
 import type { Session } from './session';
 
-/** A question left on screen for hours must not swamp the average answer time. */
+/** A question left on screen for hours must not skew the average answer time. */
 const MAX_ANSWER_MS = 3 * 60_000;
 
 /** When an event happens, and the sequence number that the first attempt it makes will take. */

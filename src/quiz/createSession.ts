@@ -6,7 +6,7 @@ import { IDLE_PLAY_STATE, type Draft, type Session, type SessionOptions } from '
 
 const BLANK_DRAFT: Draft = { chosen: null, isFlagged: false, answeredMs: 0 };
 
-export type SessionSetup = SessionOptions & Pick<Session, 'id' | 'startedAtMs' | 'stripDurationS'>;
+type SessionSetup = SessionOptions & Pick<Session, 'id' | 'startedAtMs' | 'stripDurationS'>;
 
 /** Returns null if `setup` leaves nothing to ask. */
 export function createSession(setup: SessionSetup, context: PickContext): Session | null {

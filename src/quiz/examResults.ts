@@ -4,7 +4,7 @@ import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds'
 import type { Attempt } from './question';
 import { getScore, type Score } from './score';
 
-export interface GroupScore extends Score {
+interface GroupScore extends Score {
   readonly group: RhythmGroup;
 }
 

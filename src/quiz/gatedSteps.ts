@@ -1,23 +1,23 @@
 import type { GatedStep } from '@/steps/gatedStep';
 
-export interface AnsweredStep<Step extends GatedStep = GatedStep> {
-  readonly step: Step;
+export interface AnsweredStep {
+  readonly step: GatedStep;
   readonly choice: number;
   readonly isCorrect: boolean;
 }
 
-export interface StepPartition<Step extends GatedStep> {
-  readonly answered: readonly AnsweredStep<Step>[];
+interface StepPartition {
+  readonly answered: readonly AnsweredStep[];
   /** Null once every step is answered. */
-  readonly current: Step | null;
-  readonly locked: readonly Step[];
+  readonly current: GatedStep | null;
+  readonly locked: readonly GatedStep[];
 }
 
 /** `choices` holds one option index for each answered step, in step order. */
-export function partitionSteps<Step extends GatedStep>(
-  steps: readonly Step[],
+export function partitionSteps(
+  steps: readonly GatedStep[],
   choices: readonly number[],
-): StepPartition<Step> {
+): StepPartition {
   const answered = steps.flatMap((step, index) => {
     const choice = choices[index];
     return choice === undefined ? [] : [{ step, choice, isCorrect: choice === step.correctIndex }];

@@ -13,7 +13,7 @@ export type ModeId = (typeof MODE_IDS)[number];
 
 export type PickerId = 'weighted' | 'weak' | 'everyRhythm' | 'daily' | 'misses' | 'rate' | 'abg';
 
-export interface Mode {
+interface Mode {
   readonly picker: PickerId;
   /** Null when questions continue until the time limit or until the learner leaves. */
   readonly questionLimit: number | null;

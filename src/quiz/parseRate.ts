@@ -2,7 +2,7 @@ export const MAX_RATE_BPM = 400;
 
 export type RateInputError = 'empty' | 'unreadable' | 'negative' | 'tooHigh';
 
-export type ParsedRate =
+type ParsedRate =
   | { readonly isValid: true; readonly bpm: number }
   | { readonly isValid: false; readonly error: RateInputError };
 

@@ -78,7 +78,7 @@ export function addFirstQuestions(session: Session, context: PickContext): Sessi
   return appendQuestions(session, MODES[session.mode].questionLimit ?? LOOKAHEAD_COUNT, context);
 }
 
-/** Keeps a mode with no question limit supplied. Calls `createContext` only if it must pick. */
+/** Restores the lookahead of a mode with no question limit. Calls `createContext` only to pick. */
 export function refillQuestions(session: Session, createContext: () => PickContext): Session {
   if (session.state !== 'inProgress' || MODES[session.mode].questionLimit !== null) return session;
   const knownCount = session.attempts.length + session.pendingQuestions.length;

@@ -1,12 +1,8 @@
+import { getGroupRhythmIds } from '@/ecg/rhythmCatalog';
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { createRandom } from '@/random/mulberry32';
 
-import {
-  getGroupRhythmIds,
-  pickEveryRhythm,
-  pickStageRhythms,
-  pickWeightedRhythms,
-} from './pickRhythms';
+import { pickEveryRhythm, pickStageRhythms, pickWeightedRhythms } from './pickRhythms';
 
 const SEEDS = Array.from({ length: 100 }, (_, seed) => seed);
 

@@ -1,4 +1,4 @@
-import { getRhythmsInGroup } from '@/ecg/rhythmCatalog';
+import { getGroupRhythmIds } from '@/ecg/rhythmCatalog';
 import { RHYTHM_GROUPS, RHYTHM_IDS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
 import type { Random } from '@/random/mulberry32';
 import { sampleItems, sampleWeightedItem, shuffleItems } from '@/random/sampling';
@@ -7,10 +7,6 @@ export interface RhythmSelection {
   readonly random: Random;
   readonly getWeight: (rhythmId: RhythmId) => number;
   readonly isMastered: (rhythmId: RhythmId) => boolean;
-}
-
-export function getGroupRhythmIds(group: RhythmGroup): RhythmId[] {
-  return getRhythmsInGroup(group).map(({ id }) => id);
 }
 
 /** Draws are independent: ruling out a repeat would give away answers in a small `pool`. */

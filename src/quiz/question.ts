@@ -23,7 +23,7 @@ export interface RateQuestion extends StripKey {
   readonly method: RateMethod;
 }
 
-export interface AbgQuestion {
+interface AbgQuestion {
   readonly kind: 'abg';
   readonly abgCase: AbgCase;
 }

@@ -9,11 +9,10 @@ import { StackPage } from '@/components/shell/StackPage';
 import { useStartSession } from '@/components/shell/useStartSession';
 import { START_TEXT } from '@/constants/startText';
 import { SPACE } from '@/design/metrics';
-import { RHYTHMS } from '@/ecg/rhythmCatalog';
+import { getGroupRhythmIds, RHYTHMS } from '@/ecg/rhythmCatalog';
 import { GROUP_NAMES } from '@/ecg/rhythmGroups';
 import { RHYTHM_GROUPS, type RhythmId } from '@/ecg/rhythmIds';
 import { MIN_POOL_SIZE } from '@/quiz/pickQuestions';
-import { getGroupRhythmIds } from '@/quiz/pickRhythms';
 
 export function ChooseRhythmsScreen(): ReactElement {
   const params = useLocalSearchParams<{ group?: string }>();

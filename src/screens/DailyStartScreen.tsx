@@ -8,7 +8,7 @@ import { START_TEXT } from '@/constants/startText';
 import { useAppStore } from '@/state/appStoreContext';
 import { selectDailyStatus } from '@/state/selectors';
 
-/** Stands in for the result of a Daily Challenge whose session has been deleted. */
+/** Opened by a link, or from Practice when today's completed session has been deleted. */
 export function DailyStartScreen(): ReactElement {
   const isDone = useAppStore((state) => selectDailyStatus(state).state === 'done');
   return (

@@ -10,7 +10,7 @@ import type { AppData } from './appStoreState';
 export type DataUpdate = (data: AppData, nowMs: number) => AppData;
 
 /** Brings the store up to the clock, applies `update` and queues a write of what changed. */
-export type Commit = (update: DataUpdate) => void;
+export type CommitUpdate = (update: DataUpdate) => void;
 
 export function createEmptySavedData(profile: Profile): SavedData {
   return { profile, badges: NO_BADGES, history: [] };

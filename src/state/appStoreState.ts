@@ -59,7 +59,7 @@ export interface HistoryActions {
   readonly deleteMiss: (miss: AttemptKey) => void;
 }
 
-export interface LifecycleActions {
+interface LifecycleActions {
   /** Never rejects, and reads storage only once. No other action has an effect before it ends. */
   readonly loadState: () => Promise<void>;
   /** Retries any failed write, and resolves when the write queue is idle. */

@@ -1,5 +1,5 @@
+import { getGroupRhythmIds } from '@/ecg/rhythmCatalog';
 import { BADGE_IDS, getBadgeProgress, listSessionBadges } from '@/progress/badges';
-import { getGroupRhythmIds } from '@/quiz/pickRhythms';
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
 

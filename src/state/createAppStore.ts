@@ -23,7 +23,7 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
     /** Undefined until loaded, and for the whole launch if storage is not writable. */
     let writeQueue: WriteQueue | undefined;
 
-    function commit(update: DataUpdate): void {
+    function commitUpdate(update: DataUpdate): void {
       if (!get().isLoaded) return;
       const nowMs = clock.getNowMs();
       const data = update(advanceClock(get(), nowMs), nowMs);
@@ -56,18 +56,18 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
       const { disclaimerAcceptedAtMs } = get().profile;
       const savedData = createEmptySavedData({ ...DEFAULT_PROFILE, disclaimerAcceptedAtMs });
       writeQueue?.requestReset();
-      commit((data) => rebuildData(data, savedData));
+      commitUpdate((data) => rebuildData(data, savedData));
     }
 
     return {
       ...createInitialData(getLocalDate(clock.getNowMs())),
-      ...createSessionActions(commit, dependencies),
-      ...createProfileActions(commit),
-      ...createHistoryActions(commit),
+      ...createSessionActions(commitUpdate, dependencies),
+      ...createProfileActions(commitUpdate),
+      ...createHistoryActions(commitUpdate),
       loadState: () => (loadPromise ??= loadSnapshot()),
       flushWrites: async () => writeQueue?.flush(),
       resetAll,
-      refreshClock: () => commit((data) => data),
+      refreshClock: () => commitUpdate((data) => data),
       getNowMs: clock.getNowMs,
       createSeed: questionSource.createSeed,
     };

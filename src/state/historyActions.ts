@@ -1,16 +1,16 @@
 import { removeSession } from '@/progress/history';
 
-import { rebuildData, type Commit } from './appData';
+import { rebuildData, type CommitUpdate } from './appData';
 import type { HistoryActions } from './appStoreState';
 import { closeMiss } from './closeMiss';
 
-export function createHistoryActions(commit: Commit): HistoryActions {
+export function createHistoryActions(commitUpdate: CommitUpdate): HistoryActions {
   return {
     deleteSession: (sessionId) =>
-      commit((data) => {
+      commitUpdate((data) => {
         const history = removeSession(data.history, sessionId);
         return history === data.history ? data : rebuildData(data, { ...data, history });
       }),
-    deleteMiss: (miss) => commit((data) => closeMiss(data, miss, 'deleted')),
+    deleteMiss: (miss) => commitUpdate((data) => closeMiss(data, miss, 'deleted')),
   };
 }

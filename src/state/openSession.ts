@@ -12,13 +12,13 @@ import { createPickContext } from './pickContext';
 import { selectOpenSession } from './selectors';
 import { updateOpenSession } from './sessionUpdates';
 
-export interface OpenResult {
+interface OpenResult {
   readonly data: AppData;
   /** Null if there is nothing to ask. */
   readonly sessionId: string | null;
 }
 
-/** An earlier day's Daily Challenge gives way to today's. */
+/** False for an earlier date's Daily Challenge, which today's replaces. */
 function isResumable({ mode, dailyDate }: Session, { today }: AppData): boolean {
   return MODES[mode].isPersistent && (dailyDate === null || dailyDate === today);
 }

@@ -1,14 +1,14 @@
 import type { Profile } from '@/progress/profile';
 
-import type { Commit } from './appData';
+import type { CommitUpdate } from './appData';
 import type { ProfileActions } from './appStoreState';
 
-export function createProfileActions(commit: Commit): ProfileActions {
+export function createProfileActions(commitUpdate: CommitUpdate): ProfileActions {
   /** `getChange` returns null if there is nothing to change. */
   function updateProfile(
     getChange: (profile: Profile, nowMs: number) => Partial<Profile> | null,
   ): void {
-    commit((data, nowMs) => {
+    commitUpdate((data, nowMs) => {
       const change = getChange(data.profile, nowMs);
       return change ? { ...data, profile: { ...data.profile, ...change } } : data;
     });

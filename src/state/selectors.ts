@@ -4,7 +4,7 @@ import type { Session } from '@/quiz/session';
 
 import type { AppData } from './appStoreState';
 
-export type DailyStatus =
+type DailyStatus =
   | { readonly state: 'notStarted' }
   | { readonly state: 'inProgress'; readonly session: Session }
   /** `session` is undefined if it has been deleted. */

@@ -11,7 +11,7 @@ import { leaveSession, submitDrafts } from '@/quiz/endSession';
 import { refillQuestions } from '@/quiz/pickQuestions';
 import type { Session } from '@/quiz/session';
 
-import type { Commit } from './appData';
+import type { CommitUpdate } from './appData';
 import type { AppDependencies } from './appDependencies';
 import type { SessionActions, StartOptions } from './appStoreState';
 import { openSession } from './openSession';
@@ -19,12 +19,12 @@ import { createPickContext } from './pickContext';
 import { updateOpenSession, type SessionTransition } from './sessionUpdates';
 
 export function createSessionActions(
-  commit: Commit,
+  commitUpdate: CommitUpdate,
   { haptics, questionSource }: AppDependencies,
 ): SessionActions {
   function startSession(options: StartOptions): string | null {
     let sessionId: string | null = null;
-    commit((data, nowMs) => {
+    commitUpdate((data, nowMs) => {
       const result = openSession(data, options, nowMs, questionSource);
       sessionId = result.sessionId;
       return result.data;
@@ -33,7 +33,7 @@ export function createSessionActions(
   }
 
   function updateSession(sessionId: string, transition: SessionTransition): void {
-    commit((data, nowMs) => updateOpenSession(data, sessionId, nowMs, transition));
+    commitUpdate((data, nowMs) => updateOpenSession(data, sessionId, nowMs, transition));
   }
 
   function updateQuestion(
@@ -41,7 +41,7 @@ export function createSessionActions(
     questionIndex: number,
     applyInput: (session: Session, time: EventTime) => AnswerResult,
   ): void {
-    commit((data, nowMs) =>
+    commitUpdate((data, nowMs) =>
       updateOpenSession(data, sessionId, nowMs, (previous, time) => {
         if (previous.questionIndex !== questionIndex) return previous;
         const { session, isCorrect } = applyInput(previous, time);

@@ -1,4 +1,4 @@
-export interface OptionAxis {
+interface OptionAxis {
   readonly title: string;
   readonly options: readonly string[];
 }

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
 
-export interface StorageCall {
+interface StorageCall {
   readonly method: keyof KeyValueStorage;
   readonly key: string;
   readonly value?: string;

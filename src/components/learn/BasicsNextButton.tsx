@@ -8,10 +8,11 @@ import { findCurrentStage, listStages, type PathRecord } from '@/progress/guided
 import { BASICS_TOPIC_IDS, type BasicsTopicId } from '@/progress/lessons';
 import { getStageStep, type StageStep } from '@/progress/nextStep';
 
-import { describeStageStep, useOpenStageStep } from './stageStep';
+import { describeStageStep } from './describeStageStep';
+import { useOpenStageStep } from './useOpenStageStep';
 import { usePathRecord } from './usePathRecord';
 
-/** After the last topic, the learner rejoins the guided path wherever they have got to. */
+/** The next topic or, after the last one, the guided path's current step. */
 function findNextStep(topicId: BasicsTopicId, record: PathRecord): StageStep | undefined {
   const lessonId = BASICS_TOPIC_IDS[BASICS_TOPIC_IDS.indexOf(topicId) + 1];
   if (lessonId) return { kind: 'lesson', lessonId };

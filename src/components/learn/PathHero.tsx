@@ -11,7 +11,8 @@ import { SPACE } from '@/design/metrics';
 import { findCurrentStage, listStages } from '@/progress/guidedPath';
 import { getStageStep } from '@/progress/nextStep';
 
-import { describeStageStep, useOpenStageStep, type StepDescription } from './stageStep';
+import { describeStageStep, type StepDescription } from './describeStageStep';
+import { useOpenStageStep } from './useOpenStageStep';
 import { usePathRecord } from './usePathRecord';
 
 /** The next step of the guided path. */

@@ -6,7 +6,8 @@ import { RHYTHMS } from '@/ecg/rhythmCatalog';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import type { StageStep } from '@/progress/nextStep';
 
-import { describeStageStep, useOpenStageStep } from './stageStep';
+import { describeStageStep } from './describeStageStep';
+import { useOpenStageStep } from './useOpenStageStep';
 
 interface RhythmProps {
   readonly rhythm: RhythmDef;

@@ -5,7 +5,7 @@ import type { RhythmId } from '@/ecg/rhythmIds';
 import type { Strip } from '@/ecg/strip';
 import { useAppStore } from '@/state/appStoreContext';
 
-/** Fixed, because the lessons' wording counts on a six-second strip. */
+/** Fixed, because the lessons' wording assumes a six-second strip. */
 export const EXAMPLE_DURATION_S = 6;
 
 export function useExampleStrip(rhythmId: RhythmId): { strip: Strip; replaceStrip: () => void } {

@@ -9,13 +9,13 @@ import {
   getPrIntervals,
   getPToQrsIntervals,
   getRrIntervals,
-  getWidthMs,
   type Interval,
 } from './measurements';
 import { markPWaves } from './pWaveMarks';
 import { markSixSeconds } from './rateMarks';
 import { classifyPr } from './readPr';
 import { classifyRegularity } from './readRegularity';
+import { getWidthMs } from '@/ecg/waveSpan';
 
 function markInterval(interval: Interval, prefix = ''): StripMark {
   return { kind: 'bracket', ...interval, text: `${prefix}${getLengthMs(interval)}` };

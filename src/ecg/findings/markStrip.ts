@@ -16,7 +16,7 @@ import {
 import { markPWaves } from './pWaveMarks';
 import { classifyRegularity } from './readRegularity';
 
-/** The stretch that the narrowest phone shows before any scrolling. */
+/** The time range that the narrowest phone shows before any scrolling. */
 const OPENING_VIEW = { fromMs: 300, toMs: 2300 };
 const OPENING_FOCUS_MS = (OPENING_VIEW.fromMs + OPENING_VIEW.toMs) / 2;
 /** Keeps two PR intervals before a blocked P wave in view, and the one after it. */

@@ -1,5 +1,6 @@
 import { SMALL_BOX_MS } from '@/ecg/paperScale';
-import type { Beat, PWave, Strip, WaveSpan } from '@/ecg/strip';
+import type { Beat, PWave, Strip } from '@/ecg/strip';
+import { getMidpointMs, getWidthMs, isWithinWave } from '@/ecg/waveSpan';
 
 export interface Interval {
   readonly fromMs: number;
@@ -8,14 +9,6 @@ export interface Interval {
 
 export function getLengthMs({ fromMs, toMs }: Interval): number {
   return Math.round(toMs - fromMs);
-}
-
-export function getWidthMs({ onsetMs, endMs }: WaveSpan): number {
-  return Math.round(endMs - onsetMs);
-}
-
-export function getMidpointMs({ onsetMs, endMs }: WaveSpan): number {
-  return (onsetMs + endMs) / 2;
 }
 
 /** To the nearest half box, which is as finely as a strip can be read. */
@@ -47,7 +40,7 @@ export function getRrRangeMs(strip: Strip): { shortestMs: number; longestMs: num
 }
 
 /** From the last P wave before each QRS, whether or not the two are related. */
-export function getPToQrsIntervals({ beats, pWaves }: Strip): Interval[] {
+export function getPToQrsIntervals({ beats, pWaves }: Pick<Strip, 'beats' | 'pWaves'>): Interval[] {
   return beats.flatMap(({ qrs }) => {
     const pWave = pWaves.filter(({ onsetMs }) => onsetMs >= 0 && onsetMs < qrs.onsetMs).pop();
     return pWave ? { fromMs: pWave.onsetMs, toMs: qrs.onsetMs } : [];
@@ -72,10 +65,6 @@ export function getPrematureQrsMs(strip: Strip): number {
 
 export function getBlockedPWaves(strip: Strip): PWave[] {
   return strip.pWaves.filter((pWave) => pWave.conduction === 'blocked');
-}
-
-export function isWithinWave(timeMs: number, { onsetMs, endMs }: WaveSpan): boolean {
-  return timeMs >= onsetMs && timeMs <= endMs;
 }
 
 /** A P wave inside every QRS does not count: on one strip it looks like an ordinary s wave. */

@@ -5,13 +5,12 @@ import type { StripMark } from '@/ecg/stripMark';
 import {
   countFlutterWavesPerBeat,
   findRrInterval,
-  getMidpointMs,
   getPrematureBeats,
   hasVisiblePWaves,
-  isWithinWave,
 } from './measurements';
+import { getMidpointMs, isWithinWave } from '@/ecg/waveSpan';
 
-/** Tints the stretch before a QRS in which a sinus P wave would lie. A T wave may fill it. */
+/** Tints the interval before a QRS in which a sinus P wave would lie. A T wave may fill it. */
 function markMissingPWave({ beats }: Strip, { qrs }: Beat): StripMark {
   const span = { onsetMs: qrs.onsetMs - LARGE_BOX_MS, endMs: qrs.onsetMs };
   const hasTWave = beats.some(({ tWave }) => isWithinWave(getMidpointMs(span), tWave));

@@ -12,7 +12,7 @@ const MIN_SPACING_BPM = 30;
 const SPACING_FRACTION = 0.3;
 const COUNT_ERROR_FACTOR = 3;
 const NUMERIC_OPTION_COUNT = 3;
-const DECOY_RANGE_BPM = [40, 180] as const;
+const DISTRACTOR_RANGE_BPM = [40, 180] as const;
 
 function roundRate(rateBpm: number): number {
   return Math.round(rateBpm / ROUNDING_BPM) * ROUNDING_BPM;
@@ -20,11 +20,11 @@ function roundRate(rateBpm: number): number {
 
 /**
  * Offers rates around the strip's own. Fixed bands would have two defensible answers at 60 or 100.
- * A strip with no complexes gets options of the same look, so that they reveal nothing.
+ * A strip with no complexes gets options of the same form, so that they reveal nothing.
  */
 export function createRateOptions(strip: Strip): { options: string[]; correctIndex: number } {
   const random = createRandom(strip.seed);
-  const centerBpm = roundRate(strip.rateBpm || sampleInteger(random, ...DECOY_RANGE_BPM));
+  const centerBpm = roundRate(strip.rateBpm || sampleInteger(random, ...DISTRACTOR_RANGE_BPM));
   const countErrorBpm = Math.abs(countSixSeconds(strip).rateBpm - strip.rateBpm);
   const spacingBpm = roundRate(
     Math.max(MIN_SPACING_BPM, centerBpm * SPACING_FRACTION, countErrorBpm * COUNT_ERROR_FACTOR),

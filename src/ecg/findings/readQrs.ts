@@ -1,7 +1,8 @@
 import type { Strip } from '@/ecg/strip';
 
 import type { Finding, Findings, WordingTable } from './findingKinds';
-import { countSmallBoxes, getPrematureQrsMs, getWidthMs } from './measurements';
+import { countSmallBoxes, getPrematureQrsMs } from './measurements';
+import { getWidthMs } from '@/ecg/waveSpan';
 
 const MIN_WIDE_QRS_MS = 120;
 

@@ -34,7 +34,7 @@ function isRateBorderline({ rateBpm }: Strip, { rate }: Criteria): boolean {
 export function ruleOutRhythm(strip: Strip, chosenId: RhythmId): RuleOut {
   const { criteria, ruleOutOrder, nameInSentence } = getRhythm(chosenId);
   const findings = readFindings(strip);
-  // A missing QRS outweighs everything else, and a rate just past a limit convinces nobody.
+  // An absent QRS takes priority. A rate within counting error of a limit is only a fallback.
   const preferredKinds: readonly FindingKind[] =
     findings.qrs.value === 'none'
       ? ['qrs']

@@ -1,11 +1,7 @@
 import { countFlutterWavesPerBeat } from '@/ecg/findings/measurements';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import {
-  NO_PR,
-  OVERLAPPING_RATES_CAVEAT,
-  UNDERLYING_RATE,
-  USUALLY_NARROW_QRS,
-} from '@/ecg/sharedCriteria';
+import { OVERLAPPING_RATES_CAVEAT } from '@/ecg/sharedCaveats';
+import { NO_PR, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
 import { createComplex, sampleComplexTiming } from '@/ecg/timing/complexes';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
 import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';

@@ -1,3 +1,4 @@
+import { getPToQrsIntervals } from '@/ecg/findings/measurements';
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
@@ -25,11 +26,8 @@ function canImitateConduction(rateRatio: number): boolean {
 
 /** A distance that only rises could be read as Wenckebach. */
 function hasWanderingPToQrsDistance({ complexes, pWaves }: RhythmLayout): boolean {
-  const distancesMs = getCountedBeats(complexes).flatMap(({ qrs }) => {
-    const pWave = pWaves.filter(({ onsetMs }) => onsetMs >= 0 && onsetMs < qrs.onsetMs).pop();
-    return pWave ? qrs.onsetMs - pWave.onsetMs : [];
-  });
-  const changesMs = getDifferences(distancesMs);
+  const intervals = getPToQrsIntervals({ beats: getCountedBeats(complexes), pWaves });
+  const changesMs = getDifferences(intervals.map(({ fromMs, toMs }) => toMs - fromMs));
   return changesMs.some((changeMs) => changeMs > 0) && changesMs.some((changeMs) => changeMs < 0);
 }
 
@@ -71,11 +69,11 @@ function layOutCompleteHeartBlock(context: LayoutContext): RhythmLayout | null {
     complexes: sampleImpulseTimes(context, escape).map((onsetMs) => createComplex(timing, onsetMs)),
     tWaveGain,
   };
-  const isFair =
+  const isUnambiguous =
     hasWanderingPToQrsDistance(layout) &&
     hasClearPWavePair(layout) &&
     areMostComplexesClear(layout);
-  return isFair ? layout : null;
+  return isUnambiguous ? layout : null;
 }
 
 export const completeHeartBlock: RhythmDef = {

@@ -1,9 +1,9 @@
 import { findWholeGroup } from '@/ecg/findings/measurements';
 import type { RhythmDef } from '@/ecg/rhythmDef';
+import { TWO_TO_ONE_BLOCK_CAVEAT } from '@/ecg/sharedCaveats';
 import {
   SECOND_DEGREE_P_WAVES,
   SECOND_DEGREE_RATE,
-  TWO_TO_ONE_BLOCK_CAVEAT,
   USUALLY_NARROW_QRS,
 } from '@/ecg/sharedCriteria';
 import { sampleCycleMs } from '@/ecg/timing/impulseTrain';

@@ -1,9 +1,6 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import {
-  SECOND_DEGREE_P_WAVES,
-  SECOND_DEGREE_RATE,
-  TWO_TO_ONE_BLOCK_CAVEAT,
-} from '@/ecg/sharedCriteria';
+import { TWO_TO_ONE_BLOCK_CAVEAT } from '@/ecg/sharedCaveats';
+import { SECOND_DEGREE_P_WAVES, SECOND_DEGREE_RATE } from '@/ecg/sharedCriteria';
 import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
 import type { LayoutContext, Morphology, RhythmLayout } from '@/ecg/timing/layout';
 import { sampleRange, type Range } from '@/ecg/timing/range';

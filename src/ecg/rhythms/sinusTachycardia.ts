@@ -1,11 +1,6 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import {
-  NARROW_QRS,
-  NORMAL_PR,
-  OVERLAPPING_RATES_CAVEAT,
-  REGULAR_RHYTHM,
-  SINUS_P_WAVES,
-} from '@/ecg/sharedCriteria';
+import { OVERLAPPING_RATES_CAVEAT } from '@/ecg/sharedCaveats';
+import { NARROW_QRS, NORMAL_PR, REGULAR_RHYTHM, SINUS_P_WAVES } from '@/ecg/sharedCriteria';
 import { getCountedBeats } from '@/ecg/timing/complexes';
 import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
 import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';

@@ -1,5 +1,6 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { NO_PR, OVERLAPPING_RATES_CAVEAT, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
+import { OVERLAPPING_RATES_CAVEAT } from '@/ecg/sharedCaveats';
+import { NO_PR, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
 import { createComplex, sampleComplexTiming } from '@/ecg/timing/complexes';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
 import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';

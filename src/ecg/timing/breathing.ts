@@ -7,7 +7,7 @@ export type Breathing = (timeMs: number) => number;
 
 const BREATH_PERIOD_MS: Range = [2800, 5500];
 
-/** Two parabolas stand in for a sine, because Math.sin differs between JavaScript engines. */
+/** Two parabolas approximate a sine, because Math.sin differs between JavaScript engines. */
 export function sampleBreathing(random: Random): Breathing {
   const periodMs = sampleRange(random, BREATH_PERIOD_MS);
   const startPhase = random();

@@ -1,6 +1,25 @@
 import { assertForStrips, expectWithin } from '@test/strips/stripAssertions';
 import { measureHeightMv } from '@test/strips/waveMeasures';
 
+test('junctional P waves occur before the QRS, after it, and hidden', () => {
+  const positions = new Set();
+  assertForStrips('junctional', ({ pWaves, prMs }) => {
+    const visiblePosition = prMs === null ? 'after' : 'before';
+    positions.add(pWaves.length === 0 ? 'hidden' : visiblePosition);
+  });
+
+  expect(positions).toEqual(new Set(['before', 'after', 'hidden']));
+});
+
+test('SVT occurs with and without retrograde P waves', () => {
+  const variants = new Set();
+  assertForStrips('svt', ({ pWaves }) => {
+    variants.add(pWaves.length > 0);
+  });
+
+  expect(variants).toEqual(new Set([true, false]));
+});
+
 test('junctional P waves are drawn inverted', () => {
   assertForStrips('junctional', (strip) => {
     const heightsMv = strip.pWaves.slice(1, -1).map((pWave) => measureHeightMv(strip, pWave));

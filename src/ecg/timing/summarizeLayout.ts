@@ -3,6 +3,7 @@ import type { Strip, StripKey, WaveSpan } from '@/ecg/strip';
 import { getBeatsUntil } from './complexes';
 import { getDifferences, getMeanRateBpm, getRrIntervalsMs } from './intervals';
 import type { RhythmLayout } from './layout';
+import { getMidpointMs, getWidthMs } from '@/ecg/waveSpan';
 
 type LayoutSummary = Omit<Strip, keyof StripKey | 'sampleRateHz' | 'samples'>;
 
@@ -10,8 +11,8 @@ function getWavesOnStrip<Wave extends WaveSpan>(
   waves: readonly Wave[],
   durationMs: number,
 ): Wave[] {
-  return waves.filter(({ onsetMs, endMs }) => {
-    const midpointMs = (onsetMs + endMs) / 2;
+  return waves.filter((wave) => {
+    const midpointMs = getMidpointMs(wave);
     return midpointMs >= 0 && midpointMs < durationMs;
   });
 }
@@ -33,7 +34,7 @@ export function summarizeLayout(layout: RhythmLayout, durationMs: number): Layou
     atrialRateBpm: hasOwnAtrialRate ? getMeanRateBpm(getDifferences(atrialOnsetsMs)) : null,
     rrMs,
     prMs: prsMs.length > 0 ? Math.min(...prsMs) : null,
-    qrsMs: qrs ? Math.round(qrs.endMs - qrs.onsetMs) : 0,
+    qrsMs: qrs ? getWidthMs(qrs) : 0,
     beats,
     pWaves,
     flutterWaves,

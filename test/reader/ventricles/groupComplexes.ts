@@ -8,7 +8,7 @@ const FINE_SHIFT_MS = 12;
 const COARSE_SHIFT_MS = 60;
 const MIN_SAME_SHAPE_CONCORDANCE = 0.8;
 
-export interface ComplexGroups {
+interface ComplexGroups {
   /** The complexes of the underlying rhythm, all indexed at the same point of their shape. */
   readonly underlyingTips: readonly number[];
   readonly otherTips: readonly number[];

@@ -1,6 +1,3 @@
-import { router } from 'expo-router';
-
-import { useStartSession, type NavigationMethod } from '@/components/shell/useStartSession';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { BASICS_RATE_TARGET } from '@/progress/guidedPath';
 import { RATE_LESSON_IDS } from '@/progress/lessons';
@@ -34,16 +31,4 @@ export function describeStageStep(step: StageStep): StepDescription {
         actionLabel: path.startPractice,
       };
   }
-}
-
-/** With "replace", Back from the step skips the screen that opened it. */
-export function useOpenStageStep(
-  navigationMethod: NavigationMethod = 'navigate',
-): (step: StageStep) => void {
-  const startSession = useStartSession(navigationMethod);
-  return (step) => {
-    if (step.kind === 'lesson') router[navigationMethod](getLessonDetails(step.lessonId).href);
-    else if (step.kind === 'rateDrill') startSession({ mode: 'rate', rateMethod: step.rateMethod });
-    else startSession({ mode: 'rhythm', stage: step.stage });
-  };
 }
