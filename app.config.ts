@@ -68,6 +68,8 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: dark.page },
       },
     ],
+    // With contrast enforced, Android ignores the bar style that follows the app's theme.
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['./plugins/withAsyncStorageSize', { sizeMb: 20 }],
     './plugins/withForceDarkDisabled',
   ],

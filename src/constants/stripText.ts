@@ -1,14 +1,16 @@
 import { PAPER_GAIN_MM_PER_MV, PAPER_SPEED_MM_PER_S } from '@/ecg/paperScale';
 
 export const STRIP_TEXT = {
-  paper: (durationS: number) => `ECG strip, lead II, ${durationS} seconds`,
+  formatPaperLabel: (durationS: number): string => `ECG strip, lead II, ${durationS} seconds`,
   legend: `Lead II · ${PAPER_SPEED_MM_PER_S} mm/s · ${PAPER_GAIN_MM_PER_MV} mm/mV`,
-  timeTick: (timeS: number) => `${timeS} s`,
+  formatTimeTick: (timeS: number): string => `${timeS} s`,
   overview: 'Position on the strip',
-  visibleRange: (fromS: number, toS: number) => `${fromS.toFixed(1)} to ${toS.toFixed(1)} seconds`,
-  zoomLevel: (zoom: number) => `${zoom}×`,
-  zoom: (zoom: number) => `Zoom ${zoom}×`,
-  caliperValue: (reading: string, timeS: number) => `${reading}, at ${timeS.toFixed(2)} seconds`,
+  formatVisibleRange: (fromS: number, toS: number): string =>
+    `${fromS.toFixed(1)} to ${toS.toFixed(1)} seconds`,
+  formatZoomLevel: (zoom: number): string => `${zoom}×`,
+  formatZoomLabel: (zoom: number): string => `Zoom ${zoom}×`,
+  formatCaliperValue: (reading: string, timeS: number): string =>
+    `${reading}, at ${timeS.toFixed(2)} seconds`,
   describe: 'Describe this strip',
   descriptionTitle: 'This strip in words',
   loading: 'Loading the strip…',

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
@@ -15,6 +16,7 @@ interface ColorSchemeProviderProps {
 export function ColorSchemeProvider({ setting, children }: ColorSchemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = setting === 'system' ? systemScheme : setting;
+  const barContentStyle = scheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {
     setSystemChromeScheme(scheme, setting === 'system');
@@ -23,7 +25,8 @@ export function ColorSchemeProvider({ setting, children }: ColorSchemeProviderPr
 
   return (
     <ColorSchemeContext value={scheme}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       {children}
     </ColorSchemeContext>
   );

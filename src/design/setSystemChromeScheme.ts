@@ -2,7 +2,7 @@ import { Appearance } from 'react-native';
 
 import type { ColorScheme } from './colors';
 
-/** Themes what the operating system draws: scroll indicators and Android's navigation bar. */
+/** Themes what the operating system draws, such as scroll indicators and text selection menus. */
 export function setSystemChromeScheme(scheme: ColorScheme, isFollowingSystem: boolean): void {
   Appearance.setColorScheme(isFollowingSystem ? 'unspecified' : scheme);
 }

@@ -62,10 +62,10 @@ export function positionLabel(
     width,
     height,
   }));
-  const isFree = (rect: SkRect): boolean =>
+  const isUnoccupied = (rect: SkRect): boolean =>
     !occupiedRects.some((other) => areTooClose(rect, other));
   return (
-    candidates.find((rect) => !areTooClose(rect, traceRect) && isFree(rect)) ??
-    candidates.find(isFree)
+    candidates.find((rect) => !areTooClose(rect, traceRect) && isUnoccupied(rect)) ??
+    candidates.find(isUnoccupied)
   );
 }

@@ -9,7 +9,7 @@ import { createMarkShape, findBracketY, type MarkShape } from './markShapes';
 import type { PaperGeometry } from './paperGeometry';
 import type { Signal } from './projection';
 
-export interface MarkLabel {
+interface MarkLabel {
   readonly text: string;
   readonly rect: SkRect;
   readonly isFilled: boolean;

@@ -20,10 +20,9 @@ export interface PaperGeometry extends Projection {
   readonly height: number;
 }
 
-export interface PaperConstraints {
+interface PaperConstraints {
   readonly pixelRatio: number;
   readonly availableWidth: number;
-  readonly availableHeight?: number;
   readonly zoom?: number;
 }
 
@@ -33,13 +32,8 @@ export function roundToPixel(length: number, pixelRatio: number): number {
 }
 
 /** The largest scale at which six seconds fit, but never less than the legible minimum. */
-function fitPtPerMm(constraints: PaperConstraints): number {
-  const { pixelRatio, availableWidth, availableHeight = Infinity } = constraints;
-  const fittingPtPerMm = Math.min(
-    availableWidth / COUNTING_WINDOW_MM,
-    (availableHeight - STRIP_SIZE.bottomMargin) / LOWEST_TRACE_MM,
-    STRIP_SIZE.maxMillimeter,
-  );
+function fitPtPerMm({ pixelRatio, availableWidth }: PaperConstraints): number {
+  const fittingPtPerMm = Math.min(availableWidth / COUNTING_WINDOW_MM, STRIP_SIZE.maxMillimeter);
   const minPixelsPerMm = Math.ceil(STRIP_SIZE.minMillimeter * pixelRatio);
   return Math.max(Math.floor(fittingPtPerMm * pixelRatio), minPixelsPerMm) / pixelRatio;
 }

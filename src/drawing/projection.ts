@@ -10,7 +10,7 @@ export interface Projection {
   readonly baselineY: number;
 }
 
-export interface VoltageRange {
+interface VoltageRange {
   readonly minMv: number;
   readonly maxMv: number;
 }

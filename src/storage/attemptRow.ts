@@ -19,7 +19,7 @@ import {
 } from './savedCodes';
 
 /** A row saves its sequence number and time as offsets from these values of its session. */
-export interface RowOrigin {
+interface RowOrigin {
   readonly firstSequence: number;
   readonly startedAtMs: number;
 }

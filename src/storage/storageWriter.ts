@@ -71,7 +71,7 @@ export function createStorageWriter(
     return arePagesWritten && areDocumentsWritten;
   }
 
-  async function removeAll(profile: Profile): Promise<void> {
+  async function clearStorage(profile: Profile): Promise<void> {
     malformedTexts.clear();
     await writeProfile({ profile, isResetPending: true });
     // Starts past the last page written, in case a write that reported failure took effect.
@@ -86,5 +86,5 @@ export function createStorageWriter(
     await writeProfile({ profile, isResetPending: false });
   }
 
-  return { writeChanges, writeReset: (profile) => tryWrite(() => removeAll(profile)) };
+  return { writeChanges, writeReset: (profile) => tryWrite(() => clearStorage(profile)) };
 }

@@ -6,7 +6,7 @@ import { SPACE } from '@/design/metrics';
 import { HeroPanel } from './HeroPanel';
 import { Typography } from './Typography';
 
-export interface HeroFigure {
+interface HeroFigure {
   readonly value: string;
   readonly label: string;
 }

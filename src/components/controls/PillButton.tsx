@@ -17,7 +17,7 @@ const TONES = {
   disabled: { fill: 'border', outline: 'border', content: 'muted' },
 } as const satisfies Record<string, Record<'fill' | 'outline' | 'content', ColorRole>>;
 
-export interface PillButtonProps extends Omit<TouchableProps, 'children'> {
+interface PillButtonProps extends Omit<TouchableProps, 'children'> {
   readonly label: string;
   readonly tone?: Exclude<keyof typeof TONES, 'disabled'>;
   readonly icon?: GlyphName;

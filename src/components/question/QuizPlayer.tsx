@@ -1,11 +1,9 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { StripExplanation } from '@/components/explanation/StripExplanation';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
-import { markStrip } from '@/ecg/findings/markStrip';
-import { createReadingSteps } from '@/ecg/findings/readingSteps';
 import type { RhythmGroup, RhythmId } from '@/ecg/rhythmIds';
 import { areStepsComplete } from '@/quiz/gatedSteps';
 import { useAppStore } from '@/state/appStoreContext';
@@ -17,14 +15,13 @@ import type { PlayerProps } from './playerProps';
 import { ReadingSteps } from './ReadingSteps';
 import { StripQuestionFrame } from './StripQuestionFrame';
 import { useQuestionState } from './useQuestionState';
-import { useQuestionStrip } from './useQuestionStrip';
+import { useQuizQuestion } from './useQuizQuestion';
 
 /** Plays the modes that explain each strip as soon as it is named. */
 export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
   const answerStrip = useAppStore((state) => state.answerStrip);
   const answerStep = useAppStore((state) => state.answerStep);
   const questionIndex = getDisplayedIndex(session);
-  const strip = useQuestionStrip(session);
   const [group, setGroup] = useQuestionState<RhythmGroup | null>(questionIndex, null);
   const [selectedId, setSelectedId] = useQuestionState<RhythmId | null>(questionIndex, null);
   const [selectedKind, setSelectedKind] = useQuestionState<FindingKind | undefined>(
@@ -34,16 +31,8 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
 
   const { id, isStepByStep, stepChoices } = session;
   const attempt = session.attempts[questionIndex];
-  const steps = useMemo(
-    () => (isStepByStep ? createReadingSteps(strip) : []),
-    [isStepByStep, strip],
-  );
+  const { strip, steps, markup } = useQuizQuestion(session, selectedKind);
   const isReading = !attempt && !areStepsComplete(steps, stepChoices);
-  const lastStepKind = steps[stepChoices.length - 1]?.id;
-  const markup = useMemo(() => {
-    if (attempt) return markStrip(strip, selectedKind);
-    return lastStepKind && markStrip(strip, lastStepKind);
-  }, [attempt, strip, selectedKind, lastStepKind]);
 
   return (
     <StripQuestionFrame

@@ -11,10 +11,11 @@ import { useStripState } from './useStripState';
 
 interface DescribeButtonProps {
   readonly strip: Strip;
+  readonly isRateHidden: boolean;
 }
 
 /** Opens the strip's text alternative, which gives its findings but not its name. */
-export function DescribeButton({ strip }: DescribeButtonProps): ReactElement {
+export function DescribeButton({ strip, isRateHidden }: DescribeButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useStripState(strip, false);
   return (
     <>
@@ -26,7 +27,7 @@ export function DescribeButton({ strip }: DescribeButtonProps): ReactElement {
       />
       {isOpen && (
         <ModalSheet isOpen title={STRIP_TEXT.descriptionTitle} onClose={() => setIsOpen(false)}>
-          <FigureText>{describeStrip(strip)}</FigureText>
+          <FigureText>{describeStrip(strip, isRateHidden)}</FigureText>
         </ModalSheet>
       )}
     </>

@@ -32,7 +32,7 @@ export function PaperLegend({ strip, geometry }: PaperLegendProps): ReactElement
             allowFontScaling={false}
             style={[textStyle, { right: geometry.width - timeMs * geometry.ptPerMs }]}
           >
-            {STRIP_TEXT.timeTick(timeMs / 1000)}
+            {STRIP_TEXT.formatTimeTick(timeMs / 1000)}
           </Text>
         ))}
     </View>

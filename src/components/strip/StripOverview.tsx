@@ -39,7 +39,7 @@ export function StripOverview({ strip, viewport }: StripOverviewProps): ReactEle
     label: STRIP_TEXT.overview,
     value: startMs,
     maxValue: durationMs - visibleMs,
-    valueText: STRIP_TEXT.visibleRange(startMs / 1000, (startMs + visibleMs) / 1000),
+    valueText: STRIP_TEXT.formatVisibleRange(startMs / 1000, (startMs + visibleMs) / 1000),
     onStep: (stepCount) => scrollByDistance(viewport, stepCount * SCROLL_STEP_MS * ptPerMs),
   });
   return (

@@ -49,7 +49,7 @@ export const StripPaper = memo(function StripPaper(props: StripPaperProps): Reac
   );
   const fromX = clampCenterMs(viewport, anchorMs) * geometry.ptPerMs - viewport.width / 2;
   const urgentRange = { urgentFromX: fromX, urgentToX: fromX + viewport.width };
-  const label = STRIP_TEXT.paper(strip.durationS);
+  const label = STRIP_TEXT.formatPaperLabel(strip.durationS);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>

@@ -36,10 +36,12 @@ export function StripToolbar(props: StripToolbarProps): ReactElement {
         <View style={[styles.spacer, !hasTwoRows && styles.overviewSlot]}>
           {!hasTwoRows && overview}
         </View>
-        {!isRowFull && <DescribeButton strip={strip} />}
+        {!isRowFull && (
+          <DescribeButton strip={strip} isRateHidden={calipers?.isRateHidden ?? false} />
+        )}
         <ToolToggle
-          text={STRIP_TEXT.zoomLevel(STRIP_ZOOM)}
-          label={STRIP_TEXT.zoom(STRIP_ZOOM)}
+          text={STRIP_TEXT.formatZoomLevel(STRIP_ZOOM)}
+          label={STRIP_TEXT.formatZoomLabel(STRIP_ZOOM)}
           isOn={isZoomed}
           onToggle={() => onChangeZoom(isZoomed ? 1 : STRIP_ZOOM)}
         />

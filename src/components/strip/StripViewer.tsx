@@ -25,23 +25,21 @@ interface StripViewerProps {
   /** A new object scrolls its focus into view, so memoize it. */
   readonly markup?: StripMarkup;
   readonly hasCalipers?: boolean;
-  /** Keeps bpm out of the caliper reading. */
+  /** Keeps bpm out of the caliper reading and the description. */
   readonly isRateHidden?: boolean;
-  /** Limits the paper's height, down to the minimum scale. */
-  readonly height?: number;
 }
 
 /** A calibrated, scrolling ECG strip with its overview and tools. It fills its parent's width. */
 export const StripViewer = memo(function StripViewer(props: StripViewerProps): ReactElement {
-  const { strip, markup, hasCalipers, isRateHidden = false, height: availableHeight } = props;
+  const { strip, markup, hasCalipers, isRateHidden = false } = props;
   const colors = useColors();
   const { width: windowWidth, scale: pixelRatio } = useWindowDimensions();
   const { width, onLayout } = useLayoutWidth(Math.min(windowWidth, SIZE.stripMaxWidth));
   const [zoom, setZoom] = useStripState(strip, 1);
   const [anchorMs, setAnchorMs] = useStripState(strip, markup?.focusMs ?? 0);
   const geometry = useMemo(
-    () => createPaperGeometry(strip, { pixelRatio, availableWidth: width, availableHeight, zoom }),
-    [strip, pixelRatio, width, availableHeight, zoom],
+    () => createPaperGeometry(strip, { pixelRatio, availableWidth: width, zoom }),
+    [strip, pixelRatio, width, zoom],
   );
   const viewport = useViewport(geometry, Math.min(width, geometry.width / zoom));
   const calipers = useCalipers(strip, viewport, isRateHidden);

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { AbgBreakdown } from '@/components/abg/AbgBreakdown';
 import { EmptyPanel } from '@/components/controls/EmptyPanel';
 import { NextStepRow } from '@/components/practice/NextStepRow';
-import { ConfusedPairCard } from '@/components/progress/ConfusedPairCard';
+import { ConfusedPairList } from '@/components/progress/ConfusedPairList';
 import { EarnedBadges } from '@/components/progress/EarnedBadges';
 import { StackPage } from '@/components/shell/StackPage';
-import { useStartSession } from '@/components/shell/useStartSession';
 import { getSessionTitle, MODE_ICONS } from '@/constants/modeText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
 import { listSessionBadges } from '@/progress/badges';
@@ -21,15 +20,12 @@ import { PathOutcome } from './PathOutcome';
 import { SummaryActions } from './SummaryActions';
 import { SummaryFigures } from './SummaryFigures';
 
-const MAX_PAIR_COUNT = 2;
-
 interface SessionSummaryProps {
   readonly session: Session;
 }
 
 export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
   const { id, mode, state, attempts, dailyDate } = session;
-  const startSession = useStartSession('replace');
   const badgeIds = useAppStore(({ badges }) => listSessionBadges(badges, id));
   const isTodaysDaily = useAppStore(({ today }) => today === dailyDate);
   const isPerfect = state === 'completed' && attempts.every(({ isCorrect }) => isCorrect);
@@ -46,15 +42,7 @@ export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
       <EarnedBadges badgeIds={badgeIds} />
       {mode === 'mock' && <ExamBreakdown attempts={attempts} />}
       {mode === 'abg' && <AbgBreakdown session={session} />}
-      {listSessionConfusions(attempts)
-        .slice(0, MAX_PAIR_COUNT)
-        .map((pair) => (
-          <ConfusedPairCard
-            key={pair.rhythmIds.join()}
-            pair={pair}
-            onDrill={(rhythmPool) => startSession({ mode: 'rhythm', rhythmPool })}
-          />
-        ))}
+      <ConfusedPairList pairs={listSessionConfusions(attempts)} navigationMethod="replace" />
       {attempts.length > 0 ? (
         <AnswerList session={session} />
       ) : (

@@ -31,7 +31,11 @@ test.each(RHYTHM_IDS)('every figure in the explanation of %s is on the strip', (
 });
 
 test.each(RHYTHM_IDS)('the description of %s names no rhythm', (rhythmId) => {
-  expect(sampleStrips(rhythmId).map(describeStrip).join('\n')).not.toMatch(RHYTHM_NAME_PATTERN);
+  expect(
+    sampleStrips(rhythmId)
+      .map((strip) => describeStrip(strip, false))
+      .join('\n'),
+  ).not.toMatch(RHYTHM_NAME_PATTERN);
 });
 
 test.each([
@@ -49,4 +53,10 @@ test('any other strip gets the most common look-alike of its rhythm', () => {
     (strip) => explainStrip(strip).lookAlike.rhythmId,
   );
   expect(new Set(lookAlikeIds)).toEqual(new Set(['atrialFlutter']));
+});
+
+test.each(RHYTHM_IDS)('the description of %s omits a hidden rate', (rhythmId) => {
+  const descriptions = sampleStrips(rhythmId).map((strip) => describeStrip(strip, true));
+
+  expect(descriptions.join('\n')).not.toContain('bpm');
 });

@@ -3,6 +3,7 @@ import type { LookAlike } from '@/ecg/rhythmDef';
 import type { Strip } from '@/ecg/strip';
 
 import { FINDING_KINDS } from './findingKinds';
+import { countSixSeconds } from './rateMethods';
 import { readFindings } from './readFindings';
 
 export interface StripExplanation {
@@ -21,7 +22,13 @@ export function explainStrip(strip: Strip): StripExplanation {
 }
 
 /** The strip in words, for a screen reader. It gives the findings and never the rhythm's name. */
-export function describeStrip(strip: Strip): string {
+export function describeStrip(strip: Strip, isRateHidden: boolean): string {
   const findings = readFindings(strip);
-  return FINDING_KINDS.map((kind) => findings[kind].evidence).join(' ');
+  return FINDING_KINDS.map((kind) =>
+    kind === 'rate' && isRateHidden ? describeCount(strip) : findings[kind].evidence,
+  ).join(' ');
+}
+
+function describeCount(strip: Strip): string {
+  return `The marked six seconds hold ${countSixSeconds(strip).peaksMs.length} complexes.`;
 }

@@ -35,7 +35,7 @@ export function CaliperSlider({ part, calipers, viewport }: CaliperSliderProps):
     label: CALIPER_TEXT.parts[part],
     value: timeMs,
     maxValue: viewport.durationMs,
-    valueText: STRIP_TEXT.caliperValue(reading, timeMs / 1000),
+    valueText: STRIP_TEXT.formatCaliperValue(reading, timeMs / 1000),
     onStep: (stepCount) => nudgePart(stepCount, part),
   });
   return <Animated.View {...sliderProps} style={[styles.slider, position]} />;

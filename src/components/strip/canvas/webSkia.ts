@@ -1,7 +1,7 @@
 import type { Skia } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 
-export type WebSkia =
+type WebSkia =
   | { readonly status: 'loading' | 'failed' }
   | { readonly status: 'ready'; readonly skia: typeof Skia };
 

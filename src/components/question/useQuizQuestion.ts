@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+
+import type { FindingKind } from '@/ecg/findings/findingKinds';
+import { markStrip } from '@/ecg/findings/markStrip';
+import { createReadingSteps } from '@/ecg/findings/readingSteps';
+import type { Strip } from '@/ecg/strip';
+import type { StripMarkup } from '@/ecg/stripMark';
+import type { Session } from '@/quiz/session';
+import type { GatedStep } from '@/steps/gatedStep';
+
+import { getDisplayedIndex } from './getDisplayedIndex';
+import { useQuestionStrip } from './useQuestionStrip';
+
+interface QuizQuestion {
+  readonly strip: Strip;
+  /** Empty unless the session is step by step. */
+  readonly steps: readonly GatedStep[];
+  readonly markup: StripMarkup | undefined;
+}
+
+/** Marks selectedKind once the strip is named, and before that the step answered last. */
+export function useQuizQuestion(
+  session: Session,
+  selectedKind: FindingKind | undefined,
+): QuizQuestion {
+  const { isStepByStep, stepChoices, attempts } = session;
+  const strip = useQuestionStrip(session);
+  const steps = useMemo(
+    () => (isStepByStep ? createReadingSteps(strip) : []),
+    [isStepByStep, strip],
+  );
+  const isNamed = getDisplayedIndex(session) < attempts.length;
+  const lastStepKind = steps[stepChoices.length - 1]?.id;
+  const markup = useMemo(() => {
+    if (isNamed) return markStrip(strip, selectedKind);
+    return lastStepKind && markStrip(strip, lastStepKind);
+  }, [isNamed, strip, selectedKind, lastStepKind]);
+  return { strip, steps, markup };
+}
