@@ -1,0 +1,55 @@
+import { expect, type Locator } from '@playwright/test';
+
+import { test } from './support/fixtures';
+import { startQuiz } from './support/stripActions';
+import { answerStrip, getButton } from './support/userActions';
+
+/** More than the number of controls on a question screen or in the Learn sheet. */
+const MAX_TAB_COUNT = 40;
+
+async function activateByKeyboard(control: Locator, key: 'Enter' | 'Space') {
+  const { keyboard } = control.page();
+  for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
+    if (await control.evaluate((element) => element === document.activeElement)) break;
+    await keyboard.press('Tab');
+  }
+  await expect(control).toBeFocused();
+  await keyboard.press(key);
+}
+
+test.beforeEach(({ page }) => startQuiz(page));
+
+test('a strip can be named by keyboard alone', async ({ page }) => {
+  await activateByKeyboard(page.getByRole('radio', { name: 'Normal sinus' }), 'Space');
+  await activateByKeyboard(getButton(page, 'Check answer'), 'Enter');
+
+  await expect(page.getByRole('alert')).toContainText(/Correct|Wrong/);
+});
+
+test('focus moves to each new question', async ({ page }) => {
+  await answerStrip(page, true);
+
+  await activateByKeyboard(getButton(page, 'Next strip'), 'Enter');
+
+  await expect(page.locator(':focus')).toHaveText(/^Rhythm Quiz\s*2 \/ 10$/);
+});
+
+test.describe('the Learn sheet', () => {
+  test.beforeEach(async ({ page }) => {
+    await activateByKeyboard(getButton(page, 'Learn'), 'Enter');
+    await expect(page.getByRole('dialog')).toBeVisible();
+  });
+
+  test('keeps focus inside itself', async ({ page }) => {
+    for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
+      await page.keyboard.press('Tab');
+      await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+    }
+  });
+
+  test('returns focus to its button on Escape', async ({ page }) => {
+    await page.keyboard.press('Escape');
+
+    await expect(getButton(page, 'Learn')).toBeFocused();
+  });
+});
