@@ -20,7 +20,7 @@ export interface PaperGeometry extends Projection {
   readonly height: number;
 }
 
-interface PaperConstraints {
+export interface PaperConstraints {
   readonly pixelRatio: number;
   readonly availableWidth: number;
   readonly zoom?: number;

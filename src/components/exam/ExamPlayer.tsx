@@ -4,7 +4,7 @@ import { AnswerPicker } from '@/components/question/AnswerPicker';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
 import { useQuestionState } from '@/components/question/useQuestionState';
-import { useQuestionStrip } from '@/components/question/useQuestionStrip';
+import { useQuestionStrips } from '@/components/question/useQuestionStrips';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -14,13 +14,14 @@ import { QuestionGridSheet } from './QuestionGridSheet';
 export function ExamPlayer({ session }: PlayerProps): ReactElement {
   const answerStrip = useAppStore((state) => state.answerStrip);
   const { id, questionIndex, drafts } = session;
-  const strip = useQuestionStrip(session);
+  const { strip, nextStrip } = useQuestionStrips(session);
   const [group, setGroup] = useQuestionState<RhythmGroup | null>(questionIndex, null);
   const [isGridOpen, setIsGridOpen] = useState(false);
   return (
     <StripQuestionFrame
       session={session}
       strip={strip}
+      nextStrip={nextStrip}
       learnGroup={group}
       footer={<ExamToolbar session={session} onOpenGrid={() => setIsGridOpen(true)} />}
     >

@@ -1,10 +1,7 @@
-import { router } from 'expo-router';
-import { useContext, useMemo, type ReactElement } from 'react';
+import { useContext, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FigureText } from '@/components/controls/FigureText';
-import { NavigationRow } from '@/components/controls/NavigationRow';
-import { RowPanel } from '@/components/controls/RowPanel';
 import { Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
 import { FindingsTable } from '@/components/learn/FindingsTable';
@@ -17,6 +14,7 @@ import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { Strip } from '@/ecg/strip';
 
+import { LookAlikeLink } from './LookAlikeLink';
 import { WhyNotChosen } from './WhyNotChosen';
 
 interface StripExplanationProps {
@@ -35,6 +33,8 @@ export function StripExplanation({
   const scrollToTop = useContext(ScrollToTopContext);
   const { why, lookAlike } = useMemo(() => explainStrip(strip), [strip]);
   const isCorrect = chosenId === strip.rhythmId;
+  // The sections under the findings start off screen, so they render after the verdict.
+  const isLowerPartDue = useDeferredValue(true, false);
 
   function showFinding(kind: FindingKind | undefined): void {
     onSelectKind(kind);
@@ -51,19 +51,10 @@ export function StripExplanation({
         <FigureText>{why}</FigureText>
       </View>
       <FindingsTable strip={strip} selectedKind={selectedKind} onSelectKind={showFinding} />
-      {!isCorrect && chosenId !== null && <WhyNotChosen strip={strip} chosenId={chosenId} />}
-      <View style={styles.section}>
-        <Typography variant="overline" color="muted" headingLevel={3}>
-          {SESSION_TEXT.lookAlike}
-        </Typography>
-        <RowPanel>
-          <NavigationRow
-            title={getRhythm(lookAlike.rhythmId).name}
-            detail={lookAlike.decidingFeature}
-            onPress={() => router.navigate(`/rhythm/${lookAlike.rhythmId}`)}
-          />
-        </RowPanel>
-      </View>
+      {isLowerPartDue && !isCorrect && chosenId !== null && (
+        <WhyNotChosen strip={strip} chosenId={chosenId} />
+      )}
+      {isLowerPartDue && <LookAlikeLink {...lookAlike} />}
     </View>
   );
 }

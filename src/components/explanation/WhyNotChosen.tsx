@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FigureText } from '@/components/controls/FigureText';
@@ -43,8 +43,6 @@ export const WhyNotChosen = memo(function WhyNotChosen({
   chosenId,
 }: WhyNotChosenProps): ReactElement {
   const { kind, heading, reason } = ruleOutRhythm(strip, chosenId);
-  // The example starts below the fold, so it is drawn after the verdict has been painted.
-  const isExampleDue = useDeferredValue(true, false);
   return (
     <View style={styles.section}>
       <Typography variant="overline" color="muted" headingLevel={3}>
@@ -55,7 +53,7 @@ export const WhyNotChosen = memo(function WhyNotChosen({
       <Typography variant="caption" color="muted">
         {SESSION_TEXT.formatExampleCaption(getRhythm(chosenId).nameInSentence)}
       </Typography>
-      {isExampleDue && <ComparisonStrip rhythmId={chosenId} seed={strip.seed} kind={kind} />}
+      <ComparisonStrip rhythmId={chosenId} seed={strip.seed} kind={kind} />
     </View>
   );
 });

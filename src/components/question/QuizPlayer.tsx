@@ -31,13 +31,14 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
 
   const { id, isStepByStep, stepChoices } = session;
   const attempt = session.attempts[questionIndex];
-  const { strip, steps, markup } = useQuizQuestion(session, selectedKind);
+  const { strip, nextStrip, steps, markup } = useQuizQuestion(session, selectedKind);
   const isReading = !attempt && !areStepsComplete(steps, stepChoices);
 
   return (
     <StripQuestionFrame
       session={session}
       strip={strip}
+      nextStrip={nextStrip}
       markup={markup}
       isRateHidden={isReading && stepChoices.length === 0}
       learnGroup={group}

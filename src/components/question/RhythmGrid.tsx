@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ColumnGrid } from '@/components/controls/ColumnGrid';
@@ -17,6 +17,26 @@ interface RhythmGridProps {
   readonly selectedIds: readonly (RhythmId | null)[];
   readonly onSelect: (rhythmId: RhythmId) => void;
 }
+
+interface RhythmOptionProps extends Pick<RhythmGridProps, 'optionRole' | 'onSelect'> {
+  readonly rhythm: RhythmDef;
+  readonly isSelected: boolean;
+  readonly isLarge: boolean;
+}
+
+const RhythmOption = memo(function RhythmOption(props: RhythmOptionProps): ReactElement {
+  const { rhythm, optionRole, isSelected, isLarge, onSelect } = props;
+  return (
+    <OptionButton
+      role={optionRole}
+      label={rhythm.name}
+      isCompact={!isLarge}
+      isSelected={isSelected}
+      onPress={() => onSelect(rhythm.id)}
+      style={[styles.option, isLarge && styles.largeOption]}
+    />
+  );
+});
 
 export function RhythmGrid({
   label,
@@ -38,15 +58,14 @@ export function RhythmGrid({
       columnCount={columnCount}
       gap={SPACE.xs + SPACE.xxs}
     >
-      {rhythms.map(({ id, name }) => (
-        <OptionButton
-          key={id}
-          isCompact={!isPortraitTablet}
-          role={optionRole}
-          label={name}
-          isSelected={selectedIds.includes(id)}
-          onPress={() => onSelect(id)}
-          style={[styles.option, isPortraitTablet && styles.tabletOption]}
+      {rhythms.map((rhythm) => (
+        <RhythmOption
+          key={rhythm.id}
+          rhythm={rhythm}
+          optionRole={optionRole}
+          isSelected={selectedIds.includes(rhythm.id)}
+          isLarge={isPortraitTablet}
+          onSelect={onSelect}
         />
       ))}
     </ColumnGrid>
@@ -55,5 +74,5 @@ export function RhythmGrid({
 
 const styles = StyleSheet.create({
   option: { flexGrow: 1 },
-  tabletOption: { paddingVertical: SPACE.xl },
+  largeOption: { paddingVertical: SPACE.xl },
 });

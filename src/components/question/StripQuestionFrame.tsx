@@ -3,17 +3,16 @@ import { View } from 'react-native';
 
 import { LearnSheet } from '@/components/learn/LearnSheet';
 import { FullBleed } from '@/components/shell/FullBleed';
+import type { StripPair } from '@/components/strip/StripLayers';
 import { StripViewer } from '@/components/strip/StripViewer';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
-import type { Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
 import type { Session } from '@/quiz/session';
 
 import { SessionFrame } from './SessionFrame';
 
-interface StripQuestionFrameProps {
+interface StripQuestionFrameProps extends StripPair {
   readonly session: Session;
-  readonly strip: Strip;
   readonly markup?: StripMarkup;
   readonly isRateHidden?: boolean;
   /** The group that the learner filtered to. The Learn sheet follows it, never the strip. */
@@ -26,6 +25,7 @@ interface StripQuestionFrameProps {
 export function StripQuestionFrame({
   session,
   strip,
+  nextStrip,
   markup,
   isRateHidden,
   learnGroup,
@@ -37,7 +37,13 @@ export function StripQuestionFrame({
     <SessionFrame session={session} footer={footer} onOpenLearn={() => setIsLearnOpen(true)}>
       <View>
         <FullBleed>
-          <StripViewer hasCalipers strip={strip} markup={markup} isRateHidden={isRateHidden} />
+          <StripViewer
+            hasCalipers
+            strip={strip}
+            nextStrip={nextStrip}
+            markup={markup}
+            isRateHidden={isRateHidden}
+          />
         </FullBleed>
         {children}
       </View>

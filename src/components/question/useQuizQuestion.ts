@@ -1,18 +1,17 @@
 import { useMemo } from 'react';
 
+import type { StripPair } from '@/components/strip/StripLayers';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { markStrip } from '@/ecg/findings/markStrip';
 import { createReadingSteps } from '@/ecg/findings/readingSteps';
-import type { Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
 import type { Session } from '@/quiz/session';
 import type { GatedStep } from '@/steps/gatedStep';
 
 import { getDisplayedIndex } from './getDisplayedIndex';
-import { useQuestionStrip } from './useQuestionStrip';
+import { useQuestionStrips } from './useQuestionStrips';
 
-interface QuizQuestion {
-  readonly strip: Strip;
+interface QuizQuestion extends StripPair {
   /** Empty unless the session is step by step. */
   readonly steps: readonly GatedStep[];
   readonly markup: StripMarkup | undefined;
@@ -24,7 +23,7 @@ export function useQuizQuestion(
   selectedKind: FindingKind | undefined,
 ): QuizQuestion {
   const { isStepByStep, stepChoices, attempts } = session;
-  const strip = useQuestionStrip(session);
+  const { strip, nextStrip } = useQuestionStrips(session);
   const steps = useMemo(
     () => (isStepByStep ? createReadingSteps(strip) : []),
     [isStepByStep, strip],
@@ -35,5 +34,5 @@ export function useQuizQuestion(
     if (isNamed) return markStrip(strip, selectedKind);
     return lastStepKind && markStrip(strip, lastStepKind);
   }, [isNamed, strip, selectedKind, lastStepKind]);
-  return { strip, steps, markup };
+  return { strip, nextStrip, steps, markup };
 }

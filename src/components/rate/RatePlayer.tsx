@@ -5,7 +5,7 @@ import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
 import { useQuestionState } from '@/components/question/useQuestionState';
-import { useQuestionStrip } from '@/components/question/useQuestionStrip';
+import { useQuestionStrips } from '@/components/question/useQuestionStrips';
 import { parseRate, type RateInputError } from '@/quiz/parseRate';
 import type { RateMethod } from '@/quiz/question';
 import { useAppStore } from '@/state/appStoreContext';
@@ -22,7 +22,7 @@ interface RatePlayerProps extends PlayerProps {
 export function RatePlayer({ session, method, onFinish }: RatePlayerProps): ReactElement {
   const answerRate = useAppStore((state) => state.answerRate);
   const questionIndex = getDisplayedIndex(session);
-  const strip = useQuestionStrip(session);
+  const { strip, nextStrip } = useQuestionStrips(session);
   const [text, setText] = useQuestionState(questionIndex, '');
   const [error, setError] = useQuestionState<RateInputError | null>(questionIndex, null);
   const attempt = session.attempts[questionIndex];
@@ -43,6 +43,7 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
     <StripQuestionFrame
       session={session}
       strip={strip}
+      nextStrip={nextStrip}
       markup={markup}
       isRateHidden={!attempt}
       learnGroup={null}

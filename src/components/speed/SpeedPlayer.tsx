@@ -9,7 +9,7 @@ import { AnswerPicker } from '@/components/question/AnswerPicker';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
 import { useQuestionState } from '@/components/question/useQuestionState';
-import { useQuestionStrip } from '@/components/question/useQuestionStrip';
+import { useQuestionStrips } from '@/components/question/useQuestionStrips';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SIZE, SPACE } from '@/design/metrics';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
@@ -21,7 +21,7 @@ import { VerdictFlash } from './VerdictFlash';
 export function SpeedPlayer({ session }: PlayerProps): ReactElement {
   const answerStrip = useAppStore((state) => state.answerStrip);
   const { id, questionIndex, attempts } = session;
-  const strip = useQuestionStrip(session);
+  const { strip, nextStrip } = useQuestionStrips(session);
   const [group, setGroup] = useQuestionState<RhythmGroup | null>(questionIndex, null);
   const lastAttempt = attempts.at(-1);
 
@@ -43,7 +43,13 @@ export function SpeedPlayer({ session }: PlayerProps): ReactElement {
   );
 
   return (
-    <StripQuestionFrame session={session} strip={strip} learnGroup={group} footer={scoreLine}>
+    <StripQuestionFrame
+      session={session}
+      strip={strip}
+      nextStrip={nextStrip}
+      learnGroup={group}
+      footer={scoreLine}
+    >
       <DoubleTapGuard guardKey={questionIndex}>
         <AnswerPicker
           group={group}

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -7,27 +7,25 @@ import { STRIP_TEXT } from '@/constants/stripText';
 import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE } from '@/design/metrics';
 import { STRIP_SIZE } from '@/design/stripMetrics';
-import type { Strip } from '@/ecg/strip';
 
 import { FittedTrace } from './FittedTrace';
 import { useOverviewGesture } from './scroll/useOverviewGesture';
 import { useSettledStartMs } from './scroll/useSettledStartMs';
 import { convertXToTime, scrollByDistance, type Viewport } from './scroll/viewport';
 import { getSliderProps } from './sliderProps';
+import { StripLayers, type StripPair } from './StripLayers';
 import { useLayoutWidth } from './useLayoutWidth';
 
 const SCROLL_STEP_MS = 400;
 
-interface StripOverviewProps {
-  readonly strip: Strip;
+interface StripOverviewProps extends StripPair {
   readonly viewport: Viewport;
 }
 
 /** The whole strip in miniature, with a window that shows and moves the visible part. */
-export function StripOverview({ strip, viewport }: StripOverviewProps): ReactElement {
+export function StripOverview({ strip, nextStrip, viewport }: StripOverviewProps): ReactElement {
   const colors = useColors();
   const { width, onLayout } = useLayoutWidth(viewport.width);
-  const deferredStrip = useDeferredValue(strip);
   const gesture = useOverviewGesture(viewport, width);
   const startMs = useSettledStartMs(viewport);
   const { visibleMs, durationMs, ptPerMs } = viewport;
@@ -50,12 +48,18 @@ export function StripOverview({ strip, viewport }: StripOverviewProps): ReactEle
         style={[styles.overview, { backgroundColor: colors.paper }]}
       >
         <View style={[StyleSheet.absoluteFill, styles.content]}>
-          <FittedTrace
-            signal={deferredStrip}
-            width={width}
-            height={SIZE.touchTarget}
-            color={colors.text}
-            lineWidth={STRIP_SIZE.overviewLine}
+          <StripLayers
+            strip={strip}
+            nextStrip={nextStrip}
+            renderLayer={(layerStrip) => (
+              <FittedTrace
+                signal={layerStrip}
+                width={width}
+                height={SIZE.touchTarget}
+                color={colors.text}
+                lineWidth={STRIP_SIZE.overviewLine}
+              />
+            )}
           />
           <Animated.View style={[styles.window, windowShape, windowPosition]} />
         </View>

@@ -1,27 +1,22 @@
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { STRIP_TEXT } from '@/constants/stripText';
-import { useColors } from '@/design/colorScheme';
-import { PAPER_MAX_FONT_SCALE, STRIP_SIZE } from '@/design/stripMetrics';
-import type { Drawing } from '@/drawing/drawingContext';
-import { drawMark } from '@/drawing/drawMark';
-import { drawPaper } from '@/drawing/drawPaper';
-import { layOutMarks } from '@/drawing/markLayout';
-import type { PaperGeometry } from '@/drawing/paperGeometry';
-import type { Strip } from '@/ecg/strip';
+import type { PaperConstraints, PaperGeometry } from '@/drawing/paperGeometry';
 import type { StripMark } from '@/ecg/stripMark';
 
-import { TiledCanvas } from './canvas/TiledCanvas';
-import { MarkLabels } from './MarkLabels';
+import { MarkLayer } from './MarkLayer';
 import { PaperLegend } from './PaperLegend';
 import { ScrollLayer } from './scroll/ScrollLayer';
 import { useScrollGesture } from './scroll/useScrollGesture';
 import { clampCenterMs, type Viewport } from './scroll/viewport';
+import { StripLayers, type StripPair } from './StripLayers';
+import { TraceLayer } from './TraceLayer';
 
-interface StripPaperProps {
-  readonly strip: Strip;
+const NEXT_LAYER_PROPS = { zoom: 1, urgentFromX: 0, urgentToX: 0 };
+
+interface StripPaperProps extends StripPair, PaperConstraints {
   readonly marks?: readonly StripMark[];
   readonly geometry: PaperGeometry;
   readonly viewport: Viewport;
@@ -31,22 +26,10 @@ interface StripPaperProps {
 
 /** The scrolling paper, with its trace, legend and marks. */
 export const StripPaper = memo(function StripPaper(props: StripPaperProps): ReactElement {
-  const { strip, marks, geometry, viewport, anchorMs } = props;
-  const colors = useColors();
+  const { strip, nextStrip, marks, geometry, viewport, anchorMs, ...constraints } = props;
   const gesture = useScrollGesture(viewport);
-  const { fontScale } = useWindowDimensions();
-  const fontSize = STRIP_SIZE.labelFont * Math.min(fontScale, PAPER_MAX_FONT_SCALE);
-  const layout = useMemo(
-    () => layOutMarks(marks ?? [], strip, geometry, fontSize),
-    [marks, strip, geometry, fontSize],
-  );
-  const draw = useCallback<Drawing>(
-    (context) => {
-      drawPaper(context, strip, geometry, colors);
-      for (const shape of layout.shapes) drawMark(context, shape, colors.measurement);
-    },
-    [strip, geometry, colors, layout],
-  );
+  // Marks that an answer adds follow its verdict by one render, so that they do not delay it.
+  const areMarksDue = useDeferredValue(marks !== undefined);
   const fromX = clampCenterMs(viewport, anchorMs) * geometry.ptPerMs - viewport.width / 2;
   const urgentRange = { urgentFromX: fromX, urgentToX: fromX + viewport.width };
   const label = STRIP_TEXT.formatPaperLabel(strip.durationS);
@@ -54,9 +37,21 @@ export const StripPaper = memo(function StripPaper(props: StripPaperProps): Reac
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
         <ScrollLayer viewport={viewport}>
-          <TiledCanvas draw={draw} geometry={geometry} {...urgentRange} />
+          <StripLayers
+            strip={strip}
+            nextStrip={nextStrip}
+            renderLayer={(layerStrip) => (
+              <TraceLayer
+                strip={layerStrip}
+                {...constraints}
+                {...(layerStrip === strip ? urgentRange : NEXT_LAYER_PROPS)}
+              />
+            )}
+          />
           <PaperLegend strip={strip} geometry={geometry} />
-          <MarkLabels layout={layout} />
+          {marks && areMarksDue && (
+            <MarkLayer strip={strip} marks={marks} geometry={geometry} {...urgentRange} />
+          )}
         </ScrollLayer>
       </View>
     </GestureDetector>

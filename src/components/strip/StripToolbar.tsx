@@ -4,17 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { STRIP_TEXT } from '@/constants/stripText';
 import { SIZE, SPACE } from '@/design/metrics';
 import { STRIP_SIZE, STRIP_ZOOM } from '@/design/stripMetrics';
-import type { Strip } from '@/ecg/strip';
 
 import { CaliperTools } from './calipers/CaliperTools';
 import type { Calipers } from './calipers/useCalipers';
 import { DescribeButton } from './DescribeButton';
 import type { Viewport } from './scroll/viewport';
 import { StripOverview } from './StripOverview';
+import type { StripPair } from './StripLayers';
 import { ToolToggle } from './ToolToggle';
 
-interface StripToolbarProps {
-  readonly strip: Strip;
+interface StripToolbarProps extends StripPair {
   readonly viewport: Viewport;
   readonly calipers?: Calipers;
   readonly zoom: number;
@@ -23,11 +22,13 @@ interface StripToolbarProps {
 
 /** The overview and the tools. They share one row, except beside calipers on a narrow screen. */
 export function StripToolbar(props: StripToolbarProps): ReactElement {
-  const { strip, viewport, calipers, zoom, onChangeZoom } = props;
+  const { strip, nextStrip, viewport, calipers, zoom, onChangeZoom } = props;
   const isZoomed = zoom === STRIP_ZOOM;
   const hasTwoRows = calipers !== undefined && viewport.width < STRIP_SIZE.singleRowMinWidth;
   const isRowFull = calipers?.isOn && viewport.width < STRIP_SIZE.allToolsMinWidth;
-  const overview = viewport.isScrollable && <StripOverview strip={strip} viewport={viewport} />;
+  const overview = viewport.isScrollable && (
+    <StripOverview strip={strip} nextStrip={nextStrip} viewport={viewport} />
+  );
   return (
     <>
       {hasTwoRows && overview}

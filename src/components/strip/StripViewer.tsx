@@ -22,6 +22,7 @@ import { useStripState } from './useStripState';
 interface StripViewerProps {
   /** A new object resets scroll, zoom and calipers, so memoize it. */
   readonly strip: Strip;
+  readonly nextStrip?: Strip;
   /** A new object scrolls its focus into view, so memoize it. */
   readonly markup?: StripMarkup;
   readonly hasCalipers?: boolean;
@@ -31,7 +32,7 @@ interface StripViewerProps {
 
 /** A calibrated, scrolling ECG strip with its overview and tools. It fills its parent's width. */
 export const StripViewer = memo(function StripViewer(props: StripViewerProps): ReactElement {
-  const { strip, markup, hasCalipers, isRateHidden = false } = props;
+  const { strip, nextStrip, markup, hasCalipers, isRateHidden = false } = props;
   const colors = useColors();
   const { width: windowWidth, scale: pixelRatio } = useWindowDimensions();
   const { width, onLayout } = useLayoutWidth(Math.min(windowWidth, SIZE.stripMaxWidth));
@@ -61,11 +62,21 @@ export const StripViewer = memo(function StripViewer(props: StripViewerProps): R
     <View ref={wheelTargetRef} onLayout={onLayout} style={styles.container}>
       <View style={{ width: viewport.width }}>
         <View style={[styles.viewport, { height: geometry.height, backgroundColor: colors.paper }]}>
-          <StripPaper {...paperProps} strip={strip} marks={markup?.marks} anchorMs={anchorMs} />
+          <StripPaper
+            {...paperProps}
+            pixelRatio={pixelRatio}
+            availableWidth={width}
+            zoom={zoom}
+            strip={strip}
+            nextStrip={nextStrip}
+            marks={markup?.marks}
+            anchorMs={anchorMs}
+          />
           {isMeasuring && <CaliperOverlay {...paperProps} calipers={calipers} />}
           <CanvasStatus />
         </View>
         <StripToolbar
+          nextStrip={nextStrip}
           strip={strip}
           viewport={viewport}
           calipers={hasCalipers ? calipers : undefined}
