@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useColors } from '@/design/colorScheme';
 import type { Strip } from '@/ecg/strip';
 
 export interface StripPair {
@@ -15,11 +16,12 @@ interface StripLayersProps extends StripPair {
 
 /** A double buffer. Each layer is keyed by its strip, so it stays mounted as it becomes visible. */
 export function StripLayers({ strip, nextStrip, renderLayer }: StripLayersProps): ReactElement[] {
+  const backgroundColor = useColors().paper;
   return (nextStrip ? [strip, nextStrip] : [strip]).map((layerStrip) => (
     <View
       key={`${layerStrip.rhythmId}/${layerStrip.seed}`}
       collapsable={false}
-      style={[StyleSheet.absoluteFill, layerStrip !== strip && styles.hidden]}
+      style={[StyleSheet.absoluteFill, { backgroundColor }, layerStrip !== strip && styles.covered]}
     >
       {renderLayer(layerStrip)}
     </View>
@@ -27,5 +29,6 @@ export function StripLayers({ strip, nextStrip, renderLayer }: StripLayersProps)
 }
 
 const styles = StyleSheet.create({
-  hidden: { opacity: 0 },
+  // A browser uploads a covered canvas ahead of time, but not a transparent one.
+  covered: { zIndex: -1 },
 });
