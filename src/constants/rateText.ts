@@ -13,7 +13,7 @@ export const RATE_TEXT = {
       name: 'Six-second',
       icon: 'stopwatch-outline',
       summary: 'For any rhythm: the complexes in six seconds × 10',
-      prompt: 'Count the QRS complexes in the marked six seconds, then multiply by 10.',
+      prompt: 'Count the QRS complexes from the left edge to the 6 s mark, then multiply by 10.',
     },
   },
   fieldLabel: 'Heart rate',
@@ -31,7 +31,8 @@ export const RATE_TEXT = {
   noComplexes: 'There are no complexes to count.',
   formatVerdict: (isCorrect: boolean, enteredBpm: number): string =>
     `${isCorrect ? 'Correct' : 'Wrong'}. You entered ${enteredBpm}`,
-  formatRate: (rateBpm: number): string => `The rate is ${rateBpm} bpm`,
+  formatRate: (rateBpm: number): string =>
+    rateBpm === 0 ? 'The answer is 0' : `The rate is ${rateBpm} bpm`,
   formatLargeBoxWorking: (largeBoxCount: number, resultBpm: number): string =>
     `300 ÷ ${largeBoxCount} large boxes = ${resultBpm}`,
   formatSixSecondWorking: (complexCount: number, resultBpm: number): string =>

@@ -46,9 +46,9 @@ export function RateEntry({ method, ...fieldProps }: RateEntryProps): ReactEleme
   }
   return (
     <View style={styles.entry}>
-      {prompt}
+      {/* One slot for both, so that the keys do not move when typing clears an error. */}
+      <View style={styles.message}>{errorMessage || prompt}</View>
       {field}
-      {errorMessage}
       {numberPad}
     </View>
   );
@@ -56,6 +56,7 @@ export function RateEntry({ method, ...fieldProps }: RateEntryProps): ReactEleme
 
 const styles = StyleSheet.create({
   entry: { gap: SPACE.md },
+  message: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
   inlineField: { width: SIZE.inlineRateField },
   inlinePad: { flexGrow: 1, flexBasis: SIZE.inlineNumberPad },
