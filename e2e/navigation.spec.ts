@@ -5,6 +5,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { test } from './support/fixtures';
 import { openRoute, ROUTES } from './support/routes';
+import { expectStripDrawn } from './support/stripImage';
 import {
   answerStrips,
   getButton,
@@ -82,6 +83,8 @@ test.describe('browser Back', () => {
     await answerStrips(page, [true]);
     await page.reload();
     await expectScreen(page, 'Rhythm Quiz');
+    // The router subscribes to popstate in an effect, after its first render has been painted.
+    await expectStripDrawn(page);
 
     await page.goBack();
 
