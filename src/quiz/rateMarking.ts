@@ -17,9 +17,13 @@ export function getToleranceRange(rateBpm: number): RateRange {
   return { minBpm: Math.max(0, rateBpm - toleranceBpm), maxBpm: rateBpm + toleranceBpm };
 }
 
+export function isWithinTolerance(strip: Strip, bpm: number): boolean {
+  const { minBpm, maxBpm } = getToleranceRange(strip.rateBpm);
+  return bpm >= minBpm && bpm <= maxBpm;
+}
+
 /** A perfect six-second count can fall outside the tolerance in a slow or irregular rhythm. */
 export function isRateCorrect(strip: Strip, method: RateMethod, enteredBpm: number): boolean {
   if (method === 'sixSecond' && enteredBpm === countSixSeconds(strip).rateBpm) return true;
-  const { minBpm, maxBpm } = getToleranceRange(strip.rateBpm);
-  return enteredBpm >= minBpm && enteredBpm <= maxBpm;
+  return isWithinTolerance(strip, enteredBpm);
 }

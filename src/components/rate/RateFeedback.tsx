@@ -10,7 +10,7 @@ import { SPACE } from '@/design/metrics';
 import { countLargeBoxes, countSixSeconds } from '@/ecg/findings/rateMethods';
 import type { Strip } from '@/ecg/strip';
 import type { RateAttempt, RateMethod } from '@/quiz/question';
-import { getToleranceRange } from '@/quiz/rateMarking';
+import { getToleranceRange, isWithinTolerance } from '@/quiz/rateMarking';
 
 interface Working {
   readonly equation: string;
@@ -41,7 +41,6 @@ export function RateFeedback({ strip, attempt }: RateFeedbackProps): ReactElemen
   const { isCorrect, enteredBpm, method } = attempt;
   const working = getWorking(strip, method);
   const range = getToleranceRange(strip.rateBpm);
-  const isWorkingInRange = working.resultBpm >= range.minBpm && working.resultBpm <= range.maxBpm;
   return (
     <View style={styles.feedback}>
       <Verdict isCorrect={isCorrect} text={RATE_TEXT.formatVerdict(isCorrect, enteredBpm)} />
@@ -57,7 +56,7 @@ export function RateFeedback({ strip, attempt }: RateFeedbackProps): ReactElemen
           {working.equation}
         </Typography>
         <FigureText color="muted">{RATE_TEXT.formatTolerance(range)}</FigureText>
-        {!isWorkingInRange && (
+        {!isWithinTolerance(strip, working.resultBpm) && (
           <FigureText color="muted">{RATE_TEXT.formatExactCount(working.resultBpm)}</FigureText>
         )}
       </Panel>
