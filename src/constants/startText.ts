@@ -1,7 +1,22 @@
 export const START_TEXT = {
   timeLimit: 'Time limit',
   bestScore: 'Your best score',
-  dailyOverline: 'Five strips a day',
+  daily: {
+    overline: 'Five strips a day',
+    action: 'Open today’s five',
+    rules: [
+      {
+        icon: 'people-outline',
+        heading: 'The same for everyone',
+        body: 'Each date has its own five strips, of five different rhythms.',
+      },
+      {
+        icon: 'calendar-outline',
+        heading: 'Once a day',
+        body: 'You can leave and resume. A new set arrives at midnight.',
+      },
+    ],
+  },
   speed: {
     overline: '60 seconds',
     action: 'Start the clock',

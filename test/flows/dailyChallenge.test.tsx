@@ -71,3 +71,11 @@ test("a set begun at 23:59 and finished at 00:01 does not block the new day's", 
 
   expect(await app.readSession()).toMatchObject({ dailyDate: '2027-01-08', state: 'inProgress' });
 });
+
+test('the start screen opens the Daily Challenge', async () => {
+  const app = await launchApp({ url: '/start/daily' });
+
+  await pressButton('Open today’s five');
+
+  expect((await app.readSession()).mode).toBe('daily');
+});
