@@ -56,6 +56,7 @@ const config: ExpoConfig = {
       : [...UNUSED_PERMISSIONS, ...DEVELOPMENT_PERMISSIONS],
   },
   web: { bundler: 'metro', output: 'single', lang: 'en-GB', favicon: './assets/favicon.png' },
+  experiments: { typedRoutes: true, reactCompiler: true },
   plugins: [
     // The generated /_sitemap route renders outside the root layout, bypassing the disclaimer.
     ['expo-router', { sitemap: false }],

@@ -33,6 +33,13 @@ function createPlatformProject(platform) {
       'react-native-gesture-handler/jestSetup.js',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
+    // The preset's caller, with React Compiler on as it is in every bundle.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };
 }

@@ -7,8 +7,8 @@ import { readQuestion } from './support/savedState';
 import { answerRate, getHeading, getText, openApp, startRateDrill } from './support/userActions';
 
 async function readRateBpm(page: Page) {
-  const { rhythmId, seed, durationS } = await readQuestion(page);
-  return generateStrip(rhythmId, seed, durationS).rateBpm;
+  const { stripKey } = await readQuestion(page);
+  return generateStrip(stripKey).rateBpm;
 }
 
 // The strip is random, so each entry keeps the ratio that 72 or 60 has to 75 bpm.

@@ -39,7 +39,9 @@ async function missSinusBradycardia(page: Page, missCount: number) {
     await page.getByRole('checkbox', { name: 'Sinus bradycardia' }).click();
     await page.getByRole('checkbox', { name: 'Asystole' }).click();
     await pressButton(page, 'Start quiz');
-    for (const { rhythmId } of (await readSession(page)).pendingQuestions) {
+    for (const {
+      stripKey: { rhythmId },
+    } of (await readSession(page)).pendingQuestions) {
       await answerStrips(page, [rhythmId !== 'sinusBradycardia']);
       if (rhythmId === 'sinusBradycardia') remainingCount -= 1;
       if (remainingCount === 0) return;
@@ -59,5 +61,5 @@ test('Acceptance check 10: Weak Areas unlock', async ({ page }) => {
   await expect(getButton(page, /^Sinus bradycardia .*Weak/)).toBeVisible();
   await openTab(page, 'Practice');
   await pressButton(page, /^Weak Areas/);
-  expect((await readQuestion(page)).rhythmId).toBe('sinusBradycardia');
+  expect((await readQuestion(page)).stripKey.rhythmId).toBe('sinusBradycardia');
 });

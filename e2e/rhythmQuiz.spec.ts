@@ -31,7 +31,7 @@ test('Acceptance check 2: Rhythm Quiz summary', async ({ page }) => {
   await openTab(page, 'Progress');
 
   for (const { id, name } of RHYTHMS) {
-    const rhythmResults = results.filter((_, index) => questions[index].rhythmId === id);
+    const rhythmResults = results.filter((_, index) => questions[index].stripKey.rhythmId === id);
     const counts = `${rhythmResults.filter(Boolean).length} of ${rhythmResults.length}`;
     const expectedText = rhythmResults.length === 0 ? 'Not tried' : counts;
     await expect(getButton(page, new RegExp(`^${name} .*${expectedText}`))).toBeVisible();
@@ -47,6 +47,6 @@ test('Acceptance check 3: Strips are new', async ({ page }) => {
 
   await pressButton(page, 'Start quiz');
 
-  expect((await readQuestion(page)).seed).not.toBe(firstQuestion.seed);
+  expect((await readQuestion(page)).stripKey.seed).not.toBe(firstQuestion.stripKey.seed);
   expect(await hashStripPixels(page)).not.toBe(firstHash);
 });

@@ -27,10 +27,13 @@ const OVERVIEW_PATH = 'docs/images/rhythms.png';
 const FONT_PATH = require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
 const COLUMN_COUNT = 3;
 /** Every six-second strip has the same paper. */
-const PAPER = createPaperGeometry(generateStrip('asystole', 0, 6), {
-  pixelRatio: 1,
-  availableWidth: 750,
-});
+const PAPER = createPaperGeometry(
+  generateStrip({ rhythmId: 'asystole', seed: 0, durationS: 6, level: 'textbook' }),
+  {
+    pixelRatio: 1,
+    availableWidth: 750,
+  },
+);
 const SIZE_PX = { gap: 20, captionRow: 32, font: 22 };
 const COLUMN_WIDTH_PX = PAPER.width + SIZE_PX.gap;
 const ROW_HEIGHT_PX = SIZE_PX.captionRow + PAPER.height + SIZE_PX.gap;
@@ -83,13 +86,13 @@ async function drawSheets(): Promise<void> {
   for (const { id, name } of RHYTHMS) {
     const cells = Array.from({ length: STRIPS_PER_RHYTHM }, (_, seed) => ({
       caption: `${name}, seed ${seed}`,
-      strip: generateStrip(id, seed, 6),
+      strip: generateStrip({ rhythmId: id, seed, durationS: 6, level: 'textbook' }),
     }));
     writeSheet(`sheets/${id}.png`, font, cells);
   }
   const overviewCells = RHYTHMS.map(({ id, fullName }) => ({
     caption: fullName,
-    strip: generateStrip(id, OVERVIEW_SEED, 6),
+    strip: generateStrip({ rhythmId: id, seed: OVERVIEW_SEED, durationS: 6, level: 'textbook' }),
   }));
   writeSheet(OVERVIEW_PATH, font, overviewCells);
 }

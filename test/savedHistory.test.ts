@@ -1,3 +1,5 @@
+import { createAbgSteps } from '@/abg/abgSteps';
+import { listStudyDays } from '@/quiz/endSession';
 import { getScore } from '@/quiz/score';
 import { selectOpenSession } from '@/state/selectors';
 import { createManualClock } from '@test/standIns/manualClock';
@@ -13,6 +15,31 @@ function launchWithFixture() {
     storage: createMemoryStorage(new Map(Object.entries(savedFixture.items))),
     clock: createManualClock(savedFixture.savedAtMs),
   });
+}
+
+/** Version 1 held a strip's key as loose fields, and step choices as option indexes. */
+function toVersion1Question(question) {
+  const { stripKey, abgCase, stepChoices } = question;
+  if (!stepChoices) return { ...question, ...stripKey };
+  const optionIndexes = createAbgSteps(abgCase).map(({ id, options }) =>
+    options.findIndex((option) => option.id === stepChoices[id]),
+  );
+  return { ...question, stepChoices: optionIndexes };
+}
+
+function toVersion1Session(session) {
+  const { config, attempts, pendingQuestions, stepChoices, drafts } = session;
+  return {
+    ...session,
+    ...config,
+    rhythmPool: config.questionPool,
+    stripDurationS: config.durationS,
+    studyDay: listStudyDays(session)[0] ?? null,
+    attempts: attempts.map(toVersion1Question),
+    pendingQuestions: pendingQuestions.map(toVersion1Question),
+    stepChoices: Object.values(stepChoices),
+    drafts: drafts.map((draft) => ({ ...draft, chosen: draft.answer?.chosen ?? null })),
+  };
 }
 
 describe('a history saved by version 1.0.0', () => {
@@ -53,7 +80,9 @@ describe('a history saved by version 1.0.0', () => {
   test('keeps every field that version 1.0.0 decoded', async () => {
     const { profile, badges, history } = (await launchWithFixture()).getState();
 
-    expect({ profile, badges, sessions: history.flat() }).toMatchObject(decodedFixture);
+    const sessions = history.flat().map(toVersion1Session);
+
+    expect({ profile, badges, sessions }).toMatchObject(decodedFixture);
   });
 
   test('has 31 of its 34 misses open, with two resolved and one deleted', async () => {

@@ -48,7 +48,7 @@ export const ROUTES: readonly Route[] = [
 
 /** Ten misses between two rhythms, which gives a weak rhythm, a confused pair and a badge. */
 export function failOneQuiz(driver: StoreDriver) {
-  const options = { mode: 'rhythm', rhythmPool: ['mobitzI', 'mobitzII'] } as const;
+  const options = { mode: 'rhythm', questionPool: ['mobitzI', 'mobitzII'] } as const;
   return driver.playSession(options, repeatResult(false, 10));
 }
 

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { GatedStep } from '@/steps/gatedStep';
 import type { StoreDriver } from '@test/standIns/storeDriver';
 import { getAnswerLabel } from '@test/support/savedSessions';
+import { getCorrectIndex } from '@test/support/stepOptions';
 
 import { createSavedItems, readQuestion, writeLocalStorage } from './savedState';
 
@@ -80,9 +81,11 @@ export async function answerRate(page: Page, rateBpm: number) {
   await pressButton(page, 'Check answer');
 }
 
-export async function answerStepCorrectly(page: Page, { options, axes, correctIndex }: GatedStep) {
-  if (!axes) return pressButton(page, options[correctIndex]);
-  const [firstOptions, secondOptions] = axes.map((axis) => axis.options);
+export async function answerStepCorrectly(page: Page, step: GatedStep) {
+  const { options, axes } = step;
+  const correctIndex = getCorrectIndex(step);
+  if (!axes) return pressButton(page, options[correctIndex].label);
+  const [firstOptions, secondOptions] = axes.map((axis) => axis.labels);
   const name = firstOptions[Math.floor(correctIndex / secondOptions.length)];
   await page.getByRole('radio', { name, exact: true }).click();
   await pressButton(page, secondOptions[correctIndex % secondOptions.length]);

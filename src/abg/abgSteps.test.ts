@@ -1,9 +1,10 @@
+import { getCorrectIndex, getCorrectLabel } from '@test/support/stepOptions';
+
 import { createAbgSteps } from './abgSteps';
 import { GAS_POOL } from './gasPool';
 import { formatOutcome } from './gasWording';
 
-const getCorrectOptions = (gas) =>
-  createAbgSteps(gas).map((step) => step.options[step.correctIndex]);
+const getCorrectOptions = (gas) => createAbgSteps(gas).map(getCorrectLabel);
 
 describe('createAbgSteps', () => {
   test('reads 7.30 / 55 / 24 as uncompensated respiratory acidosis', () => {
@@ -67,10 +68,11 @@ describe('createAbgSteps', () => {
   });
 
   test('orders the twelve outcomes row-major over their two axes', () => {
-    const { axes, correctIndex } = createAbgSteps({ pH: 7.29, paco2: 26, hco3: 12 })[3];
-    const [rows, columns] = axes;
-    expect(rows.options[Math.floor(correctIndex / 3)]).toBe('Metabolic acidosis');
-    expect(columns.options[correctIndex % 3]).toBe('Partial');
+    const step = createAbgSteps({ pH: 7.29, paco2: 26, hco3: 12 })[3];
+    const [rows, columns] = step.axes;
+    const correctIndex = getCorrectIndex(step);
+    expect(rows.labels[Math.floor(correctIndex / 3)]).toBe('Metabolic acidosis');
+    expect(columns.labels[correctIndex % 3]).toBe('Partial');
   });
 
   test('throws for a gas without a single outcome', () => {

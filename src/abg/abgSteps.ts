@@ -3,17 +3,24 @@ import type { GatedStep } from '@/steps/gatedStep';
 import { COMPENSATIONS, PRIMARY_DISORDERS, type GasValues } from './abgCase';
 import { classifyGas } from './classifyGas';
 import { explainLevel, explainOutcome } from './explainGas';
-import { GAS_OUTCOMES, isSameOutcome } from './gasOutcomes';
+import { GAS_OUTCOMES, getOutcomeId } from './gasOutcomes';
 import { ANALYTE_NAMES, COMPENSATION_NAMES, DISORDER_NAMES, formatOutcome } from './gasWording';
-import { ANALYTES, getLevel, LEVELS, type Analyte } from './normalRanges';
+import { ANALYTES, getLevel, LEVELS, type Analyte, type Level } from './normalRanges';
 
 type AbgStep = GatedStep<Analyte | 'outcome'>;
 
-/** In the order of LEVELS. Saved attempts hold indexes into these lists. */
-const LEVEL_OPTIONS: Readonly<Record<Analyte, readonly string[]>> = {
-  pH: ['Acidosis', 'Normal', 'Alkalosis'],
-  paco2: ['Low, pushes towards alkaline', 'Normal', 'High, pushes towards acid'],
-  hco3: ['Low, pushes towards acid', 'Normal', 'High, pushes towards alkaline'],
+const LEVEL_LABELS: Readonly<Record<Analyte, Record<Level, string>>> = {
+  pH: { low: 'Acidosis', normal: 'Normal', high: 'Alkalosis' },
+  paco2: {
+    low: 'Low, pushes towards alkaline',
+    normal: 'Normal',
+    high: 'High, pushes towards acid',
+  },
+  hco3: {
+    low: 'Low, pushes towards acid',
+    normal: 'Normal',
+    high: 'High, pushes towards alkaline',
+  },
 };
 
 export function createAbgSteps(gas: GasValues): readonly AbgStep[] {
@@ -25,8 +32,8 @@ function createLevelStep(gas: GasValues, analyte: Analyte): AbgStep {
     id: analyte,
     title: ANALYTE_NAMES[analyte],
     prompt: `What is the ${ANALYTE_NAMES[analyte]}?`,
-    options: LEVEL_OPTIONS[analyte],
-    correctIndex: LEVELS.indexOf(getLevel(gas, analyte)),
+    options: LEVELS.map((id) => ({ id, label: LEVEL_LABELS[analyte][id] })),
+    correctId: getLevel(gas, analyte),
     reason: explainLevel(gas, analyte),
   };
 }
@@ -40,12 +47,15 @@ function createOutcomeStep(gas: GasValues): AbgStep {
     id: 'outcome',
     title: 'Disorder and compensation',
     prompt: 'What does this gas show?',
-    options: GAS_OUTCOMES.map(formatOutcome),
+    options: GAS_OUTCOMES.map((option) => ({
+      id: getOutcomeId(option),
+      label: formatOutcome(option),
+    })),
     axes: [
-      { title: 'Primary disorder', options: PRIMARY_DISORDERS.map((id) => DISORDER_NAMES[id]) },
-      { title: 'Compensation', options: COMPENSATIONS.map((id) => COMPENSATION_NAMES[id]) },
+      { title: 'Primary disorder', labels: PRIMARY_DISORDERS.map((id) => DISORDER_NAMES[id]) },
+      { title: 'Compensation', labels: COMPENSATIONS.map((id) => COMPENSATION_NAMES[id]) },
     ],
-    correctIndex: GAS_OUTCOMES.findIndex((candidate) => isSameOutcome(candidate, outcome)),
+    correctId: getOutcomeId(outcome),
     reason: explainOutcome({ ...gas, ...outcome }),
   };
 }

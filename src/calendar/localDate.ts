@@ -17,3 +17,8 @@ export function getLocalDate(timestampMs: number): LocalDate {
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return formatUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
 }
+
+/** Negative if `toDate` is the earlier. */
+export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / MS_PER_DAY;
+}

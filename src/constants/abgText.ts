@@ -1,5 +1,4 @@
 export const ABG_TEXT = {
-  nextCase: 'Next case',
   commonCauses: 'Common causes',
   byStep: 'By step',
   byDisorder: 'By disorder',

@@ -15,6 +15,6 @@ export const EXAM_TEXT = {
     `${blankCount} ${blankCount === 1 ? 'question has' : 'questions have'} no answer, and will be marked wrong.`,
   formatGridSummary: (answeredCount: number, questionCount: number, flagCount: number): string =>
     `${answeredCount} of ${questionCount} answered · ${flagCount} flagged`,
-  formatGridCell: (questionNumber: number, { chosen, isFlagged }: Draft): string =>
-    `Question ${questionNumber}, ${chosen === null ? 'blank' : 'answered'}${isFlagged ? ', flagged' : ''}`,
+  formatGridCell: (questionNumber: number, { answer, isFlagged }: Draft): string =>
+    `Question ${questionNumber}, ${answer === null ? 'blank' : 'answered'}${isFlagged ? ', flagged' : ''}`,
 } as const;

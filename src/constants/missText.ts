@@ -1,6 +1,6 @@
-import { getRhythm } from '@/ecg/rhythmCatalog';
-import type { StripAttempt } from '@/quiz/question';
+import type { Attempt } from '@/quiz/question';
 
+import { describeAttempt } from './attemptText';
 import { formatDateTime } from './dateText';
 
 export const MISS_TEXT = {
@@ -25,13 +25,8 @@ export const MISS_TEXT = {
     `${openCount} to retry · ${resolvedCount} resolved`,
   formatRetryInBatches: (batchSize: number): string => `Retry all, ${batchSize} at a time`,
   formatFilterOption: (name: string, missCount: number): string => `${name} (${missCount})`,
-  formatDetail: ({ chosen, missState, createdAtMs }: StripAttempt): string => {
-    const prefix = missState === 'resolved' ? 'You first chose' : 'You chose';
-    const answer = chosen
-      ? `${prefix} ${getRhythm(chosen).nameInSentence}`
-      : 'Left blank in a Mock Exam';
-    return `${answer}\n${formatDateTime(createdAtMs)}`;
-  },
-  formatDeleteLabel: ({ rhythmId, createdAtMs }: StripAttempt): string =>
-    `Delete ${getRhythm(rhythmId).name} miss of ${formatDateTime(createdAtMs)}`,
+  formatDetail: (attempt: Attempt): string =>
+    `${describeAttempt(attempt).miss}\n${formatDateTime(attempt.createdAtMs)}`,
+  formatDeleteLabel: (attempt: Attempt): string =>
+    `Delete ${describeAttempt(attempt).subject} miss of ${formatDateTime(attempt.createdAtMs)}`,
 } as const;

@@ -1,5 +1,5 @@
 import type { ModeId } from '@/quiz/modes';
-import type { SessionOptions } from '@/quiz/session';
+import type { Session } from '@/quiz/session';
 
 export const MODE_NAMES: Readonly<Record<ModeId, string>> = {
   rhythm: 'Rhythm Quiz',
@@ -23,6 +23,6 @@ export const MODE_ICONS = {
   review: 'refresh-outline',
 } as const satisfies Record<ModeId, string>;
 
-export function getSessionTitle({ mode, isStepByStep }: SessionOptions): string {
-  return isStepByStep ? 'Step by step' : MODE_NAMES[mode];
+export function getSessionTitle({ mode, config }: Session): string {
+  return config.isStepByStep ? 'Step by step' : MODE_NAMES[mode];
 }

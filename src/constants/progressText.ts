@@ -1,4 +1,4 @@
-import { getScore } from '@/quiz/score';
+import { getPercent, getScore, type Score } from '@/quiz/score';
 import type { Session } from '@/quiz/session';
 
 import { formatDate, formatDateTime } from './dateText';
@@ -26,8 +26,8 @@ export const PROGRESS_TEXT = {
   formatOverline: (stripCount: number): string =>
     `${stripCount.toLocaleString('en-GB')} ${stripCount === 1 ? 'strip' : 'strips'} read`,
   formatCount: (count: number, total: number): string => `${count} of ${total}`,
-  formatAccuracy: (correctCount: number, attemptCount: number): string =>
-    attemptCount === 0 ? '–' : `${Math.round((100 * correctCount) / attemptCount)}%`,
+  formatAccuracy: (score: Score): string =>
+    score.attemptCount === 0 ? '–' : `${getPercent(score)}%`,
   formatPair: (firstName: string, secondName: string): string => `${firstName} or ${secondName}`,
   formatConfusionCount: (count: number): string =>
     `You mixed these up ${count === 1 ? 'once' : `${count} times`}`,

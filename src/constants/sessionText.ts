@@ -1,17 +1,23 @@
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
+import type { QuestionKind } from '@/quiz/question';
 import type { Score } from '@/quiz/score';
-import type { GatedStep } from '@/steps/gatedStep';
+import { getOptionLabel, type GatedStep } from '@/steps/gatedStep';
 
 export function formatSeconds(durationMs: number): string {
   return `${(durationMs / 1000).toFixed(1)} s`;
 }
 
+export const NEXT_QUESTION_LABELS: Readonly<Record<QuestionKind, string>> = {
+  strip: 'Next strip',
+  rate: 'Next strip',
+  abg: 'Next case',
+};
+
 export const SESSION_TEXT = {
   leave: 'Quit',
   learn: 'Learn',
   checkAnswer: 'Check answer',
-  nextStrip: 'Next strip',
   seeResults: 'See results',
   allGroups: 'All',
   groupFilter: 'Rhythm group',
@@ -29,9 +35,7 @@ export const SESSION_TEXT = {
     cancelLabel: 'Keep going',
   },
   formatStepRecap: (steps: readonly GatedStep[]): string =>
-    steps
-      .map(({ title, options, correctIndex }) => `${title}: ${options[correctIndex]}.`)
-      .join(' '),
+    steps.map((step) => `${step.title}: ${getOptionLabel(step, step.correctId)}.`).join(' '),
   formatAnswer: (rhythmName: string): string => `This is ${rhythmName}`,
   formatExampleCaption: (rhythmName: string): string =>
     `For comparison, an example of ${rhythmName}:`,

@@ -7,7 +7,7 @@ import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { createPaperGeometry } from './paperGeometry';
 import { findVoltageRange, projectVoltage } from './projection';
 
-const strip = generateStrip('normalSinus', 1, 6);
+const strip = generateStrip({ rhythmId: 'normalSinus', seed: 1, durationS: 6, level: 'textbook' });
 const PHONE = { pixelRatio: 3, availableWidth: 390 };
 
 const constraintsArbitrary = fc.record({
@@ -50,9 +50,12 @@ test.each([750, 768, 844, 1050])('six seconds fit in a width of %i pt', (availab
 
 test('every rhythm has the same geometry', () => {
   for (const rhythmId of RHYTHM_IDS) {
-    expect(createPaperGeometry(generateStrip(rhythmId, 2, 6), PHONE)).toEqual(
-      createPaperGeometry(strip, PHONE),
-    );
+    expect(
+      createPaperGeometry(
+        generateStrip({ rhythmId, seed: 2, durationS: 6, level: 'textbook' }),
+        PHONE,
+      ),
+    ).toEqual(createPaperGeometry(strip, PHONE));
   }
 });
 
@@ -68,7 +71,7 @@ describe.each([1, 2])('at zoom %i', (zoom) => {
     const constraints = { ...PHONE, zoom };
     fc.assert(
       fc.property(fc.constantFrom(...RHYTHM_IDS), fc.nat(), (rhythmId, seed) => {
-        const signal = generateStrip(rhythmId, seed, 6);
+        const signal = generateStrip({ rhythmId, seed, durationS: 6, level: 'textbook' });
         assertion(createPaperGeometry(signal, constraints), signal);
       }),
       { seed: 1, numRuns: 300 },

@@ -24,15 +24,21 @@ function findDrawnPeakMs(strip, { qrs }) {
 
 describe('arguments', () => {
   test.each(['torsades', 'toString', '', undefined])('rejects the rhythm id %p', (rhythmId) => {
-    expect(() => generateStrip(rhythmId, 1, 6)).toThrow(/^rhythmId must be one of normalSinus/);
+    expect(() => generateStrip({ rhythmId, seed: 1, durationS: 6, level: 'textbook' })).toThrow(
+      /^rhythmId must be one of normalSinus/,
+    );
   });
 
   test.each([-1, 0.5, 2 ** 32, NaN, '7', undefined])('rejects the seed %p', (seed) => {
-    expect(() => generateStrip('svt', seed, 6)).toThrow(/^seed must be an integer from 0/);
+    expect(() => generateStrip({ rhythmId: 'svt', seed, durationS: 6, level: 'textbook' })).toThrow(
+      /^seed must be an integer from 0/,
+    );
   });
 
   test.each([0, 7, '6', undefined])('rejects the duration %p', (durationS) => {
-    expect(() => generateStrip('svt', 1, durationS)).toThrow(/^durationS must be 6 or 10/);
+    expect(() => generateStrip({ rhythmId: 'svt', seed: 1, durationS, level: 'textbook' })).toThrow(
+      /^durationS must be 6 or 10/,
+    );
   });
 });
 
@@ -40,23 +46,25 @@ describe.each(RHYTHM_IDS)('%s', (rhythmId) => {
   afterEach(() => jest.restoreAllMocks());
 
   test.each([0, 1, 2 ** 32 - 1])('seed %d gives 250 finite samples a second', (seed) => {
-    const { samples } = generateStrip(rhythmId, seed, 10);
+    const { samples } = generateStrip({ rhythmId, seed, durationS: 10, level: 'textbook' });
     expect(samples.filter(Number.isFinite)).toHaveLength(2500);
   });
 
   test('the same arguments give the same strip', () => {
-    expect(generateStrip(rhythmId, 42, 6)).toEqual(generateStrip(rhythmId, 42, 6));
+    expect(generateStrip({ rhythmId, seed: 42, durationS: 6, level: 'textbook' })).toEqual(
+      generateStrip({ rhythmId, seed: 42, durationS: 6, level: 'textbook' }),
+    );
   });
 
   test('calls no Math function whose result depends on the engine', () => {
     const spies = ENGINE_DEPENDENT_FUNCTIONS.map((name) => jest.spyOn(Math, name));
-    generateStrip(rhythmId, 42, 6);
+    generateStrip({ rhythmId, seed: 42, durationS: 6, level: 'textbook' });
     expect(spies.flatMap((spy) => spy.mock.calls)).toEqual([]);
   });
 
   test('neighboring seeds give unrelated traces', () => {
     const peaksMv = Array.from({ length: 200 }, (_, seed) =>
-      Math.max(...generateStrip(rhythmId, seed, 6).samples),
+      Math.max(...generateStrip({ rhythmId, seed, durationS: 6, level: 'textbook' }).samples),
     );
     expectWithin(getAutocorrelations(peaksMv, [1, 2]), -0.25, 0.25);
   });

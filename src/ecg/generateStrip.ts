@@ -2,15 +2,15 @@ import { hashText } from '@/random/hash';
 import { createRandom, UINT32_RANGE } from '@/random/mulberry32';
 
 import { getRhythm } from './rhythmCatalog';
-import { isRhythmId, RHYTHM_IDS, type RhythmId } from './rhythmIds';
-import { STRIP_DURATIONS_S, type Strip, type StripDurationS, type StripKey } from './strip';
+import { isRhythmId, RHYTHM_IDS } from './rhythmIds';
+import { STRIP_DURATIONS_S, STRIP_LEVELS, type Strip, type StripKey } from './strip';
 import { sampleBreathing } from './timing/breathing';
 import { sampleLayout } from './timing/sampleLayout';
 import { summarizeLayout } from './timing/summarizeLayout';
 import { SAMPLE_RATE_HZ } from './waves/curve';
 import { renderSamples } from './waves/renderSamples';
 
-function validateKey({ rhythmId, seed, durationS }: StripKey): void {
+function validateKey({ rhythmId, seed, durationS, level }: StripKey): void {
   if (!isRhythmId(rhythmId)) {
     throw new RangeError(`rhythmId must be one of ${RHYTHM_IDS.join(', ')}; received ${rhythmId}`);
   }
@@ -22,14 +22,18 @@ function validateKey({ rhythmId, seed, durationS }: StripKey): void {
       `durationS must be ${STRIP_DURATIONS_S.join(' or ')}; received ${durationS}`,
     );
   }
+  if (!STRIP_LEVELS.includes(level)) {
+    throw new RangeError(`level must be ${STRIP_LEVELS.join(' or ')}; received ${level}`);
+  }
 }
 
 /**
- * The same arguments give the same strip on every engine and in every release: saved misses and
+ * The same key gives the same strip on every engine and in every release: saved misses and
  * the Daily Challenge depend on it. So the generator uses only the PRNG, arithmetic and sqrt.
  */
-export function generateStrip(rhythmId: RhythmId, seed: number, durationS: StripDurationS): Strip {
-  validateKey({ rhythmId, seed, durationS });
+export function generateStrip(key: StripKey): Strip {
+  validateKey(key);
+  const { rhythmId, seed, durationS, level } = key;
   const durationMs = durationS * 1000;
   // Separate streams, so that a change to a wave's shape cannot move a beat.
   const timingRandom = createRandom(hashText(`timing:${rhythmId}:${seed}`));
@@ -41,6 +45,7 @@ export function generateStrip(rhythmId: RhythmId, seed: number, durationS: Strip
     rhythmId,
     seed,
     durationS,
+    level,
     ...summarizeLayout(layout, durationMs),
     sampleRateHz: SAMPLE_RATE_HZ,
     samples: renderSamples(layout, { random: shapeRandom, durationMs, breathing }),

@@ -29,7 +29,7 @@ function hashStrips(rhythmId) {
   const hash = createHash('sha256');
   for (const seed of SEEDS) {
     for (const durationS of STRIP_DURATIONS_S) {
-      const strip = generateStrip(rhythmId, seed, durationS);
+      const strip = generateStrip({ rhythmId, seed, durationS, level: 'textbook' });
       const { samples, beats, pWaves, prMs, qrsMs } = strip;
       hash.update(samples).update(JSON.stringify([beats, pWaves, prMs, qrsMs]));
     }

@@ -1,5 +1,5 @@
 import type { RhythmDef } from './rhythmDef';
-import { RHYTHM_IDS, type RhythmGroup, type RhythmId } from './rhythmIds';
+import { CORE_RHYTHM_IDS, RHYTHM_IDS, type RhythmGroup, type RhythmId } from './rhythmIds';
 import { asystole } from './rhythms/asystole';
 import { atrialFibrillation } from './rhythms/atrialFibrillation';
 import { atrialFlutter } from './rhythms/atrialFlutter';
@@ -44,6 +44,11 @@ export function getRhythmsInGroup(group: RhythmGroup): RhythmDef[] {
   return RHYTHMS.filter((rhythm) => rhythm.group === group);
 }
 
-export function getGroupRhythmIds(group: RhythmGroup): RhythmId[] {
-  return getRhythmsInGroup(group).map(({ id }) => id);
+/** The members of `rhythmIds` that belong to `group`. */
+export function filterByGroup(rhythmIds: readonly RhythmId[], group: RhythmGroup): RhythmId[] {
+  return rhythmIds.filter((rhythmId) => getRhythm(rhythmId).group === group);
+}
+
+export function getCoreRhythmIds(group: RhythmGroup): RhythmId[] {
+  return filterByGroup(CORE_RHYTHM_IDS, group);
 }

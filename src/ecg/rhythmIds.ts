@@ -1,4 +1,4 @@
-/** In the order of Learn and of every answer list. */
+/** Every rhythm that the app knows, in the order of Learn and of every answer list. */
 export const RHYTHM_IDS = [
   'normalSinus',
   'sinusBradycardia',
@@ -18,6 +18,25 @@ export const RHYTHM_IDS = [
 ] as const;
 
 export type RhythmId = (typeof RHYTHM_IDS)[number];
+
+/** What a new install offers. The Daily Challenge and the badges use these, so it never changes. */
+export const CORE_RHYTHM_IDS: readonly RhythmId[] = [
+  'normalSinus',
+  'sinusBradycardia',
+  'sinusTachycardia',
+  'atrialFibrillation',
+  'atrialFlutter',
+  'svt',
+  'junctional',
+  'pvc',
+  'ventricularTachycardia',
+  'ventricularFibrillation',
+  'asystole',
+  'firstDegreeBlock',
+  'mobitzI',
+  'mobitzII',
+  'completeHeartBlock',
+];
 
 export const RHYTHM_GROUPS = ['sinus', 'atrial', 'junctional', 'ventricular', 'blocks'] as const;
 

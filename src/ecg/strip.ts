@@ -4,11 +4,22 @@ export const STRIP_DURATIONS_S = [6, 10] as const;
 
 export type StripDurationS = (typeof STRIP_DURATIONS_S)[number];
 
-/** The three values that determine a strip. */
+/** Textbook strips are tidy and well inside each limit. Ward strips look like real patients. */
+export const STRIP_LEVELS = ['textbook', 'ward'] as const;
+
+export type StripLevel = (typeof STRIP_LEVELS)[number];
+
+/** The values that determine a strip. */
 export interface StripKey {
   readonly rhythmId: RhythmId;
   readonly seed: number;
   readonly durationS: StripDurationS;
+  readonly level: StripLevel;
+}
+
+/** Equal for two keys exactly when they give the same strip. */
+export function getStripId({ rhythmId, seed, durationS, level }: StripKey): string {
+  return `${rhythmId}/${seed}/${durationS}/${level}`;
 }
 
 /** Times count from the strip's left edge. A wave cut by an edge extends beyond the strip. */

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/calendar/localDate';
-import { getGroupRhythmIds } from '@/ecg/rhythmCatalog';
-import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
+import { getCoreRhythmIds } from '@/ecg/rhythmCatalog';
+import { CORE_RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
 import { MODES } from '@/quiz/modes';
 import { RATE_METHODS } from '@/quiz/question';
 
@@ -64,7 +64,7 @@ function getCorrectCounts(progress: Progress, rhythmIds: readonly RhythmId[]): n
   return rhythmIds.map((rhythmId) => progress.rhythmStats[rhythmId].correctCount);
 }
 
-const BLOCK_IDS = getGroupRhythmIds('blocks');
+const BLOCK_IDS = getCoreRhythmIds('blocks');
 const ARREST_IDS = ['ventricularTachycardia', 'ventricularFibrillation', 'asystole'] as const;
 const MOCK_PASS_PERCENT = 85;
 const MOCK_PASS_COUNT = Math.ceil((MODES.mock.questionLimit * MOCK_PASS_PERCENT) / 100);
@@ -75,7 +75,7 @@ const BADGE_RULES: Record<BadgeId, (record: LearnerRecord) => BadgeProgress> = {
     getCountProgress(progress.bestScores.rhythm, MODES.rhythm.questionLimit),
   tenInARow: ({ progress }) => getCountProgress(progress.bestStreak, 10),
   twentyFiveInARow: ({ progress }) => getCountProgress(progress.bestStreak, 25),
-  allRhythms: ({ progress }) => getCombinedProgress(getCorrectCounts(progress, RHYTHM_IDS), 1),
+  allRhythms: ({ progress }) => getCombinedProgress(getCorrectCounts(progress, CORE_RHYTHM_IDS), 1),
   allBlocks: ({ progress }) => getCombinedProgress(getCorrectCounts(progress, BLOCK_IDS), 5),
   arrestRhythms: ({ progress }) => getCombinedProgress(getCorrectCounts(progress, ARREST_IDS), 5),
   speedTen: ({ progress }) => getCountProgress(progress.bestScores.speed, 10),

@@ -1,7 +1,7 @@
 import { listSessionConfusions } from './confusedPairs';
 
 function createAttempt(rhythmId, chosen) {
-  return { kind: 'strip', rhythmId, chosen, isCorrect: rhythmId === chosen };
+  return { kind: 'strip', stripKey: { rhythmId }, chosen, isCorrect: rhythmId === chosen };
 }
 
 test('counts both directions as one pair, most confused first', () => {
@@ -17,7 +17,7 @@ test('counts both directions as one pair, most confused first', () => {
 });
 
 test('ignores correct, blank and rate attempts', () => {
-  const rateAttempt = { kind: 'rate', rhythmId: 'svt', isCorrect: false };
+  const rateAttempt = { kind: 'rate', stripKey: { rhythmId: 'svt' }, isCorrect: false };
   const attempts = [createAttempt('svt', 'svt'), createAttempt('svt', null), rateAttempt];
   expect(listSessionConfusions(attempts)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
-import type { Attempt } from '@/quiz/question';
+import { isNaming, type Attempt } from '@/quiz/question';
 
 export interface ConfusedPair {
   readonly rhythmIds: readonly [RhythmId, RhythmId];
@@ -24,8 +24,8 @@ function getPairIndex(first: RhythmId, second: RhythmId): number {
 
 /** Increments `counts` in place if `attempt` named the wrong rhythm. */
 export function tallyConfusion(counts: number[], attempt: Attempt): void {
-  if (attempt.kind !== 'strip' || attempt.chosen === null || attempt.isCorrect) return;
-  const pairIndex = getPairIndex(attempt.rhythmId, attempt.chosen);
+  if (!isNaming(attempt) || attempt.chosen === null || attempt.isCorrect) return;
+  const pairIndex = getPairIndex(attempt.stripKey.rhythmId, attempt.chosen);
   counts[pairIndex] = (counts[pairIndex] ?? 0) + 1;
 }
 

@@ -1,4 +1,4 @@
-import { getGroupRhythmIds } from '@/ecg/rhythmCatalog';
+import { getCoreRhythmIds } from '@/ecg/rhythmCatalog';
 import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
 import { MODES } from '@/quiz/modes';
 import { RATE_METHODS, type RateMethod } from '@/quiz/question';
@@ -49,7 +49,7 @@ function getBasicsStage({ progress, profile }: PathRecord): Stage {
 }
 
 function getGroupStage(group: RhythmGroup, { progress, profile }: PathRecord): Stage {
-  const rhythmIds = getGroupRhythmIds(group);
+  const rhythmIds = getCoreRhythmIds(group);
   const masteredCount = rhythmIds.filter((id) => progress.rhythmStats[id].isMastered).length;
   return {
     id: group,

@@ -1,10 +1,15 @@
-import type { AttemptKey, StripAttempt, StripQuestion } from '@/quiz/question';
+import {
+  extractQuestion,
+  type Attempt,
+  type AttemptKey,
+  type PendingQuestion,
+} from '@/quiz/question';
 
 import type { History } from './history';
 
 export interface Miss extends AttemptKey {
-  /** Holds the strip's key, the rhythm chosen, the time and the miss's state. */
-  readonly attempt: StripAttempt;
+  /** Holds the question, the answer given, the time and the miss's state. */
+  readonly attempt: Attempt;
 }
 
 export function getMissId({ sessionId, attemptIndex }: AttemptKey): string {
@@ -16,7 +21,7 @@ export function listMisses(history: History, missState: 'open' | 'resolved'): Mi
   const misses: Miss[] = [];
   for (const session of history.flat()) {
     session.attempts.forEach((attempt, attemptIndex) => {
-      if (attempt.kind === 'strip' && attempt.missState === missState) {
+      if (attempt.missState === missState) {
         misses.push({ sessionId: session.id, attemptIndex, attempt });
       }
     });
@@ -31,14 +36,14 @@ function findOpenMisses(history: History, keys: readonly AttemptKey[]): Miss[] {
   return listMisses([sessions], 'open').filter((miss) => missIds.has(getMissId(miss)));
 }
 
-/** The strips of the open misses among `keys`, or of every open miss if `keys` is undefined. */
-export function listMissQuestions(history: History, keys?: readonly AttemptKey[]): StripQuestion[] {
+/** The questions of the open misses among `keys`, or of every open miss if `keys` is undefined. */
+export function listMissQuestions(
+  history: History,
+  keys?: readonly AttemptKey[],
+): PendingQuestion[] {
   const misses = keys ? findOpenMisses(history, keys) : listMisses(history, 'open');
-  return misses.map(({ sessionId, attemptIndex, attempt: { rhythmId, seed, durationS } }) => ({
-    kind: 'strip',
-    rhythmId,
-    seed,
-    durationS,
+  return misses.map(({ sessionId, attemptIndex, attempt }) => ({
+    ...extractQuestion(attempt),
     reviewedMiss: { sessionId, attemptIndex },
   }));
 }

@@ -1,6 +1,8 @@
 import type { LocalDate } from '@/calendar/localDate';
-import type { StripDurationS } from '@/ecg/strip';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { listStudyDays } from '@/quiz/endSession';
 import type { Session } from '@/quiz/session';
+import type { StripSettings } from '@/quiz/sessionConfig';
 
 import type { LessonId } from './lessons';
 
@@ -8,8 +10,7 @@ export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 
 type ThemeSetting = (typeof THEME_SETTINGS)[number];
 
-export interface LearnerSettings {
-  readonly stripDurationS: StripDurationS;
+export interface LearnerSettings extends StripSettings {
   readonly isVibrationOn: boolean;
   readonly theme: ThemeSetting;
 }
@@ -24,6 +25,8 @@ export interface Profile extends LearnerSettings {
 }
 
 export const DEFAULT_PROFILE: Profile = {
+  offeredRhythmIds: CORE_RHYTHM_IDS,
+  stripLevel: 'textbook',
   stripDurationS: 6,
   isVibrationOn: true,
   theme: 'system',
@@ -35,6 +38,7 @@ export const DEFAULT_PROFILE: Profile = {
 
 /** Returns `dates` itself if it already holds every one of `earnedDates`. */
 function addDates(dates: readonly LocalDate[], earnedDates: LocalDate[]): readonly LocalDate[] {
+  if (earnedDates.length === 0) return dates;
   const newDates = new Set(earnedDates);
   for (const date of dates) newDates.delete(date);
   return newDates.size === 0 ? dates : [...dates, ...newDates];
@@ -42,10 +46,7 @@ function addDates(dates: readonly LocalDate[], earnedDates: LocalDate[]): readon
 
 /** Adds the study days and Daily dates of `sessions`. Returns `profile` itself if it has them. */
 export function addEarnedDates(profile: Profile, sessions: readonly Session[]): Profile {
-  const studyDays = addDates(
-    profile.studyDays,
-    sessions.flatMap(({ studyDay }) => studyDay ?? []),
-  );
+  const studyDays = addDates(profile.studyDays, sessions.flatMap(listStudyDays));
   const dailyDates = addDates(
     profile.dailyDates,
     sessions.flatMap(({ dailyDate, state }) =>

@@ -1,6 +1,12 @@
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { MODES, type ModeId } from '@/quiz/modes';
-import type { Attempt, RateMethod } from '@/quiz/question';
+import {
+  isAnswered,
+  type Attempt,
+  type MissState,
+  type RateMethod,
+  type StripAttempt,
+} from '@/quiz/question';
 import { getScore } from '@/quiz/score';
 import type { Session } from '@/quiz/session';
 
@@ -18,8 +24,8 @@ interface Tally {
   correctRateCounts: Record<RateMethod, number>;
   /** The most correct answers in an ended session of each mode. */
   bestScores: Record<ModeId, number>;
-  /** The Speed Round that set `bestScores.speed`. */
-  speedBestSessionId: string | null;
+  /** The session that set each of `bestScores`. */
+  bestSessionIds: Partial<Record<ModeId, string>>;
   nextSequence: number;
 }
 
@@ -35,7 +41,7 @@ export const EMPTY_PROGRESS: Progress = {
   resolvedMissCount: 0,
   correctRateCounts: { largeBoxes: 0, sixSecond: 0 },
   bestScores: { rhythm: 0, speed: 0, rate: 0, abg: 0, mock: 0, daily: 0, weak: 0, review: 0 },
-  speedBestSessionId: null,
+  bestSessionIds: {},
   nextSequence: 0,
 };
 
@@ -46,22 +52,43 @@ function createTally(progress: Progress): Tally {
     confusionCounts: [...progress.confusionCounts],
     correctRateCounts: { ...progress.correctRateCounts },
     bestScores: { ...progress.bestScores },
+    bestSessionIds: { ...progress.bestSessionIds },
   };
 }
 
-function tallyAttempt(tally: Tally, attempt: Attempt, mode: ModeId): void {
-  tally.nextSequence = attempt.sequence + 1;
-  if (attempt.kind === 'rate' && attempt.isCorrect) tally.correctRateCounts[attempt.method] += 1;
-  if (attempt.kind !== 'strip' || !MODES[mode].isTracked) return;
-  if (attempt.missState === 'open') tally.openMissCount += 1;
-  if (attempt.missState === 'resolved') tally.resolvedMissCount += 1;
-  // A blank Mock Exam question may never have been seen.
-  if (attempt.chosen === null) return;
-  const { rhythmId, isCorrect } = attempt;
+function tallyMiss(tally: Tally, missState: MissState, change: 1 | -1): void {
+  if (missState === 'open') tally.openMissCount += change;
+  if (missState === 'resolved') tally.resolvedMissCount += change;
+}
+
+function tallyNaming(tally: Tally, attempt: StripAttempt): void {
+  const {
+    stripKey: { rhythmId },
+    isCorrect,
+  } = attempt;
   tally.rhythmStats[rhythmId] = addResult(tally.rhythmStats[rhythmId], isCorrect);
   tally.currentStreak = isCorrect ? tally.currentStreak + 1 : 0;
   tally.bestStreak = Math.max(tally.bestStreak, tally.currentStreak);
   tallyConfusion(tally.confusionCounts, attempt);
+}
+
+function tallyAttempt(tally: Tally, attempt: Attempt, mode: ModeId): void {
+  tally.nextSequence = attempt.sequence + 1;
+  tallyMiss(tally, attempt.missState, 1);
+  // A blank exam question may never have been seen.
+  if (!MODES[mode].isTracked || !isAnswered(attempt)) return;
+  switch (attempt.kind) {
+    case 'strip':
+      tallyNaming(tally, attempt);
+      break;
+    case 'rate':
+      tally.correctRateCounts[attempt.method] += Number(attempt.isCorrect);
+      break;
+    case 'abg':
+      break;
+    default:
+      attempt satisfies never;
+  }
 }
 
 function tallyScore(tally: Tally, session: Session): void {
@@ -69,7 +96,7 @@ function tallyScore(tally: Tally, session: Session): void {
   const { correctCount } = getScore(session.attempts);
   if (correctCount <= tally.bestScores[session.mode]) return;
   tally.bestScores[session.mode] = correctCount;
-  if (session.mode === 'speed') tally.speedBestSessionId = session.id;
+  tally.bestSessionIds[session.mode] = session.id;
 }
 
 /** Adds the `newAttempts` of `session`, and its score if it has ended. */
@@ -81,6 +108,13 @@ export function advanceProgress(
   const tally = createTally(progress);
   for (const attempt of newAttempts) tallyAttempt(tally, attempt, session.mode);
   tallyScore(tally, session);
+  return tally;
+}
+
+export function changeMissState(progress: Progress, from: MissState, to: MissState): Progress {
+  const tally = { ...progress };
+  tallyMiss(tally, from, -1);
+  tallyMiss(tally, to, 1);
   return tally;
 }
 

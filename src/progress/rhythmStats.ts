@@ -1,8 +1,7 @@
 import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
+import type { Score } from '@/quiz/score';
 
-export interface RhythmStat {
-  readonly attemptCount: number;
-  readonly correctCount: number;
+export interface RhythmStat extends Score {
   /** Whether each of the last ten attempts was correct, oldest first. */
   readonly recentResults: readonly boolean[];
   /** Stays true once any five consecutive attempts held four correct ones. */
@@ -70,9 +69,7 @@ export function listWeakRhythms(stats: RhythmStats): RhythmId[] {
 }
 
 /** The counts behind overall accuracy. */
-export function sumRhythmStats(
-  stats: RhythmStats,
-): Pick<RhythmStat, 'attemptCount' | 'correctCount'> {
+export function sumRhythmStats(stats: RhythmStats): Score {
   const allStats = Object.values(stats);
   return {
     attemptCount: allStats.reduce((sum, stat) => sum + stat.attemptCount, 0),

@@ -3,9 +3,26 @@ import { scoreByDisorder, scoreByStep } from './abgScores';
 const acidosis = { pH: 7.3, paco2: 55, hco3: 24, primary: 'respiratoryAcidosis' };
 const alkalosis = { pH: 7.5, paco2: 42, hco3: 32, primary: 'metabolicAlkalosis' };
 const attempts = [
-  { abgCase: alkalosis, stepChoices: [2, 1, 2, 0], isCorrect: false },
-  { abgCase: acidosis, stepChoices: [0, 2, 1, 0], isCorrect: true },
-  { abgCase: acidosis, stepChoices: [0, 0, 1, 1], isCorrect: false },
+  {
+    abgCase: alkalosis,
+    stepChoices: { pH: 'high', paco2: 'normal', hco3: 'high', outcome: 'respiratoryAcidosis/none' },
+    isCorrect: false,
+  },
+  {
+    abgCase: acidosis,
+    stepChoices: { pH: 'low', paco2: 'high', hco3: 'normal', outcome: 'respiratoryAcidosis/none' },
+    isCorrect: true,
+  },
+  {
+    abgCase: acidosis,
+    stepChoices: {
+      pH: 'low',
+      paco2: 'low',
+      hco3: 'normal',
+      outcome: 'respiratoryAcidosis/partial',
+    },
+    isCorrect: false,
+  },
 ];
 
 test('scoreByStep counts each step on its own', () => {

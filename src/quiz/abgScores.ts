@@ -4,11 +4,10 @@ import { DISORDER_NAMES } from '@/abg/gasWording';
 
 import { partitionSteps } from './gatedSteps';
 import type { AbgAttempt } from './question';
+import { getScore, type Score } from './score';
 
-export interface NamedScore {
+export interface NamedScore extends Score {
   readonly name: string;
-  readonly correctCount: number;
-  readonly attemptCount: number;
 }
 
 export function scoreByStep(attempts: readonly AbgAttempt[]): NamedScore[] {
@@ -16,25 +15,16 @@ export function scoreByStep(attempts: readonly AbgAttempt[]): NamedScore[] {
     ({ abgCase, stepChoices }) => partitionSteps(createAbgSteps(abgCase), stepChoices).answered,
   );
   const titles = new Set(answers.map(({ step }) => step.title));
-  return [...titles].map((title) =>
-    countResults(
-      title,
-      answers.filter(({ step }) => step.title === title),
-    ),
-  );
+  return [...titles].map((name) => ({
+    name,
+    ...getScore(answers.filter(({ step }) => step.title === name)),
+  }));
 }
 
 /** Omits a disorder that no case had. */
 export function scoreByDisorder(attempts: readonly AbgAttempt[]): NamedScore[] {
-  return PRIMARY_DISORDERS.map((disorder) =>
-    countResults(
-      DISORDER_NAMES[disorder],
-      attempts.filter(({ abgCase }) => abgCase.primary === disorder),
-    ),
-  ).filter(({ attemptCount }) => attemptCount > 0);
-}
-
-function countResults(name: string, results: readonly { isCorrect: boolean }[]): NamedScore {
-  const correctCount = results.filter(({ isCorrect }) => isCorrect).length;
-  return { name, correctCount, attemptCount: results.length };
+  return PRIMARY_DISORDERS.map((disorder) => ({
+    name: DISORDER_NAMES[disorder],
+    ...getScore(attempts.filter(({ abgCase }) => abgCase.primary === disorder)),
+  })).filter(({ attemptCount }) => attemptCount > 0);
 }

@@ -1,17 +1,15 @@
 import { createAbgSteps } from '@/abg/abgSteps';
-import { FINDING_KINDS } from '@/ecg/findings/findingKinds';
 import { createReadingSteps } from '@/ecg/findings/readingSteps';
 import { generateStrip } from '@/ecg/generateStrip';
-import type { RhythmId } from '@/ecg/rhythmIds';
-import type { GatedStep } from '@/steps/gatedStep';
+import type { GatedStep, StepChoices } from '@/steps/gatedStep';
 
-import { createStripAttempt, getAttemptTiming, type EventTime } from './attempts';
+import { createAttempt, getAttemptTiming, type EventTime } from './attempts';
 import { setDraftAnswer } from './drafts';
 import { endSession } from './endSession';
-import { areStepsComplete, areStepsCorrect } from './gatedSteps';
+import { areStepsComplete, partitionSteps } from './gatedSteps';
+import { markAnswer } from './markAnswer';
 import { MODES } from './modes';
-import type { Attempt, Question } from './question';
-import { isRateCorrect } from './rateMarking';
+import type { Answer, Attempt, PendingQuestion, Question } from './question';
 import type { Session } from './session';
 
 export interface AnswerResult {
@@ -22,7 +20,7 @@ export interface AnswerResult {
 }
 
 /** Returns undefined if the current question has been answered. */
-function getUnansweredQuestion(session: Session): Question | undefined {
+function getUnansweredQuestion(session: Session): PendingQuestion | undefined {
   return session.pendingQuestions[session.questionIndex - session.attempts.length];
 }
 
@@ -30,11 +28,11 @@ function getUnansweredQuestion(session: Session): Question | undefined {
 export function advanceQuestion(session: Session, nowMs: number): Session {
   if (getUnansweredQuestion(session)) return session;
   const questionIndex = session.questionIndex + 1;
-  return { ...session, questionIndex, questionShownAtMs: nowMs, stepChoices: [] };
+  return { ...session, questionIndex, questionShownAtMs: nowMs, stepChoices: {} };
 }
 
 function recordAttempt(session: Session, attempt: Attempt, time: EventTime): Session {
-  const { questionLimit, feedback, wrongAnswerLockMs } = MODES[session.mode];
+  const { feedback, wrongAnswerLockMs } = MODES[session.mode];
   const isLocked = !attempt.isCorrect && wrongAnswerLockMs > 0;
   const answeredSession = {
     ...session,
@@ -42,72 +40,65 @@ function recordAttempt(session: Session, attempt: Attempt, time: EventTime): Ses
     pendingQuestions: session.pendingQuestions.slice(1),
     lockedUntilMs: isLocked ? time.nowMs + wrongAnswerLockMs : 0,
   };
-  if (questionLimit !== null && answeredSession.pendingQuestions.length === 0) {
+  if (session.config.questionLimit !== null && answeredSession.pendingQuestions.length === 0) {
     return endSession(answeredSession, 'completed', time);
   }
   return feedback === 'flash' ? advanceQuestion(answeredSession, time.nowMs) : answeredSession;
 }
 
-export function applyStripAnswer(
-  session: Session,
-  chosen: RhythmId,
-  time: EventTime,
-): AnswerResult {
-  const question = getUnansweredQuestion(session);
-  const hasStepsLeft = session.isStepByStep && session.stepChoices.length < FINDING_KINDS.length;
-  if (question?.kind !== 'strip' || hasStepsLeft || time.nowMs < session.lockedUntilMs) {
-    return { session };
+/** The steps that must all be answered before `question` takes its answer. */
+function createSteps({ config }: Session, question: Question): readonly GatedStep[] {
+  switch (question.kind) {
+    case 'strip':
+      return config.isStepByStep ? createReadingSteps(generateStrip(question.stripKey)) : [];
+    case 'rate':
+      return [];
+    case 'abg':
+      return createAbgSteps(question.abgCase);
   }
+}
+
+/** Returns null where the steps only lead up to the answer. */
+function getAnswerFromSteps({ kind }: Question, stepChoices: StepChoices): Answer | null {
+  switch (kind) {
+    case 'strip':
+    case 'rate':
+      return null;
+    case 'abg':
+      return { kind, stepChoices };
+  }
+}
+
+export function applyAnswer(session: Session, answer: Answer, time: EventTime): AnswerResult {
+  const question = getUnansweredQuestion(session);
+  if (!question || time.nowMs < session.lockedUntilMs) return { session };
+  if (!areStepsComplete(createSteps(session, question), session.stepChoices)) return { session };
+  const markedAnswer = markAnswer(question, answer);
+  if (!markedAnswer) return { session };
   if (MODES[session.mode].feedback === 'deferred') {
-    return { session: setDraftAnswer(session, chosen, time.nowMs) };
+    return { session: setDraftAnswer(session, answer, time) };
   }
-  const timing = getAttemptTiming(session, time);
-  const attempt = createStripAttempt(question, chosen, session.mode, timing);
+  const attempt = createAttempt(markedAnswer, session.mode, getAttemptTiming(session, time));
   return { session: recordAttempt(session, attempt, time), isCorrect: attempt.isCorrect };
-}
-
-export function applyRateAnswer(
-  session: Session,
-  enteredBpm: number,
-  time: EventTime,
-): AnswerResult {
-  const question = getUnansweredQuestion(session);
-  if (question?.kind !== 'rate') return { session };
-  const strip = generateStrip(question.rhythmId, question.seed, question.durationS);
-  const isCorrect = isRateCorrect(strip, question.method, enteredBpm);
-  const attempt = { ...question, enteredBpm, isCorrect, ...getAttemptTiming(session, time) };
-  return { session: recordAttempt(session, attempt, time), isCorrect };
-}
-
-function createSteps(session: Session, question: Question): readonly GatedStep[] {
-  if (question.kind === 'abg') return createAbgSteps(question.abgCase);
-  if (!session.isStepByStep) return [];
-  return createReadingSteps(generateStrip(question.rhythmId, question.seed, question.durationS));
 }
 
 export function applyStepAnswer(
   session: Session,
-  stepIndex: number,
-  optionIndex: number,
+  stepId: string,
+  optionId: string,
   time: EventTime,
 ): AnswerResult {
   const question = getUnansweredQuestion(session);
-  if (!question || stepIndex !== session.stepChoices.length) return { session };
-  const steps = createSteps(session, question);
-  const step = steps[stepIndex];
-  if (step?.options[optionIndex] === undefined) return { session };
-
-  const stepChoices = [...session.stepChoices, optionIndex];
-  const steppedSession = { ...session, stepChoices };
-  const isCorrect = optionIndex === step.correctIndex;
-  if (question.kind !== 'abg' || !areStepsComplete(steps, stepChoices)) {
-    return { session: steppedSession, isCorrect };
+  if (!question) return { session };
+  const { current, locked } = partitionSteps(createSteps(session, question), session.stepChoices);
+  if (current?.id !== stepId || !current.options.some(({ id }) => id === optionId)) {
+    return { session };
   }
-  const attempt = {
-    ...question,
-    stepChoices,
-    isCorrect: areStepsCorrect(steps, stepChoices),
-    ...getAttemptTiming(session, time),
+  const stepChoices = { ...session.stepChoices, [stepId]: optionId };
+  const steppedSession = { ...session, stepChoices };
+  const answer = locked.length === 0 ? getAnswerFromSteps(question, stepChoices) : null;
+  return {
+    session: answer ? applyAnswer(steppedSession, answer, time).session : steppedSession,
+    isCorrect: optionId === current.correctId,
   };
-  return { session: recordAttempt(steppedSession, attempt, time), isCorrect };
 }

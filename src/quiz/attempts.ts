@@ -1,7 +1,7 @@
-import type { RhythmId } from '@/ecg/rhythmIds';
+import type { LocalDate } from '@/calendar/localDate';
 
 import { MODES, type ModeId } from './modes';
-import type { AttemptTiming, StripAttempt, StripQuestion } from './question';
+import { isAnswered, type Attempt, type AttemptTiming, type MarkedAnswer } from './question';
 import type { Session } from './session';
 
 /** A question left on screen for hours must not skew the average answer time. */
@@ -10,6 +10,7 @@ const MAX_ANSWER_MS = 3 * 60_000;
 /** When an event happens, and the sequence number that the first attempt it makes will take. */
 export interface EventTime {
   readonly nowMs: number;
+  readonly today: LocalDate;
   readonly nextSequence: number;
 }
 
@@ -19,27 +20,21 @@ export function getTimeOnQuestionMs(session: Session, nowMs: number): number {
 
 export function getAttemptTiming(
   session: Session,
-  { nowMs, nextSequence }: EventTime,
+  { nowMs, today, nextSequence }: EventTime,
 ): AttemptTiming {
   return {
     sequence: nextSequence,
     createdAtMs: nowMs,
+    date: today,
     answeredMs: getTimeOnQuestionMs(session, nowMs),
   };
 }
 
-export function createStripAttempt(
-  { rhythmId, seed, durationS }: StripQuestion,
-  chosen: RhythmId | null,
-  mode: ModeId,
-  timing: AttemptTiming,
-): StripAttempt {
-  const isCorrect = chosen === rhythmId;
-  const missState = !isCorrect && MODES[mode].isTracked ? 'open' : 'none';
-  return { kind: 'strip', rhythmId, seed, durationS, chosen, isCorrect, missState, ...timing };
+export function createAttempt(answer: MarkedAnswer, mode: ModeId, timing: AttemptTiming): Attempt {
+  const missState = !answer.isCorrect && MODES[mode].isTracked ? 'open' : 'none';
+  return { ...answer, missState, ...timing };
 }
 
-/** A blank Mock Exam question is an attempt but not an answer. */
-export function hasAnswers({ attempts }: Pick<Session, 'attempts'>): boolean {
-  return attempts.some((attempt) => attempt.kind !== 'strip' || attempt.chosen !== null);
+export function hasAnswers({ attempts }: Session): boolean {
+  return attempts.some(isAnswered);
 }

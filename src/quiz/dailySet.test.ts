@@ -1,14 +1,18 @@
 import { addDays } from '@/calendar/localDate';
-import { RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 
 import { createDailySet } from './dailySet';
 
+function listStripKeys(date) {
+  return createDailySet(date).map(({ stripKey }) => stripKey);
+}
+
 const yearOfSets = Array.from({ length: 365 }, (_, day) =>
-  createDailySet(addDays('2027-01-01', day)),
+  listStripKeys(addDays('2027-01-01', day)),
 );
 
 test('the set of a date is the same in every release', () => {
-  const keys = createDailySet('2027-01-07').map(({ rhythmId, seed }) => `${rhythmId} ${seed}`);
+  const keys = listStripKeys('2027-01-07').map(({ rhythmId, seed }) => `${rhythmId} ${seed}`);
   expect(keys).toEqual([
     'ventricularFibrillation 196543172',
     'firstDegreeBlock 454260344',
@@ -26,7 +30,7 @@ test('no seed repeats within a year', () => {
   expect(new Set(yearOfSets.flat().map(({ seed }) => seed)).size).toBe(365 * 5);
 });
 
-test.each(RHYTHM_IDS)('%s appears on about a third of days', (rhythmId) => {
-  const dayCount = yearOfSets.flat().filter((question) => question.rhythmId === rhythmId).length;
+test.each(CORE_RHYTHM_IDS)('%s appears on about a third of days', (rhythmId) => {
+  const dayCount = yearOfSets.flat().filter((key) => key.rhythmId === rhythmId).length;
   expect(Math.abs(dayCount - 365 / 3)).toBeLessThan(30);
 });

@@ -1,7 +1,6 @@
-import type { RhythmId } from '@/ecg/rhythmIds';
-
-import { createStripAttempt, getTimeOnQuestionMs, type EventTime } from './attempts';
-import type { Attempt } from './question';
+import { createAttempt, getTimeOnQuestionMs, type EventTime } from './attempts';
+import { markAnswer } from './markAnswer';
+import type { Answer, Attempt } from './question';
 import type { Draft, Session } from './session';
 
 /** Also adds the time spent on the current question to its draft. */
@@ -15,8 +14,8 @@ function updateCurrentDraft(session: Session, nowMs: number, change: Partial<Dra
   return { ...session, drafts, questionShownAtMs: nowMs };
 }
 
-export function setDraftAnswer(session: Session, chosen: RhythmId, nowMs: number): Session {
-  return updateCurrentDraft(session, nowMs, { chosen });
+export function setDraftAnswer(session: Session, answer: Answer, time: EventTime): Session {
+  return updateCurrentDraft(session, time.nowMs, { answer, date: time.today });
 }
 
 export function toggleDraftFlag(session: Session, nowMs: number): Session {
@@ -30,10 +29,11 @@ export function jumpToDraft(session: Session, targetIndex: number, nowMs: number
 }
 
 export function markDrafts(session: Session, { nowMs, nextSequence }: EventTime): Attempt[] {
-  return session.drafts.flatMap(({ chosen, answeredMs }, index) => {
-    const question = session.pendingQuestions[index];
-    if (question?.kind !== 'strip') return [];
-    const timing = { sequence: nextSequence + index, createdAtMs: nowMs, answeredMs };
-    return [createStripAttempt(question, chosen, session.mode, timing)];
+  const { drafts, pendingQuestions, mode } = updateCurrentDraft(session, nowMs, {});
+  return drafts.flatMap(({ answer, date, answeredMs }, index) => {
+    const question = pendingQuestions[index];
+    const markedAnswer = question && markAnswer(question, answer);
+    const timing = { sequence: nextSequence + index, createdAtMs: nowMs, date, answeredMs };
+    return markedAnswer ? createAttempt(markedAnswer, mode, timing) : [];
   });
 }

@@ -1,8 +1,9 @@
-import { getLocalDate } from '@/calendar/localDate';
+import type { LocalDate } from '@/calendar/localDate';
 
-import { hasAnswers, type EventTime } from './attempts';
+import type { EventTime } from './attempts';
 import { markDrafts } from './drafts';
 import { MODES } from './modes';
+import { isAnswered } from './question';
 import { IDLE_PLAY_STATE, type Session, type SessionState } from './session';
 
 type EndState = Exclude<SessionState, 'inProgress'>;
@@ -11,20 +12,24 @@ type EndState = Exclude<SessionState, 'inProgress'>;
 export function endSession(session: Session, state: EndState, time: EventTime): Session {
   const isAbandoned = state === 'abandoned';
   const attempts = [...session.attempts, ...(isAbandoned ? [] : markDrafts(session, time))];
-  const studyDay = !isAbandoned && hasAnswers({ attempts }) ? getLocalDate(time.nowMs) : null;
-  return { ...session, ...IDLE_PLAY_STATE, state, attempts, endedAtMs: time.nowMs, studyDay };
+  return { ...session, ...IDLE_PLAY_STATE, state, attempts, endedAtMs: time.nowMs };
+}
+
+/** Whether a drill has enough answers to count as complete whenever the learner leaves it. */
+export function hasEnoughAttempts({ mode, attempts }: Session): boolean {
+  const { attemptsToComplete } = MODES[mode];
+  return attemptsToComplete !== null && attempts.length >= attemptsToComplete;
 }
 
 export function leaveSession(session: Session, time: EventTime): Session {
-  const { attemptsToComplete } = MODES[session.mode];
-  const isComplete = attemptsToComplete !== null && session.attempts.length >= attemptsToComplete;
-  return endSession(session, isComplete ? 'completed' : 'abandoned', time);
+  return endSession(session, hasEnoughAttempts(session) ? 'completed' : 'abandoned', time);
 }
 
-/** Dated at the last answer, so that a drill left open last week earns no study day today. */
-export function supersedeSession(session: Session, time: EventTime): Session {
-  const lastAnswerAtMs = session.attempts.at(-1)?.createdAtMs ?? time.nowMs;
-  return leaveSession(session, { ...time, nowMs: lastAnswerAtMs });
+/** A complete session makes a study day of every date on which it has an answer. */
+export function listStudyDays(session: Session): LocalDate[] {
+  const { state, attempts } = session;
+  if (state !== 'completed' && state !== 'timedOut' && !hasEnoughAttempts(session)) return [];
+  return [...new Set(attempts.filter(isAnswered).map(({ date }) => date))];
 }
 
 export function submitDrafts(session: Session, time: EventTime): Session {

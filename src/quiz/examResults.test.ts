@@ -10,15 +10,15 @@ const attempts = [
   ['pvc', 'pvc'],
 ].map(([rhythmId, chosen]) => ({
   kind: 'strip',
-  rhythmId,
+  stripKey: { rhythmId },
   chosen,
   isCorrect: rhythmId === chosen,
 }));
 
 test('scores the groups that were asked, in the order of Learn', () => {
   expect(listGroupScores(attempts)).toEqual([
-    { group: 'ventricular', correctCount: 2, attemptCount: 4, percent: 50 },
-    { group: 'blocks', correctCount: 1, attemptCount: 3, percent: 33 },
+    { group: 'ventricular', correctCount: 2, attemptCount: 4 },
+    { group: 'blocks', correctCount: 1, attemptCount: 3 },
   ]);
 });
 

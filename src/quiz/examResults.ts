@@ -1,7 +1,7 @@
 import { getRhythm, RHYTHMS } from '@/ecg/rhythmCatalog';
 import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
 
-import type { Attempt } from './question';
+import { isNaming, type Attempt } from './question';
 import { getScore, type Score } from './score';
 
 interface GroupScore extends Score {
@@ -12,7 +12,7 @@ interface GroupScore extends Score {
 export function listGroupScores(attempts: readonly Attempt[]): GroupScore[] {
   return RHYTHM_GROUPS.map((group) => {
     const groupAttempts = attempts.filter(
-      (attempt) => attempt.kind === 'strip' && getRhythm(attempt.rhythmId).group === group,
+      (attempt) => isNaming(attempt) && getRhythm(attempt.stripKey.rhythmId).group === group,
     );
     return { group, ...getScore(groupAttempts) };
   }).filter(({ attemptCount }) => attemptCount > 0);
@@ -21,7 +21,7 @@ export function listGroupScores(attempts: readonly Attempt[]): GroupScore[] {
 /** Each lethal rhythm that was misnamed or left blank, once. */
 export function listLethalMisses(attempts: readonly Attempt[]): RhythmId[] {
   const missedIds = attempts.flatMap((attempt) =>
-    attempt.kind === 'strip' && !attempt.isCorrect ? [attempt.rhythmId] : [],
+    isNaming(attempt) && !attempt.isCorrect ? [attempt.stripKey.rhythmId] : [],
   );
   return RHYTHMS.filter(({ id, isLethal }) => isLethal && missedIds.includes(id)).map(
     ({ id }) => id,

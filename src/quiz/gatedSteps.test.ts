@@ -1,17 +1,20 @@
 import { areStepsComplete, areStepsCorrect, partitionSteps } from './gatedSteps';
 
-const steps = [1, 0, 1].map((correctIndex, index) => ({
+const steps = ['yes', 'no', 'yes'].map((correctId, index) => ({
   id: `step${index}`,
   title: 'Title',
   prompt: 'Prompt',
-  options: ['No', 'Yes'],
-  correctIndex,
+  options: [
+    { id: 'no', label: 'No' },
+    { id: 'yes', label: 'Yes' },
+  ],
+  correctId,
   reason: 'Reason',
 }));
 
 describe('partitionSteps', () => {
   test('locks every step after the first until it is answered', () => {
-    expect(partitionSteps(steps, [])).toEqual({
+    expect(partitionSteps(steps, {})).toEqual({
       answered: [],
       current: steps[0],
       locked: [steps[1], steps[2]],
@@ -19,29 +22,41 @@ describe('partitionSteps', () => {
   });
 
   test('unlocks the next step after a wrong answer', () => {
-    expect(partitionSteps(steps, [0])).toEqual({
-      answered: [{ step: steps[0], choice: 0, isCorrect: false }],
+    expect(partitionSteps(steps, { step0: 'no' })).toEqual({
+      answered: [{ step: steps[0], chosenId: 'no', isCorrect: false }],
       current: steps[1],
       locked: [steps[2]],
     });
   });
 
+  test('keeps the verdicts of old choices when a step is inserted before them', () => {
+    const newStep = { ...steps[1], id: 'inserted' };
+    const { answered } = partitionSteps([newStep, ...steps], { step0: 'yes', step1: 'no' });
+    expect(answered.map(({ step, isCorrect }) => [step.id, isCorrect])).toEqual([
+      ['step0', true],
+      ['step1', true],
+    ]);
+  });
+
   test('has no current step once all are answered', () => {
-    expect(partitionSteps(steps, [1, 0, 1])).toMatchObject({ current: null, locked: [] });
+    expect(partitionSteps(steps, { step0: 'yes', step1: 'no', step2: 'yes' })).toMatchObject({
+      current: null,
+      locked: [],
+    });
   });
 });
 
 test.each([
-  [[1, 0], false],
-  [[0, 0, 0], true],
+  [{ step0: 'yes', step1: 'no' }, false],
+  [{ step0: 'no', step1: 'no', step2: 'no' }, true],
 ])('areStepsComplete with choices %j is %s', (choices, expected) => {
   expect(areStepsComplete(steps, choices)).toBe(expected);
 });
 
 test.each([
-  [[1, 0, 1], true],
-  [[1, 1, 1], false],
-  [[1, 0], false],
+  [{ step0: 'yes', step1: 'no', step2: 'yes' }, true],
+  [{ step0: 'yes', step1: 'yes', step2: 'yes' }, false],
+  [{ step0: 'yes', step1: 'no' }, false],
 ])('areStepsCorrect with choices %j is %s', (choices, expected) => {
   expect(areStepsCorrect(steps, choices)).toBe(expected);
 });

@@ -1,35 +1,34 @@
-import type { GatedStep } from '@/steps/gatedStep';
+import type { GatedStep, StepChoices } from '@/steps/gatedStep';
 
-export interface AnsweredStep {
-  readonly step: GatedStep;
-  readonly choice: number;
+export interface AnsweredStep<Step extends GatedStep = GatedStep> {
+  readonly step: Step;
+  readonly chosenId: string;
   readonly isCorrect: boolean;
 }
 
-interface StepPartition {
-  readonly answered: readonly AnsweredStep[];
+interface StepPartition<Step extends GatedStep> {
+  readonly answered: readonly AnsweredStep<Step>[];
   /** Null once every step is answered. */
-  readonly current: GatedStep | null;
-  readonly locked: readonly GatedStep[];
+  readonly current: Step | null;
+  readonly locked: readonly Step[];
 }
 
-/** `choices` holds one option index for each answered step, in step order. */
-export function partitionSteps(
-  steps: readonly GatedStep[],
-  choices: readonly number[],
-): StepPartition {
-  const answered = steps.flatMap((step, index) => {
-    const choice = choices[index];
-    return choice === undefined ? [] : [{ step, choice, isCorrect: choice === step.correctIndex }];
+export function partitionSteps<Step extends GatedStep>(
+  steps: readonly Step[],
+  choices: StepChoices,
+): StepPartition<Step> {
+  const answered = steps.flatMap((step) => {
+    const chosenId = choices[step.id];
+    return chosenId === undefined ? [] : { step, chosenId, isCorrect: chosenId === step.correctId };
   });
-  const [current = null, ...locked] = steps.slice(answered.length);
+  const [current = null, ...locked] = steps.filter(({ id }) => choices[id] === undefined);
   return { answered, current, locked };
 }
 
-export function areStepsComplete(steps: readonly GatedStep[], choices: readonly number[]): boolean {
-  return choices.length >= steps.length;
+export function areStepsComplete(steps: readonly GatedStep[], choices: StepChoices): boolean {
+  return steps.every(({ id }) => choices[id] !== undefined);
 }
 
-export function areStepsCorrect(steps: readonly GatedStep[], choices: readonly number[]): boolean {
-  return steps.every((step, index) => choices[index] === step.correctIndex);
+export function areStepsCorrect(steps: readonly GatedStep[], choices: StepChoices): boolean {
+  return steps.every(({ id, correctId }) => choices[id] === correctId);
 }

@@ -15,6 +15,8 @@ export type PickerId = 'weighted' | 'weak' | 'everyRhythm' | 'daily' | 'misses' 
 
 interface Mode {
   readonly picker: PickerId;
+  /** Whether it follows the learner's rhythms and level, or keeps to the core on Textbook strips. */
+  readonly followsStripChoice: boolean;
   /** Null when questions continue until the time limit or until the learner leaves. */
   readonly questionLimit: number | null;
   readonly timeLimitMs: number | null;
@@ -22,22 +24,23 @@ interface Mode {
   readonly feedback: 'explanation' | 'flash' | 'deferred';
   /** How long input is ignored after a wrong answer. */
   readonly wrongAnswerLockMs: number;
-  /** Whether attempts count toward rhythm stats and the answer streak, and make misses. */
+  /** Whether attempts count toward progress and make misses. */
   readonly isTracked: boolean;
-  /** Whether an open session stays open when another session starts. */
-  readonly isPersistent: boolean;
+  /** Whether its summary offers "Go again". */
+  readonly isRepeatable: boolean;
   /** Leaving with at least this many attempts completes the session. */
   readonly attemptsToComplete: number | null;
 }
 
 const QUIZ = {
   picker: 'weighted',
+  followsStripChoice: true,
   questionLimit: 10,
   timeLimitMs: null,
   feedback: 'explanation',
   wrongAnswerLockMs: 0,
   isTracked: true,
-  isPersistent: false,
+  isRepeatable: true,
   attemptsToComplete: null,
 } as const satisfies Mode;
 
@@ -50,18 +53,24 @@ export const MODES = {
     feedback: 'flash',
     wrongAnswerLockMs: 1000,
   },
-  rate: { ...QUIZ, picker: 'rate', questionLimit: null, isTracked: false, attemptsToComplete: 5 },
-  abg: { ...QUIZ, picker: 'abg', isTracked: false },
+  rate: { ...QUIZ, picker: 'rate', questionLimit: null, attemptsToComplete: 5 },
+  abg: { ...QUIZ, picker: 'abg' },
   mock: {
     ...QUIZ,
     picker: 'everyRhythm',
     questionLimit: 20,
     timeLimitMs: 15 * 60_000,
     feedback: 'deferred',
-    isPersistent: true,
+    followsStripChoice: false,
   },
-  daily: { ...QUIZ, picker: 'daily', questionLimit: 5, isPersistent: true },
+  daily: {
+    ...QUIZ,
+    picker: 'daily',
+    questionLimit: 5,
+    followsStripChoice: false,
+    isRepeatable: false,
+  },
   weak: { ...QUIZ, picker: 'weak' },
   // A review is saved on one history page, so its length is bounded.
-  review: { ...QUIZ, picker: 'misses', questionLimit: 200, isTracked: false },
+  review: { ...QUIZ, picker: 'misses', questionLimit: 200, isTracked: false, isRepeatable: false },
 } as const satisfies Record<ModeId, Mode>;

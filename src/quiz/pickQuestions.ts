@@ -1,5 +1,6 @@
 import type { AbgCase } from '@/abg/abgCase';
-import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
+import type { RhythmId } from '@/ecg/rhythmIds';
+import { sampleStripKey } from '@/ecg/sampleStripKey';
 import { sampleItems, sampleSeed } from '@/random/sampling';
 
 import { createDailySet } from './dailySet';
@@ -11,8 +12,9 @@ import {
   pickWeightedRhythms,
   type RhythmSelection,
 } from './pickRhythms';
-import type { Question, StripQuestion } from './question';
+import type { PendingQuestion, StripQuestion } from './question';
 import type { Session } from './session';
+import type { SessionConfig } from './sessionConfig';
 
 export const MIN_POOL_SIZE = 2;
 
@@ -21,46 +23,50 @@ const LOOKAHEAD_COUNT = 2;
 
 export interface PickContext extends RhythmSelection {
   readonly weakRhythmIds: readonly RhythmId[];
-  readonly missQuestions: readonly StripQuestion[];
+  readonly missQuestions: readonly PendingQuestion[];
   readonly createAbgCase: (seed: number) => AbgCase;
 }
 
-type Picker = (session: Session, count: number, context: PickContext) => Question[];
+type Picker = (session: Session, count: number, context: PickContext) => PendingQuestion[];
 
 function createStripQuestions(
   rhythmIds: readonly RhythmId[],
-  session: Session,
+  { durationS, level }: SessionConfig,
   { random }: PickContext,
 ): StripQuestion[] {
   return rhythmIds.map((rhythmId) => ({
     kind: 'strip',
-    rhythmId,
-    seed: sampleSeed(random),
-    durationS: session.stripDurationS,
+    stripKey: sampleStripKey(random, { rhythmId, durationS, level }),
   }));
 }
 
-function pickQuizRhythms(session: Session, count: number, context: PickContext): RhythmId[] {
-  if (session.stage) return pickStageRhythms(session.stage, count, context);
-  const pool = [...new Set(session.rhythmPool ?? RHYTHM_IDS)];
-  return pool.length < MIN_POOL_SIZE ? [] : pickWeightedRhythms(pool, count, context);
+function pickQuizRhythms(config: SessionConfig, count: number, context: PickContext): RhythmId[] {
+  const { stage, questionPool } = config;
+  if (stage) return pickStageRhythms(stage, count, context);
+  if (questionPool.length < MIN_POOL_SIZE) return [];
+  return pickWeightedRhythms(questionPool, count, context);
 }
 
 const PICKERS: Record<PickerId, Picker> = {
-  weighted: (session, count, context) =>
-    createStripQuestions(pickQuizRhythms(session, count, context), session, context),
-  weak: (session, count, context) => {
-    const rhythmIds = pickWeightedRhythms(context.weakRhythmIds, count, context);
-    return createStripQuestions(rhythmIds, session, context);
+  weighted: ({ config }, count, context) =>
+    createStripQuestions(pickQuizRhythms(config, count, context), config, context),
+  weak: ({ config }, count, context) => {
+    const pool = config.questionPool.filter((id) => context.weakRhythmIds.includes(id));
+    return createStripQuestions(pickWeightedRhythms(pool, count, context), config, context);
   },
-  everyRhythm: (session, count, context) =>
-    createStripQuestions(pickEveryRhythm(count, context.random), session, context),
+  everyRhythm: ({ config }, count, context) =>
+    createStripQuestions(
+      pickEveryRhythm(config.questionPool, count, context.random),
+      config,
+      context,
+    ),
   daily: ({ dailyDate }) => (dailyDate === null ? [] : createDailySet(dailyDate)),
   misses: (_session, count, { random, missQuestions }) => sampleItems(random, missQuestions, count),
-  rate: ({ rateMethod, stripDurationS }, count, { random }) =>
-    rateMethod
-      ? Array.from({ length: count }, () => pickRateQuestion(rateMethod, stripDurationS, random))
-      : [],
+  rate: ({ config }, count, { random }) => {
+    const { rateMethod } = config;
+    if (!rateMethod) return [];
+    return Array.from({ length: count }, () => pickRateQuestion(rateMethod, config, random));
+  },
   abg: (_session, count, { random, createAbgCase }) =>
     Array.from({ length: count }, () => ({
       kind: 'abg',
@@ -73,14 +79,14 @@ function appendQuestions(session: Session, count: number, context: PickContext):
   return { ...session, pendingQuestions: [...session.pendingQuestions, ...questions] };
 }
 
-/** Adds none if the options of `session` leave nothing to ask. */
+/** Adds none if the config of `session` leave nothing to ask. */
 export function addFirstQuestions(session: Session, context: PickContext): Session {
-  return appendQuestions(session, MODES[session.mode].questionLimit ?? LOOKAHEAD_COUNT, context);
+  return appendQuestions(session, session.config.questionLimit ?? LOOKAHEAD_COUNT, context);
 }
 
 /** Restores the lookahead of a mode with no question limit. Calls `createContext` only to pick. */
 export function refillQuestions(session: Session, createContext: () => PickContext): Session {
-  if (session.state !== 'inProgress' || MODES[session.mode].questionLimit !== null) return session;
+  if (session.state !== 'inProgress' || session.config.questionLimit !== null) return session;
   const knownCount = session.attempts.length + session.pendingQuestions.length;
   const missingCount = session.questionIndex + LOOKAHEAD_COUNT - knownCount;
   return missingCount > 0 ? appendQuestions(session, missingCount, createContext()) : session;

@@ -1,6 +1,6 @@
 import { countLargeBoxes } from '@/ecg/findings/rateMethods';
 import { generateStrip } from '@/ecg/generateStrip';
-import { RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { createRandom } from '@/random/mulberry32';
 
 import { pickRateQuestion } from './pickRateQuestion';
@@ -9,8 +9,12 @@ import { isRateCorrect } from './rateMarking';
 function pickStrips(method, count) {
   const random = createRandom(1);
   return Array.from({ length: count }, (_, index) => {
-    const { rhythmId, seed, durationS } = pickRateQuestion(method, index % 2 ? 6 : 10, random);
-    return generateStrip(rhythmId, seed, durationS);
+    const config = {
+      questionPool: CORE_RHYTHM_IDS,
+      durationS: index % 2 ? 6 : 10,
+      level: 'textbook',
+    };
+    return generateStrip(pickRateQuestion(method, config, random).stripKey);
   });
 }
 
@@ -41,7 +45,7 @@ describe('six seconds', () => {
   const strips = pickStrips('sixSecond', 150);
 
   test('every rhythm appears', () => {
-    expect(new Set(strips.map(({ rhythmId }) => rhythmId))).toEqual(new Set(RHYTHM_IDS));
+    expect(new Set(strips.map(({ rhythmId }) => rhythmId))).toEqual(new Set(CORE_RHYTHM_IDS));
   });
 
   test.each(['ventricularFibrillation', 'asystole'])('%s expects 0', (rhythmId) => {

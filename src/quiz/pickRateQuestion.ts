@@ -1,41 +1,48 @@
 import { generateStrip } from '@/ecg/generateStrip';
-import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
-import type { Strip, StripDurationS } from '@/ecg/strip';
+import type { RhythmId } from '@/ecg/rhythmIds';
+import { sampleStripKey } from '@/ecg/sampleStripKey';
+import type { Strip } from '@/ecg/strip';
 import type { Random } from '@/random/mulberry32';
-import { sampleItem, sampleSeed } from '@/random/sampling';
+import { sampleItem } from '@/random/sampling';
 
 import type { RateMethod, RateQuestion } from './question';
+import type { SessionConfig } from './sessionConfig';
 
 const LARGE_BOX_MIN_BPM = 40;
 const LARGE_BOX_MAX_BPM = 150;
 
-const METHOD_RHYTHM_IDS: Record<RateMethod, readonly RhythmId[]> = {
-  sixSecond: RHYTHM_IDS,
-  // Regular rhythms with a sharp R wave to count from.
-  largeBoxes: [
-    'normalSinus',
-    'sinusBradycardia',
-    'sinusTachycardia',
-    'atrialFlutter',
-    'junctional',
-    'firstDegreeBlock',
-  ],
-};
+/** Regular rhythms with a sharp R wave to count from. */
+const LARGE_BOX_RHYTHM_IDS: readonly RhythmId[] = [
+  'normalSinus',
+  'sinusBradycardia',
+  'sinusTachycardia',
+  'atrialFlutter',
+  'junctional',
+  'firstDegreeBlock',
+];
 
 function suitsLargeBoxes({ rateBpm }: Strip): boolean {
   return rateBpm >= LARGE_BOX_MIN_BPM && rateBpm <= LARGE_BOX_MAX_BPM;
 }
 
+/** Goes outside `questionPool` only if none of it suits `method`. */
+function getMethodPool(method: RateMethod, questionPool: readonly RhythmId[]): readonly RhythmId[] {
+  if (method === 'sixSecond') return questionPool;
+  const pool = LARGE_BOX_RHYTHM_IDS.filter((rhythmId) => questionPool.includes(rhythmId));
+  return pool.length > 0 ? pool : LARGE_BOX_RHYTHM_IDS;
+}
+
 export function pickRateQuestion(
   method: RateMethod,
-  durationS: StripDurationS,
+  { questionPool, durationS, level }: SessionConfig,
   random: Random,
 ): RateQuestion {
+  const pool = getMethodPool(method, questionPool);
   for (;;) {
-    const rhythmId = sampleItem(random, METHOD_RHYTHM_IDS[method]);
-    const seed = sampleSeed(random);
-    if (method === 'sixSecond' || suitsLargeBoxes(generateStrip(rhythmId, seed, durationS))) {
-      return { kind: 'rate', method, rhythmId, seed, durationS };
+    const rhythmId = sampleItem(random, pool);
+    const stripKey = sampleStripKey(random, { rhythmId, durationS, level });
+    if (method === 'sixSecond' || suitsLargeBoxes(generateStrip(stripKey))) {
+      return { kind: 'rate', stripKey, method };
     }
   }
 }

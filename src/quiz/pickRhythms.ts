@@ -1,5 +1,5 @@
-import { getGroupRhythmIds } from '@/ecg/rhythmCatalog';
-import { RHYTHM_GROUPS, RHYTHM_IDS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
+import { getCoreRhythmIds } from '@/ecg/rhythmCatalog';
+import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
 import type { Random } from '@/random/mulberry32';
 import { sampleItems, sampleWeightedItem, shuffleItems } from '@/random/sampling';
 
@@ -25,19 +25,23 @@ export function pickStageRhythms(
   count: number,
   selection: RhythmSelection,
 ): RhythmId[] {
-  const stageIds = getGroupRhythmIds(stage);
+  const stageIds = getCoreRhythmIds(stage);
   const unmasteredIds = stageIds.filter((rhythmId) => !selection.isMastered(rhythmId));
   const focusIds = unmasteredIds.length > 0 ? unmasteredIds : stageIds;
   const stagesSoFar = RHYTHM_GROUPS.slice(0, RHYTHM_GROUPS.indexOf(stage) + 1);
   const focusCount = Math.ceil(count / 2);
   return shuffleItems(selection.random, [
     ...pickWeightedRhythms(focusIds, focusCount, selection),
-    ...pickWeightedRhythms(stagesSoFar.flatMap(getGroupRhythmIds), count - focusCount, selection),
+    ...pickWeightedRhythms(stagesSoFar.flatMap(getCoreRhythmIds), count - focusCount, selection),
   ]);
 }
 
 /** Each rhythm once, and different ones a second time up to `count`, shuffled and unweighted. */
-export function pickEveryRhythm(count: number, random: Random): RhythmId[] {
-  const repeatedIds = sampleItems(random, RHYTHM_IDS, count - RHYTHM_IDS.length);
-  return shuffleItems(random, [...RHYTHM_IDS, ...repeatedIds]);
+export function pickEveryRhythm(
+  pool: readonly RhythmId[],
+  count: number,
+  random: Random,
+): RhythmId[] {
+  const repeatedIds = sampleItems(random, pool, count - pool.length);
+  return shuffleItems(random, [...pool, ...repeatedIds]);
 }

@@ -3,15 +3,18 @@ import type { Attempt } from './question';
 export interface Score {
   readonly correctCount: number;
   readonly attemptCount: number;
-  /** Rounded; 0 with no attempts. */
-  readonly percent: number;
 }
 
-export function getScore(attempts: readonly Attempt[]): Score {
-  const attemptCount = attempts.length;
-  const correctCount = attempts.filter(({ isCorrect }) => isCorrect).length;
-  const percent = attemptCount === 0 ? 0 : Math.round((100 * correctCount) / attemptCount);
-  return { correctCount, attemptCount, percent };
+export function getScore(results: readonly { readonly isCorrect: boolean }[]): Score {
+  const correctCount = results.filter(({ isCorrect }) => isCorrect).length;
+  return { correctCount, attemptCount: results.length };
+}
+
+/** Rounded, but 100 only for a perfect score. Returns 0 with no attempts. */
+export function getPercent({ correctCount, attemptCount }: Score): number {
+  if (attemptCount === 0) return 0;
+  const maxPercent = correctCount < attemptCount ? 99 : 100;
+  return Math.min(Math.round((100 * correctCount) / attemptCount), maxPercent);
 }
 
 /** Returns null with no attempts. */

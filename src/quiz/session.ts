@@ -1,27 +1,18 @@
 import type { LocalDate } from '@/calendar/localDate';
-import type { RhythmGroup, RhythmId } from '@/ecg/rhythmIds';
-import type { StripDurationS } from '@/ecg/strip';
+import type { StepChoices } from '@/steps/gatedStep';
 
-import { MODES, type ModeId } from './modes';
-import type { Attempt, Question, RateMethod } from './question';
-
-export interface SessionOptions {
-  readonly mode: ModeId;
-  /** Rhythm Quiz: draws only from these rhythms, of which there must be two or more. */
-  readonly rhythmPool?: readonly RhythmId[];
-  /** Rhythm Quiz: practises this stage of the guided path. */
-  readonly stage?: RhythmGroup;
-  /** Rhythm Quiz: the five reading steps come before each naming. */
-  readonly isStepByStep?: boolean;
-  /** Required by the Rate Drill. */
-  readonly rateMethod?: RateMethod;
-}
+import type { ModeId } from './modes';
+import type { Answer, Attempt, PendingQuestion, Question } from './question';
+import type { SessionConfig } from './sessionConfig';
 
 export type SessionState = 'inProgress' | 'completed' | 'abandoned' | 'timedOut';
 
 /** A Mock Exam answer before submission. */
 export interface Draft {
-  readonly chosen: RhythmId | null;
+  /** Null while the question is blank. */
+  readonly answer: Answer | null;
+  /** The learner's date at the answer. */
+  readonly date: LocalDate;
   readonly isFlagged: boolean;
   readonly answeredMs: number;
 }
@@ -32,9 +23,9 @@ export interface PlayState {
   readonly questionIndex: number;
   readonly questionShownAtMs: number;
   /** The unanswered questions, which follow `attempts`. */
-  readonly pendingQuestions: readonly Question[];
-  /** The option index chosen at each gated step of the current question. */
-  readonly stepChoices: readonly number[];
+  readonly pendingQuestions: readonly PendingQuestion[];
+  /** The choices made at the gated steps of the current question. */
+  readonly stepChoices: StepChoices;
   /** One for each question of a Mock Exam; empty in other modes. */
   readonly drafts: readonly Draft[];
   /** Answers before this time are ignored; 0 when the last answer set no lock. */
@@ -45,22 +36,21 @@ export const IDLE_PLAY_STATE: PlayState = {
   questionIndex: 0,
   questionShownAtMs: 0,
   pendingQuestions: [],
-  stepChoices: [],
+  stepChoices: {},
   drafts: [],
   lockedUntilMs: 0,
 };
 
-export interface Session extends SessionOptions, PlayState {
+export interface Session extends PlayState {
   readonly id: string;
+  readonly mode: ModeId;
+  readonly config: SessionConfig;
   readonly state: SessionState;
   readonly startedAtMs: number;
   readonly endedAtMs: number | null;
   readonly deadlineAtMs: number | null;
   /** The date on which a Daily Challenge started. */
   readonly dailyDate: LocalDate | null;
-  /** The study day that the session earned by ending. */
-  readonly studyDay: LocalDate | null;
-  readonly stripDurationS: StripDurationS;
   /** In question order. */
   readonly attempts: readonly Attempt[];
 }
@@ -72,6 +62,6 @@ export function getQuestion(session: Session, questionIndex: number): Question |
 
 /** Returns null in a mode with no fixed number of questions. */
 export function getQuestionCount(session: Session): number | null {
-  if (MODES[session.mode].questionLimit === null) return null;
+  if (session.config.questionLimit === null) return null;
   return session.attempts.length + session.pendingQuestions.length;
 }

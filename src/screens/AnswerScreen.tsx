@@ -2,10 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AbgAnswerDetail } from '@/components/abg/AbgAnswerDetail';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { StackPage } from '@/components/shell/StackPage';
-import { StripAnswerDetail } from '@/components/summary/StripAnswerDetail';
+import { AnswerDetail } from '@/components/summary/AnswerDetail';
 import { getSessionTitle } from '@/constants/modeText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
 import { useAppStore } from '@/state/appStoreContext';
@@ -43,11 +42,7 @@ export function AnswerScreen(): ReactElement {
       title={SUMMARY_TEXT.formatAnswerTitle(answerNumber)}
       action={pager}
     >
-      {attempt.kind === 'abg' ? (
-        <AbgAnswerDetail attempt={attempt} />
-      ) : (
-        <StripAnswerDetail key={answerNumber} attempt={attempt} />
-      )}
+      <AnswerDetail key={answerNumber} attempt={attempt} />
     </StackPage>
   );
 }

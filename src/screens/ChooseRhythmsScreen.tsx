@@ -9,7 +9,7 @@ import { StackPage } from '@/components/shell/StackPage';
 import { useStartSession } from '@/components/shell/useStartSession';
 import { START_TEXT } from '@/constants/startText';
 import { SPACE } from '@/design/metrics';
-import { getGroupRhythmIds, RHYTHMS } from '@/ecg/rhythmCatalog';
+import { getCoreRhythmIds, RHYTHMS } from '@/ecg/rhythmCatalog';
 import { GROUP_NAMES } from '@/ecg/rhythmGroups';
 import { RHYTHM_GROUPS, type RhythmId } from '@/ecg/rhythmIds';
 import { MIN_POOL_SIZE } from '@/quiz/pickQuestions';
@@ -17,37 +17,39 @@ import { MIN_POOL_SIZE } from '@/quiz/pickQuestions';
 export function ChooseRhythmsScreen(): ReactElement {
   const params = useLocalSearchParams<{ group?: string }>();
   const initialGroup = RHYTHM_GROUPS.find((group) => group === params.group);
-  const [rhythmPool, setRhythmPool] = useState(initialGroup ? getGroupRhythmIds(initialGroup) : []);
+  const [questionPool, setQuestionPool] = useState(
+    initialGroup ? getCoreRhythmIds(initialGroup) : [],
+  );
   const startSession = useStartSession('replace');
   const text = START_TEXT.choose;
 
   function areSelected(rhythmIds: readonly RhythmId[]): boolean {
-    return rhythmIds.every((id) => rhythmPool.includes(id));
+    return rhythmIds.every((id) => questionPool.includes(id));
   }
 
   function toggleRhythms(rhythmIds: readonly RhythmId[]): void {
-    const otherIds = rhythmPool.filter((id) => !rhythmIds.includes(id));
-    setRhythmPool(areSelected(rhythmIds) ? otherIds : [...otherIds, ...rhythmIds]);
+    const otherIds = questionPool.filter((id) => !rhythmIds.includes(id));
+    setQuestionPool(areSelected(rhythmIds) ? otherIds : [...otherIds, ...rhythmIds]);
   }
 
   const startButton = (
     <PillButton
       label={text.action}
-      disabled={rhythmPool.length < MIN_POOL_SIZE}
-      onPress={() => startSession({ mode: 'rhythm', rhythmPool })}
+      disabled={questionPool.length < MIN_POOL_SIZE}
+      onPress={() => startSession({ mode: 'rhythm', questionPool })}
     />
   );
 
   return (
     <StackPage
-      overline={text.formatCount(rhythmPool.length)}
+      overline={text.formatCount(questionPool.length)}
       title={text.title}
       footer={startButton}
     >
       <Typography color="muted">{text.prompt}</Typography>
       <View role="group" aria-label={text.groups} style={styles.groups}>
         {RHYTHM_GROUPS.map((group) => {
-          const rhythmIds = getGroupRhythmIds(group);
+          const rhythmIds = getCoreRhythmIds(group);
           return (
             <PillButton
               key={group}
@@ -67,7 +69,7 @@ export function ChooseRhythmsScreen(): ReactElement {
         label={text.rhythms}
         rhythms={RHYTHMS}
         optionRole="checkbox"
-        selectedIds={rhythmPool}
+        selectedIds={questionPool}
         onSelect={(rhythmId) => toggleRhythms([rhythmId])}
       />
     </StackPage>

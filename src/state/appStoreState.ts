@@ -1,12 +1,12 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { LocalDate } from '@/calendar/localDate';
-import type { RhythmId } from '@/ecg/rhythmIds';
 import type { LessonId } from '@/progress/lessons';
 import type { LearnerSettings } from '@/progress/profile';
 import type { Progress } from '@/progress/progress';
-import type { AttemptKey } from '@/quiz/question';
-import type { Session, SessionOptions } from '@/quiz/session';
+import type { Answer, AttemptKey } from '@/quiz/question';
+import type { Session } from '@/quiz/session';
+import type { SessionOptions } from '@/quiz/sessionConfig';
 import type { SavedData, SaveStatus } from '@/storage/savedData';
 
 export interface AppData extends SavedData {
@@ -30,14 +30,13 @@ export interface SessionActions {
   /** Returns the id of the new or resumed session, or null if there is nothing to ask. */
   readonly startSession: (options: StartOptions) => string | null;
   /** In a Mock Exam this sets the question's draft. */
-  readonly answerStrip: (sessionId: string, questionIndex: number, chosen: RhythmId) => void;
-  readonly answerRate: (sessionId: string, questionIndex: number, enteredBpm: number) => void;
+  readonly answerQuestion: (sessionId: string, questionIndex: number, answer: Answer) => void;
   /** Answers an ABG or reading step. The last ABG step makes the attempt. */
   readonly answerStep: (
     sessionId: string,
     questionIndex: number,
-    stepIndex: number,
-    optionIndex: number,
+    stepId: string,
+    optionId: string,
   ) => void;
   /** Leaves the explanation of `questionIndex`. */
   readonly goToNextQuestion: (sessionId: string, questionIndex: number) => void;

@@ -1,6 +1,6 @@
-import { getGroupRhythmIds } from '@/ecg/rhythmCatalog';
+import { getCoreRhythmIds } from '@/ecg/rhythmCatalog';
 import { BADGE_IDS, getBadgeProgress, listSessionBadges } from '@/progress/badges';
-import { RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
 
 const DAY_MS = 86_400_000;
@@ -15,12 +15,12 @@ function playCorrect(mode, count, options = {}) {
   return app.playSession({ mode, ...options }, repeatResult(true, count));
 }
 
-/** Names the rhythms of `rhythmPool` correctly in rotation, `count` times in all. */
-function nameRhythms(rhythmPool, count) {
+/** Names the rhythms of `questionPool` correctly in rotation, `count` times in all. */
+function nameRhythms(questionPool, count) {
   for (let index = 0; index < count;) {
-    const sessionId = app.startSession({ mode: 'rhythm', rhythmPool });
-    const [{ rhythmId }] = app.getSession(sessionId).pendingQuestions;
-    if (rhythmId !== rhythmPool[index % rhythmPool.length]) continue;
+    const sessionId = app.startSession({ mode: 'rhythm', questionPool });
+    const { rhythmId } = app.getSession(sessionId).pendingQuestions[0].stripKey;
+    if (rhythmId !== questionPool[index % questionPool.length]) continue;
     app.answerQuestion(sessionId, true);
     index += 1;
   }
@@ -48,8 +48,8 @@ const SCENARIOS = {
   perfectQuiz: [10, (count) => playCorrect('rhythm', count)],
   tenInARow: [10, (count) => playCorrect('speed', count)],
   twentyFiveInARow: [25, (count) => playCorrect('speed', count)],
-  allRhythms: [15, (count) => nameRhythms(RHYTHM_IDS, count)],
-  allBlocks: [20, (count) => nameRhythms(getGroupRhythmIds('blocks'), count)],
+  allRhythms: [15, (count) => nameRhythms(CORE_RHYTHM_IDS, count)],
+  allBlocks: [20, (count) => nameRhythms(getCoreRhythmIds('blocks'), count)],
   arrestRhythms: [15, (count) => nameRhythms(ARREST_IDS, count)],
   speedTen: [10, (count) => playCorrect('speed', count)],
   bothRateMethods: [20, readRates],

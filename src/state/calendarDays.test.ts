@@ -105,9 +105,9 @@ describe('study streak', () => {
     expect(getStreak()).toBe(2);
   });
 
-  test('a session earns the date on which it is completed', () => {
+  test('a session earns every date on which it has an answer', () => {
     studyAt('2027-01-07T23:59:50');
-    expect(app.getState().profile.studyDays).toEqual(['2027-01-08']);
+    expect(app.getState().profile.studyDays).toEqual(['2027-01-07', '2027-01-08']);
   });
 });
 
@@ -125,7 +125,7 @@ describe('Daily Challenge', () => {
   test('uses 6 s strips whatever the setting', () => {
     app.getState().updateSettings({ stripDurationS: 10 });
     const { pendingQuestions } = app.getSession(app.startSession(DAILY));
-    expect(pendingQuestions).toMatchObject(Array(5).fill({ durationS: 6 }));
+    expect(pendingQuestions).toMatchObject(Array(5).fill({ stripKey: { durationS: 6 } }));
   });
 
   test('resumes after another mode and a relaunch', async () => {

@@ -1,4 +1,5 @@
 import { findSession, replaceSession } from '@/progress/history';
+import { changeMissState } from '@/progress/progress';
 import type { AttemptKey, MissState } from '@/quiz/question';
 
 import type { AppData } from './appStoreState';
@@ -16,10 +17,8 @@ export function closeMiss(
 ): AppData {
   const previous = findSession(data.history, sessionId);
   const attempt = previous?.attempts[attemptIndex];
-  if (!previous || attempt?.kind !== 'strip') return data;
+  if (!previous || !attempt) return data;
   if (!PRIOR_STATES[missState].includes(attempt.missState)) return data;
-  const getCountChange = (state: MissState): number =>
-    Number(missState === state) - Number(attempt.missState === state);
   const attempts = [...previous.attempts];
   attempts[attemptIndex] = { ...attempt, missState };
   const session = { ...previous, attempts };
@@ -27,10 +26,6 @@ export function closeMiss(
     ...data,
     history: replaceSession(data.history, session),
     openSessions: data.openSessions.map((open) => (open.id === sessionId ? session : open)),
-    progress: {
-      ...data.progress,
-      openMissCount: data.progress.openMissCount + getCountChange('open'),
-      resolvedMissCount: data.progress.resolvedMissCount + getCountChange('resolved'),
-    },
+    progress: changeMissState(data.progress, attempt.missState, missState),
   };
 }

@@ -1,9 +1,11 @@
 import { appendSession } from '@/progress/history';
 import { listMissQuestions } from '@/progress/misses';
 import { createSession } from '@/quiz/createSession';
-import { supersedeSession } from '@/quiz/endSession';
+import { leaveSession } from '@/quiz/endSession';
 import { MODES } from '@/quiz/modes';
+import { getStripKey, type Question } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
+import { resolveConfig, type SessionConfig } from '@/quiz/sessionConfig';
 import { createUuid } from '@/random/uuid';
 
 import type { QuestionSource } from './appDependencies';
@@ -18,24 +20,28 @@ interface OpenResult {
   readonly sessionId: string | null;
 }
 
-/** False for an earlier date's Daily Challenge, which today's replaces. */
-function isResumable({ mode, dailyDate }: Session, { today }: AppData): boolean {
-  return MODES[mode].isPersistent && (dailyDate === null || dailyDate === today);
-}
-
-/** Ends the open sessions that `session` replaces, and adds it. */
+/** Ends the open session of the same mode, if there is one, and adds `session`. */
 function addSession(data: AppData, session: Session): AppData {
-  const remaining = data.openSessions
-    .filter(({ mode }) => mode === session.mode || !MODES[mode].isPersistent)
-    .reduce(
-      (current, { id }) => updateOpenSession(current, id, session.startedAtMs, supersedeSession),
-      data,
-    );
+  const previous = selectOpenSession(data, session.mode);
+  const remaining = previous
+    ? updateOpenSession(data, previous.id, session.startedAtMs, leaveSession)
+    : data;
   return {
     ...remaining,
     history: appendSession(remaining.history, session),
     openSessions: [...remaining.openSessions, session],
   };
+}
+
+/** Ending an exam would discard its drafts, and today's Daily Challenge cannot be drawn again. */
+function mustResume({ drafts, dailyDate }: Session, { today }: AppData): boolean {
+  return drafts.length > 0 || dailyDate === today;
+}
+
+/** A miss can be of a rhythm that the learner no longer has on offer. */
+function getMissPool(questions: readonly Question[]): Partial<SessionConfig> {
+  const questionPool = questions.flatMap((question) => getStripKey(question)?.rhythmId ?? []);
+  return questionPool.length > 0 ? { questionPool } : {};
 }
 
 export function openSession(
@@ -45,15 +51,16 @@ export function openSession(
   questionSource: QuestionSource,
 ): OpenResult {
   const { history, profile, progress, today } = data;
-  const existing = selectOpenSession(data, options.mode);
-  if (existing && isResumable(existing, data)) return { data, sessionId: existing.id };
-  const { picker } = MODES[options.mode];
+  const { mode } = options;
+  const existing = selectOpenSession(data, mode);
+  if (existing && mustResume(existing, data)) return { data, sessionId: existing.id };
+  const { picker } = MODES[mode];
   if (picker === 'daily' && profile.dailyDates.includes(today)) return { data, sessionId: null };
 
   const missQuestions = picker === 'misses' ? listMissQuestions(history, misses) : [];
   const context = createPickContext(questionSource, progress.rhythmStats, missQuestions);
+  const config = resolveConfig({ ...options, ...getMissPool(missQuestions) }, profile);
   const id = createUuid(nowMs, questionSource.createSeed);
-  const { stripDurationS } = profile;
-  const session = createSession({ ...options, id, startedAtMs: nowMs, stripDurationS }, context);
+  const session = createSession({ id, mode, config, startedAtMs: nowMs }, today, context);
   return session ? { data: addSession(data, session), sessionId: id } : { data, sessionId: null };
 }

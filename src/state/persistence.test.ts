@@ -114,7 +114,7 @@ describe('what could not be read is never overwritten', () => {
   }
 
   test.each(ALL_KEYS)('a newer version in %s', (key) =>
-    expectNoWrites(createStorage({ [key]: '{"version":2,"rows":[]}' })),
+    expectNoWrites(createStorage({ [key]: '{"version":3,"rows":[]}' })),
   );
 
   test.each(ALL_KEYS)('a failed read of %s', (key) => {
@@ -130,7 +130,7 @@ describe('what could not be read is never overwritten', () => {
   });
 
   test('the readable pages still load', async () => {
-    const { history } = (await launchWith({ [getPageKey(1)]: '{"version":2}' })).getState();
+    const { history } = (await launchWith({ [getPageKey(1)]: '{"version":3}' })).getState();
     expect(history).toEqual([savedState.history[0], [], savedState.history[2]]);
   });
 

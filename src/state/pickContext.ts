@@ -1,6 +1,6 @@
 import { getSelectionWeight, listWeakRhythms, type RhythmStats } from '@/progress/rhythmStats';
 import type { PickContext } from '@/quiz/pickQuestions';
-import type { StripQuestion } from '@/quiz/question';
+import type { PendingQuestion } from '@/quiz/question';
 import { createRandom } from '@/random/mulberry32';
 
 import type { QuestionSource } from './appDependencies';
@@ -9,7 +9,7 @@ import type { QuestionSource } from './appDependencies';
 export function createPickContext(
   questionSource: QuestionSource,
   rhythmStats: RhythmStats,
-  missQuestions: readonly StripQuestion[] = [],
+  missQuestions: readonly PendingQuestion[] = [],
 ): PickContext {
   return {
     random: createRandom(questionSource.createSeed()),

@@ -14,8 +14,8 @@ test('a review redraws the same strip after the strip length has changed', () =>
   const [miss] = getOpenMisses();
   app.getState().updateSettings({ stripDurationS: 10 });
   const session = app.getSession(app.startSession({ mode: 'review', misses: [miss] }));
-  const { rhythmId, seed } = miss.attempt;
-  expect(session.pendingQuestions).toMatchObject([{ rhythmId, seed, durationS: 6 }]);
+  const { rhythmId, seed } = miss.attempt.stripKey;
+  expect(session.pendingQuestions).toMatchObject([{ stripKey: { rhythmId, seed, durationS: 6 } }]);
 });
 
 test('a correct review resolves that miss, also when resumed after a relaunch', async () => {
@@ -40,9 +40,9 @@ test('reviews add nothing to stats, confusions or the streak', () => {
 });
 
 test('Retry all asks every open miss, shuffled', () => {
-  const missedSeeds = getOpenMisses().map(({ attempt }) => attempt.seed);
+  const missedSeeds = getOpenMisses().map(({ attempt }) => attempt.stripKey.seed);
   const { pendingQuestions } = app.getSession(app.startSession({ mode: 'review' }));
-  const askedSeeds = pendingQuestions.map(({ seed }) => seed);
+  const askedSeeds = pendingQuestions.map(({ stripKey }) => stripKey.seed);
   expect(new Set(askedSeeds)).toEqual(new Set(missedSeeds));
   expect(askedSeeds).not.toEqual(missedSeeds);
 });

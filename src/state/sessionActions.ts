@@ -1,8 +1,7 @@
 import {
   advanceQuestion,
-  applyRateAnswer,
+  applyAnswer,
   applyStepAnswer,
-  applyStripAnswer,
   type AnswerResult,
 } from '@/quiz/answerQuestion';
 import type { EventTime } from '@/quiz/attempts';
@@ -54,17 +53,13 @@ export function createSessionActions(
 
   return {
     startSession,
-    answerStrip: (sessionId, questionIndex, chosen) =>
+    answerQuestion: (sessionId, questionIndex, answer) =>
       updateQuestion(sessionId, questionIndex, (session, time) =>
-        applyStripAnswer(session, chosen, time),
+        applyAnswer(session, answer, time),
       ),
-    answerRate: (sessionId, questionIndex, enteredBpm) =>
+    answerStep: (sessionId, questionIndex, stepId, optionId) =>
       updateQuestion(sessionId, questionIndex, (session, time) =>
-        applyRateAnswer(session, enteredBpm, time),
-      ),
-    answerStep: (sessionId, questionIndex, stepIndex, optionIndex) =>
-      updateQuestion(sessionId, questionIndex, (session, time) =>
-        applyStepAnswer(session, stepIndex, optionIndex, time),
+        applyStepAnswer(session, stepId, optionId, time),
       ),
     goToNextQuestion: (sessionId, questionIndex) =>
       updateQuestion(sessionId, questionIndex, (session, { nowMs }) => ({

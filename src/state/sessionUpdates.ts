@@ -4,7 +4,7 @@ import { removeSession, replaceSession } from '@/progress/history';
 import { addEarnedDates } from '@/progress/profile';
 import { advanceProgress } from '@/progress/progress';
 import { hasAnswers, type EventTime } from '@/quiz/attempts';
-import { enforceDeadline } from '@/quiz/endSession';
+import { enforceDeadline, listStudyDays } from '@/quiz/endSession';
 import type { Session } from '@/quiz/session';
 
 import type { AppData } from './appStoreState';
@@ -16,7 +16,7 @@ export type SessionTransition = (session: Session, time: EventTime) => Session;
 function resolveReviewedMiss(data: AppData, previous: Session, session: Session): AppData {
   const question = previous.pendingQuestions[0];
   const isCorrect = session.attempts[previous.attempts.length]?.isCorrect;
-  if (!isCorrect || question?.kind !== 'strip' || !question.reviewedMiss) return data;
+  if (!isCorrect || !question?.reviewedMiss) return data;
   return closeMiss(data, question.reviewedMiss, 'resolved');
 }
 
@@ -26,10 +26,10 @@ function recordResults(data: AppData, previous: Session, session: Session, nowMs
   if (newAttempts.length === 0 && session.state === 'inProgress') return data;
   const resolved = resolveReviewedMiss(data, previous, session);
   const progress = advanceProgress(resolved.progress, session, newAttempts);
-  const profile = session.studyDay ? addEarnedDates(data.profile, [session]) : data.profile;
+  const profile = addEarnedDates(data.profile, [session]);
   const badges = awardBadges(
     data.badges,
-    { progress, profile, today: session.studyDay ?? data.today },
+    { progress, profile, today: listStudyDays(session).sort().at(-1) ?? data.today },
     { earnedAtMs: session.endedAtMs ?? nowMs, sessionId: session.id },
   );
   return { ...resolved, progress, profile, badges };
@@ -44,7 +44,8 @@ export function updateOpenSession(
 ): AppData {
   const previous = data.openSessions.find(({ id }) => id === sessionId);
   if (!previous) return data;
-  const session = transition(previous, { nowMs, nextSequence: data.progress.nextSequence });
+  const time = { nowMs, today: data.today, nextSequence: data.progress.nextSequence };
+  const session = transition(previous, time);
   if (session === previous) return data;
 
   const openSessions = data.openSessions

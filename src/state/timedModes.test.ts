@@ -1,5 +1,5 @@
 import { sumRhythmStats } from '@/progress/rhythmStats';
-import { getScore } from '@/quiz/score';
+import { getPercent, getScore } from '@/quiz/score';
 import { launchStore, relaunchStore, repeatResult } from '@test/standIns/storeDriver';
 
 const MINUTE_MS = 60_000;
@@ -85,7 +85,7 @@ describe('Speed Round', () => {
     app.playSession({ mode: 'speed' }, [true, true, true]);
     expect(app.getState().progress).toMatchObject({
       bestScores: { speed: 3 },
-      speedBestSessionId: bestId,
+      bestSessionIds: { speed: bestId },
     });
   });
 });
@@ -107,7 +107,7 @@ describe('Mock Exam', () => {
     app.answerQuestion(sessionId, true);
     app.getState().submitExam(sessionId);
     const score = getScore(app.getSession(sessionId).attempts);
-    expect(score).toEqual({ correctCount: 2, attemptCount: 20, percent: 10 });
+    expect(score).toEqual({ correctCount: 2, attemptCount: 20 });
   });
 
   test.each([-1, 20, 1.5])('a jump to index %d is ignored', (targetIndex) => {
@@ -151,6 +151,6 @@ describe('Mock Exam', () => {
     app.clock.setNowMs(startMs + 20 * MINUTE_MS);
     const session = (await relaunchStore(app)).getSession(sessionId);
     expect(session).toMatchObject({ state: 'timedOut', endedAtMs: startMs + 15 * MINUTE_MS });
-    expect(getScore(session.attempts).percent).toBe(25);
+    expect(getPercent(getScore(session.attempts))).toBe(25);
   });
 });

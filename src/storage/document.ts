@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { KeyValueStorage } from './keyValueStorage';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 // When a value shrinks to 1,024 characters or fewer, iOS deletes it before it writes the new one.
 const MIN_DOCUMENT_LENGTH = 1025;
@@ -14,14 +14,14 @@ export type ReadResult<Value> =
   | { readonly status: 'malformed'; readonly text: string }
   | { readonly status: 'absent' | 'readFailed' | 'newerVersion' };
 
-function parseDocument<Value>(
-  text: string,
-  schema: v.GenericSchema<unknown, Value>,
-): ReadResult<Value> {
+/** Throws if `data` is malformed. */
+type Decode<Value> = (data: unknown, version: number) => Value;
+
+function parseDocument<Value>(text: string, decode: Decode<Value>): ReadResult<Value> {
   try {
     const { version, data } = v.parse(envelopeSchema, JSON.parse(text));
     if (version > FORMAT_VERSION) return { status: 'newerVersion' };
-    return { status: 'loaded', value: v.parse(schema, data) };
+    return { status: 'loaded', value: decode(data, version) };
   } catch {
     return { status: 'malformed', text };
   }
@@ -31,11 +31,11 @@ function parseDocument<Value>(
 export async function readDocument<Value>(
   storage: KeyValueStorage,
   key: string,
-  schema: v.GenericSchema<unknown, Value>,
+  decode: Decode<Value>,
 ): Promise<ReadResult<Value>> {
   try {
     const text = await storage.getItem(key);
-    return text === null ? { status: 'absent' } : parseDocument(text, schema);
+    return text === null ? { status: 'absent' } : parseDocument(text, decode);
   } catch {
     return { status: 'readFailed' };
   }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
-import { STRIP_DURATIONS_S } from '@/ecg/strip';
+import { STRIP_DURATIONS_S, STRIP_LEVELS } from '@/ecg/strip';
 
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
 
@@ -9,3 +9,6 @@ export const timestampSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_
 export const localDateSchema = v.pipe(v.string(), v.isoDate());
 export const rhythmIdSchema = v.picklist(RHYTHM_IDS);
 export const stripDurationSchema = v.picklist(STRIP_DURATIONS_S);
+export const stripLevelSchema = v.picklist(STRIP_LEVELS);
+export const stepChoicesSchema = v.record(v.string(), v.string());
+export const rowSchema = v.custom<readonly unknown[]>(Array.isArray);

@@ -1,73 +1,109 @@
-import * as v from 'valibot';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 
-import { encodePage, pageSchema } from './pageFormat';
+import { decodePage, encodePage } from './pageFormat';
 
-const START_MS = 1_800_000_000_000;
+const START_MS = new Date(2027, 0, 15, 12).getTime();
 
 // prettier-ignore
-const SAVED_PAGE = [
+const VERSION_1_PAGE = [
   ['mock-id', 4, 3, START_MS, 900_000, '2027-01-15', 10, 40, { deadlineAtMs: START_MS + 900_000 },
     [[0, 900_000, 8000, 12, 4294967295, 10, 13, 2], [1, 900_000, 0, 0, 0, 10, -1, 1]]],
   ['rate-id', 2, 2, START_MS, 7000, null, 6, 42, { rateMethod: 'sixSecond' },
     [[0, 5000, 4000, 3, 77, 6, 90, 1, 1]]],
-  ['abg-id', 3, 2, START_MS, 30_000, null, 6, 43, {},
-    [[0, 20_000, 19_000, 7.3, 55, 24, 70, 0, 0, 0, 0, 2, 1, 5]]],
+  ['abg-id', 3, 2, START_MS, 86_400_000, null, 6, 43, {},
+    [[0, 20_000, 19_000, 7.3, 55, 24, 70, 0, 0, 0, 0, 2, 1, 5],
+     [1, 86_400_000, 9000, 7.3, 55, 24, 70, 1, 0, 0, 0, 2, 1, 0]]],
 ];
 
-const page = v.parse(pageSchema, SAVED_PAGE);
-const [mockSession, rateSession, abgSession] = page;
+const LEVEL_CHOICES = { pH: 'low', paco2: 'high', hco3: 'normal' };
 
-test('decodes a session row', () => {
-  expect(mockSession).toMatchObject({
-    id: 'mock-id',
-    mode: 'mock',
-    state: 'timedOut',
-    endedAtMs: START_MS + 900_000,
-    studyDay: '2027-01-15',
-    stripDurationS: 10,
+// prettier-ignore
+const VERSION_2_PAGE = [
+  ['mock-id', 4, 3, START_MS, 900_000, '2027-01-15', 40, [32767, 32767, 20, 900_000, 0, 10, {}],
+    { deadlineAtMs: START_MS + 900_000 },
+    [[0, 0, 900_000, 0, 8000, 0, 2, 12, 4294967295, 10, 0, 13], [0, 1, 900_000, 0, 0, 0, 1, 0, 0, 10, 0, -1]]],
+  ['rate-id', 2, 2, START_MS, 7000, '2027-01-15', 42, [32767, 32767, null, null, 0, 6, { rateMethod: 'sixSecond' }], {},
+    [[1, 0, 5000, 0, 4000, 1, 0, 3, 77, 6, 0, 1, 90]]],
+  ['abg-id', 3, 2, START_MS, 86_400_000, '2027-01-15', 43, [32767, 32767, 10, null, 0, 6, {}], {},
+    [[2, 0, 20_000, 0, 19_000, 0, 0, 7.3, 55, 24, 70, 0, 0, { ...LEVEL_CHOICES, outcome: 'respiratoryAlkalosis/full' }],
+     [2, 1, 86_400_000, 1, 9000, 1, 0, 7.3, 55, 24, 70, 0, 0, { ...LEVEL_CHOICES, outcome: 'respiratoryAcidosis/none' }]]],
+];
+
+describe.each([
+  [1, VERSION_1_PAGE],
+  [2, VERSION_2_PAGE],
+])('a version %i page', (version, data) => {
+  const page = decodePage(data, version);
+  const [mockSession, rateSession, abgSession] = page;
+
+  test('decodes a session row', () => {
+    expect(mockSession).toMatchObject({
+      id: 'mock-id',
+      mode: 'mock',
+      state: 'timedOut',
+      endedAtMs: START_MS + 900_000,
+    });
   });
-});
 
-test('decodes strip rows', () => {
-  expect(mockSession.attempts).toMatchObject([
-    {
-      sequence: 40,
-      rhythmId: 'mobitzI',
-      seed: 2 ** 32 - 1,
-      chosen: 'mobitzII',
-      missState: 'resolved',
-    },
-    { sequence: 41, rhythmId: 'normalSinus', chosen: null, isCorrect: false, missState: 'open' },
-  ]);
-});
+  test('decodes a config', () => {
+    expect(mockSession.config).toEqual({
+      questionPool: CORE_RHYTHM_IDS,
+      answerPool: CORE_RHYTHM_IDS,
+      questionLimit: 20,
+      timeLimitMs: 900_000,
+      level: 'textbook',
+      durationS: 10,
+    });
+  });
 
-test('decodes a rate row', () => {
-  expect(rateSession.attempts).toEqual([
-    {
-      kind: 'rate',
-      sequence: 42,
-      createdAtMs: START_MS + 5000,
-      answeredMs: 4000,
-      rhythmId: 'atrialFibrillation',
-      seed: 77,
-      durationS: 6,
-      enteredBpm: 90,
-      isCorrect: true,
-      method: 'sixSecond',
-    },
-  ]);
-});
+  test('decodes strip rows', () => {
+    expect(mockSession.attempts).toMatchObject([
+      {
+        sequence: 40,
+        stripKey: { rhythmId: 'mobitzI', seed: 2 ** 32 - 1, durationS: 10, level: 'textbook' },
+        chosen: 'mobitzII',
+        missState: 'resolved',
+      },
+      {
+        sequence: 41,
+        stripKey: { rhythmId: 'normalSinus' },
+        chosen: null,
+        isCorrect: false,
+        missState: 'open',
+      },
+    ]);
+  });
 
-test('decodes an ABG row', () => {
-  expect(abgSession.attempts).toMatchObject([
-    {
+  test('decodes a rate row', () => {
+    expect(rateSession.attempts).toEqual([
+      {
+        kind: 'rate',
+        sequence: 42,
+        createdAtMs: START_MS + 5000,
+        date: '2027-01-15',
+        answeredMs: 4000,
+        stripKey: { rhythmId: 'atrialFibrillation', seed: 77, durationS: 6, level: 'textbook' },
+        enteredBpm: 90,
+        isCorrect: true,
+        missState: 'none',
+        method: 'sixSecond',
+      },
+    ]);
+  });
+
+  test('decodes an ABG row', () => {
+    expect(abgSession.attempts[0]).toMatchObject({
       abgCase: { pH: 7.3, paco2: 55, hco3: 24, pao2: 70, primary: 'respiratoryAcidosis' },
-      stepChoices: [0, 2, 1, 5],
+      stepChoices: { ...LEVEL_CHOICES, outcome: 'respiratoryAlkalosis/full' },
       isCorrect: false,
-    },
-  ]);
-});
+    });
+  });
 
-test('encodes a page to the rows that it was decoded from', () => {
-  expect(JSON.stringify(encodePage(page))).toBe(JSON.stringify(SAVED_PAGE));
+  test('gives each attempt its own date', () => {
+    expect(abgSession.attempts.map(({ date }) => date)).toEqual(['2027-01-15', '2027-01-16']);
+  });
+
+  test('encodes to the version 2 rows', () => {
+    expect(JSON.stringify(encodePage(page))).toBe(JSON.stringify(VERSION_2_PAGE));
+  });
 });

@@ -1,21 +1,20 @@
 import * as v from 'valibot';
 
-import { RHYTHM_GROUPS } from '@/ecg/rhythmIds';
 import type { HistoryPage } from '@/progress/history';
-import { RATE_METHODS } from '@/quiz/question';
 import { getQuestion, IDLE_PLAY_STATE, type Session } from '@/quiz/session';
 
-import { attemptRowSchema, decodeAttempt, encodeAttempt } from './attemptRow';
-import { localDateSchema, stripDurationSchema, timestampSchema } from './fieldSchemas';
+import { decodeAttempt, encodeAttempt, type RowOrigin } from './attemptRow';
+import { configRowSchema, decodeConfig, encodeConfig } from './configFormat';
+import { localDateSchema, rowSchema, timestampSchema } from './fieldSchemas';
+import { migrateVersion1Page } from './migrateVersion1';
 import { encodePlayState, playStateSchema } from './playStateFormat';
-import { MODE_CODES, RHYTHM_CODES, SESSION_STATE_CODES } from './savedCodes';
+import { MODE_CODES, SESSION_STATE_CODES } from './savedCodes';
+
+/** The origin date of a session with no attempts. */
+const EPOCH_DATE = '1970-01-01';
 
 /** The fields that most sessions lack. */
 const extrasSchema = v.object({
-  rhythmPool: v.optional(v.array(v.number())),
-  stage: v.optional(v.picklist(RHYTHM_GROUPS)),
-  isStepByStep: v.optional(v.boolean()),
-  rateMethod: v.optional(v.picklist(RATE_METHODS)),
   deadlineAtMs: v.optional(timestampSchema),
   dailyDate: v.optional(localDateSchema),
   playState: v.optional(playStateSchema),
@@ -28,19 +27,15 @@ const sessionRowSchema = v.tuple([
   v.number(),
   timestampSchema,
   v.nullable(v.number()),
-  v.nullable(localDateSchema),
-  stripDurationSchema,
+  localDateSchema,
   v.number(),
+  configRowSchema,
   extrasSchema,
-  v.array(attemptRowSchema),
+  v.array(rowSchema),
 ]);
 
 function encodeExtras(session: Session): v.InferInput<typeof extrasSchema> {
   return {
-    rhythmPool: session.rhythmPool?.map((rhythmId) => RHYTHM_CODES.encode(rhythmId)),
-    stage: session.stage,
-    isStepByStep: session.isStepByStep,
-    rateMethod: session.rateMethod,
     deadlineAtMs: session.deadlineAtMs ?? undefined,
     dailyDate: session.dailyDate ?? undefined,
     playState: session.state === 'inProgress' ? encodePlayState(session) : undefined,
@@ -49,16 +44,20 @@ function encodeExtras(session: Session): v.InferInput<typeof extrasSchema> {
 
 function encodeSession(session: Session): v.InferInput<typeof sessionRowSchema> {
   const { startedAtMs, endedAtMs, attempts } = session;
-  const origin = { startedAtMs, firstSequence: attempts[0]?.sequence ?? 0 };
+  const origin: RowOrigin = {
+    startedAtMs,
+    firstDate: attempts[0]?.date ?? EPOCH_DATE,
+    firstSequence: attempts[0]?.sequence ?? 0,
+  };
   return [
     session.id,
     MODE_CODES.encode(session.mode),
     SESSION_STATE_CODES.encode(session.state),
     startedAtMs,
     endedAtMs === null ? null : endedAtMs - startedAtMs,
-    session.studyDay,
-    session.stripDurationS,
+    origin.firstDate,
     origin.firstSequence,
+    encodeConfig(session.config),
     encodeExtras(session),
     attempts.map((attempt) => encodeAttempt(attempt, origin)),
   ];
@@ -70,29 +69,23 @@ function decodeSession([
   stateCode,
   startedAtMs,
   durationMs,
-  studyDay,
-  stripDurationS,
+  firstDate,
   firstSequence,
+  configRow,
   extras,
   attemptRows,
 ]: v.InferOutput<typeof sessionRowSchema>): Session {
-  const mode = MODE_CODES.decode(modeCode);
-  const origin = { startedAtMs, firstSequence };
+  const origin = { startedAtMs, firstDate, firstSequence };
   return {
     id,
-    mode,
+    mode: MODE_CODES.decode(modeCode),
+    config: decodeConfig(configRow),
     state: SESSION_STATE_CODES.decode(stateCode),
     startedAtMs,
     endedAtMs: durationMs === null ? null : startedAtMs + durationMs,
-    studyDay,
-    stripDurationS,
-    rhythmPool: extras.rhythmPool?.map(RHYTHM_CODES.decode),
-    stage: extras.stage,
-    isStepByStep: extras.isStepByStep,
-    rateMethod: extras.rateMethod,
     deadlineAtMs: extras.deadlineAtMs ?? null,
     dailyDate: extras.dailyDate ?? null,
-    attempts: attemptRows.map((attemptRow) => decodeAttempt(attemptRow, mode, origin)),
+    attempts: attemptRows.map((attemptRow) => decodeAttempt(attemptRow, origin)),
     ...(extras.playState ?? IDLE_PLAY_STATE),
   };
 }
@@ -102,9 +95,14 @@ function isEndedOrPlayable(session: Session): boolean {
   return session.pendingQuestions.length > 0 && !!getQuestion(session, session.questionIndex);
 }
 
-export const pageSchema: v.GenericSchema<unknown, HistoryPage> = v.array(
+const pageSchema: v.GenericSchema<unknown, HistoryPage> = v.array(
   v.pipe(sessionRowSchema, v.transform(decodeSession), v.check(isEndedOrPlayable)),
 );
+
+/** Throws if `data` is malformed. */
+export function decodePage(data: unknown, version: number): HistoryPage {
+  return v.parse(pageSchema, version === 1 ? migrateVersion1Page(data) : data);
+}
 
 export function encodePage(page: HistoryPage): unknown {
   return page.map(encodeSession);

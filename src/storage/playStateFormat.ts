@@ -1,25 +1,39 @@
 import * as v from 'valibot';
 
 import { COMPENSATIONS, PRIMARY_DISORDERS } from '@/abg/abgCase';
-import { RATE_METHODS } from '@/quiz/question';
+import { RATE_METHODS, type Answer, type Question, type QuestionKind } from '@/quiz/question';
 import type { PlayState, Session } from '@/quiz/session';
+import { UINT32_RANGE } from '@/random/mulberry32';
 
-import { rhythmIdSchema, stripDurationSchema, timestampSchema } from './fieldSchemas';
+import {
+  localDateSchema,
+  rhythmIdSchema,
+  stepChoicesSchema,
+  stripDurationSchema,
+  stripLevelSchema,
+  timestampSchema,
+} from './fieldSchemas';
 
-const stripKeyEntries = {
-  rhythmId: rhythmIdSchema,
-  seed: v.number(),
-  durationS: stripDurationSchema,
+/** One schema for each kind of `Union`. */
+type SchemasByKind<Union extends Question | Answer> = {
+  readonly [Kind in QuestionKind]: v.GenericSchema<Extract<Union, { kind: Kind }>>;
 };
 
-const questionSchema = v.variant('kind', [
-  v.object({
-    kind: v.literal('strip'),
-    ...stripKeyEntries,
-    reviewedMiss: v.optional(v.object({ sessionId: v.string(), attemptIndex: v.number() })),
+const stripKeySchema = v.object({
+  rhythmId: rhythmIdSchema,
+  seed: v.pipe(v.number(), v.integer(), v.minValue(0), v.ltValue(UINT32_RANGE)),
+  durationS: stripDurationSchema,
+  level: stripLevelSchema,
+});
+
+const QUESTION_SCHEMAS: SchemasByKind<Question> = {
+  strip: v.object({ kind: v.literal('strip'), stripKey: stripKeySchema }),
+  rate: v.object({
+    kind: v.literal('rate'),
+    stripKey: stripKeySchema,
+    method: v.picklist(RATE_METHODS),
   }),
-  v.object({ kind: v.literal('rate'), ...stripKeyEntries, method: v.picklist(RATE_METHODS) }),
-  v.object({
+  abg: v.object({
     kind: v.literal('abg'),
     abgCase: v.object({
       pH: v.number(),
@@ -30,17 +44,31 @@ const questionSchema = v.variant('kind', [
       compensation: v.picklist(COMPENSATIONS),
     }),
   }),
+};
+
+const ANSWER_SCHEMAS: SchemasByKind<Answer> = {
+  strip: v.object({ kind: v.literal('strip'), chosen: v.nullable(rhythmIdSchema) }),
+  rate: v.object({ kind: v.literal('rate'), enteredBpm: v.number() }),
+  abg: v.object({ kind: v.literal('abg'), stepChoices: stepChoicesSchema }),
+};
+
+const pendingQuestionSchema = v.intersect([
+  v.union(Object.values(QUESTION_SCHEMAS)),
+  v.object({
+    reviewedMiss: v.optional(v.object({ sessionId: v.string(), attemptIndex: v.number() })),
+  }),
 ]);
 
-/** At most three sessions are open at once, so their play state is saved by field name. */
+/** At most one session a mode is open, so play state is saved by field name. */
 export const playStateSchema: v.GenericSchema<PlayState> = v.object({
   questionIndex: v.number(),
   questionShownAtMs: timestampSchema,
-  pendingQuestions: v.array(questionSchema),
-  stepChoices: v.array(v.number()),
+  pendingQuestions: v.array(pendingQuestionSchema),
+  stepChoices: stepChoicesSchema,
   drafts: v.array(
     v.object({
-      chosen: v.nullable(rhythmIdSchema),
+      answer: v.nullable(v.union(Object.values(ANSWER_SCHEMAS))),
+      date: localDateSchema,
       isFlagged: v.boolean(),
       answeredMs: v.number(),
     }),

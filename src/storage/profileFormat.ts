@@ -3,9 +3,15 @@ import * as v from 'valibot';
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { BADGE_IDS, type EarnedBadges } from '@/progress/badges';
 import { BASICS_TOPIC_IDS } from '@/progress/lessons';
-import { THEME_SETTINGS, type Profile } from '@/progress/profile';
+import { DEFAULT_PROFILE, THEME_SETTINGS, type Profile } from '@/progress/profile';
 
-import { localDateSchema, stripDurationSchema, timestampSchema } from './fieldSchemas';
+import {
+  localDateSchema,
+  rhythmIdSchema,
+  stripDurationSchema,
+  stripLevelSchema,
+  timestampSchema,
+} from './fieldSchemas';
 
 export interface ProfileDocument {
   readonly profile: Profile;
@@ -13,8 +19,12 @@ export interface ProfileDocument {
   readonly isResetPending: boolean;
 }
 
-export const profileDocumentSchema: v.GenericSchema<unknown, ProfileDocument> = v.object({
+const profileDocumentSchema: v.GenericSchema<unknown, ProfileDocument> = v.object({
   profile: v.object({
+    offeredRhythmIds: v.optional(v.array(rhythmIdSchema), () => [
+      ...DEFAULT_PROFILE.offeredRhythmIds,
+    ]),
+    stripLevel: v.optional(stripLevelSchema, DEFAULT_PROFILE.stripLevel),
     stripDurationS: stripDurationSchema,
     isVibrationOn: v.boolean(),
     theme: v.picklist(THEME_SETTINGS),
@@ -26,7 +36,15 @@ export const profileDocumentSchema: v.GenericSchema<unknown, ProfileDocument> = 
   isResetPending: v.boolean(),
 });
 
-export const badgesSchema: v.GenericSchema<unknown, EarnedBadges> = v.record(
+const badgesSchema: v.GenericSchema<unknown, EarnedBadges> = v.record(
   v.picklist(BADGE_IDS),
   v.object({ earnedAtMs: timestampSchema, sessionId: v.string() }),
 );
+
+export function decodeProfileDocument(data: unknown): ProfileDocument {
+  return v.parse(profileDocumentSchema, data);
+}
+
+export function decodeBadges(data: unknown): EarnedBadges {
+  return v.parse(badgesSchema, data);
+}

@@ -4,8 +4,8 @@ import { DEFAULT_PROFILE } from '@/progress/profile';
 
 import { readDocument, type ReadResult } from './document';
 import type { KeyValueStorage } from './keyValueStorage';
-import { pageSchema } from './pageFormat';
-import { badgesSchema, profileDocumentSchema } from './profileFormat';
+import { decodePage } from './pageFormat';
+import { decodeBadges, decodeProfileDocument } from './profileFormat';
 import type { SavedData } from './savedData';
 import { BADGES_KEY, getPageKey, PROFILE_KEY } from './storageKeys';
 
@@ -33,7 +33,7 @@ async function readPages(storage: KeyValueStorage): Promise<ReadResult<HistoryPa
   const results: ReadResult<HistoryPage>[] = [];
   while (results.length < countPages(results) + END_GAP_PAGE_COUNT) {
     const reads = Array.from({ length: READ_BATCH_SIZE }, (_, offset) =>
-      readDocument(storage, getPageKey(results.length + offset), pageSchema),
+      readDocument(storage, getPageKey(results.length + offset), decodePage),
     );
     results.push(...(await Promise.all(reads)));
   }
@@ -50,8 +50,8 @@ function assembleHistory(results: readonly ReadResult<HistoryPage>[]): History {
 /** Never rejects. */
 export async function readSnapshot(storage: KeyValueStorage): Promise<StorageSnapshot> {
   const [profile, badges, pages] = await Promise.all([
-    readDocument(storage, PROFILE_KEY, profileDocumentSchema),
-    readDocument(storage, BADGES_KEY, badgesSchema),
+    readDocument(storage, PROFILE_KEY, decodeProfileDocument),
+    readDocument(storage, BADGES_KEY, decodeBadges),
     readPages(storage),
   ]);
   const malformedTexts = new Map<string, string>();

@@ -1,7 +1,8 @@
 import type { Compensation, PrimaryDisorder } from '@/abg/abgCase';
 import type { RhythmId } from '@/ecg/rhythmIds';
+import type { StripLevel } from '@/ecg/strip';
 import type { ModeId } from '@/quiz/modes';
-import type { MissState, RateMethod } from '@/quiz/question';
+import type { MissState, QuestionKind, RateMethod } from '@/quiz/question';
 import type { SessionState } from '@/quiz/session';
 
 interface CodeTable<Value extends string> {
@@ -42,6 +43,10 @@ export const RHYTHM_CODES = createCodeTable<RhythmId>({
   mobitzII: 13,
   completeHeartBlock: 14,
 });
+
+export const LEVEL_CODES = createCodeTable<StripLevel>({ textbook: 0, ward: 1 });
+
+export const KIND_CODES = createCodeTable<QuestionKind>({ strip: 0, rate: 1, abg: 2 });
 
 export const MODE_CODES = createCodeTable<ModeId>({
   rhythm: 0,

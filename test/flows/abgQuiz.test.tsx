@@ -81,7 +81,7 @@ describe('an ABG case', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Normal' }));
     await userEvent.press(screen.getByRole('button', { name: 'Normal' }));
 
-    expect((await app.readSession()).stepChoices).toHaveLength(1);
+    expect(Object.keys((await app.readSession()).stepChoices)).toEqual(['pH']);
   });
 
   test('asks for the disorder before its compensation', async () => {

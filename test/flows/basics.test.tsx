@@ -29,7 +29,12 @@ test('New example reworks the current point on a new strip', async () => {
   await launchApp({ url: '/basics/sixSecondRate', questionSource });
   await pressControl('radio', 'Multiply');
   await pressButton('New example');
-  const { beats, rateBpm } = generateStrip('atrialFibrillation', 2, 6);
+  const { beats, rateBpm } = generateStrip({
+    rhythmId: 'atrialFibrillation',
+    seed: 2,
+    durationS: 6,
+    level: 'textbook',
+  });
   expect(
     screen.getByText(new RegExp(`${beats.length} × 10 .* is ${rateBpm}\\.`)),
   ).toBeOnTheScreen();
@@ -43,7 +48,10 @@ test('the lessons follow one another and end in the Rate Drill', async () => {
     await pressControl('radio', LAST_POINT_LABELS[index]);
     await pressButton(/^(Next lesson|Drill)/);
   }
-  expect(await app.readSession()).toMatchObject({ mode: 'rate', rateMethod: 'largeBoxes' });
+  expect(await app.readSession()).toMatchObject({
+    mode: 'rate',
+    config: { rateMethod: 'largeBoxes' },
+  });
 });
 
 test('an unknown topic is not found', async () => {

@@ -20,7 +20,7 @@ test('a quiz over a group draws only from that group', async () => {
   await pressButton('Start quiz');
 
   const { pendingQuestions } = await app.readSession();
-  expect(pendingQuestions.map(({ rhythmId }) => getRhythm(rhythmId).group)).toEqual(
+  expect(pendingQuestions.map(({ stripKey }) => getRhythm(stripKey.rhythmId).group)).toEqual(
     Array(10).fill('blocks'),
   );
 });

@@ -13,8 +13,8 @@ async function startMobitzQuiz() {
   await pressControl('checkbox', 'Mobitz I');
   await pressControl('checkbox', 'Mobitz II');
   await pressButton('Start quiz');
-  const { rhythmId, seed, durationS } = await app.readQuestion();
-  return { app, strip: generateStrip(rhythmId, seed, durationS) };
+  const { stripKey } = await app.readQuestion();
+  return { app, strip: generateStrip(stripKey) };
 }
 
 test('the deciding finding is marked only after the answer', async () => {

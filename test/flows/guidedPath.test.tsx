@@ -55,7 +55,7 @@ describe('the Learn tab', () => {
     const app = await launchLearn();
     await pressButton('Custom quiz: Atrial rhythms');
     await pressButton('Start quiz');
-    expect((await app.readSession()).rhythmPool).toEqual([
+    expect((await app.readSession()).config.questionPool).toEqual([
       'atrialFibrillation',
       'atrialFlutter',
       'svt',
@@ -65,7 +65,7 @@ describe('the Learn tab', () => {
   test('starts step-by-step reading from a stage', async () => {
     const app = await launchLearn();
     await pressButton('Step by step: Heart blocks');
-    expect(await app.readSession()).toMatchObject({ stage: 'blocks', isStepByStep: true });
+    expect((await app.readSession()).config).toMatchObject({ stage: 'blocks', isStepByStep: true });
     expect(screen.getByText('What is the average QRS rate?')).toBeOnTheScreen();
   });
 });
@@ -89,7 +89,10 @@ describe('the guided path', () => {
   test('drills the rate method that Basics still needs', async () => {
     const app = await launchLearn({ readIds: BASICS_TOPIC_IDS, drilledMethods: ['largeBoxes'] });
     await pressButton('Start drill');
-    expect(await app.readSession()).toMatchObject({ mode: 'rate', rateMethod: 'sixSecond' });
+    expect(await app.readSession()).toMatchObject({
+      mode: 'rate',
+      config: { rateMethod: 'sixSecond' },
+    });
   });
 
   test('offers practice once the rhythms of a stage are read', async () => {
@@ -98,7 +101,7 @@ describe('the guided path', () => {
       drilledMethods: ['largeBoxes', 'sixSecond'],
     });
     await pressButton('Start practice');
-    expect(await app.readSession()).toMatchObject({ mode: 'rhythm', stage: 'sinus' });
+    expect(await app.readSession()).toMatchObject({ mode: 'rhythm', config: { stage: 'sinus' } });
   });
 
   test('shows mastery and advances to the next stage', async () => {

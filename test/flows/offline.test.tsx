@@ -48,7 +48,7 @@ describe('Acceptance check 12: Offline', () => {
 
   test.each(MODE_IDS)('%s mode marks and saves an answer with no request', async (mode) => {
     const driver = await launchStore();
-    driver.playSession({ mode: 'rhythm', rhythmPool: ['svt', 'pvc'] }, repeatResult(false, 10));
+    driver.playSession({ mode: 'rhythm', questionPool: ['svt', 'pvc'] }, repeatResult(false, 10));
     await driver.getState().flushWrites();
     const app = await launchApp(driver.dependencies);
 

@@ -24,7 +24,9 @@ test('Acceptance check 2: Rhythm Quiz summary', async () => {
   await openTab('Progress');
   expect(['Accuracy', 'Best streak', 'Day streak'].map(getFigure)).toEqual(['70%', '4', '1']);
   for (const { id, name } of RHYTHMS) {
-    const rhythmResults = results.filter((_, index) => pendingQuestions[index].rhythmId === id);
+    const rhythmResults = results.filter(
+      (_, index) => pendingQuestions[index].stripKey.rhythmId === id,
+    );
     const counts = `${rhythmResults.filter(Boolean).length} of ${rhythmResults.length}`;
     const expectedText = name + (rhythmResults.length > 0 ? counts : 'Not tried');
     expect(getRhythmRow(name)).toHaveTextContent(expectedText, { exact: false });
@@ -39,7 +41,9 @@ async function missSinusBradycardia(app, missCount: number) {
     await pressControl('checkbox', 'Sinus bradycardia');
     await pressControl('checkbox', 'Asystole');
     await pressButton('Start quiz');
-    for (const { rhythmId } of (await app.readSession()).pendingQuestions) {
+    for (const {
+      stripKey: { rhythmId },
+    } of (await app.readSession()).pendingQuestions) {
       await answerStrips(app, [rhythmId !== 'sinusBradycardia']);
       if (rhythmId === 'sinusBradycardia') remainingCount -= 1;
       if (remainingCount === 0) break;
@@ -60,7 +64,7 @@ test('Acceptance check 10: Weak Areas unlock', async () => {
   await openTab('Practice');
   await pressButton('Weak Areas');
   const { pendingQuestions } = await app.readSession();
-  expect(pendingQuestions.map(({ rhythmId }) => rhythmId)).toEqual(
+  expect(pendingQuestions.map(({ stripKey }) => stripKey.rhythmId)).toEqual(
     Array(10).fill('sinusBradycardia'),
   );
 });
@@ -88,11 +92,11 @@ describe('Progress', () => {
       [miss] = driver.getSession(driver.playSession({ mode: 'rhythm' }, [false])).attempts;
     });
 
-    await pressButton(new RegExp(`^Drill the pair: .*${getRhythm(miss.rhythmId).name}`));
+    await pressButton(new RegExp(`^Drill the pair: .*${getRhythm(miss.stripKey.rhythmId).name}`));
 
     const { pendingQuestions } = await app.readSession();
-    expect(new Set(pendingQuestions.map(({ rhythmId }) => rhythmId))).toEqual(
-      new Set([miss.rhythmId, miss.chosen]),
+    expect(new Set(pendingQuestions.map(({ stripKey }) => stripKey.rhythmId))).toEqual(
+      new Set([miss.stripKey.rhythmId, miss.chosen]),
     );
   });
 

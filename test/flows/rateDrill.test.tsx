@@ -1,3 +1,5 @@
+import { DEFAULT_PROFILE } from '@/progress/profile';
+import { resolveConfig } from '@/quiz/sessionConfig';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { generateStrip } from '@/ecg/generateStrip';
@@ -12,8 +14,8 @@ const METHOD_BUTTONS = { largeBoxes: /Large boxes/, sixSecond: /Six-second/ };
 /** Starts a drill from the first seed whose opening strip satisfies `isMatch`. */
 async function startDrill(method, isMatch) {
   const getFirstStrip = (sessionSeed) => {
-    const { rhythmId, seed } = pickRateQuestion(method, 6, createRandom(sessionSeed));
-    return generateStrip(rhythmId, seed, 6);
+    const config = resolveConfig({ mode: 'rate' }, DEFAULT_PROFILE);
+    return generateStrip(pickRateQuestion(method, config, createRandom(sessionSeed)).stripKey);
   };
   let seed = 0;
   while (!isMatch(getFirstStrip(seed))) seed += 1;

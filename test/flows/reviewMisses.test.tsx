@@ -15,7 +15,7 @@ async function launchWithFiveMisses() {
     driver.playSession({ mode: 'daily' }, repeatResult(false, 5)),
   );
   const [{ attempts }] = await readSessions(app.storage);
-  return { app, attempts, firstName: getRhythm(attempts[0].rhythmId).name };
+  return { app, attempts, firstName: getRhythm(attempts[0].stripKey.rhythmId).name };
 }
 
 function getMissRows() {
@@ -123,8 +123,10 @@ describe('Review Misses', () => {
 
     await pressButton('Retry all');
 
-    const missedSeeds = attempts.map(({ seed }) => seed);
-    const askedSeeds = (await app.readSession()).pendingQuestions.map(({ seed }) => seed);
+    const missedSeeds = attempts.map(({ stripKey }) => stripKey.seed);
+    const askedSeeds = (await app.readSession()).pendingQuestions.map(
+      ({ stripKey }) => stripKey.seed,
+    );
     expect(askedSeeds.toSorted()).toEqual(missedSeeds.toSorted());
     expect([missedSeeds, missedSeeds.toReversed()]).not.toContainEqual(askedSeeds);
   });

@@ -37,7 +37,7 @@ describe('a rhythm page', () => {
   test('offers practice at the end of a stage', async () => {
     const app = await launchApp({ url: '/rhythm/sinusTachycardia' });
     await pressButton('Practise sinus rhythms');
-    expect(await app.readSession()).toMatchObject({ mode: 'rhythm', stage: 'sinus' });
+    expect(await app.readSession()).toMatchObject({ mode: 'rhythm', config: { stage: 'sinus' } });
   });
 
   test('shows the address of a source that fails to open', async () => {
@@ -58,7 +58,8 @@ describe('the example on a rhythm page', () => {
   test('is replaced by New example, with its findings', async () => {
     const seeds = [1, 2];
     const [firstPr, secondPr] = seeds.map(
-      (seed) => `PR: ${generateStrip('firstDegreeBlock', seed, 6).prMs} ms, constant`,
+      (seed) =>
+        `PR: ${generateStrip({ rhythmId: 'firstDegreeBlock', seed, durationS: 6, level: 'textbook' }).prMs} ms, constant`,
     );
     await launchApp({
       url: '/rhythm/firstDegreeBlock',

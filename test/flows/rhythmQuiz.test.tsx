@@ -96,11 +96,11 @@ test('an answer reopens from the summary and pages to the next', async () => {
 
   await pressButton(/^1\. /);
   expect(
-    screen.getByText(`This is ${getRhythm(attempts[0].rhythmId).nameInSentence}`),
+    screen.getByText(`This is ${getRhythm(attempts[0].stripKey.rhythmId).nameInSentence}`),
   ).toBeVisible();
 
   await pressButton('Next answer');
   expect(
-    screen.getByText(`This is ${getRhythm(attempts[1].rhythmId).nameInSentence}`),
+    screen.getByText(`This is ${getRhythm(attempts[1].stripKey.rhythmId).nameInSentence}`),
   ).toBeVisible();
 });

@@ -19,7 +19,7 @@ async function startRound() {
 
 async function tapAnswers(results) {
   for (const isCorrect of results)
-    await pressButton(getAnswerLabel(getDisplayedStrip(), isCorrect));
+    await pressButton(getAnswerLabel({ stripKey: getDisplayedStrip() }, isCorrect));
 }
 
 describe('Acceptance check 5: Speed Round ends on time', () => {

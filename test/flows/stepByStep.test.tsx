@@ -1,3 +1,4 @@
+import { pickOption } from '@test/support/stepOptions';
 import { screen } from '@testing-library/react-native';
 
 import { createReadingSteps } from '@/ecg/findings/readingSteps';
@@ -11,13 +12,16 @@ async function startReading() {
   const sessionId = driver.startSession({ mode: 'rhythm', stage: 'sinus', isStepByStep: true });
   await driver.getState().flushWrites();
   const app = await launchApp({ ...driver.dependencies, url: `/session/${sessionId}` });
-  const { rhythmId, seed, durationS } = await app.readQuestion();
-  return { app, steps: createReadingSteps(generateStrip(rhythmId, seed, durationS)) };
+  const { stripKey } = await app.readQuestion();
+  return {
+    app,
+    steps: createReadingSteps(generateStrip(stripKey)),
+  };
 }
 
 async function answerSteps(steps, isCorrect) {
-  for (const { options, correctIndex } of steps) {
-    await pressButton(options[isCorrect ? correctIndex : (correctIndex + 1) % options.length]);
+  for (const step of steps) {
+    await pressButton(pickOption(step, isCorrect).label);
   }
 }
 

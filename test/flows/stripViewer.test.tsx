@@ -15,8 +15,8 @@ const VISIBLE_MS = 3120;
 const MAX_SCROLL_MS = 6000 - VISIBLE_MS;
 
 async function readStrip(app) {
-  const { rhythmId, seed, durationS } = await app.readQuestion();
-  return generateStrip(rhythmId, seed, durationS);
+  const { stripKey } = await app.readQuestion();
+  return generateStrip(stripKey);
 }
 
 test('a drag scrolls the paper no further than its end', async () => {

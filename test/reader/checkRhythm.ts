@@ -22,7 +22,7 @@ export function checkRhythm(
   const seeds = Array.from({ length: seedCount }, (_, index) => firstSeed + index);
   return seeds.flatMap((seed) =>
     STRIP_DURATIONS_S.map((durationS) => {
-      const strip = generateStrip(rhythmId, seed, durationS);
+      const strip = generateStrip({ rhythmId, seed, durationS, level: 'textbook' });
       const reading = readStrip(strip.samples, strip.sampleRateHz);
       return {
         rhythmId,

@@ -2,7 +2,7 @@
 import { fork } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
-import { RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 
 import { MIN_AGREEMENT, getAgreement, type checkRhythm, type StripResult } from './checkRhythm';
 import { CHECKS } from './compareReading';
@@ -46,7 +46,7 @@ async function checkStrips(
   shouldList: boolean,
 ): Promise<void> {
   const resultsByRhythm = await Promise.all(
-    RHYTHM_IDS.map(async (rhythmId) => ({
+    CORE_RHYTHM_IDS.map(async (rhythmId) => ({
       rhythmId,
       results: await checkInChildProcess(rhythmId, firstSeed, seedCount),
     })),

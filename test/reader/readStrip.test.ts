@@ -41,19 +41,29 @@ test.each([250, 360, 500])(
 
 describe.each([1, 2, 3])('a distorted strip of seed %d', (seed) => {
   test('sinus bradycardia without its P waves is junctional', () => {
-    const strip = generateStrip('sinusBradycardia', seed, 6);
+    const strip = generateStrip({
+      rhythmId: 'sinusBradycardia',
+      seed,
+      durationS: 6,
+      level: 'textbook',
+    });
 
     expect(readName(eraseSpans(strip, strip.pWaves))).toBe('junctional');
   });
 
   test('normal sinus without its P waves fits no rhythm', () => {
-    const strip = generateStrip('normalSinus', seed, 6);
+    const strip = generateStrip({ rhythmId: 'normalSinus', seed, durationS: 6, level: 'textbook' });
 
     expect(readName(eraseSpans(strip, strip.pWaves))).toBeNull();
   });
 
   test('complete block without its P waves is not complete block', () => {
-    const strip = generateStrip('completeHeartBlock', seed, 6);
+    const strip = generateStrip({
+      rhythmId: 'completeHeartBlock',
+      seed,
+      durationS: 6,
+      level: 'textbook',
+    });
 
     expect(readName(eraseSpans(strip, strip.pWaves))).not.toBe('completeHeartBlock');
   });
@@ -61,7 +71,7 @@ describe.each([1, 2, 3])('a distorted strip of seed %d', (seed) => {
   test.each(['mobitzI', 'mobitzII'])(
     '%s without its blocked P waves loses its name',
     (rhythmId) => {
-      const strip = generateStrip(rhythmId, seed, 6);
+      const strip = generateStrip({ rhythmId, seed, durationS: 6, level: 'textbook' });
       const blockedWaves = strip.pWaves.filter((wave) => wave.conduction === 'blocked');
 
       expect(readName(eraseSpans(strip, blockedWaves))).not.toBe(rhythmId);
@@ -69,13 +79,13 @@ describe.each([1, 2, 3])('a distorted strip of seed %d', (seed) => {
   );
 
   test('normal sinus with one QRS removed is Mobitz II', () => {
-    const strip = generateStrip('normalSinus', seed, 6);
+    const strip = generateStrip({ rhythmId: 'normalSinus', seed, durationS: 6, level: 'textbook' });
 
     expect(readName(eraseSpans(strip, [getQtSpan(strip.beats[3])]))).toBe('mobitzII');
   });
 
   test('normal sinus with every QRS removed is asystole', () => {
-    const strip = generateStrip('normalSinus', seed, 6);
+    const strip = generateStrip({ rhythmId: 'normalSinus', seed, durationS: 6, level: 'textbook' });
     const spansBetweenPWaves = [...strip.pWaves, { onsetMs: 6000 }].map((wave, index) => ({
       onsetMs: strip.pWaves[index - 1]?.endMs ?? 0,
       endMs: wave.onsetMs,
@@ -85,36 +95,58 @@ describe.each([1, 2, 3])('a distorted strip of seed %d', (seed) => {
   });
 
   test('sinus tachycardia stretched to 98 bpm is not a tachycardia', () => {
-    const strip = generateStrip('sinusTachycardia', seed, 6);
+    const strip = generateStrip({
+      rhythmId: 'sinusTachycardia',
+      seed,
+      durationS: 6,
+      level: 'textbook',
+    });
 
     expect(readName(stretchTime(strip, strip.rateBpm / 98))).not.toBe('sinusTachycardia');
   });
 
   test('normal sinus stretched to a PR of 230 ms is first-degree block', () => {
-    const strip = generateStrip('normalSinus', seed, 6);
+    const strip = generateStrip({ rhythmId: 'normalSinus', seed, durationS: 6, level: 'textbook' });
 
     expect(readName(stretchTime(strip, 230 / strip.prMs))).toBe('firstDegreeBlock');
   });
 
   test('SVT stretched to 140 bpm is not SVT', () => {
-    const strip = generateStrip('svt', seed, 6);
+    const strip = generateStrip({ rhythmId: 'svt', seed, durationS: 6, level: 'textbook' });
 
     expect(readName(stretchTime(strip, strip.rateBpm / 140))).not.toBe('svt');
   });
 
   test('flutter stretched to 220 waves a minute is not flutter', () => {
-    const strip = generateStrip('atrialFlutter', seed, 6);
+    const strip = generateStrip({
+      rhythmId: 'atrialFlutter',
+      seed,
+      durationS: 6,
+      level: 'textbook',
+    });
 
     expect(readName(stretchTime(strip, strip.atrialRateBpm / 220))).not.toBe('atrialFlutter');
   });
 
   test('VF at a twentieth of its gain is asystole', () => {
-    const strip = generateStrip('ventricularFibrillation', seed, 6);
+    const strip = generateStrip({
+      rhythmId: 'ventricularFibrillation',
+      seed,
+      durationS: 6,
+      level: 'textbook',
+    });
 
     expect(readName(scaleVoltage(strip, 0.05))).toBe('asystole');
   });
 
   test('normal sinus upside down fits no rhythm', () => {
-    expect(readName(scaleVoltage(generateStrip('normalSinus', seed, 6), -1))).toBeNull();
+    expect(
+      readName(
+        scaleVoltage(
+          generateStrip({ rhythmId: 'normalSinus', seed, durationS: 6, level: 'textbook' }),
+          -1,
+        ),
+      ),
+    ).toBeNull();
   });
 });

@@ -14,7 +14,7 @@ const MS_PER_HOUR = 3_600_000;
 const SESSION_MIX: readonly { options: StartOptions; weight: number }[] = [
   { options: { mode: 'rhythm' }, weight: 35 },
   { options: { mode: 'rhythm', stage: 'blocks' }, weight: 6 },
-  { options: { mode: 'rhythm', rhythmPool: ['mobitzI', 'mobitzII'] }, weight: 6 },
+  { options: { mode: 'rhythm', questionPool: ['mobitzI', 'mobitzII'] }, weight: 6 },
   { options: { mode: 'speed' }, weight: 15 },
   { options: { mode: 'rate', rateMethod: 'largeBoxes' }, weight: 0.5 },
   { options: { mode: 'rate', rateMethod: 'sixSecond' }, weight: 0.5 },

@@ -3,12 +3,12 @@ import { createReadingSteps } from '@/ecg/findings/readingSteps';
 import { generateStrip } from '@/ecg/generateStrip';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
-import type { StripKey } from '@/ecg/strip';
 import { getQuestion } from '@/quiz/session';
 import type { StartOptions } from '@/state/appStoreState';
 import { createAppStore } from '@/state/createAppStore';
 import { selectSession } from '@/state/selectors';
 import type { GatedStep } from '@/steps/gatedStep';
+import { pickOption } from '@test/support/stepOptions';
 
 import { createStandInDependencies, type StandInDependencies } from './standInDependencies';
 
@@ -22,10 +22,6 @@ export function getWrongAnswer(rhythmId: RhythmId) {
 
 export function repeatResult(isCorrect: boolean, count: number): boolean[] {
   return Array(count).fill(isCorrect);
-}
-
-function getStrip({ rhythmId, seed, durationS }: StripKey) {
-  return generateStrip(rhythmId, seed, durationS);
 }
 
 /** Loads a real store over stand-ins, and plays sessions on it as a learner would. */
@@ -49,10 +45,9 @@ export async function launchStore(overrides: Partial<StandInDependencies> = {}) 
 
   function answerSteps(sessionId: string, steps: readonly GatedStep[], isCorrect: boolean) {
     const { questionIndex } = getSession(sessionId);
-    steps.forEach(({ correctIndex, options }, stepIndex) => {
-      const optionIndex = isCorrect ? correctIndex : (correctIndex + 1) % options.length;
-      getState().answerStep(sessionId, questionIndex, stepIndex, optionIndex);
-    });
+    for (const step of steps) {
+      getState().answerStep(sessionId, questionIndex, step.id, pickOption(step, isCorrect).id);
+    }
   }
 
   /** Answers the current question and stays on its explanation. */
@@ -62,13 +57,14 @@ export async function launchStore(overrides: Partial<StandInDependencies> = {}) 
     if (question.kind === 'abg') {
       answerSteps(sessionId, createAbgSteps(question.abgCase), isCorrect);
     } else if (question.kind === 'rate') {
-      const enteredBpm = getStrip(question).rateBpm + (isCorrect ? 0 : 55);
-      getState().answerRate(sessionId, session.questionIndex, enteredBpm);
+      const enteredBpm = generateStrip(question.stripKey).rateBpm + (isCorrect ? 0 : 55);
+      getState().answerQuestion(sessionId, session.questionIndex, { kind: 'rate', enteredBpm });
     } else {
-      if (session.isStepByStep)
-        answerSteps(sessionId, createReadingSteps(getStrip(question)), true);
-      const chosen = isCorrect ? question.rhythmId : getWrongAnswer(question.rhythmId);
-      getState().answerStrip(sessionId, session.questionIndex, chosen);
+      if (session.config.isStepByStep)
+        answerSteps(sessionId, createReadingSteps(generateStrip(question.stripKey)), true);
+      const { rhythmId } = question.stripKey;
+      const chosen = isCorrect ? rhythmId : getWrongAnswer(rhythmId);
+      getState().answerQuestion(sessionId, session.questionIndex, { kind: 'strip', chosen });
     }
   }
 

@@ -24,6 +24,6 @@ export async function readQuestionAtUrl(storage: KeyValueStorage, url: string) {
 }
 
 /** The label of the right answer's button, or of its look-alike's. */
-export function getAnswerLabel({ rhythmId }, isCorrect: boolean) {
+export function getAnswerLabel({ stripKey: { rhythmId } }, isCorrect: boolean) {
   return getRhythm(isCorrect ? rhythmId : getWrongAnswer(rhythmId)).name;
 }

@@ -2,14 +2,13 @@ import { useState, type ReactElement } from 'react';
 
 import { createAbgSteps } from '@/abg/abgSteps';
 import { ModalSheet } from '@/components/controls/ModalSheet';
-import { PillButton } from '@/components/controls/PillButton';
 import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
+import { AdvanceButton } from '@/components/question/AdvanceButton';
 import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { SessionFrame } from '@/components/question/SessionFrame';
 import { GatedStepList } from '@/components/steps/GatedStepList';
 import { ABG_TEXT } from '@/constants/abgText';
-import { SESSION_TEXT } from '@/constants/sessionText';
 import { getQuestion, type Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -26,7 +25,7 @@ export function AbgPlayer({ session, onFinish }: PlayerProps): ReactElement {
       <SessionFrame
         session={session}
         onOpenLearn={() => setIsMethodOpen(true)}
-        footer={attempt && <NextCaseButton session={session} onFinish={onFinish} />}
+        footer={attempt && <AdvanceButton session={session} onFinish={onFinish} />}
       >
         {/* On a small phone, the first step's options appear where "Next case" was. */}
         <DoubleTapGuard guardKey={questionIndex}>
@@ -56,25 +55,12 @@ function PendingCase({ session }: { readonly session: Session }): ReactElement {
     throw new Error(`Session ${id} has no ABG question at index ${questionIndex}`);
   }
   return (
-    <CaseLayout abgCase={question.abgCase} gaugeCount={stepChoices.length}>
+    <CaseLayout abgCase={question.abgCase} gaugeCount={Object.keys(stepChoices).length}>
       <GatedStepList
         steps={createAbgSteps(question.abgCase)}
         choices={stepChoices}
-        onChoose={(stepIndex, optionIndex) => answerStep(id, questionIndex, stepIndex, optionIndex)}
+        onChoose={(stepId, optionId) => answerStep(id, questionIndex, stepId, optionId)}
       />
     </CaseLayout>
-  );
-}
-
-function NextCaseButton({ session, onFinish }: PlayerProps): ReactElement {
-  const goToNextQuestion = useAppStore((state) => state.goToNextQuestion);
-  if (session.state !== 'inProgress') {
-    return <PillButton label={SESSION_TEXT.seeResults} onPress={onFinish} />;
-  }
-  return (
-    <PillButton
-      label={ABG_TEXT.nextCase}
-      onPress={() => goToNextQuestion(session.id, session.questionIndex)}
-    />
   );
 }

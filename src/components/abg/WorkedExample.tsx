@@ -11,6 +11,7 @@ import { NewExampleButton } from '@/components/learn/NewExampleButton';
 import { ABG_TEXT } from '@/constants/abgText';
 import { SPACE } from '@/design/metrics';
 import { useAppStore } from '@/state/appStoreContext';
+import { getOptionLabel } from '@/steps/gatedStep';
 
 import { CaseLayout } from './CaseLayout';
 
@@ -26,13 +27,13 @@ export function WorkedExample(): ReactElement {
       </View>
       <CaseLayout abgCase={abgCase}>
         <RowPanel>
-          {createAbgSteps(abgCase).map(({ id, options, correctIndex, reason }, index) => (
-            <View key={id} accessible style={styles.step}>
+          {createAbgSteps(abgCase).map((step, index) => (
+            <View key={step.id} accessible style={styles.step}>
               <Typography variant="overline" color="muted">
                 {ABG_TEXT.method.formatStepNumber(index + 1)}
               </Typography>
-              <Typography variant="bodyStrong">{options[correctIndex]}</Typography>
-              <FigureText color="muted">{reason}</FigureText>
+              <Typography variant="bodyStrong">{getOptionLabel(step, step.correctId)}</Typography>
+              <FigureText color="muted">{step.reason}</FigureText>
             </View>
           ))}
         </RowPanel>

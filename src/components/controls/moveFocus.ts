@@ -1,5 +1,5 @@
-import { AccessibilityInfo, type View } from 'react-native';
+import { AccessibilityInfo, type HostInstance } from 'react-native';
 
-export function moveFocus(view: View): void {
+export function moveFocus(view: HostInstance): void {
   AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
 }

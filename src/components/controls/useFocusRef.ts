@@ -1,10 +1,10 @@
 import { useEffect, useRef, type RefObject } from 'react';
-import type { View } from 'react-native';
+import type { HostInstance } from 'react-native';
 
 import { moveFocus } from './moveFocus';
 
 /** Returns a ref whose view takes the focus on mount and whenever focusKey changes. */
-export function useFocusRef<Target extends View>(
+export function useFocusRef<Target extends HostInstance>(
   focusKey?: string | number,
 ): RefObject<Target | null> {
   const targetRef = useRef<Target>(null);

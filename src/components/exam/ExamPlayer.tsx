@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { AnswerPicker } from '@/components/question/AnswerPicker';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
-import { useQuestionState } from '@/components/question/useQuestionState';
+import { useKeyedState } from '@/components/controls/useKeyedState';
 import { useQuestionStrips } from '@/components/question/useQuestionStrips';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
 import { useAppStore } from '@/state/appStoreContext';
@@ -12,11 +12,12 @@ import { ExamToolbar } from './ExamToolbar';
 import { QuestionGridSheet } from './QuestionGridSheet';
 
 export function ExamPlayer({ session }: PlayerProps): ReactElement {
-  const answerStrip = useAppStore((state) => state.answerStrip);
+  const answerQuestion = useAppStore((state) => state.answerQuestion);
   const { id, questionIndex, drafts } = session;
   const { strip, nextStrip } = useQuestionStrips(session);
-  const [group, setGroup] = useQuestionState<RhythmGroup | null>(questionIndex, null);
+  const [group, setGroup] = useKeyedState<RhythmGroup | null>(questionIndex, null);
   const [isGridOpen, setIsGridOpen] = useState(false);
+  const answer = drafts[questionIndex]?.answer;
   return (
     <StripQuestionFrame
       session={session}
@@ -26,10 +27,11 @@ export function ExamPlayer({ session }: PlayerProps): ReactElement {
       footer={<ExamToolbar session={session} onOpenGrid={() => setIsGridOpen(true)} />}
     >
       <AnswerPicker
+        answerPool={session.config.answerPool}
         group={group}
         onSelectGroup={setGroup}
-        selectedId={drafts[questionIndex]?.chosen ?? null}
-        onSelect={(rhythmId) => answerStrip(id, questionIndex, rhythmId)}
+        selectedId={answer?.kind === 'strip' ? answer.chosen : null}
+        onSelect={(chosen) => answerQuestion(id, questionIndex, { kind: 'strip', chosen })}
       />
       {isGridOpen && <QuestionGridSheet session={session} onClose={() => setIsGridOpen(false)} />}
     </StripQuestionFrame>

@@ -18,7 +18,7 @@ export function ExamToolbar({ session, onOpenGrid }: ExamToolbarProps): ReactEle
   const toggleFlag = useAppStore((state) => state.toggleFlag);
   const { id, questionIndex, drafts } = session;
   const isFlagged = drafts[questionIndex]?.isFlagged ?? false;
-  const isAnswered = Boolean(drafts[questionIndex]?.chosen);
+  const isAnswered = Boolean(drafts[questionIndex]?.answer);
   return (
     <View style={styles.toolbar}>
       <GlyphButton

@@ -17,7 +17,7 @@ interface QuestionGridProps {
 }
 
 export function QuestionGrid({ drafts, onOpenQuestion }: QuestionGridProps): ReactElement {
-  const answeredCount = drafts.filter(({ chosen }) => chosen !== null).length;
+  const answeredCount = drafts.filter(({ answer }) => answer !== null).length;
   const flagCount = drafts.filter(({ isFlagged }) => isFlagged).length;
   return (
     <>
@@ -30,12 +30,12 @@ export function QuestionGrid({ drafts, onOpenQuestion }: QuestionGridProps): Rea
             <OptionButton
               label={String(index + 1)}
               aria-label={EXAM_TEXT.formatGridCell(index + 1, draft)}
-              isSelected={draft.chosen !== null}
+              isSelected={draft.answer !== null}
               onPress={() => onOpenQuestion(index)}
             />
             {draft.isFlagged && (
               <View style={styles.flag}>
-                <Glyph name="flag" size="xs" color={draft.chosen === null ? 'text' : 'page'} />
+                <Glyph name="flag" size="xs" color={draft.answer === null ? 'text' : 'page'} />
               </View>
             )}
           </View>

@@ -21,8 +21,8 @@ export function QuestionGridSheet({ session, onClose }: QuestionGridSheetProps):
   const submitExam = useAppStore((state) => state.submitExam);
   const [isWarning, setIsWarning] = useState(false);
   const { id, drafts } = session;
-  const blankCount = drafts.filter(({ chosen }) => chosen === null).length;
-  const firstBlankIndex = drafts.findIndex(({ chosen }) => chosen === null);
+  const blankCount = drafts.filter(({ answer }) => answer === null).length;
+  const firstBlankIndex = drafts.findIndex(({ answer }) => answer === null);
 
   function openQuestion(questionIndex: number): void {
     jumpToQuestion(id, questionIndex);

@@ -23,7 +23,10 @@ interface ComparisonStripProps {
 }
 
 function ComparisonStrip({ rhythmId, seed, kind }: ComparisonStripProps): ReactElement {
-  const strip = useMemo(() => generateStrip(rhythmId, seed, EXAMPLE_DURATION_S), [rhythmId, seed]);
+  const strip = useMemo(
+    () => generateStrip({ rhythmId, seed, durationS: EXAMPLE_DURATION_S, level: 'textbook' }),
+    [rhythmId, seed],
+  );
   const markup = useMemo(() => markStrip(strip, kind), [strip, kind]);
   return (
     <FullBleed>

@@ -1,3 +1,5 @@
+import type { Href } from 'expo-router';
+
 import { LEARN_TEXT } from '@/constants/learnText';
 import { BASICS_LESSONS } from '@/ecg/basics/basicsCatalog';
 import { getRhythm, getRhythmsInGroup } from '@/ecg/rhythmCatalog';
@@ -9,7 +11,7 @@ interface LessonDetails {
   readonly summary: string;
   /** Its stage, and its number within the stage. */
   readonly overline: string;
-  readonly href: string;
+  readonly href: Href;
 }
 
 export function getLessonDetails(lessonId: LessonId): LessonDetails {

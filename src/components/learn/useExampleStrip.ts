@@ -11,6 +11,9 @@ export const EXAMPLE_DURATION_S = 6;
 export function useExampleStrip(rhythmId: RhythmId): { strip: Strip; replaceStrip: () => void } {
   const createSeed = useAppStore((state) => state.createSeed);
   const [seed, setSeed] = useState(createSeed);
-  const strip = useMemo(() => generateStrip(rhythmId, seed, EXAMPLE_DURATION_S), [rhythmId, seed]);
+  const strip = useMemo(
+    () => generateStrip({ rhythmId, seed, durationS: EXAMPLE_DURATION_S, level: 'textbook' }),
+    [rhythmId, seed],
+  );
   return { strip, replaceStrip: () => setSeed(createSeed()) };
 }

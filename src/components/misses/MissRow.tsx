@@ -6,9 +6,9 @@ import { Glyph } from '@/components/controls/Glyph';
 import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
 import { DeletableRow } from '@/components/progress/DeletableRow';
 import { useStartSession } from '@/components/shell/useStartSession';
+import { describeAttempt } from '@/constants/attemptText';
 import { MISS_TEXT } from '@/constants/missText';
 import { MODE_ICONS } from '@/constants/modeText';
-import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { Miss } from '@/progress/misses';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -44,7 +44,7 @@ export const MissRow = memo(function MissRow({ miss, rowCount }: MissRowProps): 
                 <Glyph name={MODE_ICONS.review} color="accent" />
               )
             }
-            title={getRhythm(attempt.rhythmId).name}
+            title={describeAttempt(attempt).subject}
             detail={MISS_TEXT.formatDetail(attempt)}
             accessibilityHint={isResolved ? MISS_TEXT.hints.resolved : MISS_TEXT.hints.open}
             onPress={openMiss}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useStartSession } from '@/components/shell/useStartSession';
@@ -13,7 +13,7 @@ export function DailyTile(): ReactElement {
   const status = useAppStore(selectDailyStatus);
   const startSession = useStartSession();
   if (status.state === 'done') {
-    const resultHref = status.session ? `/session/${status.session.id}` : '/start/daily';
+    const resultHref: Href = status.session ? `/session/${status.session.id}` : '/start/daily';
     return (
       <ModeTile
         isDone

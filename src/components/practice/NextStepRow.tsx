@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Glyph } from '@/components/controls/Glyph';
@@ -6,7 +5,7 @@ import { NavigationRow } from '@/components/controls/NavigationRow';
 import { RowPanel } from '@/components/controls/RowPanel';
 import { describeStageStep } from '@/components/learn/describeStageStep';
 import { useOpenStageStep } from '@/components/learn/useOpenStageStep';
-import { useStartSession, type NavigationMethod } from '@/components/shell/useStartSession';
+import { useOpenMode, type NavigationMethod } from '@/components/shell/useStartSession';
 import { MODE_NAMES } from '@/constants/modeText';
 import { PRACTICE_TEXT } from '@/constants/practiceText';
 import { getNextStep } from '@/progress/nextStep';
@@ -18,7 +17,7 @@ interface NextStepRowProps {
 
 export function NextStepRow({ navigationMethod = 'navigate' }: NextStepRowProps): ReactElement {
   const step = useAppStore(getNextStep);
-  const startSession = useStartSession(navigationMethod);
+  const openMode = useOpenMode(navigationMethod);
   const openStageStep = useOpenStageStep(navigationMethod);
   const { title, detail } =
     step.kind === 'mode'
@@ -26,9 +25,8 @@ export function NextStepRow({ navigationMethod = 'navigate' }: NextStepRowProps)
       : describeStageStep(step);
 
   function openStep(): void {
-    if (step.kind !== 'mode') openStageStep(step);
-    else if (step.mode === 'mock') router[navigationMethod]('/start/mock');
-    else startSession({ mode: step.mode });
+    if (step.kind === 'mode') openMode(step.mode);
+    else openStageStep(step);
   }
 
   return (

@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 
-import { useStartSession } from '@/components/shell/useStartSession';
+import { useOpenMode } from '@/components/shell/useStartSession';
 import type { ModeId } from '@/quiz/modes';
 import { useAppStore } from '@/state/appStoreContext';
 import { selectOpenSession } from '@/state/selectors';
-
-const MODES_WITH_START_SCREEN: readonly ModeId[] = ['speed', 'mock', 'rate'];
 
 interface ModeEntry {
   readonly isResumable: boolean;
@@ -15,12 +13,11 @@ interface ModeEntry {
 
 export function useModeEntry(mode: ModeId): ModeEntry {
   const openSessionId = useAppStore((state) => selectOpenSession(state, mode)?.id);
-  const startSession = useStartSession();
+  const openMode = useOpenMode();
 
   function enterMode(): void {
     if (openSessionId) router.navigate(`/session/${openSessionId}`);
-    else if (MODES_WITH_START_SCREEN.includes(mode)) router.navigate(`/start/${mode}`);
-    else startSession({ mode });
+    else openMode(mode);
   }
 
   return { isResumable: openSessionId !== undefined, enterMode };

@@ -35,7 +35,7 @@ export function AccuracyBar({
           </FigureText>
           {hasAttempts && (
             <Typography variant="figure" style={styles.percent}>
-              {PROGRESS_TEXT.formatAccuracy(correctCount, attemptCount)}
+              {PROGRESS_TEXT.formatAccuracy({ correctCount, attemptCount })}
             </Typography>
           )}
         </View>

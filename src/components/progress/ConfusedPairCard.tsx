@@ -13,7 +13,7 @@ import type { ConfusedPair } from '@/progress/confusedPairs';
 
 interface ConfusedPairCardProps {
   readonly pair: ConfusedPair;
-  readonly onDrill: (rhythmPool: readonly RhythmId[]) => void;
+  readonly onDrill: (questionPool: readonly RhythmId[]) => void;
 }
 
 export function ConfusedPairCard({ pair, onDrill }: ConfusedPairCardProps): ReactElement {

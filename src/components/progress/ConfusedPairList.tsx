@@ -24,7 +24,7 @@ export function ConfusedPairList({
       <ConfusedPairCard
         key={pair.rhythmIds.join()}
         pair={pair}
-        onDrill={(rhythmPool) => startSession({ mode: 'rhythm', rhythmPool })}
+        onDrill={(questionPool) => startSession({ mode: 'rhythm', questionPool })}
       />
     ));
 }

@@ -20,7 +20,7 @@ export function ProgressOverview({ record }: ProgressOverviewProps): ReactElemen
   const figures = [
     {
       label: PROGRESS_TEXT.accuracy,
-      value: PROGRESS_TEXT.formatAccuracy(correctCount, attemptCount),
+      value: PROGRESS_TEXT.formatAccuracy({ correctCount, attemptCount }),
     },
     { label: PROGRESS_TEXT.bestStreak, value: String(progress.bestStreak) },
     { label: PROGRESS_TEXT.studyStreak, value: String(getStudyStreak(profile.studyDays, today)) },

@@ -1,37 +1,36 @@
 import type { ReactElement } from 'react';
 
 import { PillButton } from '@/components/controls/PillButton';
-import { SESSION_TEXT } from '@/constants/sessionText';
+import { NEXT_QUESTION_LABELS, SESSION_TEXT } from '@/constants/sessionText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
+import { getQuestion } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
 import type { PlayerProps } from './playerProps';
 
 interface AdvanceButtonProps extends PlayerProps {
-  readonly canCheck: boolean;
-  readonly onCheck: () => void;
+  /** Omitted while there is no answer to check. */
+  readonly onCheck?: () => void;
 }
 
 /** One button for each phase of a question, so that keyboard focus stays on it. */
-export function AdvanceButton({
-  session,
-  canCheck,
-  onCheck,
-  onFinish,
-}: AdvanceButtonProps): ReactElement {
+export function AdvanceButton({ session, onCheck, onFinish }: AdvanceButtonProps): ReactElement {
   const goToNextQuestion = useAppStore((state) => state.goToNextQuestion);
   const { id, state, questionIndex, attempts } = session;
   if (state !== 'inProgress') {
     const label = attempts.length > 1 ? SESSION_TEXT.seeResults : SUMMARY_TEXT.done;
     return <PillButton label={label} onPress={onFinish} />;
   }
-  if (questionIndex < attempts.length) {
+  const nextQuestion = getQuestion(session, questionIndex + 1);
+  if (nextQuestion && questionIndex < attempts.length) {
     return (
       <PillButton
-        label={SESSION_TEXT.nextStrip}
+        label={NEXT_QUESTION_LABELS[nextQuestion.kind]}
         onPress={() => goToNextQuestion(id, questionIndex)}
       />
     );
   }
-  return <PillButton label={SESSION_TEXT.checkAnswer} disabled={!canCheck} onPress={onCheck} />;
+  return (
+    <PillButton label={SESSION_TEXT.checkAnswer} disabled={!onCheck} onPress={() => onCheck?.()} />
+  );
 }

@@ -4,18 +4,22 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChipGroup, type ChipOption } from '@/components/controls/ChipGroup';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
-import { getRhythmsInGroup, RHYTHMS } from '@/ecg/rhythmCatalog';
+import { filterByGroup, getRhythm } from '@/ecg/rhythmCatalog';
 import { GROUP_NAMES } from '@/ecg/rhythmGroups';
 import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
 
 import { RhythmGrid } from './RhythmGrid';
 
-const GROUP_OPTIONS: readonly ChipOption<RhythmGroup | null>[] = [
-  { value: null, label: SESSION_TEXT.allGroups },
-  ...RHYTHM_GROUPS.map((group) => ({ value: group, label: GROUP_NAMES[group] })),
-];
+function listGroupOptions(answerPool: readonly RhythmId[]): ChipOption<RhythmGroup | null>[] {
+  const groups = RHYTHM_GROUPS.filter((group) => filterByGroup(answerPool, group).length > 0);
+  return [
+    { value: null, label: SESSION_TEXT.allGroups },
+    ...groups.map((group) => ({ value: group, label: GROUP_NAMES[group] })),
+  ];
+}
 
 interface AnswerPickerProps {
+  readonly answerPool: readonly RhythmId[];
   readonly group: RhythmGroup | null;
   readonly onSelectGroup: (group: RhythmGroup | null) => void;
   /** Omitted where one tap submits the answer, so that nothing is ever selected. */
@@ -24,6 +28,7 @@ interface AnswerPickerProps {
 }
 
 export const AnswerPicker = memo(function AnswerPicker({
+  answerPool,
   group,
   onSelectGroup,
   selectedId,
@@ -39,7 +44,7 @@ export const AnswerPicker = memo(function AnswerPicker({
       >
         <ChipGroup
           label={SESSION_TEXT.groupFilter}
-          options={GROUP_OPTIONS}
+          options={listGroupOptions(answerPool)}
           selectedValue={group}
           onSelect={onSelectGroup}
           style={styles.filter}
@@ -47,7 +52,7 @@ export const AnswerPicker = memo(function AnswerPicker({
       </ScrollView>
       <RhythmGrid
         label={SESSION_TEXT.answers}
-        rhythms={group === null ? RHYTHMS : getRhythmsInGroup(group)}
+        rhythms={(group === null ? answerPool : filterByGroup(answerPool, group)).map(getRhythm)}
         optionRole={selectedId === undefined ? 'button' : 'radio'}
         selectedIds={[selectedId ?? null]}
         onSelect={onSelect}

@@ -20,7 +20,7 @@ export function LeaveSessionButton({ session }: LeaveSessionButtonProps): ReactE
 
   function handlePress(): void {
     if (mode.feedback === 'deferred') setIsConfirming(true);
-    else if (mode.isPersistent || session.state !== 'inProgress') navigateBack();
+    else if (session.dailyDate || session.state !== 'inProgress') navigateBack();
     else quitSession(session.id);
   }
 

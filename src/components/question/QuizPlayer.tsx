@@ -14,25 +14,30 @@ import { getDisplayedIndex } from './getDisplayedIndex';
 import type { PlayerProps } from './playerProps';
 import { ReadingSteps } from './ReadingSteps';
 import { StripQuestionFrame } from './StripQuestionFrame';
-import { useQuestionState } from './useQuestionState';
+import { useKeyedState } from '@/components/controls/useKeyedState';
 import { useQuizQuestion } from './useQuizQuestion';
 
 /** Plays the modes that explain each strip as soon as it is named. */
 export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
-  const answerStrip = useAppStore((state) => state.answerStrip);
+  const answerQuestion = useAppStore((state) => state.answerQuestion);
   const answerStep = useAppStore((state) => state.answerStep);
   const questionIndex = getDisplayedIndex(session);
-  const [group, setGroup] = useQuestionState<RhythmGroup | null>(questionIndex, null);
-  const [selectedId, setSelectedId] = useQuestionState<RhythmId | null>(questionIndex, null);
-  const [selectedKind, setSelectedKind] = useQuestionState<FindingKind | undefined>(
+  const [group, setGroup] = useKeyedState<RhythmGroup | null>(questionIndex, null);
+  const [selectedId, setSelectedId] = useKeyedState<RhythmId | null>(questionIndex, null);
+  const [selectedKind, setSelectedKind] = useKeyedState<FindingKind | undefined>(
     questionIndex,
     undefined,
   );
 
-  const { id, isStepByStep, stepChoices } = session;
+  const { id, config, stepChoices } = session;
+  const stepCount = Object.keys(stepChoices).length;
   const attempt = session.attempts[questionIndex];
   const { strip, nextStrip, steps, markup } = useQuizQuestion(session, selectedKind);
   const isReading = !attempt && !areStepsComplete(steps, stepChoices);
+
+  function checkAnswer(): void {
+    answerQuestion(id, questionIndex, { kind: 'strip', chosen: selectedId });
+  }
 
   return (
     <StripQuestionFrame
@@ -40,32 +45,30 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
       strip={strip}
       nextStrip={nextStrip}
       markup={markup}
-      isRateHidden={isReading && stepChoices.length === 0}
+      isRateHidden={isReading && stepCount === 0}
       learnGroup={group}
       footer={
         !isReading && (
           <AdvanceButton
             session={session}
-            canCheck={selectedId !== null}
-            onCheck={() => selectedId && answerStrip(id, questionIndex, selectedId)}
+            onCheck={selectedId ? checkAnswer : undefined}
             onFinish={onFinish}
           />
         )
       }
     >
-      <DoubleTapGuard guardKey={isStepByStep ? stepChoices.length : 0}>
-        {isStepByStep && !attempt && (
+      <DoubleTapGuard guardKey={stepCount}>
+        {config.isStepByStep && !attempt && (
           <ReadingSteps
             steps={steps}
             choices={stepChoices}
-            onChoose={(stepIndex, optionIndex) =>
-              answerStep(id, questionIndex, stepIndex, optionIndex)
-            }
+            onChoose={(stepId, optionId) => answerStep(id, questionIndex, stepId, optionId)}
           />
         )}
         {/* Hidden rather than unmounted, so that the next strip does not wait for 21 controls. */}
         <View style={(isReading || attempt) && styles.hidden}>
           <AnswerPicker
+            answerPool={session.config.answerPool}
             group={group}
             onSelectGroup={setGroup}
             selectedId={selectedId}

@@ -11,12 +11,12 @@ import { SESSION_TEXT } from '@/constants/sessionText';
 import { STEP_TEXT } from '@/constants/stepText';
 import { SPACE } from '@/design/metrics';
 import { partitionSteps } from '@/quiz/gatedSteps';
-import type { GatedStep } from '@/steps/gatedStep';
+import type { GatedStep, StepChoices } from '@/steps/gatedStep';
 
 interface ReadingStepsProps {
   readonly steps: readonly GatedStep[];
-  readonly choices: readonly number[];
-  readonly onChoose: (stepIndex: number, optionIndex: number) => void;
+  readonly choices: StepChoices;
+  readonly onChoose: (stepId: string, optionId: string) => void;
 }
 
 /** Shows only the latest verdict, so that the strip and the current step fit on one screen. */
@@ -25,8 +25,8 @@ export function ReadingSteps({ steps, choices, onChoose }: ReadingStepsProps): R
   const { answered, current } = partitionSteps(steps, choices);
   const latest = answered.at(-1);
 
-  function chooseOption(optionIndex: number): void {
-    onChoose(answered.length, optionIndex);
+  function chooseOption(stepId: string, optionId: string): void {
+    onChoose(stepId, optionId);
     scrollToTop();
   }
 

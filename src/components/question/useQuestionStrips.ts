@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 
 import type { StripPair } from '@/components/strip/StripLayers';
 import { generateStrip } from '@/ecg/generateStrip';
-import type { Strip, StripKey } from '@/ecg/strip';
+import { getStripId, type Strip, type StripKey } from '@/ecg/strip';
+import { getStripKey } from '@/quiz/question';
 import { getQuestion, type Session } from '@/quiz/session';
 
 import { getDisplayedIndex } from './getDisplayedIndex';
@@ -13,15 +14,17 @@ const PREPARE_DELAY_MS = 100;
 /** Returns a generateStrip that retains the two strips used most recently. */
 function createStripCache(): (key: StripKey) => Strip {
   let recentStrips: Strip[] = [];
-  return ({ rhythmId, seed, durationS }) => {
+  return (key) => {
     const strip =
-      recentStrips.find(
-        (cached) =>
-          cached.seed === seed && cached.rhythmId === rhythmId && cached.durationS === durationS,
-      ) ?? generateStrip(rhythmId, seed, durationS);
+      recentStrips.find((cached) => getStripId(cached) === getStripId(key)) ?? generateStrip(key);
     recentStrips = [strip, ...recentStrips.filter((cached) => cached !== strip)].slice(0, 2);
     return strip;
   };
+}
+
+function findStripKey(session: Session, questionIndex: number): StripKey | null {
+  const question = getQuestion(session, questionIndex);
+  return question ? getStripKey(question) : null;
 }
 
 /** The displayed question's strip. The next one is prepared while the learner reads this one. */
@@ -29,18 +32,18 @@ export function useQuestionStrips(session: Session): StripPair {
   const [getStrip] = useState(createStripCache);
   const [preparedStrip, setPreparedStrip] = useState<Strip>();
   const questionIndex = getDisplayedIndex(session);
-  const question = getQuestion(session, questionIndex);
-  const nextQuestion = getQuestion(session, questionIndex + 1);
+  const stripKey = findStripKey(session, questionIndex);
+  const nextKey = findStripKey(session, questionIndex + 1);
 
   useEffect(() => {
-    if (!nextQuestion || nextQuestion.kind === 'abg') return;
-    const timeoutId = setTimeout(() => setPreparedStrip(getStrip(nextQuestion)), PREPARE_DELAY_MS);
+    if (!nextKey) return;
+    const timeoutId = setTimeout(() => setPreparedStrip(getStrip(nextKey)), PREPARE_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [getStrip, nextQuestion]);
+  }, [getStrip, nextKey]);
 
-  if (!question || question.kind === 'abg') {
+  if (!stripKey) {
     throw new RangeError(`Session ${session.id} has no strip at questionIndex ${questionIndex}`);
   }
-  const strip = getStrip(question);
+  const strip = getStrip(stripKey);
   return { strip, nextStrip: preparedStrip === strip ? undefined : preparedStrip };
 }

@@ -5,6 +5,7 @@ import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { markStrip } from '@/ecg/findings/markStrip';
 import { createReadingSteps } from '@/ecg/findings/readingSteps';
 import type { StripMarkup } from '@/ecg/stripMark';
+import { partitionSteps } from '@/quiz/gatedSteps';
 import type { Session } from '@/quiz/session';
 import type { GatedStep } from '@/steps/gatedStep';
 
@@ -22,14 +23,15 @@ export function useQuizQuestion(
   session: Session,
   selectedKind: FindingKind | undefined,
 ): QuizQuestion {
-  const { isStepByStep, stepChoices, attempts } = session;
+  const { config, stepChoices, attempts } = session;
+  const { isStepByStep } = config;
   const { strip, nextStrip } = useQuestionStrips(session);
   const steps = useMemo(
     () => (isStepByStep ? createReadingSteps(strip) : []),
     [isStepByStep, strip],
   );
   const isNamed = getDisplayedIndex(session) < attempts.length;
-  const lastStepKind = steps[stepChoices.length - 1]?.id;
+  const lastStepKind = partitionSteps(steps, stepChoices).answered.at(-1)?.step.id;
   const markup = useMemo(() => {
     if (isNamed) return markStrip(strip, selectedKind);
     return lastStepKind && markStrip(strip, lastStepKind);

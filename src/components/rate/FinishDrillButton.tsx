@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { PillButton } from '@/components/controls/PillButton';
 import { RATE_TEXT } from '@/constants/rateText';
 import { SPACE } from '@/design/metrics';
-import { MODES } from '@/quiz/modes';
+import { hasEnoughAttempts } from '@/quiz/endSession';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -15,7 +15,7 @@ interface FinishDrillButtonProps {
 /** Appears once leaving would complete the drill rather than abandon it. */
 export function FinishDrillButton({ session }: FinishDrillButtonProps): ReactElement | null {
   const quitSession = useAppStore((state) => state.quitSession);
-  if (session.attempts.length < MODES.rate.attemptsToComplete) return null;
+  if (!hasEnoughAttempts(session)) return null;
   return (
     <PillButton
       tone="outline"

@@ -4,7 +4,7 @@ import { AdvanceButton } from '@/components/question/AdvanceButton';
 import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
-import { useQuestionState } from '@/components/question/useQuestionState';
+import { useKeyedState } from '@/components/controls/useKeyedState';
 import { useQuestionStrips } from '@/components/question/useQuestionStrips';
 import { parseRate, type RateInputError } from '@/quiz/parseRate';
 import type { RateMethod } from '@/quiz/question';
@@ -20,11 +20,11 @@ interface RatePlayerProps extends PlayerProps {
 }
 
 export function RatePlayer({ session, method, onFinish }: RatePlayerProps): ReactElement {
-  const answerRate = useAppStore((state) => state.answerRate);
+  const answerQuestion = useAppStore((state) => state.answerQuestion);
   const questionIndex = getDisplayedIndex(session);
   const { strip, nextStrip } = useQuestionStrips(session);
-  const [text, setText] = useQuestionState(questionIndex, '');
-  const [error, setError] = useQuestionState<RateInputError | null>(questionIndex, null);
+  const [text, setText] = useKeyedState(questionIndex, '');
+  const [error, setError] = useKeyedState<RateInputError | null>(questionIndex, null);
   const attempt = session.attempts[questionIndex];
   const markup = useMemo(() => attempt && markRateWorking(strip, method), [attempt, strip, method]);
 
@@ -35,8 +35,11 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
 
   function submitRate(): void {
     const rate = parseRate(text);
-    if (rate.isValid) answerRate(session.id, questionIndex, rate.bpm);
-    else setError(rate.error);
+    if (rate.isValid) {
+      answerQuestion(session.id, questionIndex, { kind: 'rate', enteredBpm: rate.bpm });
+    } else {
+      setError(rate.error);
+    }
   }
 
   return (
@@ -47,7 +50,7 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
       markup={markup}
       isRateHidden={!attempt}
       learnGroup={null}
-      footer={<AdvanceButton canCheck session={session} onCheck={submitRate} onFinish={onFinish} />}
+      footer={<AdvanceButton session={session} onCheck={submitRate} onFinish={onFinish} />}
     >
       {attempt?.kind === 'rate' ? (
         <>

@@ -1,19 +1,45 @@
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 import { AbgPlayer } from '@/components/abg/AbgPlayer';
 import { ExamPlayer } from '@/components/exam/ExamPlayer';
+import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { QuizPlayer } from '@/components/question/QuizPlayer';
 import { RatePlayer } from '@/components/rate/RatePlayer';
 import { SpeedPlayer } from '@/components/speed/SpeedPlayer';
-import { MODES } from '@/quiz/modes';
+import type { ModeId } from '@/quiz/modes';
+import { getQuestion } from '@/quiz/session';
 
-const PLAYERS_BY_FEEDBACK = { explanation: QuizPlayer, flash: SpeedPlayer, deferred: ExamPlayer };
+/** Chosen for each question, since a review mixes kinds. */
+function ExplainedPlayer(props: PlayerProps): ReactElement {
+  const { session } = props;
+  const questionIndex = getDisplayedIndex(session);
+  const question = getQuestion(session, questionIndex);
+  if (!question) {
+    throw new RangeError(`Session ${session.id} has no question at index ${questionIndex}`);
+  }
+  switch (question.kind) {
+    case 'strip':
+      return <QuizPlayer {...props} />;
+    case 'rate':
+      return <RatePlayer {...props} method={question.method} />;
+    case 'abg':
+      return <AbgPlayer {...props} />;
+  }
+}
+
+const PLAYERS: Readonly<Record<ModeId, ComponentType<PlayerProps>>> = {
+  rhythm: ExplainedPlayer,
+  speed: SpeedPlayer,
+  rate: ExplainedPlayer,
+  abg: ExplainedPlayer,
+  mock: ExamPlayer,
+  daily: ExplainedPlayer,
+  weak: ExplainedPlayer,
+  review: ExplainedPlayer,
+};
 
 export function SessionPlayer(props: PlayerProps): ReactElement {
-  const { mode, rateMethod } = props.session;
-  if (mode === 'abg') return <AbgPlayer {...props} />;
-  if (rateMethod) return <RatePlayer {...props} method={rateMethod} />;
-  const StripPlayer = PLAYERS_BY_FEEDBACK[MODES[mode].feedback];
-  return <StripPlayer {...props} />;
+  const Player = PLAYERS[props.session.mode];
+  return <Player {...props} />;
 }

@@ -1,5 +1,5 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
@@ -12,19 +12,9 @@ import { useAppStore } from '@/state/appStoreContext';
 
 import { SessionPlayer } from './SessionPlayer';
 
-/** Back completes a drill, and returns a review's misses to their list. Other modes stay open. */
-function useQuitOnBack({ id, mode }: Session): void {
-  const navigation = useNavigation();
-  const quitSession = useAppStore((state) => state.quitSession);
-  useEffect(() => {
-    if (mode !== 'rate' && mode !== 'review') return;
-    return navigation.addListener('beforeRemove', () => quitSession(id));
-  }, [id, mode, navigation, quitSession]);
-}
-
-function isEndedByExplainedAnswer({ mode, state }: Session): boolean {
-  const { feedback, questionLimit } = MODES[mode];
-  return state === 'completed' && feedback === 'explanation' && questionLimit !== null;
+function isEndedByExplainedAnswer({ mode, config, state }: Session): boolean {
+  const { feedback } = MODES[mode];
+  return state === 'completed' && feedback === 'explanation' && config.questionLimit !== null;
 }
 
 interface SessionViewProps {
@@ -40,7 +30,6 @@ export function SessionView({ session }: SessionViewProps): ReactElement | null 
   const hasNewBadge = useAppStore(({ badges }) => listSessionBadges(badges, session.id).length > 0);
   // The summary of one retried miss would only repeat its verdict.
   const hasSummary = session.attempts.length > 1 || hasNewBadge;
-  useQuitOnBack(session);
 
   useFocusEffect(
     useCallback(() => {

@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
+import type { ModeId } from '@/quiz/modes';
 import { useAppStore } from '@/state/appStoreContext';
 import type { StartOptions } from '@/state/appStoreState';
 
@@ -16,5 +17,29 @@ export function useStartSession(
   return (options) => {
     const sessionId = startSession(options);
     if (sessionId !== null) router[navigationMethod](`/session/${sessionId}`);
+  };
+}
+
+/** Null for a mode that begins at once. A timed mode has one, so no clock starts unannounced. */
+const START_SCREENS: Readonly<Record<ModeId, Href | null>> = {
+  rhythm: null,
+  speed: '/start/speed',
+  rate: '/start/rate',
+  abg: null,
+  mock: '/start/mock',
+  daily: null,
+  weak: null,
+  review: null,
+};
+
+/** Returns a function that opens a mode's start screen or, if it has none, starts a session. */
+export function useOpenMode(
+  navigationMethod: NavigationMethod = 'navigate',
+): (mode: ModeId) => void {
+  const startSession = useStartSession(navigationMethod);
+  return (mode) => {
+    const startScreen = START_SCREENS[mode];
+    if (startScreen) router[navigationMethod](startScreen);
+    else startSession({ mode });
   };
 }

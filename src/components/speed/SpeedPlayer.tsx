@@ -8,7 +8,7 @@ import { Verdict } from '@/components/controls/Verdict';
 import { AnswerPicker } from '@/components/question/AnswerPicker';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
-import { useQuestionState } from '@/components/question/useQuestionState';
+import { useKeyedState } from '@/components/controls/useKeyedState';
 import { useQuestionStrips } from '@/components/question/useQuestionStrips';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SIZE, SPACE } from '@/design/metrics';
@@ -19,10 +19,10 @@ import { useAppStore } from '@/state/appStoreContext';
 import { VerdictFlash } from './VerdictFlash';
 
 export function SpeedPlayer({ session }: PlayerProps): ReactElement {
-  const answerStrip = useAppStore((state) => state.answerStrip);
+  const answerQuestion = useAppStore((state) => state.answerQuestion);
   const { id, questionIndex, attempts } = session;
   const { strip, nextStrip } = useQuestionStrips(session);
-  const [group, setGroup] = useQuestionState<RhythmGroup | null>(questionIndex, null);
+  const [group, setGroup] = useKeyedState<RhythmGroup | null>(questionIndex, null);
   const lastAttempt = attempts.at(-1);
 
   const scoreLine = (
@@ -52,9 +52,10 @@ export function SpeedPlayer({ session }: PlayerProps): ReactElement {
     >
       <DoubleTapGuard guardKey={questionIndex}>
         <AnswerPicker
+          answerPool={session.config.answerPool}
           group={group}
           onSelectGroup={setGroup}
-          onSelect={(rhythmId) => answerStrip(id, questionIndex, rhythmId)}
+          onSelect={(chosen) => answerQuestion(id, questionIndex, { kind: 'strip', chosen })}
         />
         {lastAttempt && <VerdictFlash key={attempts.length} isCorrect={lastAttempt.isCorrect} />}
       </DoubleTapGuard>

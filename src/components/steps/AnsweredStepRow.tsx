@@ -7,6 +7,7 @@ import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
 import { STEP_TEXT } from '@/constants/stepText';
 import { SPACE } from '@/design/metrics';
 import type { AnsweredStep } from '@/quiz/gatedSteps';
+import { getOptionLabel } from '@/steps/gatedStep';
 
 interface AnsweredStepRowProps extends AnsweredStep {
   readonly isReasonHidden?: boolean;
@@ -15,7 +16,7 @@ interface AnsweredStepRowProps extends AnsweredStep {
 /** The learner's choice and its verdict. A wrong choice adds the right answer and the reason. */
 export function AnsweredStepRow({
   step,
-  choice,
+  chosenId,
   isCorrect,
   isReasonHidden = false,
 }: AnsweredStepRowProps): ReactElement {
@@ -27,7 +28,7 @@ export function AnsweredStepRow({
           <View style={styles.choice}>
             <Typography variant="bodyStrong">{step.title}</Typography>
             <FigureText variant="caption" color="muted">
-              {step.options[choice] ?? ''}
+              {getOptionLabel(step, chosenId)}
             </FigureText>
           </View>
           <Typography variant="bodyStrong" color={isCorrect ? 'correct' : 'incorrect'}>
@@ -37,7 +38,7 @@ export function AnsweredStepRow({
         {!isCorrect && (
           <>
             <FigureText variant="label">
-              {STEP_TEXT.formatCorrection(step.options[step.correctIndex] ?? '')}
+              {STEP_TEXT.formatCorrection(getOptionLabel(step, step.correctId))}
             </FigureText>
             {!isReasonHidden && <FigureText variant="caption">{step.reason}</FigureText>}
           </>

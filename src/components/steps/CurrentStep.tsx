@@ -11,7 +11,7 @@ import { TwoAxisOptions } from './TwoAxisOptions';
 interface CurrentStepProps {
   readonly step: GatedStep;
   readonly overline: string;
-  readonly onChoose: (optionIndex: number) => void;
+  readonly onChoose: (stepId: string, optionId: string) => void;
 }
 
 export function CurrentStep({ step, overline, onChoose }: CurrentStepProps): ReactElement {
@@ -26,10 +26,14 @@ export function CurrentStep({ step, overline, onChoose }: CurrentStepProps): Rea
         </Typography>
       </View>
       {step.axes ? (
-        <TwoAxisOptions axes={step.axes} onChoose={onChoose} />
+        <TwoAxisOptions
+          axes={step.axes}
+          options={step.options}
+          onChoose={(optionId) => onChoose(step.id, optionId)}
+        />
       ) : (
-        step.options.map((option, optionIndex) => (
-          <OptionButton key={option} label={option} onPress={() => onChoose(optionIndex)} />
+        step.options.map(({ id, label }) => (
+          <OptionButton key={id} label={label} onPress={() => onChoose(step.id, id)} />
         ))
       )}
     </View>

@@ -8,16 +8,15 @@ import { Typography } from '@/components/controls/Typography';
 import { STEP_TEXT } from '@/constants/stepText';
 import { SPACE } from '@/design/metrics';
 import { partitionSteps } from '@/quiz/gatedSteps';
-import type { GatedStep } from '@/steps/gatedStep';
+import type { GatedStep, StepChoices } from '@/steps/gatedStep';
 
 import { AnsweredStepRow } from './AnsweredStepRow';
 import { CurrentStep } from './CurrentStep';
 
 interface GatedStepListProps {
   readonly steps: readonly GatedStep[];
-  /** The option index chosen at each answered step. */
-  readonly choices: readonly number[];
-  readonly onChoose: (stepIndex: number, optionIndex: number) => void;
+  readonly choices: StepChoices;
+  readonly onChoose: (stepId: string, optionId: string) => void;
 }
 
 /** Only the latest answer shows its reason, which keeps the current step on screen. */
@@ -37,7 +36,7 @@ export function GatedStepList({ steps, choices, onChoose }: GatedStepListProps):
           key={current.id}
           step={current}
           overline={STEP_TEXT.formatPosition(stepIndex + 1, steps.length)}
-          onChoose={(optionIndex) => onChoose(stepIndex, optionIndex)}
+          onChoose={onChoose}
         />
       )}
       {locked.map(({ id, title }) => (

@@ -10,18 +10,21 @@ import type { GatedStep } from '@/steps/gatedStep';
 
 interface TwoAxisOptionsProps {
   readonly axes: NonNullable<GatedStep['axes']>;
-  readonly onChoose: (optionIndex: number) => void;
+  readonly options: GatedStep['options'];
+  readonly onChoose: (optionId: string) => void;
 }
 
 /** The first axis is a selection that can be changed. A tap on the second submits the pairing. */
-export function TwoAxisOptions({ axes, onChoose }: TwoAxisOptionsProps): ReactElement {
+export function TwoAxisOptions({ axes, options, onChoose }: TwoAxisOptionsProps): ReactElement {
   const [firstAxis, secondAxis] = axes;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const firstColumnCount = useColumnCount(SIZE.tileMinWidth, 2);
-  const secondColumnCount = useColumnCount(SIZE.answerMinWidth, secondAxis.options.length);
+  const secondColumnCount = useColumnCount(SIZE.answerMinWidth, secondAxis.labels.length);
 
   function submitPairing(secondIndex: number): void {
-    if (selectedIndex !== null) onChoose(selectedIndex * secondAxis.options.length + secondIndex);
+    if (selectedIndex === null) return;
+    const option = options[selectedIndex * secondAxis.labels.length + secondIndex];
+    if (option) onChoose(option.id);
   }
 
   return (
@@ -35,12 +38,12 @@ export function TwoAxisOptions({ axes, onChoose }: TwoAxisOptionsProps): ReactEl
         columnCount={firstColumnCount}
         gap={SPACE.sm}
       >
-        {firstAxis.options.map((option, index) => (
+        {firstAxis.labels.map((label, index) => (
           <OptionButton
-            key={option}
+            key={label}
             isCompact
             role="radio"
-            label={option}
+            label={label}
             isSelected={index === selectedIndex}
             onPress={() => setSelectedIndex(index)}
           />
@@ -56,11 +59,11 @@ export function TwoAxisOptions({ axes, onChoose }: TwoAxisOptionsProps): ReactEl
         gap={SPACE.sm}
         style={selectedIndex === null && styles.disabled}
       >
-        {secondAxis.options.map((option, index) => (
+        {secondAxis.labels.map((label, index) => (
           <OptionButton
-            key={option}
+            key={label}
             isCompact
-            label={option}
+            label={label}
             disabled={selectedIndex === null}
             onPress={() => submitPairing(index)}
           />

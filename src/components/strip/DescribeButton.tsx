@@ -7,7 +7,7 @@ import { STRIP_TEXT } from '@/constants/stripText';
 import { describeStrip } from '@/ecg/findings/explainStrip';
 import type { Strip } from '@/ecg/strip';
 
-import { useStripState } from './useStripState';
+import { useKeyedState } from '@/components/controls/useKeyedState';
 
 interface DescribeButtonProps {
   readonly strip: Strip;
@@ -16,7 +16,7 @@ interface DescribeButtonProps {
 
 /** Opens the strip's text alternative, which gives its findings but not its name. */
 export function DescribeButton({ strip, isRateHidden }: DescribeButtonProps): ReactElement {
-  const [isOpen, setIsOpen] = useStripState(strip, false);
+  const [isOpen, setIsOpen] = useKeyedState(strip, false);
   return (
     <>
       <GlyphButton

@@ -14,7 +14,12 @@ const HERO_SEED = 381;
 const HERO_PT_PER_S = 105;
 
 function createHeroSignal(width: number): Signal {
-  const { samples, sampleRateHz } = generateStrip('normalSinus', HERO_SEED, 10);
+  const { samples, sampleRateHz } = generateStrip({
+    rhythmId: 'normalSinus',
+    seed: HERO_SEED,
+    durationS: 10,
+    level: 'textbook',
+  });
   const sampleCount = Math.round((width / HERO_PT_PER_S) * sampleRateHz);
   return { sampleRateHz, samples: samples.subarray(0, sampleCount) };
 }

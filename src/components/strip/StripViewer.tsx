@@ -17,7 +17,7 @@ import { getCenterMs, useViewport } from './scroll/viewport';
 import { StripPaper } from './StripPaper';
 import { StripToolbar } from './StripToolbar';
 import { useLayoutWidth } from './useLayoutWidth';
-import { useStripState } from './useStripState';
+import { useKeyedState } from '@/components/controls/useKeyedState';
 
 interface StripViewerProps {
   /** A new object resets scroll, zoom and calipers, so memoize it. */
@@ -36,8 +36,8 @@ export const StripViewer = memo(function StripViewer(props: StripViewerProps): R
   const colors = useColors();
   const { width: windowWidth, scale: pixelRatio } = useWindowDimensions();
   const { width, onLayout } = useLayoutWidth(Math.min(windowWidth, SIZE.stripMaxWidth));
-  const [zoom, setZoom] = useStripState(strip, 1);
-  const [anchorMs, setAnchorMs] = useStripState(strip, markup?.focusMs ?? 0);
+  const [zoom, setZoom] = useKeyedState(strip, 1);
+  const [anchorMs, setAnchorMs] = useKeyedState(strip, markup?.focusMs ?? 0);
   const geometry = useMemo(
     () => createPaperGeometry(strip, { pixelRatio, availableWidth: width, zoom }),
     [strip, pixelRatio, width, zoom],

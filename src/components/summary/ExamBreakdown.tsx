@@ -13,13 +13,13 @@ import { useColors } from '@/design/colorScheme';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { GROUP_NAMES } from '@/ecg/rhythmGroups';
 import { listGroupScores, listLethalMisses } from '@/quiz/examResults';
-import type { Attempt } from '@/quiz/question';
+import type { Session } from '@/quiz/session';
 
 interface ExamBreakdownProps {
-  readonly attempts: readonly Attempt[];
+  readonly session: Session;
 }
 
-function LethalMisses({ attempts }: ExamBreakdownProps): ReactElement | null {
+function LethalMisses({ session: { attempts } }: ExamBreakdownProps): ReactElement | null {
   const colors = useColors();
   const rhythmIds = listLethalMisses(attempts);
   if (rhythmIds.length === 0) return null;
@@ -43,13 +43,13 @@ function LethalMisses({ attempts }: ExamBreakdownProps): ReactElement | null {
   );
 }
 
-export function ExamBreakdown({ attempts }: ExamBreakdownProps): ReactElement {
+export function ExamBreakdown({ session }: ExamBreakdownProps): ReactElement {
   return (
     <>
-      <LethalMisses attempts={attempts} />
+      <LethalMisses session={session} />
       <SectionTitle>{SUMMARY_TEXT.byGroup}</SectionTitle>
       <Panel>
-        {listGroupScores(attempts).map((score) => (
+        {listGroupScores(session.attempts).map((score) => (
           <AccuracyBar key={score.group} name={GROUP_NAMES[score.group]} {...score} />
         ))}
       </Panel>

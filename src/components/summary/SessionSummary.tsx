@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 import { AbgBreakdown } from '@/components/abg/AbgBreakdown';
 import { EmptyPanel } from '@/components/controls/EmptyPanel';
@@ -10,6 +10,7 @@ import { getSessionTitle, MODE_ICONS } from '@/constants/modeText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
 import { listSessionBadges } from '@/progress/badges';
 import { listSessionConfusions } from '@/progress/confusedPairs';
+import type { ModeId } from '@/quiz/modes';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -18,14 +19,36 @@ import { DailyDonePanel } from './DailyDonePanel';
 import { ExamBreakdown } from './ExamBreakdown';
 import { PathOutcome } from './PathOutcome';
 import { SummaryActions } from './SummaryActions';
-import { SummaryFigures } from './SummaryFigures';
+import { DrillFigures, ScoreFigures, SpeedFigures } from './SummaryFigures';
 
 interface SessionSummaryProps {
   readonly session: Session;
 }
 
+interface SummaryParts {
+  readonly Figures: ComponentType<SessionSummaryProps>;
+  /** What follows the badges earned. */
+  readonly Details?: ComponentType<SessionSummaryProps>;
+}
+
+function NextStep(): ReactElement {
+  return <NextStepRow navigationMethod="replace" />;
+}
+
+const SUMMARY_PARTS: Readonly<Record<ModeId, SummaryParts>> = {
+  rhythm: { Figures: ScoreFigures },
+  speed: { Figures: SpeedFigures },
+  rate: { Figures: DrillFigures, Details: NextStep },
+  abg: { Figures: ScoreFigures, Details: AbgBreakdown },
+  mock: { Figures: ScoreFigures, Details: ExamBreakdown },
+  daily: { Figures: ScoreFigures },
+  weak: { Figures: ScoreFigures },
+  review: { Figures: ScoreFigures },
+};
+
 export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
-  const { id, mode, state, attempts, dailyDate } = session;
+  const { id, mode, config, state, attempts, dailyDate } = session;
+  const { Figures, Details } = SUMMARY_PARTS[mode];
   const badgeIds = useAppStore(({ badges }) => listSessionBadges(badges, id));
   const isTodaysDaily = useAppStore(({ today }) => today === dailyDate);
   const isPerfect = state === 'completed' && attempts.every(({ isCorrect }) => isCorrect);
@@ -35,13 +58,11 @@ export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
       title={isPerfect ? SUMMARY_TEXT.perfectTitle : SUMMARY_TEXT.titles[state]}
       footer={<SummaryActions session={session} />}
     >
-      <SummaryFigures session={session} />
+      <Figures session={session} />
       {isTodaysDaily && state === 'completed' && <DailyDonePanel />}
-      {session.stage && <PathOutcome stage={session.stage} />}
-      {mode === 'rate' && <NextStepRow navigationMethod="replace" />}
+      {config.stage && <PathOutcome stage={config.stage} />}
       <EarnedBadges badgeIds={badgeIds} />
-      {mode === 'mock' && <ExamBreakdown attempts={attempts} />}
-      {mode === 'abg' && <AbgBreakdown session={session} />}
+      {Details && <Details session={session} />}
       <ConfusedPairList pairs={listSessionConfusions(attempts)} navigationMethod="replace" />
       {attempts.length > 0 ? (
         <AnswerList session={session} />

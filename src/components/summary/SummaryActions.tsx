@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@/components/controls/PillButton';
 import { navigateBack } from '@/components/shell/navigateBack';
-import { useStartSession } from '@/components/shell/useStartSession';
+import { useOpenMode, useStartSession } from '@/components/shell/useStartSession';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
 import { SPACE } from '@/design/metrics';
 import { MODES } from '@/quiz/modes';
@@ -16,18 +15,17 @@ interface SummaryActionsProps {
 
 export function SummaryActions({ session }: SummaryActionsProps): ReactElement {
   const startSession = useStartSession('replace');
-  const { mode, rhythmPool, stage, isStepByStep, rateMethod } = session;
-  const isRepeatable = mode !== 'daily' && mode !== 'review';
+  const openMode = useOpenMode('replace');
+  const { mode, config } = session;
 
   function repeatSession(): void {
-    // A timed mode returns to its start screen, so that the clock never starts unannounced.
-    if (MODES[mode].timeLimitMs !== null) router.replace(`/start/${mode}`);
-    else startSession({ mode, rhythmPool, stage, isStepByStep, rateMethod });
+    if (config.timeLimitMs === null) startSession({ mode, ...config });
+    else openMode(mode);
   }
 
   return (
     <View style={styles.actions}>
-      {isRepeatable && (
+      {MODES[mode].isRepeatable && (
         <PillButton
           label={SUMMARY_TEXT.playAgain}
           tone="outline"

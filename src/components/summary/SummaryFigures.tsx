@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { HeroFigures } from '@/components/controls/HeroFigures';
 import { formatSeconds } from '@/constants/sessionText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
-import { getAverageAnswerMs, getScore } from '@/quiz/score';
+import { getAverageAnswerMs, getPercent, getScore, type Score } from '@/quiz/score';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -11,32 +11,44 @@ interface SummaryFiguresProps {
   readonly session: Session;
 }
 
-export function SummaryFigures({ session }: SummaryFiguresProps): ReactElement {
-  const speedBest = useAppStore((state) => state.progress.bestScores.speed);
-  const isSpeedBest = useAppStore((state) => state.progress.speedBestSessionId === session.id);
-  const { correctCount, attemptCount, percent } = getScore(session.attempts);
-  if (session.mode === 'speed') {
-    return (
-      <HeroFigures
-        figures={[
-          { value: String(correctCount), label: SUMMARY_TEXT.correct },
-          { value: String(attemptCount), label: SUMMARY_TEXT.attempted },
-          {
-            value: String(speedBest),
-            label: isSpeedBest ? SUMMARY_TEXT.newBest : SUMMARY_TEXT.best,
-          },
-        ]}
-      />
-    );
-  }
-  const averageMs = getAverageAnswerMs(session.attempts);
+function formatCorrectCount({ correctCount, attemptCount }: Score): string {
+  return `${correctCount}/${attemptCount}`;
+}
+
+export function ScoreFigures({ session }: SummaryFiguresProps): ReactElement {
+  const score = getScore(session.attempts);
   return (
     <HeroFigures
       figures={[
-        { value: `${correctCount}/${attemptCount}`, label: SUMMARY_TEXT.correct },
-        session.mode === 'rate' && averageMs !== null
-          ? { value: formatSeconds(averageMs), label: SUMMARY_TEXT.averageTime }
-          : { value: `${percent}%`, label: SUMMARY_TEXT.score },
+        { value: formatCorrectCount(score), label: SUMMARY_TEXT.correct },
+        { value: `${getPercent(score)}%`, label: SUMMARY_TEXT.score },
+      ]}
+    />
+  );
+}
+
+export function SpeedFigures({ session }: SummaryFiguresProps): ReactElement {
+  const bestCount = useAppStore(({ progress }) => progress.bestScores.speed);
+  const isBest = useAppStore(({ progress }) => progress.bestSessionIds.speed === session.id);
+  const { correctCount, attemptCount } = getScore(session.attempts);
+  return (
+    <HeroFigures
+      figures={[
+        { value: String(correctCount), label: SUMMARY_TEXT.correct },
+        { value: String(attemptCount), label: SUMMARY_TEXT.attempted },
+        { value: String(bestCount), label: isBest ? SUMMARY_TEXT.newBest : SUMMARY_TEXT.best },
+      ]}
+    />
+  );
+}
+
+export function DrillFigures({ session }: SummaryFiguresProps): ReactElement {
+  const averageMs = getAverageAnswerMs(session.attempts) ?? 0;
+  return (
+    <HeroFigures
+      figures={[
+        { value: formatCorrectCount(getScore(session.attempts)), label: SUMMARY_TEXT.correct },
+        { value: formatSeconds(averageMs), label: SUMMARY_TEXT.averageTime },
       ]}
     />
   );

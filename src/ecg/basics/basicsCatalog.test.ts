@@ -19,7 +19,9 @@ test.each([
   ['Small box', 40],
   ['Large box', 200],
 ])('%s tints %d ms from a heavy line', (label, expectedMs) => {
-  const [{ fromMs, toMs }] = findPoint(paper, label).mark(generateStrip('normalSinus', 1, 6)).marks;
+  const [{ fromMs, toMs }] = findPoint(paper, label).mark(
+    generateStrip({ rhythmId: 'normalSinus', seed: 1, durationS: 6, level: 'textbook' }),
+  ).marks;
   expect([fromMs % 200, toMs - fromMs]).toEqual([0, expectedMs]);
 });
 
@@ -43,7 +45,12 @@ test('the large-box working comes within 10% of the rate', () => {
 });
 
 test('the six-second working counts the complexes on the strip', () => {
-  const strip = generateStrip(sixSecondRate.rhythmId, 1, 6);
+  const strip = generateStrip({
+    rhythmId: sixSecondRate.rhythmId,
+    seed: 1,
+    durationS: 6,
+    level: 'textbook',
+  });
   const beatCount = strip.beats.length;
   expect(findPoint(sixSecondRate, 'Multiply').explain(strip)).toContain(
     `${beatCount} × 10 = ${beatCount * 10}`,

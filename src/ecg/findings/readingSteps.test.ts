@@ -1,6 +1,7 @@
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { measureStrip } from '@test/findings/measureStrip';
 import { sampleStrips } from '@test/findings/sampleStrips';
+import { getCorrectIndex, getCorrectLabel } from '@test/support/stepOptions';
 
 import { markStrip } from './markStrip';
 import { createReadingSteps } from './readingSteps';
@@ -31,14 +32,15 @@ const ALL_STRIPS = RHYTHM_IDS.flatMap(sampleStrips);
 const STRIPS_WITH_BEATS = ALL_STRIPS.filter(({ beats }) => beats.length > 0);
 
 function listCorrectOptions(strip) {
-  return createReadingSteps(strip).map(({ options, correctIndex }) => options[correctIndex]);
+  return createReadingSteps(strip).map(getCorrectLabel);
 }
 
 function isNearestCorrectOption(strip, estimateBpm) {
-  const [{ options, correctIndex }] = createReadingSteps(strip);
-  const errorsBpm = options
+  const [step] = createReadingSteps(strip);
+  const correctIndex = getCorrectIndex(step);
+  const errorsBpm = step.options
     .slice(0, -1)
-    .map((option) => Math.abs(Number(option.match(/\d+/)) - estimateBpm));
+    .map((option) => Math.abs(Number(option.label.match(/\d+/)) - estimateBpm));
   return errorsBpm.every(
     (errorBpm, index) => index === correctIndex || errorBpm > errorsBpm[correctIndex],
   );
@@ -70,8 +72,8 @@ test('a box count of any R-R of a regular strip lands nearest the right rate opt
 });
 
 test('the right rate option has no fixed position', () => {
-  const indexes = sampleStrips('sinusTachycardia').map(
-    (strip) => createReadingSteps(strip)[0].correctIndex,
+  const indexes = sampleStrips('sinusTachycardia').map((strip) =>
+    getCorrectIndex(createReadingSteps(strip)[0]),
   );
   expect(new Set(indexes)).toEqual(new Set([0, 1, 2]));
 });
@@ -83,7 +85,7 @@ test.each(['ventricularFibrillation', 'asystole'])('%s has no rate to count', (r
 test('the options have one form for every strip, so they reveal nothing', () => {
   const forms = ALL_STRIPS.map((strip) =>
     createReadingSteps(strip)
-      .flatMap(({ options }) => options)
+      .flatMap(({ options }) => options.map(({ label }) => label))
       .join()
       .replace(/About \d+/g, 'About'),
   );

@@ -1,5 +1,5 @@
 import type { Strip } from '@/ecg/strip';
-import type { GatedStep } from '@/steps/gatedStep';
+import type { GatedStep, StepOption } from '@/steps/gatedStep';
 
 import { FINDING_KINDS, FINDING_NAMES, type FindingKind, type Findings } from './findingKinds';
 import { createRateOptions } from './rateOptions';
@@ -7,8 +7,7 @@ import { readFindings, type StripFindings } from './readFindings';
 
 type FixedKind = Exclude<FindingKind, 'rate'>;
 
-interface StepOption<Kind extends FixedKind> {
-  readonly label: string;
+interface FindingOption<Kind extends FixedKind> extends StepOption {
   readonly values: readonly Findings[Kind][];
 }
 
@@ -21,47 +20,60 @@ const PROMPTS: Readonly<Record<FindingKind, string>> = {
 };
 
 // Findings that a fair reader could confuse at a step share one option.
-const FIXED_OPTIONS: { readonly [Kind in FixedKind]: readonly StepOption<Kind>[] } = {
+const FIXED_OPTIONS: { readonly [Kind in FixedKind]: readonly FindingOption<Kind>[] } = {
   regularity: [
-    { label: 'Regular throughout', values: ['regular'] },
-    { label: 'Orderly, but with early beats or pauses', values: ['earlyBeats', 'pauses'] },
-    { label: 'Irregular complexes, with no pattern', values: ['irregular'] },
-    { label: 'No complexes to compare', values: ['chaotic', 'flat'] },
+    { id: 'regular', label: 'Regular throughout', values: ['regular'] },
+    {
+      id: 'earlyBeats',
+      label: 'Orderly, but with early beats or pauses',
+      values: ['earlyBeats', 'pauses'],
+    },
+    { id: 'irregular', label: 'Irregular complexes, with no pattern', values: ['irregular'] },
+    { id: 'chaotic', label: 'No complexes to compare', values: ['chaotic', 'flat'] },
   ],
   pWaves: [
-    { label: 'Upright, exactly one for every QRS', values: ['upright'] },
-    { label: 'Upright, but none before an early beat', values: ['sinusBeatsOnly'] },
-    { label: 'Upright, and some have no QRS', values: ['someBlocked', 'dissociated'] },
-    { label: 'An even sawtooth between complexes', values: ['flutter'] },
+    { id: 'upright', label: 'Upright, exactly one for every QRS', values: ['upright'] },
     {
+      id: 'sinusBeatsOnly',
+      label: 'Upright, but none before an early beat',
+      values: ['sinusBeatsOnly'],
+    },
+    {
+      id: 'someBlocked',
+      label: 'Upright, and some have no QRS',
+      values: ['someBlocked', 'dissociated'],
+    },
+    { id: 'flutter', label: 'An even sawtooth between complexes', values: ['flutter'] },
+    {
+      id: 'inverted',
       label: 'Inverted or absent, with no sawtooth',
       values: ['inverted', 'fibrillatory', 'absent'],
     },
   ],
   pr: [
-    { label: 'Under 120 ms', values: ['short'] },
-    { label: 'Constant, 120 to 200 ms', values: ['normal'] },
-    { label: 'Constant, over 200 ms', values: ['long'] },
-    { label: 'It grows, then resets after a pause', values: ['lengthening'] },
-    { label: 'There is no true PR to measure', values: ['unrelated', 'none'] },
+    { id: 'short', label: 'Under 120 ms', values: ['short'] },
+    { id: 'normal', label: 'Constant, 120 to 200 ms', values: ['normal'] },
+    { id: 'long', label: 'Constant, over 200 ms', values: ['long'] },
+    { id: 'lengthening', label: 'It grows, then resets after a pause', values: ['lengthening'] },
+    { id: 'unrelated', label: 'There is no true PR to measure', values: ['unrelated', 'none'] },
   ],
   qrs: [
-    { label: 'All narrow, under 120 ms', values: ['narrow'] },
-    { label: 'All wide, 120 ms or more', values: ['wide'] },
-    { label: 'Both narrow and wide', values: ['mixed'] },
-    { label: 'No complexes to measure', values: ['none'] },
+    { id: 'narrow', label: 'All narrow, under 120 ms', values: ['narrow'] },
+    { id: 'wide', label: 'All wide, 120 ms or more', values: ['wide'] },
+    { id: 'mixed', label: 'Both narrow and wide', values: ['mixed'] },
+    { id: 'none', label: 'No complexes to measure', values: ['none'] },
   ],
 };
 
 function createFixedOptions<Kind extends FixedKind>(
   findings: StripFindings,
   kind: Kind,
-): Pick<GatedStep, 'options' | 'correctIndex'> {
-  const options: readonly StepOption<Kind>[] = FIXED_OPTIONS[kind];
-  return {
-    options: options.map(({ label }) => label),
-    correctIndex: options.findIndex(({ values }) => values.includes(findings[kind].value)),
-  };
+): Pick<GatedStep, 'options' | 'correctId'> {
+  const options: readonly FindingOption<Kind>[] = FIXED_OPTIONS[kind];
+  const { value } = findings[kind];
+  const correctOption = options.find(({ values }) => values.includes(value));
+  if (!correctOption) throw new RangeError(`No option of step ${kind} has the value ${value}`);
+  return { options, correctId: correctOption.id };
 }
 
 export function createReadingSteps(strip: Strip): readonly GatedStep<FindingKind>[] {

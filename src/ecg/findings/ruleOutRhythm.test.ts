@@ -137,10 +137,18 @@ test('a rate just under 100 is not the reason against sinus tachycardia', () => 
 });
 
 test('the heading states the criterion of the chosen rhythm', () => {
-  const { heading } = ruleOutRhythm(generateStrip('mobitzI', 1, 6), 'mobitzII');
+  const { heading } = ruleOutRhythm(
+    generateStrip({ rhythmId: 'mobitzI', seed: 1, durationS: 6, level: 'textbook' }),
+    'mobitzII',
+  );
   expect(heading).toBe('In Mobitz II the PR never changes');
 });
 
 test('the right answer cannot be ruled out', () => {
-  expect(() => ruleOutRhythm(generateStrip('svt', 1, 6), 'svt')).toThrow(RangeError);
+  expect(() =>
+    ruleOutRhythm(
+      generateStrip({ rhythmId: 'svt', seed: 1, durationS: 6, level: 'textbook' }),
+      'svt',
+    ),
+  ).toThrow(RangeError);
 });

@@ -4,7 +4,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { Strip } from '@/ecg/strip';
 
 import { getCenterMs, revealTime, type Viewport } from '../scroll/viewport';
-import { useStripState } from '../useStripState';
+import { useKeyedState } from '@/components/controls/useKeyedState';
 import {
   CALIPER_STEP_MS,
   createInitialSpan,
@@ -30,8 +30,8 @@ export interface Calipers {
 }
 
 export function useCalipers(strip: Strip, viewport: Viewport, isRateHidden: boolean): Calipers {
-  const [isOn, setIsOn] = useStripState(strip, false);
-  const [isMarching, setIsMarching] = useStripState(strip, false);
+  const [isOn, setIsOn] = useKeyedState(strip, false);
+  const [isMarching, setIsMarching] = useKeyedState(strip, false);
   const [settledSpan, setSettledSpan] = useState(() => createInitialSpan(viewport.visibleMs / 2));
   const liveSpan = useSharedValue(settledSpan);
   const setSpan = (span: CaliperSpan): void => {

@@ -1,0 +1,31 @@
+import { createAbgSteps } from '@/abg/abgSteps';
+import { generateStrip } from '@/ecg/generateStrip';
+
+import { areStepsCorrect } from './gatedSteps';
+import type { Answer, MarkedAnswer, PendingQuestion } from './question';
+import { isRateCorrect } from './rateMarking';
+
+/** A null `answer` is a blank. Returns null if `question` cannot take `answer`. */
+export function markAnswer(
+  { reviewedMiss, ...question }: PendingQuestion,
+  answer: Answer | null,
+): MarkedAnswer | null {
+  switch (question.kind) {
+    case 'strip': {
+      if (answer && answer.kind !== 'strip') return null;
+      const chosen = answer?.chosen ?? null;
+      return { ...question, chosen, isCorrect: chosen === question.stripKey.rhythmId };
+    }
+    case 'rate': {
+      if (answer?.kind !== 'rate') return null;
+      const strip = generateStrip(question.stripKey);
+      const isCorrect = isRateCorrect(strip, question.method, answer.enteredBpm);
+      return { ...question, ...answer, isCorrect };
+    }
+    case 'abg': {
+      if (answer?.kind !== 'abg') return null;
+      const isCorrect = areStepsCorrect(createAbgSteps(question.abgCase), answer.stepChoices);
+      return { ...question, ...answer, isCorrect };
+    }
+  }
+}

@@ -1,0 +1,66 @@
+import { CORE_RHYTHM_IDS, RHYTHM_IDS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
+import type { StripDurationS, StripLevel } from '@/ecg/strip';
+
+import { MODES, type ModeId } from './modes';
+import type { RateMethod } from './question';
+
+/** Resolved when a session starts and saved with it, so that no later setting changes its rules. */
+export interface SessionConfig {
+  /** The rhythms that can be asked, in the order of RHYTHM_IDS. */
+  readonly questionPool: readonly RhythmId[];
+  /** The rhythms that can be chosen, in the order of RHYTHM_IDS. */
+  readonly answerPool: readonly RhythmId[];
+  /** Null when questions continue until the time limit or until the learner leaves. */
+  readonly questionLimit: number | null;
+  readonly timeLimitMs: number | null;
+  readonly level: StripLevel;
+  readonly durationS: StripDurationS;
+  /** Rhythm Quiz: practises this stage of the guided path. */
+  readonly stage?: RhythmGroup;
+  /** Rhythm Quiz: the five reading steps come before each naming. */
+  readonly isStepByStep?: boolean;
+  /** Required by the Rate Drill. */
+  readonly rateMethod?: RateMethod;
+}
+
+/** An omitted field comes from the mode or from the learner's settings. */
+export interface SessionOptions extends Partial<SessionConfig> {
+  readonly mode: ModeId;
+}
+
+/** The strips that the learner has chosen to practise on. */
+export interface StripSettings {
+  readonly offeredRhythmIds: readonly RhythmId[];
+  readonly stripLevel: StripLevel;
+  readonly stripDurationS: StripDurationS;
+}
+
+/** Also removes duplicates. */
+function sortRhythmIds(rhythmIds: readonly RhythmId[]): RhythmId[] {
+  return RHYTHM_IDS.filter((rhythmId) => rhythmIds.includes(rhythmId));
+}
+
+/** A list as short as `rhythmIds` would give answers away, so it is the core or every rhythm. */
+function getAnswerPool(rhythmIds: readonly RhythmId[]): readonly RhythmId[] {
+  const isCoreOnly = rhythmIds.every((rhythmId) => CORE_RHYTHM_IDS.includes(rhythmId));
+  return isCoreOnly ? CORE_RHYTHM_IDS : RHYTHM_IDS;
+}
+
+export function resolveConfig(
+  { mode, ...overrides }: SessionOptions,
+  settings: StripSettings,
+): SessionConfig {
+  const { followsStripChoice, questionLimit, timeLimitMs } = MODES[mode];
+  const offeredIds = followsStripChoice ? settings.offeredRhythmIds : CORE_RHYTHM_IDS;
+  const questionPool = overrides.questionPool ?? offeredIds;
+  const answerPool = overrides.answerPool ?? getAnswerPool([...offeredIds, ...questionPool]);
+  return {
+    questionLimit,
+    timeLimitMs,
+    level: followsStripChoice ? settings.stripLevel : 'textbook',
+    durationS: settings.stripDurationS,
+    ...overrides,
+    questionPool: sortRhythmIds(questionPool),
+    answerPool: sortRhythmIds(answerPool),
+  };
+}

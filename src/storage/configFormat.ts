@@ -1,0 +1,77 @@
+import * as v from 'valibot';
+
+import { RHYTHM_GROUPS, RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
+import { RATE_METHODS } from '@/quiz/question';
+import type { SessionConfig } from '@/quiz/sessionConfig';
+
+import { stripDurationSchema } from './fieldSchemas';
+import { LEVEL_CODES, RHYTHM_CODES } from './savedCodes';
+
+/** The fields that only some modes have. */
+const optionsSchema = v.object({
+  stage: v.optional(v.picklist(RHYTHM_GROUPS)),
+  isStepByStep: v.optional(v.boolean()),
+  rateMethod: v.optional(v.picklist(RATE_METHODS)),
+});
+
+/** decodeConfig names the columns. */
+export const configRowSchema = v.tuple([
+  v.number(),
+  v.number(),
+  v.nullable(v.number()),
+  v.nullable(v.number()),
+  v.number(),
+  stripDurationSchema,
+  optionsSchema,
+]);
+
+export type ConfigRow = v.InferOutput<typeof configRowSchema>;
+
+// Masks use arithmetic, since bitwise operators stop at 32 bits.
+function getBitValue(rhythmId: RhythmId): number {
+  return 2 ** RHYTHM_CODES.encode(rhythmId);
+}
+
+/** A bit mask over rhythm codes. */
+export function encodePool(rhythmIds: readonly RhythmId[]): number {
+  return rhythmIds.reduce((mask, rhythmId) => mask + getBitValue(rhythmId), 0);
+}
+
+/** A long history repeats a few pools thousands of times. */
+const poolsByMask = new Map<number, readonly RhythmId[]>();
+
+function decodePool(mask: number): readonly RhythmId[] {
+  const pool =
+    poolsByMask.get(mask) ??
+    RHYTHM_IDS.filter((rhythmId) => Math.floor(mask / getBitValue(rhythmId)) % 2 === 1);
+  if (pool.length === 0) throw new RangeError(`Pool mask ${mask} holds no known rhythm`);
+  poolsByMask.set(mask, pool);
+  return pool;
+}
+
+export function encodeConfig(config: SessionConfig): ConfigRow {
+  const { questionPool, answerPool, questionLimit, timeLimitMs, level, durationS, ...options } =
+    config;
+  return [
+    encodePool(questionPool),
+    encodePool(answerPool),
+    questionLimit,
+    timeLimitMs,
+    LEVEL_CODES.encode(level),
+    durationS,
+    options,
+  ];
+}
+
+export function decodeConfig(row: ConfigRow): SessionConfig {
+  const [questionMask, answerMask, questionLimit, timeLimitMs, levelCode, durationS, options] = row;
+  return {
+    questionPool: decodePool(questionMask),
+    answerPool: decodePool(answerMask),
+    questionLimit,
+    timeLimitMs,
+    level: LEVEL_CODES.decode(levelCode),
+    durationS,
+    ...options,
+  };
+}
