@@ -1,4 +1,4 @@
-import type { Findings } from '@/ecg/findings/findingKinds';
+import type { Findings } from './findings';
 import type { RhythmId } from '@/ecg/rhythmIds';
 
 import { cancelFlutter, findFlutterCycle } from './atria/findFlutterCycle';

@@ -1,4 +1,4 @@
-import type { Findings } from '@/ecg/findings/findingKinds';
+import type { Findings } from './findings';
 
 const SLOW_RATE_BPM = 60;
 export const FAST_RATE_BPM = 100;

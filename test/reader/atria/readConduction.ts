@@ -1,4 +1,4 @@
-import type { Findings } from '@/ecg/findings/findingKinds';
+import type { Findings } from '../findings';
 
 import { SAMPLE_MS } from '../signal/signal';
 import { getDifferences, getMedian, getRange } from '../signal/statistics';

@@ -1,4 +1,4 @@
-import type { Findings } from '@/ecg/findings/findingKinds';
+import type { Findings } from '../findings';
 
 import { toSampleCount } from '../signal/signal';
 import { getDifferences, getMean, getRange } from '../signal/statistics';
