@@ -1,7 +1,7 @@
 import { hashText } from '@/random/hash';
 import { createRandom, UINT32_RANGE } from '@/random/mulberry32';
 
-import { getRhythm } from './rhythmCatalog';
+import { LAYOUTS_BY_RHYTHM } from './layouts/layoutCatalog';
 import { isRhythmId, RHYTHM_IDS } from './rhythmIds';
 import { STRIP_DURATIONS_S, STRIP_LEVELS, type Strip, type StripKey } from './strip';
 import { sampleBreathing } from './timing/breathing';
@@ -39,7 +39,7 @@ export function generateStrip(key: StripKey): Strip {
   const timingRandom = createRandom(hashText(`timing:${rhythmId}:${seed}`));
   const shapeRandom = createRandom(hashText(`shape:${rhythmId}:${seed}`));
   const breathing = sampleBreathing(timingRandom);
-  const { layOutEvents } = getRhythm(rhythmId);
+  const layOutEvents = LAYOUTS_BY_RHYTHM[rhythmId][level];
   const layout = sampleLayout(layOutEvents, { random: timingRandom, durationMs, breathing });
   return {
     rhythmId,

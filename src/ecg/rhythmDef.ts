@@ -1,7 +1,6 @@
 import type { FindingKind, Findings } from './findings/findingKinds';
 import type { RhythmGroup, RhythmId } from './rhythmIds';
 import type { Strip } from './strip';
-import type { LayOutRhythm } from './timing/layout';
 
 export interface Criterion<Kind extends FindingKind> {
   readonly allowed: readonly Findings[Kind][];
@@ -50,5 +49,4 @@ export interface RhythmDef {
   readonly significance: string;
   readonly causes: readonly string[];
   readonly source: { readonly title: string; readonly url: string };
-  readonly layOutEvents: LayOutRhythm;
 }

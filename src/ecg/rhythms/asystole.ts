@@ -1,10 +1,5 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { NO_PR, NO_QRS } from '@/ecg/sharedCriteria';
-import type { RhythmLayout } from '@/ecg/timing/layout';
-
-function layOutAsystole(): RhythmLayout {
-  return { complexes: [], pWaves: [] };
-}
 
 export const asystole: RhythmDef = {
   id: 'asystole',
@@ -57,5 +52,4 @@ export const asystole: RhythmDef = {
     title: 'StatPearls: Asystole',
     url: 'https://statpearls.com/ArticleLibrary/viewarticle/17935',
   },
-  layOutEvents: layOutAsystole,
 };

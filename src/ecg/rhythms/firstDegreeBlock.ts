@@ -1,16 +1,5 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { REGULAR_RHYTHM, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
-import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
-import type { Range } from '@/ecg/timing/range';
-import { layOutSinusRhythm } from '@/ecg/timing/sinusRhythm';
-
-const RATE_BPM: Range = [64, 85];
-const PR_MS: Range = [240, 320];
-
-function layOutFirstDegreeBlock(context: LayoutContext): RhythmLayout {
-  return layOutSinusRhythm(context, sampleCycleMs(context.random, RATE_BPM), PR_MS);
-}
 
 export const firstDegreeBlock: RhythmDef = {
   id: 'firstDegreeBlock',
@@ -75,5 +64,4 @@ export const firstDegreeBlock: RhythmDef = {
     title: 'Life in the Fast Lane: First degree heart block',
     url: 'http://lifeinthefastlane.com/ecg-library/basics/first-degree-heart-block/',
   },
-  layOutEvents: layOutFirstDegreeBlock,
 };

@@ -1,27 +1,6 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { TWO_TO_ONE_BLOCK_CAVEAT } from '@/ecg/sharedCaveats';
 import { SECOND_DEGREE_P_WAVES, SECOND_DEGREE_RATE } from '@/ecg/sharedCriteria';
-import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, Morphology, RhythmLayout } from '@/ecg/timing/layout';
-import { sampleRange, type Range } from '@/ecg/timing/range';
-import { layOutSecondDegreeBlock } from '@/ecg/timing/secondDegreeBlock';
-import { NORMAL_PR_MS } from '@/ecg/timing/sinusRhythm';
-import { sampleItem } from '@/random/sampling';
-
-const ATRIAL_RATE_BPM: Range = [70, 95];
-/** Never one: a 2:1 block cannot be typed. */
-const CONDUCTED_BEATS_PER_GROUP = [2, 3, 4];
-const MORPHOLOGIES: readonly Morphology[] = ['narrow', 'bundleBranchBlock'];
-
-function layOutMobitzII(context: LayoutContext): RhythmLayout {
-  const { random } = context;
-  const prMs = Math.round(sampleRange(random, NORMAL_PR_MS));
-  return layOutSecondDegreeBlock(context, {
-    atrialCycleMs: sampleCycleMs(random, ATRIAL_RATE_BPM),
-    prsMs: new Array<number>(sampleItem(random, CONDUCTED_BEATS_PER_GROUP)).fill(prMs),
-    morphology: sampleItem(random, MORPHOLOGIES),
-  });
-}
 
 export const mobitzII: RhythmDef = {
   id: 'mobitzII',
@@ -87,5 +66,4 @@ export const mobitzII: RhythmDef = {
     title: 'Prague ICU, ECG Academy: Mobitz type II',
     url: 'https://pragueicu.com/ecg-academy/second-degree-atrioventricular-av-block-mobitz-type-ii',
   },
-  layOutEvents: layOutMobitzII,
 };

@@ -1,15 +1,5 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { NARROW_QRS, NORMAL_PR, REGULAR_RHYTHM, SINUS_P_WAVES } from '@/ecg/sharedCriteria';
-import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
-import type { Range } from '@/ecg/timing/range';
-import { layOutSinusRhythm } from '@/ecg/timing/sinusRhythm';
-
-const RATE_BPM: Range = [64, 94];
-
-function layOutNormalSinus(context: LayoutContext): RhythmLayout {
-  return layOutSinusRhythm(context, sampleCycleMs(context.random, RATE_BPM));
-}
 
 export const normalSinus: RhythmDef = {
   id: 'normalSinus',
@@ -55,5 +45,4 @@ export const normalSinus: RhythmDef = {
     title: 'Healio, Learn the Heart: Normal sinus rhythm',
     url: 'https://www.healio.com/cardiology/learn-the-heart/cardiology-review/topic-reviews/sinus-rhythm',
   },
-  layOutEvents: layOutNormalSinus,
 };

@@ -1,19 +1,5 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { NARROW_QRS, NORMAL_PR, REGULAR_RHYTHM, SINUS_P_WAVES } from '@/ecg/sharedCriteria';
-import { getCountedBeats } from '@/ecg/timing/complexes';
-import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
-import type { Range } from '@/ecg/timing/range';
-import { layOutSinusRhythm } from '@/ecg/timing/sinusRhythm';
-
-const RATE_BPM: Range = [40, 55];
-/** Six complexes in six seconds would count as 60, a normal rate. */
-const MAX_COUNTED_BEATS = 5;
-
-function layOutSinusBradycardia(context: LayoutContext): RhythmLayout | null {
-  const layout = layOutSinusRhythm(context, sampleCycleMs(context.random, RATE_BPM));
-  return getCountedBeats(layout.complexes).length <= MAX_COUNTED_BEATS ? layout : null;
-}
 
 export const sinusBradycardia: RhythmDef = {
   id: 'sinusBradycardia',
@@ -67,5 +53,4 @@ export const sinusBradycardia: RhythmDef = {
     title: 'MedSchool: Sinus bradycardia',
     url: 'https://medschool.co/diseases/arrhythmias/sinus-bradycardia',
   },
-  layOutEvents: layOutSinusBradycardia,
 };

@@ -1,21 +1,6 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { OVERLAPPING_RATES_CAVEAT } from '@/ecg/sharedCaveats';
 import { NARROW_QRS, NORMAL_PR, REGULAR_RHYTHM, SINUS_P_WAVES } from '@/ecg/sharedCriteria';
-import { getCountedBeats } from '@/ecg/timing/complexes';
-import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
-import type { Range } from '@/ecg/timing/range';
-import { layOutSinusRhythm } from '@/ecg/timing/sinusRhythm';
-
-const RATE_BPM: Range = [108, 135];
-const PR_MS: Range = [140, 150];
-/** Ten complexes in six seconds would count as 100, a normal rate. */
-const MIN_COUNTED_BEATS = 11;
-
-function layOutSinusTachycardia(context: LayoutContext): RhythmLayout | null {
-  const layout = layOutSinusRhythm(context, sampleCycleMs(context.random, RATE_BPM), PR_MS);
-  return getCountedBeats(layout.complexes).length >= MIN_COUNTED_BEATS ? layout : null;
-}
 
 export const sinusTachycardia: RhythmDef = {
   id: 'sinusTachycardia',
@@ -76,5 +61,4 @@ export const sinusTachycardia: RhythmDef = {
     title: 'RnCeus: Sinus tachycardia',
     url: 'http://www.rnceus.com/ekg/sinus_tach2024.html',
   },
-  layOutEvents: layOutSinusTachycardia,
 };

@@ -1,18 +1,5 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { NO_PR, NO_QRS } from '@/ecg/sharedCriteria';
-import { sampleFibrillation, type FibrillationRanges } from '@/ecg/timing/fibrillation';
-import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
-
-const WAVE_RANGES: FibrillationRanges = {
-  frequencyHz: [3.6, 5.8],
-  fineProbability: 0.2,
-  peakToPeakMv: { fine: [0.2, 0.25], coarse: [0.7, 1.9] },
-  minPeakToPeakMv: 0.23,
-};
-
-function layOutVentricularFibrillation({ random }: LayoutContext): RhythmLayout {
-  return { complexes: [], pWaves: [], fibrillation: sampleFibrillation(random, WAVE_RANGES) };
-}
 
 export const ventricularFibrillation: RhythmDef = {
   id: 'ventricularFibrillation',
@@ -75,5 +62,4 @@ export const ventricularFibrillation: RhythmDef = {
     title: 'CCAGEM, EKG Epistemology: Ventricular fibrillation',
     url: 'https://www.ccagem.com/ekg-epistemology/ventricular-fibrillation',
   },
-  layOutEvents: layOutVentricularFibrillation,
 };

@@ -1,4 +1,4 @@
-import type { Beat, PWave, WaveSpan } from '@/ecg/strip';
+import type { Beat, PWave, StripLevel, WaveSpan } from '@/ecg/strip';
 import type { Random } from '@/random/mulberry32';
 
 import type { Breathing } from './breathing';
@@ -39,3 +39,5 @@ export interface LayoutContext {
 
 /** Returns null to reject a draw that lacks a required feature; the caller then draws again. */
 export type LayOutRhythm = (context: LayoutContext) => RhythmLayout | null;
+
+export type LayoutsByLevel = Readonly<Record<StripLevel, LayOutRhythm>>;

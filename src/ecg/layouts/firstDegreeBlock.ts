@@ -1,0 +1,16 @@
+import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
+import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
+import type { Range } from '@/ecg/timing/range';
+import { layOutSinusRhythm } from '@/ecg/timing/sinusRhythm';
+
+const RATE_BPM: Range = [64, 85];
+const PR_MS: Range = [240, 320];
+
+function layOutTextbook(context: LayoutContext): RhythmLayout {
+  return layOutSinusRhythm(context, sampleCycleMs(context.random, RATE_BPM), PR_MS);
+}
+
+export const firstDegreeBlockLayouts: LayoutsByLevel = {
+  textbook: layOutTextbook,
+  ward: layOutTextbook,
+};
