@@ -5,6 +5,8 @@ export const SETTINGS_TAB_TEXT = {
     label: 'Strip length',
     detail: 'The Daily Challenge always uses 6 seconds.',
   },
+  intervalUnit: { label: 'Intervals', detail: 'A PR of 160 ms is 0.16 s.' },
+  intervalUnitNames: { ms: 'Milliseconds', s: 'Seconds' },
   theme: { label: 'Theme', detail: 'System follows your device.' },
   themeNames: { system: 'System', light: 'Light', dark: 'Dark' },
   vibration: { label: 'Vibration', detail: 'Feel right and wrong answers.' },

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@/calendar/localDate';
+import type { IntervalUnit } from '@/ecg/formatInterval';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { listStudyDays } from '@/quiz/endSession';
 import type { Session } from '@/quiz/session';
@@ -11,6 +12,7 @@ export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 type ThemeSetting = (typeof THEME_SETTINGS)[number];
 
 export interface LearnerSettings extends StripSettings {
+  readonly intervalUnit: IntervalUnit;
   readonly isVibrationOn: boolean;
   readonly theme: ThemeSetting;
 }
@@ -28,6 +30,7 @@ export const DEFAULT_PROFILE: Profile = {
   offeredRhythmIds: CORE_RHYTHM_IDS,
   stripLevel: 'textbook',
   stripDurationS: 6,
+  intervalUnit: 'ms',
   isVibrationOn: true,
   theme: 'system',
   disclaimerAcceptedAtMs: null,

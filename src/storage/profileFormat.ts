@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { INTERVAL_UNITS } from '@/ecg/formatInterval';
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { BADGE_IDS, type EarnedBadges } from '@/progress/badges';
 import { BASICS_TOPIC_IDS } from '@/progress/lessons';
@@ -26,6 +27,7 @@ const profileDocumentSchema: v.GenericSchema<unknown, ProfileDocument> = v.objec
     ]),
     stripLevel: v.optional(stripLevelSchema, DEFAULT_PROFILE.stripLevel),
     stripDurationS: stripDurationSchema,
+    intervalUnit: v.optional(v.picklist(INTERVAL_UNITS), DEFAULT_PROFILE.intervalUnit),
     isVibrationOn: v.boolean(),
     theme: v.picklist(THEME_SETTINGS),
     disclaimerAcceptedAtMs: v.nullable(timestampSchema),

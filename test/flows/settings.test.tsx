@@ -50,12 +50,14 @@ describe('Settings', () => {
   test('every setting survives a relaunch', async () => {
     const app = await launchApp({ url: '/settings' });
     await pressControl('radio', '10 seconds');
+    await pressControl('radio', 'Seconds');
     await pressControl('radio', 'Dark');
     await pressControl('switch', 'Vibration');
 
     await app.relaunch({ url: '/settings' });
 
     expect(screen.getByRole('radio', { name: '10 seconds' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Seconds' })).toBeChecked();
     expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
     expect(screen.getByRole('switch', { name: 'Vibration' })).not.toBeChecked();
   });

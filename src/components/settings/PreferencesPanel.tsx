@@ -5,6 +5,7 @@ import { RowPanel } from '@/components/controls/RowPanel';
 import { SwitchRow } from '@/components/controls/SwitchRow';
 import { SETTINGS_TAB_TEXT } from '@/constants/settingsText';
 import { SPACE } from '@/design/metrics';
+import { INTERVAL_UNITS } from '@/ecg/formatInterval';
 import { STRIP_DURATIONS_S } from '@/ecg/strip';
 import { THEME_SETTINGS } from '@/progress/profile';
 import { useAppStore } from '@/state/appStoreContext';
@@ -14,6 +15,10 @@ import { ChoiceRow } from './ChoiceRow';
 const STRIP_LENGTH_OPTIONS = STRIP_DURATIONS_S.map((value) => ({
   value,
   label: SETTINGS_TAB_TEXT.formatStripLength(value),
+}));
+const INTERVAL_UNIT_OPTIONS = INTERVAL_UNITS.map((value) => ({
+  value,
+  label: SETTINGS_TAB_TEXT.intervalUnitNames[value],
 }));
 const THEME_OPTIONS = THEME_SETTINGS.map((value) => ({
   value,
@@ -30,6 +35,12 @@ export function PreferencesPanel(): ReactElement {
         options={STRIP_LENGTH_OPTIONS}
         selectedValue={profile.stripDurationS}
         onSelect={(stripDurationS) => updateSettings({ stripDurationS })}
+      />
+      <ChoiceRow
+        {...SETTINGS_TAB_TEXT.intervalUnit}
+        options={INTERVAL_UNIT_OPTIONS}
+        selectedValue={profile.intervalUnit}
+        onSelect={(intervalUnit) => updateSettings({ intervalUnit })}
       />
       <ChoiceRow
         {...SETTINGS_TAB_TEXT.theme}
