@@ -25,13 +25,23 @@ const GOLDEN_HASHES = {
   completeHeartBlock: '0b8b529e25cb8bbd',
 };
 
+// The pinned fields are listed, so that an event can gain a field without changing a hash.
+function getPinnedBeat({ origin, isPremature, qrs, peakMs, tWave, prMs }) {
+  return { origin: isPremature ? 'premature' : origin, qrs, peakMs, tWave, prMs };
+}
+
+function getPinnedPWave({ onsetMs, endMs, polarity, conduction }) {
+  return { onsetMs, endMs, polarity, conduction };
+}
+
 function hashStrips(rhythmId) {
   const hash = createHash('sha256');
   for (const seed of SEEDS) {
     for (const durationS of STRIP_DURATIONS_S) {
       const strip = generateStrip({ rhythmId, seed, durationS, level: 'textbook' });
       const { samples, beats, pWaves, prMs, qrsMs } = strip;
-      hash.update(samples).update(JSON.stringify([beats, pWaves, prMs, qrsMs]));
+      const events = [beats.map(getPinnedBeat), pWaves.map(getPinnedPWave), prMs, qrsMs];
+      hash.update(samples).update(JSON.stringify(events));
     }
   }
   return hash.digest('hex').slice(0, 16);

@@ -38,7 +38,7 @@ export function measureBeat(strip: Strip, { qrs, peakMs, tWave }: Beat) {
 export function measurePvc(strip: Strip) {
   const { beats, rrMs } = strip;
   const index = beats.findIndex(
-    ({ origin }, beatIndex) => origin === 'premature' && beats[beatIndex - 2]?.origin === 'sinus',
+    ({ isPremature }, beatIndex) => isPremature && beats[beatIndex - 2]?.origin === 'sinus',
   );
   const [cycleMs, couplingMs, pauseMs] = rrMs.slice(index - 2);
   const getSizeMv = ({ qrs, tWave }: Beat) =>

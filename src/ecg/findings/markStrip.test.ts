@@ -65,7 +65,7 @@ test('a PR bracket runs from the onset of a P wave to the onset of its QRS', () 
 
 test('each PVC is marked, and so is the pause after it', () => {
   for (const strip of sampleStrips('pvc')) {
-    const pvcs = strip.beats.filter(({ origin }) => origin === 'premature');
+    const pvcs = strip.beats.filter(({ isPremature }) => isPremature);
     const markup = markStrip(strip);
     const pauses = markup.marks.filter(({ text }) => text.startsWith('pause'));
     expect(getMarksOfKind(markup, 'band').map(({ fromMs }) => fromMs)).toEqual(

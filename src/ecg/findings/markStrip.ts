@@ -62,7 +62,7 @@ function findFocusMs(strip: Strip): number {
 /** The underlying beat nearest the focus. It carries the marks that every beat could have. */
 export function findFocusBeat(strip: Strip): Beat {
   const focusMs = findFocusMs(strip);
-  const underlyingBeats = strip.beats.filter(({ origin }) => origin !== 'premature');
+  const underlyingBeats = strip.beats.filter(({ isPremature }) => !isPremature);
   return findMinimum(underlyingBeats, ({ peakMs }) => Math.abs(peakMs - focusMs));
 }
 

@@ -55,7 +55,7 @@ export function getPrIntervals({ beats }: Strip): Interval[] {
 }
 
 export function getPrematureBeats(strip: Strip): Beat[] {
-  return strip.beats.filter((beat) => beat.origin === 'premature');
+  return strip.beats.filter((beat) => beat.isPremature);
 }
 
 /** The widest, where PVCs of several shapes occur. */

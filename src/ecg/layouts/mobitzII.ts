@@ -1,5 +1,6 @@
+import type { Morphology } from '@/ecg/strip';
 import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, Morphology, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
+import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
 import { sampleRange, type Range } from '@/ecg/timing/range';
 import { layOutSecondDegreeBlock } from '@/ecg/timing/secondDegreeBlock';
 import { NORMAL_PR_MS } from '@/ecg/timing/sinusRhythm';

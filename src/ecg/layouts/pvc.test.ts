@@ -10,12 +10,12 @@ function listPvcs({ beats, rrMs }) {
       coupling: rrMs[index - 1] / cycleMs,
       pause: rrMs[index] / cycleMs,
     }))
-    .filter(({ origin }) => origin === 'premature');
+    .filter(({ isPremature }) => isPremature);
 }
 
 /** N for each sinus beat and V for each PVC. */
 function formatBeats(beats) {
-  return beats.map(({ origin }) => (origin === 'premature' ? 'V' : 'N')).join('');
+  return beats.map(({ isPremature }) => (isPremature ? 'V' : 'N')).join('');
 }
 
 test('regression: every premature beat comes early', () => {

@@ -1,9 +1,9 @@
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
+import type { Morphology } from '@/ecg/strip';
 import { createComplex, sampleComplexTiming } from '@/ecg/timing/complexes';
 import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
 import type {
   LayoutContext,
-  Morphology,
   LayoutsByLevel,
   RhythmLayout,
   VentricularEvent,
@@ -40,7 +40,12 @@ function layOutTextbook(context: LayoutContext): RhythmLayout {
   const complexes = [...sinus.complexes];
   sampleItem(random, Object.values(PATTERNS)).forEach((offsets, focusIndex) => {
     const morphology: Morphology = focusIndex === 0 ? 'ectopic' : 'secondEctopic';
-    const timing = sampleComplexTiming(random, { origin: 'premature', morphology, cycleMs });
+    const timing = sampleComplexTiming(random, {
+      origin: 'ventricular',
+      isPremature: true,
+      morphology,
+      cycleMs,
+    });
     const couplingMs = cycleMs * sampleRange(random, COUPLING_FRACTION_OF_CYCLE);
     for (const index of offsets.map((offset) => pvcIndex + offset)) {
       const previous = complexes[index - 1]?.beat;

@@ -1,25 +1,31 @@
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
-import type { Beat } from '@/ecg/strip';
+import type { Beat, Morphology } from '@/ecg/strip';
 import type { Random } from '@/random/mulberry32';
 
-import type { Morphology, VentricularEvent } from './layout';
+import type { VentricularEvent } from './layout';
 import { sampleRange, type Range } from './range';
 
 const QRS_MS: Record<Morphology, Range> = {
   narrow: [70, 95],
   tallNarrow: [70, 88],
   bundleBranchBlock: [142, 165],
+  preExcited: [140, 155],
   ectopic: [145, 180],
   secondEctopic: [145, 180],
   sustained: [160, 200],
+  polymorphic: [145, 165],
+  paced: [160, 200],
 };
 const PEAK_FRACTION_OF_QRS: Record<Morphology, Range> = {
   narrow: [0.42, 0.54],
   tallNarrow: [0.42, 0.5],
   bundleBranchBlock: [0.3, 0.38],
+  preExcited: [0.57, 0.63],
   ectopic: [0.38, 0.52],
   secondEctopic: [0.38, 0.52],
   sustained: [0.4, 0.56],
+  polymorphic: [0.42, 0.56],
+  paced: [0.36, 0.5],
 };
 const QT_AT_60_BPM_MS: Range = [372, 448];
 const TYPICAL_QRS_MS = 90;
@@ -27,16 +33,19 @@ const TYPICAL_QRS_MS = 90;
 const ST_FRACTION = 0.3;
 
 /** What all complexes from one source on a strip have in common. */
-interface ComplexTiming {
+export interface ComplexTiming {
   readonly origin: Beat['origin'];
+  readonly isPremature?: boolean;
   readonly morphology: Morphology;
   readonly qrsMs: number;
   readonly onsetToPeakMs: number;
   readonly qtMs: number;
+  readonly deltaWaveMs?: number;
 }
 
 interface ComplexSource {
   readonly origin: Beat['origin'];
+  readonly isPremature?: boolean;
   readonly morphology: Morphology;
   readonly cycleMs: number;
   readonly maxQrsMs?: number;
@@ -51,12 +60,19 @@ function getQtScale(cycleMs: number): number {
 }
 
 export function sampleComplexTiming(random: Random, source: ComplexSource): ComplexTiming {
-  const { origin, morphology, cycleMs, maxQrsMs = cycleMs, maxQtMs = cycleMs } = source;
+  const {
+    origin,
+    isPremature = false,
+    morphology,
+    cycleMs,
+    maxQrsMs = cycleMs,
+    maxQtMs = cycleMs,
+  } = source;
   const qrsMs = Math.round(Math.min(sampleRange(random, QRS_MS[morphology]), maxQrsMs));
   const onsetToPeakMs = qrsMs * sampleRange(random, PEAK_FRACTION_OF_QRS[morphology]);
   const narrowQtMs = sampleRange(random, QT_AT_60_BPM_MS) * getQtScale(cycleMs);
   const qtMs = Math.min(narrowQtMs + Math.max(0, qrsMs - TYPICAL_QRS_MS), maxQtMs);
-  return { origin, morphology, qrsMs, onsetToPeakMs, qtMs };
+  return { origin, isPremature, morphology, qrsMs, onsetToPeakMs, qtMs };
 }
 
 export function createComplex(
@@ -64,10 +80,12 @@ export function createComplex(
   onsetMs: number,
   prMs: number | null = null,
 ): VentricularEvent {
-  const { origin, morphology, qrsMs, onsetToPeakMs, qtMs } = timing;
+  const { origin, isPremature = false, morphology, qrsMs, qtMs, deltaWaveMs } = timing;
   const qrs = { onsetMs, endMs: onsetMs + qrsMs };
   const tWave = { onsetMs: qrs.endMs + ST_FRACTION * (qtMs - qrsMs), endMs: onsetMs + qtMs };
-  return { morphology, beat: { origin, qrs, peakMs: onsetMs + onsetToPeakMs, tWave, prMs } };
+  const deltaWave = deltaWaveMs ? { onsetMs, endMs: onsetMs + deltaWaveMs } : null;
+  const peakMs = onsetMs + timing.onsetToPeakMs;
+  return { beat: { origin, isPremature, morphology, qrs, deltaWave, peakMs, tWave, prMs } };
 }
 
 /** The beats whose peak lies between the left edge and `endMs`. */

@@ -1,15 +1,12 @@
-import type { Beat, PWave, StripLevel, WaveSpan } from '@/ecg/strip';
+import type { Artifact, Beat, PacingSpike, PWave, StripLevel, WaveSpan } from '@/ecg/strip';
 import type { Random } from '@/random/mulberry32';
 
 import type { Breathing } from './breathing';
 
-/** Selects a QRS-T shape. Complexes of one morphology look alike throughout a strip. */
-export type Morphology =
-  'narrow' | 'tallNarrow' | 'bundleBranchBlock' | 'ectopic' | 'secondEctopic' | 'sustained';
-
 export interface VentricularEvent {
   readonly beat: Beat;
-  readonly morphology: Morphology;
+  /** Scales this complex, and inverts it when negative, as its axis turns; defaults to 1. */
+  readonly axisGain?: number;
 }
 
 export interface Fibrillation {
@@ -27,6 +24,8 @@ export interface RhythmLayout {
   readonly pWaves: readonly PWave[];
   readonly flutterWaves?: readonly WaveSpan[];
   readonly fibrillation?: Fibrillation;
+  readonly pacingSpikes?: readonly PacingSpike[];
+  readonly artifacts?: readonly Artifact[];
   /** Scales every T wave; defaults to 1. */
   readonly tWaveGain?: number;
 }

@@ -11,5 +11,7 @@ export function createRetrogradePWaves(
     endMs: qrsOnsetMs + delayMs + durationMs,
     polarity: 'inverted',
     conduction: 'retrograde',
+    focus: 'junctional',
+    isPremature: false,
   }));
 }

@@ -1,8 +1,9 @@
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
+import type { Morphology } from '@/ecg/strip';
 import { sampleUniform } from '@/random/sampling';
 
 import { createComplex, sampleComplexTiming } from './complexes';
-import type { LayoutContext, Morphology, RhythmLayout } from './layout';
+import type { LayoutContext, RhythmLayout } from './layout';
 import { MIN_TP_SEGMENT_MS, sampleSinusPWaves, STEADY_SPREAD_MS } from './sinusRhythm';
 
 const EARLIEST_GROUP_START_MS = 80;

@@ -28,6 +28,8 @@ export function sampleSinusPWaves(
     endMs: onsetMs + durationMs,
     polarity: 'upright',
     conduction: getConduction(index),
+    focus: 'sinus',
+    isPremature: false,
   }));
 }
 

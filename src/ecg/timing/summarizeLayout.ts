@@ -24,7 +24,7 @@ export function summarizeLayout(layout: RhythmLayout, durationMs: number): Layou
   const flutterWaves = getWavesOnStrip(layout.flutterWaves ?? [], durationMs);
   const rrMs = getRrIntervalsMs(beats);
   const prsMs = beats.map(({ prMs }) => prMs).filter((prMs) => prMs !== null);
-  const qrs = beats.find(({ origin }) => origin !== 'premature')?.qrs;
+  const qrs = beats.find(({ isPremature }) => !isPremature)?.qrs;
   const hasOwnAtrialRate =
     flutterWaves.length > 0 ||
     pWaves.some(({ conduction }) => conduction === 'blocked' || conduction === 'dissociated');
@@ -39,5 +39,9 @@ export function summarizeLayout(layout: RhythmLayout, durationMs: number): Layou
     pWaves,
     flutterWaves,
     fibrillation: layout.fibrillation?.size ?? null,
+    pacingSpikes: (layout.pacingSpikes ?? []).filter(
+      ({ timeMs }) => timeMs >= 0 && timeMs < durationMs,
+    ),
+    artifacts: layout.artifacts ?? [],
   };
 }

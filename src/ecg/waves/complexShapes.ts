@@ -1,4 +1,4 @@
-import type { VentricularEvent } from '@/ecg/timing/layout';
+import type { Beat } from '@/ecg/strip';
 import { sampleJitter, sampleRange, type Range } from '@/ecg/timing/range';
 import type { Random } from '@/random/mulberry32';
 import { sampleItem } from '@/random/sampling';
@@ -42,11 +42,11 @@ function sampleWideShape(
 /** A second ectopic focus points the opposite way to the first, so that the two plainly differ. */
 export function sampleComplexShape(
   random: Random,
-  { morphology, beat }: VentricularEvent,
+  { morphology, qrs, tWave }: Beat,
   isFocusPositive: boolean,
 ): ComplexShape {
   if (morphology === 'narrow' || morphology === 'tallNarrow') {
-    return sampleNarrowShape(random, morphology, beat.tWave.endMs - beat.qrs.endMs);
+    return sampleNarrowShape(random, morphology, tWave.endMs - qrs.endMs);
   }
   if (morphology === 'bundleBranchBlock') {
     return sampleWideShape(random, BUNDLE_BRANCH_TEMPLATES, BUNDLE_BRANCH_PEAK_MV);

@@ -1,4 +1,5 @@
-import type { LayoutContext, Morphology, RhythmLayout } from '@/ecg/timing/layout';
+import type { Morphology } from '@/ecg/strip';
+import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
 import { sampleJitter, sampleQuantiles, type Quantiles } from '@/ecg/timing/range';
 
 import { sampleComplexShape } from './complexShapes';
@@ -15,13 +16,9 @@ export function sampleVentricularCurves(
   const isFocusPositive = random() < 0.5;
   const respiratoryGain = sampleQuantiles(random, RESPIRATORY_GAIN);
   const shapes: Partial<Record<Morphology, ComplexShape>> = {};
-  const curves = complexes.map((complex) => {
-    const { qrs, peakMs, tWave } = complex.beat;
-    const shape = (shapes[complex.morphology] ??= sampleComplexShape(
-      random,
-      complex,
-      isFocusPositive,
-    ));
+  const curves = complexes.map(({ beat }) => {
+    const { qrs, peakMs, tWave } = beat;
+    const shape = (shapes[beat.morphology] ??= sampleComplexShape(random, beat, isFocusPositive));
     const qrsGain = 1 + respiratoryGain * breathing(peakMs);
     const tGain = tWaveGain * (qrsGain + sampleJitter(random, T_GAIN_JITTER));
     return sampleWave(random, shape.initial, qrs.onsetMs, peakMs, qrsGain).concat(
