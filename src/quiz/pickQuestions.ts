@@ -12,7 +12,7 @@ import {
   pickWeightedRhythms,
   type RhythmSelection,
 } from './pickRhythms';
-import type { PendingQuestion, StripQuestion } from './question';
+import { listRhythmIds, type PendingQuestion, type Question, type StripQuestion } from './question';
 import type { Session } from './session';
 import type { SessionConfig } from './sessionConfig';
 
@@ -40,16 +40,30 @@ function createStripQuestions(
   }));
 }
 
-function pickQuizRhythms(config: SessionConfig, count: number, context: PickContext): RhythmId[] {
-  const { stage, questionPool } = config;
+function listAskedIds({ attempts, pendingQuestions }: Session): RhythmId[] {
+  return listRhythmIds([...attempts, ...pendingQuestions]);
+}
+
+function pickQuizRhythms(session: Session, count: number, context: PickContext): RhythmId[] {
+  const { stage, questionPool } = session.config;
   if (stage) return pickStageRhythms(stage, count, context);
   if (questionPool.length < MIN_POOL_SIZE) return [];
-  return pickWeightedRhythms(questionPool, count, context);
+  return pickWeightedRhythms(questionPool, count, context, listAskedIds(session));
+}
+
+function pickRateQuestions(session: Session, count: number, { random }: PickContext): Question[] {
+  const { config } = session;
+  const questions: Question[] = [];
+  while (config.rateMethod && questions.length < count) {
+    const askedIds = [...listAskedIds(session), ...listRhythmIds(questions)];
+    questions.push(pickRateQuestion(config.rateMethod, config, random, askedIds));
+  }
+  return questions;
 }
 
 const PICKERS: Record<PickerId, Picker> = {
-  weighted: ({ config }, count, context) =>
-    createStripQuestions(pickQuizRhythms(config, count, context), config, context),
+  weighted: (session, count, context) =>
+    createStripQuestions(pickQuizRhythms(session, count, context), session.config, context),
   weak: ({ config }, count, context) => {
     const pool = config.questionPool.filter((id) => context.weakRhythmIds.includes(id));
     return createStripQuestions(pickWeightedRhythms(pool, count, context), config, context);
@@ -62,11 +76,7 @@ const PICKERS: Record<PickerId, Picker> = {
     ),
   daily: ({ dailyDate }) => (dailyDate === null ? [] : createDailySet(dailyDate)),
   misses: (_session, count, { random, missQuestions }) => sampleItems(random, missQuestions, count),
-  rate: ({ config }, count, { random }) => {
-    const { rateMethod } = config;
-    if (!rateMethod) return [];
-    return Array.from({ length: count }, () => pickRateQuestion(rateMethod, config, random));
-  },
+  rate: pickRateQuestions,
   abg: (_session, count, { random, createAbgCase }) =>
     Array.from({ length: count }, () => ({
       kind: 'abg',

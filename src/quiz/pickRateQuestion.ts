@@ -5,6 +5,7 @@ import type { Strip } from '@/ecg/strip';
 import type { Random } from '@/random/mulberry32';
 import { sampleItem } from '@/random/sampling';
 
+import { omitRepeats } from './pickRhythms';
 import type { RateMethod, RateQuestion } from './question';
 import type { SessionConfig } from './sessionConfig';
 
@@ -36,8 +37,9 @@ export function pickRateQuestion(
   method: RateMethod,
   { questionPool, durationS, level }: SessionConfig,
   random: Random,
+  askedIds: readonly RhythmId[] = [],
 ): RateQuestion {
-  const pool = getMethodPool(method, questionPool);
+  const pool = omitRepeats(getMethodPool(method, questionPool), askedIds);
   for (;;) {
     const rhythmId = sampleItem(random, pool);
     const stripKey = sampleStripKey(random, { rhythmId, durationS, level });

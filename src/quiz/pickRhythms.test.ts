@@ -14,12 +14,40 @@ function countMatches(rhythmIds, pool) {
   return rhythmIds.filter((rhythmId) => pool.includes(rhythmId)).length;
 }
 
+function hasConsecutiveRepeat(rhythmIds) {
+  return rhythmIds.some((rhythmId, index) => rhythmId === rhythmIds[index + 1]);
+}
+
 describe('pickWeightedRhythms', () => {
   const getWeight = (rhythmId) => (rhythmId === 'mobitzI' ? 4 : 1);
-  const picks = pickWeightedRhythms(CORE_RHYTHM_IDS, 36_000, createSelection(1, { getWeight }));
+  const selection = createSelection(1, { getWeight });
+  const picks = Array.from({ length: 36_000 }, () =>
+    pickWeightedRhythms(CORE_RHYTHM_IDS, 1, selection),
+  ).flat();
+  const pickQuizzes = (poolSize) =>
+    SEEDS.map((seed) =>
+      pickWeightedRhythms(
+        CORE_RHYTHM_IDS.slice(-poolSize),
+        10,
+        createSelection(seed, { getWeight }),
+      ),
+    );
 
   test('picks in proportion to weight', () => {
     expect(countMatches(picks, ['mobitzI']) / picks.length).toBeCloseTo(4 / 18, 2);
+  });
+
+  test('asks no rhythm of a pool of eight twice running', () => {
+    expect(pickQuizzes(8).filter(hasConsecutiveRepeat)).toEqual([]);
+  });
+
+  test('asks no rhythm of a pool of eight three times in ten', () => {
+    const counts = pickQuizzes(8).flatMap((quiz) => quiz.map((id) => countMatches(quiz, [id])));
+    expect(Math.max(...counts)).toBe(2);
+  });
+
+  test('can repeat a rhythm of a pool of seven', () => {
+    expect(pickQuizzes(7).some(hasConsecutiveRepeat)).toBe(true);
   });
 
   test('drops no rhythm', () => {
@@ -56,6 +84,10 @@ describe('pickEveryRhythm', () => {
       expect(exam).toHaveLength(20);
       expect(new Set(exam)).toEqual(new Set(CORE_RHYTHM_IDS));
     }
+  });
+
+  test('asks no rhythm twice running', () => {
+    expect(exams.filter(hasConsecutiveRepeat)).toEqual([]);
   });
 
   test('can open with any rhythm', () => {

@@ -9,14 +9,45 @@ export interface RhythmSelection {
   readonly isMastered: (rhythmId: RhythmId) => boolean;
 }
 
-/** Draws are independent: ruling out a repeat would give away answers in a small `pool`. */
+/** In a smaller pool, ruling out repeats would give answers away. */
+const MIN_POOL_SIZE_WITHOUT_REPEATS = 8;
+const RECENT_QUESTION_COUNT = 9;
+const MAX_RECENT_COUNT = 2;
+
+/** Omits from `pool` the last of `askedIds`, and any rhythm that would be a third in ten. */
+export function omitRepeats(
+  pool: readonly RhythmId[],
+  askedIds: readonly RhythmId[],
+): readonly RhythmId[] {
+  if (pool.length < MIN_POOL_SIZE_WITHOUT_REPEATS) return pool;
+  const recentIds = askedIds.slice(-RECENT_QUESTION_COUNT);
+  return pool.filter(
+    (rhythmId) =>
+      rhythmId !== recentIds.at(-1) &&
+      recentIds.filter((recentId) => recentId === rhythmId).length < MAX_RECENT_COUNT,
+  );
+}
+
+/** Draws one rhythm from each of `pools`, to follow `askedIds`. */
+function pickFromPools(
+  pools: readonly (readonly RhythmId[])[],
+  { random, getWeight }: RhythmSelection,
+  askedIds: readonly RhythmId[] = [],
+): RhythmId[] {
+  const rhythmIds = [...askedIds];
+  for (const pool of pools) {
+    rhythmIds.push(sampleWeightedItem(random, omitRepeats(pool, rhythmIds), getWeight));
+  }
+  return rhythmIds.slice(askedIds.length);
+}
+
 export function pickWeightedRhythms(
   pool: readonly RhythmId[],
   count: number,
-  { random, getWeight }: RhythmSelection,
+  selection: RhythmSelection,
+  askedIds?: readonly RhythmId[],
 ): RhythmId[] {
-  if (pool.length === 0) return [];
-  return Array.from({ length: count }, () => sampleWeightedItem(random, pool, getWeight));
+  return pool.length === 0 ? [] : pickFromPools(Array(count).fill(pool), selection, askedIds);
 }
 
 /** Half come from the unmastered rhythms of `stage`, and the rest from it and earlier stages. */
@@ -29,19 +60,22 @@ export function pickStageRhythms(
   const unmasteredIds = stageIds.filter((rhythmId) => !selection.isMastered(rhythmId));
   const focusIds = unmasteredIds.length > 0 ? unmasteredIds : stageIds;
   const stagesSoFar = RHYTHM_GROUPS.slice(0, RHYTHM_GROUPS.indexOf(stage) + 1);
-  const focusCount = Math.ceil(count / 2);
-  return shuffleItems(selection.random, [
-    ...pickWeightedRhythms(focusIds, focusCount, selection),
-    ...pickWeightedRhythms(stagesSoFar.flatMap(getCoreRhythmIds), count - focusCount, selection),
-  ]);
+  const revisionIds = stagesSoFar.flatMap(getCoreRhythmIds);
+  const pools = Array.from({ length: count }, (_, index) =>
+    index % 2 === 0 ? focusIds : revisionIds,
+  );
+  return pickFromPools(shuffleItems(selection.random, pools), selection);
 }
 
-/** Each rhythm once, and different ones a second time up to `count`, shuffled and unweighted. */
+/** Each rhythm once, and different ones a second time up to `count`, never twice running. */
 export function pickEveryRhythm(
   pool: readonly RhythmId[],
   count: number,
   random: Random,
 ): RhythmId[] {
   const repeatedIds = sampleItems(random, pool, count - pool.length);
-  return shuffleItems(random, [...pool, ...repeatedIds]);
+  for (;;) {
+    const rhythmIds = shuffleItems(random, [...pool, ...repeatedIds]);
+    if (rhythmIds.every((rhythmId, index) => rhythmId !== rhythmIds[index + 1])) return rhythmIds;
+  }
 }

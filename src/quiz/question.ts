@@ -93,6 +93,10 @@ export function getStripKey(question: Question): StripKey | null {
   }
 }
 
+export function listRhythmIds(questions: readonly Question[]): RhythmId[] {
+  return questions.flatMap((question) => getStripKey(question)?.rhythmId ?? []);
+}
+
 /** Whether the learner was asked to name a rhythm. Only these count toward rhythm accuracy. */
 export function isNaming(attempt: Attempt): attempt is StripAttempt {
   switch (attempt.kind) {

@@ -12,7 +12,7 @@ test.each([
   [75, 68, 82],
   [150, 135, 165],
   [40, 35, 45],
-  [0, 0, 5],
+  [0, 0, 0],
 ])('the tolerance at %i bpm is %i to %i', (rateBpm, minBpm, maxBpm) => {
   expect(getToleranceRange(rateBpm)).toEqual({ minBpm, maxBpm });
 });

@@ -12,9 +12,11 @@ export interface RateRange {
   readonly maxBpm: number;
 }
 
+/** With no complexes there is nothing to miscount, so only 0 passes. */
 export function getToleranceRange(rateBpm: number): RateRange {
+  if (rateBpm === 0) return { minBpm: 0, maxBpm: 0 };
   const toleranceBpm = Math.max(MIN_TOLERANCE_BPM, Math.floor((rateBpm * TOLERANCE_PERCENT) / 100));
-  return { minBpm: Math.max(0, rateBpm - toleranceBpm), maxBpm: rateBpm + toleranceBpm };
+  return { minBpm: rateBpm - toleranceBpm, maxBpm: rateBpm + toleranceBpm };
 }
 
 export function isWithinTolerance(strip: Strip, bpm: number): boolean {

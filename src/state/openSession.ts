@@ -3,7 +3,7 @@ import { listMissQuestions } from '@/progress/misses';
 import { createSession } from '@/quiz/createSession';
 import { leaveSession } from '@/quiz/endSession';
 import { MODES } from '@/quiz/modes';
-import { getStripKey, type Question } from '@/quiz/question';
+import { listRhythmIds, type Question } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 import { resolveConfig, type SessionConfig } from '@/quiz/sessionConfig';
 import { createUuid } from '@/random/uuid';
@@ -40,7 +40,7 @@ function mustResume({ drafts, dailyDate }: Session, { today }: AppData): boolean
 
 /** A miss can be of a rhythm that the learner no longer has on offer. */
 function getMissPool(questions: readonly Question[]): Partial<SessionConfig> {
-  const questionPool = questions.flatMap((question) => getStripKey(question)?.rhythmId ?? []);
+  const questionPool = listRhythmIds(questions);
   return questionPool.length > 0 ? { questionPool } : {};
 }
 
