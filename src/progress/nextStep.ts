@@ -35,7 +35,8 @@ export function getNextStep(record: LearnerRecord): NextStep {
   const stage = findCurrentStage(listStages(record));
   if (stage) return getStageStep(stage, record);
   const { progress, profile, today } = record;
-  if (listWeakRhythms(progress.rhythmStats).length > 0) return { kind: 'mode', mode: 'weak' };
+  const weakIds = listWeakRhythms(progress.rhythmStats, profile.offeredRhythmIds);
+  if (weakIds.length > 0) return { kind: 'mode', mode: 'weak' };
   if (!profile.dailyDates.includes(today)) return { kind: 'mode', mode: 'daily' };
   return { kind: 'mode', mode: progress.openMissCount > 0 ? 'review' : 'mock' };
 }

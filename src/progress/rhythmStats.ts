@@ -64,8 +64,11 @@ export function getSelectionWeight(stat: RhythmStat): number {
   return 1 + 3 * (1 - getRecentAccuracy(stat));
 }
 
-export function listWeakRhythms(stats: RhythmStats): RhythmId[] {
-  return RHYTHM_IDS.filter((rhythmId) => isWeak(stats[rhythmId]));
+export function listWeakRhythms(
+  stats: RhythmStats,
+  pool: readonly RhythmId[] = RHYTHM_IDS,
+): RhythmId[] {
+  return pool.filter((rhythmId) => isWeak(stats[rhythmId]));
 }
 
 /** The counts behind overall accuracy. */

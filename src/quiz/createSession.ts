@@ -21,6 +21,7 @@ export function createSession(
     endedAtMs: null,
     deadlineAtMs: timeLimitMs === null ? null : setup.startedAtMs + timeLimitMs,
     dailyDate: picker === 'daily' ? today : null,
+    isResultUnseen: false,
     attempts: [],
     questionShownAtMs: setup.startedAtMs,
   };

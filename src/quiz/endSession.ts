@@ -12,7 +12,9 @@ type EndState = Exclude<SessionState, 'inProgress'>;
 export function endSession(session: Session, state: EndState, time: EventTime): Session {
   const isAbandoned = state === 'abandoned';
   const attempts = [...session.attempts, ...(isAbandoned ? [] : markDrafts(session, time))];
-  return { ...session, ...IDLE_PLAY_STATE, state, attempts, endedAtMs: time.nowMs };
+  // The summary of a single answer would only repeat its verdict.
+  const isResultUnseen = attempts.length > 1;
+  return { ...session, ...IDLE_PLAY_STATE, state, attempts, endedAtMs: time.nowMs, isResultUnseen };
 }
 
 /** Whether a drill has enough answers to count as complete whenever the learner leaves it. */
@@ -21,8 +23,10 @@ export function hasEnoughAttempts({ mode, attempts }: Session): boolean {
   return attemptsToComplete !== null && attempts.length >= attemptsToComplete;
 }
 
+/** The learner chose to end it, so its result is not offered again. */
 export function leaveSession(session: Session, time: EventTime): Session {
-  return endSession(session, hasEnoughAttempts(session) ? 'completed' : 'abandoned', time);
+  const state = hasEnoughAttempts(session) ? 'completed' : 'abandoned';
+  return { ...endSession(session, state, time), isResultUnseen: false };
 }
 
 /** A complete session makes a study day of every date on which it has an answer. */

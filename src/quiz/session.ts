@@ -51,6 +51,8 @@ export interface Session extends PlayState {
   readonly deadlineAtMs: number | null;
   /** The date on which a Daily Challenge started. */
   readonly dailyDate: LocalDate | null;
+  /** True from the session's end until the learner opens its summary. */
+  readonly isResultUnseen: boolean;
   /** In question order. */
   readonly attempts: readonly Attempt[];
 }
@@ -58,6 +60,15 @@ export interface Session extends PlayState {
 export function getQuestion(session: Session, questionIndex: number): Question | undefined {
   const { attempts, pendingQuestions } = session;
   return attempts[questionIndex] ?? pendingQuestions[questionIndex - attempts.length];
+}
+
+/** Whether the learner has entered anything that ending the session would cut short. */
+export function hasInput({ attempts, drafts, stepChoices }: Session): boolean {
+  return (
+    attempts.length > 0 ||
+    drafts.some(({ answer }) => answer !== null) ||
+    Object.keys(stepChoices).length > 0
+  );
 }
 
 /** Returns null in a mode with no fixed number of questions. */

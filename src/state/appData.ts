@@ -24,6 +24,7 @@ export function createInitialData(today: LocalDate): AppData {
     today,
     progress: EMPTY_PROGRESS,
     openSessions: [],
+    unseenResultIds: [],
     discardedSessions: [],
   };
 }
@@ -39,6 +40,7 @@ export function rebuildData(data: AppData, { history, profile, badges }: SavedDa
     profile: addEarnedDates(profile, sessions),
     progress: replayProgress(sessions),
     openSessions: sessions.filter(({ state }) => state === 'inProgress'),
+    unseenResultIds: sessions.filter(({ isResultUnseen }) => isResultUnseen).map(({ id }) => id),
     discardedSessions: [],
   };
 }

@@ -16,6 +16,8 @@ export interface AppData extends SavedData {
   readonly progress: Progress;
   /** The sessions of `history` that are in progress, oldest first; at most one for each mode. */
   readonly openSessions: readonly Session[];
+  /** The ids of the sessions of `history` whose result is unseen, oldest first. */
+  readonly unseenResultIds: readonly string[];
   /** Sessions that ended with no answers. They are held for their result screens and not saved. */
   readonly discardedSessions: readonly Session[];
 }
@@ -54,6 +56,7 @@ export interface ProfileActions {
 }
 
 export interface HistoryActions {
+  readonly markResultSeen: (sessionId: string) => void;
   readonly deleteSession: (sessionId: string) => void;
   readonly deleteMiss: (miss: AttemptKey) => void;
 }

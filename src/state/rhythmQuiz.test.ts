@@ -1,4 +1,3 @@
-import { listEndedSessions } from '@/progress/history';
 import { listWeakRhythms, sumRhythmStats } from '@/progress/rhythmStats';
 import { listRhythmIds } from '@/quiz/question';
 import { getQuestion } from '@/quiz/session';

@@ -17,6 +17,12 @@ export function selectSession(data: AppData, sessionId: string): Session | undef
   );
 }
 
+/** The latest session whose summary the learner has not opened. */
+export function selectUnseenResult({ history, unseenResultIds }: AppData): Session | undefined {
+  const sessionId = unseenResultIds.at(-1);
+  return sessionId === undefined ? undefined : findSession(history, sessionId);
+}
+
 export function selectOpenSession(data: AppData, mode: ModeId): Session | undefined {
   return data.openSessions.find((session) => session.mode === mode);
 }

@@ -57,7 +57,15 @@ export function updateOpenSession(
     return { ...data, openSessions, history, discardedSessions };
   }
   const history = replaceSession(data.history, session);
-  return recordResults({ ...data, openSessions, history }, previous, session, nowMs);
+  const unseenResultIds = session.isResultUnseen
+    ? [...data.unseenResultIds, sessionId]
+    : data.unseenResultIds;
+  return recordResults(
+    { ...data, openSessions, history, unseenResultIds },
+    previous,
+    session,
+    nowMs,
+  );
 }
 
 /** Sets `today` and ends overdue sessions. */

@@ -17,6 +17,7 @@ const EPOCH_DATE = '1970-01-01';
 const extrasSchema = v.object({
   deadlineAtMs: v.optional(timestampSchema),
   dailyDate: v.optional(localDateSchema),
+  isResultUnseen: v.optional(v.boolean()),
   playState: v.optional(playStateSchema),
 });
 
@@ -38,6 +39,7 @@ function encodeExtras(session: Session): v.InferInput<typeof extrasSchema> {
   return {
     deadlineAtMs: session.deadlineAtMs ?? undefined,
     dailyDate: session.dailyDate ?? undefined,
+    isResultUnseen: session.isResultUnseen || undefined,
     playState: session.state === 'inProgress' ? encodePlayState(session) : undefined,
   };
 }
@@ -85,6 +87,7 @@ function decodeSession([
     endedAtMs: durationMs === null ? null : startedAtMs + durationMs,
     deadlineAtMs: extras.deadlineAtMs ?? null,
     dailyDate: extras.dailyDate ?? null,
+    isResultUnseen: extras.isResultUnseen ?? false,
     attempts: attemptRows.map((attemptRow) => decodeAttempt(attemptRow, origin)),
     ...(extras.playState ?? IDLE_PLAY_STATE),
   };

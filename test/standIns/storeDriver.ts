@@ -89,6 +89,7 @@ export async function launchStore(overrides: Partial<StandInDependencies> = {}) 
     if (mode === 'mock') getState().submitExam(sessionId);
     if (mode === 'speed') dependencies.clock.setNowMs(deadlineAtMs!);
     getState().quitSession(sessionId);
+    getState().markResultSeen(sessionId);
   }
 
   function playSession(options: StartOptions, results: readonly boolean[]) {
