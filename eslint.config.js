@@ -43,6 +43,24 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**', 'app/**'],
+    ignores: ['src/components/controls/Touchable.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['react-native', 'react-native-gesture-handler', 'expo-router'],
+              importNamePattern: '^(Pressable|Touchable.*|.*Button|Switch|Link)$',
+              message: 'Use Touchable, which ignores the second tap of a double tap.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: PURE_LAYERS.map((layer) => `src/${layer}/**`),
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@shopify/*'] }],

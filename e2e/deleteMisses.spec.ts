@@ -5,6 +5,8 @@ import { repeatResult } from '@test/standIns/storeDriver';
 import { test } from './support/fixtures';
 import { getButton, getText, openApp } from './support/userActions';
 
+test.use({ allowsDoubleTaps: true });
+
 test.beforeEach(async ({ page }) => {
   await openApp(page, '/misses', (driver) =>
     driver.playSession({ mode: 'rhythm' }, repeatResult(false, 3)),

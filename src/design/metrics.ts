@@ -4,6 +4,7 @@ export const CORNER = { hero: 32, tile: 24, control: 18, label: 6, pill: 999 } a
 
 export const SIZE = {
   touchTarget: 44,
+  doubleTapRadius: 32,
   button: 50,
   option: 48,
   chip: 34,
@@ -38,4 +39,4 @@ export const ICON_SIZE = { xs: 12, sm: 16, md: 20, lg: 24, xl: 40 } as const;
 
 export const OPACITY = { pressed: 0.7, disabled: 0.45, flash: 0.25 } as const;
 
-export const DURATION_MS = { fast: 200, slow: 350, doubleTap: 250 } as const;
+export const DURATION_MS = { fast: 200, slow: 350, doubleTap: 300 } as const;

@@ -6,7 +6,7 @@ import { DURATION_MS } from '@/design/metrics';
 import { advanceTimers, type TestApp } from './launchApp';
 import { getAnswerLabel } from './savedSessions';
 
-/** Presses a control, then waits until the double-tap guard accepts touches again. */
+/** Presses a control, then waits so that the next press is not taken as a double tap. */
 export async function pressControl(role: string, name: string | RegExp, scope = screen) {
   await userEvent.press(scope.getByRole(role, { name }));
   await advanceTimers(DURATION_MS.doubleTap);

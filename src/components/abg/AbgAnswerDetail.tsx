@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { createAbgSteps } from '@/abg/abgSteps';
 import { explainOutcome } from '@/abg/explainGas';
 import { formatOutcome } from '@/abg/gasWording';
-import { FigureText } from '@/components/controls/FigureText';
 import { Panel } from '@/components/controls/Panel';
 import { Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
@@ -35,7 +34,7 @@ export function AbgAnswerDetail({ attempt }: AbgAnswerDetailProps): ReactElement
         <Typography variant="title" headingLevel={2}>
           {formatOutcome(abgCase)}
         </Typography>
-        <FigureText>{explainOutcome(abgCase)}</FigureText>
+        <Typography>{explainOutcome(abgCase)}</Typography>
       </View>
       <Panel>
         {answered.map((answer) => (

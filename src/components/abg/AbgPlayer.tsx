@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 
 import { createAbgSteps } from '@/abg/abgSteps';
 import { ModalSheet } from '@/components/controls/ModalSheet';
-import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { AdvanceButton } from '@/components/question/AdvanceButton';
 import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
 import type { PlayerProps } from '@/components/question/playerProps';
@@ -27,14 +26,11 @@ export function AbgPlayer({ session, onFinish }: PlayerProps): ReactElement {
         onOpenLearn={() => setIsMethodOpen(true)}
         footer={attempt && <AdvanceButton session={session} onFinish={onFinish} />}
       >
-        {/* On a small phone, the first step's options appear where "Next case" was. */}
-        <DoubleTapGuard guardKey={questionIndex}>
-          {attempt?.kind === 'abg' ? (
-            <AbgAnswerDetail attempt={attempt} />
-          ) : (
-            <PendingCase session={session} />
-          )}
-        </DoubleTapGuard>
+        {attempt?.kind === 'abg' ? (
+          <AbgAnswerDetail attempt={attempt} />
+        ) : (
+          <PendingCase session={session} />
+        )}
       </SessionFrame>
       <ModalSheet
         isOpen={isMethodOpen}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { AbgCase } from '@/abg/abgCase';
 import { ANALYTE_NAMES, ANALYTE_UNITS, formatAnalyteValue } from '@/abg/gasWording';
 import { ANALYTES } from '@/abg/normalRanges';
-import { FigureText } from '@/components/controls/FigureText';
 import { Panel } from '@/components/controls/Panel';
 import { Typography } from '@/components/controls/Typography';
 import { ABG_TEXT } from '@/constants/abgText';
@@ -39,9 +38,9 @@ export function GasPanel({ abgCase, gaugeCount = ANALYTES.length }: GasPanelProp
           {index < gaugeCount && <RangeGauge analyte={analyte} value={abgCase[analyte]} />}
         </View>
       ))}
-      <FigureText variant="caption" color="muted">
+      <Typography variant="caption" color="muted">
         {ABG_TEXT.formatOxygen(abgCase.pao2)}
-      </FigureText>
+      </Typography>
     </Panel>
   );
 }

@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LESSON_STEPS, type LessonRule } from '@/abg/abgLesson';
 import { ANALYTE_UNITS, formatNormalRange } from '@/abg/gasWording';
-import { FigureText } from '@/components/controls/FigureText';
 import { Panel } from '@/components/controls/Panel';
 import { Typography } from '@/components/controls/Typography';
 import { ABG_TEXT } from '@/constants/abgText';
@@ -32,7 +31,7 @@ export function MethodSteps({ headingLevel }: MethodStepsProps): ReactElement[] 
           {title}
         </Typography>
       </View>
-      <FigureText>{introduction}</FigureText>
+      <Typography>{introduction}</Typography>
       {rules.map((rule) => (
         <RuleRow key={rule.term} {...rule} />
       ))}
@@ -48,9 +47,9 @@ function RuleRow({ term, meaning }: LessonRule): ReactElement {
       <Typography variant="bodyStrong" style={{ minWidth: SIZE.termColumn * fontScale }}>
         {term}
       </Typography>
-      <FigureText color="muted" style={styles.meaning}>
+      <Typography color="muted" style={styles.meaning}>
         {meaning}
-      </FigureText>
+      </Typography>
     </View>
   );
 }

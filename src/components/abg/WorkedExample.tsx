@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { createAbgSteps } from '@/abg/abgSteps';
 import { generateCase } from '@/abg/generateCase';
-import { FigureText } from '@/components/controls/FigureText';
 import { RowPanel } from '@/components/controls/RowPanel';
 import { SectionTitle } from '@/components/controls/SectionTitle';
 import { Typography } from '@/components/controls/Typography';
@@ -33,7 +32,7 @@ export function WorkedExample(): ReactElement {
                 {ABG_TEXT.method.formatStepNumber(index + 1)}
               </Typography>
               <Typography variant="bodyStrong">{getOptionLabel(step, step.correctId)}</Typography>
-              <FigureText color="muted">{step.reason}</FigureText>
+              <Typography color="muted">{step.reason}</Typography>
             </View>
           ))}
         </RowPanel>

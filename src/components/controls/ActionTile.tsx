@@ -4,7 +4,6 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE, SPACE } from '@/design/metrics';
 
-import { FigureText } from './FigureText';
 import { Glyph, type GlyphName } from './Glyph';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -49,9 +48,9 @@ export function ActionTile({
       <Typography variant="bodyStrong" color={color}>
         {title}
       </Typography>
-      <FigureText variant="caption" color={isDisabled ? 'muted' : 'onFillMuted'}>
+      <Typography variant="caption" color={isDisabled ? 'muted' : 'onFillMuted'}>
         {detail}
-      </FigureText>
+      </Typography>
     </Touchable>
   );
 }

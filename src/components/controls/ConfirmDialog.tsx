@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SHELL_TEXT } from '@/constants/shellText';
 import { SIZE, SPACE } from '@/design/metrics';
 
-import { FigureText } from './FigureText';
 import { ModalLayer } from './ModalLayer';
 import { Panel } from './Panel';
 import { PillButton } from './PillButton';
@@ -38,7 +37,7 @@ export function ConfirmDialog({
           <Typography variant="heading" headingLevel={2}>
             {title}
           </Typography>
-          <FigureText color="muted">{message}</FigureText>
+          <Typography color="muted">{message}</Typography>
           {/* Cancel comes first, so that it takes the initial keyboard focus. */}
           <PillButton label={cancelLabel} tone="outline" onPress={onCancel} />
           <PillButton label={confirmLabel} onPress={onConfirm} />

@@ -5,6 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useColors } from '@/design/colorScheme';
 
+import { acceptPress, recordPressStart } from './doubleTapFilter';
+
 interface ModalLayerProps {
   readonly label: string;
   readonly onClose: () => void;
@@ -30,7 +32,10 @@ export function ModalLayer({ label, onClose, style, children }: ModalLayerProps)
       <GestureHandlerRootView style={[styles.root, style]}>
         <View
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderGrant={recordPressStart}
+          onResponderRelease={(event) => {
+            if (acceptPress(event)) onClose();
+          }}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
         {children}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/design/metrics';
 
-import { FigureText } from './FigureText';
 import { Glyph } from './Glyph';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
@@ -30,9 +29,9 @@ export function NavigationRow({
       <View style={styles.text}>
         <Typography variant="bodyStrong">{title}</Typography>
         {detail !== undefined && (
-          <FigureText variant="caption" color="muted">
+          <Typography variant="caption" color="muted">
             {detail}
-          </FigureText>
+          </Typography>
         )}
       </View>
       {trailing}

@@ -5,7 +5,7 @@ import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE, SPACE } from '@/design/metrics';
 
 import { Touchable, type TouchableProps } from './Touchable';
-import { FigureText } from './FigureText';
+import { Typography } from './Typography';
 
 interface OptionButtonProps extends Omit<TouchableProps, 'children'> {
   readonly label: string;
@@ -37,13 +37,13 @@ export function OptionButton({
         style,
       ]}
     >
-      <FigureText
+      <Typography
         variant={isCompact ? 'label' : 'button'}
         color={isSelected ? 'page' : 'text'}
         style={styles.label}
       >
         {label}
-      </FigureText>
+      </Typography>
     </Touchable>
   );
 }

@@ -9,24 +9,31 @@ import {
 
 import { OPACITY, SIZE } from '@/design/metrics';
 
+import { acceptPress, recordPressStart } from './doubleTapFilter';
 import { getKeyboardActivationProps } from './keyboardActivation';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> {
   readonly onPress: () => void;
+  /** For a key that is meant to be tapped quickly in one place, such as a digit. */
+  readonly isRepeatable?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a 44 pt target that dims while pressed. */
+/** The base of every control: a 44 pt target that dims while pressed and takes a double tap as one. */
 export function Touchable({
   role = 'button',
   onPress,
+  isRepeatable,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPressIn={recordPressStart}
+      onPress={(event) => {
+        if (acceptPress(event, { isRepeatable })) onPress();
+      }}
       {...(role !== 'button' && !pressableProps.disabled && getKeyboardActivationProps(onPress))}
       {...pressableProps}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

@@ -5,17 +5,21 @@ import type { ColorRole } from '@/design/colors';
 import { useColors } from '@/design/colorScheme';
 import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '@/design/typography';
 
-export interface TypographyProps extends TextProps {
+interface TypographyProps extends Omit<TextProps, 'onPress'> {
   readonly variant?: TextVariant;
   readonly color?: ColorRole;
   readonly headingLevel?: 1 | 2 | 3;
 }
 
+const UNIT_SPACE_PATTERN = /(\d) (ms|mm|mV|bpm|mmHg|kPa|mEq|mmol|s)\b/g;
+
+/** Text in a style of the type scale. A number stays on its unit's line. */
 export function Typography({
   variant = 'body',
   color = 'text',
   headingLevel,
   style,
+  children,
   ...textProps
 }: TypographyProps): ReactElement {
   const colors = useColors();
@@ -25,6 +29,8 @@ export function Typography({
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...textProps}
       style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
-    />
+    >
+      {typeof children === 'string' ? children.replace(UNIT_SPACE_PATTERN, '$1\u00a0$2') : children}
+    </Text>
   );
 }

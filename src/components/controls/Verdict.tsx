@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/design/metrics';
 
-import { FigureText } from './FigureText';
+import { Typography } from './Typography';
 import { useAnnouncement } from './useAnnouncement';
 import { VerdictGlyph } from './VerdictGlyph';
 
@@ -19,13 +19,13 @@ export function Verdict({ isCorrect, text }: VerdictProps): ReactElement {
   return (
     <View accessible role="alert" style={styles.row}>
       <VerdictGlyph isCorrect={isCorrect} />
-      <FigureText
+      <Typography
         variant="bodyStrong"
         color={isCorrect ? 'correct' : 'incorrect'}
         style={styles.text}
       >
         {text}
-      </FigureText>
+      </Typography>
     </View>
   );
 }

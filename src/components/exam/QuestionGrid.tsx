@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ColumnGrid } from '@/components/controls/ColumnGrid';
-import { FigureText } from '@/components/controls/FigureText';
 import { Glyph } from '@/components/controls/Glyph';
 import { OptionButton } from '@/components/controls/OptionButton';
+import { Typography } from '@/components/controls/Typography';
 import { EXAM_TEXT } from '@/constants/examText';
 import { SPACE } from '@/design/metrics';
 import type { Draft } from '@/quiz/session';
@@ -21,9 +21,9 @@ export function QuestionGrid({ drafts, onOpenQuestion }: QuestionGridProps): Rea
   const flagCount = drafts.filter(({ isFlagged }) => isFlagged).length;
   return (
     <>
-      <FigureText color="muted">
+      <Typography color="muted">
         {EXAM_TEXT.formatGridSummary(answeredCount, drafts.length, flagCount)}
-      </FigureText>
+      </Typography>
       <ColumnGrid columnCount={COLUMN_COUNT} gap={SPACE.sm}>
         {drafts.map((draft, index) => (
           <View key={index}>

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { FocusTarget } from '@/components/controls/FocusTarget';
 import { ModalSheet } from '@/components/controls/ModalSheet';
 import { PillButton } from '@/components/controls/PillButton';
+import { Typography } from '@/components/controls/Typography';
 import { EXAM_TEXT } from '@/constants/examText';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
@@ -33,7 +33,7 @@ export function QuestionGridSheet({ session, onClose }: QuestionGridSheetProps):
     return (
       <ModalSheet isOpen title={EXAM_TEXT.blankWarningTitle} onClose={onClose}>
         <FocusTarget focusKey={blankCount}>
-          <FigureText>{EXAM_TEXT.formatBlankWarning(blankCount)}</FigureText>
+          <Typography>{EXAM_TEXT.formatBlankWarning(blankCount)}</Typography>
         </FocusTarget>
         <PillButton label={EXAM_TEXT.submitAnyway} onPress={() => submitExam(id)} />
         <PillButton

@@ -1,7 +1,6 @@
 import { useContext, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
 import { FindingsTable } from '@/components/learn/FindingsTable';
@@ -48,7 +47,7 @@ export function StripExplanation({
         <Typography variant="title" headingLevel={2}>
           {SESSION_TEXT.formatAnswer(getRhythm(strip.rhythmId).nameInSentence)}
         </Typography>
-        <FigureText>{why}</FigureText>
+        <Typography>{why}</Typography>
       </View>
       <FindingsTable strip={strip} selectedKind={selectedKind} onSelectKind={showFinding} />
       {isLowerPartDue && !isCorrect && chosenId !== null && (

@@ -1,7 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { Typography } from '@/components/controls/Typography';
 import { EXAMPLE_DURATION_S } from '@/components/learn/useExampleStrip';
 import { FullBleed } from '@/components/shell/FullBleed';
@@ -51,8 +50,8 @@ export const WhyNotChosen = memo(function WhyNotChosen({
       <Typography variant="overline" color="muted" headingLevel={3}>
         {SESSION_TEXT.whyNot}
       </Typography>
-      <FigureText variant="bodyStrong">{heading}</FigureText>
-      <FigureText>{reason}</FigureText>
+      <Typography variant="bodyStrong">{heading}</Typography>
+      <Typography>{reason}</Typography>
       <Typography variant="caption" color="muted">
         {SESSION_TEXT.formatExampleCaption(getRhythm(chosenId).nameInSentence)}
       </Typography>

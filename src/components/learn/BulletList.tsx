@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { Typography } from '@/components/controls/Typography';
 import { SPACE } from '@/design/metrics';
 
@@ -17,7 +16,7 @@ export function BulletList({ items }: BulletListProps): ReactElement {
           <Typography aria-hidden color="muted">
             •
           </Typography>
-          <FigureText style={styles.text}>{item}</FigureText>
+          <Typography style={styles.text}>{item}</Typography>
         </View>
       ))}
     </View>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { Glyph, type GlyphName } from '@/components/controls/Glyph';
 import { Typography } from '@/components/controls/Typography';
 import { SPACE } from '@/design/metrics';
@@ -26,9 +25,9 @@ export function FindingRow({
       <Typography variant="caption" color={labelColor}>
         {FINDING_NAMES[kind]}
       </Typography>
-      <FigureText color={isHighlighted ? 'measurement' : 'text'} style={styles.value}>
+      <Typography color={isHighlighted ? 'measurement' : 'text'} style={styles.value}>
         {text}
-      </FigureText>
+      </Typography>
       {icon && <Glyph name={icon} size="sm" color={labelColor} />}
     </View>
   );

@@ -2,7 +2,6 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/components/controls/ChipGroup';
-import { FigureText } from '@/components/controls/FigureText';
 import { Panel } from '@/components/controls/Panel';
 import { Typography } from '@/components/controls/Typography';
 import { useAnnouncement } from '@/components/controls/useAnnouncement';
@@ -50,7 +49,7 @@ export function LessonPointView({
           <Typography variant="heading" headingLevel={2}>
             {point.heading}
           </Typography>
-          <FigureText>{explanation}</FigureText>
+          <Typography>{explanation}</Typography>
         </Panel>
       </View>
     </View>

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { HeroPanel } from '@/components/controls/HeroPanel';
 import { PillButton } from '@/components/controls/PillButton';
 import { Typography } from '@/components/controls/Typography';
@@ -57,7 +56,7 @@ function StepPanel({
       <Typography variant="title" color="onFill" headingLevel={2}>
         {title}
       </Typography>
-      <FigureText color="onFillMuted">{detail}</FigureText>
+      <Typography color="onFillMuted">{detail}</Typography>
       <PillButton tone="onHero" label={actionLabel} onPress={onPress} style={styles.button} />
     </HeroPanel>
   );

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { Glyph } from '@/components/controls/Glyph';
 import { Touchable } from '@/components/controls/Touchable';
 import { Typography } from '@/components/controls/Typography';
@@ -24,7 +23,7 @@ export function RhythmCard({ rhythm }: RhythmCardProps): ReactElement {
       <Typography variant="heading" headingLevel={3}>
         {rhythm.fullName}
       </Typography>
-      <FigureText color="muted">{rhythm.hallmark}</FigureText>
+      <Typography color="muted">{rhythm.hallmark}</Typography>
     </View>
   );
   return (
@@ -64,7 +63,7 @@ function PitfallDetails({ rhythm }: RhythmCardProps): ReactElement {
           <Typography variant="bodyStrong">
             {LEARN_TEXT.sheet.formatLookAlike(getRhythm(rhythmId).nameInSentence)}
           </Typography>
-          <FigureText>{decidingFeature}</FigureText>
+          <Typography>{decidingFeature}</Typography>
         </View>
       ))}
       <View>

@@ -1,8 +1,8 @@
 import { useContext, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { SwitchRow } from '@/components/controls/SwitchRow';
+import { Typography } from '@/components/controls/Typography';
 import { useAnnouncement } from '@/components/controls/useAnnouncement';
 import { FullBleed } from '@/components/shell/FullBleed';
 import { ScrollToTopContext } from '@/components/shell/PageScrollView';
@@ -46,9 +46,9 @@ export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
         <SwitchRow label={LEARN_TEXT.rhythm.marks} isOn={areMarksShown} onChange={showMarks} />
         <NewExampleButton onPress={replaceStrip} />
       </View>
-      <FigureText aria-live="polite" style={styles.why}>
+      <Typography aria-live="polite" style={styles.why}>
         {why}
-      </FigureText>
+      </Typography>
       <FindingsTable
         strip={strip}
         selectedKind={selectedKind}

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { NavigationRow } from '@/components/controls/NavigationRow';
 import { RowPanel } from '@/components/controls/RowPanel';
 import { SectionTitle } from '@/components/controls/SectionTitle';
+import { Typography } from '@/components/controls/Typography';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SPACE } from '@/design/metrics';
 import type { LookAlike, RhythmDef } from '@/ecg/rhythmDef';
@@ -60,7 +60,7 @@ function NoteSection({ title, notes }: NoteSectionProps): ReactElement | null {
   return (
     <View style={styles.section}>
       <SectionTitle>{title}</SectionTitle>
-      {notes.length === 1 ? <FigureText>{firstNote}</FigureText> : <BulletList items={notes} />}
+      {notes.length === 1 ? <Typography>{firstNote}</Typography> : <BulletList items={notes} />}
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { RowPanel } from '@/components/controls/RowPanel';
 import { SectionTitle } from '@/components/controls/SectionTitle';
+import { Typography } from '@/components/controls/Typography';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SPACE } from '@/design/metrics';
 import type { Stage } from '@/progress/guidedPath';
@@ -21,11 +21,11 @@ export function StageSection({ stage }: StageSectionProps): ReactElement {
     <>
       <View style={styles.header}>
         <SectionTitle>{LEARN_TEXT.stageNames[id]}</SectionTitle>
-        <FigureText variant="caption" color={isComplete ? 'correct' : 'muted'}>
+        <Typography variant="caption" color={isComplete ? 'correct' : 'muted'}>
           {id === 'basics'
             ? LEARN_TEXT.path.formatReadCount(readCount, lessonIds.length)
             : LEARN_TEXT.path.formatMasteredCount(masteredCount, lessonIds.length)}
-        </FigureText>
+        </Typography>
       </View>
       <RowPanel>
         {lessonIds.map((lessonId) => (

@@ -26,7 +26,7 @@ export function MissList({ misses, missState, header }: MissListProps): ReactEle
     <PagedList
       data={misses}
       keyExtractor={getMissId}
-      renderItem={({ item }) => <MissRow miss={item} rowCount={misses.length} />}
+      renderItem={({ item }) => <MissRow miss={item} />}
       contentContainerStyle={contentPadding}
       ListHeaderComponent={header}
       ListEmptyComponent={

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { Glyph } from '@/components/controls/Glyph';
 import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
 import { DeletableRow } from '@/components/progress/DeletableRow';
@@ -16,10 +15,9 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 interface MissRowProps {
   readonly miss: Miss;
-  readonly rowCount: number;
 }
 
-export const MissRow = memo(function MissRow({ miss, rowCount }: MissRowProps): ReactElement {
+export function MissRow({ miss }: MissRowProps): ReactElement {
   const startSession = useStartSession();
   const deleteMiss = useAppStore((state) => state.deleteMiss);
   const { attempt, sessionId, attemptIndex } = miss;
@@ -34,26 +32,23 @@ export const MissRow = memo(function MissRow({ miss, rowCount }: MissRowProps): 
     <SwipeToDelete
       onDelete={() => deleteMiss(miss)}
       renderRow={(isSwiping) => (
-        // After a deletion, the next row's delete button moves under the finger.
-        <DoubleTapGuard guardKey={rowCount}>
-          <DeletableRow
-            leading={
-              isResolved ? (
-                <VerdictGlyph isCorrect />
-              ) : (
-                <Glyph name={MODE_ICONS.review} color="accent" />
-              )
-            }
-            title={describeAttempt(attempt).subject}
-            detail={MISS_TEXT.formatDetail(attempt)}
-            accessibilityHint={isResolved ? MISS_TEXT.hints.resolved : MISS_TEXT.hints.open}
-            onPress={openMiss}
-            deleteLabel={MISS_TEXT.formatDeleteLabel(attempt)}
-            onDelete={() => deleteMiss(miss)}
-            disabled={isSwiping}
-          />
-        </DoubleTapGuard>
+        <DeletableRow
+          leading={
+            isResolved ? (
+              <VerdictGlyph isCorrect />
+            ) : (
+              <Glyph name={MODE_ICONS.review} color="accent" />
+            )
+          }
+          title={describeAttempt(attempt).subject}
+          detail={MISS_TEXT.formatDetail(attempt)}
+          accessibilityHint={isResolved ? MISS_TEXT.hints.resolved : MISS_TEXT.hints.open}
+          onPress={openMiss}
+          deleteLabel={MISS_TEXT.formatDeleteLabel(attempt)}
+          onDelete={() => deleteMiss(miss)}
+          disabled={isSwiping}
+        />
       )}
     />
   );
-});
+}

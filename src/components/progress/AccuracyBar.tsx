@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { Glyph } from '@/components/controls/Glyph';
 import { Meter } from '@/components/controls/Meter';
 import { Typography } from '@/components/controls/Typography';
@@ -28,11 +27,11 @@ export function AccuracyBar({
         <Typography style={styles.name}>{name}</Typography>
         {isWeak && <WeakFlag />}
         <View style={styles.figures}>
-          <FigureText variant="caption" color="muted">
+          <Typography variant="caption" color="muted">
             {hasAttempts
               ? PROGRESS_TEXT.formatCount(correctCount, attemptCount)
               : PROGRESS_TEXT.notTried}
-          </FigureText>
+          </Typography>
           {hasAttempts && (
             <Typography variant="figure" style={styles.percent}>
               {PROGRESS_TEXT.formatAccuracy({ correctCount, attemptCount })}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { Meter } from '@/components/controls/Meter';
 import { Panel } from '@/components/controls/Panel';
 import { Typography } from '@/components/controls/Typography';
@@ -32,15 +31,15 @@ export function BadgeTile({ badgeId, award, progress }: BadgeTileProps): ReactEl
           {name}
         </Typography>
       </View>
-      <FigureText variant="caption" color={detailColor} style={styles.requirement}>
+      <Typography variant="caption" color={detailColor} style={styles.requirement}>
         {requirement}
-      </FigureText>
+      </Typography>
       {!award && <Meter fraction={progress.current / progress.target} />}
-      <FigureText variant="caption" color={detailColor}>
+      <Typography variant="caption" color={detailColor}>
         {award
           ? PROGRESS_TEXT.formatEarned(award.earnedAtMs)
           : PROGRESS_TEXT.formatLocked(progress.current, progress.target)}
-      </FigureText>
+      </Typography>
     </Panel>
   );
 }

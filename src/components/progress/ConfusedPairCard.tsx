@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { Panel } from '@/components/controls/Panel';
 import { PillButton } from '@/components/controls/PillButton';
 import { Typography } from '@/components/controls/Typography';
@@ -23,9 +22,9 @@ export function ConfusedPairCard({ pair, onDrill }: ConfusedPairCardProps): Reac
     <Panel style={styles.card}>
       <View accessible style={styles.text}>
         <Typography variant="bodyStrong">{title}</Typography>
-        <FigureText variant="caption" color="muted">
+        <Typography variant="caption" color="muted">
           {PROGRESS_TEXT.formatConfusionCount(pair.count)}
-        </FigureText>
+        </Typography>
       </View>
       <PillButton
         isCompact

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { Typography } from '@/components/controls/Typography';
 import { BADGE_TEXT } from '@/constants/badgeText';
 import { PROGRESS_TEXT } from '@/constants/progressText';
@@ -30,9 +29,9 @@ export function EarnedBadges({ badgeIds }: EarnedBadgesProps): ReactElement | nu
             <Typography variant="heading" color="onFill">
               {BADGE_TEXT[badgeId].name}
             </Typography>
-            <FigureText variant="caption" color="onFillMuted">
+            <Typography variant="caption" color="onFillMuted">
               {BADGE_TEXT[badgeId].requirement}
-            </FigureText>
+            </Typography>
           </View>
         </View>
       ))}

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { Panel } from '@/components/controls/Panel';
 import { Touchable } from '@/components/controls/Touchable';
+import { Typography } from '@/components/controls/Typography';
 import { PROGRESS_TEXT } from '@/constants/progressText';
 import { SPACE } from '@/design/metrics';
 import { RHYTHMS } from '@/ecg/rhythmCatalog';
@@ -33,9 +33,9 @@ export function RhythmAccuracyPanel({ stats }: RhythmAccuracyPanelProps): ReactE
           <AccuracyBar name={name} {...stats[id]} isWeak={isWeak(stats[id])} />
         </Touchable>
       ))}
-      <FigureText variant="caption" color="muted" style={styles.row}>
+      <Typography variant="caption" color="muted" style={styles.row}>
         {PROGRESS_TEXT.weakRule}
-      </FigureText>
+      </Typography>
     </Panel>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { FocusTarget } from '@/components/controls/FocusTarget';
 import { Meter } from '@/components/controls/Meter';
 import { Typography } from '@/components/controls/Typography';
@@ -28,9 +27,9 @@ function SessionProgress({ session }: QuestionCounterProps): ReactElement {
     return <Meter fraction={(getDisplayedIndex(session) + 1) / questionCount} />;
   }
   return (
-    <FigureText variant="caption" color="muted">
+    <Typography variant="caption" color="muted">
       {SESSION_TEXT.formatRollingScore(getScore(attempts), getAverageAnswerMs(attempts))}
-    </FigureText>
+    </Typography>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { StripExplanation } from '@/components/explanation/StripExplanation';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
 import type { RhythmGroup, RhythmId } from '@/ecg/rhythmIds';
@@ -57,7 +56,7 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
         )
       }
     >
-      <DoubleTapGuard guardKey={stepCount}>
+      <View>
         {config.isStepByStep && !attempt && (
           <ReadingSteps
             steps={steps}
@@ -75,7 +74,7 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
             onSelect={setSelectedId}
           />
         </View>
-      </DoubleTapGuard>
+      </View>
       {attempt?.kind === 'strip' && (
         <StripExplanation
           strip={strip}

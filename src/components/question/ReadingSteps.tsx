@@ -1,7 +1,6 @@
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { FocusTarget } from '@/components/controls/FocusTarget';
 import { Typography } from '@/components/controls/Typography';
 import { ScrollToTopContext } from '@/components/shell/PageScrollView';
@@ -49,9 +48,9 @@ export function ReadingSteps({ steps, choices, onChoose }: ReadingStepsProps): R
           <Typography variant="title" headingLevel={2}>
             {SESSION_TEXT.nameAfterSteps}
           </Typography>
-          <FigureText variant="caption" color="muted">
+          <Typography variant="caption" color="muted">
             {SESSION_TEXT.formatStepRecap(steps)}
-          </FigureText>
+          </Typography>
         </View>
       )}
     </View>

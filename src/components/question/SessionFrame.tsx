@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { PillButton } from '@/components/controls/PillButton';
 import { useContentMargin, useIsLandscapePhone } from '@/components/shell/contentLayout';
 import { PageFooter } from '@/components/shell/PageFooter';
@@ -32,11 +31,7 @@ export function SessionFrame({
   const margin = useContentMargin();
   const isActionInHeader = useIsLandscapePhone();
   const phaseKey = `${getDisplayedIndex(session)}/${session.attempts.length}`;
-  const action = footer && (
-    <DoubleTapGuard guardKey={phaseKey} style={isActionInHeader && styles.headerAction}>
-      {footer}
-    </DoubleTapGuard>
-  );
+  const action = footer && <View style={isActionInHeader && styles.headerAction}>{footer}</View>;
   const hasFooter = Boolean(footer) && !isActionInHeader;
   return (
     <PageSurface>

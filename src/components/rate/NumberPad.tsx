@@ -27,7 +27,7 @@ function usePadLayout(): keyof typeof COLUMN_COUNTS {
 export function NumberPad({ onDigit, onDelete }: NumberPadProps): ReactElement {
   const layout = usePadLayout();
   const renderKey = (digit: string): ReactElement => (
-    <OptionButton key={digit} label={digit} onPress={() => onDigit(digit)} />
+    <OptionButton key={digit} isRepeatable label={digit} onPress={() => onDigit(digit)} />
   );
   return (
     <ColumnGrid
@@ -39,7 +39,12 @@ export function NumberPad({ onDigit, onDelete }: NumberPadProps): ReactElement {
       {NONZERO_DIGITS.map(renderKey)}
       {layout === 'telephone' && <View />}
       {renderKey('0')}
-      <GlyphButton icon="backspace-outline" label={RATE_TEXT.deleteDigit} onPress={onDelete} />
+      <GlyphButton
+        isRepeatable
+        icon="backspace-outline"
+        label={RATE_TEXT.deleteDigit}
+        onPress={onDelete}
+      />
     </ColumnGrid>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
+import { Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
 import { useIsLandscapePhone } from '@/components/shell/contentLayout';
 import { RATE_TEXT } from '@/constants/rateText';
@@ -19,9 +19,9 @@ export function RateEntry({ method, ...fieldProps }: RateEntryProps): ReactEleme
   const isLandscapePhone = useIsLandscapePhone();
   const { text, error, onChangeText } = fieldProps;
   const prompt = (
-    <FigureText variant="caption" color="muted">
+    <Typography variant="caption" color="muted">
       {RATE_TEXT.methods[method].prompt}
-    </FigureText>
+    </Typography>
   );
   const field = <RateField {...fieldProps} isLabelHidden={isLandscapePhone} />;
   const errorMessage = error && <Verdict isCorrect={false} text={RATE_TEXT.errors[error]} />;

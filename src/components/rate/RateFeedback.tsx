@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { Panel } from '@/components/controls/Panel';
 import { Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
@@ -44,9 +43,9 @@ export function RateFeedback({ strip, attempt }: RateFeedbackProps): ReactElemen
   return (
     <View style={styles.feedback}>
       <Verdict isCorrect={isCorrect} text={RATE_TEXT.formatVerdict(isCorrect, enteredBpm)} />
-      <FigureText variant="title" headingLevel={2}>
+      <Typography variant="title" headingLevel={2}>
         {RATE_TEXT.formatRate(strip.rateBpm)}
-      </FigureText>
+      </Typography>
       <Panel>
         <Typography variant="overline" color="muted">
           {RATE_TEXT.working}
@@ -55,9 +54,9 @@ export function RateFeedback({ strip, attempt }: RateFeedbackProps): ReactElemen
         <Typography variant="figure" color="measurement">
           {working.equation}
         </Typography>
-        <FigureText color="muted">{RATE_TEXT.formatTolerance(range)}</FigureText>
+        <Typography color="muted">{RATE_TEXT.formatTolerance(range)}</Typography>
         {!isWithinTolerance(strip, working.resultBpm) && (
-          <FigureText color="muted">{RATE_TEXT.formatExactCount(working.resultBpm)}</FigureText>
+          <Typography color="muted">{RATE_TEXT.formatExactCount(working.resultBpm)}</Typography>
         )}
       </Panel>
     </View>

@@ -1,8 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { navigateBack } from '@/components/shell/navigateBack';
 import { SessionSummary } from '@/components/summary/SessionSummary';
 import { listSessionBadges } from '@/progress/badges';
@@ -38,20 +36,11 @@ export function SessionView({ session }: SessionViewProps): ReactElement | null 
   );
 
   if (hasNoResult) return null;
+  if (!isPlaying) return <SessionSummary session={session} />;
   return (
-    <DoubleTapGuard guardKey={String(isPlaying)} style={styles.screen}>
-      {isPlaying ? (
-        <SessionPlayer
-          session={session}
-          onFinish={hasSummary ? () => setIsFinished(true) : navigateBack}
-        />
-      ) : (
-        <SessionSummary session={session} />
-      )}
-    </DoubleTapGuard>
+    <SessionPlayer
+      session={session}
+      onFinish={hasSummary ? () => setIsFinished(true) : navigateBack}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-});

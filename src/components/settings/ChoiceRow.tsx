@@ -2,7 +2,6 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/components/controls/ChipGroup';
-import { FigureText } from '@/components/controls/FigureText';
 import { Typography } from '@/components/controls/Typography';
 import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE, SPACE } from '@/design/metrics';
@@ -17,9 +16,9 @@ export function ChoiceRow<Value>({ detail, ...groupProps }: ChoiceRowProps<Value
     <View style={styles.row}>
       <View accessible>
         <Typography variant="bodyStrong">{groupProps.label}</Typography>
-        <FigureText variant="caption" color="muted">
+        <Typography variant="caption" color="muted">
           {detail}
-        </FigureText>
+        </Typography>
       </View>
       <ChipGroup
         {...groupProps}

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
-import { FigureText } from '@/components/controls/FigureText';
 import { Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
 import { AnswerPicker } from '@/components/question/AnswerPicker';
@@ -36,9 +34,9 @@ export function SpeedPlayer({ session }: PlayerProps): ReactElement {
       ) : (
         <Typography color="muted">{SESSION_TEXT.speedHint}</Typography>
       )}
-      <FigureText variant="bodyStrong">
+      <Typography variant="bodyStrong">
         {SESSION_TEXT.formatCorrectCount(getScore(attempts).correctCount)}
-      </FigureText>
+      </Typography>
     </View>
   );
 
@@ -50,7 +48,7 @@ export function SpeedPlayer({ session }: PlayerProps): ReactElement {
       learnGroup={group}
       footer={scoreLine}
     >
-      <DoubleTapGuard guardKey={questionIndex}>
+      <View>
         <AnswerPicker
           answerPool={session.config.answerPool}
           group={group}
@@ -58,7 +56,7 @@ export function SpeedPlayer({ session }: PlayerProps): ReactElement {
           onSelect={(chosen) => answerQuestion(id, questionIndex, { kind: 'strip', chosen })}
         />
         {lastAttempt && <VerdictFlash key={attempts.length} isCorrect={lastAttempt.isCorrect} />}
-      </DoubleTapGuard>
+      </View>
     </StripQuestionFrame>
   );
 }

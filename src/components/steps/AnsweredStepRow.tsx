@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { Typography } from '@/components/controls/Typography';
 import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
 import { STEP_TEXT } from '@/constants/stepText';
@@ -27,9 +26,9 @@ export function AnsweredStepRow({
         <View style={styles.summary}>
           <View style={styles.choice}>
             <Typography variant="bodyStrong">{step.title}</Typography>
-            <FigureText variant="caption" color="muted">
+            <Typography variant="caption" color="muted">
               {getOptionLabel(step, chosenId)}
-            </FigureText>
+            </Typography>
           </View>
           <Typography variant="bodyStrong" color={isCorrect ? 'correct' : 'incorrect'}>
             {isCorrect ? STEP_TEXT.correct : STEP_TEXT.wrong}
@@ -37,10 +36,10 @@ export function AnsweredStepRow({
         </View>
         {!isCorrect && (
           <>
-            <FigureText variant="label">
+            <Typography variant="label">
               {STEP_TEXT.formatCorrection(getOptionLabel(step, step.correctId))}
-            </FigureText>
-            {!isReasonHidden && <FigureText variant="caption">{step.reason}</FigureText>}
+            </Typography>
+            {!isReasonHidden && <Typography variant="caption">{step.reason}</Typography>}
           </>
         )}
       </View>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { FocusTarget } from '@/components/controls/FocusTarget';
 import { Glyph } from '@/components/controls/Glyph';
 import { Typography } from '@/components/controls/Typography';
@@ -24,7 +23,7 @@ export function GatedStepList({ steps, choices, onChoose }: GatedStepListProps):
   const { answered, current, locked } = partitionSteps(steps, choices);
   const stepIndex = answered.length;
   return (
-    <DoubleTapGuard guardKey={stepIndex} style={styles.list}>
+    <View style={styles.list}>
       {answered.map((answer, index) => (
         // A new verdict takes the focus that its removed button held, which also announces it.
         <FocusTarget key={answer.step.id} focusKey={answer.step.id}>
@@ -42,7 +41,7 @@ export function GatedStepList({ steps, choices, onChoose }: GatedStepListProps):
       {locked.map(({ id, title }) => (
         <LockedStepRow key={id} title={title} />
       ))}
-    </DoubleTapGuard>
+    </View>
   );
 }
 

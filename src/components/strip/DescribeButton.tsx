@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { FigureText } from '@/components/controls/FigureText';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { ModalSheet } from '@/components/controls/ModalSheet';
+import { Typography } from '@/components/controls/Typography';
 import { STRIP_TEXT } from '@/constants/stripText';
 import { describeStrip } from '@/ecg/findings/explainStrip';
 import type { Strip } from '@/ecg/strip';
@@ -27,7 +27,7 @@ export function DescribeButton({ strip, isRateHidden }: DescribeButtonProps): Re
       />
       {isOpen && (
         <ModalSheet isOpen title={STRIP_TEXT.descriptionTitle} onClose={() => setIsOpen(false)}>
-          <FigureText>{describeStrip(strip, isRateHidden)}</FigureText>
+          <Typography>{describeStrip(strip, isRateHidden)}</Typography>
         </ModalSheet>
       )}
     </>

@@ -19,12 +19,14 @@ export function CaliperTools({ calipers }: CaliperToolsProps): ReactElement {
         <>
           <ToolToggle text={CALIPER_TEXT.march} isOn={isMarching} onToggle={toggleMarch} />
           <GlyphButton
+            isRepeatable
             icon="caret-back"
             color="measurement"
             label={CALIPER_TEXT.nudgeLeft}
             onPress={() => nudgePart(-1)}
           />
           <GlyphButton
+            isRepeatable
             icon="caret-forward"
             color="measurement"
             label={CALIPER_TEXT.nudgeRight}
