@@ -15,7 +15,7 @@ function omitScripts(page: Page) {
   return page.route('**/*.js', (route) => route.fulfill({ contentType: 'text/javascript' }));
 }
 
-test('the first screen shows without the wasm, in under 1.5 MB compressed', async ({ page }) => {
+test('the first screen loads under 1.5 MB compressed', async ({ page }) => {
   expect(await measureFirstScreenBytes(page)).toBeLessThan(MAX_FIRST_SCREEN_BYTES);
 });
 

@@ -11,7 +11,8 @@ import {
   readScrollMs,
   startQuiz,
 } from './support/stripActions';
-import { getText, openApp, pressButton } from './support/userActions';
+import { expectStripDrawn } from './support/stripImage';
+import { getButton, getText, openApp, pressButton } from './support/userActions';
 
 test.use({ deviceScaleFactor: 3, hasTouch: true });
 
@@ -56,38 +57,10 @@ test('a landscape phone shows thirty equal large boxes and no overview', async (
   await expect(getOverview(page)).toBeHidden();
 });
 
-test('drawing strips frees all the wasm memory that it allocates', async ({ page }) => {
-  // A large allocation starts where the heap's live objects end.
-  const readHeapEnd = () =>
-    page.evaluate(() => {
-      const allocation = CanvasKit.Malloc(Uint8Array, 2 ** 25);
-      const { byteOffset } = allocation;
-      CanvasKit.Free(allocation);
-      return byteOffset;
-    });
-  const drawExamples = async (count) => {
-    for (let index = 0; index < count; index += 1) await pressButton(page, 'New example');
-  };
-  await openApp(page, '/rhythm/mobitzI');
-  await getPaper(page).click({ trial: true });
-  await drawExamples(3);
-  const initialHeapEnd = await readHeapEnd();
-  await drawExamples(20);
-  expect(initialHeapEnd).toBeGreaterThan(0);
-  expect(await readHeapEnd()).toBe(initialHeapEnd);
-});
-
-test.describe('on a slow connection', () => {
-  test.use({ serviceWorkers: 'block' });
-
-  test('the paper keeps its size while the wasm loads', async ({ page }) => {
-    const wasmRoute = new Promise((resolve) => page.route('**/canvaskit.wasm', resolve));
-    await openApp(page);
-    await pressButton(page, 'Start quiz');
-    await getText(page, 'Loading the strip…').click({ trial: true });
-    const loadingBounds = await getPaper(page).boundingBox();
-    await (await wasmRoute).continue();
-    await expect(getText(page, 'Loading the strip…')).toBeHidden();
-    expect(await getPaper(page).boundingBox()).toEqual(loadingBounds);
-  });
+test('the first strip needs no download after the first screen', async ({ page, context }) => {
+  await openApp(page);
+  await getButton(page, 'Start quiz').click({ trial: true });
+  await context.setOffline(true);
+  await pressButton(page, 'Start quiz');
+  await expectStripDrawn(page);
 });

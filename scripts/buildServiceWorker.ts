@@ -9,8 +9,8 @@ async function buildServiceWorker(outputDirectory: string): Promise<void> {
     globPatterns: ['**/*'],
     // Replaces the default, which skips the fonts that Expo exports under assets/node_modules/.
     globIgnores: ['metadata.json'],
-    // canvaskit.wasm is 8 MB.
-    maximumFileSizeToCacheInBytes: 12_000_000,
+    // The bundle is larger than the default limit of 2 MiB.
+    maximumFileSizeToCacheInBytes: 6_000_000,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
     // The first worker controls the open page at once. An update waits until every tab has closed.

@@ -12,6 +12,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSki
 import { SCHEME_COLORS } from '@/design/colors';
 import { drawPaper } from '@/drawing/drawPaper';
 import { createPaperGeometry } from '@/drawing/paperGeometry';
+import { createSkiaContext } from '@/drawing/skiaContext';
 import { generateStrip } from '@/ecg/generateStrip';
 import { RHYTHMS } from '@/ecg/rhythmCatalog';
 import type { Strip } from '@/ecg/strip';
@@ -47,7 +48,7 @@ function drawCell(canvas: SkCanvas, font: SkFont, { caption, strip }: SheetCell)
   paint.dispose();
   canvas.translate(0, SIZE_PX.captionRow);
   canvas.clipRect(skia.XYWHRect(0, 0, PAPER.width, PAPER.height), ClipOp.Intersect, false);
-  drawPaper({ skia, canvas, fromX: 0, toX: PAPER.width }, strip, PAPER, colors);
+  drawPaper(createSkiaContext(skia, canvas, { fromX: 0, toX: PAPER.width }), strip, PAPER, colors);
 }
 
 function writeSheet(outputPath: string, font: SkFont, cells: readonly SheetCell[]): void {

@@ -6,16 +6,12 @@ import { getButton } from './userActions';
 
 export const MAX_FIRST_SCREEN_BYTES = 1_500_000;
 
-/**
- * The gzipped size of every file that a first visit loads before the wasm. The wasm's request is
- * never answered, so this times out if the first screen waits for it.
- */
+/** The gzipped size of every file that a first visit loads. */
 export async function measureFirstScreenBytes(page: Page) {
   const responses: Response[] = [];
   page.on('response', (response) => responses.push(response));
-  await page.route('**/*.wasm', () => {});
 
-  await Promise.all([page.waitForRequest('**/*.wasm'), page.goto('/')]);
+  await page.goto('/', { waitUntil: 'networkidle' });
   await getButton(page, 'I understand').waitFor();
 
   const bodies = await Promise.all(responses.map((response) => response.body()));

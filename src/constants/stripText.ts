@@ -13,9 +13,6 @@ export const STRIP_TEXT = {
     `${reading}, at ${timeS.toFixed(2)} seconds`,
   describe: 'Describe this strip',
   descriptionTitle: 'This strip in words',
-  loading: 'Loading the strip…',
-  loadFailed: 'The strip could not be drawn. Check your connection, then reload.',
-  reload: 'Reload',
 } as const;
 
 /** Strings only, because the readout is formatted on the UI thread. */

@@ -3,9 +3,8 @@ import type { SkSize } from '@shopify/react-native-skia';
 import { SPACE } from '@/design/metrics';
 import { PAPER_GAIN_MM_PER_MV, SMALL_BOX_MS } from '@/ecg/paperScale';
 
-import type { DrawingContext } from './drawingContext';
+import type { DrawingContext, LineStyle } from './drawingContext';
 import { drawTrace } from './drawTrace';
-import type { LineStyle } from './primitives';
 import { findVoltageRange, getDurationMs, type Signal } from './projection';
 
 /**

@@ -6,7 +6,6 @@ import { SMALL_BOXES_PER_LARGE_BOX } from '@/ecg/paperScale';
 
 import type { DrawingContext } from './drawingContext';
 import type { PaperGeometry } from './paperGeometry';
-import { fillRects } from './primitives';
 
 function listMultiples(step: number, from: number, to: number): number[] {
   const firstIndex = Math.floor(from / step);
@@ -38,6 +37,6 @@ export function drawGrid(context: DrawingContext, geometry: PaperGeometry, color
   const largeBox = smallBox * SMALL_BOXES_PER_LARGE_BOX;
   const smallBoxLines = createGridLines(context, geometry, smallBox, STRIP_SIZE.smallBoxLine);
   const largeBoxLines = createGridLines(context, geometry, largeBox, STRIP_SIZE.largeBoxLine);
-  fillRects(context, { color: colors.smallBox }, smallBoxLines);
-  fillRects(context, { color: colors.largeBox }, largeBoxLines);
+  context.fillRects({ color: colors.smallBox }, smallBoxLines);
+  context.fillRects({ color: colors.largeBox }, largeBoxLines);
 }

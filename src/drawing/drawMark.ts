@@ -2,7 +2,6 @@ import { STRIP_OPACITY, STRIP_SIZE } from '@/design/stripMetrics';
 
 import type { DrawingContext } from './drawingContext';
 import type { MarkShape } from './markShapes';
-import { fillRects, strokePath } from './primitives';
 
 /** Draws a mark's shape. Its label is text in a view above the canvas. */
 export function drawMark(context: DrawingContext, { mark, rect }: MarkShape, color: string): void {
@@ -11,19 +10,18 @@ export function drawMark(context: DrawingContext, { mark, rect }: MarkShape, col
   const bottom = rect.y + rect.height;
   switch (mark.kind) {
     case 'band':
-      return fillRects(context, { color, opacity: STRIP_OPACITY.band }, [rect]);
+      return context.fillRects({ color, opacity: STRIP_OPACITY.band }, [rect]);
     case 'circle':
-      return strokePath(context, { ...line, dashLength: STRIP_SIZE.markDash }, (builder) =>
+      return context.strokePath({ ...line, dashLength: STRIP_SIZE.markDash }, (builder) =>
         builder.addOval(rect),
       );
     case 'bracket':
-      return strokePath(context, line, (builder) =>
-        builder
-          .moveTo(rect.x, rect.y)
-          .lineTo(rect.x, bottom)
-          .lineTo(right, bottom)
-          .lineTo(right, rect.y),
-      );
+      return context.strokePath(line, (builder) => {
+        builder.moveTo(rect.x, rect.y);
+        builder.lineTo(rect.x, bottom);
+        builder.lineTo(right, bottom);
+        builder.lineTo(right, rect.y);
+      });
     case 'caption':
       return;
   }

@@ -4,6 +4,7 @@ import { SCHEME_COLORS } from '@/design/colors';
 
 import { drawPaper } from './drawPaper';
 import { createPaperGeometry } from './paperGeometry';
+import { createSkiaContext } from './skiaContext';
 
 const colors = SCHEME_COLORS.light;
 
@@ -20,7 +21,8 @@ function renderPixels(constraints) {
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
   canvas.scale(geometry.pixelRatio, geometry.pixelRatio);
-  drawPaper({ skia: Skia, canvas, fromX: 0, toX: geometry.width }, PULSES, geometry, colors);
+  const context = createSkiaContext(Skia, canvas, { fromX: 0, toX: geometry.width });
+  drawPaper(context, PULSES, geometry, colors);
   const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
   const bytes = Buffer.from(canvas.readPixels(0, 0, { width, height, ...format }));
   surface.dispose();

@@ -5,7 +5,6 @@ import { drawGrid } from './drawGrid';
 import type { DrawingContext } from './drawingContext';
 import { drawTrace } from './drawTrace';
 import type { PaperGeometry } from './paperGeometry';
-import { fillRects } from './primitives';
 import type { Signal } from './projection';
 import { drawTimeTicks } from './timeTicks';
 
@@ -17,7 +16,7 @@ export function drawPaper(
   colors: Colors,
 ): void {
   const { width, height } = geometry;
-  fillRects(context, { color: colors.paper }, [{ x: 0, y: 0, width, height }]);
+  context.fillRects({ color: colors.paper }, [{ x: 0, y: 0, width, height }]);
   drawGrid(context, geometry, colors);
   drawTimeTicks(context, signal, geometry, colors.muted);
   drawTrace(context, signal, geometry, { color: colors.text, width: STRIP_SIZE.traceLine });

@@ -1,5 +1,4 @@
-import type { DrawingContext } from './drawingContext';
-import { strokePath, type LineStyle } from './primitives';
+import type { DrawingContext, LineStyle } from './drawingContext';
 import { projectVoltage, type Projection, type Signal } from './projection';
 
 export function drawTrace(
@@ -14,7 +13,7 @@ export function drawTrace(
     Math.ceil((context.toX + style.width) / ptPerSample),
     samples.length - 1,
   );
-  strokePath(context, style, (builder) => {
+  context.strokePath(style, (builder) => {
     for (let index = firstIndex; index <= lastIndex; index += 1) {
       const y = projectVoltage(projection, samples[index] ?? 0);
       if (index === firstIndex) builder.moveTo(index * ptPerSample, y);

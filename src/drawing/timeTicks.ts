@@ -1,7 +1,6 @@
 import { STRIP_SIZE } from '@/design/stripMetrics';
 
 import type { DrawingContext } from './drawingContext';
-import { fillRects } from './primitives';
 import { getDurationMs, type Projection, type Signal } from './projection';
 
 const TICK_INTERVAL_MS = 3000;
@@ -23,5 +22,5 @@ export function drawTimeTicks(
     const x = Math.min(Math.max(timeMs * ptPerMs - width / 2, 0), maxX);
     return { x, y: 0, width, height };
   });
-  fillRects(context, { color }, ticks);
+  context.fillRects({ color }, ticks);
 }

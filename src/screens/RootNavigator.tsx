@@ -5,7 +5,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SaveWarning } from '@/components/shell/SaveWarning';
-import { SkiaPreloader } from '@/components/strip/SkiaPreloader';
 import { useColors } from '@/design/colorScheme';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -42,7 +41,6 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="session/[sessionId]/index" options={{ gestureEnabled: false }} />
         </Stack>
       </ThemeProvider>
-      <SkiaPreloader />
     </View>
   );
 }

@@ -10,7 +10,6 @@ import type { StripMarkup } from '@/ecg/stripMark';
 import { CaliperOverlay } from './calipers/CaliperOverlay';
 import { getSpanFocusMs } from './calipers/caliperSpan';
 import { useCalipers } from './calipers/useCalipers';
-import { CanvasStatus } from './canvas/CanvasStatus';
 import { useScrollToFocus } from './scroll/useScrollToFocus';
 import { useWheelScroll } from './scroll/useWheelScroll';
 import { getCenterMs, useViewport } from './scroll/viewport';
@@ -73,7 +72,6 @@ export const StripViewer = memo(function StripViewer(props: StripViewerProps): R
             anchorMs={anchorMs}
           />
           {isMeasuring && <CaliperOverlay {...paperProps} calipers={calipers} />}
-          <CanvasStatus />
         </View>
         <StripToolbar
           nextStrip={nextStrip}

@@ -1,13 +1,22 @@
-import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
-import { memo, type ReactElement } from 'react';
+import { createPicture, Skia, SkiaPictureView, type SkPicture } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
 
-import { recordPicture, type DrawingCanvasProps } from './recordPicture';
+import { createSkiaContext } from '@/drawing/skiaContext';
 
-export const DrawingCanvas = memo(function DrawingCanvas(props: DrawingCanvasProps): ReactElement {
-  const { width, height } = props;
-  return (
-    <Canvas style={{ width, height, pointerEvents: 'none' }}>
-      <Picture picture={recordPicture(Skia, props, 1)} />
-    </Canvas>
+import type { DrawingCanvasProps } from './drawingCanvasProps';
+
+function recordPicture({ draw, width, height, originX = 0 }: DrawingCanvasProps): SkPicture {
+  return createPicture(
+    (canvas) => {
+      canvas.translate(-originX, 0);
+      draw(createSkiaContext(Skia, canvas, { fromX: originX, toX: originX + width }));
+    },
+    { width, height },
   );
-});
+}
+
+/** SkiaPictureView has its picture before it mounts, whereas <Canvas> records one afterwards. */
+export function DrawingCanvas({ draw, width, height, originX }: DrawingCanvasProps): ReactElement {
+  const picture = recordPicture({ draw, width, height, originX });
+  return <SkiaPictureView picture={picture} style={{ width, height, pointerEvents: 'none' }} />;
+}

@@ -1,37 +1,20 @@
-import type { SkPicture } from '@shopify/react-native-skia';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { recordPicture, type DrawingCanvasProps } from './recordPicture';
-import { useWebSkia } from './webSkia';
+import { createBrowserContext } from '@/drawing/browserContext';
 
-/**
- * Uses CanvasKit's software surface. Skia's own <Canvas> is blank without WebGL, and browsers allow
- * only 16 WebGL contexts. Serialization is the public route from a Skia picture to a CanvasKit one.
- */
-function rasterizePicture(picture: SkPicture, element: HTMLCanvasElement): void {
-  const bytes = picture.serialize();
-  const canvasKitPicture = bytes && CanvasKit.MakePicture(bytes);
-  const surface = CanvasKit.MakeSWCanvasSurface(element);
-  if (!canvasKitPicture || !surface) {
-    throw new Error(`Cannot rasterize a picture at ${element.width} x ${element.height} pixels`);
-  }
-  surface.getCanvas().drawPicture(canvasKitPicture);
-  surface.flush();
-  surface.dispose();
-  canvasKitPicture.delete();
-}
+import type { DrawingCanvasProps } from './drawingCanvasProps';
 
-export function DrawingCanvas({ draw, width, height, originX }: DrawingCanvasProps): ReactElement {
+/** Draws on the browser's own canvas, because Skia on the web is a 3 MB download. */
+export function DrawingCanvas(props: DrawingCanvasProps): ReactElement {
+  const { draw, width, height, originX = 0 } = props;
   const elementRef = useRef<HTMLCanvasElement>(null);
   const { scale } = useWindowDimensions();
-  const webSkia = useWebSkia();
+  // A change of height clears the canvas, so it is a dependency too.
   useLayoutEffect(() => {
-    if (webSkia.status !== 'ready' || !elementRef.current) return;
-    const picture = recordPicture(webSkia.skia, { draw, width, height, originX }, scale);
-    rasterizePicture(picture, elementRef.current);
-    picture.dispose();
-  }, [webSkia, draw, width, height, originX, scale]);
+    if (!elementRef.current) return;
+    draw(createBrowserContext(elementRef.current, scale, { fromX: originX, toX: originX + width }));
+  }, [draw, width, height, originX, scale]);
   return (
     <canvas
       ref={elementRef}
