@@ -9,9 +9,13 @@ export const SHELL_TEXT = {
   goToPractice: 'Go to Practice',
   saveWarnings: {
     writeFailing:
-      'Progress is not being saved. Free some storage, and it will save at your next answer.',
+      'Progress is not being saved. Storage may be full: deleting sessions in Progress frees space, as does clearing some on this device.',
     notSaving:
       'Progress is not being saved, because your history could not be read. Restart or update the app.',
+  },
+  salvageNotice: {
+    message: 'Part of your saved progress was damaged and has been set aside. The rest is safe.',
+    dismiss: 'Dismiss',
   },
   notFound: {
     title: 'Nothing here',

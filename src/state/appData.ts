@@ -21,6 +21,7 @@ export function createInitialData(today: LocalDate): AppData {
     ...createEmptySavedData(DEFAULT_PROFILE),
     isLoaded: false,
     saveStatus: 'ok',
+    hasSalvageNotice: false,
     today,
     progress: EMPTY_PROGRESS,
     openSessions: [],

@@ -12,6 +12,8 @@ import type { SavedData, SaveStatus } from '@/storage/savedData';
 export interface AppData extends SavedData {
   readonly isLoaded: boolean;
   readonly saveStatus: SaveStatus;
+  /** Whether this launch set malformed data aside, and the learner has yet to dismiss the notice. */
+  readonly hasSalvageNotice: boolean;
   readonly today: LocalDate;
   readonly progress: Progress;
   /** The sessions of `history` that are in progress, oldest first; at most one for each mode. */
@@ -68,6 +70,7 @@ interface LifecycleActions {
   readonly flushWrites: () => Promise<void>;
   /** Clears everything except the acceptance of the disclaimer. */
   readonly resetAll: () => void;
+  readonly dismissSalvageNotice: () => void;
   /** Updates `today` and ends overdue sessions. */
   readonly refreshClock: () => void;
   /** The injected clock, for countdowns. */

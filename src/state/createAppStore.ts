@@ -48,6 +48,7 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
         ...advanceClock(rebuildData(get(), savedData), clock.getNowMs()),
         isLoaded: true,
         saveStatus: isWritable ? 'ok' : 'notSaving',
+        hasSalvageNotice: snapshot.malformedTexts.size > 0 && !isResetPending,
       });
       void writeQueue?.flush();
     }
@@ -67,6 +68,7 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
       loadState: () => (loadPromise ??= loadSnapshot()),
       flushWrites: async () => writeQueue?.flush(),
       resetAll,
+      dismissSalvageNotice: () => set({ hasSalvageNotice: false }),
       refreshClock: () => commitUpdate((data) => data),
       getNowMs: clock.getNowMs,
       createSeed: questionSource.createSeed,

@@ -1,4 +1,4 @@
-import { BADGES_KEY, getBackupKey, getPageKey, PROFILE_KEY } from '@/storage/storageKeys';
+import { BADGES_KEY, getQuarantineKey, getPageKey, PROFILE_KEY } from '@/storage/storageKeys';
 import { createHistory } from '@test/standIns/createHistory';
 import { createMemoryStorage, isRead, isWrite } from '@test/standIns/memoryStorage';
 import { createStandInDependencies } from '@test/standIns/standInDependencies';
@@ -23,7 +23,7 @@ const MALFORMED_TEXTS = [
   ['a short row', createPageText('[0,9,9]')],
   ['an unknown rhythm', createPageText('[0,9,9,99,5,6,3,1]')],
   ['an unknown strip length', createPageText('[0,9,9,3,5,7,3,0]')],
-  ['an open session with no question', createPageText('[0,9,9,3,5,6,3,0]', 0)],
+  ['an open session with no question', createPageText('', 0)],
 ];
 
 let savedItems;
@@ -61,28 +61,31 @@ describe('the saved history under test', () => {
 });
 
 describe.each(MALFORMED_TEXTS)('a key that holds %s', (_, text) => {
-  test.each(PAGE_INDEXES)('as page %i, is skipped and left untouched', async (pageIndex) => {
+  test.each(PAGE_INDEXES)('as page %i, is skipped, and its text is kept', async (pageIndex) => {
     const app = await launchWith({ [getPageKey(pageIndex)]: text });
     const sessionId = await playQuiz(app);
     const otherSessions = savedState.history.filter((_, index) => index !== pageIndex).flat();
     const { history } = (await relaunchStore(app)).getState();
     expect(history.flat()).toEqual([...otherSessions, app.getSession(sessionId)]);
-    expect(app.storage.items.get(getPageKey(pageIndex))).toBe(text);
+    expect(app.storage.items.get(getQuarantineKey(getPageKey(pageIndex)))).toBe(text);
   });
 
-  test.each([PROFILE_KEY, BADGES_KEY])('as %s, is backed up and started afresh', async (key) => {
-    const app = await launchWith({ [key]: text });
-    expect(app.getState().history).toEqual(savedState.history);
-    await playQuiz(app);
-    expect(app.storage.items.get(getBackupKey(key))).toBe(text);
-    const { profile, badges } = app.getState();
-    expect((await relaunchStore(app)).getState()).toMatchObject({ profile, badges });
-  });
+  test.each([PROFILE_KEY, BADGES_KEY])(
+    'as %s, is started afresh, and its text is kept',
+    async (key) => {
+      const app = await launchWith({ [key]: text });
+      expect(app.getState().history).toEqual(savedState.history);
+      await playQuiz(app);
+      expect(app.storage.items.get(getQuarantineKey(key))).toBe(text);
+      const { profile, badges } = app.getState();
+      expect((await relaunchStore(app)).getState()).toMatchObject({ profile, badges });
+    },
+  );
 });
 
-test('a malformed Profile is not overwritten while its backup fails', async () => {
+test('a malformed Profile is not overwritten until its text has been kept', async () => {
   const storage = createStorage({ [PROFILE_KEY]: '{' });
-  storage.failWhen(({ key }) => key === getBackupKey(PROFILE_KEY));
+  storage.failWhen(({ key }) => key === getQuarantineKey(PROFILE_KEY));
   await playQuiz(await launchStore({ storage }));
   expect(storage.items.get(PROFILE_KEY)).toBe('{');
 });

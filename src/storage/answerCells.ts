@@ -1,10 +1,9 @@
-import * as v from 'valibot';
-
-import { STRIP_DURATIONS_S, type StripKey } from '@/ecg/strip';
+import { STRIP_DURATIONS_S, type StripDurationS, type StripKey } from '@/ecg/strip';
 import type { Answer, Question, QuestionKind } from '@/quiz/question';
+import type { StepChoices } from '@/steps/gatedStep';
 
-import { stepChoicesSchema } from './fieldSchemas';
 import {
+  CODED_STEP_IDS,
   COMPENSATION_CODES,
   DISORDER_CODES,
   LEVEL_CODES,
@@ -17,6 +16,9 @@ export type ReadCell = () => unknown;
 
 const BLANK_ANSWER_CODE = -1;
 
+/** One cell holds a strip's level code in its hundreds, and its duration in seconds below them. */
+const LEVEL_PLACE_VALUE = 100;
+
 // Cells are checked by hand: a schema for each one triples the time to load history.
 export function decodeNumber(cell: unknown): number {
   if (typeof cell !== 'number') throw new TypeError(`Expected a number cell; received ${cell}`);
@@ -24,17 +26,42 @@ export function decodeNumber(cell: unknown): number {
 }
 
 function encodeStripKey({ rhythmId, seed, durationS, level }: StripKey): number[] {
-  return [RHYTHM_CODES.encode(rhythmId), seed, durationS, LEVEL_CODES.encode(level)];
+  const levelAndDuration = LEVEL_CODES.encode(level) * LEVEL_PLACE_VALUE + durationS;
+  return [RHYTHM_CODES.encode(rhythmId), seed, levelAndDuration];
 }
 
 function decodeStripKey(readCell: ReadCell): StripKey {
   const rhythmId = RHYTHM_CODES.decode(readCell());
   const seed = decodeNumber(readCell());
   if (seed >>> 0 !== seed) throw new RangeError(`Expected a uint32 seed; received ${seed}`);
-  const durationCell = readCell();
-  const durationS = STRIP_DURATIONS_S.find((candidate) => candidate === durationCell);
-  if (!durationS) throw new RangeError(`Unknown strip duration ${durationCell}`);
-  return { rhythmId, seed, durationS, level: LEVEL_CODES.decode(readCell()) };
+  const levelAndDuration = decodeNumber(readCell());
+  const durationS = (levelAndDuration % LEVEL_PLACE_VALUE) as StripDurationS;
+  if (!STRIP_DURATIONS_S.includes(durationS))
+    throw new RangeError(`Unknown durationS ${durationS}`);
+  const level = LEVEL_CODES.decode(Math.floor(levelAndDuration / LEVEL_PLACE_VALUE));
+  return { rhythmId, seed, durationS, level };
+}
+
+/** Alternates step ids and option ids. */
+export function encodeStepChoices(stepChoices: StepChoices): (number | string)[] {
+  return Object.entries(stepChoices)
+    .flat()
+    .map((id) => (CODED_STEP_IDS.includes(id) ? CODED_STEP_IDS.indexOf(id) : id));
+}
+
+function decodeStepId(cell: unknown): string {
+  const id = typeof cell === 'string' ? cell : CODED_STEP_IDS[decodeNumber(cell)];
+  if (id === undefined) throw new RangeError(`Unknown step code ${cell}`);
+  return id;
+}
+
+function decodeStepChoices(cell: unknown): StepChoices {
+  if (!Array.isArray(cell)) throw new TypeError(`Expected an array cell; received ${cell}`);
+  const stepChoices: Record<string, string> = {};
+  for (let index = 0; index < cell.length; index += 2) {
+    stepChoices[decodeStepId(cell[index])] = decodeStepId(cell[index + 1]);
+  }
+  return stepChoices;
 }
 
 /** The cells of an attempt row that depend on its kind. */
@@ -54,7 +81,7 @@ export function encodeAnswer(answer: Question & Answer): unknown[] {
     case 'abg': {
       const { pH, paco2, hco3, pao2, primary, compensation } = answer.abgCase;
       const label = [DISORDER_CODES.encode(primary), COMPENSATION_CODES.encode(compensation)];
-      return [pH, paco2, hco3, pao2, ...label, answer.stepChoices];
+      return [pH, paco2, hco3, pao2, ...label, encodeStepChoices(answer.stepChoices)];
     }
   }
 }
@@ -86,7 +113,7 @@ export function decodeAnswer(kind: QuestionKind, readCell: ReadCell): Question &
           primary: DISORDER_CODES.decode(readCell()),
           compensation: COMPENSATION_CODES.decode(readCell()),
         },
-        stepChoices: v.parse(stepChoicesSchema, readCell()),
+        stepChoices: decodeStepChoices(readCell()),
       };
   }
 }

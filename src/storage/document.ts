@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
 import type { KeyValueStorage } from './keyValueStorage';
+import type { ReportMalformed } from './salvage';
+import { getQuarantineKey } from './storageKeys';
 
 const FORMAT_VERSION = 2;
 
@@ -10,18 +12,22 @@ const MIN_DOCUMENT_LENGTH = 1025;
 const envelopeSchema = v.object({ version: v.number(), data: v.optional(v.unknown()) });
 
 export type ReadResult<Value> =
-  | { readonly status: 'loaded'; readonly value: Value }
-  | { readonly status: 'malformed'; readonly text: string }
-  | { readonly status: 'absent' | 'readFailed' | 'newerVersion' };
+  | { readonly status: 'loaded' | 'olderVersion'; readonly value: Value }
+  /** `value` is what could be salvaged from `text`. */
+  | { readonly status: 'malformed'; readonly value?: Value; readonly text: string }
+  | { readonly status: 'absent' | 'readFailed' | 'newerVersion'; readonly value?: undefined };
 
-/** Throws if `data` is malformed. */
-type Decode<Value> = (data: unknown, version: number) => Value;
+/** Throws if nothing can be salvaged from `data`. */
+type Decode<Value> = (data: unknown, reportMalformed: ReportMalformed, version: number) => Value;
 
 function parseDocument<Value>(text: string, decode: Decode<Value>): ReadResult<Value> {
   try {
     const { version, data } = v.parse(envelopeSchema, JSON.parse(text));
     if (version > FORMAT_VERSION) return { status: 'newerVersion' };
-    return { status: 'loaded', value: decode(data, version) };
+    let isMalformed = false;
+    const value = decode(data, () => (isMalformed = true), version);
+    if (isMalformed) return { status: 'malformed', value, text };
+    return { status: version < FORMAT_VERSION ? 'olderVersion' : 'loaded', value };
   } catch {
     return { status: 'malformed', text };
   }
@@ -44,4 +50,16 @@ export async function readDocument<Value>(
 export function writeDocument(storage: KeyValueStorage, key: string, data: unknown): Promise<void> {
   const text = JSON.stringify({ version: FORMAT_VERSION, data });
   return storage.setItem(key, text.padEnd(MIN_DOCUMENT_LENGTH));
+}
+
+/** Keeps the malformed `text` of `key`, after any that was kept before. */
+export async function quarantineText(
+  storage: KeyValueStorage,
+  key: string,
+  text: string,
+): Promise<void> {
+  const quarantineKey = getQuarantineKey(key);
+  const keptText = await storage.getItem(quarantineKey);
+  if (keptText?.endsWith(text)) return;
+  await storage.setItem(quarantineKey, keptText === null ? text : `${keptText}\n${text}`);
 }

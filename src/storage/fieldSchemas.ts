@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { STRIP_DURATIONS_S, STRIP_LEVELS } from '@/ecg/strip';
 
-const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
+export const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
 
 export const timestampSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_TIMESTAMP_MS));
 export const localDateSchema = v.pipe(v.string(), v.isoDate());

@@ -4,8 +4,9 @@ import { getLocalDate, countDaysBetween, type LocalDate } from '@/calendar/local
 import { createRateOptions } from '@/ecg/findings/rateOptions';
 import { generateStrip } from '@/ecg/generateStrip';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
+import type { StepChoices } from '@/steps/gatedStep';
 
-import { decodeNumber } from './answerCells';
+import { decodeNumber, encodeStepChoices } from './answerCells';
 import type { AttemptRow } from './attemptRow';
 import { encodePool } from './configFormat';
 import {
@@ -15,7 +16,15 @@ import {
   stripDurationSchema,
   timestampSchema,
 } from './fieldSchemas';
-import { KIND_CODES, LEVEL_CODES, MISS_STATE_CODES, MODE_CODES, RHYTHM_CODES } from './savedCodes';
+import { tryDecode } from './salvage';
+import {
+  KIND_CODES,
+  LEVEL_CODES,
+  MISS_STATE_CODES,
+  MODE_CODES,
+  RHYTHM_CODES,
+  VERDICT_CODES,
+} from './savedCodes';
 
 // Version 1 left these values implicit in its code. They are history, and must not change.
 
@@ -90,18 +99,18 @@ const sessionRowSchema = v.tuple([
   v.nullable(localDateSchema),
   v.unknown(),
   v.unknown(),
-  v.looseObject({
-    rhythmPool: v.optional(v.array(v.unknown())),
-    playState: v.optional(playStateSchema),
-  }),
-  v.array(rowSchema),
+  v.fallback(v.looseObject({}), {}),
+  rowSchema,
 ]);
 
-function migrateChoices(optionIds: OptionIds, optionIndexes: readonly unknown[]): unknown {
+function migrateChoices(optionIds: OptionIds, optionIndexes: readonly unknown[]): StepChoices {
   return Object.fromEntries(
     Object.entries(optionIds)
       .slice(0, optionIndexes.length)
-      .map(([stepId, ids], stepIndex) => [stepId, ids[decodeNumber(optionIndexes[stepIndex])]]),
+      .map(([stepId, ids], stepIndex) => [
+        stepId,
+        v.parse(v.string(), ids[decodeNumber(optionIndexes[stepIndex])]),
+      ]),
   );
 }
 
@@ -111,10 +120,8 @@ function getOptionIds(question: v.InferOutput<typeof questionSchema>): OptionIds
   return { rate: options.map(({ id }) => id), ...READING_OPTION_IDS };
 }
 
-function migratePlayState(
-  playState: v.InferOutput<typeof playStateSchema>,
-  date: LocalDate,
-): unknown {
+function migratePlayState(data: unknown, date: LocalDate): unknown {
+  const playState = v.parse(playStateSchema, data);
   const {
     pendingQuestions: [question],
     stepChoices,
@@ -131,29 +138,54 @@ function migratePlayState(
   };
 }
 
-/** A version 1 row has no kind: the mode of its session decides its columns. */
-function migrateAttemptRow(row: AttemptRow, modeCode: number, dayOffset: number): AttemptRow {
-  const [sequenceOffset, timeOffsetMs, answeredMs, ...cells] = row;
-  const timing = [sequenceOffset, timeOffsetMs, dayOffset, answeredMs];
+function encodeVerdict(isCorrect: boolean): number {
+  return VERDICT_CODES.encode(isCorrect ? 'correct' : 'wrong');
+}
+
+/** A row up to its miss state. A version 1 row has no kind: the mode decides its columns. */
+function migrateAnswerCells(row: AttemptRow, modeCode: number): unknown[] {
+  const [, timeOffsetMs, answeredMs, ...cells] = row;
+  const times = [timeOffsetMs, answeredMs];
   if (modeCode === MODE_CODES.encode('abg')) {
     const [pH, paco2, hco3, pao2, correctBit, disorder, compensation, ...choices] = cells;
     const gas = [pH, paco2, hco3, pao2, disorder, compensation];
-    const stepChoices = migrateChoices(GAS_OPTION_IDS, choices);
-    return [KIND_CODES.encode('abg'), ...timing, correctBit, NO_MISS_CODE, ...gas, stepChoices];
+    const stepChoices = encodeStepChoices(migrateChoices(GAS_OPTION_IDS, choices));
+    const verdict = encodeVerdict(decodeNumber(correctBit) === 1);
+    return [KIND_CODES.encode('abg'), ...times, ...gas, stepChoices, verdict, NO_MISS_CODE];
   }
+  // A duration with no level code is that of a Textbook strip.
   const [rhythmCode, seed, durationS, ...answer] = cells;
-  const stripKey = [rhythmCode, seed, durationS, TEXTBOOK_CODE];
+  const stripKey = [rhythmCode, seed, durationS];
   if (modeCode === MODE_CODES.encode('rate')) {
     const [enteredBpm, correctBit, methodCode] = answer;
-    const common = [KIND_CODES.encode('rate'), ...timing, correctBit, NO_MISS_CODE];
-    return [...common, ...stripKey, methodCode, enteredBpm];
+    const outcome = [encodeVerdict(decodeNumber(correctBit) === 1), NO_MISS_CODE];
+    return [KIND_CODES.encode('rate'), ...times, ...stripKey, methodCode, enteredBpm, ...outcome];
   }
   const [chosenCode, missCode] = answer;
-  const correctBit = Number(chosenCode === rhythmCode);
-  return [KIND_CODES.encode('strip'), ...timing, correctBit, missCode, ...stripKey, chosenCode];
+  const verdict = encodeVerdict(chosenCode === rhythmCode);
+  return [KIND_CODES.encode('strip'), ...times, ...stripKey, chosenCode, verdict, missCode];
 }
 
-function migrateSessionRow(row: unknown): unknown {
+function migrateConfig(
+  modeCode: number,
+  durationS: unknown,
+  { rhythmPool, stage, isStepByStep, rateMethod }: Record<string, unknown>,
+): unknown {
+  const questionPool = v.parse(v.optional(rowSchema), rhythmPool)?.map(RHYTHM_CODES.decode);
+  return [
+    encodePool(questionPool ?? CORE_RHYTHM_IDS),
+    encodePool(CORE_RHYTHM_IDS),
+    ...(MODE_LIMITS[modeCode] ?? []),
+    TEXTBOOK_CODE,
+    durationS,
+    { stage, isStepByStep, rateMethod },
+  ];
+}
+
+function migrateSessionRow(
+  row: unknown,
+  configIndex: number,
+): { configRow: unknown; sessionRow: unknown } {
   const [
     id,
     modeCode,
@@ -166,21 +198,25 @@ function migrateSessionRow(row: unknown): unknown {
     extras,
     attemptRows,
   ] = v.parse(sessionRowSchema, row);
-  const { rhythmPool, stage, isStepByStep, rateMethod, deadlineAtMs, dailyDate, playState } =
-    extras;
+  const { deadlineAtMs, dailyDate } = extras;
   // The saved study day is the only record of the time zone that the session was played in.
   const getDate = (timeOffsetMs: unknown): LocalDate =>
     studyDay ?? getLocalDate(startedAtMs + decodeNumber(timeOffsetMs));
   const firstDate = getDate(0);
-  const configRow = [
-    encodePool(rhythmPool?.map(RHYTHM_CODES.decode) ?? CORE_RHYTHM_IDS),
-    encodePool(CORE_RHYTHM_IDS),
-    ...(MODE_LIMITS[modeCode] ?? []),
-    TEXTBOOK_CODE,
-    durationS,
-    { stage, isStepByStep, rateMethod },
-  ];
-  return [
+  const playState =
+    extras.playState && tryDecode(() => migratePlayState(extras.playState, firstDate));
+
+  function migrateAttemptRow(attemptRow: unknown, rowIndex: number): AttemptRow {
+    const cells = v.parse(rowSchema, attemptRow);
+    const [sequenceOffset, timeOffsetMs] = cells;
+    return [
+      ...migrateAnswerCells(cells, modeCode),
+      countDaysBetween(firstDate, getDate(timeOffsetMs)),
+      decodeNumber(sequenceOffset) - rowIndex,
+    ];
+  }
+
+  const sessionRow = [
     id,
     modeCode,
     stateCode,
@@ -188,15 +224,20 @@ function migrateSessionRow(row: unknown): unknown {
     durationMs,
     firstDate,
     firstSequence,
-    configRow,
-    { deadlineAtMs, dailyDate, playState: playState && migratePlayState(playState, firstDate) },
-    attemptRows.map((attemptRow) =>
-      migrateAttemptRow(attemptRow, modeCode, countDaysBetween(firstDate, getDate(attemptRow[1]))),
-    ),
+    configIndex,
+    { deadlineAtMs, dailyDate, playState },
+    attemptRows.map((attemptRow, index) => tryDecode(() => migrateAttemptRow(attemptRow, index))),
   ];
+  return { configRow: tryDecode(() => migrateConfig(modeCode, durationS, extras)), sessionRow };
 }
 
-/** Converts the data of a version 1 page to that of a version 2 page. */
+/** Converts a version 1 page to version 2. A malformed part becomes null, for decodePage to report. */
 export function migrateVersion1Page(data: unknown): unknown {
-  return v.parse(rowSchema, data).map(migrateSessionRow);
+  const rows = v
+    .parse(rowSchema, data)
+    .map((row, rowIndex) => tryDecode(() => migrateSessionRow(row, rowIndex)));
+  return {
+    configs: rows.map((row) => row && row.configRow),
+    sessions: rows.map((row) => row && row.sessionRow),
+  };
 }

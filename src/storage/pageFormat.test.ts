@@ -18,22 +18,28 @@ const VERSION_1_PAGE = [
 const LEVEL_CHOICES = { pH: 'low', paco2: 'high', hco3: 'normal' };
 
 // prettier-ignore
-const VERSION_2_PAGE = [
-  ['mock-id', 4, 3, START_MS, 900_000, '2027-01-15', 40, [32767, 32767, 20, 900_000, 0, 10, {}],
-    { deadlineAtMs: START_MS + 900_000 },
-    [[0, 0, 900_000, 0, 8000, 0, 2, 12, 4294967295, 10, 0, 13], [0, 1, 900_000, 0, 0, 0, 1, 0, 0, 10, 0, -1]]],
-  ['rate-id', 2, 2, START_MS, 7000, '2027-01-15', 42, [32767, 32767, null, null, 0, 6, { rateMethod: 'sixSecond' }], {},
-    [[1, 0, 5000, 0, 4000, 1, 0, 3, 77, 6, 0, 1, 90]]],
-  ['abg-id', 3, 2, START_MS, 86_400_000, '2027-01-15', 43, [32767, 32767, 10, null, 0, 6, {}], {},
-    [[2, 0, 20_000, 0, 19_000, 0, 0, 7.3, 55, 24, 70, 0, 0, { ...LEVEL_CHOICES, outcome: 'respiratoryAlkalosis/full' }],
-     [2, 1, 86_400_000, 1, 9000, 1, 0, 7.3, 55, 24, 70, 0, 0, { ...LEVEL_CHOICES, outcome: 'respiratoryAcidosis/none' }]]],
-];
+const VERSION_2_PAGE = {
+  configs: [
+    [32767, 32767, 20, 900_000, 0, 10, {}],
+    [32767, 32767, null, null, 0, 6, { rateMethod: 'sixSecond' }],
+    [32767, 32767, 10, null, 0, 6, {}],
+  ],
+  sessions: [
+    ['mock-id', 4, 3, START_MS, 900_000, '2027-01-15', 40, 0, { deadlineAtMs: START_MS + 900_000 },
+      [[0, 900_000, 8000, 12, 4294967295, 10, 13, 1, 2], [0, 900_000, 0, 0, 0, 10, -1, 1, 1]]],
+    ['rate-id', 2, 2, START_MS, 7000, '2027-01-15', 42, 1, {},
+      [[1, 5000, 4000, 3, 77, 6, 1, 90]]],
+    ['abg-id', 3, 2, START_MS, 86_400_000, '2027-01-15', 43, 2, {},
+      [[2, 20_000, 19_000, 7.3, 55, 24, 70, 0, 0, [0, 4, 1, 6, 2, 5, 3, 12], 1],
+       [2, 86_400_000, 9000, 7.3, 55, 24, 70, 0, 0, [0, 4, 1, 6, 2, 5, 3, 7], 0, 0, 1]]],
+  ],
+};
 
 describe.each([
   [1, VERSION_1_PAGE],
   [2, VERSION_2_PAGE],
 ])('a version %i page', (version, data) => {
-  const page = decodePage(data, version);
+  const page = decodePage(data, jest.fn(), version);
   const [mockSession, rateSession, abgSession] = page;
 
   test('decodes a session row', () => {

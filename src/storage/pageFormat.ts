@@ -1,13 +1,16 @@
 import * as v from 'valibot';
 
 import type { HistoryPage } from '@/progress/history';
+import { DEFAULT_PROFILE } from '@/progress/profile';
 import { getQuestion, IDLE_PLAY_STATE, type Session } from '@/quiz/session';
+import { resolveConfig, type SessionConfig } from '@/quiz/sessionConfig';
 
 import { decodeAttempt, encodeAttempt, type RowOrigin } from './attemptRow';
 import { configRowSchema, decodeConfig, encodeConfig } from './configFormat';
 import { localDateSchema, rowSchema, timestampSchema } from './fieldSchemas';
 import { migrateVersion1Page } from './migrateVersion1';
 import { encodePlayState, playStateSchema } from './playStateFormat';
+import { salvageRows, salvageValue, tryDecode, type ReportMalformed } from './salvage';
 import { MODE_CODES, SESSION_STATE_CODES } from './savedCodes';
 
 /** The origin date of a session with no attempts. */
@@ -30,10 +33,13 @@ const sessionRowSchema = v.tuple([
   v.nullable(v.number()),
   localDateSchema,
   v.number(),
-  configRowSchema,
-  extrasSchema,
-  v.array(rowSchema),
+  v.number(),
+  v.unknown(),
+  rowSchema,
 ]);
+
+/** Sessions repeat a few configs, so a session row holds an index into `configs`. */
+const pageSchema = v.object({ configs: v.fallback(rowSchema, []), sessions: rowSchema });
 
 function encodeExtras(session: Session): v.InferInput<typeof extrasSchema> {
   return {
@@ -44,7 +50,10 @@ function encodeExtras(session: Session): v.InferInput<typeof extrasSchema> {
   };
 }
 
-function encodeSession(session: Session): v.InferInput<typeof sessionRowSchema> {
+function encodeSession(
+  session: Session,
+  configIndex: number,
+): v.InferInput<typeof sessionRowSchema> {
   const { startedAtMs, endedAtMs, attempts } = session;
   const origin: RowOrigin = {
     startedAtMs,
@@ -59,54 +68,99 @@ function encodeSession(session: Session): v.InferInput<typeof sessionRowSchema> 
     endedAtMs === null ? null : endedAtMs - startedAtMs,
     origin.firstDate,
     origin.firstSequence,
-    encodeConfig(session.config),
+    configIndex,
     encodeExtras(session),
-    attempts.map((attempt) => encodeAttempt(attempt, origin)),
+    attempts.map((attempt, rowIndex) => encodeAttempt(attempt, rowIndex, origin)),
   ];
 }
 
-function decodeSession([
-  id,
-  modeCode,
-  stateCode,
-  startedAtMs,
-  durationMs,
-  firstDate,
-  firstSequence,
-  configRow,
-  extras,
-  attemptRows,
-]: v.InferOutput<typeof sessionRowSchema>): Session {
-  const origin = { startedAtMs, firstDate, firstSequence };
-  return {
+function isPlayable(session: Session): boolean {
+  if (session.config.timeLimitMs !== null && session.deadlineAtMs === null) return false;
+  return session.pendingQuestions.length > 0 && !!getQuestion(session, session.questionIndex);
+}
+
+/** Keeps the answers of an open session that cannot be resumed. */
+function abandonSession(session: Session): Session {
+  const endedAtMs = session.attempts.at(-1)?.createdAtMs ?? session.startedAtMs;
+  return { ...session, ...IDLE_PLAY_STATE, state: 'abandoned', endedAtMs };
+}
+
+/** `questionIndex` counts attempts, so it is out of date once a row has been left out. */
+function skipToPendingQuestion(session: Session): Session {
+  return { ...session, questionIndex: session.attempts.length, stepChoices: {} };
+}
+
+/** A null item of `configs` is malformed: its sessions take the default config of their mode. */
+function decodeSession(
+  row: v.InferOutput<typeof sessionRowSchema>,
+  configs: readonly (SessionConfig | null)[],
+  reportMalformed: ReportMalformed,
+): Session {
+  const [
     id,
-    mode: MODE_CODES.decode(modeCode),
-    config: decodeConfig(configRow),
+    modeCode,
+    stateCode,
+    startedAtMs,
+    durationMs,
+    firstDate,
+    firstSequence,
+    configIndex,
+    extrasCell,
+    attemptRows,
+  ] = row;
+  const origin = { startedAtMs, firstDate, firstSequence };
+  const mode = MODE_CODES.decode(modeCode);
+  const config = configs[configIndex];
+  if (!config) reportMalformed();
+  const extras = salvageValue(extrasSchema, extrasCell, {}, reportMalformed);
+  const session: Session = {
+    id,
+    mode,
+    config: config ?? resolveConfig({ mode }, DEFAULT_PROFILE),
     state: SESSION_STATE_CODES.decode(stateCode),
     startedAtMs,
     endedAtMs: durationMs === null ? null : startedAtMs + durationMs,
     deadlineAtMs: extras.deadlineAtMs ?? null,
     dailyDate: extras.dailyDate ?? null,
     isResultUnseen: extras.isResultUnseen ?? false,
-    attempts: attemptRows.map((attemptRow) => decodeAttempt(attemptRow, origin)),
+    attempts: salvageRows(
+      attemptRows,
+      (attemptRow, rowIndex) => decodeAttempt(attemptRow, rowIndex, origin),
+      reportMalformed,
+    ),
     ...(extras.playState ?? IDLE_PLAY_STATE),
   };
+  if (session.state !== 'inProgress') return session;
+  const resumed =
+    session.attempts.length < attemptRows.length ? skipToPendingQuestion(session) : session;
+  if (config && isPlayable(resumed)) return resumed;
+  reportMalformed();
+  return abandonSession(session);
 }
 
-function isEndedOrPlayable(session: Session): boolean {
-  if (session.state !== 'inProgress') return true;
-  return session.pendingQuestions.length > 0 && !!getQuestion(session, session.questionIndex);
+/** Leaves out malformed rows. Throws if `data` has no list of sessions. */
+export function decodePage(
+  data: unknown,
+  reportMalformed: ReportMalformed,
+  version: number,
+): HistoryPage {
+  const page = v.parse(pageSchema, version === 1 ? migrateVersion1Page(data) : data);
+  const configs = page.configs.map((row) =>
+    tryDecode(() => decodeConfig(v.parse(configRowSchema, row))),
+  );
+  return salvageRows(
+    page.sessions,
+    (row) => decodeSession(v.parse(sessionRowSchema, row), configs, reportMalformed),
+    reportMalformed,
+  ).filter(({ state, attempts }) => state === 'inProgress' || attempts.length > 0);
 }
 
-const pageSchema: v.GenericSchema<unknown, HistoryPage> = v.array(
-  v.pipe(sessionRowSchema, v.transform(decodeSession), v.check(isEndedOrPlayable)),
-);
-
-/** Throws if `data` is malformed. */
-export function decodePage(data: unknown, version: number): HistoryPage {
-  return v.parse(pageSchema, version === 1 ? migrateVersion1Page(data) : data);
-}
-
-export function encodePage(page: HistoryPage): unknown {
-  return page.map(encodeSession);
+export function encodePage(page: HistoryPage): v.InferInput<typeof pageSchema> {
+  const configTexts: string[] = [];
+  const sessions = page.map((session) => {
+    const configText = JSON.stringify(encodeConfig(session.config));
+    if (!configTexts.includes(configText)) configTexts.push(configText);
+    return encodeSession(session, configTexts.indexOf(configText));
+  });
+  return { configs: configTexts.map((text) => JSON.parse(text)), sessions };
 }

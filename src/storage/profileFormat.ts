@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { INTERVAL_UNITS } from '@/ecg/formatInterval';
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
-import { BADGE_IDS, type EarnedBadges } from '@/progress/badges';
+import { BADGE_IDS, NO_BADGES, type EarnedBadges } from '@/progress/badges';
 import { BASICS_TOPIC_IDS } from '@/progress/lessons';
 import { DEFAULT_PROFILE, THEME_SETTINGS, type Profile } from '@/progress/profile';
 
@@ -13,40 +13,42 @@ import {
   stripLevelSchema,
   timestampSchema,
 } from './fieldSchemas';
+import { salvageValue, type ReportMalformed } from './salvage';
 
-export interface ProfileDocument {
-  readonly profile: Profile;
-  /** Marks a reset in an existing key, since a full store would refuse a new one. */
-  readonly isResetPending: boolean;
-}
+type ProfileSchemas = {
+  readonly [Field in keyof Profile]: v.GenericSchema<unknown, Profile[Field]>;
+};
 
-const profileDocumentSchema: v.GenericSchema<unknown, ProfileDocument> = v.object({
-  profile: v.object({
-    offeredRhythmIds: v.optional(v.array(rhythmIdSchema), () => [
-      ...DEFAULT_PROFILE.offeredRhythmIds,
-    ]),
-    stripLevel: v.optional(stripLevelSchema, DEFAULT_PROFILE.stripLevel),
-    stripDurationS: stripDurationSchema,
-    intervalUnit: v.optional(v.picklist(INTERVAL_UNITS), DEFAULT_PROFILE.intervalUnit),
-    isVibrationOn: v.boolean(),
-    theme: v.picklist(THEME_SETTINGS),
-    disclaimerAcceptedAtMs: v.nullable(timestampSchema),
-    studyDays: v.array(localDateSchema),
-    dailyDates: v.array(localDateSchema),
-    lessonsRead: v.array(v.picklist([...BASICS_TOPIC_IDS, ...RHYTHM_IDS])),
-  }),
-  isResetPending: v.boolean(),
-});
+const PROFILE_SCHEMAS: ProfileSchemas = {
+  offeredRhythmIds: v.pipe(v.array(rhythmIdSchema), v.nonEmpty()),
+  stripLevel: stripLevelSchema,
+  stripDurationS: stripDurationSchema,
+  intervalUnit: v.picklist(INTERVAL_UNITS),
+  isVibrationOn: v.boolean(),
+  theme: v.picklist(THEME_SETTINGS),
+  disclaimerAcceptedAtMs: v.nullable(timestampSchema),
+  studyDays: v.array(localDateSchema),
+  dailyDates: v.array(localDateSchema),
+  lessonsRead: v.array(v.picklist([...BASICS_TOPIC_IDS, ...RHYTHM_IDS])),
+};
+
+const PROFILE_FIELDS = Object.keys(PROFILE_SCHEMAS) as (keyof Profile)[];
 
 const badgesSchema: v.GenericSchema<unknown, EarnedBadges> = v.record(
   v.picklist(BADGE_IDS),
   v.object({ earnedAtMs: timestampSchema, sessionId: v.string() }),
 );
 
-export function decodeProfileDocument(data: unknown): ProfileDocument {
-  return v.parse(profileDocumentSchema, data);
+/** A field that an earlier release did not save takes its default. Throws unless `data` is an object. */
+export function decodeProfile(data: unknown, reportMalformed: ReportMalformed): Profile {
+  const saved = v.parse(v.looseObject({}), data);
+  const entries = PROFILE_FIELDS.filter((field) => field in saved).map((field) => {
+    const schema: v.GenericSchema = PROFILE_SCHEMAS[field];
+    return [field, salvageValue(schema, saved[field], DEFAULT_PROFILE[field], reportMalformed)];
+  });
+  return { ...DEFAULT_PROFILE, ...Object.fromEntries(entries) };
 }
 
-export function decodeBadges(data: unknown): EarnedBadges {
-  return v.parse(badgesSchema, data);
+export function decodeBadges(data: unknown, reportMalformed: ReportMalformed): EarnedBadges {
+  return salvageValue(badgesSchema, data, NO_BADGES, reportMalformed);
 }

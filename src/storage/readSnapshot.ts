@@ -1,11 +1,12 @@
 import { NO_BADGES } from '@/progress/badges';
-import type { History, HistoryPage } from '@/progress/history';
+import type { HistoryPage } from '@/progress/history';
 import { DEFAULT_PROFILE } from '@/progress/profile';
 
 import { readDocument, type ReadResult } from './document';
 import type { KeyValueStorage } from './keyValueStorage';
 import { decodePage } from './pageFormat';
-import { decodeBadges, decodeProfileDocument } from './profileFormat';
+import { decodeProfileDocument } from './profileDocument';
+import { decodeBadges } from './profileFormat';
 import type { SavedData } from './savedData';
 import { BADGES_KEY, getPageKey, PROFILE_KEY } from './storageKeys';
 
@@ -20,8 +21,10 @@ export interface StorageSnapshot {
   /** False if a read failed or found a newer format, so that a write could destroy data. */
   readonly isWritable: boolean;
   readonly isResetPending: boolean;
-  /** The text of a malformed Profile or Badges document, by key. */
+  /** The text of each malformed document, by key. */
   readonly malformedTexts: ReadonlyMap<string, string>;
+  /** The keys to rewrite even if nothing changes: those malformed or in an older format. */
+  readonly staleKeys: ReadonlySet<string>;
 }
 
 /** Failed reads do not count, or a storage that fails every read would be read for ever. */
@@ -40,13 +43,6 @@ async function readPages(storage: KeyValueStorage): Promise<ReadResult<HistoryPa
   return results;
 }
 
-/** A skipped page loads as empty. Only the last page takes new sessions, so it must be readable. */
-function assembleHistory(results: readonly ReadResult<HistoryPage>[]): History {
-  const pageResults = results.slice(0, countPages(results));
-  const pages = pageResults.map((result) => (result.status === 'loaded' ? result.value : []));
-  return pageResults.at(-1)?.status === 'malformed' ? [...pages, []] : pages;
-}
-
 /** Never rejects. */
 export async function readSnapshot(storage: KeyValueStorage): Promise<StorageSnapshot> {
   const [profile, badges, pages] = await Promise.all([
@@ -54,19 +50,22 @@ export async function readSnapshot(storage: KeyValueStorage): Promise<StorageSna
     readDocument(storage, BADGES_KEY, decodeBadges),
     readPages(storage),
   ]);
-  const malformedTexts = new Map<string, string>();
-  if (profile.status === 'malformed') malformedTexts.set(PROFILE_KEY, profile.text);
-  if (badges.status === 'malformed') malformedTexts.set(BADGES_KEY, badges.text);
+  const results = [
+    { key: PROFILE_KEY, ...profile },
+    { key: BADGES_KEY, ...badges },
+    ...pages.map((page, pageIndex) => ({ key: getPageKey(pageIndex), ...page })),
+  ];
+  const malformed = results.filter((result) => result.status === 'malformed');
+  const outdated = results.filter(({ status }) => status === 'olderVersion');
   return {
     data: {
-      profile: profile.status === 'loaded' ? profile.value.profile : DEFAULT_PROFILE,
-      badges: badges.status === 'loaded' ? badges.value : NO_BADGES,
-      history: assembleHistory(pages),
+      profile: profile.value?.profile ?? DEFAULT_PROFILE,
+      badges: badges.value ?? NO_BADGES,
+      history: pages.slice(0, countPages(pages)).map(({ value }) => value ?? []),
     },
-    isWritable: [profile, badges, ...pages].every(
-      ({ status }) => status !== 'readFailed' && status !== 'newerVersion',
-    ),
-    isResetPending: profile.status === 'loaded' && profile.value.isResetPending,
-    malformedTexts,
+    isWritable: results.every(({ status }) => status !== 'readFailed' && status !== 'newerVersion'),
+    isResetPending: profile.value?.isResetPending ?? false,
+    malformedTexts: new Map(malformed.map(({ key, text }) => [key, text])),
+    staleKeys: new Set([...malformed, ...outdated].map(({ key }) => key)),
   };
 }

@@ -66,6 +66,8 @@ export const SESSION_STATE_CODES = createCodeTable<SessionState>({
   timedOut: 3,
 });
 
+export const VERDICT_CODES = createCodeTable({ correct: 0, wrong: 1 });
+
 export const MISS_STATE_CODES = createCodeTable<MissState>({
   none: 0,
   open: 1,
@@ -83,3 +85,26 @@ export const DISORDER_CODES = createCodeTable<PrimaryDisorder>({
 });
 
 export const COMPENSATION_CODES = createCodeTable<Compensation>({ none: 0, partial: 1, full: 2 });
+
+/** The code of a step id or option id is its index here. An id that is not listed is saved as text. */
+export const CODED_STEP_IDS: readonly string[] = [
+  'pH',
+  'paco2',
+  'hco3',
+  'outcome',
+  'low',
+  'normal',
+  'high',
+  'respiratoryAcidosis/none',
+  'respiratoryAcidosis/partial',
+  'respiratoryAcidosis/full',
+  'respiratoryAlkalosis/none',
+  'respiratoryAlkalosis/partial',
+  'respiratoryAlkalosis/full',
+  'metabolicAcidosis/none',
+  'metabolicAcidosis/partial',
+  'metabolicAcidosis/full',
+  'metabolicAlkalosis/none',
+  'metabolicAlkalosis/partial',
+  'metabolicAlkalosis/full',
+];

@@ -5,7 +5,7 @@ export function getPageKey(pageIndex: number): string {
   return `marchout/history/${pageIndex}`;
 }
 
-/** Where the text of a malformed document is kept before `key` is started afresh. */
-export function getBackupKey(key: string): string {
+/** Where the text of a malformed document is kept before `key` is rewritten. */
+export function getQuarantineKey(key: string): string {
   return `${key}.malformed`;
 }

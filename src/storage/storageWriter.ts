@@ -2,13 +2,13 @@ import { NO_BADGES } from '@/progress/badges';
 import type { History } from '@/progress/history';
 import type { Profile } from '@/progress/profile';
 
-import { writeDocument } from './document';
+import { quarantineText, writeDocument } from './document';
 import type { KeyValueStorage } from './keyValueStorage';
 import { encodePage } from './pageFormat';
-import type { ProfileDocument } from './profileFormat';
+import type { ProfileDocument } from './profileDocument';
 import type { StorageSnapshot } from './readSnapshot';
 import type { SavedData } from './savedData';
-import { BADGES_KEY, getBackupKey, getPageKey, PROFILE_KEY } from './storageKeys';
+import { BADGES_KEY, getQuarantineKey, getPageKey, PROFILE_KEY } from './storageKeys';
 
 /** Each method resolves to whether all of its writes succeeded. Calls must not overlap. */
 export interface StorageWriter {
@@ -33,16 +33,18 @@ export function createStorageWriter(
 ): StorageWriter {
   const saved = { ...snapshot.data, history: [...snapshot.data.history] };
   const malformedTexts = new Map(snapshot.malformedTexts);
+  const staleKeys = new Set(snapshot.staleKeys);
 
-  async function backUpAndWrite(key: string, data: unknown): Promise<void> {
+  async function writeKey(key: string, data: unknown): Promise<void> {
     const malformedText = malformedTexts.get(key);
-    if (malformedText !== undefined) await storage.setItem(getBackupKey(key), malformedText);
+    if (malformedText !== undefined) await quarantineText(storage, key, malformedText);
     malformedTexts.delete(key);
     await writeDocument(storage, key, data);
+    staleKeys.delete(key);
   }
 
   async function writeProfile(document: ProfileDocument): Promise<void> {
-    await backUpAndWrite(PROFILE_KEY, document);
+    await writeKey(PROFILE_KEY, document);
     saved.profile = document.profile;
   }
 
@@ -50,11 +52,11 @@ export function createStorageWriter(
   async function writePages(history: History): Promise<boolean> {
     let isComplete = true;
     for (const [pageIndex, page] of history.entries()) {
-      if (page === saved.history[pageIndex]) continue;
+      const key = getPageKey(pageIndex);
+      if (page === saved.history[pageIndex] && !staleKeys.has(key)) continue;
       // A gap before a new page could hide it from the next launch.
       if (pageIndex > saved.history.length) return false;
-      const key = getPageKey(pageIndex);
-      const isWritten = await tryWrite(() => writeDocument(storage, key, encodePage(page)));
+      const isWritten = await tryWrite(() => writeKey(key, encodePage(page)));
       if (isWritten) saved.history[pageIndex] = page;
       else isComplete = false;
     }
@@ -64,8 +66,9 @@ export function createStorageWriter(
   async function writeChanges({ history, profile, badges }: SavedData): Promise<boolean> {
     const arePagesWritten = await writePages(history);
     const areDocumentsWritten = await tryWrite(async () => {
-      if (profile !== saved.profile) await writeProfile({ profile, isResetPending: false });
-      if (badges !== saved.badges) await backUpAndWrite(BADGES_KEY, badges);
+      if (profile !== saved.profile || staleKeys.has(PROFILE_KEY))
+        await writeProfile({ profile, isResetPending: false });
+      if (badges !== saved.badges || staleKeys.has(BADGES_KEY)) await writeKey(BADGES_KEY, badges);
       saved.badges = badges;
     });
     return arePagesWritten && areDocumentsWritten;
@@ -73,12 +76,14 @@ export function createStorageWriter(
 
   async function clearStorage(profile: Profile): Promise<void> {
     malformedTexts.clear();
+    staleKeys.clear();
     await writeProfile({ profile, isResetPending: true });
     // Starts past the last page written, in case a write that reported failure took effect.
     for (let pageIndex = saved.history.length; pageIndex >= 0; pageIndex -= 1) {
+      await storage.removeItem(getQuarantineKey(getPageKey(pageIndex)));
       await storage.removeItem(getPageKey(pageIndex));
     }
-    for (const key of [BADGES_KEY, getBackupKey(BADGES_KEY), getBackupKey(PROFILE_KEY)]) {
+    for (const key of [BADGES_KEY, getQuarantineKey(BADGES_KEY), getQuarantineKey(PROFILE_KEY)]) {
       await storage.removeItem(key);
     }
     saved.history = [];

@@ -50,3 +50,13 @@ test('after a failed read, a quiz plays under the warning and nothing is written
   expect(screen.getByText(WARNING)).toBeVisible();
   expect(app.storage.items).toEqual(itemsBefore);
 });
+
+test('the notice of damaged progress can be dismissed', async () => {
+  app.storage.items.set(BADGES_KEY, '{');
+  await app.relaunch();
+  expect(screen.getByText(/has been set aside/)).toBeVisible();
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText(/has been set aside/)).toBeNull();
+});

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GlyphButton } from '@/components/controls/GlyphButton';
 import { Verdict } from '@/components/controls/Verdict';
 import { SHELL_TEXT } from '@/constants/shellText';
 import { useColors } from '@/design/colorScheme';
@@ -9,12 +10,14 @@ import { useAppStore } from '@/state/appStoreContext';
 
 import { useContentMargin } from './contentLayout';
 
-/** Sits above every screen for as long as progress is not reaching storage. */
-export function SaveWarning(): ReactElement | null {
+interface WarningBannerProps {
+  readonly text: string;
+  readonly children?: ReactNode;
+}
+
+function WarningBanner({ text, children }: WarningBannerProps): ReactElement {
   const colors = useColors();
   const paddingHorizontal = useContentMargin();
-  const saveStatus = useAppStore((state) => state.saveStatus);
-  if (saveStatus === 'ok') return null;
   return (
     <View
       style={[
@@ -22,11 +25,36 @@ export function SaveWarning(): ReactElement | null {
         { paddingHorizontal, backgroundColor: colors.card, borderColor: colors.incorrect },
       ]}
     >
-      <Verdict isCorrect={false} text={SHELL_TEXT.saveWarnings[saveStatus]} />
+      <View style={styles.message}>
+        <Verdict isCorrect={false} text={text} />
+      </View>
+      {children}
     </View>
   );
 }
 
+/** Sits above every screen while progress is not reaching storage, or after some was set aside. */
+export function SaveWarning(): ReactElement | null {
+  const saveStatus = useAppStore((state) => state.saveStatus);
+  const hasSalvageNotice = useAppStore((state) => state.hasSalvageNotice);
+  const dismissSalvageNotice = useAppStore((state) => state.dismissSalvageNotice);
+  if (saveStatus !== 'ok') return <WarningBanner text={SHELL_TEXT.saveWarnings[saveStatus]} />;
+  if (!hasSalvageNotice) return null;
+  const { message, dismiss } = SHELL_TEXT.salvageNotice;
+  return (
+    <WarningBanner text={message}>
+      <GlyphButton icon="close" label={dismiss} onPress={dismissSalvageNotice} />
+    </WarningBanner>
+  );
+}
+
 const styles = StyleSheet.create({
-  banner: { paddingVertical: SPACE.sm, borderBottomWidth: SIZE.border },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: SIZE.border,
+  },
+  message: { flex: 1 },
 });
