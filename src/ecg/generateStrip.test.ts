@@ -23,7 +23,7 @@ function findDrawnPeakMs(strip, { qrs }) {
 }
 
 describe('arguments', () => {
-  test.each(['torsades', 'toString', '', undefined])('rejects the rhythm id %p', (rhythmId) => {
+  test.each(['agonal', 'toString', '', undefined])('rejects the rhythm id %p', (rhythmId) => {
     expect(() => generateStrip({ rhythmId, seed: 1, durationS: 6, level: 'textbook' })).toThrow(
       /^rhythmId must be one of normalSinus/,
     );

@@ -2,7 +2,7 @@ import { hashText } from '@/random/hash';
 import { createRandom, UINT32_RANGE } from '@/random/mulberry32';
 
 import { LAYOUTS_BY_RHYTHM } from './layouts/layoutCatalog';
-import { isRhythmId, RHYTHM_IDS } from './rhythmIds';
+import { RHYTHM_IDS } from './rhythmIds';
 import { STRIP_DURATIONS_S, STRIP_LEVELS, type Strip, type StripKey } from './strip';
 import { sampleBreathing } from './timing/breathing';
 import { sampleLayout } from './timing/sampleLayout';
@@ -11,7 +11,7 @@ import { SAMPLE_RATE_HZ } from './waves/curve';
 import { renderSamples } from './waves/renderSamples';
 
 function validateKey({ rhythmId, seed, durationS, level }: StripKey): void {
-  if (!isRhythmId(rhythmId)) {
+  if (!Object.keys(LAYOUTS_BY_RHYTHM).includes(rhythmId)) {
     throw new RangeError(`rhythmId must be one of ${RHYTHM_IDS.join(', ')}; received ${rhythmId}`);
   }
   if (!Number.isInteger(seed) || seed < 0 || seed >= UINT32_RANGE) {

@@ -8,8 +8,11 @@ export type Breathing = (timeMs: number) => number;
 const BREATH_PERIOD_MS: Range = [2800, 5500];
 
 /** Two parabolas approximate a sine, because Math.sin differs between JavaScript engines. */
-export function sampleBreathing(random: Random): Breathing {
-  const periodMs = sampleRange(random, BREATH_PERIOD_MS);
+export function sampleBreathing(
+  random: Random,
+  periodRangeMs: Range = BREATH_PERIOD_MS,
+): Breathing {
+  const periodMs = sampleRange(random, periodRangeMs);
   const startPhase = random();
   return (timeMs) => {
     const cycles = timeMs / periodMs + startPhase;

@@ -48,6 +48,8 @@ interface ComplexSource {
   readonly isPremature?: boolean;
   readonly morphology: Morphology;
   readonly cycleMs: number;
+  /** Replaces the morphology's usual range of widths. */
+  readonly qrsRangeMs?: Range;
   readonly maxQrsMs?: number;
   /** Ends the T wave before the next wave starts. */
   readonly maxQtMs?: number;
@@ -68,7 +70,9 @@ export function sampleComplexTiming(random: Random, source: ComplexSource): Comp
     maxQrsMs = cycleMs,
     maxQtMs = cycleMs,
   } = source;
-  const qrsMs = Math.round(Math.min(sampleRange(random, QRS_MS[morphology]), maxQrsMs));
+  const qrsMs = Math.round(
+    Math.min(sampleRange(random, source.qrsRangeMs ?? QRS_MS[morphology]), maxQrsMs),
+  );
   const onsetToPeakMs = qrsMs * sampleRange(random, PEAK_FRACTION_OF_QRS[morphology]);
   const narrowQtMs = sampleRange(random, QT_AT_60_BPM_MS) * getQtScale(cycleMs);
   const qtMs = Math.min(narrowQtMs + Math.max(0, qrsMs - TYPICAL_QRS_MS), maxQtMs);

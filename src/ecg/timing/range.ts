@@ -19,3 +19,8 @@ export function sampleQuantiles(random: Random, quantiles: Quantiles): number {
 export function sampleJitter(random: Random, limit: number): number {
   return limit * (2 * random() - 1);
 }
+
+/** Both bounds are inclusive. */
+export function isWithinRange(value: number, [min, max]: Range): boolean {
+  return value >= min && value <= max;
+}

@@ -1,10 +1,12 @@
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
-import type { Beat } from '@/ecg/strip';
+import type { Beat, PacingSpike } from '@/ecg/strip';
 
 import type { LayoutContext, LayOutRhythm, RhythmLayout } from './layout';
 
 /** A peak nearer than this to a six-second mark or an edge could be counted either way. */
 const PEAK_CLEARANCE_MS = 60;
+/** A spike nearer than this to the right edge has no QRS after it, as if it had failed. */
+const SPIKE_CLEARANCE_MS = { atrial: 280, ventricular: 160 };
 const MAX_DRAW_COUNT = 1000;
 
 function isAmbiguousBeat({ peakMs, qrs, prMs }: Beat, durationMs: number): boolean {
@@ -17,13 +19,25 @@ function isAmbiguousBeat({ peakMs, qrs, prMs }: Beat, durationMs: number): boole
   return isPWaveCutOff || clearanceMs < PEAK_CLEARANCE_MS;
 }
 
+function isAmbiguousSpike({ timeMs, chamber }: PacingSpike, durationMs: number): boolean {
+  return timeMs < durationMs && timeMs > durationMs - SPIKE_CLEARANCE_MS[chamber];
+}
+
+function hasClearEdges(
+  { complexes, pacingSpikes = [] }: RhythmLayout,
+  durationMs: number,
+): boolean {
+  return (
+    !complexes.some(({ beat }) => isAmbiguousBeat(beat, durationMs)) &&
+    !pacingSpikes.some((spike) => isAmbiguousSpike(spike, durationMs))
+  );
+}
+
 /** Draws from the context's stream until a layout has its required features and clear edges. */
 export function sampleLayout(layOut: LayOutRhythm, context: LayoutContext): RhythmLayout {
   for (let drawCount = 0; drawCount < MAX_DRAW_COUNT; drawCount += 1) {
     const layout = layOut(context);
-    if (layout?.complexes.every(({ beat }) => !isAmbiguousBeat(beat, context.durationMs))) {
-      return layout;
-    }
+    if (layout && hasClearEdges(layout, context.durationMs)) return layout;
   }
   throw new Error(`sampleLayout: layOut gave no acceptable layout in ${MAX_DRAW_COUNT} draws`);
 }

@@ -1,4 +1,4 @@
-import type { PWave, WaveSpan } from '@/ecg/strip';
+import type { AtrialFocus, PWave, WaveSpan } from '@/ecg/strip';
 import {
   sampleJitter,
   sampleQuantiles,
@@ -10,11 +10,14 @@ import type { Random } from '@/random/mulberry32';
 import { sampleUniform } from '@/random/sampling';
 
 import { joinCurves, type Curve } from './curve';
+import { sampleEctopicPShape } from './ectopicPShapes';
 import { sampleWave, type WaveShape } from './waveShape';
 
 const UPRIGHT_P_MV: Quantiles = [0.095, 0.103, 0.116, 0.138, 0.175];
 /** Without a QRS after it to show where to look, a P wave has to be taller to be found. */
 const NONCONDUCTED_P_MV: Quantiles = [0.135, 0.15, 0.175];
+/** With no QRS on the strip, the P waves alone tell it from asystole. */
+const STANDSTILL_P_MV: Range = [0.16, 0.2];
 const INVERTED_P_MV: Range = [-0.22, -0.15];
 const REPOLARIZATION_LEVEL: Range = [-0.5, -0.05];
 const FLUTTER_PEAK_TO_PEAK_MV: Range = [0.2, 0.34];
@@ -48,7 +51,10 @@ function sampleAtrialWave(
 }
 
 export function samplePHeightMv(random: Random, pWaves: readonly PWave[]): number {
-  if (pWaves[0]?.polarity === 'inverted') return sampleRange(random, INVERTED_P_MV);
+  if (pWaves[0]?.focus === 'junctional') return sampleRange(random, INVERTED_P_MV);
+  const areAllBlocked =
+    pWaves.length > 0 && pWaves.every(({ conduction }) => conduction === 'blocked');
+  if (areAllBlocked) return sampleRange(random, STANDSTILL_P_MV);
   const areAllConducted = pWaves.every(({ conduction }) => conduction === 'conducted');
   return sampleQuantiles(random, areAllConducted ? UPRIGHT_P_MV : NONCONDUCTED_P_MV);
 }
@@ -60,7 +66,15 @@ export function samplePWaveCurves(
 ): Curve[] {
   // After an inverted P, atrial repolarization would imitate ST elevation and blur the QRS end.
   const shape = samplePShape(random, heightMv > 0 ? sampleRange(random, REPOLARIZATION_LEVEL) : 0);
-  return pWaves.map((pWave) => sampleAtrialWave(random, shape, pWave, heightMv));
+  const ectopicShapes: Partial<Record<AtrialFocus, WaveShape>> = {};
+  return pWaves.map((pWave) => {
+    const { focus, isPremature } = pWave;
+    if (focus === 'sinus' || (focus === 'junctional' && !isPremature)) {
+      return sampleAtrialWave(random, shape, pWave, heightMv);
+    }
+    ectopicShapes[focus] ??= sampleEctopicPShape(random, focus, heightMv);
+    return sampleAtrialWave(random, ectopicShapes[focus], pWave, 1);
+  });
 }
 
 /** One unbroken sawtooth: a gentle slope, a steeper fall to the tip, and a quick rise. */

@@ -4,12 +4,21 @@ import type { Random } from '@/random/mulberry32';
 import { sampleItem } from '@/random/sampling';
 
 import { sampleNarrowShape } from './narrowShape';
+import { samplePreExcitedShape } from './preExcitedShape';
 import type { ComplexShape, WaveShape } from './waveShape';
-import { BUNDLE_BRANCH_TEMPLATES, ECTOPIC_TEMPLATES, SUSTAINED_TEMPLATES } from './wideTemplates';
+import {
+  BUNDLE_BRANCH_TEMPLATES,
+  ECTOPIC_TEMPLATES,
+  PACED_TEMPLATES,
+  POLYMORPHIC_TEMPLATES,
+  SUSTAINED_TEMPLATES,
+} from './wideTemplates';
 
 const BUNDLE_BRANCH_PEAK_MV: Range = [0.65, 1.25];
 const POSITIVE_PEAK_MV: Range = [0.85, 1.7];
 const NEGATIVE_PEAK_MV: Range = [-1.05, -0.75];
+/** Fits on the paper pointing either way. */
+const POLYMORPHIC_PEAK_MV: Range = [0.85, 1.05];
 const FRACTION_JITTER = 0.04;
 const VOLTAGE_JITTER = 0.12;
 
@@ -42,7 +51,7 @@ function sampleWideShape(
 /** A second ectopic focus points the opposite way to the first, so that the two plainly differ. */
 export function sampleComplexShape(
   random: Random,
-  { morphology, qrs, tWave }: Beat,
+  { morphology, qrs, deltaWave, peakMs, tWave }: Beat,
   isFocusPositive: boolean,
 ): ComplexShape {
   if (morphology === 'narrow' || morphology === 'tallNarrow') {
@@ -50,6 +59,13 @@ export function sampleComplexShape(
   }
   if (morphology === 'bundleBranchBlock') {
     return sampleWideShape(random, BUNDLE_BRANCH_TEMPLATES, BUNDLE_BRANCH_PEAK_MV);
+  }
+  if (deltaWave) {
+    return samplePreExcitedShape(random, (deltaWave.endMs - qrs.onsetMs) / (peakMs - qrs.onsetMs));
+  }
+  if (morphology === 'paced') return sampleWideShape(random, PACED_TEMPLATES, NEGATIVE_PEAK_MV);
+  if (morphology === 'polymorphic') {
+    return sampleWideShape(random, POLYMORPHIC_TEMPLATES, POLYMORPHIC_PEAK_MV);
   }
   const templates = morphology === 'sustained' ? SUSTAINED_TEMPLATES : ECTOPIC_TEMPLATES;
   const isPositive = morphology === 'secondEctopic' ? !isFocusPositive : isFocusPositive;

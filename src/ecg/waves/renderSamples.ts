@@ -1,8 +1,9 @@
 import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
 
+import { sampleArtifactCurves } from './artifactCurves';
 import { sampleFlutterCurve, samplePHeightMv, samplePWaveCurves } from './atrialCurves';
 import { sampleBaselineCurves, sampleFlatLineCurve } from './baselineCurves';
-import { addCurve, SAMPLE_PERIOD_MS, type Curve } from './curve';
+import { addCurve, joinCurves, SAMPLE_PERIOD_MS, type Curve } from './curve';
 import { renderFibrillation } from './fibrillatoryWaves';
 import { addMuscleNoise } from './muscleNoise';
 import { sampleVentricularCurves } from './ventricularCurves';
@@ -12,13 +13,21 @@ const FLAT_LINE_NOISE_LIMIT_MV = 0.009;
 /** A patient with small P waves gets a cleaner trace, so that noise never hides one. */
 const NOISE_LIMIT_FRACTION_OF_P = 0.28;
 
+function getPeakMv(curves: readonly Curve[]): number {
+  return Math.max(...joinCurves(curves).map(({ mv }) => mv));
+}
+
 function sampleCurves(layout: RhythmLayout, context: LayoutContext, pHeightMv: number): Curve[] {
   const { random, durationMs } = context;
+  const ventricularCurves = sampleVentricularCurves(context, layout);
   return [
-    ...sampleVentricularCurves(context, layout),
+    ...ventricularCurves,
     ...samplePWaveCurves(random, layout.pWaves, pHeightMv),
     sampleFlutterCurve(random, layout.flutterWaves ?? []),
     ...sampleBaselineCurves(random, durationMs),
+    ...(layout.artifacts ?? []).flatMap((artifact) =>
+      sampleArtifactCurves(random, artifact, getPeakMv(ventricularCurves)),
+    ),
   ];
 }
 
@@ -29,7 +38,8 @@ export function renderSamples(layout: RhythmLayout, context: LayoutContext): Flo
     ? renderFibrillation(random, layout.fibrillation, durationMs)
     : new Float32Array(durationMs / SAMPLE_PERIOD_MS);
   // With nothing else on the strip, ordinary ripple and noise could be read as fine VF.
-  const isFlatLine = layout.complexes.length === 0 && !layout.fibrillation;
+  const isFlatLine =
+    layout.complexes.length === 0 && layout.pWaves.length === 0 && !layout.fibrillation;
   const pHeightMv = samplePHeightMv(random, layout.pWaves);
   const curves = isFlatLine
     ? [sampleFlatLineCurve(context)]

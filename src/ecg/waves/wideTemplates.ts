@@ -64,3 +64,33 @@ export const SUSTAINED_TEMPLATES: readonly ComplexShape[] = [
     repolarization: [[0, -0.24], [0.2, -0.32], [0.52, -0.52], [0.84, -0.14]],
   },
 ];
+
+/** Close to a sine wave, with one sharper tip that shows which way the complex points. */
+// prettier-ignore
+export const POLYMORPHIC_TEMPLATES: readonly ComplexShape[] = [
+  {
+    initial: [[0, -0.3], [0.5, 0.36], [1, 1]],
+    terminal: [[0.45, 0.4]],
+    repolarization: [[0, -0.34], [0.45, -0.72]],
+  },
+  { // A slower first limb.
+    initial: [[0, -0.16], [0.55, 0.42], [1, 1]],
+    terminal: [[0.45, 0.3]],
+    repolarization: [[0, -0.46], [0.36, -0.7]],
+  },
+];
+
+/** Pacing from the apex of the right ventricle, which points away from lead II. */
+// prettier-ignore
+export const PACED_TEMPLATES: readonly ComplexShape[] = [
+  { // A smooth QS.
+    initial: [[0, 0], [0.25, 0.16], [0.62, 0.68], [1, 1]],
+    terminal: [[0.4, 0.62], [0.82, 0.06]],
+    repolarization: [[0, -0.1], [0.28, -0.2], [0.62, -0.48], [0.85, -0.18], [1, -0.02], [1.2, 0]],
+  },
+  { // A shoulder on the way back.
+    initial: [[0, 0], [0.25, 0.2], [1, 1]],
+    terminal: [[0.3, 0.66], [0.5, 0.56], [0.85, 0.06]],
+    repolarization: [[0, -0.08], [0.3, -0.17], [0.64, -0.4], [0.86, -0.15], [1, -0.02], [1.2, 0]],
+  },
+];

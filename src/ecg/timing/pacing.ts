@@ -1,0 +1,64 @@
+import { MS_PER_MINUTE } from '@/ecg/paperScale';
+import type { PacingSpike, StripLevel } from '@/ecg/strip';
+import type { Random } from '@/random/mulberry32';
+import { sampleItem } from '@/random/sampling';
+
+import { sampleComplexTiming, type ComplexTiming } from './complexes';
+import { sampleImpulseTimes } from './impulseTrain';
+import type { LayoutContext } from './layout';
+import { sampleJitter, sampleRange, type Range } from './range';
+
+export interface PacingRanges {
+  /** Devices are programmed in steps of five. */
+  readonly ratesBpm: readonly number[];
+  /** From an atrial spike to the QRS. */
+  readonly avDelayMs: Range;
+  readonly spikeMv: Record<PacingSpike['chamber'], Range>;
+  /** A recorder catches a different share of each spike, so their heights vary. */
+  readonly spikeJitter: number;
+}
+
+export const PACING_RANGES: Record<StripLevel, PacingRanges> = {
+  textbook: {
+    ratesBpm: [65, 70, 75, 80],
+    avDelayMs: [160, 180],
+    spikeMv: { atrial: [0.4, 0.7], ventricular: [0.5, 0.8] },
+    spikeJitter: 0,
+  },
+  ward: {
+    ratesBpm: [60, 65, 70, 70, 75, 80, 85, 90],
+    avDelayMs: [150, 188],
+    spikeMv: { atrial: [0.32, 0.8], ventricular: [0.32, 0.9] },
+    spikeJitter: 0.2,
+  },
+};
+
+/** A device keeps exact time, whatever the breathing. */
+export function samplePacingTimes(
+  context: LayoutContext,
+  { ratesBpm }: PacingRanges,
+): { cycleMs: number; timesMs: number[] } {
+  const cycleMs = MS_PER_MINUTE / sampleItem(context.random, ratesBpm);
+  return { cycleMs, timesMs: sampleImpulseTimes(context, { cycleMs, spreadMs: 0 }) };
+}
+
+export function samplePacedTiming({ random }: LayoutContext, cycleMs: number): ComplexTiming {
+  return sampleComplexTiming(random, { origin: 'paced', morphology: 'paced', cycleMs });
+}
+
+/** Spikes that are due, and capture. */
+export function sampleSpikes(
+  random: Random,
+  chamber: PacingSpike['chamber'],
+  timesMs: readonly number[],
+  { spikeMv, spikeJitter }: PacingRanges,
+): PacingSpike[] {
+  const heightMv = sampleRange(random, spikeMv[chamber]);
+  return timesMs.map((timeMs) => ({
+    timeMs,
+    chamber,
+    capture: 'captured',
+    isUndersensed: false,
+    heightMv: heightMv * (1 + sampleJitter(random, spikeJitter)),
+  }));
+}
