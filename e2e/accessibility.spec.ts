@@ -11,6 +11,7 @@ import {
   answerSpeedStrip,
   answerStepCorrectly,
   answerStrip,
+  endSessionEarly,
   getHeading,
   getText,
   openApp,
@@ -107,7 +108,7 @@ test.describe('axe finds nothing in either theme', () => {
     await page.getByRole('checkbox', { name: 'Flag question' }).click();
     await expectNoViolations(page, 'question');
     await expectAccessibleDialog(page, 'Quit');
-    await pressButton(page, 'All questions');
+    await pressButton(page, /^All questions/);
     await pressButton(page, 'Submit exam');
     await expectNoViolations(page, 'question grid with the warning about blanks');
     await pressButton(page, 'Submit anyway');
@@ -133,11 +134,12 @@ test.describe('axe finds nothing in either theme', () => {
     await expectNoViolations(page, 'last step');
     await answerStepCorrectly(page, steps.at(-1));
     await expectNoViolations(page, 'explanation');
-    await pressButton(page, 'Quit');
+    await endSessionEarly(page);
     await expectNoViolations(page, 'summary');
   });
 
   for (const [url, buttonName] of [
+    ['/', /^Choose your strips/],
     ['/settings', /^Reset all progress/],
     ['/progress', /^Delete Rhythm Quiz/],
     ['/misses', /^Filter by rhythm/],

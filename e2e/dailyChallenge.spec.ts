@@ -40,5 +40,5 @@ test('a finished Daily Challenge reopens at midnight without a reload', async ({
 
   await page.clock.setFixedTime('2027-03-02T00:00+13:00');
 
-  await expect(getButton(page, /^Daily Challenge/)).toContainText('Today’s five strips');
+  await expect(getButton(page, /^Daily Challenge/)).toContainText('Today’s five');
 });

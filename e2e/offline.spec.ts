@@ -78,7 +78,7 @@ const MODE_ACTIONS: Record<ModeId, ModeActions> = {
     startSession: startMockExam,
     async answerQuestion(page) {
       await selectRhythm(page, true);
-      await pressButton(page, 'All questions');
+      await pressButton(page, /^All questions/);
       await pressButton(page, 'Submit exam');
       await pressButton(page, 'Submit anyway');
     },

@@ -35,10 +35,8 @@ test('Acceptance check 4: Review redraws the same strip', async ({ page }) => {
 async function missSinusBradycardia(page: Page, missCount: number) {
   let remainingCount = missCount;
   while (remainingCount > 0) {
-    await page.goto('/choose');
-    await page.getByRole('checkbox', { name: 'Sinus bradycardia' }).click();
-    await page.getByRole('checkbox', { name: 'Asystole' }).click();
-    await pressButton(page, 'Start quiz');
+    await page.goto('/');
+    await pressButton(page, /^(Start|Resume) quiz$/);
     for (const {
       stripKey: { rhythmId },
     } of (await readSession(page)).pendingQuestions) {
@@ -51,6 +49,11 @@ async function missSinusBradycardia(page: Page, missCount: number) {
 
 test('Acceptance check 10: Weak Areas unlock', async ({ page }) => {
   await openApp(page);
+  await pressButton(page, /^Choose your strips/);
+  await page.getByRole('radio', { name: 'Your own pick' }).click();
+  await page.getByRole('checkbox', { name: 'Sinus bradycardia' }).click();
+  await page.getByRole('checkbox', { name: 'Asystole' }).click();
+  await pressButton(page, 'Done');
   await missSinusBradycardia(page, 4);
   await page.goto('/');
   await expect(getButton(page, /^Weak Areas/)).toBeDisabled();

@@ -24,7 +24,6 @@ export const ROUTES: readonly Route[] = [
   { file: 'abg-method', heading: 'ABG method', startUrl: '/learn', buttons: [/ABG method/] },
   { file: 'about', heading: /Marchout/, startUrl: '/settings', buttons: ['About Marchout'] },
   { file: 'basics/[topicId]', heading: 'The waves', startUrl: '/learn', buttons: [/^The waves/] },
-  { file: 'choose', heading: 'Choose rhythms', startUrl: '/', buttons: ['Choose your rhythms'] },
   { file: 'misses', heading: 'Review Misses', startUrl: '/', buttons: [/^Review Misses/] },
   { file: 'notice', heading: 'For education only', startUrl: '/settings', buttons: [/notice/] },
   { file: 'rhythm/[rhythmId]', heading: 'Mobitz II', startUrl: '/learn', buttons: [/^Mobitz II/] },

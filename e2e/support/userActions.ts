@@ -90,3 +90,9 @@ export async function answerStepCorrectly(page: Page, step: GatedStep) {
   await page.getByRole('radio', { name, exact: true }).click();
   await pressButton(page, secondOptions[correctIndex % secondOptions.length]);
 }
+
+/** Ends the session on screen, which has at least one answer. */
+export async function endSessionEarly(page: Page) {
+  await pressButton(page, 'Quit');
+  await pressButton(page, 'End it now');
+}

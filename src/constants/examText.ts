@@ -9,10 +9,14 @@ export const EXAM_TEXT = {
   grid: 'All questions',
   submit: 'Submit exam',
   blankWarningTitle: 'Submit with blanks?',
+  confirmTitle: 'Submit your answers?',
+  confirmSubmit: 'Submit and mark',
   submitAnyway: 'Submit anyway',
   keepGoing: 'Keep going',
-  formatBlankWarning: (blankCount: number): string =>
-    `${blankCount} ${blankCount === 1 ? 'question has' : 'questions have'} no answer, and will be marked wrong.`,
+  formatSubmitWarning: (blankCount: number): string =>
+    blankCount === 0
+      ? 'Every question has an answer. You cannot change them once you submit.'
+      : `${blankCount} ${blankCount === 1 ? 'question has' : 'questions have'} no answer, and will be marked wrong.`,
   formatGridSummary: (answeredCount: number, questionCount: number, flagCount: number): string =>
     `${answeredCount} of ${questionCount} answered · ${flagCount} flagged`,
   formatGridCell: (questionNumber: number, { answer, isFlagged }: Draft): string =>

@@ -27,7 +27,6 @@ export const LEARN_TEXT = {
     startPractice: 'Start practice',
     practice: 'Practise',
     stepByStep: 'Step by step',
-    quiz: 'Custom quiz',
     statuses: { unread: 'Not read yet', read: 'Read', mastered: 'Mastered' },
     complete: {
       overline: 'Path complete',

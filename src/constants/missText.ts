@@ -1,10 +1,10 @@
+import { MODES } from '@/quiz/modes';
 import type { Attempt } from '@/quiz/question';
 
 import { describeAttempt } from './attemptText';
 import { formatDateTime } from './dateText';
 
 export const MISS_TEXT = {
-  retryAll: 'Retry all',
   delete: 'Delete',
   stateFilter: 'Misses to show',
   rhythmFilter: 'Filter by rhythm',
@@ -14,16 +14,20 @@ export const MISS_TEXT = {
   empty: {
     open: {
       title: 'Nothing to retry',
-      message: 'Any strip you get wrong waits here, so that you can try that very strip again.',
+      message: 'Any question you get wrong waits here, so that you can try that very one again.',
     },
     resolved: {
       title: 'Nothing resolved yet',
-      message: 'Retry a miss and name it correctly, and it moves here.',
+      message: 'Retry a miss and get it right, and it moves here.',
     },
   },
   formatOverline: (openCount: number, resolvedCount: number): string =>
     `${openCount} to retry · ${resolvedCount} resolved`,
-  formatRetryInBatches: (batchSize: number): string => `Retry all, ${batchSize} at a time`,
+  formatRetryLabel: (missCount: number, isFiltered: boolean): string => {
+    const { questionLimit } = MODES.review;
+    const label = isFiltered ? `Retry the ${missCount} shown` : 'Retry all';
+    return missCount > questionLimit ? `${label}, ${questionLimit} at a time` : label;
+  },
   formatFilterOption: (name: string, missCount: number): string => `${name} (${missCount})`,
   formatDetail: (attempt: Attempt): string =>
     `${describeAttempt(attempt).miss}\n${formatDateTime(attempt.createdAtMs)}`,

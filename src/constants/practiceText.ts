@@ -8,23 +8,14 @@ export const PRACTICE_TEXT = {
   heroResumeDetail: 'Pick up where you left off.',
   startQuiz: 'Start quiz',
   resumeQuiz: 'Resume quiz',
-  chooseRhythms: 'Choose your rhythms',
-  dailyNotStarted: 'Today’s five strips',
+  dailyNotStarted: 'Today’s five',
   dailyDone: 'Done for today',
-  speedDetail: 'Beat the 60 s clock',
-  rateDetail: 'Count the boxes',
-  abgDetail: 'Four steps, ten cases',
-  mockDetail: '20 strips in 15 minutes',
+  rateDetail: 'Count boxes',
+  abgDetail: 'Ten gases',
+  mockDetail: 'Timed',
   resume: 'Resume',
-  resumeTimed: 'Resume: the clock is running',
-  weakDisabled: 'Practise more first',
-  missesDisabled: 'No misses to review',
-  beginner: {
-    title: 'New to strips?',
-    message: 'Start with the basics, then count some rates.',
-    learn: 'Learn the basics',
-    drill: 'Drill rates',
-  },
+  unseenResult: 'See your results',
+  beginner: { title: 'New to strips?', learn: 'Learn basics', drill: 'Drill rates' },
   nextModeDetails: {
     weak: 'Work on the rhythms you miss most',
     daily: 'Keep all fifteen fresh',
@@ -36,7 +27,14 @@ export const PRACTICE_TEXT = {
     `${formatDay(today)} · ${streakDays === 0 ? 'No streak yet' : `${streakDays}-day streak`}`,
   formatDoneCount: (doneCount: number, totalCount: number): string =>
     `${doneCount} of ${totalCount} done`,
-  formatSpeedBest: (bestCount: number): string => `Best ${bestCount} in 60 s`,
-  formatWeakCount: (weakCount: number): string => `${weakCount} to work on`,
-  formatMissCount: (missCount: number): string => `${missCount} to retry`,
+  formatEnding: (sessionTitle: string, isTimedOut: boolean): string =>
+    isTimedOut ? `${sessionTitle}: time ran out` : `${sessionTitle}: finished`,
+  formatSpeedDetail: (bestCount: number): string =>
+    bestCount > 0 ? `Best ${bestCount}` : '60 seconds',
+  formatWeakDetail: (weakCount: number): string =>
+    weakCount > 0 ? `${weakCount} to work on` : 'Practise first',
+  formatMissesDetail: (openCount: number, resolvedCount: number): string => {
+    if (openCount > 0) return `${openCount} to retry`;
+    return resolvedCount > 0 ? 'All resolved' : 'None yet';
+  },
 } as const;

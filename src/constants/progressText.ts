@@ -1,8 +1,15 @@
 import { getPercent, getScore, type Score } from '@/quiz/score';
-import type { Session } from '@/quiz/session';
+import type { Session, SessionState } from '@/quiz/session';
 
 import { formatDate, formatDateTime } from './dateText';
 import { getSessionTitle } from './modeText';
+
+const STATE_SUFFIXES: Readonly<Record<SessionState, string>> = {
+  inProgress: ', unfinished',
+  completed: '',
+  abandoned: ', left early',
+  timedOut: '',
+};
 
 export const PROGRESS_TEXT = {
   title: 'Your progress',
@@ -36,8 +43,7 @@ export const PROGRESS_TEXT = {
   formatLocked: (current: number, target: number): string => `Locked · ${current} of ${target}`,
   formatSessionDetail: ({ attempts, state, startedAtMs }: Session): string => {
     const { correctCount, attemptCount } = getScore(attempts);
-    const ending = state === 'abandoned' ? ', left early' : '';
-    return `${correctCount} of ${attemptCount} right${ending}\n${formatDateTime(startedAtMs)}`;
+    return `${correctCount} of ${attemptCount} right${STATE_SUFFIXES[state]}\n${formatDateTime(startedAtMs)}`;
   },
   formatDeleteLabel: (session: Session): string => `Delete ${describeSession(session)}`,
   formatDeleteMessage: (session: Session): string =>

@@ -38,7 +38,9 @@ export const RATE_TEXT = {
   formatSixSecondWorking: (complexCount: number, resultBpm: number): string =>
     `${complexCount} complexes × 10 = ${resultBpm}`,
   formatTolerance: ({ minBpm, maxBpm }: RateRange): string =>
-    `Accepted: ${minBpm} to ${maxBpm} bpm, which is within 10% or 5 bpm, whichever is larger.`,
+    maxBpm === 0
+      ? 'Only 0 is accepted.'
+      : `Accepted: ${minBpm} to ${maxBpm} bpm, which is within 10% or 5 bpm, whichever is larger.`,
   formatExactCount: (resultBpm: number): string =>
     `${resultBpm} is accepted too: the count is exact, but it only estimates the rate.`,
 } as const;

@@ -20,7 +20,7 @@ export const SESSION_TEXT = {
   checkAnswer: 'Check answer',
   seeResults: 'See results',
   allGroups: 'All',
-  groupFilter: 'Rhythm group',
+  groupFilter: 'Rhythm family',
   answers: 'Name the rhythm',
   nameAfterSteps: 'So which rhythm is it?',
   correct: 'Correct',
@@ -28,12 +28,6 @@ export const SESSION_TEXT = {
   whyNot: 'Why not my answer?',
   lookAlike: 'Common look-alike',
   speedHint: 'One tap answers',
-  quitExam: {
-    title: 'Quit the exam?',
-    message: 'Your answers so far will be discarded, and nothing will be marked.',
-    confirmLabel: 'Quit exam',
-    cancelLabel: 'Keep going',
-  },
   formatStepRecap: (steps: readonly GatedStep[]): string =>
     steps.map((step) => `${step.title}: ${getOptionLabel(step, step.correctId)}.`).join(' '),
   formatAnswer: (rhythmName: string): string => `This is ${rhythmName}`,

@@ -68,13 +68,4 @@ export const START_TEXT = {
       sixSecond: 'Lesson: the six-second count',
     },
   },
-  choose: {
-    title: 'Choose rhythms',
-    prompt: 'Pick two or more. You still answer from all fifteen.',
-    groups: 'Whole groups',
-    rhythms: 'Rhythms to quiz',
-    action: 'Start quiz',
-    formatGroupLabel: (groupName: string): string => `${groupName} group`,
-    formatCount: (selectedCount: number): string => `${selectedCount} selected`,
-  },
 } as const;

@@ -24,6 +24,11 @@ export const SUMMARY_TEXT = {
   dailyDoneMessage: 'Today’s five are done. A new set arrives at midnight.',
   noAnswersTitle: 'No answers',
   noAnswersMessage: 'This round was not saved. Go again when you are ready.',
+  stillWeak: 'Still weak',
+  recovered: {
+    heading: 'Your weak rhythms have recovered',
+    body: 'Each is back to at least 70% over its last ten strips.',
+  },
   stageComplete: 'This stage is complete.',
   formatUnmastered: (rhythmNames: readonly string[]): string =>
     `Still to master: ${rhythmNames.join(', ')}.`,

@@ -54,10 +54,10 @@ export function removeSession(history: History, sessionId: string): History {
   return updatePage(history, sessionId, (page) => page.filter(({ id }) => id !== sessionId));
 }
 
-/** Newest first. */
-export function listEndedSessions(history: History): Session[] {
+/** Every session that counts in progress, open or ended, newest first. */
+export function listCountedSessions(history: History): Session[] {
   return history
     .flat()
-    .filter(({ state }) => state !== 'inProgress')
+    .filter(({ attempts }) => attempts.length > 0)
     .reverse();
 }

@@ -61,7 +61,7 @@ export function MissesScreen(): ReactElement {
       <MissList misses={filteredMisses} missState={missState} header={header} />
       {missState === 'open' && openMissCount > 0 && (
         <PageFooter>
-          <RetryAllButton openMissCount={openMissCount} />
+          <RetryAllButton misses={filteredMisses} isFiltered={rhythmId !== null} />
         </PageFooter>
       )}
     </PageSurface>

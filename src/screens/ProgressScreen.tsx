@@ -13,12 +13,12 @@ import { PageSurface } from '@/components/shell/PageSurface';
 import { useStartSession } from '@/components/shell/useStartSession';
 import { PROGRESS_TEXT } from '@/constants/progressText';
 import { SPACE } from '@/design/metrics';
-import { listEndedSessions } from '@/progress/history';
+import { listCountedSessions } from '@/progress/history';
 import { sumRhythmStats } from '@/progress/rhythmStats';
 
 export function ProgressScreen(): ReactElement {
   const state = useFocusedAppState();
-  const sessions = useMemo(() => listEndedSessions(state.history), [state.history]);
+  const sessions = useMemo(() => listCountedSessions(state.history), [state.history]);
   const stripCount = sumRhythmStats(state.progress.rhythmStats).attemptCount;
   const hasAttempts = stripCount > 0 || sessions.length > 0;
   const header = (

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SaveWarning } from '@/components/shell/SaveWarning';
+import { SessionLauncher } from '@/components/shell/SessionLauncher';
 import { useColors } from '@/design/colorScheme';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -26,20 +27,22 @@ export function RootNavigator(): ReactElement {
     <View style={[styles.root, { paddingTop: insets.top, backgroundColor: colors.page }]}>
       <SaveWarning />
       <ThemeProvider value={navigationTheme}>
-        <Stack
-          screenLayout={({ children }) => (isAccepted ? children : <WelcomeScreen />)}
-          unstable_screenErrorBoundary={CrashScreen}
-          screenOptions={{
-            headerShown: false,
-            animation: isMotionReduced ? 'none' : 'default',
-            // From iOS 26 any horizontal drag goes back by default, which competes with a strip.
-            fullScreenGestureEnabled: false,
-          }}
-        >
-          <Stack.Screen name="(tabs)" />
-          {/* A caliper can sit at the left edge, where iOS's back gesture starts. */}
-          <Stack.Screen name="session/[sessionId]/index" options={{ gestureEnabled: false }} />
-        </Stack>
+        <SessionLauncher>
+          <Stack
+            screenLayout={({ children }) => (isAccepted ? children : <WelcomeScreen />)}
+            unstable_screenErrorBoundary={CrashScreen}
+            screenOptions={{
+              headerShown: false,
+              animation: isMotionReduced ? 'none' : 'default',
+              // From iOS 26 any horizontal drag goes back by default, which competes with a strip.
+              fullScreenGestureEnabled: false,
+            }}
+          >
+            <Stack.Screen name="(tabs)" />
+            {/* A caliper can sit at the left edge, where iOS's back gesture starts. */}
+            <Stack.Screen name="session/[sessionId]/index" options={{ gestureEnabled: false }} />
+          </Stack>
+        </SessionLauncher>
       </ThemeProvider>
     </View>
   );

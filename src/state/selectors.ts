@@ -1,6 +1,7 @@
 import { findSession } from '@/progress/history';
-import type { ModeId } from '@/quiz/modes';
-import type { Session } from '@/quiz/session';
+import { listWeakRhythms } from '@/progress/rhythmStats';
+import { MODES, type ModeId } from '@/quiz/modes';
+import { hasInput, type Session } from '@/quiz/session';
 
 import type { AppData } from './appStoreState';
 
@@ -25,6 +26,19 @@ export function selectUnseenResult({ history, unseenResultIds }: AppData): Sessi
 
 export function selectOpenSession(data: AppData, mode: ModeId): Session | undefined {
   return data.openSessions.find((session) => session.mode === mode);
+}
+
+/** The open session, if any, that a new one of `mode` would cut short. Today's Daily resumes. */
+export function selectConflictingSession(data: AppData, mode: ModeId): Session | undefined {
+  const session = selectOpenSession(data, mode);
+  return session && hasInput(session) && session.dailyDate !== data.today ? session : undefined;
+}
+
+/** Whether "Go again" would have something to ask. */
+export function selectIsRepeatable({ progress }: AppData, { mode, config }: Session): boolean {
+  const { picker, isRepeatable } = MODES[mode];
+  if (picker !== 'weak') return isRepeatable;
+  return listWeakRhythms(progress.rhythmStats, config.questionPool).length > 0;
 }
 
 export function selectDailyStatus({ history, openSessions, profile, today }: AppData): DailyStatus {

@@ -4,7 +4,7 @@ import { RangeGauge } from '@/components/abg/RangeGauge';
 import { createSuppliedQuestionSource } from '@test/standIns/questionSources';
 import { launchApp } from '@test/support/launchApp';
 import { getFigure } from '@test/support/screenQueries';
-import { pressButton, pressControl } from '@test/support/userActions';
+import { endSessionEarly, pressButton, pressControl } from '@test/support/userActions';
 
 const ACCEPTANCE_CASE = {
   pH: 7.3,
@@ -131,7 +131,7 @@ describe('the ABG summary', () => {
   test('reopens a case with its answers', async () => {
     await startAbgQuiz();
     await answerCase('Partial');
-    await pressButton('Quit');
+    await endSessionEarly();
 
     await pressButton(/^1\. Respiratory acidosis/);
 

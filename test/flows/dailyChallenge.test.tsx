@@ -56,7 +56,7 @@ test('a finished set is done until midnight, when the new one opens without a re
 
   await app.advanceClock(60_000);
 
-  expect(screen.getByText('Today’s five strips')).toBeVisible();
+  expect(screen.getByText('Today’s five')).toBeVisible();
   expect(screen.getByText(/8 Jan.*1-day streak/)).toBeVisible();
 });
 

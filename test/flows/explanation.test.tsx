@@ -3,15 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { generateStrip } from '@/ecg/generateStrip';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { launchApp } from '@test/support/launchApp';
-import { answerStrip, pressButton, pressControl } from '@test/support/userActions';
+import { answerStrip, chooseRhythms, pressButton, pressControl } from '@test/support/userActions';
 
 const INCLUDE_MARKS = { includeHiddenElements: true };
 
 /** Both rhythms block a P wave, so either strip has a "no QRS" mark. */
 async function startMobitzQuiz() {
-  const app = await launchApp({ url: '/choose' });
-  await pressControl('checkbox', 'Mobitz I');
-  await pressControl('checkbox', 'Mobitz II');
+  const app = await launchApp();
+  await chooseRhythms('Mobitz I', 'Mobitz II');
   await pressButton('Start quiz');
   const { stripKey } = await app.readQuestion();
   return { app, strip: generateStrip(stripKey) };

@@ -45,7 +45,7 @@ test('the grid shows which questions are answered, flagged and blank', async () 
   await pressControl('checkbox', 'Flag question');
   await pressButton('Skip');
 
-  await pressButton('All questions');
+  await pressButton(/^All questions/);
 
   for (const name of ['Question 1, answered', 'Question 2, blank, flagged', 'Question 3, blank']) {
     expect(screen.getByRole('button', { name })).toBeVisible();
@@ -54,12 +54,12 @@ test('the grid shows which questions are answered, flagged and blank', async () 
 
 test('an answer reached from the grid can be changed', async () => {
   await draftAnswers([false, false]);
-  await pressButton('All questions');
+  await pressButton(/^All questions/);
   await pressButton('Question 1, answered');
 
   await selectRhythm(app, true);
 
-  await pressButton('All questions');
+  await pressButton(/^All questions/);
   await pressButton('Submit exam');
   await pressButton('Submit anyway');
   expect(getFigure('Score')).toBe('5%');
@@ -68,7 +68,7 @@ test('an answer reached from the grid can be changed', async () => {
 test('submitting with blanks warns first, and offers the first blank', async () => {
   await pressButton('Skip');
   await draftAnswers([true]);
-  await pressButton('All questions');
+  await pressButton(/^All questions/);
 
   await pressButton('Submit exam');
 
@@ -77,14 +77,26 @@ test('submitting with blanks warns first, and offers the first blank', async () 
   expect(screen.getByText('1 / 20')).toBeVisible();
 });
 
+test('submitting a full paper asks first', async () => {
+  await draftAnswers(Array(19).fill(true));
+  await selectRhythm(app, true);
+  await pressButton('Review');
+
+  await pressButton('Submit exam');
+  expect((await app.readSession()).state).toBe('inProgress');
+
+  await pressButton('Submit and mark');
+  expect(getFigure('Score')).toBe('100%');
+});
+
 test('quitting asks first, then discards the exam', async () => {
   await draftAnswers([false]);
   await pressButton('Quit');
   expect((await app.readSession()).state).toBe('inProgress');
 
-  await pressButton('Quit exam');
+  await pressButton('End it now');
 
-  expect(screen.getByText('20 strips in 15 minutes')).toBeVisible();
+  expect(screen.getByText('Read a strip')).toBeVisible();
   expect(screen.getByRole('button', { name: /Review Misses/ })).toBeDisabled();
 });
 

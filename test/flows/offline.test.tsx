@@ -28,7 +28,7 @@ const MODE_SCENARIOS = {
   async mock(app) {
     await pressButtons(/Mock Exam/, 'Start exam');
     await selectRhythm(app, true);
-    await pressButtons('All questions', 'Submit exam', 'Submit anyway');
+    await pressButtons(/^All questions/, 'Submit exam', 'Submit anyway');
   },
   async abg() {
     await pressButtons(/ABG Quiz/, 'Normal', 'Normal', 'Normal');

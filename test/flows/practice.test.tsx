@@ -13,7 +13,7 @@ async function launchAfterOneAnswer() {
 }
 
 test.each([
-  ['Learn the basics', '/learn'],
+  ['Learn basics', '/learn'],
   ['Drill rates', '/start/rate'],
 ])('"%s" on the beginner banner opens %s', async (label, expectedPathname) => {
   const app = await launchApp();

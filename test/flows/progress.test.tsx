@@ -5,7 +5,13 @@ import * as historyModule from '@/progress/history';
 import { launchAfterSessions } from '@test/support/launchAfterSessions';
 import { launchApp } from '@test/support/launchApp';
 import { getFigure } from '@test/support/screenQueries';
-import { answerStrips, openTab, pressButton, pressControl } from '@test/support/userActions';
+import {
+  answerStrips,
+  chooseRhythms,
+  endSessionEarly,
+  openTab,
+  pressButton,
+} from '@test/support/userActions';
 
 function getRhythmRow(name: string) {
   return screen.getByRole('button', { name });
@@ -37,10 +43,8 @@ test('Acceptance check 2: Rhythm Quiz summary', async () => {
 async function missSinusBradycardia(app, missCount: number) {
   let remainingCount = missCount;
   while (remainingCount > 0) {
-    await app.relaunch({ url: '/choose' });
-    await pressControl('checkbox', 'Sinus bradycardia');
-    await pressControl('checkbox', 'Asystole');
-    await pressButton('Start quiz');
+    await app.relaunch();
+    await pressButton(/^(Start|Resume) quiz$/);
     for (const {
       stripKey: { rhythmId },
     } of (await app.readSession()).pendingQuestions) {
@@ -54,6 +58,7 @@ async function missSinusBradycardia(app, missCount: number) {
 
 test('Acceptance check 10: Weak Areas unlock', async () => {
   const app = await launchApp();
+  await chooseRhythms('Sinus bradycardia', 'Asystole');
   await missSinusBradycardia(app, 4);
   expect(screen.getByRole('button', { name: 'Weak Areas' })).toBeDisabled();
 
@@ -103,14 +108,14 @@ describe('Progress', () => {
   test('does not scan the history while a quiz covers it', async () => {
     const app = await launchApp({ url: '/progress' });
     await pressButton('Start quiz');
-    const listEndedSessions = jest.spyOn(historyModule, 'listEndedSessions');
+    const listCountedSessions = jest.spyOn(historyModule, 'listCountedSessions');
 
     await answerStrips(app, [true, false]);
-    await pressButton('Quit');
-    expect(listEndedSessions).not.toHaveBeenCalled();
+    await endSessionEarly();
+    expect(listCountedSessions).not.toHaveBeenCalled();
 
     await pressButton('Done');
-    expect(listEndedSessions).toHaveBeenCalledTimes(1);
+    expect(listCountedSessions).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -7,7 +7,14 @@ import { launchAfterSessions } from '@test/support/launchAfterSessions';
 import { launchApp } from '@test/support/launchApp';
 import { readSessions } from '@test/support/savedSessions';
 import { getDisplayedStrip } from '@test/support/screenQueries';
-import { answerStrip, answerStrips, pressButton, pressControl } from '@test/support/userActions';
+import {
+  answerStrip,
+  answerStrips,
+  chooseRhythms,
+  endSessionEarly,
+  pressButton,
+  pressControl,
+} from '@test/support/userActions';
 
 /** A Daily Challenge has five different rhythms, so each miss has a distinct name. */
 async function launchWithFiveMisses() {
@@ -28,9 +35,8 @@ async function filterByRhythm(name: string) {
 }
 
 test('Acceptance check 4: Review redraws the same strip', async () => {
-  const app = await launchApp({ url: '/choose' });
-  await pressControl('checkbox', 'Atrial fibrillation');
-  await pressControl('checkbox', 'Mobitz I');
+  const app = await launchApp();
+  await chooseRhythms('Atrial fibrillation', 'Mobitz I');
   await pressButton('Start quiz');
   const missedStrip = getDisplayedStrip();
   await answerStrip(app, false);
@@ -42,7 +48,7 @@ test('Acceptance check 4: Review redraws the same strip', async () => {
   expect(getDisplayedStrip().samples).toEqual(missedStrip.samples);
 
   await answerStrip(app, true);
-  await pressButton('Quit');
+  await app.relaunch({ url: '/misses' });
   expect(screen.getByText('Nothing to retry')).toBeVisible();
   await pressControl('radio', 'Resolved');
   expect(getMissRows()).toHaveLength(1);
@@ -141,13 +147,46 @@ describe('Review Misses', () => {
     expect(screen.getByText('2 to retry · 3 resolved')).toBeVisible();
   });
 
+  test('retries only the misses that the filter shows', async () => {
+    const { app, attempts, firstName } = await launchWithFiveMisses();
+    await filterByRhythm(firstName);
+
+    await pressButton('Retry the 1 shown');
+
+    expect((await app.readSession()).pendingQuestions).toMatchObject([
+      { stripKey: attempts[0].stripKey },
+    ]);
+  });
+
+  test('opens from Practice when every miss is resolved', async () => {
+    await launchAfterSessions('/', (driver) => {
+      driver.playSession({ mode: 'rhythm' }, [false]);
+      driver.playSession({ mode: 'review' }, [true]);
+    });
+
+    await pressButton('Review Misses');
+    await pressControl('radio', 'Resolved');
+
+    expect(getMissRows()).toHaveLength(1);
+  });
+
+  test('retries a missed rate as a rate question', async () => {
+    await launchAfterSessions('/misses', (driver) =>
+      driver.playSession({ mode: 'rate', rateMethod: 'sixSecond' }, [false]),
+    );
+
+    await pressButton(/You gave its rate as/);
+
+    expect(screen.getByLabelText('Number pad')).toBeVisible();
+  });
+
   test('does not scan the history while a retry covers it', async () => {
     const { app } = await launchWithFiveMisses();
     await pressButton('Retry all');
     const listMisses = jest.spyOn(missesModule, 'listMisses');
 
     await answerStrips(app, [true, true]);
-    await pressButton('Quit');
+    await endSessionEarly();
     expect(listMisses).not.toHaveBeenCalled();
 
     await pressButton('Done');

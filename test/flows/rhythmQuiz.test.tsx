@@ -3,7 +3,13 @@ import { router } from 'expo-router';
 
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { launchApp } from '@test/support/launchApp';
-import { answerStrips, pressButton, pressControl, selectRhythm } from '@test/support/userActions';
+import {
+  answerStrips,
+  endSessionEarly,
+  pressButton,
+  pressControl,
+  selectRhythm,
+} from '@test/support/userActions';
 
 async function startQuiz() {
   const app = await launchApp();
@@ -40,6 +46,15 @@ test('the group filter narrows the answers for one question only', async () => {
   await pressButton('Next strip');
 
   expect(getAnswerOptions()).toHaveLength(15);
+});
+
+test('opening another family clears a selection that it hides', async () => {
+  await startQuiz();
+  await pressControl('radio', 'SVT');
+
+  await pressControl('radio', 'Blocks');
+
+  expect(screen.getByRole('button', { name: 'Check answer' })).toBeDisabled();
 });
 
 test('the next question starts with no rhythm selected', async () => {
@@ -92,7 +107,7 @@ test('an answer reopens from the summary and pages to the next', async () => {
   const app = await startQuiz();
   await answerStrips(app, [false, true]);
   const { attempts } = await app.readSession();
-  await pressButton('Quit');
+  await endSessionEarly();
 
   await pressButton(/^1\. /);
   expect(

@@ -43,7 +43,7 @@ describe('Acceptance check 5: Speed Round ends on time', () => {
 
     expect(getFigure('New best')).toBe('3');
     await pressButton('Done');
-    expect(screen.getByText('Best 3 in 60 s')).toBeVisible();
+    expect(screen.getByText('Best 3')).toBeVisible();
   });
 });
 

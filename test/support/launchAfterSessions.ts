@@ -12,3 +12,11 @@ export async function launchAfterSessions(
   await driver.getState().flushWrites();
   return launchApp({ ...driver.dependencies, url });
 }
+
+/** Launches the app on the session whose id `playSessions` returns. */
+export async function launchAtSummary(playSessions: (driver: StoreDriver) => string) {
+  const driver = await launchStore();
+  const sessionId = playSessions(driver);
+  await driver.getState().flushWrites();
+  return launchApp({ ...driver.dependencies, url: `/session/${sessionId}` });
+}

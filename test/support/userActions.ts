@@ -39,3 +39,17 @@ export async function answerStrips(app: TestApp, results: readonly boolean[]) {
     await pressButton(/^(Next strip|See results)$/);
   }
 }
+
+/** Ends the session on screen, which has at least one answer. */
+export async function endSessionEarly() {
+  await pressButton('Quit');
+  await pressButton('End it now');
+}
+
+/** From Practice, makes the named rhythms the learner's own pick. */
+export async function chooseRhythms(...names: string[]) {
+  await pressButton(/^Choose your strips/);
+  await pressControl('radio', 'Your own pick');
+  for (const name of names) await pressControl('checkbox', name);
+  await pressButton('Done');
+}

@@ -22,6 +22,7 @@ export function AbgPlayer({ session, onFinish }: PlayerProps): ReactElement {
   return (
     <>
       <SessionFrame
+        onFinish={onFinish}
         session={session}
         onOpenLearn={() => setIsMethodOpen(true)}
         footer={attempt && <AdvanceButton session={session} onFinish={onFinish} />}

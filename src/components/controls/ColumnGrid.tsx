@@ -32,6 +32,6 @@ export function ColumnGrid({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexGrow: 1, flexDirection: 'row' },
   cell: { flex: 1 },
 });

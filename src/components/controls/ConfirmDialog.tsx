@@ -14,7 +14,10 @@ interface ConfirmDialogProps {
   readonly title: string;
   readonly message: string;
   readonly confirmLabel: string;
+  /** A second way forward, offered between Cancel and the main action. */
+  readonly alternativeLabel?: string;
   readonly cancelLabel?: string;
+  readonly onAlternative?: () => void;
   readonly onConfirm: () => void;
   readonly onCancel: () => void;
 }
@@ -25,7 +28,9 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  alternativeLabel,
   cancelLabel = SHELL_TEXT.cancel,
+  onAlternative,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
@@ -40,6 +45,9 @@ export function ConfirmDialog({
           <Typography color="muted">{message}</Typography>
           {/* Cancel comes first, so that it takes the initial keyboard focus. */}
           <PillButton label={cancelLabel} tone="outline" onPress={onCancel} />
+          {alternativeLabel && onAlternative && (
+            <PillButton label={alternativeLabel} tone="outline" onPress={onAlternative} />
+          )}
           <PillButton label={confirmLabel} onPress={onConfirm} />
         </ScrollView>
       </Panel>

@@ -13,6 +13,10 @@ import { Typography } from './Typography';
 interface ModalSheetProps {
   readonly isOpen: boolean;
   readonly title: string;
+  /** Shown beside the title, for something that the sheet would hide, such as a running clock. */
+  readonly status?: ReactNode;
+  /** The main action, which stays in view under the scrolling content. */
+  readonly footer?: ReactNode;
   readonly onClose: () => void;
   readonly children: ReactNode;
 }
@@ -21,6 +25,8 @@ interface ModalSheetProps {
 export function ModalSheet({
   isOpen,
   title,
+  status,
+  footer,
   onClose,
   children,
 }: ModalSheetProps): ReactElement | null {
@@ -32,6 +38,7 @@ export function ModalSheet({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  const bottomPadding = { paddingBottom: insets.bottom + SPACE.lg };
   return (
     <ModalLayer label={title} onClose={onClose} style={[styles.layer, margins]}>
       <View style={[styles.sheet, { backgroundColor: colors.page, borderColor: colors.border }]}>
@@ -39,14 +46,13 @@ export function ModalSheet({
           <Typography variant="heading" headingLevel={2} style={styles.title}>
             {title}
           </Typography>
+          {status}
           <GlyphButton icon="close" label={SHELL_TEXT.close} onPress={onClose} />
         </View>
-        <ScrollView
-          tabIndex={0}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
-        >
+        <ScrollView tabIndex={0} contentContainerStyle={[styles.content, !footer && bottomPadding]}>
           {children}
         </ScrollView>
+        {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
       </View>
     </ModalLayer>
   );
@@ -71,5 +77,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.md,
   },
   title: { flex: 1 },
+  footer: { paddingTop: SPACE.md, paddingHorizontal: SPACE.lg },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
 });

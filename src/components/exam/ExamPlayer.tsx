@@ -11,7 +11,7 @@ import { useAppStore } from '@/state/appStoreContext';
 import { ExamToolbar } from './ExamToolbar';
 import { QuestionGridSheet } from './QuestionGridSheet';
 
-export function ExamPlayer({ session }: PlayerProps): ReactElement {
+export function ExamPlayer({ session, onFinish }: PlayerProps): ReactElement {
   const answerQuestion = useAppStore((state) => state.answerQuestion);
   const { id, questionIndex, drafts } = session;
   const { strip, nextStrip } = useQuestionStrips(session);
@@ -21,6 +21,7 @@ export function ExamPlayer({ session }: PlayerProps): ReactElement {
   return (
     <StripQuestionFrame
       session={session}
+      onFinish={onFinish}
       strip={strip}
       nextStrip={nextStrip}
       learnGroup={group}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { PillButton } from '@/components/controls/PillButton';
 import { EXAM_TEXT } from '@/constants/examText';
+import { SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
@@ -19,6 +20,7 @@ export function ExamToolbar({ session, onOpenGrid }: ExamToolbarProps): ReactEle
   const { id, questionIndex, drafts } = session;
   const isFlagged = drafts[questionIndex]?.isFlagged ?? false;
   const isAnswered = Boolean(drafts[questionIndex]?.answer);
+  const position = SESSION_TEXT.formatPosition(questionIndex + 1, drafts.length);
   return (
     <View style={styles.toolbar}>
       <GlyphButton
@@ -34,7 +36,14 @@ export function ExamToolbar({ session, onOpenGrid }: ExamToolbarProps): ReactEle
         label={EXAM_TEXT.flag}
         onPress={() => toggleFlag(id, questionIndex)}
       />
-      <GlyphButton icon="grid-outline" label={EXAM_TEXT.grid} onPress={onOpenGrid} />
+      <PillButton
+        isCompact
+        tone="outline"
+        icon="grid-outline"
+        label={position}
+        aria-label={`${EXAM_TEXT.grid}, ${position}`}
+        onPress={onOpenGrid}
+      />
       {questionIndex === drafts.length - 1 ? (
         <PillButton label={EXAM_TEXT.review} onPress={onOpenGrid} style={styles.mainAction} />
       ) : (

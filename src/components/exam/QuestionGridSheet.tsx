@@ -4,6 +4,7 @@ import { FocusTarget } from '@/components/controls/FocusTarget';
 import { ModalSheet } from '@/components/controls/ModalSheet';
 import { PillButton } from '@/components/controls/PillButton';
 import { Typography } from '@/components/controls/Typography';
+import { TimeLeft } from '@/components/question/Countdown';
 import { EXAM_TEXT } from '@/constants/examText';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
@@ -15,11 +16,11 @@ interface QuestionGridSheetProps {
   readonly onClose: () => void;
 }
 
-/** The warning about blanks replaces the grid, because iOS mishandles stacked modals. */
+/** The confirmation replaces the grid, because iOS mishandles stacked modals. */
 export function QuestionGridSheet({ session, onClose }: QuestionGridSheetProps): ReactElement {
   const jumpToQuestion = useAppStore((state) => state.jumpToQuestion);
   const submitExam = useAppStore((state) => state.submitExam);
-  const [isWarning, setIsWarning] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const { id, drafts } = session;
   const blankCount = drafts.filter(({ answer }) => answer === null).length;
   const firstBlankIndex = drafts.findIndex(({ answer }) => answer === null);
@@ -29,28 +30,38 @@ export function QuestionGridSheet({ session, onClose }: QuestionGridSheetProps):
     onClose();
   }
 
-  if (isWarning) {
+  if (isConfirming) {
     return (
-      <ModalSheet isOpen title={EXAM_TEXT.blankWarningTitle} onClose={onClose}>
+      <ModalSheet
+        isOpen
+        title={blankCount > 0 ? EXAM_TEXT.blankWarningTitle : EXAM_TEXT.confirmTitle}
+        status={<TimeLeft session={session} />}
+        onClose={onClose}
+      >
         <FocusTarget focusKey={blankCount}>
-          <Typography>{EXAM_TEXT.formatBlankWarning(blankCount)}</Typography>
+          <Typography>{EXAM_TEXT.formatSubmitWarning(blankCount)}</Typography>
         </FocusTarget>
-        <PillButton label={EXAM_TEXT.submitAnyway} onPress={() => submitExam(id)} />
+        <PillButton
+          label={blankCount > 0 ? EXAM_TEXT.submitAnyway : EXAM_TEXT.confirmSubmit}
+          onPress={() => submitExam(id)}
+        />
         <PillButton
           label={EXAM_TEXT.keepGoing}
           tone="outline"
-          onPress={() => openQuestion(firstBlankIndex)}
+          onPress={() => openQuestion(blankCount > 0 ? firstBlankIndex : session.questionIndex)}
         />
       </ModalSheet>
     );
   }
   return (
-    <ModalSheet isOpen title={EXAM_TEXT.grid} onClose={onClose}>
+    <ModalSheet
+      isOpen
+      title={EXAM_TEXT.grid}
+      status={<TimeLeft session={session} />}
+      onClose={onClose}
+    >
       <QuestionGrid drafts={drafts} onOpenQuestion={openQuestion} />
-      <PillButton
-        label={EXAM_TEXT.submit}
-        onPress={() => (blankCount > 0 ? setIsWarning(true) : submitExam(id))}
-      />
+      <PillButton label={EXAM_TEXT.submit} onPress={() => setIsConfirming(true)} />
     </ModalSheet>
   );
 }

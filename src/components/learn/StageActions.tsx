@@ -17,7 +17,7 @@ interface StageAction {
 /** The main action comes first. */
 function useStageActions(stageId: StageId): readonly StageAction[] {
   const startSession = useStartSession();
-  const { practice, stepByStep, quiz } = LEARN_TEXT.path;
+  const { practice, stepByStep } = LEARN_TEXT.path;
   // Basics has no rhythms of its own, so its five steps are practised on the next stage's.
   const stage = stageId === 'basics' ? 'sinus' : stageId;
   const stepByStepAction = {
@@ -33,7 +33,6 @@ function useStageActions(stageId: StageId): readonly StageAction[] {
   return [
     { label: practice, onPress: () => startSession({ mode: 'rhythm', stage }) },
     stepByStepAction,
-    { label: quiz, onPress: () => router.navigate(`/choose?group=${stage}`) },
   ];
 }
 

@@ -3,18 +3,20 @@ import type { ReactElement } from 'react';
 import { PillButton } from '@/components/controls/PillButton';
 import { useStartSession } from '@/components/shell/useStartSession';
 import { MISS_TEXT } from '@/constants/missText';
-import { MODES } from '@/quiz/modes';
+import type { Miss } from '@/progress/misses';
 
 interface RetryAllButtonProps {
-  readonly openMissCount: number;
+  /** Those that the list shows. */
+  readonly misses: readonly Miss[];
+  readonly isFiltered: boolean;
 }
 
-export function RetryAllButton({ openMissCount }: RetryAllButtonProps): ReactElement {
+export function RetryAllButton({ misses, isFiltered }: RetryAllButtonProps): ReactElement {
   const startSession = useStartSession();
-  const { questionLimit } = MODES.review;
-  const label =
-    openMissCount > questionLimit
-      ? MISS_TEXT.formatRetryInBatches(questionLimit)
-      : MISS_TEXT.retryAll;
-  return <PillButton label={label} onPress={() => startSession({ mode: 'review' })} />;
+  return (
+    <PillButton
+      label={MISS_TEXT.formatRetryLabel(misses.length, isFiltered)}
+      onPress={() => startSession({ mode: 'review', misses })}
+    />
+  );
 }

@@ -9,14 +9,11 @@ import { PRACTICE_TEXT } from '@/constants/practiceText';
 import { SPACE } from '@/design/metrics';
 
 export function BeginnerBanner(): ReactElement {
-  const { title, message, learn, drill } = PRACTICE_TEXT.beginner;
+  const { title, learn, drill } = PRACTICE_TEXT.beginner;
   return (
     <Panel style={styles.banner}>
-      <Typography variant="bodyStrong" headingLevel={2}>
+      <Typography variant="bodyStrong" headingLevel={2} style={styles.title}>
         {title}
-      </Typography>
-      <Typography variant="caption" color="muted">
-        {message}
       </Typography>
       <View style={styles.actions}>
         <PillButton
@@ -37,6 +34,14 @@ export function BeginnerBanner(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { gap: SPACE.xxs, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 0,
+    paddingVertical: SPACE.xs,
+    paddingRight: SPACE.sm,
+  },
+  title: { flexGrow: 1 },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
 });

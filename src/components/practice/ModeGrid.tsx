@@ -1,12 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ColumnGrid } from '@/components/controls/ColumnGrid';
-import { Glyph } from '@/components/controls/Glyph';
-import { NavigationRow } from '@/components/controls/NavigationRow';
-import { RowPanel } from '@/components/controls/RowPanel';
 import { useColumnCount } from '@/components/shell/contentLayout';
-import { MODE_ICONS, MODE_NAMES } from '@/constants/modeText';
 import { PRACTICE_TEXT } from '@/constants/practiceText';
 import { SIZE, SPACE } from '@/design/metrics';
 import { listWeakRhythms } from '@/progress/rhythmStats';
@@ -21,69 +18,69 @@ interface ResumableTileProps {
   readonly mode: ModeId;
   readonly detail: string;
   readonly isDisabled?: boolean;
-  /** Replaces the start of a new session. */
-  readonly onPress?: () => void;
 }
 
-function ResumableTile({ mode, detail, isDisabled, onPress }: ResumableTileProps): ReactElement {
+function ResumableTile({ mode, detail, isDisabled }: ResumableTileProps): ReactElement {
   const { isResumable, enterMode } = useModeEntry(mode);
   if (isResumable)
     return <ModeTile mode={mode} detail={PRACTICE_TEXT.resume} onPress={enterMode} />;
+  return <ModeTile mode={mode} detail={detail} isDisabled={isDisabled} onPress={enterMode} />;
+}
+
+function SpeedTile(): ReactElement {
+  const bestCount = useAppStore(({ progress }) => progress.bestScores.speed);
+  return <ResumableTile mode="speed" detail={PRACTICE_TEXT.formatSpeedDetail(bestCount)} />;
+}
+
+function WeakTile(): ReactElement {
+  const weakCount = useAppStore(
+    ({ progress, profile }) =>
+      listWeakRhythms(progress.rhythmStats, profile.offeredRhythmIds).length,
+  );
   return (
-    <ModeTile mode={mode} detail={detail} isDisabled={isDisabled} onPress={onPress ?? enterMode} />
+    <ResumableTile
+      mode="weak"
+      isDisabled={weakCount === 0}
+      detail={PRACTICE_TEXT.formatWeakDetail(weakCount)}
+    />
   );
 }
 
-function MockExamRow(): ReactElement {
-  const { isResumable, enterMode } = useModeEntry('mock');
+/** Always opens the list, from which an open review can be resumed. */
+function MissesTile(): ReactElement {
+  const openCount = useAppStore(({ progress }) => progress.openMissCount);
+  const resolvedCount = useAppStore(({ progress }) => progress.resolvedMissCount);
   return (
-    <RowPanel>
-      <NavigationRow
-        leading={<Glyph name={MODE_ICONS.mock} size="lg" />}
-        title={MODE_NAMES.mock}
-        detail={isResumable ? PRACTICE_TEXT.resumeTimed : PRACTICE_TEXT.mockDetail}
-        onPress={enterMode}
-      />
-    </RowPanel>
+    <ModeTile
+      mode="review"
+      isDisabled={openCount + resolvedCount === 0}
+      detail={PRACTICE_TEXT.formatMissesDetail(openCount, resolvedCount)}
+      onPress={() => router.navigate('/misses')}
+    />
   );
 }
+
+/** In display order. Null for a mode that Practice offers elsewhere. */
+const MODE_TILES: Readonly<Record<ModeId, ReactElement | null>> = {
+  rhythm: null,
+  daily: <DailyTile key="daily" />,
+  weak: <WeakTile key="weak" />,
+  review: <MissesTile key="review" />,
+  mock: <ResumableTile key="mock" mode="mock" detail={PRACTICE_TEXT.mockDetail} />,
+  speed: <SpeedTile key="speed" />,
+  rate: <ResumableTile key="rate" mode="rate" detail={PRACTICE_TEXT.rateDetail} />,
+  abg: <ResumableTile key="abg" mode="abg" detail={PRACTICE_TEXT.abgDetail} />,
+};
 
 export function ModeGrid(): ReactElement {
-  const columnCount = useColumnCount(SIZE.tileMinWidth, 2);
-  const speedBest = useAppStore(({ progress }) => progress.bestScores.speed);
-  const weakCount = useAppStore(({ progress }) => listWeakRhythms(progress.rhythmStats).length);
-  const missCount = useAppStore(({ progress }) => progress.openMissCount);
+  const columnCount = useColumnCount(SIZE.modeTileMinWidth, 3);
   return (
-    <>
-      <ColumnGrid columnCount={columnCount} gap={SPACE.md}>
-        <DailyTile />
-        <ResumableTile
-          mode="speed"
-          detail={
-            speedBest > 0 ? PRACTICE_TEXT.formatSpeedBest(speedBest) : PRACTICE_TEXT.speedDetail
-          }
-        />
-        <ResumableTile mode="rate" detail={PRACTICE_TEXT.rateDetail} />
-        <ResumableTile mode="abg" detail={PRACTICE_TEXT.abgDetail} />
-      </ColumnGrid>
-      <MockExamRow />
-      <ColumnGrid columnCount={columnCount} gap={SPACE.md}>
-        <ResumableTile
-          mode="weak"
-          isDisabled={weakCount === 0}
-          detail={
-            weakCount > 0 ? PRACTICE_TEXT.formatWeakCount(weakCount) : PRACTICE_TEXT.weakDisabled
-          }
-        />
-        <ResumableTile
-          mode="review"
-          isDisabled={missCount === 0}
-          detail={
-            missCount > 0 ? PRACTICE_TEXT.formatMissCount(missCount) : PRACTICE_TEXT.missesDisabled
-          }
-          onPress={() => router.navigate('/misses')}
-        />
-      </ColumnGrid>
-    </>
+    <ColumnGrid columnCount={columnCount} gap={SPACE.sm} style={styles.grid}>
+      {Object.values(MODE_TILES)}
+    </ColumnGrid>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexGrow: 1 },
+});

@@ -1,25 +1,65 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionTile, type ActionTileProps } from '@/components/controls/ActionTile';
+import { Glyph } from '@/components/controls/Glyph';
+import { Touchable } from '@/components/controls/Touchable';
+import { Typography } from '@/components/controls/Typography';
 import { MODE_ICONS, MODE_NAMES } from '@/constants/modeText';
+import { useColors } from '@/design/colorScheme';
+import { CORNER, SIZE, SPACE } from '@/design/metrics';
 import type { ModeId } from '@/quiz/modes';
 
-interface ModeTileProps extends Omit<ActionTileProps, 'icon' | 'title'> {
+interface ModeTileProps {
   readonly mode: ModeId;
+  readonly detail: string;
+  readonly isDone?: boolean;
+  readonly isDisabled?: boolean;
+  readonly onPress: () => void;
 }
 
-export function ModeTile({ mode, ...tileProps }: ModeTileProps): ReactElement {
+export function ModeTile({
+  mode,
+  detail,
+  isDone,
+  isDisabled,
+  onPress,
+}: ModeTileProps): ReactElement {
+  const colors = useColors();
+  const color = isDisabled ? 'muted' : 'onFill';
   return (
-    <ActionTile
-      icon={MODE_ICONS[mode]}
-      title={MODE_NAMES[mode]}
-      style={styles.tile}
-      {...tileProps}
-    />
+    <Touchable
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[
+        styles.tile,
+        isDisabled
+          ? [styles.disabled, { borderColor: colors.muted }]
+          : { backgroundColor: colors.tile },
+      ]}
+    >
+      <Glyph name={isDone ? 'checkmark-circle' : MODE_ICONS[mode]} color={color} />
+      <Typography variant="label" color={color} style={styles.text}>
+        {MODE_NAMES[mode]}
+      </Typography>
+      <Typography
+        variant="caption"
+        color={isDisabled ? 'muted' : 'onFillMuted'}
+        style={styles.text}
+      >
+        {detail}
+      </Typography>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACE.xxs,
+    paddingVertical: SPACE.xs,
+    borderRadius: CORNER.tile,
+  },
+  disabled: { borderWidth: SIZE.border, borderStyle: 'dashed' },
+  text: { textAlign: 'center' },
 });

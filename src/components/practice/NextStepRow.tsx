@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Glyph } from '@/components/controls/Glyph';
-import { NavigationRow } from '@/components/controls/NavigationRow';
-import { RowPanel } from '@/components/controls/RowPanel';
+import { SuggestionRow } from '@/components/controls/SuggestionRow';
 import { describeStageStep } from '@/components/learn/describeStageStep';
 import { useOpenStageStep } from '@/components/learn/useOpenStageStep';
 import { useOpenMode, type NavigationMethod } from '@/components/shell/useStartSession';
@@ -30,13 +28,11 @@ export function NextStepRow({ navigationMethod = 'navigate' }: NextStepRowProps)
   }
 
   return (
-    <RowPanel>
-      <NavigationRow
-        leading={<Glyph name="trail-sign-outline" size="lg" color="accent" />}
-        title={PRACTICE_TEXT.formatNextStep(title)}
-        detail={detail}
-        onPress={openStep}
-      />
-    </RowPanel>
+    <SuggestionRow
+      icon="trail-sign-outline"
+      title={PRACTICE_TEXT.formatNextStep(title)}
+      detail={detail}
+      onPress={openStep}
+    />
   );
 }

@@ -1,25 +1,21 @@
-import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ChipGroup, type ChipOption } from '@/components/controls/ChipGroup';
+import { useColumnCount, useIsTallWindow } from '@/components/shell/contentLayout';
 import { SESSION_TEXT } from '@/constants/sessionText';
-import { SPACE } from '@/design/metrics';
+import { SIZE } from '@/design/metrics';
 import { filterByGroup, getRhythm } from '@/ecg/rhythmCatalog';
-import { GROUP_NAMES } from '@/ecg/rhythmGroups';
-import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
+import { CORE_RHYTHM_IDS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
 
+import { FamilyChips, listGroups } from './FamilyChips';
 import { RhythmGrid } from './RhythmGrid';
 
-function listGroupOptions(answerPool: readonly RhythmId[]): ChipOption<RhythmGroup | null>[] {
-  const groups = RHYTHM_GROUPS.filter((group) => filterByGroup(answerPool, group).length > 0);
-  return [
-    { value: null, label: SESSION_TEXT.allGroups },
-    ...groups.map((group) => ({ value: group, label: GROUP_NAMES[group] })),
-  ];
-}
+/** The most rhythms in one family of the core fifteen. */
+const WIDEST_ROW_COUNT = 4;
 
 interface AnswerPickerProps {
   readonly answerPool: readonly RhythmId[];
+  /** The family that the learner opened. It must never come from the strip. */
   readonly group: RhythmGroup | null;
   readonly onSelectGroup: (group: RhythmGroup | null) => void;
   /** Omitted where one tap submits the answer, so that nothing is ever selected. */
@@ -27,43 +23,49 @@ interface AnswerPickerProps {
   readonly onSelect: (rhythmId: RhythmId) => void;
 }
 
-export const AnswerPicker = memo(function AnswerPicker({
+/** Shows a row for each family where all of them fit, and otherwise one family at a time. */
+export function AnswerPicker({
   answerPool,
   group,
   onSelectGroup,
   selectedId,
   onSelect,
 }: AnswerPickerProps): ReactElement {
+  const isTall = useIsTallWindow();
+  const isWide = useColumnCount(SIZE.rowAnswerMinWidth, WIDEST_ROW_COUNT) === WIDEST_ROW_COUNT;
+  const canShowAll = isTall && isWide && answerPool.every((id) => CORE_RHYTHM_IDS.includes(id));
+  const groups = listGroups(answerPool);
+  const defaultGroup = selectedId ? getRhythm(selectedId).group : groups[0];
+  const openGroup = group ?? (canShowAll ? null : (defaultGroup ?? null));
   return (
-    <View style={styles.picker}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.filterScroll}
-        contentContainerStyle={styles.filterContent}
-      >
-        <ChipGroup
-          label={SESSION_TEXT.groupFilter}
-          options={listGroupOptions(answerPool)}
-          selectedValue={group}
+    <View>
+      {groups.length > 1 && (
+        <FamilyChips
+          groups={canShowAll ? [null, ...groups] : groups}
+          selectedGroup={openGroup}
           onSelect={onSelectGroup}
-          style={styles.filter}
         />
-      </ScrollView>
-      <RhythmGrid
-        label={SESSION_TEXT.answers}
-        rhythms={(group === null ? answerPool : filterByGroup(answerPool, group)).map(getRhythm)}
-        optionRole={selectedId === undefined ? 'button' : 'radio'}
-        selectedIds={[selectedId ?? null]}
-        onSelect={onSelect}
-      />
+      )}
+      <View
+        role={selectedId === undefined ? 'group' : 'radiogroup'}
+        aria-label={SESSION_TEXT.answers}
+        style={styles.answers}
+      >
+        {(openGroup ? [openGroup] : groups).map((shownGroup) => (
+          <RhythmGrid
+            key={shownGroup}
+            rhythmIds={filterByGroup(answerPool, shownGroup)}
+            isSingleRow={openGroup === null}
+            optionRole={selectedId === undefined ? 'button' : 'radio'}
+            selectedIds={selectedId ? [selectedId] : []}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  picker: { gap: SPACE.xxs },
-  filterScroll: { marginHorizontal: -SPACE.lg },
-  filterContent: { flexGrow: 1, paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
-  filter: { flexGrow: 1, flexWrap: 'nowrap' },
+  answers: { gap: SIZE.answerGap },
 });

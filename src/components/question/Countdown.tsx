@@ -1,37 +1,36 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Meter } from '@/components/controls/Meter';
 import { Typography } from '@/components/controls/Typography';
 import { SESSION_TEXT } from '@/constants/sessionText';
-import { SPACE } from '@/design/metrics';
+import type { Session } from '@/quiz/session';
 
 import { useRemainingSeconds } from './useRemainingSeconds';
 
 interface CountdownProps {
-  readonly startedAtMs: number;
   readonly deadlineAtMs: number;
 }
 
-export function Countdown({ startedAtMs, deadlineAtMs }: CountdownProps): ReactElement {
-  const remainingS = useRemainingSeconds(deadlineAtMs);
-  const clockText = SESSION_TEXT.formatClock(remainingS);
+function CountdownClock({ deadlineAtMs }: CountdownProps): ReactElement {
+  const clockText = SESSION_TEXT.formatClock(useRemainingSeconds(deadlineAtMs));
   return (
-    <View
-      accessible
-      role="timer"
-      aria-label={SESSION_TEXT.formatTimeLeft(clockText)}
-      style={styles.row}
-    >
-      <View style={styles.meter}>
-        <Meter fraction={(remainingS * 1000) / (deadlineAtMs - startedAtMs)} />
-      </View>
+    <View accessible role="timer" aria-label={SESSION_TEXT.formatTimeLeft(clockText)}>
       <Typography variant="figure">{clockText}</Typography>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  meter: { flex: 1 },
-});
+interface CountdownMeterProps extends CountdownProps {
+  readonly timeLimitMs: number;
+}
+
+export function CountdownMeter({ deadlineAtMs, timeLimitMs }: CountdownMeterProps): ReactElement {
+  return <Meter fraction={(useRemainingSeconds(deadlineAtMs) * 1000) / timeLimitMs} />;
+}
+
+/** The clock of `session`, if it is timed. */
+export function TimeLeft({ session }: { readonly session: Session }): ReactElement | null {
+  const { deadlineAtMs } = session;
+  return deadlineAtMs === null ? null : <CountdownClock deadlineAtMs={deadlineAtMs} />;
+}

@@ -3,35 +3,40 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/controls/ConfirmDialog';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { navigateBack } from '@/components/shell/navigateBack';
+import { describeLeaveOffer } from '@/constants/leaveText';
 import { SESSION_TEXT } from '@/constants/sessionText';
-import { MODES } from '@/quiz/modes';
-import type { Session } from '@/quiz/session';
+import { hasInput } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
-interface LeaveSessionButtonProps {
-  readonly session: Session;
-}
+import type { PlayerProps } from './playerProps';
 
-/** Quits the session, after a confirmation if drafts would be lost. A Daily Challenge stays open. */
-export function LeaveSessionButton({ session }: LeaveSessionButtonProps): ReactElement {
+/** Asks whether to end the session or keep it for later, where there is something to keep. */
+export function LeaveSessionButton({ session, onFinish }: PlayerProps): ReactElement {
   const quitSession = useAppStore((state) => state.quitSession);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const mode = MODES[session.mode];
+  const [isAsking, setIsAsking] = useState(false);
 
   function handlePress(): void {
-    if (mode.feedback === 'deferred') setIsConfirming(true);
-    else if (session.dailyDate || session.state !== 'inProgress') navigateBack();
+    if (session.state !== 'inProgress') onFinish();
+    // An ended Daily Challenge could be started again with its answers known.
+    else if (session.dailyDate !== null) navigateBack();
+    else if (hasInput(session)) setIsAsking(true);
     else quitSession(session.id);
+  }
+
+  function leaveForLater(): void {
+    setIsAsking(false);
+    navigateBack();
   }
 
   return (
     <>
       <GlyphButton icon="close" label={SESSION_TEXT.leave} onPress={handlePress} />
       <ConfirmDialog
-        {...SESSION_TEXT.quitExam}
-        isOpen={isConfirming}
-        onConfirm={() => quitSession(session.id)}
-        onCancel={() => setIsConfirming(false)}
+        {...describeLeaveOffer(session)}
+        isOpen={isAsking}
+        onConfirm={leaveForLater}
+        onAlternative={() => quitSession(session.id)}
+        onCancel={() => setIsAsking(false)}
       />
     </>
   );

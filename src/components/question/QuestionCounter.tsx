@@ -10,7 +10,7 @@ import { SPACE } from '@/design/metrics';
 import { getAverageAnswerMs, getScore } from '@/quiz/score';
 import { getQuestionCount, type Session } from '@/quiz/session';
 
-import { Countdown } from './Countdown';
+import { CountdownMeter, TimeLeft } from './Countdown';
 import { getDisplayedIndex } from './getDisplayedIndex';
 
 interface QuestionCounterProps {
@@ -18,10 +18,10 @@ interface QuestionCounterProps {
 }
 
 function SessionProgress({ session }: QuestionCounterProps): ReactElement {
-  const { startedAtMs, deadlineAtMs, attempts } = session;
+  const { config, deadlineAtMs, attempts } = session;
   const questionCount = getQuestionCount(session);
-  if (deadlineAtMs !== null) {
-    return <Countdown startedAtMs={startedAtMs} deadlineAtMs={deadlineAtMs} />;
+  if (deadlineAtMs !== null && config.timeLimitMs !== null) {
+    return <CountdownMeter deadlineAtMs={deadlineAtMs} timeLimitMs={config.timeLimitMs} />;
   }
   if (questionCount !== null) {
     return <Meter fraction={(getDisplayedIndex(session) + 1) / questionCount} />;
@@ -33,7 +33,7 @@ function SessionProgress({ session }: QuestionCounterProps): ReactElement {
   );
 }
 
-/** The mode's name and the question number, above the progress bar, timer or rolling score. */
+/** The mode's name and its clock or question number, above a progress bar or the rolling score. */
 export function QuestionCounter({ session }: QuestionCounterProps): ReactElement {
   const questionIndex = getDisplayedIndex(session);
   return (
@@ -42,9 +42,12 @@ export function QuestionCounter({ session }: QuestionCounterProps): ReactElement
         <Typography variant="bodyStrong" headingLevel={1}>
           {getSessionTitle(session)}
         </Typography>
-        <Typography variant="figure">
-          {SESSION_TEXT.formatPosition(questionIndex + 1, getQuestionCount(session))}
-        </Typography>
+        <TimeLeft session={session} />
+        {session.deadlineAtMs === null && (
+          <Typography variant="figure">
+            {SESSION_TEXT.formatPosition(questionIndex + 1, getQuestionCount(session))}
+          </Typography>
+        )}
       </FocusTarget>
       <SessionProgress session={session} />
     </View>

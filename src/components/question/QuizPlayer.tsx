@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StripExplanation } from '@/components/explanation/StripExplanation';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
+import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmGroup, RhythmId } from '@/ecg/rhythmIds';
 import { areStepsComplete } from '@/quiz/gatedSteps';
 import { useAppStore } from '@/state/appStoreContext';
@@ -34,6 +35,12 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
   const { strip, nextStrip, steps, markup } = useQuizQuestion(session, selectedKind);
   const isReading = !attempt && !areStepsComplete(steps, stepChoices);
 
+  /** Clears a selection that goes out of view, so that it is never submitted unseen. */
+  function openGroup(newGroup: RhythmGroup | null): void {
+    setGroup(newGroup);
+    if (newGroup && selectedId && getRhythm(selectedId).group !== newGroup) setSelectedId(null);
+  }
+
   function checkAnswer(): void {
     answerQuestion(id, questionIndex, { kind: 'strip', chosen: selectedId });
   }
@@ -41,6 +48,7 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
   return (
     <StripQuestionFrame
       session={session}
+      onFinish={onFinish}
       strip={strip}
       nextStrip={nextStrip}
       markup={markup}
@@ -69,7 +77,7 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
           <AnswerPicker
             answerPool={session.config.answerPool}
             group={group}
-            onSelectGroup={setGroup}
+            onSelectGroup={openGroup}
             selectedId={selectedId}
             onSelect={setSelectedId}
           />

@@ -1,78 +1,63 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ColumnGrid } from '@/components/controls/ColumnGrid';
 import { OptionButton } from '@/components/controls/OptionButton';
 import { useColumnCount } from '@/components/shell/contentLayout';
-import { SIZE, SPACE } from '@/design/metrics';
-import type { RhythmDef } from '@/ecg/rhythmDef';
+import { SIZE } from '@/design/metrics';
+import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
 
-const MAX_COLUMN_COUNTS = { portraitTablet: 3, default: 5 };
+const COLUMN_COUNT = 3;
 
 interface RhythmGridProps {
-  readonly label: string;
-  readonly rhythms: readonly RhythmDef[];
+  readonly rhythmIds: readonly RhythmId[];
+  /** Shares one row between the options, in proportion to their names. */
+  readonly isSingleRow?: boolean;
   readonly optionRole: 'radio' | 'checkbox' | 'button';
-  readonly selectedIds: readonly (RhythmId | null)[];
+  readonly selectedIds: readonly RhythmId[];
   readonly onSelect: (rhythmId: RhythmId) => void;
 }
 
-interface RhythmOptionProps extends Pick<RhythmGridProps, 'optionRole' | 'onSelect'> {
-  readonly rhythm: RhythmDef;
-  readonly isSelected: boolean;
-  readonly isLarge: boolean;
+/** A longer name wraps, and a shorter one still needs a full touch target. */
+function getNameWeight(name: string): number {
+  return Math.min(Math.max(name.length, 'Asystole'.length), 'First-degree'.length);
 }
 
-const RhythmOption = memo(function RhythmOption(props: RhythmOptionProps): ReactElement {
-  const { rhythm, optionRole, isSelected, isLarge, onSelect } = props;
-  return (
-    <OptionButton
-      role={optionRole}
-      label={rhythm.name}
-      isCompact={!isLarge}
-      isSelected={isSelected}
-      onPress={() => onSelect(rhythm.id)}
-      style={[styles.option, isLarge && styles.largeOption]}
-    />
-  );
-});
-
 export function RhythmGrid({
-  label,
-  rhythms,
+  rhythmIds,
+  isSingleRow,
   optionRole,
   selectedIds,
   onSelect,
 }: RhythmGridProps): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isPortraitTablet = width > SIZE.wideWindowWidth && height > SIZE.tabletWindowHeight;
+  // Four options in three columns would leave one on its own.
   const columnCount = useColumnCount(
     SIZE.answerMinWidth,
-    MAX_COLUMN_COUNTS[isPortraitTablet ? 'portraitTablet' : 'default'],
+    rhythmIds.length === 4 ? 2 : COLUMN_COUNT,
   );
+  const options = rhythmIds
+    .map(getRhythm)
+    .map(({ id, name }) => (
+      <OptionButton
+        key={id}
+        isCompact
+        role={optionRole}
+        label={name}
+        isSelected={selectedIds.includes(id)}
+        onPress={() => onSelect(id)}
+        style={isSingleRow ? { flex: getNameWeight(name) } : styles.option}
+      />
+    ));
+  if (isSingleRow) return <View style={styles.row}>{options}</View>;
   return (
-    <ColumnGrid
-      role={optionRole === 'radio' ? 'radiogroup' : 'group'}
-      aria-label={label}
-      columnCount={columnCount}
-      gap={SPACE.xs + SPACE.xxs}
-    >
-      {rhythms.map((rhythm) => (
-        <RhythmOption
-          key={rhythm.id}
-          rhythm={rhythm}
-          optionRole={optionRole}
-          isSelected={selectedIds.includes(rhythm.id)}
-          isLarge={isPortraitTablet}
-          onSelect={onSelect}
-        />
-      ))}
+    <ColumnGrid columnCount={columnCount} gap={SIZE.answerGap}>
+      {options}
     </ColumnGrid>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SIZE.answerGap },
   option: { flexGrow: 1 },
-  largeOption: { paddingVertical: SPACE.xl },
 });

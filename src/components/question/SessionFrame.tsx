@@ -6,17 +6,19 @@ import { useContentMargin, useIsLandscapePhone } from '@/components/shell/conten
 import { PageFooter } from '@/components/shell/PageFooter';
 import { PageScrollView } from '@/components/shell/PageScrollView';
 import { PageSurface } from '@/components/shell/PageSurface';
+import { PinnedLayout } from '@/components/shell/PinnedLayout';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
-import type { Session } from '@/quiz/session';
 
 import { getDisplayedIndex } from './getDisplayedIndex';
 import { LeaveSessionButton } from './LeaveSessionButton';
+import type { PlayerProps } from './playerProps';
 import { QuestionCounter } from './QuestionCounter';
 
-interface SessionFrameProps {
-  readonly session: Session;
+interface SessionFrameProps extends PlayerProps {
   readonly onOpenLearn: () => void;
+  /** What the question is about, which stays in view while `children` scroll. */
+  readonly pinned?: ReactNode;
   /** The main action. It moves into the header on a landscape phone, to leave room for the strip. */
   readonly footer?: ReactNode;
   readonly children: ReactNode;
@@ -24,7 +26,9 @@ interface SessionFrameProps {
 
 export function SessionFrame({
   session,
+  onFinish,
   onOpenLearn,
+  pinned,
   footer,
   children,
 }: SessionFrameProps): ReactElement {
@@ -36,7 +40,7 @@ export function SessionFrame({
   return (
     <PageSurface>
       <View style={[styles.header, { paddingLeft: margin - SPACE.md, paddingRight: margin }]}>
-        <LeaveSessionButton session={session} />
+        <LeaveSessionButton session={session} onFinish={onFinish} />
         <QuestionCounter session={session} />
         <PillButton
           isCompact
@@ -48,9 +52,11 @@ export function SessionFrame({
         />
         {isActionInHeader && action}
       </View>
-      <PageScrollView resetKey={phaseKey} hasFooter={hasFooter}>
-        {children}
-      </PageScrollView>
+      <PinnedLayout pinned={pinned}>
+        <PageScrollView resetKey={phaseKey} hasFooter={hasFooter}>
+          {children}
+        </PageScrollView>
+      </PinnedLayout>
       {hasFooter && <PageFooter>{action}</PageFooter>}
     </PageSurface>
   );

@@ -7,12 +7,11 @@ import type { StripPair } from '@/components/strip/StripLayers';
 import { StripViewer } from '@/components/strip/StripViewer';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
 import type { StripMarkup } from '@/ecg/stripMark';
-import type { Session } from '@/quiz/session';
 
+import type { PlayerProps } from './playerProps';
 import { SessionFrame } from './SessionFrame';
 
-interface StripQuestionFrameProps extends StripPair {
-  readonly session: Session;
+interface StripQuestionFrameProps extends PlayerProps, StripPair {
   readonly markup?: StripMarkup;
   readonly isRateHidden?: boolean;
   /** The group that the learner filtered to. The Learn sheet follows it, never the strip. */
@@ -24,6 +23,7 @@ interface StripQuestionFrameProps extends StripPair {
 /** The screen of every strip mode: header, strip with calipers, Learn sheet and the mode's input. */
 export function StripQuestionFrame({
   session,
+  onFinish,
   strip,
   nextStrip,
   markup,
@@ -34,7 +34,12 @@ export function StripQuestionFrame({
 }: StripQuestionFrameProps): ReactElement {
   const [isLearnOpen, setIsLearnOpen] = useState(false);
   return (
-    <SessionFrame session={session} footer={footer} onOpenLearn={() => setIsLearnOpen(true)}>
+    <SessionFrame
+      onFinish={onFinish}
+      session={session}
+      footer={footer}
+      onOpenLearn={() => setIsLearnOpen(true)}
+    >
       <View>
         <FullBleed>
           <StripViewer

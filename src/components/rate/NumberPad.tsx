@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ColumnGrid } from '@/components/controls/ColumnGrid';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { OptionButton } from '@/components/controls/OptionButton';
-import { useIsLandscapePhone } from '@/components/shell/contentLayout';
+import { useIsTallWindow } from '@/components/shell/contentLayout';
 import { RATE_TEXT } from '@/constants/rateText';
-import { SIZE, SPACE } from '@/design/metrics';
+import { SPACE } from '@/design/metrics';
 
 const NONZERO_DIGITS = [...'123456789'];
 
@@ -15,17 +15,10 @@ interface NumberPadProps {
   readonly onDelete: () => void;
 }
 
-const COLUMN_COUNTS = { telephone: 3, twoRows: 6, oneRow: 11 } as const;
-
-/** The shorter the window, the fewer rows, so that the strip stays in view. */
-function usePadLayout(): keyof typeof COLUMN_COUNTS {
-  const { height } = useWindowDimensions();
-  if (useIsLandscapePhone()) return 'oneRow';
-  return height >= SIZE.tallWindowHeight ? 'telephone' : 'twoRows';
-}
+const COLUMN_COUNTS = { telephone: 3, twoRows: 6 } as const;
 
 export function NumberPad({ onDigit, onDelete }: NumberPadProps): ReactElement {
-  const layout = usePadLayout();
+  const layout = useIsTallWindow() ? 'telephone' : 'twoRows';
   const renderKey = (digit: string): ReactElement => (
     <OptionButton key={digit} isRepeatable label={digit} onPress={() => onDigit(digit)} />
   );

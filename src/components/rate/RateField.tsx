@@ -12,25 +12,18 @@ import type { RateInputError } from '@/quiz/parseRate';
 export interface RateFieldProps {
   readonly text: string;
   readonly error: RateInputError | null;
-  readonly isLabelHidden?: boolean;
   readonly onChangeText: (text: string) => void;
   readonly onSubmit: () => void;
 }
 
 /** The system keyboard would cover the strip on small phones and in landscape, so it stays hidden. */
-export function RateField({
-  text,
-  error,
-  isLabelHidden,
-  onChangeText,
-  onSubmit,
-}: RateFieldProps): ReactElement {
+export function RateField({ text, error, onChangeText, onSubmit }: RateFieldProps): ReactElement {
   const colors = useColors();
   const inputRef = useFocusRef<TextInput>();
   const borderColor = error ? colors.incorrect : colors.muted;
   return (
     <View style={styles.field}>
-      {!isLabelHidden && <Typography variant="heading">{RATE_TEXT.fieldLabel}</Typography>}
+      <Typography variant="heading">{RATE_TEXT.fieldLabel}</Typography>
       <TextInput
         ref={inputRef}
         aria-label={RATE_TEXT.fieldLabel}

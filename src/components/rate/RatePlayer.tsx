@@ -45,6 +45,7 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
   return (
     <StripQuestionFrame
       session={session}
+      onFinish={onFinish}
       strip={strip}
       nextStrip={nextStrip}
       markup={markup}

@@ -21,6 +21,7 @@ interface SessionViewProps {
 
 /** The player until the learner leaves the last explanation, then the summary. */
 export function SessionView({ session }: SessionViewProps): ReactElement | null {
+  const markResultSeen = useAppStore((state) => state.markResultSeen);
   const isInProgress = session.state === 'inProgress';
   const [isFinished, setIsFinished] = useState(!isInProgress);
   const isPlaying = isInProgress || (!isFinished && isEndedByExplainedAnswer(session));
@@ -33,6 +34,13 @@ export function SessionView({ session }: SessionViewProps): ReactElement | null 
     useCallback(() => {
       if (hasNoResult) navigateBack();
     }, [hasNoResult]),
+  );
+
+  // On focus, since a session can time out under another screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isPlaying) markResultSeen(session.id);
+    }, [isPlaying, markResultSeen, session.id]),
   );
 
   if (hasNoResult) return null;

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '@/design/metrics';
 
-import { useTabContentPadding } from './contentLayout';
+import { useIsTallWindow, useTabContentPadding } from './contentLayout';
 import { Headline, type HeadlineProps } from './Headline';
 import { PageSurface } from './PageSurface';
 
@@ -13,9 +13,10 @@ interface TabPageProps extends HeadlineProps {
 
 export function TabPage({ overline, title, children }: TabPageProps): ReactElement {
   const contentPadding = useTabContentPadding();
+  const gap = useIsTallWindow() ? SPACE.md : SPACE.sm;
   return (
     <PageSurface>
-      <ScrollView contentContainerStyle={[styles.content, contentPadding]}>
+      <ScrollView contentContainerStyle={[styles.content, contentPadding, { gap }]}>
         <Headline overline={overline} title={title} />
         {children}
       </ScrollView>
@@ -24,5 +25,5 @@ export function TabPage({ overline, title, children }: TabPageProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.md },
+  content: { flexGrow: 1 },
 });

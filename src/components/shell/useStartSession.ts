@@ -1,10 +1,12 @@
 import { router, type Href } from 'expo-router';
+import { useContext } from 'react';
 
 import type { ModeId } from '@/quiz/modes';
-import { useAppStore } from '@/state/appStoreContext';
 import type { StartOptions } from '@/state/appStoreState';
 
-export type NavigationMethod = 'navigate' | 'replace';
+import { LaunchContext, type NavigationMethod } from './SessionLauncher';
+
+export type { NavigationMethod };
 
 /**
  * Returns a function that starts a session and opens its screen. With "replace", Back from the
@@ -13,11 +15,9 @@ export type NavigationMethod = 'navigate' | 'replace';
 export function useStartSession(
   navigationMethod: NavigationMethod = 'navigate',
 ): (options: StartOptions) => void {
-  const startSession = useAppStore((state) => state.startSession);
-  return (options) => {
-    const sessionId = startSession(options);
-    if (sessionId !== null) router[navigationMethod](`/session/${sessionId}`);
-  };
+  const launchSession = useContext(LaunchContext);
+  if (!launchSession) throw new Error('useStartSession requires a SessionLauncher');
+  return (options) => launchSession({ options, navigationMethod });
 }
 
 /** Null for a mode that begins at once. A timed mode has one, so no clock starts unannounced. */

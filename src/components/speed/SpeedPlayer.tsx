@@ -16,7 +16,7 @@ import { useAppStore } from '@/state/appStoreContext';
 
 import { VerdictFlash } from './VerdictFlash';
 
-export function SpeedPlayer({ session }: PlayerProps): ReactElement {
+export function SpeedPlayer({ session, onFinish }: PlayerProps): ReactElement {
   const answerQuestion = useAppStore((state) => state.answerQuestion);
   const { id, questionIndex, attempts } = session;
   const { strip, nextStrip } = useQuestionStrips(session);
@@ -43,6 +43,7 @@ export function SpeedPlayer({ session }: PlayerProps): ReactElement {
   return (
     <StripQuestionFrame
       session={session}
+      onFinish={onFinish}
       strip={strip}
       nextStrip={nextStrip}
       learnGroup={group}

@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 
 import { AbgBreakdown } from '@/components/abg/AbgBreakdown';
+import { StepUpRow } from '@/components/choice/StepUpRow';
 import { EmptyPanel } from '@/components/controls/EmptyPanel';
 import { NextStepRow } from '@/components/practice/NextStepRow';
 import { ConfusedPairList } from '@/components/progress/ConfusedPairList';
@@ -10,6 +11,7 @@ import { getSessionTitle, MODE_ICONS } from '@/constants/modeText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
 import { listSessionBadges } from '@/progress/badges';
 import { listSessionConfusions } from '@/progress/confusedPairs';
+import { isReadyToStepUp } from '@/progress/stripChoice';
 import type { ModeId } from '@/quiz/modes';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
@@ -20,6 +22,7 @@ import { ExamBreakdown } from './ExamBreakdown';
 import { PathOutcome } from './PathOutcome';
 import { SummaryActions } from './SummaryActions';
 import { DrillFigures, ScoreFigures, SpeedFigures } from './SummaryFigures';
+import { WeakOutcome } from './WeakOutcome';
 
 interface SessionSummaryProps {
   readonly session: Session;
@@ -42,7 +45,7 @@ const SUMMARY_PARTS: Readonly<Record<ModeId, SummaryParts>> = {
   abg: { Figures: ScoreFigures, Details: AbgBreakdown },
   mock: { Figures: ScoreFigures, Details: ExamBreakdown },
   daily: { Figures: ScoreFigures },
-  weak: { Figures: ScoreFigures },
+  weak: { Figures: ScoreFigures, Details: WeakOutcome },
   review: { Figures: ScoreFigures },
 };
 
@@ -52,6 +55,7 @@ export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
   const badgeIds = useAppStore(({ badges }) => listSessionBadges(badges, id));
   const isTodaysDaily = useAppStore(({ today }) => today === dailyDate);
   const isPerfect = state === 'completed' && attempts.every(({ isCorrect }) => isCorrect);
+  const isStepUpDue = useAppStore(({ profile }) => isReadyToStepUp(session, profile));
   return (
     <StackPage
       overline={getSessionTitle(session)}
@@ -62,6 +66,7 @@ export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
       {isTodaysDaily && state === 'completed' && <DailyDonePanel />}
       {config.stage && <PathOutcome stage={config.stage} />}
       <EarnedBadges badgeIds={badgeIds} />
+      <StepUpRow isOffered={isStepUpDue} />
       {Details && <Details session={session} />}
       <ConfusedPairList pairs={listSessionConfusions(attempts)} navigationMethod="replace" />
       {attempts.length > 0 ? (

@@ -6,8 +6,9 @@ import { navigateBack } from '@/components/shell/navigateBack';
 import { useOpenMode, useStartSession } from '@/components/shell/useStartSession';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
 import { SPACE } from '@/design/metrics';
-import { MODES } from '@/quiz/modes';
 import type { Session } from '@/quiz/session';
+import { useAppStore } from '@/state/appStoreContext';
+import { selectIsRepeatable } from '@/state/selectors';
 
 interface SummaryActionsProps {
   readonly session: Session;
@@ -16,6 +17,7 @@ interface SummaryActionsProps {
 export function SummaryActions({ session }: SummaryActionsProps): ReactElement {
   const startSession = useStartSession('replace');
   const openMode = useOpenMode('replace');
+  const isRepeatable = useAppStore((state) => selectIsRepeatable(state, session));
   const { mode, config } = session;
 
   function repeatSession(): void {
@@ -25,7 +27,7 @@ export function SummaryActions({ session }: SummaryActionsProps): ReactElement {
 
   return (
     <View style={styles.actions}>
-      {MODES[mode].isRepeatable && (
+      {isRepeatable && (
         <PillButton
           label={SUMMARY_TEXT.playAgain}
           tone="outline"

@@ -1,3 +1,0 @@
-import { ChooseRhythmsScreen } from '@/screens/ChooseRhythmsScreen';
-
-export default ChooseRhythmsScreen;
