@@ -3,10 +3,20 @@ import { createRandom, UINT32_RANGE } from '@/random/mulberry32';
 
 import { LAYOUTS_BY_RHYTHM } from './layouts/layoutCatalog';
 import { RHYTHM_IDS } from './rhythmIds';
-import { STRIP_DURATIONS_S, STRIP_LEVELS, type Strip, type StripKey } from './strip';
+import {
+  STRIP_DURATIONS_S,
+  STRIP_LEVELS,
+  type Strip,
+  type StripKey,
+  type StripLevel,
+} from './strip';
 import { sampleBreathing } from './timing/breathing';
+import type { LayoutContext, RhythmLayout } from './timing/layout';
 import { sampleLayout } from './timing/sampleLayout';
 import { summarizeLayout } from './timing/summarizeLayout';
+import { applyFraming, getFraming } from './ward/framing';
+import { samplePatient } from './ward/patient';
+import { renderWardSamples } from './ward/renderWardSamples';
 import { SAMPLE_RATE_HZ } from './waves/curve';
 import { renderSamples } from './waves/renderSamples';
 
@@ -27,27 +37,54 @@ function validateKey({ rhythmId, seed, durationS, level }: StripKey): void {
   }
 }
 
+type RenderSamples = (layout: RhythmLayout, context: LayoutContext, key: StripKey) => Float32Array;
+
+// Neither draws from the timing stream, so a change to a wave's shape cannot move a beat.
+const RENDERERS: Record<StripLevel, RenderSamples> = {
+  textbook: (layout, context, { rhythmId, seed }) => {
+    const random = createRandom(hashText(`shape:${rhythmId}:${seed}`));
+    return renderSamples(layout, { ...context, random });
+  },
+  ward: (layout, { breathing, durationMs }, { seed }) => {
+    const patient = samplePatient(seed, layout);
+    const samples = renderWardSamples(layout, {
+      patient,
+      breathing,
+      startMs: 0,
+      endMs: durationMs,
+    });
+    return applyFraming(samples, getFraming(samples));
+  },
+};
+
+/** The events of a strip, with those that lie beyond its edges. */
+export function layOutStrip(key: StripKey): { layout: RhythmLayout; context: LayoutContext } {
+  validateKey(key);
+  const { rhythmId, seed, durationS, level } = key;
+  const random = createRandom(hashText(`timing:${rhythmId}:${seed}`));
+  const context = {
+    random,
+    level,
+    durationMs: durationS * 1000,
+    breathing: sampleBreathing(random),
+  };
+  return { layout: sampleLayout(LAYOUTS_BY_RHYTHM[rhythmId][level], context), context };
+}
+
 /**
  * The same key gives the same strip on every engine and in every release: saved misses and
  * the Daily Challenge depend on it. So the generator uses only the PRNG, arithmetic and sqrt.
  */
 export function generateStrip(key: StripKey): Strip {
-  validateKey(key);
   const { rhythmId, seed, durationS, level } = key;
-  const durationMs = durationS * 1000;
-  // Separate streams, so that a change to a wave's shape cannot move a beat.
-  const timingRandom = createRandom(hashText(`timing:${rhythmId}:${seed}`));
-  const shapeRandom = createRandom(hashText(`shape:${rhythmId}:${seed}`));
-  const breathing = sampleBreathing(timingRandom);
-  const layOutEvents = LAYOUTS_BY_RHYTHM[rhythmId][level];
-  const layout = sampleLayout(layOutEvents, { random: timingRandom, durationMs, breathing });
+  const { layout, context } = layOutStrip(key);
   return {
     rhythmId,
     seed,
     durationS,
     level,
-    ...summarizeLayout(layout, durationMs),
+    ...summarizeLayout(layout, context.durationMs),
     sampleRateHz: SAMPLE_RATE_HZ,
-    samples: renderSamples(layout, { random: shapeRandom, durationMs, breathing }),
+    samples: RENDERERS[level](layout, context, key),
   };
 }

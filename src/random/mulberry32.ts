@@ -3,10 +3,13 @@ export type Random = () => number;
 
 export const UINT32_RANGE = 2 ** 32;
 
-export function createRandom(seed: number): Random {
-  let state = seed | 0;
+const STATE_INCREMENT = 0x6d2b79f5;
+
+/** The stream of `seed`, from its value at `startIndex`, which may be negative. */
+export function createRandom(seed: number, startIndex = 0): Random {
+  let state = (seed + Math.imul(startIndex, STATE_INCREMENT)) | 0;
   return () => {
-    state = (state + 0x6d2b79f5) | 0;
+    state = (state + STATE_INCREMENT) | 0;
     let mixed = Math.imul(state ^ (state >>> 15), state | 1);
     mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
     return ((mixed ^ (mixed >>> 14)) >>> 0) / UINT32_RANGE;

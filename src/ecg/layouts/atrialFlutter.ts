@@ -1,6 +1,12 @@
-import { createComplex, sampleComplexTiming } from '@/ecg/timing/complexes';
+import { createComplex, getCountedBeats, sampleComplexTiming } from '@/ecg/timing/complexes';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
+import { getRrIntervalsMs, getSpread } from '@/ecg/timing/intervals';
+import type {
+  LayoutContext,
+  LayoutsByLevel,
+  RhythmLayout,
+  VentricularEvent,
+} from '@/ecg/timing/layout';
 import { sampleJitter, sampleRange, type Range } from '@/ecg/timing/range';
 import { sampleItem } from '@/random/sampling';
 
@@ -19,7 +25,7 @@ function layOutTextbook(context: LayoutContext): RhythmLayout {
   const ratio = sampleItem(random, CONDUCTION_RATIOS);
   const cycleMs = ratio * waveMs;
   const qrsDelayMs = waveMs * sampleRange(random, QRS_ONSET_FRACTION_OF_WAVE);
-  const timing = sampleComplexTiming(random, {
+  const timing = sampleComplexTiming(context, {
     origin: 'supraventricular',
     morphology: 'narrow',
     cycleMs,
@@ -35,7 +41,60 @@ function layOutTextbook(context: LayoutContext): RhythmLayout {
   return { complexes, pWaves: [], flutterWaves, tWaveGain: T_WAVE_GAIN };
 }
 
-export const atrialFlutterLayouts: LayoutsByLevel = {
-  textbook: layOutTextbook,
-  ward: layOutTextbook,
-};
+const WARD_ATRIAL_RATE_BPM: Range = [252, 335];
+/** Each list holds the ratios from which one strip's beats draw. */
+const WARD_RATIO_SETS = [
+  [2],
+  [2],
+  [2],
+  [2],
+  [2],
+  [2],
+  [2],
+  [2],
+  [3],
+  [4],
+  [4],
+  [2, 4],
+  [2, 2, 3],
+  [2, 3, 4],
+];
+const WARD_QRS_ONSET_FRACTION_OF_WAVE: Range = [0.78, 0.94];
+const WARD_CONDUCTION_JITTER_MS: Range = [1, 8];
+/** At 2:1 the T wave lies on one of the only two teeth. */
+const WARD_T_WAVE_GAIN = { twoToOne: 0.3, other: 0.6 };
+const UPRIGHT_PROBABILITY = 0.25;
+
+function layOutWard(context: LayoutContext): RhythmLayout | null {
+  const { random } = context;
+  const waveMs = sampleCycleMs(random, WARD_ATRIAL_RATE_BPM);
+  const ratios = sampleItem(random, WARD_RATIO_SETS);
+  const [minRatio, maxRatio] = [Math.min(...ratios), Math.max(...ratios)];
+  const qrsDelayMs = waveMs * sampleRange(random, WARD_QRS_ONSET_FRACTION_OF_WAVE);
+  const jitterMs = sampleRange(random, WARD_CONDUCTION_JITTER_MS);
+  const timing = sampleComplexTiming(context, {
+    origin: 'supraventricular',
+    morphology: 'narrow',
+    cycleMs: (waveMs * (minRatio + maxRatio)) / 2,
+    maxQtMs: waveMs * minRatio - 2 * jitterMs,
+  });
+  const startMs = -waveMs * maxRatio * (2 + random());
+  const onsetsMs = sampleImpulseTimes(context, { cycleMs: waveMs, spreadMs: 0, startMs });
+  const complexes: VentricularEvent[] = [];
+  for (let index = 0; index < onsetsMs.length; index += sampleItem(random, ratios)) {
+    const delayMs = qrsDelayMs + sampleJitter(random, jitterMs);
+    complexes.push(createComplex(timing, (onsetsMs[index] as number) + delayMs));
+  }
+  const isSeenToVary = getSpread(getRrIntervalsMs(getCountedBeats(complexes))) > waveMs / 2;
+  if (maxRatio > minRatio && !isSeenToVary) return null;
+  return {
+    complexes,
+    pWaves: [],
+    flutterWaves: onsetsMs.map((onsetMs) => ({ onsetMs, endMs: onsetMs + waveMs })),
+    // With fewer than three in a row to be seen, upright waves would pass for P and T waves.
+    areFlutterWavesUpright: maxRatio === 4 && random() < UPRIGHT_PROBABILITY,
+    tWaveGain: maxRatio === 2 ? WARD_T_WAVE_GAIN.twoToOne : WARD_T_WAVE_GAIN.other,
+  };
+}
+
+export const atrialFlutterLayouts: LayoutsByLevel = { textbook: layOutTextbook, ward: layOutWard };

@@ -1,20 +1,27 @@
 import { getPToQrsIntervals } from '@/ecg/findings/measurements';
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
-import type { WaveSpan } from '@/ecg/strip';
+import type { Beat, WaveSpan } from '@/ecg/strip';
 import { createComplex, getCountedBeats, sampleComplexTiming } from '@/ecg/timing/complexes';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
 import { getDifferences } from '@/ecg/timing/intervals';
 import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
+import { bindRanges } from '@/ecg/timing/levelRanges';
 import type { Range } from '@/ecg/timing/range';
 import { sampleSinusPWaves, STEADY_SPREAD_MS } from '@/ecg/timing/sinusRhythm';
 import { sampleItem } from '@/random/sampling';
 
-const ATRIAL_RATE_BPM: Range = [70, 100];
-/** A wide beat's T wave is lowered, because a P wave would barely deform one of full size. */
-const ESCAPE_PACEMAKERS = [
-  { origin: 'junctional', morphology: 'narrow', rateBpm: [42, 50], tWaveGain: 0.8 },
-  { origin: 'ventricular', morphology: 'ectopic', rateBpm: [32, 38], tWaveGain: 0.5 },
-] as const;
+interface EscapePacemaker extends Pick<Beat, 'origin' | 'morphology'> {
+  readonly rateBpm: Range;
+  /** A wide beat's T wave is lowered, because a P wave would barely deform one of full size. */
+  readonly tWaveGain: number;
+}
+
+interface Ranges {
+  readonly atrialRateBpm: Range;
+  readonly spreadMs: number;
+  readonly escapePacemakers: readonly EscapePacemaker[];
+}
+
 const QRS_MARGIN_MS = 15;
 
 /** Near a whole-number ratio, P waves keep their distance from the QRS and look conducted. */
@@ -55,13 +62,16 @@ function areMostComplexesClear({ complexes, pWaves }: RhythmLayout): boolean {
   return touchedBeats.length * 2 < beats.length;
 }
 
-function layOutTextbook(context: LayoutContext): RhythmLayout | null {
+function layOut(
+  context: LayoutContext,
+  { atrialRateBpm, spreadMs, escapePacemakers }: Ranges,
+): RhythmLayout | null {
   const { random } = context;
-  const { origin, morphology, rateBpm, tWaveGain } = sampleItem(random, ESCAPE_PACEMAKERS);
-  const escape = { cycleMs: sampleCycleMs(random, rateBpm), spreadMs: STEADY_SPREAD_MS };
-  const sinusNode = { cycleMs: sampleCycleMs(random, ATRIAL_RATE_BPM), spreadMs: STEADY_SPREAD_MS };
+  const { origin, morphology, rateBpm, tWaveGain } = sampleItem(random, escapePacemakers);
+  const escape = { cycleMs: sampleCycleMs(random, rateBpm), spreadMs };
+  const sinusNode = { cycleMs: sampleCycleMs(random, atrialRateBpm), spreadMs };
   if (canImitateConduction(escape.cycleMs / sinusNode.cycleMs)) return null;
-  const timing = sampleComplexTiming(random, { origin, morphology, cycleMs: escape.cycleMs });
+  const timing = sampleComplexTiming(context, { origin, morphology, cycleMs: escape.cycleMs });
   const layout = {
     pWaves: sampleSinusPWaves(context, sinusNode, () => 'dissociated'),
     complexes: sampleImpulseTimes(context, escape).map((onsetMs) => createComplex(timing, onsetMs)),
@@ -74,7 +84,23 @@ function layOutTextbook(context: LayoutContext): RhythmLayout | null {
   return isUnambiguous ? layout : null;
 }
 
-export const completeHeartBlockLayouts: LayoutsByLevel = {
-  textbook: layOutTextbook,
-  ward: layOutTextbook,
-};
+export const completeHeartBlockLayouts: LayoutsByLevel = bindRanges(layOut, {
+  textbook: {
+    atrialRateBpm: [70, 100],
+    spreadMs: STEADY_SPREAD_MS,
+    escapePacemakers: [
+      { origin: 'junctional', morphology: 'narrow', rateBpm: [42, 50], tWaveGain: 0.8 },
+      { origin: 'ventricular', morphology: 'ectopic', rateBpm: [32, 38], tWaveGain: 0.5 },
+    ],
+  },
+  ward: {
+    atrialRateBpm: [62, 112],
+    spreadMs: 24,
+    escapePacemakers: [
+      { origin: 'junctional', morphology: 'narrow', rateBpm: [41, 46], tWaveGain: 0.7 },
+      { origin: 'junctional', morphology: 'narrow', rateBpm: [44, 55], tWaveGain: 0.7 },
+      { origin: 'ventricular', morphology: 'bundleBranchBlock', rateBpm: [32, 39], tWaveGain: 0.7 },
+      { origin: 'ventricular', morphology: 'ectopic', rateBpm: [27, 39], tWaveGain: 0.5 },
+    ],
+  },
+});

@@ -2,9 +2,14 @@ import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
 import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
 import type { Range } from '@/ecg/timing/range';
 import { layOutSinusRhythm } from '@/ecg/timing/sinusRhythm';
+import { layOutWardSinusRhythm, type WardSinusRanges } from '@/ecg/timing/wardSinusRhythm';
 
 const RATE_BPM: Range = [64, 85];
 const PR_MS: Range = [240, 320];
+const WARD_RANGES: WardSinusRanges = {
+  rateBpm: [48, 61, 66, 72, 81, 110],
+  prMs: [220, 226, 236, 250, 275, 360],
+};
 
 function layOutTextbook(context: LayoutContext): RhythmLayout {
   return layOutSinusRhythm(context, sampleCycleMs(context.random, RATE_BPM), PR_MS);
@@ -12,5 +17,5 @@ function layOutTextbook(context: LayoutContext): RhythmLayout {
 
 export const firstDegreeBlockLayouts: LayoutsByLevel = {
   textbook: layOutTextbook,
-  ward: layOutTextbook,
+  ward: (context) => layOutWardSinusRhythm(context, WARD_RANGES),
 };

@@ -1,7 +1,12 @@
 import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
+import { getSpread } from '@/ecg/timing/intervals';
 import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
 import { sampleRange, type Range } from '@/ecg/timing/range';
-import { layOutSecondDegreeBlock } from '@/ecg/timing/secondDegreeBlock';
+import {
+  layOutSecondDegreeBlock,
+  layOutWardSecondDegreeBlock,
+} from '@/ecg/timing/secondDegreeBlock';
+import type { Random } from '@/random/mulberry32';
 import { sampleItem } from '@/random/sampling';
 
 const ATRIAL_RATE_BPM: Range = [65, 80];
@@ -23,4 +28,42 @@ function layOutTextbook(context: LayoutContext): RhythmLayout {
   });
 }
 
-export const mobitzILayouts: LayoutsByLevel = { textbook: layOutTextbook, ward: layOutTextbook };
+const WARD_ATRIAL_RATE_BPM: Range = [60, 100];
+const WARD_FIRST_PR_MS: Range = [150, 240];
+const WARD_FIRST_STEP_MS: Range = [50, 110];
+/** Each step is this share of the one before. */
+const WARD_STEP_DECAY: Range = [0.45, 0.8];
+const WARD_MIN_STEP_MS = 12;
+/** From the first PR of a group to its last. */
+const WARD_MIN_PROLONGATION_MS = 80;
+/** Each list holds the numbers of conducted beats from which one strip's groups draw. */
+const WARD_GROUP_SIZE_SETS = [[2], [3], [4], [5], [2, 3], [3, 4]];
+
+/** The PRs of the longest group. A shorter group has the first few. */
+function sampleWardPrsMs(random: Random, beatCount: number): number[] {
+  const decay = sampleRange(random, WARD_STEP_DECAY);
+  const prsMs: number[] = [];
+  let prMs = sampleRange(random, WARD_FIRST_PR_MS);
+  let stepMs = sampleRange(random, WARD_FIRST_STEP_MS);
+  while (prsMs.length < beatCount) {
+    prsMs.push(Math.round(prMs));
+    prMs += stepMs;
+    stepMs = Math.max(WARD_MIN_STEP_MS, stepMs * decay);
+  }
+  return prsMs;
+}
+
+function layOutWard(context: LayoutContext): RhythmLayout | null {
+  const { random } = context;
+  const groupSizes = sampleItem(random, WARD_GROUP_SIZE_SETS);
+  const prsMs = sampleWardPrsMs(random, Math.max(...groupSizes));
+  if (getSpread(prsMs.slice(0, Math.min(...groupSizes))) < WARD_MIN_PROLONGATION_MS) return null;
+  return layOutWardSecondDegreeBlock(context, {
+    atrialCycleMs: sampleCycleMs(random, WARD_ATRIAL_RATE_BPM),
+    morphology: 'narrow',
+    sampleGroup: () => prsMs.slice(0, sampleItem(random, groupSizes)),
+    shownBeatCount: prsMs.length,
+  });
+}
+
+export const mobitzILayouts: LayoutsByLevel = { textbook: layOutTextbook, ward: layOutWard };

@@ -3,10 +3,12 @@ import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
 import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
 import type { Range } from '@/ecg/timing/range';
 import { layOutSinusRhythm } from '@/ecg/timing/sinusRhythm';
+import { layOutWardSinusRhythm, type WardSinusRanges } from '@/ecg/timing/wardSinusRhythm';
 
 const RATE_BPM: Range = [40, 55];
 /** Six complexes in six seconds would count as 60, a normal rate. */
 const MAX_COUNTED_BEATS = 5;
+const WARD_RANGES: WardSinusRanges = { rateBpm: [34, 46, 49.5, 52, 53.5, 55, 56, 57, 58] };
 
 function layOutTextbook(context: LayoutContext): RhythmLayout | null {
   const layout = layOutSinusRhythm(context, sampleCycleMs(context.random, RATE_BPM));
@@ -15,5 +17,5 @@ function layOutTextbook(context: LayoutContext): RhythmLayout | null {
 
 export const sinusBradycardiaLayouts: LayoutsByLevel = {
   textbook: layOutTextbook,
-  ward: layOutTextbook,
+  ward: (context) => layOutWardSinusRhythm(context, WARD_RANGES),
 };

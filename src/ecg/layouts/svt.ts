@@ -1,8 +1,15 @@
+import { MS_PER_MINUTE } from '@/ecg/paperScale';
 import { createComplex, sampleComplexTiming } from '@/ecg/timing/complexes';
-import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
+import { sampleCycleMs, sampleImpulseTimes, type Pacemaker } from '@/ecg/timing/impulseTrain';
 import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
-import type { Range } from '@/ecg/timing/range';
+import { sampleQuantiles, sampleRange, type Quantiles, type Range } from '@/ecg/timing/range';
 import { createRetrogradePWaves } from '@/ecg/timing/retrogradePWave';
+import { sampleItem } from '@/random/sampling';
+
+interface RetrogradeP {
+  readonly qrsEndToOnsetMs: number;
+  readonly durationMs: number;
+}
 
 const RATE_BPM: Range = [170, 220];
 const CYCLE_SPREAD_MS = 4;
@@ -10,25 +17,45 @@ const CYCLE_SPREAD_MS = 4;
 const MAX_QT_FRACTION_OF_CYCLE = 0.9;
 const PSEUDO_S_PROBABILITY = 0.4;
 /** The visible end of a retrograde P. It ends with the QRS, which would otherwise measure wide. */
-const PSEUDO_S_MS = 36;
+const PSEUDO_S: RetrogradeP = { qrsEndToOnsetMs: -36, durationMs: 36 };
 
-function layOutTextbook(context: LayoutContext): RhythmLayout {
-  const { random } = context;
-  const cycleMs = sampleCycleMs(random, RATE_BPM);
-  const timing = sampleComplexTiming(random, {
+const WARD_RATE_BPM: Quantiles = [153, 157, 163, 172, 188, 230];
+const WARD_SPREAD_MS: Range = [3, 16];
+/** Null for a hidden P wave. It comes later where the circuit includes an accessory pathway. */
+const WARD_P_WAVES = [null, null, PSEUDO_S, { qrsEndToOnsetMs: 16, durationMs: 58 }];
+
+function layOutCircuit(
+  context: LayoutContext,
+  circuit: Pacemaker,
+  samplePWave: () => RetrogradeP | null,
+): RhythmLayout {
+  const { cycleMs } = circuit;
+  const timing = sampleComplexTiming(context, {
     origin: 'supraventricular',
     // With almost no ST segment, a small QRS and its T wave read as one wide complex.
     morphology: 'tallNarrow',
     cycleMs,
     maxQtMs: MAX_QT_FRACTION_OF_CYCLE * cycleMs,
   });
-  const onsetsMs = sampleImpulseTimes(context, { cycleMs, spreadMs: CYCLE_SPREAD_MS });
+  const onsetsMs = sampleImpulseTimes(context, circuit);
   const complexes = onsetsMs.map((onsetMs) => createComplex(timing, onsetMs));
-  const pWaves =
-    random() < PSEUDO_S_PROBABILITY
-      ? createRetrogradePWaves(onsetsMs, timing.qrsMs - PSEUDO_S_MS, PSEUDO_S_MS)
-      : [];
-  return { complexes, pWaves };
+  const pWave = samplePWave();
+  if (!pWave) return { complexes, pWaves: [] };
+  const delayMs = timing.qrsMs + pWave.qrsEndToOnsetMs;
+  return { complexes, pWaves: createRetrogradePWaves(onsetsMs, delayMs, pWave.durationMs) };
 }
 
-export const svtLayouts: LayoutsByLevel = { textbook: layOutTextbook, ward: layOutTextbook };
+function layOutTextbook(context: LayoutContext): RhythmLayout {
+  const { random } = context;
+  const circuit = { cycleMs: sampleCycleMs(random, RATE_BPM), spreadMs: CYCLE_SPREAD_MS };
+  return layOutCircuit(context, circuit, () => (random() < PSEUDO_S_PROBABILITY ? PSEUDO_S : null));
+}
+
+function layOutWard(context: LayoutContext): RhythmLayout {
+  const { random } = context;
+  const cycleMs = MS_PER_MINUTE / sampleQuantiles(random, WARD_RATE_BPM);
+  const circuit = { cycleMs, spreadMs: sampleRange(random, WARD_SPREAD_MS) };
+  return layOutCircuit(context, circuit, () => sampleItem(random, WARD_P_WAVES));
+}
+
+export const svtLayouts: LayoutsByLevel = { textbook: layOutTextbook, ward: layOutWard };

@@ -1,18 +1,22 @@
 import { sampleFibrillation, type FibrillationRanges } from '@/ecg/timing/fibrillation';
 import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
+import { bindRanges } from '@/ecg/timing/levelRanges';
 
-const WAVE_RANGES: FibrillationRanges = {
-  frequencyHz: [3.6, 5.8],
-  fineProbability: 0.2,
-  peakToPeakMv: { fine: [0.2, 0.25], coarse: [0.7, 1.9] },
-  minPeakToPeakMv: 0.23,
-};
-
-function layOutTextbook({ random }: LayoutContext): RhythmLayout {
-  return { complexes: [], pWaves: [], fibrillation: sampleFibrillation(random, WAVE_RANGES) };
+function layOut({ random }: LayoutContext, ranges: FibrillationRanges): RhythmLayout {
+  return { complexes: [], pWaves: [], fibrillation: sampleFibrillation(random, ranges) };
 }
 
-export const ventricularFibrillationLayouts: LayoutsByLevel = {
-  textbook: layOutTextbook,
-  ward: layOutTextbook,
-};
+export const ventricularFibrillationLayouts: LayoutsByLevel = bindRanges(layOut, {
+  textbook: {
+    frequencyHz: [3.6, 5.8],
+    fineProbability: 0.2,
+    peakToPeakMv: { fine: [0.2, 0.25], coarse: [0.7, 1.9] },
+    minPeakToPeakMv: 0.23,
+  },
+  ward: {
+    frequencyHz: [3, 6.2],
+    fineProbability: 0.12,
+    peakToPeakMv: { fine: [0.16, 0.2], coarse: [0.6, 2.4] },
+    minPeakToPeakMv: 0.16,
+  },
+});

@@ -1,11 +1,10 @@
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
-import type { Beat, Morphology } from '@/ecg/strip';
-import type { Random } from '@/random/mulberry32';
+import type { Beat, Morphology, StripLevel } from '@/ecg/strip';
 
-import type { VentricularEvent } from './layout';
+import type { LayoutContext, VentricularEvent } from './layout';
 import { sampleRange, type Range } from './range';
 
-const QRS_MS: Record<Morphology, Range> = {
+const TEXTBOOK_QRS_MS: Record<Morphology, Range> = {
   narrow: [70, 95],
   tallNarrow: [70, 88],
   bundleBranchBlock: [142, 165],
@@ -15,6 +14,16 @@ const QRS_MS: Record<Morphology, Range> = {
   sustained: [160, 200],
   polymorphic: [145, 165],
   paced: [160, 200],
+};
+const QRS_MS: Record<StripLevel, Record<Morphology, Range>> = {
+  textbook: TEXTBOOK_QRS_MS,
+  ward: {
+    ...TEXTBOOK_QRS_MS,
+    narrow: [76, 100],
+    tallNarrow: [72, 94],
+    ectopic: [140, 176],
+    secondEctopic: [140, 176],
+  },
 };
 const PEAK_FRACTION_OF_QRS: Record<Morphology, Range> = {
   narrow: [0.42, 0.54],
@@ -61,7 +70,10 @@ function getQtScale(cycleMs: number): number {
   return fourthRoot * Math.sqrt(fourthRoot);
 }
 
-export function sampleComplexTiming(random: Random, source: ComplexSource): ComplexTiming {
+export function sampleComplexTiming(
+  { random, level }: LayoutContext,
+  source: ComplexSource,
+): ComplexTiming {
   const {
     origin,
     isPremature = false,
@@ -71,7 +83,7 @@ export function sampleComplexTiming(random: Random, source: ComplexSource): Comp
     maxQtMs = cycleMs,
   } = source;
   const qrsMs = Math.round(
-    Math.min(sampleRange(random, source.qrsRangeMs ?? QRS_MS[morphology]), maxQrsMs),
+    Math.min(sampleRange(random, source.qrsRangeMs ?? QRS_MS[level][morphology]), maxQrsMs),
   );
   const onsetToPeakMs = qrsMs * sampleRange(random, PEAK_FRACTION_OF_QRS[morphology]);
   const narrowQtMs = sampleRange(random, QT_AT_60_BPM_MS) * getQtScale(cycleMs);

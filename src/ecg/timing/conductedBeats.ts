@@ -33,7 +33,8 @@ interface SinusSource {
   readonly qrsRangeMs?: Range;
 }
 
-export function sampleSinusConduction({ random }: LayoutContext, source: SinusSource): Conduction {
+export function sampleSinusConduction(context: LayoutContext, source: SinusSource): Conduction {
+  const { random } = context;
   const { cycleMs, shortestCycleMs = cycleMs, morphology = 'narrow', qrsRangeMs } = source;
   const prMs = Math.round(sampleRange(random, source.prRangeMs ?? NORMAL_PR_MS));
   const maxQtMs = shortestCycleMs - prMs - MIN_TP_SEGMENT_MS;
@@ -41,7 +42,7 @@ export function sampleSinusConduction({ random }: LayoutContext, source: SinusSo
     focus: 'sinus',
     pDurationMs: sampleRange(random, P_WAVES_BY_FOCUS.sinus.durationMs),
     prMs,
-    timing: sampleComplexTiming(random, {
+    timing: sampleComplexTiming(context, {
       origin: 'sinus',
       morphology,
       cycleMs,

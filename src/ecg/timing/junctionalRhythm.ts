@@ -59,7 +59,7 @@ export function layOutJunctionalRhythm(
 ): RhythmLayout | null {
   const { random } = context;
   const cycleMs = sampleCycleMs(random, rateBpm);
-  const timing = sampleComplexTiming(random, {
+  const timing = sampleComplexTiming(context, {
     origin: 'junctional',
     morphology: 'narrow',
     cycleMs,

@@ -16,6 +16,8 @@ export interface Fibrillation {
   readonly peakToPeakMv: number;
   /** Over the quietest second. */
   readonly minPeakToPeakMv: number;
+  /** Set where the waves begin just before the left edge, in a trace that leads into the strip. */
+  readonly onsetMs?: number;
 }
 
 /** The events of one strip in time order. They overrun both edges, as a real recording does. */
@@ -23,6 +25,8 @@ export interface RhythmLayout {
   readonly complexes: readonly VentricularEvent[];
   readonly pWaves: readonly PWave[];
   readonly flutterWaves?: readonly WaveSpan[];
+  /** The circuit runs clockwise, so the waves are rounded crests and not pointed teeth. */
+  readonly areFlutterWavesUpright?: boolean;
   readonly fibrillation?: Fibrillation;
   readonly pacingSpikes?: readonly PacingSpike[];
   readonly artifacts?: readonly Artifact[];
@@ -34,6 +38,7 @@ export interface LayoutContext {
   readonly random: Random;
   readonly durationMs: number;
   readonly breathing: Breathing;
+  readonly level: StripLevel;
 }
 
 /** Returns null to reject a draw that lacks a required feature; the caller then draws again. */

@@ -42,8 +42,8 @@ export function samplePacingTimes(
   return { cycleMs, timesMs: sampleImpulseTimes(context, { cycleMs, spreadMs: 0 }) };
 }
 
-export function samplePacedTiming({ random }: LayoutContext, cycleMs: number): ComplexTiming {
-  return sampleComplexTiming(random, { origin: 'paced', morphology: 'paced', cycleMs });
+export function samplePacedTiming(context: LayoutContext, cycleMs: number): ComplexTiming {
+  return sampleComplexTiming(context, { origin: 'paced', morphology: 'paced', cycleMs });
 }
 
 /** Spikes that are due, and capture. */

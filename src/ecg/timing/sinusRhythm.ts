@@ -49,7 +49,7 @@ export function layOutSinusRhythm(
   const { random } = context;
   const spreadMs = maxSpreadMs * Math.min(1, sampleRange(random, SPREAD_SCALE));
   const prMs = Math.round(sampleRange(random, prRangeMs));
-  const timing = sampleComplexTiming(random, {
+  const timing = sampleComplexTiming(context, {
     origin: 'sinus',
     morphology: 'narrow',
     cycleMs,

@@ -22,7 +22,7 @@ export function layOutVentricularRhythm(
   { rateBpm, spreadMs, qrsRangeMs, beatCount }: VentricularRanges,
 ): RhythmLayout | null {
   const cycleMs = sampleCycleMs(context.random, rateBpm);
-  const timing = sampleComplexTiming(context.random, {
+  const timing = sampleComplexTiming(context, {
     origin: 'ventricular',
     morphology: 'ectopic',
     cycleMs,
@@ -36,7 +36,7 @@ export function layOutVentricularRhythm(
 
 /** The beats of a run. Each T wave fills its cycle, so the trace never rests on the baseline. */
 export function sampleRunTiming(
-  { random }: LayoutContext,
+  context: LayoutContext,
   morphology: 'sustained' | 'polymorphic',
   cycleMs: number,
 ): ComplexTiming {
@@ -48,7 +48,7 @@ export function sampleRunTiming(
     cycleMs,
     maxQrsMs,
   } as const;
-  return { ...sampleComplexTiming(random, source), qtMs: cycleMs };
+  return { ...sampleComplexTiming(context, source), qtMs: cycleMs };
 }
 
 export function getLastTEndMs(complexes: readonly VentricularEvent[]): number {

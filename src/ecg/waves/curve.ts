@@ -26,14 +26,15 @@ function getTangent(slopeBefore: number, slopeAfter: number): number {
 
 /**
  * Adds a monotone cubic spline to the samples that it spans. The spline stays between
- * neighboring knots, so a wave starts, peaks and ends exactly at its knots.
+ * neighboring knots, so a wave starts, peaks and ends exactly at its knots. `startMs` is the time of
+ * the first sample.
  */
-export function addCurve(samples: Float32Array, curve: Curve): void {
+export function addCurve(samples: Float32Array, curve: Curve, startMs = 0): void {
   let start = curve[0];
   if (!start) return;
   let startTangent = 0;
   let slope = getSlope(start, curve[1]);
-  let index = Math.max(0, Math.ceil(start.timeMs / SAMPLE_PERIOD_MS));
+  let index = Math.max(0, Math.ceil((start.timeMs - startMs) / SAMPLE_PERIOD_MS));
   for (let knotIndex = 1; knotIndex < curve.length; knotIndex += 1) {
     const end = curve[knotIndex] as Knot;
     const widthMs = end.timeMs - start.timeMs;
@@ -41,8 +42,10 @@ export function addCurve(samples: Float32Array, curve: Curve): void {
     const endTangent = getTangent(slope, nextSlope);
     const quadratic = (3 * slope - 2 * startTangent - endTangent) / widthMs;
     const cubic = (startTangent + endTangent - 2 * slope) / (widthMs * widthMs);
-    for (; index < samples.length && index * SAMPLE_PERIOD_MS < end.timeMs; index += 1) {
-      const ms = index * SAMPLE_PERIOD_MS - start.timeMs;
+    const fromMs = start.timeMs - startMs;
+    const toMs = end.timeMs - startMs;
+    for (; index < samples.length && index * SAMPLE_PERIOD_MS < toMs; index += 1) {
+      const ms = index * SAMPLE_PERIOD_MS - fromMs;
       (samples[index] as number) += start.mv + ms * (startTangent + ms * (quadratic + ms * cubic));
     }
     start = end;

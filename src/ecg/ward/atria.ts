@@ -1,0 +1,96 @@
+import type { AtrialFocus, PWave, WaveSpan } from '@/ecg/strip';
+import type { RhythmLayout } from '@/ecg/timing/layout';
+import { sampleJitter, sampleQuantiles, type Quantiles } from '@/ecg/timing/range';
+import { joinCurves, type Curve } from '@/ecg/waves/curve';
+import { sampleEctopicPShape } from '@/ecg/waves/ectopicPShapes';
+import { sampleWave, type WaveShape } from '@/ecg/waves/waveShape';
+import { hashText } from '@/random/hash';
+import { createRandom, type Random } from '@/random/mulberry32';
+import { sampleSeed, sampleUniform } from '@/random/sampling';
+
+import { createEventRandom } from './eventRandom';
+import type { LegibilityLimits } from './legibilityLimits';
+
+export interface Atria {
+  /** Determines the ectopic shapes and each wave's own variation. */
+  readonly seed: number;
+  readonly pMv: number;
+  readonly pShape: WaveShape;
+  readonly flutterMv: number;
+  readonly flutterShape: WaveShape;
+}
+
+const P_MV: Quantiles = [0.07, 0.09, 0.102, 0.116, 0.135, 0.2];
+const NOTCHED_P_PROBABILITY = 0.15;
+const FLUTTER_PEAK_TO_PEAK_MV: Quantiles = [0.17, 0.22, 0.28, 0.42];
+const GAIN_JITTER = 0.09;
+/** A circuit that runs clockwise gives rounded upright waves, with a broad trough between them. */
+// prettier-ignore
+const UPRIGHT_FLUTTER_SHAPE: WaveShape = [[0.12, 0.36], [0.32, -0.28], [0.5, -0.42], [0.72, -0.22], [0.88, 0.38], [1, 0.58]];
+
+/** A P wave of unit height, then the shallow opposite wave of atrial repolarization. */
+function sampleSinusPShape(random: Random): WaveShape {
+  const peak = sampleUniform(random, 0.42, 0.62);
+  const flankLevel = sampleUniform(random, 0.28, 0.46);
+  const repolarizationLevel = sampleUniform(random, -0.55, -0.1);
+  const isNotched = random() < NOTCHED_P_PROBABILITY;
+  const sampleShoulder = (): number => flankLevel + sampleUniform(random, 0.28, 0.5);
+  // prettier-ignore
+  const summit: WaveShape = isNotched
+    ? [[0.33, 0.92], [0.49, 0.76], [0.65, 1]]
+    : [[peak - 0.14, sampleShoulder()], [peak, 1], [peak + 0.11, sampleShoulder()]];
+  return [
+    [0, 0],
+    [0.14, flankLevel],
+    ...summit,
+    [0.85, flankLevel],
+    [1, repolarizationLevel * 0.35], // P end
+    [1.7, repolarizationLevel],
+    [3.8, 0],
+  ];
+}
+
+/** From a sharp sawtooth to an almost even undulation. */
+function sampleFlutterShape(random: Random): WaveShape {
+  return [
+    [0.27, sampleUniform(random, -0.26, 0.02)],
+    [0.5, -0.56], // Tip
+    [sampleUniform(random, 0.74, 0.84), sampleUniform(random, 0.32, 0.44)],
+    [1, sampleUniform(random, 0.2, 0.42)],
+  ];
+}
+
+export function sampleAtria(random: Random, { minPMv }: LegibilityLimits): Atria {
+  return {
+    seed: sampleSeed(random),
+    pMv: Math.max(minPMv, sampleQuantiles(random, P_MV)),
+    pShape: sampleSinusPShape(random),
+    flutterMv: sampleQuantiles(random, FLUTTER_PEAK_TO_PEAK_MV),
+    flutterShape: sampleFlutterShape(random),
+  };
+}
+
+export function getAtrialCurves(atria: Atria, layout: RhythmLayout): Curve[] {
+  const getCurve = (shape: WaveShape, { onsetMs, endMs }: WaveSpan, heightMv: number): Curve => {
+    const random = createEventRandom(atria.seed, onsetMs);
+    const gain = heightMv * (1 + sampleJitter(random, GAIN_JITTER));
+    return sampleWave(random, shape, onsetMs, endMs, gain);
+  };
+  const ectopicShapes: Partial<Record<AtrialFocus, WaveShape>> = {};
+  const getPCurve = (pWave: PWave): Curve => {
+    const { focus } = pWave;
+    if (focus === 'sinus') return getCurve(atria.pShape, pWave, atria.pMv);
+    ectopicShapes[focus] ??= sampleEctopicPShape(
+      createRandom(hashText(`${focus}:${atria.seed}`)),
+      focus,
+      atria.pMv,
+    );
+    return getCurve(ectopicShapes[focus], pWave, 1);
+  };
+  const { pWaves, flutterWaves = [], areFlutterWavesUpright } = layout;
+  const flutterShape = areFlutterWavesUpright ? UPRIGHT_FLUTTER_SHAPE : atria.flutterShape;
+  return [
+    ...pWaves.map(getPCurve),
+    joinCurves(flutterWaves.map((wave) => getCurve(flutterShape, wave, atria.flutterMv))),
+  ];
+}

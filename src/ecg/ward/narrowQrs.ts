@@ -1,0 +1,73 @@
+import { sampleQuantiles, sampleRange, type Quantiles, type Range } from '@/ecg/timing/range';
+import type { ComplexShape, WaveShape } from '@/ecg/waves/waveShape';
+import type { Random } from '@/random/mulberry32';
+import { sampleUniform, sampleWeightedItem } from '@/random/sampling';
+
+import type { LegibilityLimits } from './legibilityLimits';
+
+export interface NarrowQrs extends Pick<ComplexShape, 'initial' | 'terminal'> {
+  /** The largest deflection; negative in an rS complex. */
+  readonly peakMv: number;
+}
+
+interface QrsPattern {
+  readonly weight: number;
+  readonly peakMv: Quantiles;
+  /** The opposite waves before and after the peak, as fractions of it. Null gives a slur. */
+  readonly firstWave: Range | null;
+  readonly lastWave: Range | null;
+}
+
+const R_MV: Quantiles = [0.35, 0.52, 0.63, 0.74, 0.86, 1, 1.18, 1.45, 1.9];
+const PATTERNS: Record<string, QrsPattern> = {
+  qRs: { weight: 26, peakMv: R_MV, firstWave: [0.03, 0.13], lastWave: [0.05, 0.33] },
+  qR: { weight: 20, peakMv: R_MV, firstWave: [0.03, 0.15], lastWave: null },
+  Rs: { weight: 22, peakMv: R_MV, firstWave: null, lastWave: [0.08, 0.4] },
+  R: { weight: 11, peakMv: R_MV, firstWave: null, lastWave: null },
+  RS: { weight: 16, peakMv: [0.35, 0.45, 0.6, 1.1], firstWave: null, lastWave: [0.4, 0.74] },
+  rS: { weight: 5, peakMv: [-1, -0.6, -0.4], firstWave: [0.15, 0.6], lastWave: null },
+};
+/** The first and last deflections are at least this large, so that calipers find the QRS edges. */
+const VISIBLE_MV = 0.055;
+
+function sampleInitial(random: Random, sizeMv: number, firstWave: Range | null): WaveShape {
+  const midLimb = sampleUniform(random, 0.58, 0.78);
+  const foot: WaveShape = firstWave
+    ? [[midLimb - 0.36, -Math.max(VISIBLE_MV, sizeMv * sampleRange(random, firstWave))]]
+    : [[0.26, VISIBLE_MV + sizeMv * sampleUniform(random, 0, 0.06)]];
+  return [[0, 0], ...foot, [midLimb, sizeMv * sampleUniform(random, 0.42, 0.58)], [1, sizeMv]];
+}
+
+function sampleTerminal(random: Random, sizeMv: number, lastWave: Range | null): WaveShape {
+  const midLimb = sampleUniform(random, 0.2, 0.38);
+  const midLimbMv = sizeMv * sampleUniform(random, 0.36, 0.56);
+  if (!lastWave) {
+    return [
+      [midLimb, midLimbMv],
+      [midLimb + 0.22, VISIBLE_MV + sizeMv * sampleUniform(random, 0.02, 0.18)],
+      [0.78, VISIBLE_MV + sizeMv * sampleUniform(random, 0.01, 0.04)],
+    ];
+  }
+  const depthMv = Math.max(VISIBLE_MV, sizeMv * sampleRange(random, lastWave));
+  // A shallow s comes late, or its return to the baseline would be too gradual to see.
+  const trough = Math.max(midLimb + sampleUniform(random, 0.24, 0.34), 0.87 - 3 * depthMv);
+  return [
+    [midLimb, midLimbMv - 0.5 * depthMv],
+    [trough, -depthMv],
+  ];
+}
+
+/** The terminal part stops short of the J point, which belongs to repolarization. */
+export function sampleNarrowQrs(random: Random, { minQrsMv }: LegibilityLimits): NarrowQrs {
+  const pattern = sampleWeightedItem(random, Object.values(PATTERNS), ({ weight }) => weight);
+  const drawnMv = sampleQuantiles(random, pattern.peakMv);
+  const sign = Math.sign(drawnMv);
+  const sizeMv = Math.max(minQrsMv, Math.abs(drawnMv));
+  const orientShape = (shape: WaveShape): WaveShape =>
+    shape.map(([fraction, mv]) => [fraction, sign * mv]);
+  return {
+    peakMv: sign * sizeMv,
+    initial: orientShape(sampleInitial(random, sizeMv, pattern.firstWave)),
+    terminal: orientShape(sampleTerminal(random, sizeMv, pattern.lastWave)),
+  };
+}

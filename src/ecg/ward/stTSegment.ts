@@ -1,0 +1,102 @@
+import { sampleQuantiles, sampleRange, type Quantiles, type Range } from '@/ecg/timing/range';
+import type { WaveShape } from '@/ecg/waves/waveShape';
+import type { Random } from '@/random/mulberry32';
+import { sampleUniform, sampleWeightedItem } from '@/random/sampling';
+
+import type { LegibilityLimits } from './legibilityLimits';
+
+/** A patient's ST segment, T wave and U wave after a narrow QRS, at a resting rate. */
+export interface StTSegment {
+  readonly jMv: number;
+  /** The change in level along the ST segment. */
+  readonly stRiseMv: number;
+  readonly tMv: number;
+  readonly uMv: number;
+  /** The T wave's two limbs, as fractions of the time from QRS end to T end. */
+  readonly riseFraction: number;
+  readonly fallFraction: number;
+  /** How far the T wave has got halfway along each limb. Higher is rounder. */
+  readonly fullness: number;
+  /** How far the J point sinks at the fastest rates. */
+  readonly rateDepressionMv: number;
+}
+
+interface StTPattern {
+  readonly weight: number;
+  readonly jMv: Quantiles;
+  readonly stRiseFractionOfT: Range;
+  /** After a QRS of 1 mV. */
+  readonly tMv: Quantiles;
+}
+
+// prettier-ignore
+const PATTERNS = {
+  upright: { weight: 70, jMv: [-0.06, -0.02, 0, 0.02, 0.07], stRiseFractionOfT: [0.05, 0.3], tMv: [0.12, 0.17, 0.21, 0.26, 0.33, 0.5] },
+  low: { weight: 14, jMv: [-0.05, -0.01, 0.02], stRiseFractionOfT: [-0.1, 0.3], tMv: [0.06, 0.12] },
+  sagging: { weight: 8, jMv: [-0.08, -0.02], stRiseFractionOfT: [-0.4, -0.1], tMv: [0.06, 0.15] },
+  inverted: { weight: 8, jMv: [-0.07, -0.02, 0.01], stRiseFractionOfT: [0, 0.25], tMv: [-0.26, -0.14, -0.09] },
+} satisfies Record<string, StTPattern>;
+const RATE_DEPRESSION_MV: Quantiles = [0, 0.04, 0.1, 0.22];
+const MIN_UPRIGHT_T_MV = 0.17;
+/** A taller T wave could be counted as a complex. */
+const MAX_T_FRACTION_OF_QRS = 0.55;
+/** Low and broad, so that a U wave cannot pass for a blocked P wave. */
+const U_MV: Range = [0, 0.035];
+const RESTING_JT_MS = 300;
+const SHORTEST_JT_MS = 160;
+
+export function sampleStTSegment(
+  random: Random,
+  { needsUprightT }: LegibilityLimits,
+  qrsSizeMv: number,
+): StTSegment {
+  const drawn = sampleWeightedItem(random, Object.values(PATTERNS), ({ weight }) => weight);
+  const pattern = needsUprightT ? PATTERNS.upright : drawn;
+  const gain = Math.sqrt(qrsSizeMv);
+  const drawnTMv = Math.min(
+    gain * sampleQuantiles(random, pattern.tMv),
+    MAX_T_FRACTION_OF_QRS * qrsSizeMv,
+  );
+  const tMv = needsUprightT ? Math.max(MIN_UPRIGHT_T_MV, drawnTMv) : drawnTMv;
+  return {
+    jMv: gain * sampleQuantiles(random, pattern.jMv),
+    stRiseMv: tMv * sampleRange(random, pattern.stRiseFractionOfT),
+    tMv,
+    uMv: sampleRange(random, U_MV),
+    riseFraction: sampleUniform(random, 0.34, 0.5),
+    fallFraction: sampleUniform(random, 0.25, 0.36),
+    fullness: sampleUniform(random, 0.38, 0.56),
+    rateDepressionMv: gain * sampleQuantiles(random, RATE_DEPRESSION_MV),
+  };
+}
+
+/** `jtMs` runs from QRS end to T end, and shortens as the rate rises. */
+export function getJPointMv({ jMv, rateDepressionMv }: StTSegment, jtMs: number): number {
+  const strain = Math.max(0, (RESTING_JT_MS - jtMs) / (RESTING_JT_MS - SHORTEST_JT_MS));
+  return jMv - rateDepressionMv * Math.min(1, strain * strain);
+}
+
+/** From the J point on. At a fast rate the T wave absorbs the ST segment. */
+export function getStTShape(segment: StTSegment, jtMs: number, tWaveGain: number): WaveShape {
+  const { riseFraction, fallFraction, fullness } = segment;
+  const widening = Math.sqrt(RESTING_JT_MS / Math.max(SHORTEST_JT_MS, jtMs));
+  const fall = fallFraction * widening;
+  const peak = 1 - fall;
+  const rise = Math.min(riseFraction * widening, peak - 0.14);
+  const jMv = getJPointMv(segment, jtMs);
+  const stMv = jMv + tWaveGain * segment.stRiseMv;
+  const tMv = tWaveGain * segment.tMv + (segment.tMv < 0 ? Math.min(0, jMv) : 0);
+  const uMv = tWaveGain * segment.uMv;
+  return [
+    [0, jMv],
+    [peak - rise, stMv], // ST end
+    [peak - 0.47 * rise, stMv + (tMv - stMv) * fullness],
+    [peak - 0.17 * rise, stMv + (tMv - stMv) * 0.9],
+    [peak, tMv],
+    [peak + 0.55 * fall, tMv * fullness],
+    [1, 0.06 * tMv], // T end
+    [1.14, 0.6 * uMv],
+    [1.4, uMv],
+    [2.2, 0],
+  ];
+}
