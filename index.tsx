@@ -5,6 +5,7 @@ import '@expo/metro-runtime';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { getCalendars } from 'expo-localization';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
@@ -19,7 +20,7 @@ import type { AppDependencies } from '@/state/appDependencies';
 
 const dependencies: AppDependencies = {
   storage: AsyncStorage,
-  clock: { getNowMs: () => Date.now() },
+  clock: { getNowMs: () => Date.now(), getTimeZone: () => getCalendars()[0].timeZone },
   haptics: { signalVerdict },
   questionSource: { createSeed: () => sampleSeed(Math.random), createAbgCase: generateCase },
 };

@@ -8,7 +8,14 @@ describe('getLocalDate', () => {
     ['Pacific/Kiritimati', '2027-01-08'],
   ])('reads 11:00 UTC on 7 January in %s as %s', (timeZone, expected) => {
     setTimeZone(timeZone);
-    expect(getLocalDate(Date.UTC(2027, 0, 7, 11))).toBe(expected);
+    expect(getLocalDate(Date.UTC(2027, 0, 7, 11), null)).toBe(expected);
+  });
+
+  test.each([
+    ['2027-03-14T07:59Z', '2027-03-13'],
+    ['2027-03-14T08:00Z', '2027-03-14'],
+  ])('a 4 am start follows the wall clock on a 23-hour day: %s is %s', (time, expected) => {
+    expect(getLocalDate(Date.parse(time), 'America/New_York', 4)).toBe(expected);
   });
 });
 

@@ -1,16 +1,26 @@
+import { getWallClockMs, type TimeZone } from './wallClock';
+
 /** A calendar date as `YYYY-MM-DD`. */
 export type LocalDate = string;
 
+export const DAY_START_HOURS = [0, 4, 12] as const;
+
+export type DayStartHour = (typeof DAY_START_HOURS)[number];
+
+const MS_PER_HOUR = 3_600_000;
 const MS_PER_DAY = 86_400_000;
 
 function formatUtcDate(timestampMs: number): LocalDate {
   return new Date(timestampMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
-/** Returns the date of `timestampMs` in the device's current time zone. */
-export function getLocalDate(timestampMs: number): LocalDate {
-  const date = new Date(timestampMs);
-  return formatUtcDate(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
+/** Before `dayStartHour` on the wall clock, it is still the previous date. */
+export function getLocalDate(
+  timestampMs: number,
+  timeZone: TimeZone,
+  dayStartHour: DayStartHour = 0,
+): LocalDate {
+  return formatUtcDate(getWallClockMs(timestampMs, timeZone) - dayStartHour * MS_PER_HOUR);
 }
 
 /** A date-only string parses as UTC, where daylight saving never changes the length of a day. */

@@ -87,8 +87,7 @@ const BADGE_RULES: Record<BadgeId, (record: LearnerRecord) => BadgeProgress> = {
   perfectAbg: ({ progress }) => getCountProgress(progress.bestScores.abg, MODES.abg.questionLimit),
   mockPass: ({ progress }) => getCountProgress(progress.bestScores.mock, MOCK_PASS_COUNT),
   fiveDailies: ({ profile }) => getCountProgress(profile.dailyDates.length, 5),
-  sevenDayStreak: ({ profile, today }) =>
-    getCountProgress(getStudyStreak(profile.studyDays, today), 7),
+  sevenDayStreak: ({ profile, today }) => getCountProgress(getStudyStreak(profile, today), 7),
   tenMissesResolved: ({ progress }) => getCountProgress(progress.resolvedMissCount, 10),
 };
 

@@ -16,7 +16,7 @@ function countRows(page: HistoryPage): number {
 }
 
 /** Searches from the newest page, where the session being played is. */
-function findPageIndex(history: History, sessionId: string): number {
+export function findPageIndex(history: History, sessionId: string): number {
   return history.findLastIndex((page) => page.some(({ id }) => id === sessionId));
 }
 

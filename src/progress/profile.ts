@@ -1,4 +1,4 @@
-import type { LocalDate } from '@/calendar/localDate';
+import type { DayStartHour, LocalDate } from '@/calendar/localDate';
 import type { IntervalUnit } from '@/ecg/formatInterval';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { listStudyDays } from '@/quiz/endSession';
@@ -15,12 +15,15 @@ export interface LearnerSettings extends StripSettings {
   readonly intervalUnit: IntervalUnit;
   readonly isVibrationOn: boolean;
   readonly theme: ThemeSetting;
+  readonly dayStartHour: DayStartHour;
 }
 
 /** What is saved besides history and badges. Deleting a session changes none of it. */
 export interface Profile extends LearnerSettings {
   readonly disclaimerAcceptedAtMs: number | null;
   readonly studyDays: readonly LocalDate[];
+  /** Dates that a study streak may skip, because moving `dayStartHour` earlier shortened them. */
+  readonly excusedDays: readonly LocalDate[];
   /** The dates whose Daily Challenge was completed. */
   readonly dailyDates: readonly LocalDate[];
   readonly lessonsRead: readonly LessonId[];
@@ -33,8 +36,10 @@ export const DEFAULT_PROFILE: Profile = {
   intervalUnit: 'ms',
   isVibrationOn: true,
   theme: 'system',
+  dayStartHour: 0,
   disclaimerAcceptedAtMs: null,
   studyDays: [],
+  excusedDays: [],
   dailyDates: [],
   lessonsRead: [],
 };

@@ -2,6 +2,7 @@ import type { RhythmId } from '@/ecg/rhythmIds';
 import { MODES, type ModeId } from '@/quiz/modes';
 import {
   isAnswered,
+  isNaming,
   type Attempt,
   type MissState,
   type RateMethod,
@@ -72,11 +73,23 @@ function tallyNaming(tally: Tally, attempt: StripAttempt): void {
   tallyConfusion(tally.confusionCounts, attempt);
 }
 
+/** Removes the breaks up to `sequence` from the end of `pendingBreaks`, which is in descending order. */
+function tallyStreakBreaks(tally: Tally, pendingBreaks: number[], sequence: number): void {
+  while (pendingBreaks.length > 0 && pendingBreaks.at(-1)! <= sequence) {
+    tally.nextSequence = pendingBreaks.pop()!;
+    tally.currentStreak = 0;
+  }
+}
+
+/** A blank exam question may never have been seen. */
+function isCounted(attempt: Attempt, mode: ModeId): boolean {
+  return MODES[mode].isTracked && isAnswered(attempt);
+}
+
 function tallyAttempt(tally: Tally, attempt: Attempt, mode: ModeId): void {
   tally.nextSequence = attempt.sequence + 1;
   tallyMiss(tally, attempt.missState, 1);
-  // A blank exam question may never have been seen.
-  if (!MODES[mode].isTracked || !isAnswered(attempt)) return;
+  if (!isCounted(attempt, mode)) return;
   switch (attempt.kind) {
     case 'strip':
       tallyNaming(tally, attempt);
@@ -118,7 +131,24 @@ export function changeMissState(progress: Progress, from: MissState, to: MissSta
   return tally;
 }
 
-export function replayProgress(sessions: readonly Session[]): Progress {
+/**
+ * The sequence numbers before which the answer streak must restart once `session` is deleted: the
+ * first of each uninterrupted series of its attempts that holds a wrong naming.
+ */
+export function listStreakBreaks({ mode, attempts }: Session): number[] {
+  const sequences = new Set(attempts.map(({ sequence }) => sequence));
+  const findSeriesStart = (sequence: number): number =>
+    sequences.has(sequence - 1) ? findSeriesStart(sequence - 1) : sequence;
+  const wrongNamings = attempts.filter(
+    (attempt) => isCounted(attempt, mode) && isNaming(attempt) && !attempt.isCorrect,
+  );
+  return [...new Set(wrongNamings.map(({ sequence }) => findSeriesStart(sequence)))];
+}
+
+export function replayProgress(
+  sessions: readonly Session[],
+  streakBreaks: readonly number[] = [],
+): Progress {
   const tally = createTally(EMPTY_PROGRESS);
   const entries: { attempt: Attempt; mode: ModeId }[] = [];
   for (const session of sessions) {
@@ -126,6 +156,11 @@ export function replayProgress(sessions: readonly Session[]): Progress {
     for (const attempt of session.attempts) entries.push({ attempt, mode: session.mode });
   }
   entries.sort((first, second) => first.attempt.sequence - second.attempt.sequence);
-  for (const { attempt, mode } of entries) tallyAttempt(tally, attempt, mode);
+  const pendingBreaks = [...streakBreaks].sort((first, second) => second - first);
+  for (const { attempt, mode } of entries) {
+    tallyStreakBreaks(tally, pendingBreaks, attempt.sequence);
+    tallyAttempt(tally, attempt, mode);
+  }
+  tallyStreakBreaks(tally, pendingBreaks, Infinity);
   return tally;
 }

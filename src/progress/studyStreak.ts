@@ -1,12 +1,28 @@
 import { addDays, type LocalDate } from '@/calendar/localDate';
 
-/** Counts the consecutive study days that reach `today` or the day before; 0 after a skipped day. */
-export function getStudyStreak(studyDays: readonly LocalDate[], today: LocalDate): number {
+import type { Profile } from './profile';
+
+type StudyRecord = Pick<Profile, 'studyDays' | 'excusedDays'>;
+
+/** The study days of the streak that reaches `today` or the day before, latest first. */
+function listStreakDays({ studyDays, excusedDays }: StudyRecord, today: LocalDate): LocalDate[] {
   const days = new Set(studyDays);
-  // After travel westward, the latest study day can be the day after `today`.
-  const lastDay = [addDays(today, 1), today, addDays(today, -1)].find((day) => days.has(day));
-  if (lastDay === undefined) return 0;
-  let dayCount = 1;
-  while (days.has(addDays(lastDay, -dayCount))) dayCount += 1;
-  return dayCount;
+  const streakDays: LocalDate[] = [];
+  // After travel westward or a later day start, the latest study day can be the day after `today`.
+  for (let day = addDays(today, 1); ; day = addDays(day, -1)) {
+    if (days.has(day)) streakDays.push(day);
+    else if (day < today && !excusedDays.includes(day)) return streakDays;
+  }
+}
+
+/** Counts the consecutive study days that reach `today` or the day before; 0 after a skipped day. */
+export function getStudyStreak(record: StudyRecord, today: LocalDate): number {
+  return listStreakDays(record, today).length;
+}
+
+/** Returns `excusedDays` with the date on which the current streak next needs study. */
+export function excuseNextDay(record: StudyRecord, today: LocalDate): readonly LocalDate[] {
+  const [lastDay] = listStreakDays(record, today);
+  if (lastDay === undefined) return record.excusedDays;
+  return [...new Set([...record.excusedDays, lastDay < today ? today : addDays(lastDay, 1)])];
 }

@@ -40,10 +40,9 @@ export function submitDrafts(session: Session, time: EventTime): Session {
   return session.drafts.length > 0 ? endSession(session, 'completed', time) : session;
 }
 
-/** Ends an overdue session at its deadline. A clock set back to before its start also ends it. */
+/** Ends an overdue session at its deadline. */
 export function enforceDeadline(session: Session, time: EventTime): Session {
-  const { startedAtMs, deadlineAtMs } = session;
-  if (deadlineAtMs === null) return session;
-  if (time.nowMs >= startedAtMs && time.nowMs < deadlineAtMs) return session;
+  const { deadlineAtMs } = session;
+  if (deadlineAtMs === null || time.nowMs < deadlineAtMs) return session;
   return endSession(session, 'timedOut', { ...time, nowMs: deadlineAtMs });
 }

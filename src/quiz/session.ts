@@ -30,6 +30,8 @@ export interface PlayState {
   readonly drafts: readonly Draft[];
   /** Answers before this time are ignored; 0 when the last answer set no lock. */
   readonly lockedUntilMs: number;
+  /** A time that the clock is known to have reached; 0 until the app first leaves the foreground. */
+  readonly checkpointAtMs: number;
 }
 
 export const IDLE_PLAY_STATE: PlayState = {
@@ -39,6 +41,7 @@ export const IDLE_PLAY_STATE: PlayState = {
   stepChoices: {},
   drafts: [],
   lockedUntilMs: 0,
+  checkpointAtMs: 0,
 };
 
 export interface Session extends PlayState {

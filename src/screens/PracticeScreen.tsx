@@ -23,10 +23,10 @@ function Suggestion(): ReactElement {
 
 export function PracticeScreen(): ReactElement {
   const today = useAppStore((state) => state.today);
-  const studyDays = useAppStore((state) => state.profile.studyDays);
+  const profile = useAppStore((state) => state.profile);
   return (
     <TabPage
-      overline={PRACTICE_TEXT.formatOverline(today, getStudyStreak(studyDays, today))}
+      overline={PRACTICE_TEXT.formatOverline(today, getStudyStreak(profile, today))}
       title={PRACTICE_TEXT.title}
     >
       <QuizHero />

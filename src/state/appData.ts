@@ -1,10 +1,11 @@
-import type { LocalDate } from '@/calendar/localDate';
+import { getLocalDate } from '@/calendar/localDate';
 import { NO_BADGES } from '@/progress/badges';
 import { addEarnedDates, DEFAULT_PROFILE, type Profile } from '@/progress/profile';
 import { EMPTY_PROGRESS, replayProgress } from '@/progress/progress';
 import type { SavedData } from '@/storage/savedData';
 
 import type { AppData } from './appStoreState';
+import type { ClockReading } from './clockReader';
 
 /** Returns `data` itself to signal that nothing changed. */
 export type DataUpdate = (data: AppData, nowMs: number) => AppData;
@@ -13,16 +14,17 @@ export type DataUpdate = (data: AppData, nowMs: number) => AppData;
 export type CommitUpdate = (update: DataUpdate) => void;
 
 export function createEmptySavedData(profile: Profile): SavedData {
-  return { profile, badges: NO_BADGES, history: [] };
+  return { profile, badges: NO_BADGES, history: [], streakBreaks: {} };
 }
 
-export function createInitialData(today: LocalDate): AppData {
+export function createInitialData({ nowMs, timeZone }: ClockReading): AppData {
   return {
     ...createEmptySavedData(DEFAULT_PROFILE),
     isLoaded: false,
     saveStatus: 'ok',
     hasSalvageNotice: false,
-    today,
+    timeZone,
+    today: getLocalDate(nowMs, timeZone),
     progress: EMPTY_PROGRESS,
     openSessions: [],
     unseenResultIds: [],
@@ -31,15 +33,19 @@ export function createInitialData(today: LocalDate): AppData {
 }
 
 /** Replaces the saved part of `data`, and recomputes everything that derives from it. */
-export function rebuildData(data: AppData, { history, profile, badges }: SavedData): AppData {
+export function rebuildData(
+  data: AppData,
+  { history, streakBreaks, profile, badges }: SavedData,
+): AppData {
   const sessions = history.flat();
   return {
     ...data,
     history,
+    streakBreaks,
     badges,
     // A kill can come between the write of a session and the write of the dates that it earned.
     profile: addEarnedDates(profile, sessions),
-    progress: replayProgress(sessions),
+    progress: replayProgress(sessions, Object.values(streakBreaks).flat()),
     openSessions: sessions.filter(({ state }) => state === 'inProgress'),
     unseenResultIds: sessions.filter(({ isResultUnseen }) => isResultUnseen).map(({ id }) => id),
     discardedSessions: [],

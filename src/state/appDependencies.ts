@@ -1,8 +1,11 @@
 import type { AbgCase } from '@/abg/abgCase';
+import type { TimeZone } from '@/calendar/wallClock';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
 
 export interface Clock {
   readonly getNowMs: () => number;
+  /** The device's current zone. Hermes' own stays as it was at launch. */
+  readonly getTimeZone: () => TimeZone;
 }
 
 export interface Haptics {

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { LocalDate } from '@/calendar/localDate';
+import type { TimeZone } from '@/calendar/wallClock';
 import type { LessonId } from '@/progress/lessons';
 import type { LearnerSettings } from '@/progress/profile';
 import type { Progress } from '@/progress/progress';
@@ -14,6 +15,8 @@ export interface AppData extends SavedData {
   readonly saveStatus: SaveStatus;
   /** Whether this launch set malformed data aside, and the learner has yet to dismiss the notice. */
   readonly hasSalvageNotice: boolean;
+  readonly timeZone: TimeZone;
+  /** The learner's date, which changes at `profile.dayStartHour`. */
   readonly today: LocalDate;
   readonly progress: Progress;
   /** The sessions of `history` that are in progress, oldest first; at most one for each mode. */
@@ -66,7 +69,7 @@ export interface HistoryActions {
 interface LifecycleActions {
   /** Never rejects, and reads storage only once. No other action has an effect before it ends. */
   readonly loadState: () => Promise<void>;
-  /** Retries any failed write, and resolves when the write queue is idle. */
+  /** Saves the time of timed sessions, retries any failed write, and resolves when all is written. */
   readonly flushWrites: () => Promise<void>;
   /** Clears everything except the acceptance of the disclaimer. */
   readonly resetAll: () => void;

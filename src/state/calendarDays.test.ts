@@ -1,10 +1,14 @@
 /** @jest-environment ./test/standIns/timeZoneEnvironment.js */
+import * as fc from 'fast-check';
+
+import { DAY_START_HOURS } from '@/calendar/localDate';
 import { getStudyStreak } from '@/progress/studyStreak';
 import { createDailySet } from '@/quiz/dailySet';
 import { launchStore, relaunchStore, repeatResult } from '@test/standIns/storeDriver';
 
 import { selectDailyStatus } from './selectors';
 
+const HOUR_MS = 3_600_000;
 const DAILY = { mode: 'daily' };
 
 // The sign in an Etc/GMT name is the opposite of its UTC offset.
@@ -32,7 +36,7 @@ function studyAt(...localTimes) {
   }
 }
 
-const getStreak = () => getStudyStreak(app.getState().profile.studyDays, app.getState().today);
+const getStreak = () => getStudyStreak(app.getState().profile, app.getState().today);
 const getDailyStatus = () => selectDailyStatus(app.getState());
 
 describe('study streak', () => {
@@ -108,6 +112,99 @@ describe('study streak', () => {
   test('a session earns every date on which it has an answer', () => {
     studyAt('2027-01-07T23:59:50');
     expect(app.getState().profile.studyDays).toEqual(['2027-01-07', '2027-01-08']);
+  });
+
+  test('seven Rate Drill answers count, though the app is closed until the next day', async () => {
+    studyAt('2027-01-06T09:00');
+    setLocalTime('2027-01-07T09:00');
+    app.answerQuestions(
+      app.startSession({ mode: 'rate', rateMethod: 'sixSecond' }),
+      repeatResult(true, 7),
+    );
+    await app.getState().flushWrites();
+    app.clock.advanceBy(24 * HOUR_MS);
+    app = await launchStore(app.dependencies);
+    expect(getStreak()).toBe(2);
+  });
+
+  test('four Daily answers at 23:58 and the fifth at 00:01 count for both days', () => {
+    studyAt('2027-01-06T09:00');
+    setLocalTime('2027-01-07T23:58');
+    const sessionId = app.startSession(DAILY);
+    app.answerQuestions(sessionId, repeatResult(true, 4));
+    setLocalTime('2027-01-08T00:01');
+    app.answerQuestions(sessionId, [true]);
+    expect(getStreak()).toBe(3);
+  });
+});
+
+test("the date follows the device's time zone while the engine keeps the old one", () => {
+  app.clock.setTimeZone('Australia/Sydney');
+  setLocalTime('2027-01-07T20:00');
+  expect(app.getState().today).toBe('2027-01-08');
+});
+
+describe('the day start', () => {
+  const setDayStart = (dayStartHour) => app.getState().updateSettings({ dayStartHour });
+
+  test.each([
+    [4, '2027-01-08T03:59', '2027-01-07'],
+    [4, '2027-01-08T04:00', '2027-01-08'],
+    [12, '2027-01-08T11:59', '2027-01-07'],
+    [12, '2027-01-08T12:00', '2027-01-08'],
+  ])('at hour %i makes %s part of %s', (dayStartHour, localTime, expected) => {
+    setLocalTime(localTime);
+    setDayStart(dayStartHour);
+    expect(app.getState().today).toBe(expected);
+  });
+
+  test('at noon keeps a night shift on one study day after a relaunch', async () => {
+    setDayStart(12);
+    app = await relaunchStore(app);
+    studyAt('2027-01-07T22:00', '2027-01-08T06:00');
+    expect(app.getState().profile.studyDays).toEqual(['2027-01-07']);
+  });
+
+  test('never shortens the streak of a daily habit, whenever and however often it changes', async () => {
+    const dayStartHours = fc.constantFrom(...DAY_START_HOURS);
+    const changes = fc.array(fc.tuple(fc.nat(71), dayStartHours), { minLength: 1, maxLength: 4 });
+    const property = fc.asyncProperty(
+      dayStartHours,
+      fc.nat(13),
+      changes,
+      async (firstStart, studyHour, changeList) => {
+        app = await launchStore();
+        setDayStart(firstStart);
+        setLocalTime('2027-01-08T00:30');
+        const startMs = app.clock.getNowMs();
+        const startsByHour = new Map(changeList);
+        for (let hour = 0; hour < 120; hour += 1) {
+          const streakBefore = getStreak();
+          setLocalTime(startMs + hour * HOUR_MS);
+          if (startsByHour.has(hour)) setDayStart(startsByHour.get(hour));
+          if (hour % 24 === studyHour) app.playSession({ mode: 'speed' }, [true]);
+          expect(getStreak()).toBeGreaterThanOrEqual(streakBefore);
+        }
+      },
+    );
+    await fc.assert(property, { seed: 1, numRuns: 60 });
+  });
+
+  test('keeps a streak across the date that it skipped after a relaunch', async () => {
+    setDayStart(12);
+    studyAt('2027-01-08T08:00');
+    setDayStart(0);
+    app = await relaunchStore(app);
+    studyAt('2027-01-09T08:00');
+    expect(getStreak()).toBe(2);
+  });
+
+  test('does not revive a streak that has lapsed', () => {
+    setDayStart(12);
+    studyAt('2027-01-07T13:00');
+    setLocalTime('2027-01-09T13:00');
+    setDayStart(0);
+    expect(getStreak()).toBe(0);
   });
 });
 

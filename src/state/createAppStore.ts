@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { getLocalDate } from '@/calendar/localDate';
 import { DEFAULT_PROFILE } from '@/progress/profile';
+import { checkpointSession } from '@/quiz/clockRollback';
 import { readSnapshot } from '@/storage/readSnapshot';
 import type { SaveStatus } from '@/storage/savedData';
 import { createStorageWriter } from '@/storage/storageWriter';
@@ -10,13 +10,15 @@ import { createWriteQueue, type WriteQueue } from '@/storage/writeQueue';
 import { createEmptySavedData, createInitialData, rebuildData, type DataUpdate } from './appData';
 import type { AppDependencies } from './appDependencies';
 import type { AppStore, AppStoreState } from './appStoreState';
+import { createClockReader } from './clockReader';
 import { createHistoryActions } from './historyActions';
 import { createProfileActions } from './profileActions';
 import { createSessionActions } from './sessionActions';
-import { advanceClock } from './sessionUpdates';
+import { advanceClock, updateOpenSessions } from './sessionUpdates';
 
 export function createAppStore(dependencies: AppDependencies): AppStore {
-  const { storage, clock, questionSource } = dependencies;
+  const { storage, questionSource } = dependencies;
+  const { takeReading, getNowMs } = createClockReader(dependencies.clock);
 
   return createStore<AppStoreState>((set, get) => {
     let loadPromise: Promise<void> | undefined;
@@ -25,8 +27,8 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
 
     function commitUpdate(update: DataUpdate): void {
       if (!get().isLoaded) return;
-      const nowMs = clock.getNowMs();
-      const data = update(advanceClock(get(), nowMs), nowMs);
+      const reading = takeReading();
+      const data = update(advanceClock(get(), reading), reading.nowMs);
       if (data === get()) return;
       set(data);
       void writeQueue?.flush();
@@ -45,12 +47,19 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
       if (isResetPending) writeQueue?.requestReset();
       const savedData = isResetPending ? createEmptySavedData(data.profile) : data;
       set({
-        ...advanceClock(rebuildData(get(), savedData), clock.getNowMs()),
+        ...advanceClock(rebuildData(get(), savedData), takeReading()),
         isLoaded: true,
         saveStatus: isWritable ? 'ok' : 'notSaving',
         hasSalvageNotice: snapshot.malformedTexts.size > 0 && !isResetPending,
       });
       void writeQueue?.flush();
+    }
+
+    async function flushWrites(): Promise<void> {
+      commitUpdate((data, nowMs) =>
+        updateOpenSessions(data, nowMs, (session) => checkpointSession(session, nowMs)),
+      );
+      await writeQueue?.flush();
     }
 
     function resetAll(): void {
@@ -61,16 +70,16 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
     }
 
     return {
-      ...createInitialData(getLocalDate(clock.getNowMs())),
+      ...createInitialData(takeReading()),
       ...createSessionActions(commitUpdate, dependencies),
       ...createProfileActions(commitUpdate),
       ...createHistoryActions(commitUpdate),
       loadState: () => (loadPromise ??= loadSnapshot()),
-      flushWrites: async () => writeQueue?.flush(),
+      flushWrites,
       resetAll,
       dismissSalvageNotice: () => set({ hasSalvageNotice: false }),
       refreshClock: () => commitUpdate((data) => data),
-      getNowMs: clock.getNowMs,
+      getNowMs,
       createSeed: questionSource.createSeed,
     };
   });

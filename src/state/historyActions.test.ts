@@ -32,6 +32,74 @@ test('deleting a session restores the progress from before it', () => {
   expect(app.getState().progress).toEqual(progressBefore);
 });
 
+describe('deleting a session between two runs of six', () => {
+  const playRun = () => app.playSession({ mode: 'rhythm' }, repeatResult(true, 6));
+  const playBadQuiz = () => app.playSession({ mode: 'rhythm' }, [true, false, false]);
+
+  function deleteBetweenRuns(playDeletedSession) {
+    playRun();
+    const sessionId = playDeletedSession();
+    playRun();
+    app.getState().deleteSession(sessionId);
+  }
+
+  test('does not join them if it has a wrong naming', () => {
+    deleteBetweenRuns(playBadQuiz);
+    expect(app.getState().progress).toMatchObject({ bestStreak: 6, currentStreak: 6 });
+  });
+
+  test('earns no badge on the next wrong answer after a relaunch', async () => {
+    deleteBetweenRuns(playBadQuiz);
+    app = await relaunchStore(app);
+    app.playSession({ mode: 'rhythm' }, [false]);
+    expect(app.getState().badges).not.toHaveProperty('tenInARow');
+  });
+
+  test('does not join them if it is deleted before the second begins', async () => {
+    playRun();
+    app.getState().deleteSession(playBadQuiz());
+    app = await relaunchStore(app);
+    playRun();
+    expect((await relaunchStore(app)).getState().progress.bestStreak).toBe(6);
+  });
+
+  test('does not join them if it was open around the first', () => {
+    const dailyId = app.startSession({ mode: 'daily' });
+    app.answerQuestions(dailyId, [true]);
+    playRun();
+    app.answerQuestions(dailyId, [false]);
+    playRun();
+    app.getState().deleteSession(dailyId);
+    expect(app.getState().progress.bestStreak).toBe(6);
+  });
+
+  test.each([
+    ['only right answers', { mode: 'speed' }, [true, true]],
+    ['a wrong rate', { mode: 'rate', rateMethod: 'sixSecond' }, [false]],
+    ['blank exam questions', { mode: 'mock' }, [true]],
+  ])('leaves one run of twelve if it has %s', async (_, options, results) => {
+    deleteBetweenRuns(() => app.playSession(options, results));
+    expect((await relaunchStore(app)).getState().progress.bestStreak).toBe(12);
+  });
+
+  test('does not split a later run once the first is deleted too', async () => {
+    for (const sessionId of [playRun(), playBadQuiz()]) app.getState().deleteSession(sessionId);
+    playRun();
+    playRun();
+    expect((await relaunchStore(app)).getState().progress.bestStreak).toBe(12);
+  });
+
+  test('is one write, which a kill cannot divide', async () => {
+    playRun();
+    const sessionId = playBadQuiz();
+    await app.getState().flushWrites();
+    const setItem = jest.spyOn(app.storage, 'setItem');
+    app.getState().deleteSession(sessionId);
+    await app.getState().flushWrites();
+    expect(setItem).toHaveBeenCalledTimes(1);
+  });
+});
+
 test('deleting a session keeps its badges and study day', async () => {
   app.getState().deleteSession(app.playSession({ mode: 'rhythm' }, repeatResult(true, 10)));
   const { history, badges, profile } = (await relaunchStore(app)).getState();

@@ -1,4 +1,5 @@
-import { findSession, removeSession, replaceSession } from '@/progress/history';
+import { findPageIndex, findSession, removeSession, replaceSession } from '@/progress/history';
+import { listStreakBreaks } from '@/progress/progress';
 
 import { rebuildData, type CommitUpdate } from './appData';
 import type { AppData, HistoryActions } from './appStoreState';
@@ -14,14 +15,23 @@ function markResultSeen(data: AppData, sessionId: string): AppData {
   };
 }
 
+/** The streak breaks are saved on the session's own page, so that one write holds both changes. */
+function deleteSession(data: AppData, sessionId: string): AppData {
+  const session = findSession(data.history, sessionId);
+  if (!session) return data;
+  const pageIndex = findPageIndex(data.history, sessionId);
+  const pageBreaks = [...(data.streakBreaks[pageIndex] ?? []), ...listStreakBreaks(session)];
+  return rebuildData(data, {
+    ...data,
+    history: removeSession(data.history, sessionId),
+    streakBreaks: { ...data.streakBreaks, [pageIndex]: pageBreaks },
+  });
+}
+
 export function createHistoryActions(commitUpdate: CommitUpdate): HistoryActions {
   return {
     markResultSeen: (sessionId) => commitUpdate((data) => markResultSeen(data, sessionId)),
-    deleteSession: (sessionId) =>
-      commitUpdate((data) => {
-        const history = removeSession(data.history, sessionId);
-        return history === data.history ? data : rebuildData(data, { ...data, history });
-      }),
+    deleteSession: (sessionId) => commitUpdate((data) => deleteSession(data, sessionId)),
     deleteMiss: (miss) => commitUpdate((data) => closeMiss(data, miss, 'deleted')),
   };
 }

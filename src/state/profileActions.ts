@@ -1,7 +1,18 @@
-import type { Profile } from '@/progress/profile';
+import type { LearnerSettings, Profile } from '@/progress/profile';
+import { excuseNextDay } from '@/progress/studyStreak';
 
 import type { CommitUpdate } from './appData';
-import type { ProfileActions } from './appStoreState';
+import type { AppData, ProfileActions } from './appStoreState';
+import { updateToday } from './sessionUpdates';
+
+function applySettings(data: AppData, settings: Partial<LearnerSettings>, nowMs: number): AppData {
+  const profile = { ...data.profile, ...settings };
+  // An earlier start moves some hours to the next date, so a daily habit can skip one date.
+  if (profile.dayStartHour < data.profile.dayStartHour) {
+    profile.excusedDays = excuseNextDay(profile, data.today);
+  }
+  return updateToday({ ...data, profile }, nowMs);
+}
 
 export function createProfileActions(commitUpdate: CommitUpdate): ProfileActions {
   /** `getChange` returns null if there is nothing to change. */
@@ -19,7 +30,8 @@ export function createProfileActions(commitUpdate: CommitUpdate): ProfileActions
       updateProfile(({ disclaimerAcceptedAtMs }, nowMs) =>
         disclaimerAcceptedAtMs === null ? { disclaimerAcceptedAtMs: nowMs } : null,
       ),
-    updateSettings: (settings) => updateProfile(() => settings),
+    updateSettings: (settings) =>
+      commitUpdate((data, nowMs) => applySettings(data, settings, nowMs)),
     markLessonRead: (lessonId) =>
       updateProfile(({ lessonsRead }) =>
         lessonsRead.includes(lessonId) ? null : { lessonsRead: [...lessonsRead, lessonId] },

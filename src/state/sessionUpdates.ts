@@ -4,10 +4,12 @@ import { removeSession, replaceSession } from '@/progress/history';
 import { addEarnedDates } from '@/progress/profile';
 import { advanceProgress } from '@/progress/progress';
 import { hasAnswers, type EventTime } from '@/quiz/attempts';
+import { followClockRollback } from '@/quiz/clockRollback';
 import { enforceDeadline, listStudyDays } from '@/quiz/endSession';
 import type { Session } from '@/quiz/session';
 
 import type { AppData } from './appStoreState';
+import type { ClockReading } from './clockReader';
 import { closeMiss } from './closeMiss';
 
 /** Returns `session` itself to signal that nothing changed. */
@@ -68,11 +70,30 @@ export function updateOpenSession(
   );
 }
 
-/** Sets `today` and ends overdue sessions. */
-export function advanceClock(data: AppData, nowMs: number): AppData {
-  const today = getLocalDate(nowMs);
+/** Applies `transition` to every open session. */
+export function updateOpenSessions(
+  data: AppData,
+  nowMs: number,
+  transition: SessionTransition,
+): AppData {
   return data.openSessions.reduce(
-    (current, { id }) => updateOpenSession(current, id, nowMs, enforceDeadline),
-    today === data.today ? data : { ...data, today },
+    (current, { id }) => updateOpenSession(current, id, nowMs, transition),
+    data,
+  );
+}
+
+export function updateToday(data: AppData, nowMs: number): AppData {
+  const today = getLocalDate(nowMs, data.timeZone, data.profile.dayStartHour);
+  return today === data.today ? data : { ...data, today };
+}
+
+/** Sets `timeZone` and `today`, follows a clock that was set back, and ends overdue sessions. */
+export function advanceClock(
+  data: AppData,
+  { nowMs, timeZone, rollbackMs }: ClockReading,
+): AppData {
+  const current = updateToday(timeZone === data.timeZone ? data : { ...data, timeZone }, nowMs);
+  return updateOpenSessions(current, nowMs, (session, time) =>
+    enforceDeadline(followClockRollback(session, nowMs, rollbackMs), time),
   );
 }

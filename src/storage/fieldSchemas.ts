@@ -5,7 +5,12 @@ import { STRIP_DURATIONS_S, STRIP_LEVELS } from '@/ecg/strip';
 
 export const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
 
-export const timestampSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_TIMESTAMP_MS));
+/** A session that follows a clock reset to 1970 starts at a negative time. */
+export const timestampSchema = v.pipe(
+  v.number(),
+  v.minValue(-MAX_TIMESTAMP_MS),
+  v.maxValue(MAX_TIMESTAMP_MS),
+);
 export const localDateSchema = v.pipe(v.string(), v.isoDate());
 export const rhythmIdSchema = v.picklist(RHYTHM_IDS);
 export const stripDurationSchema = v.picklist(STRIP_DURATIONS_S);

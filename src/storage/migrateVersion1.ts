@@ -129,6 +129,7 @@ function migratePlayState(data: unknown, date: LocalDate): unknown {
   } = playState;
   return {
     ...playState,
+    checkpointAtMs: 0,
     stepChoices: question ? migrateChoices(getOptionIds(question), stepChoices) : {},
     drafts: drafts.map(({ chosen, ...draft }) => ({
       ...draft,
@@ -201,7 +202,7 @@ function migrateSessionRow(
   const { deadlineAtMs, dailyDate } = extras;
   // The saved study day is the only record of the time zone that the session was played in.
   const getDate = (timeOffsetMs: unknown): LocalDate =>
-    studyDay ?? getLocalDate(startedAtMs + decodeNumber(timeOffsetMs));
+    studyDay ?? getLocalDate(startedAtMs + decodeNumber(timeOffsetMs), null);
   const firstDate = getDate(0);
   const playState =
     extras.playState && tryDecode(() => migratePlayState(extras.playState, firstDate));

@@ -1,6 +1,6 @@
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 
-import { decodePage, encodePage } from './pageFormat';
+import { decodePage, encodePage, joinPages } from './pageFormat';
 
 const START_MS = new Date(2027, 0, 15, 12).getTime();
 
@@ -33,6 +33,7 @@ const VERSION_2_PAGE = {
       [[2, 20_000, 19_000, 7.3, 55, 24, 70, 0, 0, [0, 4, 1, 6, 2, 5, 3, 12], 1],
        [2, 86_400_000, 9000, 7.3, 55, 24, 70, 0, 0, [0, 4, 1, 6, 2, 5, 3, 7], 0, 0, 1]]],
   ],
+  streakBreaks: [],
 };
 
 describe.each([
@@ -40,7 +41,7 @@ describe.each([
   [2, VERSION_2_PAGE],
 ])('a version %i page', (version, data) => {
   const page = decodePage(data, jest.fn(), version);
-  const [mockSession, rateSession, abgSession] = page;
+  const [mockSession, rateSession, abgSession] = page.sessions;
 
   test('decodes a session row', () => {
     expect(mockSession).toMatchObject({
@@ -110,6 +111,6 @@ describe.each([
   });
 
   test('encodes to the version 2 rows', () => {
-    expect(JSON.stringify(encodePage(page))).toBe(JSON.stringify(VERSION_2_PAGE));
+    expect(JSON.stringify(encodePage(joinPages([page]), 0))).toBe(JSON.stringify(VERSION_2_PAGE));
   });
 });

@@ -12,6 +12,7 @@ import { migrateVersion1Page } from './migrateVersion1';
 import { encodePlayState, playStateSchema } from './playStateFormat';
 import { salvageRows, salvageValue, tryDecode, type ReportMalformed } from './salvage';
 import { MODE_CODES, SESSION_STATE_CODES } from './savedCodes';
+import type { SavedData } from './savedData';
 
 /** The origin date of a session with no attempts. */
 const EPOCH_DATE = '1970-01-01';
@@ -39,7 +40,20 @@ const sessionRowSchema = v.tuple([
 ]);
 
 /** Sessions repeat a few configs, so a session row holds an index into `configs`. */
-const pageSchema = v.object({ configs: v.fallback(rowSchema, []), sessions: rowSchema });
+const pageSchema = v.object({
+  configs: v.fallback(rowSchema, []),
+  sessions: rowSchema,
+  streakBreaks: v.optional(v.unknown(), []),
+});
+
+const streakBreaksSchema = v.array(v.number());
+
+export interface SavedPage {
+  readonly sessions: HistoryPage;
+  readonly streakBreaks: readonly number[];
+}
+
+type PagedData = Pick<SavedData, 'history' | 'streakBreaks'>;
 
 function encodeExtras(session: Session): v.InferInput<typeof extrasSchema> {
   return {
@@ -143,24 +157,35 @@ export function decodePage(
   data: unknown,
   reportMalformed: ReportMalformed,
   version: number,
-): HistoryPage {
+): SavedPage {
   const page = v.parse(pageSchema, version === 1 ? migrateVersion1Page(data) : data);
   const configs = page.configs.map((row) =>
     tryDecode(() => decodeConfig(v.parse(configRowSchema, row))),
   );
-  return salvageRows(
+  const sessions = salvageRows(
     page.sessions,
     (row) => decodeSession(v.parse(sessionRowSchema, row), configs, reportMalformed),
     reportMalformed,
   ).filter(({ state, attempts }) => state === 'inProgress' || attempts.length > 0);
+  const streakBreaks = salvageValue(streakBreaksSchema, page.streakBreaks, [], reportMalformed);
+  return { sessions, streakBreaks };
 }
 
-export function encodePage(page: HistoryPage): v.InferInput<typeof pageSchema> {
+/** A page that could not be read loads as empty, so that later pages keep their indexes. */
+export function joinPages(pages: readonly (SavedPage | null | undefined)[]): PagedData {
+  return {
+    history: pages.map((page) => page?.sessions ?? []),
+    streakBreaks: Object.fromEntries(pages.map((page, index) => [index, page?.streakBreaks ?? []])),
+  };
+}
+
+export function encodePage(data: PagedData, pageIndex: number): v.InferInput<typeof pageSchema> {
   const configTexts: string[] = [];
-  const sessions = page.map((session) => {
+  const sessions = (data.history[pageIndex] ?? []).map((session) => {
     const configText = JSON.stringify(encodeConfig(session.config));
     if (!configTexts.includes(configText)) configTexts.push(configText);
     return encodeSession(session, configTexts.indexOf(configText));
   });
-  return { configs: configTexts.map((text) => JSON.parse(text)), sessions };
+  const configs = configTexts.map((text) => JSON.parse(text));
+  return { configs, sessions, streakBreaks: data.streakBreaks[pageIndex] ?? [] };
 }

@@ -74,6 +74,7 @@ export const playStateSchema: v.GenericSchema<PlayState> = v.object({
     }),
   ),
   lockedUntilMs: timestampSchema,
+  checkpointAtMs: timestampSchema,
 });
 
 export function encodePlayState(session: Session): PlayState {
@@ -84,5 +85,6 @@ export function encodePlayState(session: Session): PlayState {
     stepChoices: session.stepChoices,
     drafts: session.drafts,
     lockedUntilMs: session.lockedUntilMs,
+    checkpointAtMs: session.checkpointAtMs,
   };
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { DAY_START_HOURS } from '@/calendar/localDate';
 import { INTERVAL_UNITS } from '@/ecg/formatInterval';
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { BADGE_IDS, NO_BADGES, type EarnedBadges } from '@/progress/badges';
@@ -26,8 +27,10 @@ const PROFILE_SCHEMAS: ProfileSchemas = {
   intervalUnit: v.picklist(INTERVAL_UNITS),
   isVibrationOn: v.boolean(),
   theme: v.picklist(THEME_SETTINGS),
+  dayStartHour: v.picklist(DAY_START_HOURS),
   disclaimerAcceptedAtMs: v.nullable(timestampSchema),
   studyDays: v.array(localDateSchema),
+  excusedDays: v.array(localDateSchema),
   dailyDates: v.array(localDateSchema),
   lessonsRead: v.array(v.picklist([...BASICS_TOPIC_IDS, ...RHYTHM_IDS])),
 };

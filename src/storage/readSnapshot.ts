@@ -1,10 +1,9 @@
 import { NO_BADGES } from '@/progress/badges';
-import type { HistoryPage } from '@/progress/history';
 import { DEFAULT_PROFILE } from '@/progress/profile';
 
 import { readDocument, type ReadResult } from './document';
 import type { KeyValueStorage } from './keyValueStorage';
-import { decodePage } from './pageFormat';
+import { decodePage, joinPages, type SavedPage } from './pageFormat';
 import { decodeProfileDocument } from './profileDocument';
 import { decodeBadges } from './profileFormat';
 import type { SavedData } from './savedData';
@@ -28,12 +27,12 @@ export interface StorageSnapshot {
 }
 
 /** Failed reads do not count, or a storage that fails every read would be read for ever. */
-function countPages(results: readonly ReadResult<HistoryPage>[]): number {
+function countPages(results: readonly ReadResult<SavedPage>[]): number {
   return results.findLastIndex(({ status }) => status !== 'absent' && status !== 'readFailed') + 1;
 }
 
-async function readPages(storage: KeyValueStorage): Promise<ReadResult<HistoryPage>[]> {
-  const results: ReadResult<HistoryPage>[] = [];
+async function readPages(storage: KeyValueStorage): Promise<ReadResult<SavedPage>[]> {
+  const results: ReadResult<SavedPage>[] = [];
   while (results.length < countPages(results) + END_GAP_PAGE_COUNT) {
     const reads = Array.from({ length: READ_BATCH_SIZE }, (_, offset) =>
       readDocument(storage, getPageKey(results.length + offset), decodePage),
@@ -61,7 +60,7 @@ export async function readSnapshot(storage: KeyValueStorage): Promise<StorageSna
     data: {
       profile: profile.value?.profile ?? DEFAULT_PROFILE,
       badges: badges.value ?? NO_BADGES,
-      history: pages.slice(0, countPages(pages)).map(({ value }) => value ?? []),
+      ...joinPages(pages.slice(0, countPages(pages)).map(({ value }) => value)),
     },
     isWritable: results.every(({ status }) => status !== 'readFailed' && status !== 'newerVersion'),
     isResetPending: profile.value?.isResetPending ?? false,

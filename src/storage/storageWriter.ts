@@ -1,5 +1,4 @@
 import { NO_BADGES } from '@/progress/badges';
-import type { History } from '@/progress/history';
 import type { Profile } from '@/progress/profile';
 
 import { quarantineText, writeDocument } from './document';
@@ -49,22 +48,23 @@ export function createStorageWriter(
   }
 
   /** A failure does not stop later pages, since a deletion there may be what frees the space. */
-  async function writePages(history: History): Promise<boolean> {
+  async function writePages(data: SavedData): Promise<boolean> {
     let isComplete = true;
-    for (const [pageIndex, page] of history.entries()) {
+    for (const [pageIndex, page] of data.history.entries()) {
       const key = getPageKey(pageIndex);
       if (page === saved.history[pageIndex] && !staleKeys.has(key)) continue;
       // A gap before a new page could hide it from the next launch.
       if (pageIndex > saved.history.length) return false;
-      const isWritten = await tryWrite(() => writeKey(key, encodePage(page)));
+      const isWritten = await tryWrite(() => writeKey(key, encodePage(data, pageIndex)));
       if (isWritten) saved.history[pageIndex] = page;
       else isComplete = false;
     }
     return isComplete;
   }
 
-  async function writeChanges({ history, profile, badges }: SavedData): Promise<boolean> {
-    const arePagesWritten = await writePages(history);
+  async function writeChanges(data: SavedData): Promise<boolean> {
+    const { profile, badges } = data;
+    const arePagesWritten = await writePages(data);
     const areDocumentsWritten = await tryWrite(async () => {
       if (profile !== saved.profile || staleKeys.has(PROFILE_KEY))
         await writeProfile({ profile, isResetPending: false });

@@ -23,7 +23,7 @@ export function ProgressOverview({ record }: ProgressOverviewProps): ReactElemen
       value: PROGRESS_TEXT.formatAccuracy({ correctCount, attemptCount }),
     },
     { label: PROGRESS_TEXT.bestStreak, value: String(progress.bestStreak) },
-    { label: PROGRESS_TEXT.studyStreak, value: String(getStudyStreak(profile.studyDays, today)) },
+    { label: PROGRESS_TEXT.studyStreak, value: String(getStudyStreak(profile, today)) },
   ];
   return (
     <>
