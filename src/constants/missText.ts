@@ -1,3 +1,4 @@
+import type { TimeZone } from '@/calendar/wallClock';
 import { MODES } from '@/quiz/modes';
 import type { Attempt } from '@/quiz/question';
 
@@ -29,8 +30,8 @@ export const MISS_TEXT = {
     return missCount > questionLimit ? `${label}, ${questionLimit} at a time` : label;
   },
   formatFilterOption: (name: string, missCount: number): string => `${name} (${missCount})`,
-  formatDetail: (attempt: Attempt): string =>
-    `${describeAttempt(attempt).miss}\n${formatDateTime(attempt.createdAtMs)}`,
-  formatDeleteLabel: (attempt: Attempt): string =>
-    `Delete ${describeAttempt(attempt).subject} miss of ${formatDateTime(attempt.createdAtMs)}`,
+  formatDetail: (attempt: Attempt, timeZone: TimeZone): string =>
+    `${describeAttempt(attempt).miss}\n${formatDateTime(attempt.createdAtMs, timeZone)}`,
+  formatDeleteLabel: (attempt: Attempt, timeZone: TimeZone): string =>
+    `Delete ${describeAttempt(attempt).subject} miss of ${formatDateTime(attempt.createdAtMs, timeZone)}`,
 } as const;

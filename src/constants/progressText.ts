@@ -1,3 +1,4 @@
+import type { TimeZone } from '@/calendar/wallClock';
 import { getPercent, getScore, type Score } from '@/quiz/score';
 import type { Session, SessionState } from '@/quiz/session';
 
@@ -39,17 +40,19 @@ export const PROGRESS_TEXT = {
   formatConfusionCount: (count: number): string =>
     `You mixed these up ${count === 1 ? 'once' : `${count} times`}`,
   formatNewBadges: (badgeCount: number): string => (badgeCount === 1 ? 'New badge' : 'New badges'),
-  formatEarned: (earnedAtMs: number): string => `Earned ${formatDate(earnedAtMs)}`,
+  formatEarned: (earnedAtMs: number, timeZone: TimeZone): string =>
+    `Earned ${formatDate(earnedAtMs, timeZone)}`,
   formatLocked: (current: number, target: number): string => `Locked · ${current} of ${target}`,
-  formatSessionDetail: ({ attempts, state, startedAtMs }: Session): string => {
+  formatSessionDetail: ({ attempts, state, startedAtMs }: Session, timeZone: TimeZone): string => {
     const { correctCount, attemptCount } = getScore(attempts);
-    return `${correctCount} of ${attemptCount} right${STATE_SUFFIXES[state]}\n${formatDateTime(startedAtMs)}`;
+    return `${correctCount} of ${attemptCount} right${STATE_SUFFIXES[state]}\n${formatDateTime(startedAtMs, timeZone)}`;
   },
-  formatDeleteLabel: (session: Session): string => `Delete ${describeSession(session)}`,
-  formatDeleteMessage: (session: Session): string =>
-    `The ${describeSession(session)} will be removed with its answers and misses, and your stats worked out again. Badges and study days stay.`,
+  formatDeleteLabel: (session: Session, timeZone: TimeZone): string =>
+    `Delete ${describeSession(session, timeZone)}`,
+  formatDeleteMessage: (session: Session, timeZone: TimeZone): string =>
+    `The ${describeSession(session, timeZone)} will be removed with its answers and misses, and your stats worked out again. Badges and study days stay.`,
 } as const;
 
-function describeSession(session: Session): string {
-  return `${getSessionTitle(session)} session of ${formatDateTime(session.startedAtMs)}`;
+function describeSession(session: Session, timeZone: TimeZone): string {
+  return `${getSessionTitle(session)} session of ${formatDateTime(session.startedAtMs, timeZone)}`;
 }

@@ -1,15 +1,24 @@
 export const SETTINGS_TAB_TEXT = {
   overline: 'No account · works offline',
   title: 'Settings',
+  groups: { practice: 'Practice', units: 'Units', device: 'Display and feedback', about: 'About' },
+  dayStart: {
+    label: 'My day starts at',
+    detail: 'For streaks and the Daily Challenge on night shifts.',
+  },
   stripLength: {
     label: 'Strip length',
     detail: 'The Daily Challenge always uses 6 seconds.',
   },
   intervalUnit: { label: 'Intervals', detail: 'A PR of 160 ms is 0.16 s.' },
   intervalUnitNames: { ms: 'Milliseconds', s: 'Seconds' },
-  theme: { label: 'Theme', detail: 'System follows your device.' },
+  theme: { label: 'Theme' },
   themeNames: { system: 'System', light: 'Light', dark: 'Dark' },
   vibration: { label: 'Vibration', detail: 'Feel right and wrong answers.' },
+  stripDescription: {
+    label: 'Strip in words',
+    detail: 'Adds a button that describes each strip. It can give the answer away.',
+  },
   notice: 'Educational notice',
   about: 'About Marchout',
   reset: 'Reset all progress',

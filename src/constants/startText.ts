@@ -1,21 +1,26 @@
+import type { DayStartHour } from '@/calendar/localDate';
+
+import { formatDayStart } from './dateText';
+
 export const START_TEXT = {
   timeLimit: 'Time limit',
   bestScore: 'Your best score',
   daily: {
     overline: 'Five strips a day',
     action: 'Open today’s five',
-    rules: [
-      {
-        icon: 'people-outline',
-        heading: 'The same for everyone',
-        body: 'Each date has its own five strips, of five different rhythms.',
-      },
-      {
-        icon: 'calendar-outline',
-        heading: 'Once a day',
-        body: 'You can leave and resume. A new set arrives at midnight.',
-      },
-    ],
+    listRules: (dayStartHour: DayStartHour) =>
+      [
+        {
+          icon: 'people-outline',
+          heading: 'The same for everyone',
+          body: 'Each date has its own five strips, of five different rhythms.',
+        },
+        {
+          icon: 'calendar-outline',
+          heading: 'Once a day',
+          body: `You can leave and resume. A new set arrives at ${formatDayStart(dayStartHour)}.`,
+        },
+      ] as const,
   },
   speed: {
     overline: '60 seconds',

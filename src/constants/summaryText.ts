@@ -1,3 +1,7 @@
+import type { DayStartHour } from '@/calendar/localDate';
+
+import { formatDayStart } from './dateText';
+
 export const SUMMARY_TEXT = {
   titles: {
     inProgress: 'In progress',
@@ -21,7 +25,8 @@ export const SUMMARY_TEXT = {
   lethalTitle: 'Life-threatening rhythms missed',
   lethalMessage: 'Hospital exams often fail a candidate for missing just one of these.',
   dailyDoneTitle: 'Come back tomorrow',
-  dailyDoneMessage: 'Today’s five are done. A new set arrives at midnight.',
+  formatDailyDone: (dayStartHour: DayStartHour): string =>
+    `Today’s five are done. A new set arrives at ${formatDayStart(dayStartHour)}.`,
   noAnswersTitle: 'No answers',
   noAnswersMessage: 'This round was not saved. Go again when you are ready.',
   stillWeak: 'Still weak',

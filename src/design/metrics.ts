@@ -8,6 +8,7 @@ export const SIZE = {
   button: 50,
   option: 48,
   chip: 34,
+  choiceTrack: 186,
   switchTrack: 50,
   switchThumb: 22,
   border: 1,

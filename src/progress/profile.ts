@@ -13,6 +13,7 @@ type ThemeSetting = (typeof THEME_SETTINGS)[number];
 
 export interface LearnerSettings extends StripSettings {
   readonly intervalUnit: IntervalUnit;
+  readonly isStripDescriptionOn: boolean;
   readonly isVibrationOn: boolean;
   readonly theme: ThemeSetting;
   readonly dayStartHour: DayStartHour;
@@ -34,6 +35,7 @@ export const DEFAULT_PROFILE: Profile = {
   stripLevel: 'textbook',
   stripDurationS: 6,
   intervalUnit: 'ms',
+  isStripDescriptionOn: false,
   isVibrationOn: true,
   theme: 'system',
   dayStartHour: 0,

@@ -13,8 +13,9 @@ import { selectDailyStatus } from '@/state/selectors';
 /** Opened by a link, or from Practice when today's completed session has been deleted. */
 export function DailyStartScreen(): ReactElement {
   const isDone = useAppStore((state) => selectDailyStatus(state).state === 'done');
+  const dayStartHour = useAppStore((state) => state.profile.dayStartHour);
   const startSession = useStartSession('replace');
-  const { overline, action, rules } = START_TEXT.daily;
+  const { overline, action, listRules } = START_TEXT.daily;
   return (
     <StackPage
       overline={overline}
@@ -23,7 +24,7 @@ export function DailyStartScreen(): ReactElement {
         !isDone && <PillButton label={action} onPress={() => startSession({ mode: 'daily' })} />
       }
     >
-      {isDone ? <DailyDonePanel /> : <PointList points={rules} />}
+      {isDone ? <DailyDonePanel /> : <PointList points={listRules(dayStartHour)} />}
     </StackPage>
   );
 }

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Glyph } from '@/components/controls/Glyph';
 import { NavigationRow } from '@/components/controls/NavigationRow';
-import { RowPanel } from '@/components/controls/RowPanel';
 import { PreferencesPanel } from '@/components/settings/PreferencesPanel';
 import { ResetButton } from '@/components/settings/ResetButton';
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { TabPage } from '@/components/shell/TabPage';
 import { SETTINGS_TAB_TEXT } from '@/constants/settingsText';
 
@@ -13,7 +13,7 @@ export function SettingsTabScreen(): ReactElement {
   return (
     <TabPage overline={SETTINGS_TAB_TEXT.overline} title={SETTINGS_TAB_TEXT.title}>
       <PreferencesPanel />
-      <RowPanel>
+      <SettingsGroup title={SETTINGS_TAB_TEXT.groups.about}>
         <NavigationRow
           leading={<Glyph name="school-outline" color="accent" />}
           title={SETTINGS_TAB_TEXT.notice}
@@ -24,7 +24,7 @@ export function SettingsTabScreen(): ReactElement {
           title={SETTINGS_TAB_TEXT.about}
           onPress={() => router.navigate('/about')}
         />
-      </RowPanel>
+      </SettingsGroup>
       <ResetButton />
     </TabPage>
   );

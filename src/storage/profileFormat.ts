@@ -25,6 +25,7 @@ const PROFILE_SCHEMAS: ProfileSchemas = {
   stripLevel: stripLevelSchema,
   stripDurationS: stripDurationSchema,
   intervalUnit: v.picklist(INTERVAL_UNITS),
+  isStripDescriptionOn: v.boolean(),
   isVibrationOn: v.boolean(),
   theme: v.picklist(THEME_SETTINGS),
   dayStartHour: v.picklist(DAY_START_HOURS),

@@ -53,6 +53,8 @@ describe('Settings', () => {
     await pressControl('radio', 'Seconds');
     await pressControl('radio', 'Dark');
     await pressControl('switch', 'Vibration');
+    await pressControl('switch', 'Strip in words');
+    await pressControl('radio', 'Noon');
 
     await app.relaunch({ url: '/settings' });
 
@@ -60,6 +62,17 @@ describe('Settings', () => {
     expect(screen.getByRole('radio', { name: 'Seconds' })).toBeChecked();
     expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
     expect(screen.getByRole('switch', { name: 'Vibration' })).not.toBeChecked();
+    expect(screen.getByRole('switch', { name: 'Strip in words' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Noon' })).toBeChecked();
+  });
+
+  test('the Daily Challenge says that its next set arrives at the start of the day', async () => {
+    const app = await launchApp({ url: '/settings' });
+    await pressControl('radio', 'Noon');
+
+    await app.relaunch({ url: '/start/daily' });
+
+    expect(screen.getByText(/A new set arrives at noon/)).toBeVisible();
   });
 
   test.each([

@@ -19,6 +19,7 @@ interface MissRowProps {
 
 export function MissRow({ miss }: MissRowProps): ReactElement {
   const startSession = useStartSession();
+  const timeZone = useAppStore((state) => state.timeZone);
   const deleteMiss = useAppStore((state) => state.deleteMiss);
   const { attempt, sessionId, attemptIndex } = miss;
   const isResolved = attempt.missState === 'resolved';
@@ -41,10 +42,10 @@ export function MissRow({ miss }: MissRowProps): ReactElement {
             )
           }
           title={describeAttempt(attempt).subject}
-          detail={MISS_TEXT.formatDetail(attempt)}
+          detail={MISS_TEXT.formatDetail(attempt, timeZone)}
           accessibilityHint={isResolved ? MISS_TEXT.hints.resolved : MISS_TEXT.hints.open}
           onPress={openMiss}
-          deleteLabel={MISS_TEXT.formatDeleteLabel(attempt)}
+          deleteLabel={MISS_TEXT.formatDeleteLabel(attempt, timeZone)}
           onDelete={() => deleteMiss(miss)}
           disabled={isSwiping}
         />

@@ -9,6 +9,7 @@ import { PROGRESS_TEXT } from '@/constants/progressText';
 import { useColors } from '@/design/colorScheme';
 import { SPACE } from '@/design/metrics';
 import type { BadgeAward, BadgeId, BadgeProgress } from '@/progress/badges';
+import { useAppStore } from '@/state/appStoreContext';
 
 import { BadgeMedal } from './BadgeMedal';
 
@@ -21,6 +22,7 @@ interface BadgeTileProps {
 
 export function BadgeTile({ badgeId, award, progress }: BadgeTileProps): ReactElement {
   const { tile } = useColors();
+  const timeZone = useAppStore((state) => state.timeZone);
   const { name, requirement } = BADGE_TEXT[badgeId];
   const detailColor = award ? 'onFillMuted' : 'muted';
   return (
@@ -37,7 +39,7 @@ export function BadgeTile({ badgeId, award, progress }: BadgeTileProps): ReactEl
       {!award && <Meter fraction={progress.current / progress.target} />}
       <Typography variant="caption" color={detailColor}>
         {award
-          ? PROGRESS_TEXT.formatEarned(award.earnedAtMs)
+          ? PROGRESS_TEXT.formatEarned(award.earnedAtMs, timeZone)
           : PROGRESS_TEXT.formatLocked(progress.current, progress.target)}
       </Typography>
     </Panel>

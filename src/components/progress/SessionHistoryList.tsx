@@ -20,6 +20,7 @@ interface SessionHistoryListProps {
 
 export function SessionHistoryList({ sessions, header }: SessionHistoryListProps): ReactElement {
   const contentPadding = useTabContentPadding();
+  const timeZone = useAppStore((state) => state.timeZone);
   const deleteSession = useAppStore((state) => state.deleteSession);
   const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
   return (
@@ -33,9 +34,9 @@ export function SessionHistoryList({ sessions, header }: SessionHistoryListProps
           <DeletableRow
             leading={<Glyph name={MODE_ICONS[session.mode]} color="accent" />}
             title={getSessionTitle(session)}
-            detail={PROGRESS_TEXT.formatSessionDetail(session)}
+            detail={PROGRESS_TEXT.formatSessionDetail(session, timeZone)}
             onPress={() => router.navigate(`/session/${session.id}`)}
-            deleteLabel={PROGRESS_TEXT.formatDeleteLabel(session)}
+            deleteLabel={PROGRESS_TEXT.formatDeleteLabel(session, timeZone)}
             onDelete={() => setSessionToDelete(session)}
           />
         )}
@@ -44,7 +45,7 @@ export function SessionHistoryList({ sessions, header }: SessionHistoryListProps
         <ConfirmDialog
           isOpen
           {...PROGRESS_TEXT.deleteSession}
-          message={PROGRESS_TEXT.formatDeleteMessage(sessionToDelete)}
+          message={PROGRESS_TEXT.formatDeleteMessage(sessionToDelete, timeZone)}
           onCancel={() => setSessionToDelete(null)}
           onConfirm={() => {
             deleteSession(sessionToDelete.id);

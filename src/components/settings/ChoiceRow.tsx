@@ -7,28 +7,40 @@ import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE, SPACE } from '@/design/metrics';
 
 interface ChoiceRowProps<Value> extends ComponentProps<typeof ChipGroup<Value>> {
-  readonly detail: string;
+  readonly detail?: string;
 }
 
 export function ChoiceRow<Value>({ detail, ...groupProps }: ChoiceRowProps<Value>): ReactElement {
   const colors = useColors();
   return (
     <View style={styles.row}>
-      <View accessible>
-        <Typography variant="bodyStrong">{groupProps.label}</Typography>
+      <View style={styles.line}>
+        <Typography variant="bodyStrong" style={styles.label}>
+          {groupProps.label}
+        </Typography>
+        <ChipGroup
+          {...groupProps}
+          style={[styles.track, { backgroundColor: colors.page, borderColor: colors.border }]}
+        />
+      </View>
+      {detail !== undefined && (
         <Typography variant="caption" color="muted">
           {detail}
         </Typography>
-      </View>
-      <ChipGroup
-        {...groupProps}
-        style={[styles.track, { backgroundColor: colors.page, borderColor: colors.border }]}
-      />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACE.sm, paddingVertical: SPACE.lg },
-  track: { paddingHorizontal: SPACE.xs, borderRadius: CORNER.tile, borderWidth: SIZE.border },
+  row: { gap: SPACE.xs, paddingVertical: SPACE.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
+  label: { flexGrow: 1 },
+  track: {
+    minWidth: SIZE.choiceTrack,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: CORNER.tile,
+    borderWidth: SIZE.border,
+  },
 });
