@@ -2,6 +2,7 @@ import { getSampleIndex, sliceSamples } from '@test/strips/signalAnalysis';
 import { getAutocorrelations, getMean } from '@test/strips/statistics';
 import { assertForStrips, expectWithin } from '@test/strips/stripAssertions';
 import { sliceWave } from '@test/strips/waveMeasures';
+import { sliceWholeGroups } from '@test/strips/wholeGroups';
 
 import { generateStrip } from './generateStrip';
 import { TRACE_MAX_MV, TRACE_MIN_MV } from './paperScale';
@@ -80,7 +81,9 @@ describe.each(BEATING_RHYTHM_IDS)('beats of %s', (rhythmId) => {
   test('regression: the stated rate is the rate of the drawn peaks', () => {
     assertForStrips(rhythmId, (strip) => {
       const peaksMs = strip.beats.map((beat) => findDrawnPeakMs(strip, beat));
-      expectWithin(60_000 / getMean(getDifferences(peaksMs)) - strip.rateBpm, -1, 1);
+      const rrMs = getDifferences(peaksMs);
+      const countedMs = rhythmId.startsWith('mobitz') ? sliceWholeGroups(rrMs) : rrMs;
+      expectWithin(60_000 / getMean(countedMs) - strip.rateBpm, -1, 1);
     });
   });
 

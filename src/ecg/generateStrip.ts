@@ -19,6 +19,7 @@ import { samplePatient } from './ward/patient';
 import { renderWardSamples } from './ward/renderWardSamples';
 import { SAMPLE_RATE_HZ } from './waves/curve';
 import { renderSamples } from './waves/renderSamples';
+import { classifyFibrillation } from './waves/swings';
 
 function validateKey({ rhythmId, seed, durationS, level }: StripKey): void {
   if (!Object.keys(LAYOUTS_BY_RHYTHM).includes(rhythmId)) {
@@ -78,13 +79,15 @@ export function layOutStrip(key: StripKey): { layout: RhythmLayout; context: Lay
 export function generateStrip(key: StripKey): Strip {
   const { rhythmId, seed, durationS, level } = key;
   const { layout, context } = layOutStrip(key);
+  const samples = RENDERERS[level](layout, context, key);
   return {
     rhythmId,
     seed,
     durationS,
     level,
     ...summarizeLayout(layout, context.durationMs),
+    fibrillation: classifyFibrillation(layout, samples),
     sampleRateHz: SAMPLE_RATE_HZ,
-    samples: RENDERERS[level](layout, context, key),
+    samples,
   };
 }

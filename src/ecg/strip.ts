@@ -97,7 +97,7 @@ export interface Artifact extends WaveSpan {
 }
 
 export interface Strip extends StripKey {
-  /** 60,000 divided by the mean of rrMs, rounded; 0 without complexes. */
+  /** 60,000 divided by the mean R-R, over whole groups where they repeat; 0 without complexes. */
   readonly rateBpm: number;
   /** Set for flutter and for second- and third-degree block. */
   readonly atrialRateBpm: number | null;
@@ -112,8 +112,11 @@ export interface Strip extends StripKey {
   readonly pWaves: readonly PWave[];
   /** One span for each flutter cycle, centred on its negative tip. */
   readonly flutterWaves: readonly WaveSpan[];
-  /** The size of the fibrillatory waves in AF and VF; null in other rhythms. */
-  readonly fibrillation: 'fine' | 'coarse' | null;
+  /**
+   * The size of the fibrillatory waves in AF and VF; null in other rhythms. Borderline VF is small,
+   * but has a swing over the 3 mm limit of fine VF.
+   */
+  readonly fibrillation: 'fine' | 'borderline' | 'coarse' | null;
   /** Every spike on the strip, in time order. */
   readonly pacingSpikes: readonly PacingSpike[];
   readonly artifacts: readonly Artifact[];

@@ -1,5 +1,6 @@
 import { addDays } from '@/calendar/localDate';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { isAmbiguousStrip } from '@/ecg/screenStrip';
 
 import { createDailySet } from './dailySet';
 
@@ -24,6 +25,10 @@ test('the set of a date is the same in every release', () => {
 
 test('each set has five different rhythms', () => {
   for (const set of yearOfSets) expect(new Set(set.map(({ rhythmId }) => rhythmId)).size).toBe(5);
+});
+
+test('no strip of a year could pass for another rhythm', () => {
+  expect(yearOfSets.flat().filter(isAmbiguousStrip)).toEqual([]);
 });
 
 test('no seed repeats within a year', () => {

@@ -1,5 +1,6 @@
 import type { LocalDate } from '@/calendar/localDate';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { findFairStripKey } from '@/ecg/sampleStripKey';
 import { hashText } from '@/random/hash';
 
 import { MODES } from './modes';
@@ -12,6 +13,11 @@ export function createDailySet(date: LocalDate): StripQuestion[] {
     .slice(0, MODES.daily.questionLimit)
     .map((rhythmId, index) => ({
       kind: 'strip',
-      stripKey: { rhythmId, seed: hashText(`${date}:${index}`), durationS: 6, level: 'textbook' },
+      stripKey: findFairStripKey({
+        rhythmId,
+        seed: hashText(`${date}:${index}`),
+        durationS: 6,
+        level: 'textbook',
+      }),
     }));
 }

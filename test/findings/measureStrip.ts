@@ -1,3 +1,5 @@
+import { sliceWholeGroups } from '@test/strips/wholeGroups';
+
 import type { Strip } from '@/ecg/strip';
 
 /** Raw measurements for the findings tests. They share no code with src/ecg/findings. */
@@ -20,7 +22,9 @@ export function measureStrip(strip: Strip) {
     shortestRrMs: Math.round(Math.min(...rrMs)),
     longestRrMs: Math.round(Math.max(...rrMs)),
     isRegular: rrMs.length > 0 && Math.max(...rrMs) - Math.min(...rrMs) <= 61,
-    rateBpm: getRateBpm(rrMs),
+    rateBpm: getRateBpm(
+      pWaves.some(({ conduction }) => conduction === 'blocked') ? sliceWholeGroups(rrMs) : rrMs,
+    ),
     atrialRateBpm: getRateBpm(atrialGapsMs),
     uprightCount: uprightOnsetsMs.length,
     blockedCount: pWaves.filter(

@@ -13,6 +13,7 @@ import { ruleOutRhythm } from '@/ecg/findings/ruleOutRhythm';
 import { generateStrip } from '@/ecg/generateStrip';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
+import { findFairStripKey } from '@/ecg/sampleStripKey';
 import type { Strip } from '@/ecg/strip';
 
 interface ComparisonStripProps {
@@ -23,7 +24,10 @@ interface ComparisonStripProps {
 
 function ComparisonStrip({ rhythmId, seed, kind }: ComparisonStripProps): ReactElement {
   const strip = useMemo(
-    () => generateStrip({ rhythmId, seed, durationS: EXAMPLE_DURATION_S, level: 'textbook' }),
+    () =>
+      generateStrip(
+        findFairStripKey({ rhythmId, seed, durationS: EXAMPLE_DURATION_S, level: 'textbook' }),
+      ),
     [rhythmId, seed],
   );
   const markup = useMemo(() => markStrip(strip, kind), [strip, kind]);

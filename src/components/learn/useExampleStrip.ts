@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { generateStrip } from '@/ecg/generateStrip';
 import type { RhythmId } from '@/ecg/rhythmIds';
+import { findFairStripKey } from '@/ecg/sampleStripKey';
 import type { Strip } from '@/ecg/strip';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -12,7 +13,10 @@ export function useExampleStrip(rhythmId: RhythmId): { strip: Strip; replaceStri
   const createSeed = useAppStore((state) => state.createSeed);
   const [seed, setSeed] = useState(createSeed);
   const strip = useMemo(
-    () => generateStrip({ rhythmId, seed, durationS: EXAMPLE_DURATION_S, level: 'textbook' }),
+    () =>
+      generateStrip(
+        findFairStripKey({ rhythmId, seed, durationS: EXAMPLE_DURATION_S, level: 'textbook' }),
+      ),
     [rhythmId, seed],
   );
   return { strip, replaceStrip: () => setSeed(createSeed()) };

@@ -1,4 +1,5 @@
 import { assertForStrips, expectWithin } from '@test/strips/stripAssertions';
+import { getCachedStrip } from '@test/strips/stripCache';
 
 import { getDifferences, getRrIntervalsMs, getSpread } from './intervals';
 
@@ -29,6 +30,13 @@ describe.each(['mobitzI', 'mobitzII'])('%s', (rhythmId) => {
     });
   });
 
+  test('the stated rate is the atrial rate times the share of P waves that conduct', () => {
+    assertForStrips(rhythmId, (strip) => {
+      const beatCount = findLongestGroup(strip).length;
+      expectWithin(strip.rateBpm - (strip.atrialRateBpm * beatCount) / (beatCount + 1), -1, 1);
+    });
+  });
+
   test('P waves march through the pause', () => {
     assertForStrips(rhythmId, ({ pWaves }) => {
       expect(getSpread(getDifferences(pWaves.map(({ onsetMs }) => onsetMs)))).toBeLessThan(20);
@@ -47,6 +55,10 @@ test('in Mobitz I the R-R interval shortens before the pause', () => {
     const rrChangesMs = getDifferences(getRrIntervalsMs(findLongestGroup(strip)));
     expect(rrChangesMs.filter((changeMs) => changeMs >= 0)).toEqual([]);
   });
+});
+
+test('regression: 3:2 block at an atrial rate of 71.4 is stated as 48, not 54', () => {
+  expect(getCachedStrip('mobitzII', 321, 6)).toMatchObject({ atrialRateBpm: 71, rateBpm: 48 });
 });
 
 test('in Mobitz II every PR is the same', () => {

@@ -1,11 +1,11 @@
-import type { Strip, StripKey, WaveSpan } from '@/ecg/strip';
+import type { Beat, PWave, Strip, StripKey, WaveSpan } from '@/ecg/strip';
 
 import { getBeatsUntil } from './complexes';
 import { getDifferences, getMeanRateBpm, getRrIntervalsMs } from './intervals';
 import type { RhythmLayout } from './layout';
 import { getMidpointMs, getWidthMs } from '@/ecg/waveSpan';
 
-type LayoutSummary = Omit<Strip, keyof StripKey | 'sampleRateHz' | 'samples'>;
+type LayoutSummary = Omit<Strip, keyof StripKey | 'fibrillation' | 'sampleRateHz' | 'samples'>;
 
 function getWavesOnStrip<Wave extends WaveSpan>(
   waves: readonly Wave[],
@@ -15,6 +15,22 @@ function getWavesOnStrip<Wave extends WaveSpan>(
     const midpointMs = getMidpointMs(wave);
     return midpointMs >= 0 && midpointMs < durationMs;
   });
+}
+
+/**
+ * The R-R intervals of as many whole groups as the strip holds. A part of a group would add short
+ * intervals without their pause. Where no P wave is blocked, each beat is a group.
+ */
+function getWholeGroupIntervalsMs(beats: readonly Beat[], pWaves: readonly PWave[]): number[] {
+  const blockedPWaves = pWaves.filter(({ conduction }) => conduction === 'blocked');
+  const dropCounts = getDifferences(
+    beats.map(({ peakMs }) => blockedPWaves.filter(({ onsetMs }) => onsetMs < peakMs).length),
+  );
+  const repeatsEvery = (period: number): boolean =>
+    dropCounts.slice(period).every((count, index) => count === dropCounts[index]);
+  let period = 1;
+  while (!repeatsEvery(period)) period += 1;
+  return getRrIntervalsMs(beats).slice(0, dropCounts.length - (dropCounts.length % period));
 }
 
 /** Measures the events that are on the strip, so that each stated figure is one the trace has. */
@@ -30,7 +46,7 @@ export function summarizeLayout(layout: RhythmLayout, durationMs: number): Layou
     pWaves.some(({ conduction }) => conduction === 'blocked' || conduction === 'dissociated');
   const atrialOnsetsMs = [...pWaves, ...flutterWaves].map(({ onsetMs }) => onsetMs);
   return {
-    rateBpm: getMeanRateBpm(rrMs),
+    rateBpm: getMeanRateBpm(getWholeGroupIntervalsMs(beats, pWaves)),
     atrialRateBpm: hasOwnAtrialRate ? getMeanRateBpm(getDifferences(atrialOnsetsMs)) : null,
     rrMs,
     prMs: prsMs.length > 0 ? Math.min(...prsMs) : null,
@@ -38,7 +54,6 @@ export function summarizeLayout(layout: RhythmLayout, durationMs: number): Layou
     beats,
     pWaves,
     flutterWaves,
-    fibrillation: layout.fibrillation?.size ?? null,
     pacingSpikes: (layout.pacingSpikes ?? []).filter(
       ({ timeMs }) => timeMs >= 0 && timeMs < durationMs,
     ),

@@ -1,0 +1,54 @@
+import { createRandom } from '@/random/mulberry32';
+
+import { findFairStripKey, sampleStripKey } from './sampleStripKey';
+import { isAmbiguousStrip } from './screenStrip';
+import { STRIP_DURATIONS_S, STRIP_LEVELS } from './strip';
+
+const SCREENED_KINDS = [
+  'sinusTachycardia',
+  'junctional',
+  'ventricularFibrillation',
+  'completeHeartBlock',
+].flatMap((rhythmId) =>
+  STRIP_LEVELS.flatMap((level) =>
+    STRIP_DURATIONS_S.map((durationS) => ({ rhythmId, durationS, level })),
+  ),
+);
+
+function createKey(rhythmId, seed) {
+  return { rhythmId, seed, durationS: 6, level: 'textbook' };
+}
+
+test.each([
+  ['completeHeartBlock', 19, 'imitates Wenckebach'],
+  ['junctional', 0, 'counts as 60'],
+  ['junctional', 8, 'counts as 60'],
+  ['sinusTachycardia', 12, 'has P and T waves alike'],
+  ['ventricularFibrillation', 1, 'twists like torsades'],
+  ['ventricularFibrillation', 5, 'twists like torsades'],
+  ['ventricularFibrillation', 15, 'twists like torsades'],
+])('%s seed %d is replaced, because it %s', (rhythmId, seed) => {
+  expect(findFairStripKey(createKey(rhythmId, seed)).seed).not.toBe(seed);
+});
+
+test.each([
+  ['completeHeartBlock', 9],
+  ['junctional', 1],
+  ['sinusTachycardia', 4],
+  ['ventricularFibrillation', 14],
+])('%s seed %d is fair, and is kept', (rhythmId, seed) => {
+  expect(findFairStripKey(createKey(rhythmId, seed))).toEqual(createKey(rhythmId, seed));
+});
+
+describe.each(SCREENED_KINDS)('$rhythmId, $durationS s, $level', (kind) => {
+  test('sampleStripKey gives only fair strips', () => {
+    const random = createRandom(1);
+    const keys = Array.from({ length: 10 }, () => sampleStripKey(random, kind));
+    expect(keys.filter(isAmbiguousStrip)).toEqual([]);
+  });
+
+  test('at least one seed in three is fair, so that the search is brief', () => {
+    const keys = Array.from({ length: 60 }, (_, seed) => ({ ...kind, seed }));
+    expect(keys.filter(isAmbiguousStrip).length).toBeLessThanOrEqual(40);
+  });
+});
