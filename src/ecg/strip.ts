@@ -102,7 +102,7 @@ export interface Strip extends StripKey {
   /** Set for flutter and for second- and third-degree block. */
   readonly atrialRateBpm: number | null;
   readonly rrMs: readonly number[];
-  /** The PR of conducted beats (the shortest, where it varies); null without one. */
+  /** The PR of the underlying beats (the shortest, where it varies); null without one. */
   readonly prMs: number | null;
   /** The QRS width of the underlying beats, premature ones excluded; 0 without complexes. */
   readonly qrsMs: number;

@@ -16,7 +16,7 @@ interface Ranges {
 
 const QT_FRACTION_OF_CYCLE = 0.54;
 /** From the end of a T wave to the next P wave, which therefore always stands clear. */
-const TP_FRACTION_OF_MEAN: Quantiles = [0.05, 0.2, 0.7, 1.6, 2.8];
+const TP_FRACTION_OF_MEAN: Quantiles = [0.05, 0.15, 0.6, 1.6, 3.3];
 const MEAN_PR_MS = 156;
 /** A brief T wave of full height would pass for one more P wave. */
 const T_WAVE_GAIN = 0.6;
@@ -27,7 +27,7 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
   const { random, durationMs } = context;
   const cycleMs = sampleCycleMs(random, ranges.rateBpm);
   const qtMs = QT_FRACTION_OF_CYCLE * cycleMs;
-  const sinus = sampleSinusConduction(context, { cycleMs });
+  const sinus = sampleSinusConduction(context, { cycleMs, morphology: 'tallNarrow' });
   const foci = sampleFoci(context, { ...sinus, timing: { ...sinus.timing, qtMs } });
   const queue: Conduction[] = [];
   const layout = layOutMultifocalRhythm(context, () => {
@@ -44,6 +44,6 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
 }
 
 export const multifocalAtrialTachycardiaLayouts: LayoutsByLevel = bindRanges(layOut, {
-  textbook: { rateBpm: [110, 125], minSpreadMs: 180 },
-  ward: { rateBpm: [105, 132], minSpreadMs: 150 },
+  textbook: { rateBpm: [110, 125], minSpreadMs: 200 },
+  ward: { rateBpm: [105, 132], minSpreadMs: 170 },
 });

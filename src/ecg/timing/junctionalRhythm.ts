@@ -24,6 +24,7 @@ interface JunctionalRanges {
   readonly spreadMs: number;
   readonly pPositions: readonly PPosition[];
   readonly beatCount: Range;
+  readonly morphology?: 'narrow' | 'tallNarrow';
 }
 
 export function sampleJunctionalPrMs(random: Random, pPosition: PPosition): number | null {
@@ -55,13 +56,13 @@ export function layOutJunctionalBeats(
 
 export function layOutJunctionalRhythm(
   context: LayoutContext,
-  { rateBpm, spreadMs, pPositions, beatCount }: JunctionalRanges,
+  { rateBpm, spreadMs, pPositions, beatCount, morphology = 'narrow' }: JunctionalRanges,
 ): RhythmLayout | null {
   const { random } = context;
   const cycleMs = sampleCycleMs(random, rateBpm);
   const timing = sampleComplexTiming(context, {
     origin: 'junctional',
-    morphology: 'narrow',
+    morphology,
     cycleMs,
     maxQtMs: cycleMs - MIN_TQ_SEGMENT_MS,
   });

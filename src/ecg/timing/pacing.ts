@@ -28,7 +28,7 @@ export const PACING_RANGES: Record<StripLevel, PacingRanges> = {
   ward: {
     ratesBpm: [60, 65, 70, 70, 75, 80, 85, 90],
     avDelayMs: [150, 188],
-    spikeMv: { atrial: [0.32, 0.8], ventricular: [0.32, 0.9] },
+    spikeMv: { atrial: [0.38, 0.8], ventricular: [0.4, 0.9] },
     spikeJitter: 0.2,
   },
 };

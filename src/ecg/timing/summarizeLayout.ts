@@ -39,8 +39,9 @@ export function summarizeLayout(layout: RhythmLayout, durationMs: number): Layou
   const pWaves = getWavesOnStrip(layout.pWaves, durationMs);
   const flutterWaves = getWavesOnStrip(layout.flutterWaves ?? [], durationMs);
   const rrMs = getRrIntervalsMs(beats);
-  const prsMs = beats.map(({ prMs }) => prMs).filter((prMs) => prMs !== null);
-  const qrs = beats.find(({ isPremature }) => !isPremature)?.qrs;
+  const underlyingBeats = beats.filter(({ isPremature }) => !isPremature);
+  const prsMs = underlyingBeats.map(({ prMs }) => prMs).filter((prMs) => prMs !== null);
+  const qrs = underlyingBeats[0]?.qrs;
   const hasOwnAtrialRate =
     flutterWaves.length > 0 ||
     pWaves.some(({ conduction }) => conduction === 'blocked' || conduction === 'dissociated');

@@ -10,27 +10,27 @@ import { sampleOscillation } from './oscillation';
 interface Interference {
   readonly frequencyHz: Range;
   readonly swing: Range;
-  readonly noiseBands: readonly { readonly spacingMs: number; readonly gain: number }[];
+  readonly noiseBands: readonly { readonly spacingMs: number; readonly gain: Range }[];
 }
 
 const INTERFERENCE: Record<Artifact['mimics'], Interference> = {
   // Rhythmic movement, such as brushing the teeth.
   ventricularTachycardia: {
     frequencyHz: [3.2, 4.2],
-    swing: [0.42, 0.52],
+    swing: [0.36, 0.44],
     noiseBands: [
-      { spacingMs: 500, gain: 0.08 },
-      { spacingMs: 16, gain: 0.025 },
+      { spacingMs: 500, gain: [0.04, 0.1] },
+      { spacingMs: 9, gain: [0.03, 0.07] },
     ],
   },
   // A pulled electrode, with tensed muscle.
   ventricularFibrillation: {
     frequencyHz: [4.5, 7],
-    swing: [0.24, 0.32],
+    swing: [0.2, 0.28],
     noiseBands: [
-      { spacingMs: 260, gain: 0.14 },
-      { spacingMs: 45, gain: 0.07 },
-      { spacingMs: 12, gain: 0.05 },
+      { spacingMs: 420, gain: [0.08, 0.22] },
+      { spacingMs: 40, gain: [0.05, 0.08] },
+      { spacingMs: 8, gain: [0.04, 0.13] },
     ],
   },
 };
@@ -59,7 +59,7 @@ export function sampleArtifactCurves(
   return [
     sampleOscillation(random, sampleRange(random, frequencyHz), swingMv, spanMs),
     ...noiseBands.map(({ spacingMs, gain }) =>
-      sampleNoiseCurve(random, spacingMs, gain * qrsHeightMv, spanMs),
+      sampleNoiseCurve(random, spacingMs, qrsHeightMv * sampleRange(random, gain), spanMs),
     ),
   ].map((curve) => fitToSpan(curve, artifact));
 }
