@@ -14,8 +14,10 @@ import { drawPaper } from '@/drawing/drawPaper';
 import { createPaperGeometry } from '@/drawing/paperGeometry';
 import { createSkiaContext } from '@/drawing/skiaContext';
 import { generateStrip } from '@/ecg/generateStrip';
-import { RHYTHMS } from '@/ecg/rhythmCatalog';
-import type { Strip } from '@/ecg/strip';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import { CORE_RHYTHM_IDS, isRhythmId, RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
+import { findFairStripKey } from '@/ecg/sampleStripKey';
+import { STRIP_LEVELS, type Strip, type StripLevel } from '@/ecg/strip';
 
 interface SheetCell {
   readonly caption: string;
@@ -24,7 +26,6 @@ interface SheetCell {
 
 const STRIPS_PER_RHYTHM = 21;
 const OVERVIEW_SEED = 14;
-const OVERVIEW_PATH = 'docs/images/rhythms.png';
 const FONT_PATH = require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
 const COLUMN_COUNT = 3;
 /** Every six-second strip has the same paper. */
@@ -51,18 +52,23 @@ function drawCell(canvas: SkCanvas, font: SkFont, { caption, strip }: SheetCell)
   drawPaper(createSkiaContext(skia, canvas, { fromX: 0, toX: PAPER.width }), strip, PAPER, colors);
 }
 
-function writeSheet(outputPath: string, font: SkFont, cells: readonly SheetCell[]): void {
+function writeSheet(
+  outputPath: string,
+  font: SkFont,
+  cells: readonly SheetCell[],
+  columnCount: number = COLUMN_COUNT,
+): void {
   const surface = makeOffscreenSurface(
-    SIZE_PX.gap + COLUMN_COUNT * COLUMN_WIDTH_PX,
-    SIZE_PX.gap + Math.ceil(cells.length / COLUMN_COUNT) * ROW_HEIGHT_PX,
+    SIZE_PX.gap + columnCount * COLUMN_WIDTH_PX,
+    SIZE_PX.gap + Math.ceil(cells.length / columnCount) * ROW_HEIGHT_PX,
   );
   const canvas = surface.getCanvas();
   canvas.clear(getSkiaExports().Skia.Color(colors.page));
   cells.forEach((cell, index) => {
     canvas.save();
     canvas.translate(
-      SIZE_PX.gap + (index % COLUMN_COUNT) * COLUMN_WIDTH_PX,
-      SIZE_PX.gap + Math.floor(index / COLUMN_COUNT) * ROW_HEIGHT_PX,
+      SIZE_PX.gap + (index % columnCount) * COLUMN_WIDTH_PX,
+      SIZE_PX.gap + Math.floor(index / columnCount) * ROW_HEIGHT_PX,
     );
     drawCell(canvas, font, cell);
     canvas.restore();
@@ -75,7 +81,38 @@ function writeSheet(outputPath: string, font: SkFont, cells: readonly SheetCell[
   console.log(outputPath);
 }
 
-async function drawSheets(): Promise<void> {
+function generateFairStrip(rhythmId: RhythmId, level: StripLevel, seed: number): Strip {
+  return generateStrip(findFairStripKey({ rhythmId, seed, durationS: 6, level }));
+}
+
+function writeRhythmSheet(font: SkFont, rhythmId: RhythmId, level: StripLevel): void {
+  const cells = Array.from({ length: STRIPS_PER_RHYTHM }, (_, seed) => {
+    const strip = generateFairStrip(rhythmId, level, seed);
+    return { caption: `${getRhythm(rhythmId).name}, seed ${strip.seed}`, strip };
+  });
+  writeSheet(`sheets/${level}/${rhythmId}.png`, font, cells);
+}
+
+function writeOverviews(font: SkFont): void {
+  const createCell = (rhythmId: RhythmId, level: StripLevel): SheetCell => ({
+    caption: getRhythm(rhythmId).fullName,
+    strip: generateFairStrip(rhythmId, level, OVERVIEW_SEED + RHYTHM_IDS.indexOf(rhythmId)),
+  });
+  const coreCells = CORE_RHYTHM_IDS.map((rhythmId) => createCell(rhythmId, 'textbook'));
+  writeSheet('docs/images/rhythms.png', font, coreCells);
+  const cells = RHYTHM_IDS.flatMap((id) => STRIP_LEVELS.map((level) => createCell(id, level)));
+  writeSheet('docs/images/levels.png', font, cells, STRIP_LEVELS.length);
+}
+
+function parseRhythmId(argument: string): RhythmId {
+  if (isRhythmId(argument)) return argument;
+  throw new RangeError(
+    `Each argument must be one of ${RHYTHM_IDS.join(', ')}; received ${argument}`,
+  );
+}
+
+/** With no `rhythmIds`, draws every rhythm and the pictures in the docs. */
+async function drawSheets(rhythmIds: readonly RhythmId[]): Promise<void> {
   await LoadSkiaWeb();
   const { Skia: skia } = getSkiaExports();
   const typeface = skia.Typeface.MakeFreeTypeFaceFromData(
@@ -84,18 +121,10 @@ async function drawSheets(): Promise<void> {
   if (!typeface) throw new Error(`Cannot decode the font at ${FONT_PATH}`);
   const font = skia.Font(typeface, SIZE_PX.font);
 
-  for (const { id, name } of RHYTHMS) {
-    const cells = Array.from({ length: STRIPS_PER_RHYTHM }, (_, seed) => ({
-      caption: `${name}, seed ${seed}`,
-      strip: generateStrip({ rhythmId: id, seed, durationS: 6, level: 'textbook' }),
-    }));
-    writeSheet(`sheets/${id}.png`, font, cells);
+  for (const rhythmId of rhythmIds.length > 0 ? rhythmIds : RHYTHM_IDS) {
+    for (const level of STRIP_LEVELS) writeRhythmSheet(font, rhythmId, level);
   }
-  const overviewCells = RHYTHMS.map(({ id, fullName }) => ({
-    caption: fullName,
-    strip: generateStrip({ rhythmId: id, seed: OVERVIEW_SEED, durationS: 6, level: 'textbook' }),
-  }));
-  writeSheet(OVERVIEW_PATH, font, overviewCells);
+  if (rhythmIds.length === 0) writeOverviews(font);
 }
 
-void drawSheets();
+void drawSheets(process.argv.slice(2).map(parseRhythmId));

@@ -12,7 +12,8 @@ import { getDifferences } from './timing/intervals';
 import { SAMPLE_PERIOD_MS } from './waves/curve';
 
 const BEATING_RHYTHM_IDS = RHYTHM_IDS.filter(
-  (rhythmId) => !['ventricularFibrillation', 'asystole', 'ventricularStandstill'].includes(rhythmId),
+  (rhythmId) =>
+    !['ventricularFibrillation', 'asystole', 'ventricularStandstill'].includes(rhythmId),
 );
 const ENGINE_DEPENDENT_FUNCTIONS = ['sin', 'cos', 'tan', 'exp', 'log', 'pow', 'cbrt', 'random'];
 
@@ -66,12 +67,15 @@ describe.each(STRIP_LEVELS)('%s', (level) => {
     });
   });
 
-  test.each(['normalSinus', 'ventricularFibrillation', 'asystole'])('neighboring seeds of %s give unrelated traces', (rhythmId) => {
-    const peaksMv = Array.from({ length: 200 }, (_, seed) =>
-      Math.max(...generateStrip({ rhythmId, seed, durationS: 6, level }).samples),
-    );
-    expectWithin(getAutocorrelations(peaksMv, [1, 2]), -0.25, 0.25);
-  });
+  test.each(['normalSinus', 'ventricularFibrillation', 'asystole'])(
+    'neighboring seeds of %s give unrelated traces',
+    (rhythmId) => {
+      const peaksMv = Array.from({ length: 200 }, (_, seed) =>
+        Math.max(...generateStrip({ rhythmId, seed, durationS: 6, level }).samples),
+      );
+      expectWithin(getAutocorrelations(peaksMv, [1, 2]), -0.25, 0.25);
+    },
+  );
 });
 
 test.each(RHYTHM_IDS)('the trace of %s stays on the paper', (rhythmId) => {
@@ -174,5 +178,7 @@ test.each([
   ['idioventricular', 3, 3],
   ['acceleratedIdioventricular', 6, 9],
 ])('%s, which its rate names, has %d to %d complexes in six seconds', (rhythmId, min, max) => {
-  assertForBothLevels(rhythmId, ({ beats }) => expectWithin(beats.filter(({ peakMs }) => peakMs < 6000).length, min, max));
+  assertForBothLevels(rhythmId, ({ beats }) =>
+    expectWithin(beats.filter(({ peakMs }) => peakMs < 6000).length, min, max),
+  );
 });

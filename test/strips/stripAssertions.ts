@@ -8,7 +8,12 @@ import { getCachedStrip } from './stripCache';
 const RUN_COUNT = 80;
 
 /** Runs `assertStrip` on a fixed sample of the rhythm's strips, at both lengths. */
-export function assertForStrips(rhythmId: RhythmId, assertStrip: (strip: Strip) => void, level: StripLevel = 'textbook', runCount = RUN_COUNT): void {
+export function assertForStrips(
+  rhythmId: RhythmId,
+  assertStrip: (strip: Strip) => void,
+  level: StripLevel = 'textbook',
+  runCount = RUN_COUNT,
+): void {
   const property = fc.property(
     fc.integer({ min: 0, max: 2 ** 32 - 1 }),
     fc.constantFrom(...STRIP_DURATIONS_S),

@@ -10,12 +10,17 @@ function measureSlope(strip, onsetMs, endMs) {
 }
 
 test('the P wave ends before the QRS, though the PR is short', () => {
-  assertForBothLevels('preExcitation', ({ pWaves, prMs }) => expectWithin(prMs, getWidthMs(pWaves[0]) + 10, 106));
+  assertForBothLevels('preExcitation', ({ pWaves, prMs }) =>
+    expectWithin(prMs, getWidthMs(pWaves[0]) + 10, 106),
+  );
 });
 
 test('the delta wave is drawn rising under half as steeply as the rest of the upstroke', () => {
   assertForBothLevels('preExcitation', (strip) => {
-    const ratios = strip.beats.map(({ deltaWave: { onsetMs, endMs }, peakMs }) => measureSlope(strip, onsetMs, endMs) / measureSlope(strip, endMs, peakMs));
+    const ratios = strip.beats.map(
+      ({ deltaWave: { onsetMs, endMs }, peakMs }) =>
+        measureSlope(strip, onsetMs, endMs) / measureSlope(strip, endMs, peakMs),
+    );
     expectWithin(getMean(ratios), 0.06, 0.5);
   });
 });

@@ -4,13 +4,21 @@ import { getRrIntervalsMs, getSpread } from '@/ecg/timing/intervals';
 
 test('the R-R interval spreads by at least 180 ms in the marked six seconds', () => {
   assertForBothLevels('sinusArrhythmia', ({ beats }) => {
-    expectWithin(getSpread(getRrIntervalsMs(beats.filter(({ peakMs }) => peakMs < 6000))), 180, 340);
+    expectWithin(
+      getSpread(getRrIntervalsMs(beats.filter(({ peakMs }) => peakMs < 6000))),
+      180,
+      340,
+    );
   });
 });
 
 test('neighboring intervals are within 20% of each other', () => {
   assertForBothLevels('sinusArrhythmia', ({ rrMs }) => {
-    expectWithin(rrMs.slice(1).map((ms, index) => ms / rrMs[index]), 1 / 1.2, 1.2);
+    expectWithin(
+      rrMs.slice(1).map((ms, index) => ms / rrMs[index]),
+      1 / 1.2,
+      1.2,
+    );
   });
 });
 

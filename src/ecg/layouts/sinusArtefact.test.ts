@@ -20,7 +20,9 @@ test('the beats march through the burst', () => {
 test('the burst swings by at least 3 mm between its complexes', () => {
   assertForBothLevels('sinusArtefact', (strip) => {
     const beats = strip.beats.filter(({ peakMs }) => isWithinWave(peakMs, strip.artifacts[0]));
-    const swingsMv = beats.slice(1).map(({ qrs }, index) => getSpread(sliceSamples(strip, beats[index].qrs.endMs, qrs.onsetMs)));
+    const swingsMv = beats
+      .slice(1)
+      .map(({ qrs }, index) => getSpread(sliceSamples(strip, beats[index].qrs.endMs, qrs.onsetMs)));
     expect(Math.max(...swingsMv)).toBeGreaterThan(0.3);
   });
 });

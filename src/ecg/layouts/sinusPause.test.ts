@@ -10,7 +10,9 @@ function findPause({ beats, rrMs }) {
 }
 
 test('one interval lasts over two seconds', () => {
-  assertForBothLevels('sinusPause', ({ rrMs }) => expect(rrMs.filter((ms) => ms > 2000)).toHaveLength(1));
+  assertForBothLevels('sinusPause', ({ rrMs }) =>
+    expect(rrMs.filter((ms) => ms > 2000)).toHaveLength(1),
+  );
 });
 
 test('the pause is no multiple of the cycle, so it is not exit block', () => {

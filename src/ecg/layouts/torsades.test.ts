@@ -1,7 +1,6 @@
 import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions';
 import { measureHeightMv } from '@test/strips/waveMeasures';
 
-
 /** The signed height of each whole complex of the run in the marked six seconds. */
 function measureRunHeightsMv(strip) {
   return strip.beats
@@ -11,13 +10,19 @@ function measureRunHeightsMv(strip) {
 
 test('it opens with two sinus beats whose QT is at least 540 ms', () => {
   assertForBothLevels('torsades', ({ beats }) => {
-    expect(beats.slice(0, 3).map(({ origin }) => origin)).toEqual(['sinus', 'sinus', 'ventricular']);
+    expect(beats.slice(0, 3).map(({ origin }) => origin)).toEqual([
+      'sinus',
+      'sinus',
+      'ventricular',
+    ]);
     expectWithin(beats[0].tWave.endMs - beats[0].qrs.onsetMs, 540, 660);
   });
 });
 
 test('the run starts on the T wave', () => {
-  assertForBothLevels('torsades', ({ beats: [, { tWave }, { qrs }] }) => expectWithin(qrs.onsetMs, tWave.onsetMs, tWave.endMs));
+  assertForBothLevels('torsades', ({ beats: [, { tWave }, { qrs }] }) =>
+    expectWithin(qrs.onsetMs, tWave.onsetMs, tWave.endMs),
+  );
 });
 
 test('tall complexes are drawn pointing each way', () => {

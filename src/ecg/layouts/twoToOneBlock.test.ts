@@ -16,7 +16,11 @@ test('the P waves march to within a small box, so none is a blocked PAC', () => 
 
 test('every blocked P wave stands clear of the T wave', () => {
   assertForBothLevels('twoToOneBlock', ({ beats, pWaves }) => {
-    const gapsMs = beats.slice(0, -1).map(({ peakMs, tWave }) => pWaves.find(({ onsetMs }) => onsetMs > peakMs).onsetMs - tWave.endMs);
+    const gapsMs = beats
+      .slice(0, -1)
+      .map(
+        ({ peakMs, tWave }) => pWaves.find(({ onsetMs }) => onsetMs > peakMs).onsetMs - tWave.endMs,
+      );
     expectWithin(gapsMs, 60, Infinity);
   });
 });

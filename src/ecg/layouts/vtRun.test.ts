@@ -5,7 +5,9 @@ import { getWidthMs } from '@/ecg/waveSpan';
 
 test('one run of at least three beats has two sinus beats on each side within six seconds', () => {
   assertForBothLevels('vtRun', ({ beats }) => {
-    const pattern = beats.filter(({ peakMs }) => peakMs < 6000).map(({ qrs }) => (getWidthMs(qrs) >= 140 ? 'V' : 'N'));
+    const pattern = beats
+      .filter(({ peakMs }) => peakMs < 6000)
+      .map(({ qrs }) => (getWidthMs(qrs) >= 140 ? 'V' : 'N'));
     expect(pattern.join('')).toMatch(/^NN+V{3,9}NN+$/);
   });
 });

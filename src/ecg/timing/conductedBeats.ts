@@ -2,9 +2,11 @@ import type { AtrialFocus, Morphology, PWave } from '@/ecg/strip';
 
 import { createComplex, sampleComplexTiming, type ComplexTiming } from './complexes';
 import type { LayoutContext, RhythmLayout } from './layout';
-import { sampleRange, type Range } from './range';
+import { sampleQuantiles, sampleRange, type Range } from './range';
 import { MIN_TP_SEGMENT_MS, NORMAL_PR_MS } from './sinusRhythm';
+import { WARD_NORMAL_PR_MS } from './wardSinusRhythm';
 
+const PR_MS = { textbook: NORMAL_PR_MS, ward: WARD_NORMAL_PR_MS };
 const P_WAVES_BY_FOCUS: Record<AtrialFocus, { polarity: PWave['polarity']; durationMs: Range }> = {
   sinus: { polarity: 'upright', durationMs: [86, 108] },
   highAtrial: { polarity: 'upright', durationMs: [72, 84] },
@@ -34,9 +36,9 @@ interface SinusSource {
 }
 
 export function sampleSinusConduction(context: LayoutContext, source: SinusSource): Conduction {
-  const { random } = context;
+  const { random, level } = context;
   const { cycleMs, shortestCycleMs = cycleMs, morphology = 'narrow', qrsRangeMs } = source;
-  const prMs = Math.round(sampleRange(random, source.prRangeMs ?? NORMAL_PR_MS));
+  const prMs = Math.round(sampleQuantiles(random, source.prRangeMs ?? PR_MS[level]));
   const maxQtMs = shortestCycleMs - prMs - MIN_TP_SEGMENT_MS;
   return {
     focus: 'sinus',

@@ -2,7 +2,13 @@ import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions'
 
 import { getDifferences, getSpread } from './intervals';
 
-const PACED_RHYTHM_IDS = ['atrialPaced', 'ventricularPaced', 'avPaced', 'failureToCapture', 'failureToSense'];
+const PACED_RHYTHM_IDS = [
+  'atrialPaced',
+  'ventricularPaced',
+  'avPaced',
+  'failureToCapture',
+  'failureToSense',
+];
 
 function listSpikes({ pacingSpikes }, capture) {
   return pacingSpikes.filter((spike) => spike.capture === capture && spike.timeMs < 6000);
@@ -20,7 +26,9 @@ describe.each(PACED_RHYTHM_IDS)('%s', (rhythmId) => {
   test('a wave on the strip starts at a spike exactly when the spike captures', () => {
     assertForBothLevels(rhythmId, ({ pacingSpikes, pWaves, beats }) => {
       const waves = { atrial: pWaves, ventricular: beats.map(({ qrs }) => qrs) };
-      const capturing = pacingSpikes.filter(({ chamber, timeMs }) => waves[chamber].some(({ onsetMs }) => onsetMs === timeMs));
+      const capturing = pacingSpikes.filter(({ chamber, timeMs }) =>
+        waves[chamber].some(({ onsetMs }) => onsetMs === timeMs),
+      );
       expect(capturing).toEqual(pacingSpikes.filter(({ capture }) => capture === 'captured'));
     });
   });
@@ -33,7 +41,13 @@ describe.each(PACED_RHYTHM_IDS)('%s', (rhythmId) => {
   });
 
   test('every spike is at least 3 mm tall', () => {
-    assertForBothLevels(rhythmId, ({ pacingSpikes }) => expectWithin(pacingSpikes.map(({ heightMv }) => heightMv), 0.3, 1.1));
+    assertForBothLevels(rhythmId, ({ pacingSpikes }) =>
+      expectWithin(
+        pacingSpikes.map(({ heightMv }) => heightMv),
+        0.3,
+        1.1,
+      ),
+    );
   });
 });
 
@@ -45,19 +59,27 @@ test.each([
   ['failureToSense', ['ventricular captured', 'ventricular refractory']],
 ])('the spikes of %s are %j', (rhythmId, expected) => {
   assertForBothLevels(rhythmId, ({ pacingSpikes }) => {
-    const kinds = pacingSpikes.filter(({ timeMs }) => timeMs < 6000).map(({ chamber, capture }) => `${chamber} ${capture}`);
+    const kinds = pacingSpikes
+      .filter(({ timeMs }) => timeMs < 6000)
+      .map(({ chamber, capture }) => `${chamber} ${capture}`);
     expect(new Set(kinds)).toEqual(new Set(expected));
   });
 });
 
 test('a spike that fails to capture comes well after the T wave', () => {
-  assertForBothLevels('failureToCapture', (strip) => expectWithin(getRecoveryTimesMs(strip, 'failed'), 160, Infinity));
+  assertForBothLevels('failureToCapture', (strip) =>
+    expectWithin(getRecoveryTimesMs(strip, 'failed'), 160, Infinity),
+  );
 });
 
 test('an undersensed spike that does not capture comes well before the T wave ends', () => {
-  assertForBothLevels('failureToSense', (strip) => expectWithin(getRecoveryTimesMs(strip, 'refractory'), -Infinity, -80));
+  assertForBothLevels('failureToSense', (strip) =>
+    expectWithin(getRecoveryTimesMs(strip, 'refractory'), -Infinity, -80),
+  );
 });
 
 test('an undersensed spike that captures comes after the T wave', () => {
-  assertForBothLevels('failureToSense', (strip) => expectWithin(getRecoveryTimesMs(strip, 'captured'), 20, Infinity));
+  assertForBothLevels('failureToSense', (strip) =>
+    expectWithin(getRecoveryTimesMs(strip, 'captured'), 20, Infinity),
+  );
 });
