@@ -87,7 +87,9 @@ test.describe('axe finds nothing in either theme', () => {
   });
 
   test('step-by-step reading', async ({ page }) => {
-    await openApp(page, '/learn');
+    await openApp(page, '/learn', ({ getState }) =>
+      getState().updateSettings({ isStripDescriptionOn: true }),
+    );
     await pressButton(page, 'Step by step: Sinus rhythms');
     await expect(getText(page, /^Step 1 of/)).toBeVisible();
     await expectNoViolations(page, 'first step');

@@ -12,7 +12,7 @@ import {
   toggleTool,
 } from './support/stripActions';
 
-const ONE_SECOND_READING = '1000 ms · 25 small boxes · 60 bpm';
+const ONE_SECOND_READING = /^1000 ms · 25 small boxes/;
 const PORTRAIT = { width: 390, height: 844 };
 const LANDSCAPE = { width: 844, height: 390 };
 

@@ -5,6 +5,7 @@ export const STRIP_TEXT = {
   legend: `Lead II · ${PAPER_SPEED_MM_PER_S} mm/s · ${PAPER_GAIN_MM_PER_MV} mm/mV`,
   formatTimeTick: (timeS: number): string => `${timeS} s`,
   overview: 'Position on the strip',
+  formatPositionLabel: (caption: string): string => `Position on the ${caption}`,
   formatVisibleRange: (fromS: number, toS: number): string =>
     `${fromS.toFixed(1)} to ${toS.toFixed(1)} seconds`,
   formatZoomLevel: (zoom: number): string => `${zoom}×`,
@@ -22,7 +23,6 @@ export const CALIPER_TEXT = {
   hint: 'Drag across the strip to measure',
   readout: 'Caliper reading',
   separator: ' · ',
-  milliseconds: 'ms',
   smallBox: 'small box',
   smallBoxes: 'small boxes',
   beatsPerMinute: 'bpm',

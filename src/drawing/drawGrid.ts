@@ -1,10 +1,6 @@
-import type { SkRect } from '@shopify/react-native-skia';
+import { PAPER_GAIN_MM_PER_MV } from '@/ecg/paperScale';
 
-import type { Colors } from '@/design/colors';
-import { STRIP_SIZE } from '@/design/stripMetrics';
-import { SMALL_BOXES_PER_LARGE_BOX } from '@/ecg/paperScale';
-
-import type { DrawingContext } from './drawingContext';
+import type { DrawingContext, LineStyle } from './drawingContext';
 import type { PaperGeometry } from './paperGeometry';
 
 function listMultiples(step: number, from: number, to: number): number[] {
@@ -14,29 +10,20 @@ function listMultiples(step: number, from: number, to: number): number[] {
 }
 
 /** Lines are rectangles of whole pixels, which are sharper and faster than a stroked path. */
-function createGridLines(
-  { fromX, toX }: DrawingContext,
-  { height, pixelRatio }: PaperGeometry,
-  spacing: number,
-  nominalThickness: number,
-): SkRect[] {
-  const pixelCount = Math.max(Math.round(nominalThickness * pixelRatio), 1);
+export function drawGrid(
+  context: DrawingContext,
+  { height, pixelRatio, ptPerMm, ptPerMv }: PaperGeometry,
+  boxMm: number,
+  style: LineStyle,
+): void {
+  const { fromX, toX } = context;
+  const pixelCount = Math.max(Math.round(style.width * pixelRatio), 1);
   const thickness = pixelCount / pixelRatio;
   const offset = Math.floor(pixelCount / 2) / pixelRatio;
-  const width = toX - fromX;
-  const columnXs = listMultiples(spacing, fromX, toX);
-  const rowYs = listMultiples(spacing, 0, height);
-  return [
+  const columnXs = listMultiples(boxMm * ptPerMm, fromX, toX);
+  const rowYs = listMultiples((boxMm * ptPerMv) / PAPER_GAIN_MM_PER_MV, 0, height);
+  context.fillRects({ color: style.color }, [
     ...columnXs.map((x) => ({ x: x - offset, y: 0, width: thickness, height })),
-    ...rowYs.map((y) => ({ x: fromX, y: y - offset, width, height: thickness })),
-  ];
-}
-
-export function drawGrid(context: DrawingContext, geometry: PaperGeometry, colors: Colors): void {
-  const smallBox = geometry.ptPerMm;
-  const largeBox = smallBox * SMALL_BOXES_PER_LARGE_BOX;
-  const smallBoxLines = createGridLines(context, geometry, smallBox, STRIP_SIZE.smallBoxLine);
-  const largeBoxLines = createGridLines(context, geometry, largeBox, STRIP_SIZE.largeBoxLine);
-  context.fillRects({ color: colors.smallBox }, smallBoxLines);
-  context.fillRects({ color: colors.largeBox }, largeBoxLines);
+    ...rowYs.map((y) => ({ x: fromX, y: y - offset, width: toX - fromX, height: thickness })),
+  ]);
 }

@@ -11,18 +11,19 @@ const colors = SCHEME_COLORS.light;
 // A square pulse of 1 mV every 1,000 ms, with its edges between grid lines.
 const PULSES = {
   sampleRateHz: 250,
+  pacingSpikes: [],
   samples: Float32Array.from({ length: 500 }, (_, index) => ((index + 5) % 250 >= 150 ? 1 : 0)),
 };
 
-function renderPixels(constraints) {
-  const geometry = createPaperGeometry(PULSES, constraints);
+function renderPixels(constraints, signal = PULSES) {
+  const geometry = createPaperGeometry(signal, constraints);
   const width = Math.round(geometry.width * geometry.pixelRatio);
   const height = Math.round(geometry.height * geometry.pixelRatio);
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
   canvas.scale(geometry.pixelRatio, geometry.pixelRatio);
   const context = createSkiaContext(Skia, canvas, { fromX: 0, toX: geometry.width });
-  drawPaper(context, PULSES, geometry, colors);
+  drawPaper(context, signal, geometry, colors);
   const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
   const bytes = Buffer.from(canvas.readPixels(0, 0, { width, height, ...format }));
   surface.dispose();
@@ -87,4 +88,11 @@ describe.each([
       expect(listSpacings(pixels, isGridLine).filter((spacing) => spacing % smallBox)).toEqual([]);
     }
   });
+});
+
+test('a pacing spike is a vertical line of its height from the trace', () => {
+  const signal = { ...PULSES, pacingSpikes: [{ timeMs: 300, heightMv: 0.8 }] };
+  const { baselineColumn } = renderPixels({ pixelRatio: 3, availableWidth: 390 }, signal);
+  const pixelsPerMv = 150;
+  expect(baselineColumn.filter(isTrace).length / pixelsPerMv).toBeCloseTo(0.8, 1);
 });

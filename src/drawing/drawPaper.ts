@@ -1,5 +1,6 @@
 import type { Colors } from '@/design/colors';
 import { STRIP_SIZE } from '@/design/stripMetrics';
+import { SMALL_BOXES_PER_LARGE_BOX } from '@/ecg/paperScale';
 
 import { drawGrid } from './drawGrid';
 import type { DrawingContext } from './drawingContext';
@@ -13,11 +14,28 @@ export function drawPaper(
   context: DrawingContext,
   signal: Signal,
   geometry: PaperGeometry,
-  colors: Colors,
+  { paper, smallBox, largeBox, muted, text }: Colors,
 ): void {
   const { width, height } = geometry;
-  context.fillRects({ color: colors.paper }, [{ x: 0, y: 0, width, height }]);
-  drawGrid(context, geometry, colors);
-  drawTimeTicks(context, signal, geometry, colors.muted);
-  drawTrace(context, signal, geometry, { color: colors.text, width: STRIP_SIZE.traceLine });
+  const { smallBoxLine, largeBoxLine, timeTickHeight, traceLine } = STRIP_SIZE;
+  context.fillRects({ color: paper }, [{ x: 0, y: 0, width, height }]);
+  drawGrid(context, geometry, 1, { color: smallBox, width: smallBoxLine });
+  drawGrid(context, geometry, SMALL_BOXES_PER_LARGE_BOX, { color: largeBox, width: largeBoxLine });
+  drawTimeTicks(context, signal, geometry, { color: muted, height: timeTickHeight });
+  drawTrace(context, signal, geometry, { color: text, width: traceLine });
+}
+
+/** Draws a strip that is too small for small boxes: large boxes, ticks and trace. */
+export function drawOverview(
+  context: DrawingContext,
+  signal: Signal,
+  geometry: PaperGeometry,
+  { paper, smallBox, muted, text }: Colors,
+): void {
+  const { width, height } = geometry;
+  const { largeBoxLine, overviewTickHeight, overviewLine } = STRIP_SIZE;
+  context.fillRects({ color: paper }, [{ x: 0, y: 0, width, height }]);
+  drawGrid(context, geometry, SMALL_BOXES_PER_LARGE_BOX, { color: smallBox, width: largeBoxLine });
+  drawTimeTicks(context, signal, geometry, { color: muted, height: overviewTickHeight });
+  drawTrace(context, signal, geometry, { color: text, width: overviewLine });
 }

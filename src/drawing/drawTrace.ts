@@ -1,7 +1,7 @@
 import type { DrawingContext, LineStyle } from './drawingContext';
-import { projectVoltage, type Projection, type Signal } from './projection';
+import { getSpikeVoltages, projectVoltage, type Projection, type Signal } from './projection';
 
-export function drawTrace(
+function drawSamples(
   context: DrawingContext,
   { samples, sampleRateHz }: Signal,
   projection: Projection,
@@ -20,4 +20,29 @@ export function drawTrace(
       else builder.lineTo(index * ptPerSample, y);
     }
   });
+}
+
+function drawPacingSpikes(
+  context: DrawingContext,
+  signal: Signal,
+  projection: Projection,
+  style: LineStyle,
+): void {
+  context.strokePath(style, (builder) => {
+    for (const spike of signal.pacingSpikes) {
+      const [footMv, tipMv] = getSpikeVoltages(signal, spike);
+      builder.moveTo(spike.timeMs * projection.ptPerMs, projectVoltage(projection, footMv));
+      builder.lineTo(spike.timeMs * projection.ptPerMs, projectVoltage(projection, tipMv));
+    }
+  });
+}
+
+export function drawTrace(
+  context: DrawingContext,
+  signal: Signal,
+  projection: Projection,
+  style: LineStyle,
+): void {
+  drawSamples(context, signal, projection, style);
+  if (signal.pacingSpikes.length > 0) drawPacingSpikes(context, signal, projection, style);
 }

@@ -1,7 +1,6 @@
 import type { SkRect, SkSize } from '@shopify/react-native-skia';
 
 import { SPACE } from '@/design/metrics';
-import { STRIP_SIZE } from '@/design/stripMetrics';
 
 import type { PaperGeometry } from './paperGeometry';
 import { findVoltageRange, projectVoltage, type Signal } from './projection';
@@ -25,9 +24,9 @@ function areTooClose(first: SkRect, second: SkRect): boolean {
   );
 }
 
-function listCandidateYs(request: LabelRequest, paperHeight: number): number[] {
-  const minY = STRIP_SIZE.topMargin;
-  const maxY = paperHeight - request.height - LABEL_GAP;
+function listCandidateYs(request: LabelRequest, { height, insets }: PaperGeometry): number[] {
+  const minY = insets.top + LABEL_GAP;
+  const maxY = height - insets.bottom - request.height - LABEL_GAP;
   const startY = Math.min(Math.max(request.preferredY, minY), maxY);
   const upwardYs: number[] = [];
   const downwardYs: number[] = [];
@@ -56,7 +55,7 @@ export function positionLabel(
     y: projectVoltage(geometry, range.maxMv),
     height: (range.maxMv - range.minMv) * geometry.ptPerMv,
   };
-  const candidates = listCandidateYs(request, geometry.height).map((y) => ({
+  const candidates = listCandidateYs(request, geometry).map((y) => ({
     x,
     y,
     width,

@@ -8,7 +8,7 @@ import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { layOutMarks } from './markLayout';
 import { createPaperGeometry } from './paperGeometry';
 
-const FLAT_SIGNAL = { sampleRateHz: 250, samples: new Float32Array(1500) };
+const FLAT_SIGNAL = { sampleRateHz: 250, samples: new Float32Array(1500), pacingSpikes: [] };
 
 function createLayout(signal, marks, { zoom = 1, fontSize = 12, availableWidth = 390 } = {}) {
   const geometry = createPaperGeometry(signal, { pixelRatio: 3, availableWidth, zoom });

@@ -10,9 +10,8 @@ import type { PaperGeometry } from './paperGeometry';
 import type { Signal } from './projection';
 
 interface MarkLabel {
-  readonly text: string;
+  readonly mark: StripMark;
   readonly rect: SkRect;
-  readonly isFilled: boolean;
 }
 
 export interface MarkLayout {
@@ -39,7 +38,7 @@ function createLabelRequest(
     case 'caption':
       return { ...label, direction: 'up', preferredY: rect.y - label.height - SPACE.xs };
     case 'band':
-      return { ...label, direction: 'down', preferredY: STRIP_SIZE.topMargin + SPACE.xxs };
+      return { ...label, direction: 'down', preferredY: 0 };
     case 'circle':
     case 'bracket': {
       // A circle's label joins the brackets' row when that is near.
@@ -73,7 +72,7 @@ export function layOutMarks(
     );
     if (!rect) continue;
     occupiedRects.push(rect);
-    labels.push({ rect, text: shape.mark.text, isFilled: shape.mark.kind !== 'caption' });
+    labels.push({ mark: shape.mark, rect });
   }
   return { shapes, labels, fontSize };
 }

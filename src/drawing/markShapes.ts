@@ -3,7 +3,7 @@ import type { SkRect } from '@shopify/react-native-skia';
 import { SPACE } from '@/design/metrics';
 import { STRIP_SIZE } from '@/design/stripMetrics';
 import { SMALL_BOX_MS } from '@/ecg/paperScale';
-import type { StripMark } from '@/ecg/stripMark';
+import { isCountMark, type StripMark } from '@/ecg/stripMark';
 
 import type { PaperGeometry } from './paperGeometry';
 import { findVoltageRange, projectVoltage, sliceSamples, type Signal } from './projection';
@@ -20,12 +20,18 @@ const P_WAVE_HALF_WIDTH_MS = 60;
 export function findBracketY(signal: Signal, geometry: PaperGeometry): number {
   return Math.min(
     projectVoltage(geometry, findVoltageRange(signal).minMv) + SPACE.sm,
-    geometry.height - STRIP_SIZE.bottomMargin + SPACE.xxs,
+    geometry.height - geometry.insets.bottom - STRIP_SIZE.bracketHeight - SPACE.xxs,
   );
 }
 
-function getCaptionAnchor(atMs: number, signal: Signal, geometry: PaperGeometry): SkRect {
-  const { maxMv } = findVoltageRange(signal, atMs - SMALL_BOX_MS, atMs + SMALL_BOX_MS);
+/** At the height of the tallest wave within reachMs. */
+function getCaptionAnchor(
+  atMs: number,
+  reachMs: number,
+  signal: Signal,
+  geometry: PaperGeometry,
+): SkRect {
+  const { maxMv } = findVoltageRange(signal, atMs - reachMs, atMs + reachMs);
   return { x: atMs * geometry.ptPerMs, y: projectVoltage(geometry, maxMv), width: 0, height: 0 };
 }
 
@@ -50,7 +56,11 @@ export function createMarkShape(
   geometry: PaperGeometry,
   bracketY: number,
 ): MarkShape {
-  if (mark.kind === 'caption') return { mark, rect: getCaptionAnchor(mark.atMs, signal, geometry) };
+  if (mark.kind === 'caption') {
+    // Counts share one row above the whole trace.
+    const reachMs = isCountMark(mark) ? Infinity : SMALL_BOX_MS;
+    return { mark, rect: getCaptionAnchor(mark.atMs, reachMs, signal, geometry) };
+  }
   if (mark.kind === 'circle') return { mark, rect: getCircleRect(mark.atMs, signal, geometry) };
   const x = Math.max(mark.fromMs * geometry.ptPerMs, 0);
   const width = Math.min(mark.toMs * geometry.ptPerMs, geometry.width) - x;

@@ -1,7 +1,7 @@
-import type { Strip } from '@/ecg/strip';
+import type { PacingSpike, Strip } from '@/ecg/strip';
 import { getVoltageRange } from '@/ecg/waves/voltageRange';
 
-export type Signal = Pick<Strip, 'samples' | 'sampleRateHz'>;
+export type Signal = Pick<Strip, 'samples' | 'sampleRateHz' | 'pacingSpikes'>;
 
 /** Maps strip time and voltage to points. Time 0 is at x = 0. */
 export interface Projection {
@@ -36,7 +36,31 @@ export function sliceSamples(
   );
 }
 
+/** The part of a signal between two times, with its own times counted from fromMs. */
+export function sliceSignal(signal: Signal, fromMs: number, toMs: number): Signal {
+  return {
+    sampleRateHz: signal.sampleRateHz,
+    samples: sliceSamples(signal, fromMs, toMs),
+    pacingSpikes: signal.pacingSpikes
+      .filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs)
+      .map((spike) => ({ ...spike, timeMs: spike.timeMs - fromMs })),
+  };
+}
+
+/** The voltages of a spike's foot, which is on the trace, and of its tip. */
+export function getSpikeVoltages(
+  signal: Signal,
+  { timeMs, heightMv }: PacingSpike,
+): [footMv: number, tipMv: number] {
+  const footMv = sliceSamples(signal, timeMs, timeMs)[0] ?? 0;
+  return [footMv, footMv + heightMv];
+}
+
+/** Includes pacing spikes. */
 export function findVoltageRange(signal: Signal, fromMs = 0, toMs = Infinity): VoltageRange {
-  const [minMv, maxMv] = getVoltageRange(sliceSamples(signal, fromMs, toMs));
-  return { minMv, maxMv };
+  const slice = sliceSignal(signal, Math.max(fromMs, 0), toMs);
+  const voltagesMv = slice.pacingSpikes
+    .flatMap((spike) => getSpikeVoltages(slice, spike))
+    .concat(getVoltageRange(slice.samples));
+  return { minMv: Math.min(...voltagesMv), maxMv: Math.max(...voltagesMv) };
 }

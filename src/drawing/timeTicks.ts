@@ -14,9 +14,9 @@ export function drawTimeTicks(
   context: DrawingContext,
   signal: Signal,
   { ptPerMs }: Projection,
-  color: string,
+  { color, height }: { readonly color: string; readonly height: number },
 ): void {
-  const { timeTickWidth: width, timeTickHeight: height } = STRIP_SIZE;
+  const width = STRIP_SIZE.timeTickWidth;
   const maxX = getDurationMs(signal) * ptPerMs - width;
   const ticks = listTickTimesMs(signal).map((timeMs) => {
     const x = Math.min(Math.max(timeMs * ptPerMs - width / 2, 0), maxX);

@@ -5,10 +5,7 @@ export const SMALL_BOXES_PER_LARGE_BOX = 5;
 export const LARGE_BOX_MS = SMALL_BOX_MS * SMALL_BOXES_PER_LARGE_BOX;
 export const MS_PER_MINUTE = 60_000;
 
-/** Every strip has the same paper, so that its height reveals nothing. */
-export const PAPER_TOP_MV = 2.5;
-
-/** Samples stay within these limits, which leaves margins for labels and caliper handles. */
+/** Samples stay within these limits, so one height of paper holds every strip. */
 export const TRACE_MAX_MV = 2;
 export const TRACE_MIN_MV = -1.2;
 

@@ -1,7 +1,12 @@
 /** An annotation in strip time. The drawing layer positions it and keeps labels apart. */
 export type StripMark =
-  /** A short caption just above the trace, such as "P" or a count. */
-  | { readonly kind: 'caption'; readonly atMs: number; readonly text: string }
+  /** A short caption just above the trace, such as "P". A count also appears on the overview. */
+  | {
+      readonly kind: 'caption';
+      readonly atMs: number;
+      readonly text: string;
+      readonly isCount?: boolean;
+    }
   /** A dashed circle around a wave, with a label below the trace. */
   | { readonly kind: 'circle'; readonly atMs: number; readonly text: string }
   /** A measured interval: a bracket below the trace, with a label. */
@@ -23,4 +28,8 @@ export interface StripMarkup {
   readonly marks: readonly StripMark[];
   /** The strip time to scroll to the centre of the view. */
   readonly focusMs: number;
+}
+
+export function isCountMark(mark: StripMark): boolean {
+  return mark.kind === 'caption' && mark.isCount === true;
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { advanceTimers } from '@test/support/launchApp';
@@ -12,7 +13,6 @@ import {
 import { answerStrips, pressButton, pressControl } from '@test/support/userActions';
 
 const LARGE_BOX = 25;
-const HANDLE_Y = 197;
 
 async function startMeasuring() {
   const app = await startQuizOnPhone();
@@ -20,12 +20,18 @@ async function startMeasuring() {
   return app;
 }
 
-function dragCalipers(fromX, toX, y?) {
-  return dragHorizontally('calipers', fromX, toX, y);
+function dragCalipers(fromX, toX, target = 'paper') {
+  return dragHorizontally(`caliper-${target}`, fromX, toX);
 }
 
 function expectReading(text) {
   expect(screen.getByLabelText('Caliper reading')).toHaveAnimatedProps({ text });
+}
+
+/** As on iOS and Android, the pan's state follows whichever offset a straight swipe passes first. */
+function isPanActivated(gestureTestId, angleDegrees) {
+  const { activeOffsetXEnd, failOffsetYEnd } = getByGestureTestId(gestureTestId).config;
+  return activeOffsetXEnd * Math.tan((angleDegrees * Math.PI) / 180) < failOffsetYEnd;
 }
 
 function getLegTimesMs() {
@@ -37,14 +43,14 @@ function getLegTimesMs() {
 test('Acceptance check 11: Calipers', async () => {
   await startMeasuring();
   await dragCalipers(43, 43 + 5 * LARGE_BOX);
-  expectReading('1000 ms · 25 small boxes · 60 bpm');
+  expectReading('1000 ms · 25 small boxes');
 });
 
 test('five zoomed large boxes read 1000 ms', async () => {
   await startMeasuring();
   await pressControl('switch', 'Zoom 2×');
   await dragCalipers(300, 300 - 5 * 2 * LARGE_BOX);
-  expectReading('1000 ms · 25 small boxes · 60 bpm');
+  expectReading('1000 ms · 25 small boxes');
 });
 
 test('zoom centers the measured span', async () => {
@@ -66,14 +72,14 @@ test('the legs land under the pointer on a scrolled strip', async () => {
 test('dragging a handle moves its leg alone', async () => {
   await startMeasuring();
   await dragCalipers(100, 200);
-  await dragCalipers(90, 65, HANDLE_Y);
+  await dragCalipers(90, 65, 'leftLeg');
   expect(getLegTimesMs()).toEqual([600, 1600]);
 });
 
 test('dragging the bar carries the span', async () => {
   await startMeasuring();
   await dragCalipers(100, 200);
-  await dragCalipers(150, 250, HANDLE_Y);
+  await dragCalipers(150, 250, 'bar');
   expect(getLegTimesMs()).toEqual([1600, 2400]);
 });
 
@@ -97,16 +103,65 @@ test('a screen reader adjusts a leg and hears the reading', async () => {
   });
 });
 
-test('March repeats the span across the whole strip', async () => {
+test('a drag on the paper that starts beside a leg is a new measurement', async () => {
   await startMeasuring();
-  await dragCalipers(160, 310);
-  await pressControl('switch', 'March');
-  const lineXs = screen
-    .getAllByTestId('march-line')
-    .map((line) => getAnimatedStyle(line))
-    .filter(({ opacity }) => opacity === 1)
-    .map(({ transform }) => transform[0].translateX);
-  expect(lineXs).toEqual([10, 460, 610]);
+  await dragCalipers(100, 135);
+  await dragCalipers(140, 227.5);
+  expectReading('700 ms · 17.5 small boxes');
+});
+
+test('a measurement returns when the calipers are switched on again', async () => {
+  await startMeasuring();
+  await dragCalipers(100, 200);
+  await pressControl('switch', 'Calipers');
+  await pressControl('switch', 'Calipers');
+  expectReading('800 ms · 20 small boxes');
+});
+
+describe('March', () => {
+  function listLineXs() {
+    return screen
+      .getAllByTestId('march-line')
+      .map((line) => getAnimatedStyle(line))
+      .filter(({ opacity }) => opacity === 1)
+      .map(({ transform }) => transform[0].translateX);
+  }
+
+  async function startMarching(fromX, toX) {
+    await startMeasuring();
+    await dragCalipers(fromX, toX);
+    await pressControl('switch', 'March');
+  }
+
+  test('repeats the exact span to the end of the strip', async () => {
+    await startMarching(160, 310.5);
+    expect(listLineXs()).toEqual([9.5]);
+    await dragHorizontally('strip-overview', 100, 390);
+    expect(listLineXs()).toEqual([461, 611.5, 762]);
+  });
+
+  test('fits the span to a dragged line', async () => {
+    await startMarching(50, 100);
+    await dragCalipers(302, 312, 'marchLine');
+    expect(getLegTimesMs()).toEqual([400, 816]);
+    expect(listLineXs()).toContain(310);
+  });
+
+  test('animates only the lines that the close-up can show', async () => {
+    await startMarching(100, 200);
+    expect(screen.getAllByTestId('march-line')).toHaveLength(5);
+  });
+});
+
+describe.each(['caliper-paper', 'strip-scroll', 'strip-overview'])('the %s pan', (testId) => {
+  test.each([
+    [20, true],
+    [60, false],
+    [80, false],
+  ])('at %i degrees from the horizontal activates: %s', async (angleDegrees, expected) => {
+    await startMeasuring();
+    expect(isPanActivated(testId, angleDegrees)).toBe(expected);
+  });
 });
 
 test('the reading has no rate while a rate question is unanswered', async () => {

@@ -11,9 +11,9 @@ import { pressButton } from './userActions';
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** On this phone a millimeter is 5 pt, so a large box is 25 pt and a point is 8 ms. */
-export function launchOnPhone() {
+export function launchOnPhone(options?) {
   Dimensions.set({ window: PHONE, screen: PHONE });
-  return launchApp();
+  return launchApp(options);
 }
 
 export async function startQuizOnPhone() {
@@ -22,13 +22,13 @@ export async function startQuizOnPhone() {
   return app;
 }
 
-export async function dragHorizontally(gestureTestId: string, fromX: number, toX: number, y = 100) {
+export async function dragHorizontally(gestureTestId: string, fromX: number, toX: number) {
   act(() =>
     fireGestureHandler(getByGestureTestId(gestureTestId), [
-      { state: State.BEGAN, x: fromX, y },
-      { state: State.ACTIVE, x: fromX, y, translationX: 0 },
-      { state: State.ACTIVE, x: toX, y, translationX: toX - fromX },
-      { state: State.END, x: toX, y, velocityX: 0 },
+      { state: State.BEGAN, x: fromX, absoluteX: fromX },
+      { state: State.ACTIVE, x: fromX, absoluteX: fromX, translationX: 0 },
+      { state: State.ACTIVE, x: toX, absoluteX: toX, translationX: toX - fromX },
+      { state: State.END, x: toX, absoluteX: toX, velocityX: 0 },
     ]),
   );
   await advanceTimers(DURATION_MS.slow);

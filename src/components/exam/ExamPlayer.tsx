@@ -4,7 +4,7 @@ import { AnswerPicker } from '@/components/question/AnswerPicker';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
 import { useKeyedState } from '@/components/controls/useKeyedState';
-import { useQuestionStrips } from '@/components/question/useQuestionStrips';
+import { useQuestionStrip } from '@/components/question/useQuestionStrip';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -14,7 +14,7 @@ import { QuestionGridSheet } from './QuestionGridSheet';
 export function ExamPlayer({ session, onFinish }: PlayerProps): ReactElement {
   const answerQuestion = useAppStore((state) => state.answerQuestion);
   const { id, questionIndex, drafts } = session;
-  const { strip, nextStrip } = useQuestionStrips(session);
+  const strip = useQuestionStrip(session);
   const [group, setGroup] = useKeyedState<RhythmGroup | null>(questionIndex, null);
   const [isGridOpen, setIsGridOpen] = useState(false);
   const answer = drafts[questionIndex]?.answer;
@@ -23,7 +23,6 @@ export function ExamPlayer({ session, onFinish }: PlayerProps): ReactElement {
       session={session}
       onFinish={onFinish}
       strip={strip}
-      nextStrip={nextStrip}
       learnGroup={group}
       footer={<ExamToolbar session={session} onOpenGrid={() => setIsGridOpen(true)} />}
     >

@@ -32,7 +32,7 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
   const { id, config, stepChoices } = session;
   const stepCount = Object.keys(stepChoices).length;
   const attempt = session.attempts[questionIndex];
-  const { strip, nextStrip, steps, markup } = useQuizQuestion(session, selectedKind);
+  const { strip, steps, markup } = useQuizQuestion(session, selectedKind);
   const isReading = !attempt && !areStepsComplete(steps, stepChoices);
 
   /** Clears a selection that goes out of view, so that it is never submitted unseen. */
@@ -50,7 +50,6 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
       session={session}
       onFinish={onFinish}
       strip={strip}
-      nextStrip={nextStrip}
       markup={markup}
       isRateHidden={isReading && stepCount === 0}
       learnGroup={group}

@@ -3,15 +3,16 @@ import { View } from 'react-native';
 
 import { LearnSheet } from '@/components/learn/LearnSheet';
 import { FullBleed } from '@/components/shell/FullBleed';
-import type { StripPair } from '@/components/strip/StripLayers';
 import { StripViewer } from '@/components/strip/StripViewer';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
+import type { Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
 
 import type { PlayerProps } from './playerProps';
 import { SessionFrame } from './SessionFrame';
 
-interface StripQuestionFrameProps extends PlayerProps, StripPair {
+interface StripQuestionFrameProps extends PlayerProps {
+  readonly strip: Strip;
   readonly markup?: StripMarkup;
   readonly isRateHidden?: boolean;
   /** The group that the learner filtered to. The Learn sheet follows it, never the strip. */
@@ -25,7 +26,6 @@ export function StripQuestionFrame({
   session,
   onFinish,
   strip,
-  nextStrip,
   markup,
   isRateHidden,
   learnGroup,
@@ -42,13 +42,7 @@ export function StripQuestionFrame({
     >
       <View>
         <FullBleed>
-          <StripViewer
-            hasCalipers
-            strip={strip}
-            nextStrip={nextStrip}
-            markup={markup}
-            isRateHidden={isRateHidden}
-          />
+          <StripViewer hasCalipers strip={strip} markup={markup} isRateHidden={isRateHidden} />
         </FullBleed>
         {children}
       </View>

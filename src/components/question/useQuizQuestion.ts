@@ -1,18 +1,19 @@
 import { useMemo } from 'react';
 
-import type { StripPair } from '@/components/strip/StripLayers';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { markStrip } from '@/ecg/findings/markStrip';
 import { createReadingSteps } from '@/ecg/findings/readingSteps';
+import type { Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
 import { partitionSteps } from '@/quiz/gatedSteps';
 import type { Session } from '@/quiz/session';
 import type { GatedStep } from '@/steps/gatedStep';
 
 import { getDisplayedIndex } from './getDisplayedIndex';
-import { useQuestionStrips } from './useQuestionStrips';
+import { useQuestionStrip } from './useQuestionStrip';
 
-interface QuizQuestion extends StripPair {
+interface QuizQuestion {
+  readonly strip: Strip;
   /** Empty unless the session is step by step. */
   readonly steps: readonly GatedStep[];
   readonly markup: StripMarkup | undefined;
@@ -25,7 +26,7 @@ export function useQuizQuestion(
 ): QuizQuestion {
   const { config, stepChoices, attempts } = session;
   const { isStepByStep } = config;
-  const { strip, nextStrip } = useQuestionStrips(session);
+  const strip = useQuestionStrip(session);
   const steps = useMemo(
     () => (isStepByStep ? createReadingSteps(strip) : []),
     [isStepByStep, strip],
@@ -36,5 +37,5 @@ export function useQuizQuestion(
     if (isNamed) return markStrip(strip, selectedKind);
     return lastStepKind && markStrip(strip, lastStepKind);
   }, [isNamed, strip, selectedKind, lastStepKind]);
-  return { strip, nextStrip, steps, markup };
+  return { strip, steps, markup };
 }

@@ -5,7 +5,7 @@ import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
 import { useKeyedState } from '@/components/controls/useKeyedState';
-import { useQuestionStrips } from '@/components/question/useQuestionStrips';
+import { useQuestionStrip } from '@/components/question/useQuestionStrip';
 import { parseRate, type RateInputError } from '@/quiz/parseRate';
 import type { RateMethod } from '@/quiz/question';
 import { useAppStore } from '@/state/appStoreContext';
@@ -22,7 +22,7 @@ interface RatePlayerProps extends PlayerProps {
 export function RatePlayer({ session, method, onFinish }: RatePlayerProps): ReactElement {
   const answerQuestion = useAppStore((state) => state.answerQuestion);
   const questionIndex = getDisplayedIndex(session);
-  const { strip, nextStrip } = useQuestionStrips(session);
+  const strip = useQuestionStrip(session);
   const [text, setText] = useKeyedState(questionIndex, '');
   const [error, setError] = useKeyedState<RateInputError | null>(questionIndex, null);
   const attempt = session.attempts[questionIndex];
@@ -47,7 +47,6 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
       session={session}
       onFinish={onFinish}
       strip={strip}
-      nextStrip={nextStrip}
       markup={markup}
       isRateHidden={!attempt}
       learnGroup={null}

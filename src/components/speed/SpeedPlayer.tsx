@@ -7,7 +7,7 @@ import { AnswerPicker } from '@/components/question/AnswerPicker';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
 import { useKeyedState } from '@/components/controls/useKeyedState';
-import { useQuestionStrips } from '@/components/question/useQuestionStrips';
+import { useQuestionStrip } from '@/components/question/useQuestionStrip';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SIZE, SPACE } from '@/design/metrics';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
@@ -19,7 +19,7 @@ import { VerdictFlash } from './VerdictFlash';
 export function SpeedPlayer({ session, onFinish }: PlayerProps): ReactElement {
   const answerQuestion = useAppStore((state) => state.answerQuestion);
   const { id, questionIndex, attempts } = session;
-  const { strip, nextStrip } = useQuestionStrips(session);
+  const strip = useQuestionStrip(session);
   const [group, setGroup] = useKeyedState<RhythmGroup | null>(questionIndex, null);
   const lastAttempt = attempts.at(-1);
 
@@ -45,7 +45,6 @@ export function SpeedPlayer({ session, onFinish }: PlayerProps): ReactElement {
       session={session}
       onFinish={onFinish}
       strip={strip}
-      nextStrip={nextStrip}
       learnGroup={group}
       footer={scoreLine}
     >

@@ -1,30 +1,61 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { ModalSheet } from '@/components/controls/ModalSheet';
+import { Touchable } from '@/components/controls/Touchable';
 import { Typography } from '@/components/controls/Typography';
+import { useKeyedState } from '@/components/controls/useKeyedState';
 import { STRIP_TEXT } from '@/constants/stripText';
 import { describeStrip } from '@/ecg/findings/explainStrip';
-import type { Strip } from '@/ecg/strip';
+import { getStripId, type Strip } from '@/ecg/strip';
+import { useAppStore } from '@/state/appStoreContext';
 
-import { useKeyedState } from '@/components/controls/useKeyedState';
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
+
+/**
+ * Empty and out of reach of a finger or the Tab key. It is not transparent, which VoiceOver skips,
+ * and not conditional, since a browser cannot tell whether a screen reader is running.
+ */
+function ScreenReaderButton({ onActivate }: { readonly onActivate: () => void }): ReactElement {
+  return (
+    <Touchable
+      aria-label={STRIP_TEXT.describe}
+      tabIndex={-1}
+      // For a browser, VoiceOver and TalkBack, in that order.
+      onPress={onActivate}
+      onAccessibilityTap={onActivate}
+      onAccessibilityAction={onActivate}
+      accessibilityActions={ACTIVATE_ACTIONS}
+      style={styles.screenReaderButton}
+    />
+  );
+}
 
 interface DescribeButtonProps {
   readonly strip: Strip;
   readonly isRateHidden: boolean;
+  readonly hasRoom: boolean;
 }
 
-/** Opens the strip's text alternative, which gives its findings but not its name. */
-export function DescribeButton({ strip, isRateHidden }: DescribeButtonProps): ReactElement {
-  const [isOpen, setIsOpen] = useKeyedState(strip, false);
+/** Opens the strip's findings in words. They can give the answer away, so a setting shows it. */
+export function DescribeButton(props: DescribeButtonProps): ReactElement {
+  const { strip, isRateHidden, hasRoom } = props;
+  const isSettingOn = useAppStore((state) => state.profile.isStripDescriptionOn);
+  const [isOpen, setIsOpen] = useKeyedState(getStripId(strip), false);
+  const openSheet = (): void => setIsOpen(true);
   return (
     <>
-      <GlyphButton
-        icon="reader-outline"
-        color="muted"
-        label={STRIP_TEXT.describe}
-        onPress={() => setIsOpen(true)}
-      />
+      {isSettingOn && hasRoom ? (
+        <GlyphButton
+          icon="reader-outline"
+          color="muted"
+          label={STRIP_TEXT.describe}
+          onPress={openSheet}
+        />
+      ) : (
+        <ScreenReaderButton onActivate={openSheet} />
+      )}
       {isOpen && (
         <ModalSheet isOpen title={STRIP_TEXT.descriptionTitle} onClose={() => setIsOpen(false)}>
           <Typography>{describeStrip(strip, isRateHidden)}</Typography>
@@ -33,3 +64,7 @@ export function DescribeButton({ strip, isRateHidden }: DescribeButtonProps): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  screenReaderButton: { position: 'absolute', left: '50%', pointerEvents: 'none' },
+});

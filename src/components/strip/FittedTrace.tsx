@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { drawFittedTrace } from '@/drawing/drawFittedTrace';
 import type { Drawing } from '@/drawing/drawingContext';
@@ -17,9 +17,7 @@ interface FittedTraceProps {
 /** A whole signal without a grid. Renders nothing until its width has been measured. */
 export function FittedTrace(props: FittedTraceProps): ReactElement | null {
   const { signal, width, height, color, lineWidth } = props;
-  const draw = useCallback<Drawing>(
-    (context) => drawFittedTrace(context, signal, { width, height }, { color, width: lineWidth }),
-    [signal, width, height, color, lineWidth],
-  );
+  const draw: Drawing = (context) =>
+    drawFittedTrace(context, signal, { width, height }, { color, width: lineWidth });
   return width < 1 ? null : <DrawingCanvas draw={draw} width={width} height={height} />;
 }

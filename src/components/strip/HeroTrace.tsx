@@ -1,9 +1,9 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from '@/design/colorScheme';
 import { STRIP_SIZE } from '@/design/stripMetrics';
-import type { Signal } from '@/drawing/projection';
+import { sliceSignal, type Signal } from '@/drawing/projection';
 import { generateStrip } from '@/ecg/generateStrip';
 
 import { FittedTrace } from './FittedTrace';
@@ -14,21 +14,20 @@ const HERO_SEED = 381;
 const HERO_PT_PER_S = 105;
 
 function createHeroSignal(width: number): Signal {
-  const { samples, sampleRateHz } = generateStrip({
+  const strip = generateStrip({
     rhythmId: 'normalSinus',
     seed: HERO_SEED,
     durationS: 10,
     level: 'textbook',
   });
-  const sampleCount = Math.round((width / HERO_PT_PER_S) * sampleRateHz);
-  return { sampleRateHz, samples: samples.subarray(0, sampleCount) };
+  return sliceSignal(strip, 0, (width / HERO_PT_PER_S) * 1000);
 }
 
 /** The decorative trace on the Practice card. It fills its parent's width. */
 export function HeroTrace(): ReactElement {
   const colors = useColors();
   const { width, onLayout } = useLayoutWidth(0);
-  const signal = useMemo(() => createHeroSignal(width), [width]);
+  const signal = createHeroSignal(width);
   return (
     <View aria-hidden onLayout={onLayout} style={{ height: STRIP_SIZE.heroHeight }}>
       <FittedTrace

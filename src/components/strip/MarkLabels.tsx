@@ -12,13 +12,13 @@ interface MarkLabelsProps {
 
 export function MarkLabels({ layout: { labels, fontSize } }: MarkLabelsProps): ReactElement[] {
   const { measurement, paper } = useColors();
-  return labels.map(({ text, isFilled, rect: { x, y, width, height } }, index) => (
+  return labels.map(({ mark: { kind, text }, rect: { x, y, width, height } }, index) => (
     <View
       key={index}
       style={[
         styles.label,
         { left: x, top: y, width, height },
-        isFilled && { backgroundColor: measurement },
+        kind !== 'caption' && { backgroundColor: measurement },
       ]}
     >
       <Text
@@ -28,7 +28,7 @@ export function MarkLabels({ layout: { labels, fontSize } }: MarkLabelsProps): R
         ellipsizeMode="clip"
         style={[
           styles.text,
-          { fontSize, lineHeight: height, color: isFilled ? paper : measurement },
+          { fontSize, lineHeight: height, color: kind === 'caption' ? measurement : paper },
         ]}
       >
         {text}

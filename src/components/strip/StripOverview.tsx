@@ -7,61 +7,47 @@ import { STRIP_TEXT } from '@/constants/stripText';
 import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE } from '@/design/metrics';
 import { STRIP_SIZE } from '@/design/stripMetrics';
+import type { Drawing } from '@/drawing/drawingContext';
+import { drawOverview } from '@/drawing/drawPaper';
+import { layOutMarks } from '@/drawing/markLayout';
+import type { PaperGeometry } from '@/drawing/paperGeometry';
+import type { Strip } from '@/ecg/strip';
+import { isCountMark, type StripMark } from '@/ecg/stripMark';
 
-import { FittedTrace } from './FittedTrace';
+import { TiledCanvas } from './canvas/TiledCanvas';
+import { MarkLabels } from './MarkLabels';
 import { useOverviewGesture } from './scroll/useOverviewGesture';
-import { useSettledStartMs } from './scroll/useSettledStartMs';
-import { convertXToTime, scrollByDistance, type Viewport } from './scroll/viewport';
-import { getSliderProps } from './sliderProps';
-import { StripLayers, type StripPair } from './StripLayers';
-import { useLayoutWidth } from './useLayoutWidth';
+import { usePositionSliderProps } from './scroll/usePositionSliderProps';
+import { convertXToTime, type Viewport } from './scroll/viewport';
 
-const SCROLL_STEP_MS = 400;
-
-interface StripOverviewProps extends StripPair {
+interface StripOverviewProps {
+  readonly strip: Strip;
+  readonly geometry: PaperGeometry;
   readonly viewport: Viewport;
+  /** Only the counts among them are shown. */
+  readonly marks?: readonly StripMark[];
 }
 
-/** The whole strip in miniature, with a window that shows and moves the visible part. */
-export function StripOverview({ strip, nextStrip, viewport }: StripOverviewProps): ReactElement {
+/** The whole strip on calibrated paper, with a window that shows and moves the close-up's part. */
+export function StripOverview(props: StripOverviewProps): ReactElement {
+  const { strip, geometry, viewport, marks } = props;
+  const { width, height, ptPerMs } = geometry;
   const colors = useColors();
-  const { width, onLayout } = useLayoutWidth(viewport.width);
   const gesture = useOverviewGesture(viewport, width);
-  const startMs = useSettledStartMs(viewport);
-  const { visibleMs, durationMs, ptPerMs } = viewport;
+  const sliderProps = usePositionSliderProps(viewport, STRIP_TEXT.overview);
   const windowPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: (convertXToTime(viewport, 0) / durationMs) * width }],
+    transform: [{ translateX: convertXToTime(viewport, 0) * ptPerMs }],
   }));
-  const windowShape = { width: (visibleMs / durationMs) * width, borderColor: colors.text };
-  const sliderProps = getSliderProps({
-    label: STRIP_TEXT.overview,
-    value: startMs,
-    maxValue: durationMs - visibleMs,
-    valueText: STRIP_TEXT.formatVisibleRange(startMs / 1000, (startMs + visibleMs) / 1000),
-    onStep: (stepCount) => scrollByDistance(viewport, stepCount * SCROLL_STEP_MS * ptPerMs),
-  });
+  const windowShape = { width: viewport.visibleMs * ptPerMs, borderColor: colors.text };
+  const draw: Drawing = (context) => drawOverview(context, strip, geometry, colors);
+  const counts = marks?.filter(isCountMark) ?? [];
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        {...sliderProps}
-        onLayout={onLayout}
-        style={[styles.overview, { backgroundColor: colors.paper }]}
-      >
-        <View style={[StyleSheet.absoluteFill, styles.content]}>
-          <StripLayers
-            strip={strip}
-            nextStrip={nextStrip}
-            renderLayer={(layerStrip) => (
-              <FittedTrace
-                signal={layerStrip}
-                width={width}
-                height={SIZE.touchTarget}
-                color={colors.text}
-                lineWidth={STRIP_SIZE.overviewLine}
-              />
-            )}
-          />
+      <View {...sliderProps} style={[styles.target, { width }]}>
+        <View aria-hidden style={[styles.paper, { height, backgroundColor: colors.paper }]}>
+          <TiledCanvas draw={draw} geometry={geometry} />
           <Animated.View style={[styles.window, windowShape, windowPosition]} />
+          <MarkLabels layout={layOutMarks(counts, strip, geometry, STRIP_SIZE.legendFont)} />
         </View>
       </View>
     </GestureDetector>
@@ -69,8 +55,13 @@ export function StripOverview({ strip, nextStrip, viewport }: StripOverviewProps
 }
 
 const styles = StyleSheet.create({
-  overview: { height: SIZE.touchTarget, cursor: 'pointer' },
-  content: { overflow: 'hidden', pointerEvents: 'none' },
+  target: {
+    alignSelf: 'center',
+    justifyContent: 'center',
+    minHeight: SIZE.touchTarget,
+    cursor: 'pointer',
+  },
+  paper: { overflow: 'hidden', pointerEvents: 'none' },
   window: {
     position: 'absolute',
     height: '100%',

@@ -4,56 +4,63 @@ import { StyleSheet, View } from 'react-native';
 import { STRIP_TEXT } from '@/constants/stripText';
 import { SIZE, SPACE } from '@/design/metrics';
 import { STRIP_SIZE, STRIP_ZOOM } from '@/design/stripMetrics';
+import { createOverviewGeometry, getPaperAspectRatio } from '@/drawing/paperGeometry';
 
 import { CaliperTools } from './calipers/CaliperTools';
 import type { Calipers } from './calipers/useCalipers';
 import { DescribeButton } from './DescribeButton';
-import type { Viewport } from './scroll/viewport';
 import { StripOverview } from './StripOverview';
-import type { StripPair } from './StripLayers';
 import { ToolToggle } from './ToolToggle';
+import { useLayoutWidth } from './useLayoutWidth';
+import type { StripView } from './useStripView';
 
-interface StripToolbarProps extends StripPair {
-  readonly viewport: Viewport;
+/** The space between the tools. It holds the overview of a strip that has none above it. */
+function OverviewSlot({ view }: { readonly view: StripView }): ReactElement {
+  const { strip, overview, viewport } = view;
+  const { width, onLayout } = useLayoutWidth(0);
+  const height = STRIP_SIZE.miniOverviewHeight;
+  const paperWidth = Math.min(width - SPACE.md, height * getPaperAspectRatio(viewport.durationMs));
+  return (
+    <View onLayout={onLayout} style={styles.slot}>
+      {!overview && viewport.isScrollable && width >= SIZE.touchTarget && (
+        <StripOverview
+          strip={strip}
+          viewport={viewport}
+          geometry={createOverviewGeometry(strip, paperWidth, height, viewport.pixelRatio)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface StripToolbarProps {
+  readonly view: StripView;
   readonly calipers?: Calipers;
+  readonly isRateHidden: boolean;
   readonly zoom: number;
   readonly onChangeZoom: (zoom: number) => void;
 }
 
-/** The overview and the tools. They share one row, except beside calipers on a narrow screen. */
 export function StripToolbar(props: StripToolbarProps): ReactElement {
-  const { strip, nextStrip, viewport, calipers, zoom, onChangeZoom } = props;
+  const { view, calipers, isRateHidden, zoom, onChangeZoom } = props;
   const isZoomed = zoom === STRIP_ZOOM;
-  const hasTwoRows = calipers !== undefined && viewport.width < STRIP_SIZE.singleRowMinWidth;
-  const isRowFull = calipers?.isOn && viewport.width < STRIP_SIZE.allToolsMinWidth;
-  const overview = viewport.isScrollable && (
-    <StripOverview strip={strip} nextStrip={nextStrip} viewport={viewport} />
-  );
+  const isRowFull = calipers?.isOn && view.viewport.width < STRIP_SIZE.allToolsMinWidth;
   return (
-    <>
-      {hasTwoRows && overview}
-      <View style={[styles.row, calipers && styles.caliperRow]}>
-        {calipers && <CaliperTools calipers={calipers} />}
-        <View style={[styles.spacer, !hasTwoRows && styles.overviewSlot]}>
-          {!hasTwoRows && overview}
-        </View>
-        {!isRowFull && (
-          <DescribeButton strip={strip} isRateHidden={calipers?.isRateHidden ?? false} />
-        )}
-        <ToolToggle
-          text={STRIP_TEXT.formatZoomLevel(STRIP_ZOOM)}
-          label={STRIP_TEXT.formatZoomLabel(STRIP_ZOOM)}
-          isOn={isZoomed}
-          onToggle={() => onChangeZoom(isZoomed ? 1 : STRIP_ZOOM)}
-        />
-      </View>
-    </>
+    <View style={styles.row}>
+      {calipers && <CaliperTools calipers={calipers} />}
+      <OverviewSlot view={view} />
+      <DescribeButton strip={view.strip} isRateHidden={isRateHidden} hasRoom={!isRowFull} />
+      <ToolToggle
+        text={STRIP_TEXT.formatZoomLevel(STRIP_ZOOM)}
+        label={STRIP_TEXT.formatZoomLabel(STRIP_ZOOM)}
+        isOn={isZoomed}
+        onToggle={() => onChangeZoom(isZoomed ? 1 : STRIP_ZOOM)}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', paddingRight: SPACE.lg - SPACE.xxs },
-  caliperRow: { paddingTop: SPACE.xs, paddingLeft: SPACE.lg - SPACE.xxs },
-  spacer: { flex: 1 },
-  overviewSlot: { minWidth: 2 * SIZE.touchTarget },
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACE.lg - SPACE.xxs },
+  slot: { flex: 1, justifyContent: 'center' },
 });

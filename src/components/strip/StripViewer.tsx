@@ -1,92 +1,93 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { useColors } from '@/design/colorScheme';
-import { SIZE } from '@/design/metrics';
-import { createPaperGeometry } from '@/drawing/paperGeometry';
-import type { Strip } from '@/ecg/strip';
+import { useKeyedState } from '@/components/controls/useKeyedState';
+import { findViewCenterX } from '@/drawing/markFocus';
+import { getStripId, type Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
 
-import { CaliperOverlay } from './calipers/CaliperOverlay';
+import { CaliperControls } from './calipers/CaliperControls';
+import { CaliperShape } from './calipers/CaliperShape';
 import { getSpanFocusMs } from './calipers/caliperSpan';
 import { useCalipers } from './calipers/useCalipers';
-import { useScrollToFocus } from './scroll/useScrollToFocus';
-import { useWheelScroll } from './scroll/useWheelScroll';
-import { getCenterMs, useViewport } from './scroll/viewport';
+import { PaperLegend } from './PaperLegend';
+import { getCenterMs } from './scroll/viewport';
+import { StripFrame } from './StripFrame';
+import { StripOverview } from './StripOverview';
 import { StripPaper } from './StripPaper';
 import { StripToolbar } from './StripToolbar';
-import { useLayoutWidth } from './useLayoutWidth';
-import { useKeyedState } from '@/components/controls/useKeyedState';
+import { useStripView, type StripView } from './useStripView';
 
 interface StripViewerProps {
-  /** A new object resets scroll, zoom and calipers, so memoize it. */
   readonly strip: Strip;
-  readonly nextStrip?: Strip;
-  /** A new object scrolls its focus into view, so memoize it. */
+  /** A new object scrolls its focus into view. */
   readonly markup?: StripMarkup;
+  /**
+   * The short form is cropped to the trace and its marks, so its height depends on the strip: use
+   * it only after an answer. A change of form or strip resets scroll, zoom and calipers.
+   */
+  readonly form?: 'full' | 'short';
+  /** With the toolbar. The scale shrinks to fit it, down to the legible minimum. */
+  readonly maxHeight?: number;
   readonly hasCalipers?: boolean;
   /** Keeps bpm out of the caliper reading and the description. */
   readonly isRateHidden?: boolean;
 }
 
-/** A calibrated, scrolling ECG strip with its overview and tools. It fills its parent's width. */
-export const StripViewer = memo(function StripViewer(props: StripViewerProps): ReactElement {
-  const { strip, nextStrip, markup, hasCalipers, isRateHidden = false } = props;
-  const colors = useColors();
-  const { width: windowWidth, scale: pixelRatio } = useWindowDimensions();
-  const { width, onLayout } = useLayoutWidth(Math.min(windowWidth, SIZE.stripMaxWidth));
-  const [zoom, setZoom] = useKeyedState(strip, 1);
-  const [anchorMs, setAnchorMs] = useKeyedState(strip, markup?.focusMs ?? 0);
-  const geometry = useMemo(
-    () => createPaperGeometry(strip, { pixelRatio, availableWidth: width, zoom }),
-    [strip, pixelRatio, width, zoom],
+/** The view's center, moved as far as keeps one of the labels in view after magnification. */
+function findZoomCenterMs(
+  { viewport, closeUp, markLayout }: StripView,
+  magnification: number,
+): number {
+  const centerX = getCenterMs(viewport) * closeUp.ptPerMs;
+  const labels = (markLayout?.labels ?? []).filter(
+    ({ rect }) => Math.abs(rect.x + rect.width / 2 - centerX) < viewport.width / 2,
   );
-  const viewport = useViewport(geometry, Math.min(width, geometry.width / zoom));
-  const calipers = useCalipers(strip, viewport, isRateHidden);
-  const wheelTargetRef = useWheelScroll(viewport);
-  useScrollToFocus(viewport, strip, markup);
-  const isMeasuring = hasCalipers && calipers.isOn;
-  const paperProps = { geometry, viewport };
+  const viewWidth = viewport.width / Math.max(magnification, 1);
+  return findViewCenterX(labels, centerX, viewWidth, closeUp.width) / closeUp.ptPerMs;
+}
+
+/** A calibrated, scrolling ECG strip with its overview and tools. It fills its parent's width. */
+export function StripViewer(props: StripViewerProps): ReactElement {
+  const { strip, markup, form = 'full', maxHeight, hasCalipers, isRateHidden = false } = props;
+  const viewKey = `${getStripId(strip)}/${form}`;
+  const [zoom, setZoom] = useKeyedState(viewKey, 1);
+  const [isOn, setIsOn] = useKeyedState(`${viewKey}/${hasCalipers}`, false);
+  const view = useStripView(strip, markup, { form, maxHeight, zoom, isMeasuring: isOn });
+  const { closeUp, overview, viewport } = view;
+  const calipers = useCalipers({ strip, viewport, isRateHidden, isOn, setIsOn });
 
   const changeZoom = (nextZoom: number): void => {
-    const centerMs = isMeasuring
+    const centerMs = isOn
       ? getSpanFocusMs(calipers.settledSpan, (viewport.visibleMs * zoom) / nextZoom)
-      : getCenterMs(viewport);
+      : findZoomCenterMs(view, nextZoom / zoom);
     viewport.centerMs.set(centerMs);
-    setAnchorMs(centerMs);
     setZoom(nextZoom);
   };
 
+  const legend = form === 'full' && <PaperLegend strip={strip} geometry={closeUp} />;
   return (
-    <View ref={wheelTargetRef} onLayout={onLayout} style={styles.container}>
-      <View style={{ width: viewport.width }}>
-        <View style={[styles.viewport, { height: geometry.height, backgroundColor: colors.paper }]}>
-          <StripPaper
-            {...paperProps}
-            pixelRatio={pixelRatio}
-            availableWidth={width}
-            zoom={zoom}
-            strip={strip}
-            nextStrip={nextStrip}
-            marks={markup?.marks}
-            anchorMs={anchorMs}
-          />
-          {isMeasuring && <CaliperOverlay {...paperProps} calipers={calipers} />}
-        </View>
-        <StripToolbar
-          nextStrip={nextStrip}
+    <StripFrame view={view}>
+      {overview && (
+        <StripOverview
           strip={strip}
+          geometry={overview}
           viewport={viewport}
-          calipers={hasCalipers ? calipers : undefined}
-          zoom={zoom}
-          onChangeZoom={changeZoom}
+          marks={markup?.marks}
         />
-      </View>
-    </View>
+      )}
+      <StripPaper
+        view={view}
+        scrollingContent={isOn ? <CaliperShape calipers={calipers} viewport={viewport} /> : legend}
+      >
+        {isOn && <CaliperControls calipers={calipers} viewport={viewport} />}
+      </StripPaper>
+      <StripToolbar
+        view={view}
+        calipers={hasCalipers ? calipers : undefined}
+        isRateHidden={isRateHidden}
+        zoom={zoom}
+        onChangeZoom={changeZoom}
+      />
+    </StripFrame>
   );
-});
-
-const styles = StyleSheet.create({
-  container: { width: '100%', alignItems: 'center' },
-  viewport: { overflow: 'hidden' },
-});
+}

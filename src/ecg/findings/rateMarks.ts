@@ -23,7 +23,12 @@ export function markLargeBoxes(strip: Strip): StripMarkup {
 export function markSixSeconds(strip: Strip): StripMarkup {
   const { peaksMs } = countSixSeconds(strip);
   return {
-    marks: peaksMs.map((atMs, index) => ({ kind: 'caption', atMs, text: `${index + 1}` })),
+    marks: peaksMs.map((atMs, index) => ({
+      kind: 'caption',
+      atMs,
+      text: `${index + 1}`,
+      isCount: true,
+    })),
     focusMs: 0,
   };
 }

@@ -21,9 +21,9 @@ interface CaliperReadoutProps {
 /** Covers the paper's top margin, where the measuring thumb cannot hide it. */
 export function CaliperReadout({ calipers }: CaliperReadoutProps): ReactElement {
   const colors = useColors();
-  const { liveSpan, isRateHidden } = calipers;
+  const { liveSpan, readingFormat } = calipers;
   const animatedProps = useAnimatedProps(() => {
-    const text = formatReading(liveSpan.get(), isRateHidden);
+    const text = formatReading(liveSpan.get(), readingFormat);
     // Reanimated returns settled props to React, where TextInput takes its text from defaultValue.
     return { text, defaultValue: text };
   });
@@ -42,7 +42,7 @@ export function CaliperReadout({ calipers }: CaliperReadoutProps): ReactElement 
 
 const styles = StyleSheet.create({
   bar: {
-    height: STRIP_SIZE.topMargin,
+    height: STRIP_SIZE.textLane,
     borderTopWidth: SIZE.border,
     borderBottomWidth: SIZE.border,
     pointerEvents: 'none',

@@ -7,7 +7,7 @@ import { CORNER, SIZE } from '@/design/metrics';
 
 import { getScrollX, type Viewport } from '../scroll/viewport';
 import { getSliderProps } from '../sliderProps';
-import { getHandleX } from './caliperHitTest';
+import { getHandleX } from './caliperHandles';
 import { getPartTimeMs, type CaliperPart } from './caliperSpan';
 import { formatReading } from './formatReading';
 import type { Calipers } from './useCalipers';
@@ -23,14 +23,14 @@ interface CaliperSliderProps {
  * skips a clipped view and a browser scrolls the clipping element to show one.
  */
 export function CaliperSlider({ part, calipers, viewport }: CaliperSliderProps): ReactElement {
-  const { liveSpan, settledSpan, isRateHidden, nudgePart } = calipers;
+  const { liveSpan, settledSpan, readingFormat, nudgePart } = calipers;
   const position = useAnimatedStyle(() => {
     const centerX = getHandleX(liveSpan.get(), part, viewport.ptPerMs) - getScrollX(viewport);
     const x = clamp(centerX - SIZE.touchTarget / 2, 0, viewport.width - SIZE.touchTarget);
     return { transform: [{ translateX: x }] };
   });
   const timeMs = getPartTimeMs(settledSpan, part);
-  const reading = formatReading({ ...settledSpan, activePart: part }, isRateHidden);
+  const reading = formatReading({ ...settledSpan, activePart: part }, readingFormat);
   const sliderProps = getSliderProps({
     label: CALIPER_TEXT.parts[part],
     value: timeMs,

@@ -1,55 +1,56 @@
-import type { SkPoint } from '@shopify/react-native-skia';
+import {
+  fitMarchLine,
+  getPartTimeMs,
+  movePart,
+  type CaliperPart,
+  type CaliperSpan,
+} from './caliperSpan';
 
-import { convertTimeToX, convertXToTime, getScrollX, type Viewport } from '../scroll/viewport';
-import { findPartAtPoint } from './caliperHitTest';
-import { movePart, snapToStep, type CaliperPart, type CaliperSpan } from './caliperSpan';
-import type { DragExtent } from './edgeScroll';
+/** Narrow, so that a leg can be placed on the last large box in view. */
+const EDGE_ZONE_WIDTH = 10;
+/** A drag that only ends in the zone is released before the paper moves. */
+const EDGE_HOLD_MS = 400;
+const EDGE_SCROLL_PT_PER_MS = 0.25;
 
-// A tap that slips by less than this keeps the current measurement.
-const MIN_PLACEMENT_DISTANCE = 5;
+export type DragTarget = CaliperPart | 'marchLine' | 'paper';
 
 /** The state of the calipers when a pointer went down. */
-export interface CaliperDrag extends DragExtent {
+export interface CaliperDrag {
+  readonly target: DragTarget;
   readonly span: CaliperSpan;
-  /** Null for a drag that places both legs afresh. */
-  readonly part: CaliperPart | null;
-  readonly startX: number;
+  /** The strip time of the dragged part, or else of the pointer. */
   readonly startMs: number;
 }
 
-export function beginDrag(
-  span: CaliperSpan,
-  { x, y }: SkPoint,
-  viewport: Viewport,
-  paperHeight: number,
-): CaliperDrag {
+export function beginDrag(target: DragTarget, span: CaliperSpan, pointerMs: number): CaliperDrag {
   'worklet';
-  const paperPoint = { x: x + getScrollX(viewport), y };
-  const part = findPartAtPoint(span, paperPoint, viewport.ptPerMs, paperHeight);
-  const carriedLegXs = (part === 'bar' ? [span.fromMs, span.toMs] : [])
-    .map((timeMs) => convertTimeToX(viewport, timeMs))
-    .filter((legX) => legX >= 0 && legX <= viewport.width);
-  return {
-    span,
-    part,
-    startX: x,
-    startMs: convertXToTime(viewport, x),
-    minX: Math.min(x, ...carriedLegXs),
-    maxX: Math.max(x, ...carriedLegXs),
-  };
+  const isPart = target !== 'paper' && target !== 'marchLine';
+  return { target, span, startMs: isPart ? getPartTimeMs(span, target) : pointerMs };
 }
 
-/** Works in strip time, so that the result also follows a scroll during the drag. */
+/** A drag on the paper places both legs afresh, wherever they were. */
 export function getDraggedSpan(
-  { span, part, startMs }: CaliperDrag,
-  pointerX: number,
-  viewport: Viewport,
+  { target, span, startMs }: CaliperDrag,
+  offsetMs: number,
+  durationMs: number,
 ): CaliperSpan {
   'worklet';
-  const offsetMs = convertXToTime(viewport, pointerX) - startMs;
-  if (part !== null) return movePart(span, part, offsetMs, viewport.durationMs);
-  if (Math.abs(offsetMs) * viewport.ptPerMs < MIN_PLACEMENT_DISTANCE) return span;
-  const anchorMs = snapToStep(startMs);
-  const closedSpan = { fromMs: anchorMs, toMs: anchorMs, activePart: null };
-  return movePart(closedSpan, 'rightLeg', offsetMs, viewport.durationMs);
+  if (target === 'marchLine') return fitMarchLine(span, startMs, offsetMs, durationMs);
+  if (target !== 'paper') return movePart(span, target, offsetMs, durationMs);
+  const closedSpan = { fromMs: startMs, toMs: startMs, activePart: null };
+  return movePart(closedSpan, 'rightLeg', offsetMs, durationMs);
+}
+
+/** -1 or 1 for a point that was dragged into the zone at the left or right edge, and otherwise 0. */
+export function findEdgeDirection(startX: number, offsetX: number, viewportWidth: number): number {
+  'worklet';
+  if (Math.abs(offsetX) <= EDGE_ZONE_WIDTH) return 0;
+  const gap = offsetX > 0 ? viewportWidth - startX - offsetX : startX + offsetX;
+  return gap < EDGE_ZONE_WIDTH ? Math.sign(offsetX) : 0;
+}
+
+/** In points a millisecond, for a point that has been in an edge zone for heldMs. */
+export function getEdgeScrollSpeed(heldMs: number): number {
+  'worklet';
+  return heldMs > EDGE_HOLD_MS ? EDGE_SCROLL_PT_PER_MS : 0;
 }

@@ -1,14 +1,20 @@
 import * as fc from 'fast-check';
 
-import { CALIPER_PARTS, getMarchTimeMs, getSpanFocusMs, movePart } from './caliperSpan';
+import {
+  CALIPER_PARTS,
+  fitMarchLine,
+  getMarchTimeMs,
+  getSpanFocusMs,
+  movePart,
+} from './caliperSpan';
 
 const createSpan = (fromMs, toMs, activePart = 'rightLeg') => ({ fromMs, toMs, activePart });
 
 describe('movePart', () => {
   const span = createSpan(1000, 1800);
 
-  test('moves one leg, to the nearest quarter of a small box', () => {
-    expect(movePart(span, 'leftLeg', 203, 6000)).toEqual(createSpan(1200, 1800, 'leftLeg'));
+  test('moves one leg by the exact offset', () => {
+    expect(movePart(span, 'leftLeg', 203, 6000)).toEqual(createSpan(1203, 1800, 'leftLeg'));
   });
 
   test('swaps the legs when one passes the other', () => {
@@ -48,18 +54,37 @@ describe('getSpanFocusMs', () => {
 });
 
 describe('getMarchTimeMs', () => {
-  const listTimesMs = (span, lineCount) =>
-    Array.from({ length: lineCount }, (_, index) => getMarchTimeMs(span, index, lineCount, 6000));
+  const listTimesMs = (span, centerMs) =>
+    [-2, -1, 0, 1, 2].map((lineOffset) => getMarchTimeMs(span, centerMs, lineOffset));
 
-  test('repeats the span to both ends of the strip', () => {
-    expect(listTimesMs(createSpan(3000, 4400), 6)).toEqual([200, 1600, null, null, 5800, null]);
+  test('repeats the span on both sides of the legs', () => {
+    expect(listTimesMs(createSpan(3000, 4400), 3000)).toEqual([200, 1600, null, null, 5800]);
   });
 
-  test('surrounds the legs when there are too few lines for the strip', () => {
-    expect(listTimesMs(createSpan(3000, 3100), 5)).toEqual([2800, 2900, null, null, 3200]);
+  test('repeats the exact span around a distant center', () => {
+    expect(listTimesMs(createSpan(0, 333), 5000)).toEqual([4329, 4662, 4995, 5328, 5661]);
   });
 
   test('has no lines for closed calipers', () => {
-    expect(listTimesMs(createSpan(3000, 3000), 2)).toEqual([null, null]);
+    expect(listTimesMs(createSpan(3000, 3000), 1000)).toEqual(Array(5).fill(null));
+  });
+});
+
+describe('fitMarchLine', () => {
+  const span = createSpan(2000, 2300);
+
+  test.each([
+    ['the tenth line after the legs', 5010, 2304],
+    ['the fifth line before them', 490, 2292],
+  ])('shares a 40 ms move of %s among its cycles', (_name, timeMs, toMs) => {
+    expect(fitMarchLine(span, timeMs, 40, 6000)).toEqual(createSpan(2000, toMs));
+  });
+
+  test('does not close the calipers', () => {
+    expect(fitMarchLine(span, 2600, -2000, 6000)).toEqual(createSpan(2000, 2080));
+  });
+
+  test('ignores a drag nearer a leg than a line', () => {
+    expect(fitMarchLine(span, 1900, 40, 6000)).toBe(span);
   });
 });

@@ -1,9 +1,10 @@
 import { SMALL_BOX_MS } from '@/ecg/paperScale';
 
-/** Legs rest on multiples of a quarter of a small box. */
+/** A nudge, and the precision of the reading. The legs themselves rest anywhere. */
 export const CALIPER_STEP_MS = SMALL_BOX_MS / 4;
 
 const INITIAL_SPAN_MS = 600;
+const MIN_MARCH_SPAN_MS = SMALL_BOX_MS;
 
 export const CALIPER_PARTS = ['leftLeg', 'bar', 'rightLeg'] as const;
 
@@ -16,13 +17,8 @@ export interface CaliperSpan {
   readonly activePart: CaliperPart | null;
 }
 
-export function snapToStep(timeMs: number): number {
-  'worklet';
-  return Math.round(timeMs / CALIPER_STEP_MS) * CALIPER_STEP_MS;
-}
-
 export function createInitialSpan(centerMs: number): CaliperSpan {
-  const fromMs = snapToStep(centerMs - INITIAL_SPAN_MS / 2);
+  const fromMs = centerMs - INITIAL_SPAN_MS / 2;
   return { fromMs, toMs: fromMs + INITIAL_SPAN_MS, activePart: null };
 }
 
@@ -38,7 +34,7 @@ export function getSpanFocusMs(span: CaliperSpan, visibleMs: number): number {
   return span.activePart === 'rightLeg' ? span.toMs : span.fromMs;
 }
 
-/** Moves a part by whole steps within the strip. A leg that passes the other one swaps with it. */
+/** Moves a part within the strip. A leg that passes the other one swaps with it. */
 export function movePart(
   span: CaliperSpan,
   part: CaliperPart,
@@ -48,29 +44,49 @@ export function movePart(
   'worklet';
   const minOffsetMs = -(part === 'rightLeg' ? span.toMs : span.fromMs);
   const maxOffsetMs = durationMs - (part === 'leftLeg' ? span.fromMs : span.toMs);
-  const shiftMs = Math.min(Math.max(snapToStep(offsetMs), minOffsetMs), maxOffsetMs);
+  const shiftMs = Math.min(Math.max(offsetMs, minOffsetMs), maxOffsetMs);
   const fromMs = part === 'rightLeg' ? span.fromMs : span.fromMs + shiftMs;
   const toMs = part === 'leftLeg' ? span.toMs : span.toMs + shiftMs;
   if (fromMs <= toMs) return { fromMs, toMs, activePart: part };
   return { fromMs: toMs, toMs: fromMs, activePart: part === 'leftLeg' ? 'rightLeg' : 'leftLeg' };
 }
 
-/**
- * The time of one of lineCount repeats of the span, or null on a leg or past the strip's end. The
- * repeats cover the strip; where a short span would need more lines, they surround the legs.
- */
+/** March repeats the span. Line 0 is the left leg, and line 1 the right leg. */
+function findNearestLineIndex({ fromMs, toMs }: CaliperSpan, timeMs: number): number {
+  'worklet';
+  return Math.round((timeMs - fromMs) / (toMs - fromMs));
+}
+
+function hasMarchLine({ fromMs, toMs }: CaliperSpan, lineIndex: number): boolean {
+  'worklet';
+  return toMs - fromMs >= MIN_MARCH_SPAN_MS && lineIndex !== 0 && lineIndex !== 1;
+}
+
+/** The time of the line lineOffset after the one nearest centerMs, or null where a leg is. */
 export function getMarchTimeMs(
-  { fromMs, toMs }: CaliperSpan,
-  lineIndex: number,
-  lineCount: number,
-  durationMs: number,
+  span: CaliperSpan,
+  centerMs: number,
+  lineOffset: number,
 ): number | null {
   'worklet';
-  const spanMs = toMs - fromMs;
-  if (spanMs === 0) return null;
-  const countAfter = Math.floor((durationMs - fromMs) / spanMs) + 1;
-  const maxCountBefore = Math.max(Math.floor(lineCount / 2), lineCount - countAfter);
-  const countBefore = Math.min(Math.floor(fromMs / spanMs), maxCountBefore);
-  const timeMs = fromMs + (lineIndex - countBefore) * spanMs;
-  return timeMs > durationMs || timeMs === fromMs || timeMs === toMs ? null : timeMs;
+  const lineIndex = findNearestLineIndex(span, centerMs) + lineOffset;
+  return hasMarchLine(span, lineIndex) ? span.fromMs + lineIndex * (span.toMs - span.fromMs) : null;
+}
+
+/**
+ * Moves the March line nearest timeMs by offsetMs, and keeps the left leg still. The tenth line
+ * changes the span by a tenth of its move, so a far line fits the span finely.
+ */
+export function fitMarchLine(
+  span: CaliperSpan,
+  timeMs: number,
+  offsetMs: number,
+  durationMs: number,
+): CaliperSpan {
+  'worklet';
+  const lineIndex = findNearestLineIndex(span, timeMs);
+  if (!hasMarchLine(span, lineIndex)) return span;
+  const minChangeMs = 2 * MIN_MARCH_SPAN_MS - (span.toMs - span.fromMs);
+  const changeMs = Math.max(offsetMs / lineIndex, Math.min(minChangeMs, 0));
+  return movePart(span, 'rightLeg', changeMs, durationMs);
 }

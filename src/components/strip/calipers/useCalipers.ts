@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import type { Strip } from '@/ecg/strip';
+import { useKeyedState } from '@/components/controls/useKeyedState';
+import { getStripId, type Strip } from '@/ecg/strip';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 import { getCenterMs, revealTime, type Viewport } from '../scroll/viewport';
-import { useKeyedState } from '@/components/controls/useKeyedState';
 import {
   CALIPER_STEP_MS,
   createInitialSpan,
@@ -13,11 +13,12 @@ import {
   type CaliperPart,
   type CaliperSpan,
 } from './caliperSpan';
+import { listCycles, type ReadingFormat } from './formatReading';
 
 export interface Calipers {
   readonly isOn: boolean;
   readonly isMarching: boolean;
-  readonly isRateHidden: boolean;
+  readonly readingFormat: ReadingFormat;
   /** Follows a drag on the UI thread. */
   readonly liveSpan: SharedValue<CaliperSpan>;
   /** React's copy of liveSpan, updated when a drag ends. */
@@ -29,11 +30,22 @@ export interface Calipers {
   readonly nudgePart: (stepCount: number, part?: CaliperPart) => void;
 }
 
-export function useCalipers(strip: Strip, viewport: Viewport, isRateHidden: boolean): Calipers {
-  const [isOn, setIsOn] = useKeyedState(strip, false);
-  const [isMarching, setIsMarching] = useKeyedState(strip, false);
-  const [settledSpan, setSettledSpan] = useState(() => createInitialSpan(viewport.visibleMs / 2));
+interface CaliperOptions {
+  readonly strip: Strip;
+  readonly viewport: Viewport;
+  readonly isRateHidden: boolean;
+  /** The viewer holds this state, because its layout depends on it. */
+  readonly isOn: boolean;
+  readonly setIsOn: (isOn: boolean) => void;
+}
+
+export function useCalipers(options: CaliperOptions): Calipers {
+  const { strip, viewport, isRateHidden, isOn, setIsOn } = options;
+  const unit = useIntervalUnit();
+  const [isMarching, setIsMarching] = useKeyedState(getStripId(strip), false);
+  const [settledSpan, setSettledSpan] = useKeyedState(getStripId(strip), createInitialSpan(0));
   const liveSpan = useSharedValue(settledSpan);
+  const readingFormat = { unit, cycles: isRateHidden ? [] : listCycles(strip) };
   const setSpan = (span: CaliperSpan): void => {
     liveSpan.set(span);
     setSettledSpan(span);
@@ -41,16 +53,20 @@ export function useCalipers(strip: Strip, viewport: Viewport, isRateHidden: bool
   return {
     isOn,
     isMarching,
-    isRateHidden,
+    readingFormat,
     liveSpan,
     settledSpan,
     setSettledSpan,
     toggleCalipers: () => {
-      if (!isOn) setSpan(createInitialSpan(getCenterMs(viewport)));
+      const centerMs = getCenterMs(viewport);
+      const distanceMs = Math.abs(getPartTimeMs(settledSpan, 'bar') - centerMs);
+      const isKept = settledSpan.activePart !== null && distanceMs < viewport.visibleMs / 2;
+      if (!isOn) setSpan(isKept ? settledSpan : createInitialSpan(centerMs));
       setIsOn(!isOn);
     },
     toggleMarch: () => setIsMarching(!isMarching),
-    nudgePart: (stepCount, part = settledSpan.activePart ?? 'rightLeg') => {
+    nudgePart: (stepCount, requestedPart) => {
+      const part = requestedPart ?? settledSpan.activePart ?? 'rightLeg';
       const span = movePart(settledSpan, part, stepCount * CALIPER_STEP_MS, viewport.durationMs);
       setSpan(span);
       revealTime(viewport, getPartTimeMs(span, span.activePart ?? part));

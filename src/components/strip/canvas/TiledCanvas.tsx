@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Drawing } from '@/drawing/drawingContext';
@@ -6,45 +6,29 @@ import { roundToPixel, type PaperGeometry } from '@/drawing/paperGeometry';
 
 import { DrawingCanvas } from './DrawingCanvas';
 
-// Wider than any portrait phone, and below a 2,048-pixel texture limit at four pixels a point.
-const TILE_WIDTH = 448;
+// Below a 2,048-pixel texture limit at four pixels a point.
+const MAX_TILE_WIDTH = 500;
 
-/** Tiles outside this range are drawn in a later render, so that they do not delay the frame. */
-export interface UrgentRange {
-  readonly urgentFromX: number;
-  readonly urgentToX: number;
-}
-
-interface TiledCanvasProps extends UrgentRange {
+interface TiledCanvasProps {
   readonly draw: Drawing;
   readonly geometry: PaperGeometry;
 }
 
 /** A zoomed strip is wider than the largest GPU texture, so it is drawn as a row of tiles. */
-export function TiledCanvas(props: TiledCanvasProps): ReactElement {
-  const { draw, geometry, urgentFromX, urgentToX } = props;
-  const deferredDraw = useDeferredValue<Drawing | null>(draw, null);
-  const tileWidth = roundToPixel(TILE_WIDTH, geometry.pixelRatio);
-  const tileCount = Math.ceil(geometry.width / tileWidth);
+export function TiledCanvas({ draw, geometry }: TiledCanvasProps): ReactElement {
+  const tileCount = Math.ceil(geometry.width / MAX_TILE_WIDTH);
+  const tileWidth = roundToPixel(geometry.width / tileCount, geometry.pixelRatio);
   return (
     <View style={styles.row}>
-      {Array.from({ length: tileCount }, (_, index) => {
-        const originX = index * tileWidth;
-        const isUrgent = originX < urgentToX && originX + tileWidth > urgentFromX;
-        const tileDraw = isUrgent ? draw : deferredDraw;
-        return (
-          <View key={index} style={{ width: tileWidth }}>
-            {tileDraw && (
-              <DrawingCanvas
-                draw={tileDraw}
-                originX={originX}
-                width={tileWidth}
-                height={geometry.height}
-              />
-            )}
-          </View>
-        );
-      })}
+      {Array.from({ length: tileCount }, (_, index) => (
+        <DrawingCanvas
+          key={index}
+          draw={draw}
+          originX={index * tileWidth}
+          width={tileWidth}
+          height={geometry.height}
+        />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -8,23 +7,21 @@ import { animateToCenter, clampCenterMs, getCenterMs, type Viewport } from './vi
 /** A tap centers the window on the touch. A drag carries it, without a jump if it starts inside. */
 export function useOverviewGesture(viewport: Viewport, overviewWidth: number): ComposedGesture {
   const grabOffsetMs = useSharedValue(0);
-  return useMemo(() => {
-    const msPerPt = viewport.durationMs / overviewWidth;
-    const pan = createHorizontalPan()
-      .withTestId('strip-overview')
-      .onBegin(({ x }) => {
-        'worklet';
-        const offsetMs = x * msPerPt - getCenterMs(viewport);
-        grabOffsetMs.set(Math.abs(offsetMs) <= viewport.visibleMs / 2 ? offsetMs : 0);
-      })
-      .onUpdate(({ x }) => {
-        'worklet';
-        viewport.centerMs.set(clampCenterMs(viewport, x * msPerPt - grabOffsetMs.get()));
-      });
-    const tap = Gesture.Tap().onStart(({ x }) => {
+  const msPerPt = viewport.durationMs / overviewWidth;
+  const pan = createHorizontalPan()
+    .withTestId('strip-overview')
+    .onBegin(({ x }) => {
       'worklet';
-      animateToCenter(viewport, x * msPerPt);
+      const offsetMs = x * msPerPt - getCenterMs(viewport);
+      grabOffsetMs.set(Math.abs(offsetMs) <= viewport.visibleMs / 2 ? offsetMs : 0);
+    })
+    .onUpdate(({ x }) => {
+      'worklet';
+      viewport.centerMs.set(clampCenterMs(viewport, x * msPerPt - grabOffsetMs.get()));
     });
-    return Gesture.Race(pan, tap);
-  }, [viewport, overviewWidth, grabOffsetMs]);
+  const tap = Gesture.Tap().onStart(({ x }) => {
+    'worklet';
+    animateToCenter(viewport, x * msPerPt);
+  });
+  return Gesture.Race(pan, tap);
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -42,5 +41,5 @@ function createScrollGesture(viewport: Viewport, lastMoveAtMs: SharedValue<numbe
 /** Scrolls by touch or mouse drag, with momentum. A ScrollView cannot be dragged with a mouse. */
 export function useScrollGesture(viewport: Viewport): PanGesture {
   const lastMoveAtMs = useSharedValue(0);
-  return useMemo(() => createScrollGesture(viewport, lastMoveAtMs), [viewport, lastMoveAtMs]);
+  return createScrollGesture(viewport, lastMoveAtMs);
 }

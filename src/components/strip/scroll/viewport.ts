@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { clamp, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { DURATION_MS, SIZE } from '@/design/metrics';
@@ -19,18 +18,15 @@ export interface Viewport {
 export function useViewport(geometry: PaperGeometry, width: number): Viewport {
   const centerMs = useSharedValue(0);
   const { ptPerMs, pixelRatio, width: paperWidth } = geometry;
-  return useMemo(
-    () => ({
-      centerMs,
-      width,
-      ptPerMs,
-      pixelRatio,
-      visibleMs: width / ptPerMs,
-      durationMs: Math.round(paperWidth / ptPerMs),
-      isScrollable: paperWidth - width >= 1,
-    }),
-    [centerMs, width, paperWidth, ptPerMs, pixelRatio],
-  );
+  return {
+    centerMs,
+    width,
+    ptPerMs,
+    pixelRatio,
+    visibleMs: width / ptPerMs,
+    durationMs: Math.round(paperWidth / ptPerMs),
+    isScrollable: paperWidth - width >= 1,
+  };
 }
 
 export function clampCenterMs({ visibleMs, durationMs }: Viewport, centerMs: number): number {

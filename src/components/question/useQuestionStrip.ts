@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import type { StripPair } from '@/components/strip/StripLayers';
 import { generateStrip } from '@/ecg/generateStrip';
 import { getStripId, type Strip, type StripKey } from '@/ecg/strip';
 import { getStripKey } from '@/quiz/question';
@@ -27,23 +26,21 @@ function findStripKey(session: Session, questionIndex: number): StripKey | null 
   return question ? getStripKey(question) : null;
 }
 
-/** The displayed question's strip. The next one is prepared while the learner reads this one. */
-export function useQuestionStrips(session: Session): StripPair {
+/** The displayed question's strip. The next one is generated while the learner reads this one. */
+export function useQuestionStrip(session: Session): Strip {
   const [getStrip] = useState(createStripCache);
-  const [preparedStrip, setPreparedStrip] = useState<Strip>();
   const questionIndex = getDisplayedIndex(session);
   const stripKey = findStripKey(session, questionIndex);
   const nextKey = findStripKey(session, questionIndex + 1);
 
   useEffect(() => {
     if (!nextKey) return;
-    const timeoutId = setTimeout(() => setPreparedStrip(getStrip(nextKey)), PREPARE_DELAY_MS);
+    const timeoutId = setTimeout(() => getStrip(nextKey), PREPARE_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [getStrip, nextKey]);
 
   if (!stripKey) {
     throw new RangeError(`Session ${session.id} has no strip at questionIndex ${questionIndex}`);
   }
-  const strip = getStrip(stripKey);
-  return { strip, nextStrip: preparedStrip === strip ? undefined : preparedStrip };
+  return getStrip(stripKey);
 }

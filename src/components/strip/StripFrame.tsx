@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useWheelScroll } from './scroll/useWheelScroll';
+import { useBackGestureGuard } from './useBackGestureGuard';
+import type { StripView } from './useStripView';
+
+interface StripFrameProps extends PropsWithChildren {
+  readonly view: StripView;
+}
+
+/** Centers a strip in its parent, and keeps a swipe on it from navigating back. */
+export function StripFrame({ view, children }: StripFrameProps): ReactElement {
+  const wheelTargetRef = useWheelScroll(view.viewport);
+  const touchProps = useBackGestureGuard();
+  return (
+    <View ref={wheelTargetRef} onLayout={view.onLayout} style={styles.frame}>
+      <View {...touchProps} style={{ width: view.viewport.width }}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', alignItems: 'center' },
+});

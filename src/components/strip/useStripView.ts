@@ -1,0 +1,64 @@
+import { useLayoutEffect, useRef } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+
+import { SIZE } from '@/design/metrics';
+import { PAPER_MAX_FONT_SCALE, STRIP_SIZE } from '@/design/stripMetrics';
+import { findViewCenterX } from '@/drawing/markFocus';
+import { layOutMarks, type MarkLayout } from '@/drawing/markLayout';
+import type { PaperGeometry } from '@/drawing/paperGeometry';
+import { getStripId, type Strip } from '@/ecg/strip';
+import { isCountMark, type StripMarkup } from '@/ecg/stripMark';
+
+import { animateToCenter, useViewport, type Viewport } from './scroll/viewport';
+import { useLayoutWidth } from './useLayoutWidth';
+import { layOutViewer, type ViewerConstraints } from './viewerLayout';
+
+/** A strip as laid out in its parent's width. */
+export interface StripView {
+  readonly strip: Strip;
+  readonly closeUp: PaperGeometry;
+  readonly overview: PaperGeometry | null;
+  readonly markLayout?: MarkLayout;
+  readonly viewport: Viewport;
+  readonly parentWidth: number;
+  /** For a view that fills the parent's width. */
+  readonly onLayout: (event: LayoutChangeEvent) => void;
+}
+
+type ViewOptions = Pick<ViewerConstraints, 'form' | 'maxHeight' | 'zoom' | 'isMeasuring'>;
+
+/** Jumps to focusMs when viewKey changes, and scrolls there when the markup alone does. */
+function useScrollToFocus(
+  viewport: Viewport,
+  viewKey: string,
+  markup: StripMarkup | undefined,
+  focusMs: number,
+): void {
+  const previousRef = useRef<{ viewKey?: string; markup?: StripMarkup }>({});
+  useLayoutEffect(() => {
+    const previous = previousRef.current;
+    if (viewKey !== previous.viewKey) viewport.centerMs.set(focusMs);
+    else if (markup && markup !== previous.markup) animateToCenter(viewport, focusMs);
+    previousRef.current = { viewKey, markup };
+  }, [viewport, viewKey, markup, focusMs]);
+}
+
+export function useStripView(
+  strip: Strip,
+  markup: StripMarkup | undefined,
+  { form, maxHeight, zoom, isMeasuring }: ViewOptions,
+): StripView {
+  const { width: windowWidth, scale: pixelRatio, fontScale } = useWindowDimensions();
+  const { width, onLayout } = useLayoutWidth(Math.min(windowWidth, SIZE.stripMaxWidth));
+  // Counts need the room above the trace instead. A cropped form keeps one height for all marks.
+  const hasMarks = markup !== undefined && (form !== 'full' || !markup.marks.every(isCountMark));
+  const constraints = { form, width, maxHeight, pixelRatio, zoom, isMeasuring, hasMarks };
+  const { closeUp, overview, visibleWidth } = layOutViewer(strip, constraints);
+  const viewport = useViewport(closeUp, visibleWidth);
+  const fontSize = STRIP_SIZE.labelFont * Math.min(fontScale, PAPER_MAX_FONT_SCALE);
+  const markLayout = markup && layOutMarks(markup.marks, strip, closeUp, fontSize);
+  const focusX = (markup?.focusMs ?? 0) * closeUp.ptPerMs;
+  const centerX = findViewCenterX(markLayout?.labels ?? [], focusX, visibleWidth, closeUp.width);
+  useScrollToFocus(viewport, `${getStripId(strip)}/${form}`, markup, centerX / closeUp.ptPerMs);
+  return { strip, closeUp, overview, markLayout, viewport, parentWidth: width, onLayout };
+}
