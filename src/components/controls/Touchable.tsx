@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -19,6 +20,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   readonly style?: StyleProp<ViewStyle>;
 }
 
+// react-native-web waits 50 ms by default, and after a stall reports the release as the start.
+const IMMEDIATE_PRESS_IN = Platform.select({ web: { delayPressIn: 0 } });
+
 /** The base of every control: a 44 pt target that dims while pressed and takes a double tap as one. */
 export function Touchable({
   role = 'button',
@@ -30,6 +34,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
+      {...IMMEDIATE_PRESS_IN}
       onPressIn={recordPressStart}
       onPress={(event) => {
         if (acceptPress(event, { isRepeatable })) onPress();
