@@ -71,8 +71,11 @@ const config: ExpoConfig = {
     ],
     // With contrast enforced, Android ignores the bar style that follows the app's theme.
     ['expo-navigation-bar', { enforceContrast: false }],
+    // Built with Xcode 27, an app without the scene life cycle aborts at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['./plugins/withAsyncStorageSize', { sizeMb: 20 }],
     './plugins/withForceDarkDisabled',
+    './plugins/withRtlDisabled',
   ],
 };
 

@@ -44,6 +44,11 @@ function findResource(resources, name) {
   return resources.find((resource) => resource.$.name === name);
 }
 
+test('every dependency passes the version check of `expo start`', () => {
+  const result = runJsonCommand('npx expo install --check --json', { EXPO_OFFLINE: '1' });
+  expect(result.dependencies).toEqual([]);
+});
+
 describe('the default variant', () => {
   let config;
   beforeAll(() => {
@@ -75,6 +80,16 @@ describe('the default variant', () => {
   test("disables Android's forced dark mode", () => {
     const appTheme = findResource(config.android.styles.resources.style, 'AppTheme');
     expect(findResource(appTheme.item, 'android:forceDarkAllowed')._).toBe('false');
+  });
+
+  test('adopts the scene life cycle that iOS 27 requires', () => {
+    const { UISceneConfigurations } = config.ios.infoPlist.UIApplicationSceneManifest;
+    const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    expect(scene.UISceneDelegateClassName).toBe('EXExpoAppSceneDelegate');
+  });
+
+  test('lays out left to right in every Android locale', () => {
+    expect(config.android.manifest.manifest.application[0].$['android:supportsRtl']).toBe('false');
   });
 
   test('allows landscape', () => {

@@ -14,7 +14,10 @@ interface ModalLayerProps {
   readonly children: ReactNode;
 }
 
-/** A modal over a scrim. It traps focus, and closes on Escape, Android Back or a tap outside. */
+/**
+ * A modal over a scrim. It traps focus, and closes on Escape, Android Back, VoiceOver's escape
+ * gesture or a tap outside.
+ */
 export function ModalLayer({ label, onClose, style, children }: ModalLayerProps): ReactElement {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
@@ -29,7 +32,12 @@ export function ModalLayer({ label, onClose, style, children }: ModalLayerProps)
       onRequestClose={onClose}
     >
       {/* On Android a Modal is a separate native root, so gestures inside it need their own. */}
-      <GestureHandlerRootView style={[styles.root, style]}>
+      <GestureHandlerRootView
+        // A flattened view would receive no escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.root, style]}
+      >
         <View
           onStartShouldSetResponder={() => true}
           onResponderGrant={recordPressStart}

@@ -1,2 +1,6 @@
-/** Browsers have no announcement API. They read the caller's aria-live or role="alert" element. */
-export function useAnnouncement(_text: string): void {}
+import type { AccessibilityProps } from 'react-native';
+
+/** Browsers have no announcement API. They read a view with these props, or with role="alert". */
+export function useAnnouncement(_text: string): AccessibilityProps {
+  return { 'aria-live': 'polite' };
+}

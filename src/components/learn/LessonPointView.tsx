@@ -29,7 +29,7 @@ export function LessonPointView({
   const markup = useMemo(() => point.mark(strip), [point, strip]);
   const isSideBySide = useIsLandscapePhone();
   const explanation = point.explain(strip);
-  useAnnouncement(`${point.heading}. ${explanation}`);
+  const liveRegionProps = useAnnouncement(`${point.heading}. ${explanation}`);
   const viewer = <StripViewer strip={strip} markup={markup} hasCalipers={point.hasCalipers} />;
   return (
     <View style={styles.view}>
@@ -45,7 +45,7 @@ export function LessonPointView({
         ) : (
           <FullBleed>{viewer}</FullBleed>
         )}
-        <Panel aria-live="polite" style={isSideBySide && styles.column}>
+        <Panel {...liveRegionProps} style={isSideBySide && styles.column}>
           <Typography variant="heading" headingLevel={2}>
             {point.heading}
           </Typography>

@@ -29,7 +29,7 @@ export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
   const [selectedKind, setSelectedKind] = useState<FindingKind>();
   const markup = useMemo(() => markStrip(strip, selectedKind), [strip, selectedKind]);
   const { why } = explainStrip(strip);
-  useAnnouncement(why);
+  const liveRegionProps = useAnnouncement(why);
 
   function showMarks(areShown: boolean, kind?: FindingKind): void {
     setAreMarksShown(areShown);
@@ -46,7 +46,7 @@ export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
         <SwitchRow label={LEARN_TEXT.rhythm.marks} isOn={areMarksShown} onChange={showMarks} />
         <NewExampleButton onPress={replaceStrip} />
       </View>
-      <Typography aria-live="polite" style={styles.why}>
+      <Typography {...liveRegionProps} style={styles.why}>
         {why}
       </Typography>
       <FindingsTable
