@@ -25,6 +25,11 @@ export const SHELL_TEXT = {
     title: 'Something went wrong',
     message: 'This screen could not be shown. Your saved progress has not been changed.',
   },
+  insecureOrigin: {
+    title: 'Marchout needs a secure address',
+    message:
+      'On this address your browser cannot keep your progress safe. Open Marchout at an address that starts with https://, or on localhost.',
+  },
   openElsewhere: {
     title: 'Marchout is open elsewhere',
     message:

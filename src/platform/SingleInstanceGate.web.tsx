@@ -1,6 +1,6 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
-import { OpenElsewhereScreen } from '@/screens/OpenElsewhereScreen';
+import { LaunchBlockedScreen } from '@/screens/LaunchBlockedScreen';
 
 const LOCK_NAME = 'marchout';
 
@@ -11,6 +11,8 @@ export function SingleInstanceGate({ children }: PropsWithChildren): ReactNode {
   const [lockStatus, setLockStatus] = useState<LockStatus>('requested');
 
   useEffect(() => {
+    // navigator.locks is undefined on plain http.
+    if (!window.isSecureContext) return;
     function holdLockUntilUnload(): Promise<never> {
       setLockStatus('held');
       return new Promise(() => undefined);
@@ -22,6 +24,7 @@ export function SingleInstanceGate({ children }: PropsWithChildren): ReactNode {
     });
   }, []);
 
+  if (!window.isSecureContext) return <LaunchBlockedScreen reason="insecureOrigin" />;
   if (lockStatus === 'requested') return null;
-  return lockStatus === 'held' ? children : <OpenElsewhereScreen />;
+  return lockStatus === 'held' ? children : <LaunchBlockedScreen reason="openElsewhere" />;
 }
