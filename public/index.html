@@ -27,6 +27,32 @@
       #root {
         display: flex;
       }
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        justify-items: center;
+        gap: 12px;
+        font:
+          15px system-ui,
+          sans-serif;
+        color: light-dark(#6a5660, #bea9b7);
+      }
+      #root:has(main) ~ #splash {
+        display: none;
+      }
+      @media (scripting: none) {
+        #splash {
+          display: none;
+        }
+      }
+      /* The stack gives a covered screen display: none, where a list measures its rows as zero
+         and mounts them all. Here it keeps its layout, as it does on a phone. */
+      [aria-hidden='true']:has(main) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
     <script>
       // Applies a theme chosen in Settings to the first paint, which precedes the bundle.
@@ -37,5 +63,9 @@
   <body>
     <noscript>Marchout needs JavaScript. Turn it on, then reload this page.</noscript>
     <div id="root"></div>
+    <div id="splash" role="status">
+      <img src="/icons/192.png" width="96" height="96" alt="" />
+      Loading Marchout…
+    </div>
   </body>
 </html>

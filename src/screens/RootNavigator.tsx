@@ -1,6 +1,6 @@
-import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { DefaultTheme, Stack, ThemeProvider, useNavigation } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,8 +12,20 @@ import { useAppStore } from '@/state/appStoreContext';
 import { CrashScreen } from './CrashScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
+/**
+ * The router saves the first history entry before its routes have keys, so the browser's Back would
+ * remount that screen and lose its scroll position. Any change of state saves the entry again.
+ */
+function useRefreshFirstHistoryEntry(): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (Platform.OS === 'web') navigation.setParams(undefined);
+  }, [navigation]);
+}
+
 /** Every route shows the disclaimer until it is accepted, so no link can bypass it. */
 export function RootNavigator(): ReactElement {
+  useRefreshFirstHistoryEntry();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACE } from '@/design/metrics';
@@ -13,7 +13,7 @@ const PAGE_SIZE = 50;
 /** FlashList computes a layout for every item of `data`, so it receives one page at a time. */
 export function PagedList<Item>({ data, ...listProps }: PagedListProps<Item>): ReactElement {
   const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
-  const pagedData = useMemo(() => data.slice(0, itemLimit), [data, itemLimit]);
+  const pagedData = data.slice(0, itemLimit);
   return (
     <FlashList
       {...listProps}
