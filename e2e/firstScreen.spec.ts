@@ -4,6 +4,7 @@ import { SCHEME_COLORS } from '@/design/colors';
 
 import { MAX_FIRST_SCREEN_BYTES, measureFirstScreenBytes } from './support/firstScreenSize';
 import { test } from './support/fixtures';
+import { failOneQuiz } from './support/routes';
 import { getHeading, openApp, pressButton } from './support/userActions';
 
 function convertHexToRgb(hexColor: string) {
@@ -15,7 +16,7 @@ function omitScripts(page: Page) {
   return page.route('**/*.js', (route) => route.fulfill({ contentType: 'text/javascript' }));
 }
 
-test('the first screen loads under 1.5 MB compressed', async ({ page }) => {
+test('the first screen loads under 1 MB compressed', async ({ page }) => {
   expect(await measureFirstScreenBytes(page)).toBeLessThan(MAX_FIRST_SCREEN_BYTES);
 });
 
@@ -40,6 +41,12 @@ test.describe('before the bundle runs', () => {
     });
   }
 
+  test('the page says that it is loading', async ({ page }) => {
+    await page.goto('/');
+
+    await expect(page.getByText('Loading Marchout…')).toBeInViewport();
+  });
+
   test("the browser's toolbar has the page color of each scheme", async ({ page }) => {
     await page.goto('/');
 
@@ -48,6 +55,33 @@ test.describe('before the bundle runs', () => {
       await expect(meta).toHaveAttribute('content', colors.page);
     }
   });
+});
+
+test('on plain http the page says that it needs https', async ({ page }) => {
+  // The test server's loopback address is a secure context, so this removes what http lacks.
+  await page.addInitScript(() => {
+    Object.defineProperty(window, 'isSecureContext', { value: false });
+    for (const name of ['locks', 'serviceWorker', 'storage']) delete Navigator.prototype[name];
+  });
+
+  await page.goto('/');
+
+  await expect(page.getByText(/starts with https:/)).toBeVisible();
+});
+
+test('the exported icon font has every icon on Progress', async ({ page }) => {
+  await openApp(page, '/progress', failOneQuiz);
+  const icons = page.getByText(/^[\ue000-\uf8ff]$/).filter({ visible: true });
+  await icons.first().waitFor();
+
+  // An icon is one em wide, and the box that replaces a missing one is narrower.
+  const widths = await icons.evaluateAll((elements) => {
+    const context = document.createElement('canvas').getContext('2d');
+    context.font = '100px ionicons';
+    return elements.map(({ textContent }) => Math.round(context.measureText(textContent).width));
+  });
+
+  expect(new Set(widths)).toEqual(new Set([100]));
 });
 
 test('the first tap requests persistent storage', async ({ page }) => {

@@ -4,7 +4,7 @@ import type { Page, Response } from '@playwright/test';
 
 import { getButton } from './userActions';
 
-export const MAX_FIRST_SCREEN_BYTES = 1_500_000;
+export const MAX_FIRST_SCREEN_BYTES = 1_000_000;
 
 /** The gzipped size of every file that a first visit loads. */
 export async function measureFirstScreenBytes(page: Page) {
@@ -14,6 +14,8 @@ export async function measureFirstScreenBytes(page: Page) {
   await page.goto('/', { waitUntil: 'networkidle' });
   await getButton(page, 'I understand').waitFor();
 
-  const bodies = await Promise.all(responses.map((response) => response.body()));
+  const bodies = await Promise.all(
+    responses.filter((response) => response.ok()).map((response) => response.body()),
+  );
   return bodies.reduce((totalBytes, body) => totalBytes + gzipSync(body).length, 0);
 }
