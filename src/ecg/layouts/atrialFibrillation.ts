@@ -91,11 +91,11 @@ const WIDE_QRS = { probability: 0.1, minCycleMs: 520 };
 /** After a longer interval, a complex is taller and its QT longer. */
 const QRS_GAIN_PER_CYCLE: Range = [0, 0.3];
 const QT_GAIN_PER_CYCLE = 0.12;
-const WARD_T_WAVE_GAIN: Range = [0.4, 0.9];
+const WARD_T_WAVE_GAIN: Range = [0.5, 1];
 const WARD_WAVE_RANGES: FibrillationRanges = {
   frequencyHz: [4.9, 7.4],
-  fineProbability: 0.6,
-  peakToPeakMv: { fine: [0.04, 0.09], coarse: [0.11, 0.18] },
+  fineProbability: 0.7,
+  peakToPeakMv: { fine: [0.04, 0.08], coarse: [0.105, 0.16] },
   minPeakToPeakMv: 0.03,
 };
 

@@ -59,8 +59,8 @@ const WARD_RATIO_SETS = [
   [2, 2, 3],
   [2, 3, 4],
 ];
-const WARD_QRS_ONSET_FRACTION_OF_WAVE: Range = [0.78, 0.94];
-const WARD_CONDUCTION_JITTER_MS: Range = [1, 8];
+const WARD_QRS_ONSET_FRACTION_OF_WAVE: Range = [0.82, 1];
+const WARD_CONDUCTION_JITTER_MS: Range = [2, 12];
 /** At 2:1 the T wave lies on one of the only two teeth. */
 const WARD_T_WAVE_GAIN = { twoToOne: 0.3, other: 0.6 };
 const UPRIGHT_PROBABILITY = 0.25;

@@ -97,10 +97,8 @@ export const completeHeartBlockLayouts: LayoutsByLevel = bindRanges(layOut, {
     atrialRateBpm: [62, 112],
     spreadMs: 24,
     escapePacemakers: [
-      { origin: 'junctional', morphology: 'narrow', rateBpm: [41, 46], tWaveGain: 0.7 },
-      { origin: 'junctional', morphology: 'narrow', rateBpm: [44, 55], tWaveGain: 0.7 },
-      { origin: 'ventricular', morphology: 'bundleBranchBlock', rateBpm: [32, 39], tWaveGain: 0.7 },
-      { origin: 'ventricular', morphology: 'ectopic', rateBpm: [27, 39], tWaveGain: 0.5 },
+      { origin: 'junctional', morphology: 'narrow', rateBpm: [41, 54], tWaveGain: 0.7 },
+      { origin: 'ventricular', morphology: 'bundleBranchBlock', rateBpm: [28, 39], tWaveGain: 0.7 },
     ],
   },
 });

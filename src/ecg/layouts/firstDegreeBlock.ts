@@ -8,7 +8,7 @@ const RATE_BPM: Range = [64, 85];
 const PR_MS: Range = [240, 320];
 const WARD_RANGES: WardSinusRanges = {
   rateBpm: [48, 61, 66, 72, 81, 110],
-  prMs: [220, 226, 236, 250, 275, 360],
+  prMs: [220, 222, 228, 238, 262, 360],
 };
 
 function layOutTextbook(context: LayoutContext): RhythmLayout {

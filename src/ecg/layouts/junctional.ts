@@ -11,7 +11,7 @@ export const junctionalLayouts: LayoutsByLevel = bindRanges(layOutJunctionalRhyt
   },
   ward: {
     rateBpm: [41, 57],
-    spreadMs: 36,
+    spreadMs: 60,
     pPositions: ['before', 'after', 'hidden', 'hidden'],
     beatCount: [4, 6],
   },

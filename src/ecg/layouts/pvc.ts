@@ -78,9 +78,9 @@ const WARD_PATTERNS: readonly WardPattern[] = [
   { weight: 10, period: 3, variant: 'multifocal' },
   { weight: 8, period: Infinity, variant: 'couplet' },
   { weight: 4, period: 7, variant: 'rOnT' },
-  { weight: 8, period: Infinity, variant: 'interpolated' },
+  { weight: 5, period: Infinity, variant: 'interpolated' },
 ];
-const WARD_SINUS: WardSinusRanges = { rateBpm: [52, 64, 72, 81, 92, 112], maxSpreadMs: 36 };
+const WARD_SINUS: WardSinusRanges = { rateBpm: [52, 66, 73, 81, 89, 98, 114], maxSpreadMs: 36 };
 /** Only a slow sinus cycle has room for a whole extra beat. */
 const INTERPOLATED_SINUS: WardSinusRanges = { ...WARD_SINUS, rateBpm: [48, 57] };
 const WARD_COUPLING_FRACTION_OF_CYCLE: Range = [0.52, 0.76];
@@ -157,7 +157,7 @@ function layOutWard(context: LayoutContext): RhythmLayout | null {
     return isInterpolated ? [...pvcs, complex] : pvcs;
   });
   const pWaves = sinus.pWaves.filter((_, index) => isInterpolated || !hasPvc(index));
-  const layout = { complexes, pWaves };
+  const layout = { ...sinus, complexes, pWaves };
   return isEveryPvcReadable(layout, pattern, durationMs) ? layout : null;
 }
 

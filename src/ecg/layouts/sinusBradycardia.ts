@@ -8,7 +8,9 @@ import { layOutWardSinusRhythm, type WardSinusRanges } from '@/ecg/timing/wardSi
 const RATE_BPM: Range = [40, 55];
 /** Six complexes in six seconds would count as 60, a normal rate. */
 const MAX_COUNTED_BEATS = 5;
-const WARD_RANGES: WardSinusRanges = { rateBpm: [34, 46, 49.5, 52, 53.5, 55, 56, 57, 58] };
+const WARD_RANGES: WardSinusRanges = {
+  rateBpm: [34, 48, 51, 53, 54, 55, 55.5, 56, 56.5, 57, 57.5],
+};
 
 function layOutTextbook(context: LayoutContext): RhythmLayout | null {
   const layout = layOutSinusRhythm(context, sampleCycleMs(context.random, RATE_BPM));

@@ -9,7 +9,7 @@ const RATE_BPM: Range = [108, 135];
 const PR_MS: Range = [140, 150];
 /** Ten complexes in six seconds would count as 100, a normal rate. */
 const MIN_COUNTED_BEATS = 11;
-const WARD_RANGES: WardSinusRanges = { rateBpm: [102, 104, 106, 109, 112, 117, 126, 155] };
+const WARD_RANGES: WardSinusRanges = { rateBpm: [102.5, 104, 105, 107, 109, 112, 117, 126, 155] };
 
 function layOutTextbook(context: LayoutContext): RhythmLayout | null {
   const layout = layOutSinusRhythm(context, sampleCycleMs(context.random, RATE_BPM), PR_MS);

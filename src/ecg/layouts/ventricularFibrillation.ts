@@ -14,9 +14,9 @@ export const ventricularFibrillationLayouts: LayoutsByLevel = bindRanges(layOut,
     minPeakToPeakMv: 0.23,
   },
   ward: {
-    frequencyHz: [3, 6.2],
+    frequencyHz: [3.2, 5.9],
     fineProbability: 0.12,
-    peakToPeakMv: { fine: [0.16, 0.2], coarse: [0.6, 2.4] },
-    minPeakToPeakMv: 0.16,
+    peakToPeakMv: { fine: [0.12, 0.16], coarse: [0.7, 2.6] },
+    minPeakToPeakMv: 0.14,
   },
 });

@@ -19,8 +19,7 @@ const QRS_MS: Record<StripLevel, Record<Morphology, Range>> = {
   textbook: TEXTBOOK_QRS_MS,
   ward: {
     ...TEXTBOOK_QRS_MS,
-    narrow: [76, 100],
-    tallNarrow: [72, 94],
+    narrow: [72, 100],
     ectopic: [140, 176],
     secondEctopic: [140, 176],
   },
@@ -70,6 +69,12 @@ function getQtScale(cycleMs: number): number {
   return fourthRoot * Math.sqrt(fourthRoot);
 }
 
+/** The QT that the same heart has at another cycle length, kept within the normal range. */
+export function rescaleQtMs(qtMs: number, fromCycleMs: number, toCycleMs: number): number {
+  const [minMs, maxMs] = QT_AT_60_BPM_MS;
+  return Math.max(minMs, Math.min(maxMs, qtMs / getQtScale(fromCycleMs))) * getQtScale(toCycleMs);
+}
+
 export function sampleComplexTiming(
   { random, level }: LayoutContext,
   source: ComplexSource,
@@ -102,6 +107,10 @@ export function createComplex(
   const deltaWave = deltaWaveMs ? { onsetMs, endMs: onsetMs + deltaWaveMs } : null;
   const peakMs = onsetMs + timing.onsetToPeakMs;
   return { beat: { origin, isPremature, morphology, qrs, deltaWave, peakMs, tWave, prMs } };
+}
+
+export function isNarrow({ morphology }: Beat): boolean {
+  return morphology === 'narrow' || morphology === 'tallNarrow';
 }
 
 /** The beats whose peak lies between the left edge and `endMs`. */

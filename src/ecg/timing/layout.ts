@@ -32,6 +32,8 @@ export interface RhythmLayout {
   readonly artifacts?: readonly Artifact[];
   /** Scales every T wave; defaults to 1. */
   readonly tWaveGain?: number;
+  /** Scales a Ward patient's sinus P waves; defaults to 1. */
+  readonly pWaveGain?: number;
 }
 
 export interface LayoutContext {

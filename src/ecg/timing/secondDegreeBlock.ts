@@ -4,9 +4,11 @@ import { sampleUniform } from '@/random/sampling';
 
 import { createComplex, sampleComplexTiming } from './complexes';
 import type { Pacemaker } from './impulseTrain';
+import { getMeanRateBpm } from './intervals';
 import type { LayoutContext, RhythmLayout } from './layout';
 import { sampleRange, type Range } from './range';
 import { MIN_TP_SEGMENT_MS, sampleSinusPWaves, STEADY_SPREAD_MS } from './sinusRhythm';
+import { summarizeLayout } from './summarizeLayout';
 
 const EARLIEST_GROUP_START_MS = 80;
 /** Room after a group for the next P wave, its QRS and any accumulated drift. */
@@ -62,12 +64,19 @@ const WARD_SPREAD_MS: Range = [8, 26];
 const MAX_TP_OVERLAP_MS = 25;
 /** A long PR at a fast rate would squeeze the QT below this. */
 const MIN_QT_MS = 340;
+const MAX_RATE_DIFFERENCE = 0.035;
 
 interface WardConductionPattern extends Omit<ConductionPattern, 'prsMs'> {
   /** Returns the PR of each conducted beat in the next group. */
   readonly sampleGroup: () => readonly number[];
   /** How many conducted beats of a group must be seen before its blocked P, at most. */
   readonly shownBeatCount: number;
+}
+
+/** Whether averaging every interval on the strip gives about the rate that whole groups give. */
+function hasOneRate(layout: RhythmLayout, durationMs: number): boolean {
+  const { rateBpm, rrMs } = summarizeLayout(layout, durationMs);
+  return Math.abs(getMeanRateBpm(rrMs) - rateBpm) <= MAX_RATE_DIFFERENCE * rateBpm;
 }
 
 /**
@@ -97,10 +106,11 @@ export function layOutWardSecondDegreeBlock(
   if (maxQtMs < MIN_QT_MS) return null;
   const startMs = blockedMs - blockedIndex * atrialCycleMs;
   const sinusNode = { cycleMs: atrialCycleMs, spreadMs, startMs };
-  return conductPWaves(
+  const layout = conductPWaves(
     context,
     sinusNode,
     { morphology, maxQtMs },
     (index) => prsMs[index] ?? null,
   );
+  return hasOneRate(layout, durationMs) ? layout : null;
 }

@@ -8,7 +8,7 @@ import type { LayoutContext, RhythmLayout } from './layout';
 import { isWithinRange, sampleQuantiles, sampleRange, type Quantiles, type Range } from './range';
 import { MIN_TP_SEGMENT_MS } from './sinusRhythm';
 
-export const WARD_NORMAL_PR_MS: Quantiles = [128, 148, 160, 172, 188];
+export const WARD_NORMAL_PR_MS: Quantiles = [128, 152, 165, 176, 188];
 
 export interface WardSinusRanges {
   readonly rateBpm: Quantiles;
@@ -16,8 +16,9 @@ export interface WardSinusRanges {
   readonly maxSpreadMs?: number;
 }
 
-const SPREAD_FRACTION_OF_CYCLE: Quantiles = [0.012, 0.03, 0.048, 0.075, 0.1];
+const SPREAD_FRACTION_OF_CYCLE: Quantiles = [0.012, 0.03, 0.046, 0.07, 0.1, 0.1];
 const MAX_SPREAD_MS = 90;
+const RESTING_CYCLE_MS = 850;
 const P_DURATION_MS: Range = [90, 122];
 const MIN_PR_SEGMENT_MS = 28;
 /** The drive that speeds the sinus node up also shortens the PR. */
@@ -63,5 +64,7 @@ export function layOutWardSinusRhythm(
   const onsetsMs = sampleImpulseTimes(context, { cycleMs, spreadMs });
   const layout = layOutConductedBeats({ ...sinus, pDurationMs }, onsetsMs);
   const rateBpm = getMeanRateBpm(getRrIntervalsMs(getBeatsUntil(layout.complexes, durationMs)));
-  return BORDERLINE_RATES_BPM.some((range) => isWithinRange(rateBpm, range)) ? null : layout;
+  if (BORDERLINE_RATES_BPM.some((range) => isWithinRange(rateBpm, range))) return null;
+  // A faster sinus node fires from higher in the atrium, which gives a taller P wave in lead II.
+  return { ...layout, pWaveGain: Math.sqrt(RESTING_CYCLE_MS / cycleMs) };
 }

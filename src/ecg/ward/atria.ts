@@ -20,9 +20,10 @@ export interface Atria {
   readonly flutterShape: WaveShape;
 }
 
-const P_MV: Quantiles = [0.07, 0.09, 0.102, 0.116, 0.135, 0.2];
+const P_MV: Quantiles = [0.065, 0.085, 0.098, 0.112, 0.13, 0.19];
 const NOTCHED_P_PROBABILITY = 0.15;
-const FLUTTER_PEAK_TO_PEAK_MV: Quantiles = [0.17, 0.22, 0.28, 0.42];
+const FLUTTER_PEAK_TO_PEAK_MV: Quantiles = [0.15, 0.18, 0.23, 0.38];
+const RETROGRADE_P_GAIN = 0.78;
 const GAIN_JITTER = 0.09;
 /** A circuit that runs clockwise gives rounded upright waves, with a broad trough between them. */
 // prettier-ignore
@@ -60,10 +61,14 @@ function sampleFlutterShape(random: Random): WaveShape {
   ];
 }
 
-export function sampleAtria(random: Random, { minPMv }: LegibilityLimits): Atria {
+export function sampleAtria(
+  random: Random,
+  { minPMv }: LegibilityLimits,
+  pWaveGain: number,
+): Atria {
   return {
     seed: sampleSeed(random),
-    pMv: Math.max(minPMv, sampleQuantiles(random, P_MV)),
+    pMv: Math.max(minPMv, pWaveGain * sampleQuantiles(random, P_MV)),
     pShape: sampleSinusPShape(random),
     flutterMv: sampleQuantiles(random, FLUTTER_PEAK_TO_PEAK_MV),
     flutterShape: sampleFlutterShape(random),
@@ -85,12 +90,19 @@ export function getAtrialCurves(atria: Atria, layout: RhythmLayout): Curve[] {
       focus,
       atria.pMv,
     );
-    return getCurve(ectopicShapes[focus], pWave, 1);
+    return getCurve(
+      ectopicShapes[focus],
+      pWave,
+      pWave.conduction === 'retrograde' ? RETROGRADE_P_GAIN : 1,
+    );
   };
   const { pWaves, flutterWaves = [], areFlutterWavesUpright } = layout;
   const flutterShape = areFlutterWavesUpright ? UPRIGHT_FLUTTER_SHAPE : atria.flutterShape;
   return [
     ...pWaves.map(getPCurve),
-    joinCurves(flutterWaves.map((wave) => getCurve(flutterShape, wave, atria.flutterMv))),
+    joinCurves([
+      flutterWaves.slice(0, 1).map(({ onsetMs }) => ({ timeMs: onsetMs, mv: 0 })),
+      ...flutterWaves.map((wave) => getCurve(flutterShape, wave, atria.flutterMv)),
+    ]),
   ];
 }

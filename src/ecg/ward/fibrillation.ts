@@ -1,11 +1,23 @@
 import type { Fibrillation } from '@/ecg/timing/layout';
 import { SAMPLE_PERIOD_MS } from '@/ecg/waves/curve';
-import { renderFibrillation } from '@/ecg/waves/fibrillatoryWaves';
-import { createRandom } from '@/random/mulberry32';
+import { renderFibrillation, type Wavefront } from '@/ecg/waves/fibrillatoryWaves';
+import { createRandom, type Random } from '@/random/mulberry32';
+import { sampleUniform } from '@/random/sampling';
 
 /** The waves are drawn from this time on, so that they can begin before the left edge. */
 export const EARLIEST_FIBRILLATION_MS = -1000;
 const FADE_IN_MS = 60;
+/** Smaller waves with one leading wavefront would pass for flutter waves. */
+const MIN_ORGANIZED_MV = 0.5;
+
+/** In some patients one wavefront leads, and in others several compete. */
+function sampleWavefronts(random: Random): Wavefront[] {
+  return [
+    { frequencyRatio: 1, gain: 0.58 },
+    { frequencyRatio: sampleUniform(random, 0.55, 0.8), gain: sampleUniform(random, 0.15, 0.32) },
+    { frequencyRatio: sampleUniform(random, 1.5, 2.1), gain: sampleUniform(random, 0.06, 0.2) },
+  ];
+}
 
 export function addFibrillation(
   samples: Float32Array,
@@ -15,11 +27,11 @@ export function addFibrillation(
 ): void {
   const { onsetMs = EARLIEST_FIBRILLATION_MS } = fibrillation;
   const endMs = startMs + samples.length * SAMPLE_PERIOD_MS;
-  const waves = renderFibrillation(
-    createRandom(seed),
-    fibrillation,
-    endMs - EARLIEST_FIBRILLATION_MS,
-  );
+  const random = createRandom(seed);
+  const spanMs = endMs - EARLIEST_FIBRILLATION_MS;
+  const wavefronts =
+    fibrillation.peakToPeakMv > MIN_ORGANIZED_MV ? sampleWavefronts(random) : undefined;
+  const waves = renderFibrillation(random, fibrillation, spanMs, wavefronts);
   const offset = waves.length - samples.length;
   const onsetIndex = Math.ceil((onsetMs - startMs) / SAMPLE_PERIOD_MS);
   for (let index = Math.max(0, onsetIndex); index < samples.length; index += 1) {

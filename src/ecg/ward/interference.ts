@@ -1,27 +1,22 @@
-import {
-  sampleJitter,
-  sampleQuantiles,
-  sampleRange,
-  type Quantiles,
-  type Range,
-} from '@/ecg/timing/range';
-import { addCurve, SAMPLE_PERIOD_MS, type Knot } from '@/ecg/waves/curve';
-import { createRandom, type Random } from '@/random/mulberry32';
+import { sampleQuantiles, sampleRange, type Quantiles, type Range } from '@/ecg/timing/range';
+import type { Random } from '@/random/mulberry32';
 import { sampleSeed } from '@/random/sampling';
 
 import type { LegibilityLimits } from './legibilityLimits';
 
-/** A smooth random curve within limitMv, with knots about spacingMs apart. */
-interface NoiseBand {
+/** A smooth random curve with knots about spacingMs apart. */
+export interface NoiseBand {
   readonly seed: number;
+  readonly profile: 'even' | 'sporadic' | 'bursts' | 'rhythmic';
+  /** Set for what comes with the rhythm, and so is absent from a trace that leads into it. */
+  readonly startsAtLeftEdge: boolean;
   readonly spacingMs: number;
-  readonly limitMv: number;
-  /** Crests and troughs alternate, as in a tremor. */
-  readonly isRhythmic?: boolean;
+  /** In millivolts, except for bursts, where it is a gain. */
+  readonly limit: number;
 }
 
 /** White noise through a two-pole resonator, which stands for the recorder's filter. */
-interface MuscleNoise {
+export interface MuscleNoise {
   readonly seed: number;
   readonly rmsMv: number;
   readonly poleRadius: number;
@@ -30,143 +25,130 @@ interface MuscleNoise {
 
 /** Every part is a function of time, so a trace can be extended to the left without a seam. */
 export interface Interference {
-  readonly wanderBands: readonly NoiseBand[];
+  readonly steadyBands: readonly NoiseBand[];
   readonly rippleBands: readonly NoiseBand[];
   readonly muscle: MuscleNoise;
   /** Ripple and muscle noise swell together as the patient moves. */
-  readonly activity: NoiseBand;
+  readonly bursts: NoiseBand;
   readonly humMv: number;
 }
 
-const WANDER_LIMIT_MV: Quantiles = [0.012, 0.025, 0.035, 0.05, 0.07, 0.1, 0.15, 0.3];
-const HEAVY_WANDER_GAIN = 2.5;
-const MOTION_FRACTION_OF_WANDER: Range = [0.15, 0.5];
-const MUSCLE_RMS_MV: Quantiles = [0.0025, 0.005, 0.007, 0.009, 0.011, 0.014, 0.019, 0.034];
-const MAX_MUSCLE_FRACTION_OF_P = 0.2;
-const POLE_RADIUS: Range = [0.2, 0.65];
-const POLE_COSINE: Range = [0.25, 0.8];
-const RIPPLE_FLOOR_MV: Range = [0.002, 0.012];
-const RIPPLE_FRACTION_OF_MUSCLE: Range = [0.4, 1.2];
-const MAX_RIPPLE_FRACTION_OF_P = 0.22;
-const QUIET = { maxRippleMv: 0.018, maxMotionMv: 0.05, maxMuscleRmsMv: 0.016 };
-const ACTIVITY_DEPTH: Quantiles = [0.1, 0.2, 0.35, 0.8];
-const TREMOR = { probability: 0.1, halfPeriodMs: [60, 100], fractionOfP: 0.16 } as const;
-const HUM = { probability: 0.12, mv: [0.006, 0.024] } as const;
-/** One cycle of 50 Hz is five samples. */
-const HUM_CYCLE = [0, 0.951, 0.588, -0.588, -0.951];
-/** The RMS of u * |u|, for u uniform between -1 and 1. */
-const WHITE_NOISE_RMS = Math.sqrt(1 / 5);
+type BandKind = Pick<NoiseBand, 'profile'> & { readonly spacingMs: Range };
 
-function sampleBand(random: Random, spacingMs: Range, limitMv: number): NoiseBand {
-  return { seed: sampleSeed(random), spacingMs: sampleRange(random, spacingMs), limitMv };
+const BANDS = {
+  drift: { profile: 'even', spacingMs: [1100, 2200] },
+  sway: { profile: 'sporadic', spacingMs: [300, 480] },
+  slowRipple: { profile: 'even', spacingMs: [90, 150] },
+  fastRipple: { profile: 'even', spacingMs: [26, 40] },
+  tremor: { profile: 'rhythmic', spacingMs: [60, 100] },
+  bursts: { profile: 'bursts', spacingMs: [200, 800] },
+  collapseDrift: { profile: 'rhythmic', spacingMs: [1400, 2800] },
+  collapseSway: { profile: 'even', spacingMs: [110, 220] },
+  collapseNotches: { profile: 'even', spacingMs: [9, 16] },
+} satisfies Record<string, BandKind>;
+
+const DRIFT_LIMIT_MV: Quantiles = [0.008, 0.016, 0.024, 0.034, 0.05, 0.08, 0.14, 0.3];
+const SWAY_FLOOR_MV: Range = [0.012, 0.04];
+const SWAY_FRACTION_OF_DRIFT: Range = [0.2, 0.7];
+const MUSCLE_RMS_MV: Quantiles = [0.0025, 0.0045, 0.006, 0.008, 0.0105, 0.0135, 0.019, 0.034];
+/** A clean flat line suggests a loose lead rather than asystole. */
+const MIN_ARREST_MUSCLE_RMS_MV = 0.006;
+const POLE_RADIUS: Range = [0.25, 0.68];
+const POLE_COSINE: Range = [0.3, 0.75];
+const RIPPLE_FLOOR_MV: Range = [0.001, 0.008];
+const RIPPLE_FRACTION_OF_MUSCLE: Range = [0.3, 1.1];
+const BURST_GAIN: Quantiles = [0.1, 0.4, 0.8, 2];
+const TREMOR_PROBABILITY = 0.08;
+const HUM = { probability: 0.1, mv: [0.006, 0.024] } as const;
+
+/** A patient with small P waves gets a cleaner trace, so that noise does not hide them. */
+const MAX_FRACTIONS_OF_P = {
+  usual: { muscleRms: 0.2, burstRms: 0.3, ripple: 0.18, sway: 1.6 },
+  quiet: { muscleRms: 0.12, burstRms: 0.17, ripple: 0.11, sway: 0.7 },
+};
+
+/** The limits in millivolts of the bands that a collapse adds. */
+const COLLAPSE_BANDS: Record<LegibilityLimits['collapse'], readonly [BandKind, Quantiles][]> = {
+  none: [],
+  driftOnly: [[BANDS.collapseDrift, [0.08, 0.13, 0.26]]],
+  full: [
+    [BANDS.collapseDrift, [0.04, 0.12, 0.25, 0.55]],
+    [BANDS.collapseSway, [0.03, 0.08, 0.17]],
+    [BANDS.collapseNotches, [0.015, 0.04, 0.065, 0.12]],
+  ],
+};
+
+function sampleBand(random: Random, { profile, spacingMs }: BandKind, limit: number): NoiseBand {
+  return {
+    seed: sampleSeed(random),
+    profile,
+    spacingMs: sampleRange(random, spacingMs),
+    limit,
+    startsAtLeftEdge: false,
+  };
 }
 
 /** Slow drift from breathing, and the quicker sway of an electrode. */
-function sampleWanderBands(random: Random, limits: LegibilityLimits): NoiseBand[] {
-  const gain = limits.allowsHeavyMotion ? HEAVY_WANDER_GAIN : 1;
-  const driftMv = gain * sampleQuantiles(random, WANDER_LIMIT_MV);
-  const motionMv = driftMv * sampleRange(random, MOTION_FRACTION_OF_WANDER);
-  const maxMotionMv = limits.needsQuietBaseline ? QUIET.maxMotionMv : Infinity;
+function sampleWanderBands(random: Random, maxSwayMv: number): NoiseBand[] {
+  const driftMv = sampleQuantiles(random, DRIFT_LIMIT_MV);
+  const swayMv =
+    sampleRange(random, SWAY_FLOOR_MV) + driftMv * sampleRange(random, SWAY_FRACTION_OF_DRIFT);
   return [
-    sampleBand(random, [1100, 2200], driftMv),
-    sampleBand(random, [320, 520], Math.min(motionMv, maxMotionMv)),
+    sampleBand(random, BANDS.drift, driftMv),
+    sampleBand(random, BANDS.sway, Math.min(swayMv, maxSwayMv)),
   ];
 }
 
 function sampleRippleBands(
   random: Random,
-  { needsQuietBaseline }: LegibilityLimits,
   muscleRmsMv: number,
-  pMv: number,
+  maxMv: number,
+  allowsTremor: boolean,
 ): NoiseBand[] {
+  const floorMv = sampleRange(random, RIPPLE_FLOOR_MV);
   const limitMv = Math.min(
-    sampleRange(random, RIPPLE_FLOOR_MV) +
-      muscleRmsMv * sampleRange(random, RIPPLE_FRACTION_OF_MUSCLE),
-    needsQuietBaseline ? QUIET.maxRippleMv : MAX_RIPPLE_FRACTION_OF_P * pMv,
+    maxMv,
+    floorMv + muscleRmsMv * sampleRange(random, RIPPLE_FRACTION_OF_MUSCLE),
   );
-  const slow = sampleBand(random, [90, 150], limitMv);
-  const fast = sampleBand(random, [26, 40], 0.8 * limitMv);
-  const tremor = sampleBand(random, TREMOR.halfPeriodMs, TREMOR.fractionOfP * pMv);
-  const hasTremor = random() < TREMOR.probability && !needsQuietBaseline;
-  return [hasTremor ? { ...tremor, isRhythmic: true } : slow, fast];
+  const hasTremor = random() < TREMOR_PROBABILITY && allowsTremor;
+  return [
+    hasTremor
+      ? sampleBand(random, BANDS.tremor, 0.75 * maxMv)
+      : sampleBand(random, BANDS.slowRipple, limitMv),
+    sampleBand(random, BANDS.fastRipple, 0.8 * limitMv),
+  ];
 }
 
-/** A patient with small P waves gets a cleaner trace, so that noise does not hide them. */
 export function sampleInterference(
   random: Random,
-  limits: LegibilityLimits,
+  { needsQuietBaseline, collapse }: LegibilityLimits,
   pMv: number,
 ): Interference {
+  const max = MAX_FRACTIONS_OF_P[needsQuietBaseline ? 'quiet' : 'usual'];
+  const minRmsMv = collapse === 'none' ? 0 : MIN_ARREST_MUSCLE_RMS_MV;
   const rmsMv = Math.min(
-    sampleQuantiles(random, MUSCLE_RMS_MV),
-    limits.needsQuietBaseline ? QUIET.maxMuscleRmsMv : MAX_MUSCLE_FRACTION_OF_P * pMv,
+    Math.max(minRmsMv, sampleQuantiles(random, MUSCLE_RMS_MV)),
+    max.muscleRms * pMv,
   );
+  const burstGain = Math.min(sampleQuantiles(random, BURST_GAIN), (max.burstRms * pMv) / rmsMv - 1);
+  const rippleBands = sampleRippleBands(random, rmsMv, max.ripple * pMv, !needsQuietBaseline);
+  const maxRippleGain = (max.burstRms * pMv) / (rippleBands[0] as NoiseBand).limit - 1;
   return {
-    wanderBands: sampleWanderBands(random, limits),
-    rippleBands: sampleRippleBands(random, limits, rmsMv, pMv),
+    rippleBands,
     muscle: {
       seed: sampleSeed(random),
       rmsMv,
       poleRadius: sampleRange(random, POLE_RADIUS),
       poleCosine: sampleRange(random, POLE_COSINE),
     },
-    activity: sampleBand(random, [250, 900], sampleQuantiles(random, ACTIVITY_DEPTH)),
-    humMv: random() < HUM.probability ? sampleRange(random, HUM.mv) : 0,
+    bursts: sampleBand(random, BANDS.bursts, Math.min(burstGain, maxRippleGain)),
+    humMv: sampleRange(random, HUM.mv) * Number(random() < HUM.probability),
+    steadyBands: [
+      ...sampleWanderBands(random, max.sway * pMv),
+      ...COLLAPSE_BANDS[collapse].map(([kind, limitMv]) => ({
+        ...sampleBand(random, kind, sampleQuantiles(random, limitMv)),
+        startsAtLeftEdge: true,
+      })),
+    ],
   };
-}
-
-function addBand(samples: Float32Array, band: NoiseBand, startMs: number): void {
-  const { seed, spacingMs, limitMv, isRhythmic } = band;
-  // A spline's slope depends on the knots on both sides, so two lie beyond each end.
-  const firstIndex = Math.floor(startMs / spacingMs) - 2;
-  const lastIndex = (startMs + samples.length * SAMPLE_PERIOD_MS) / spacingMs + 2;
-  const random = createRandom(seed, 2 * firstIndex);
-  const knots: Knot[] = [];
-  for (let index = firstIndex; index <= lastIndex; index += 1) {
-    const timeMs = (index + 0.6 * random()) * spacingMs;
-    const level = sampleJitter(random, 1);
-    const sign = index % 2 === 0 ? 1 : -1;
-    knots.push({ timeMs, mv: limitMv * (isRhythmic ? 0.7 * sign + 0.3 * level : level) });
-  }
-  addCurve(samples, knots, startMs);
-}
-
-function addMuscleNoise(samples: Float32Array, muscle: MuscleNoise, firstIndex: number): void {
-  const random = createRandom(muscle.seed, firstIndex);
-  const feedback = 2 * muscle.poleRadius * muscle.poleCosine;
-  const damping = muscle.poleRadius * muscle.poleRadius;
-  const lagOne = feedback / (1 + damping);
-  const filterLoss = Math.sqrt((1 - damping * damping) * (1 - lagOne * lagOne));
-  const whiteLimitMv = (muscle.rmsMv * filterLoss) / WHITE_NOISE_RMS;
-  let lastMv = 0;
-  let secondLastMv = 0;
-  for (let index = 0; index < samples.length; index += 1) {
-    const uniform = 2 * random() - 1;
-    const whiteMv = whiteLimitMv * uniform * Math.abs(uniform);
-    const noiseMv = whiteMv + feedback * lastMv - damping * secondLastMv;
-    (samples[index] as number) += noiseMv;
-    secondLastMv = lastMv;
-    lastMv = noiseMv;
-  }
-}
-
-/** The trace without the heart, from startMs to endMs. */
-export function renderInterference(
-  { wanderBands, rippleBands, muscle, activity, humMv }: Interference,
-  startMs: number,
-  endMs: number,
-): Float32Array {
-  const samples = new Float32Array((endMs - startMs) / SAMPLE_PERIOD_MS);
-  const firstIndex = startMs / SAMPLE_PERIOD_MS;
-  const swells = new Float32Array(samples.length);
-  addBand(swells, activity, startMs);
-  addMuscleNoise(samples, muscle, firstIndex);
-  for (const band of rippleBands) addBand(samples, band, startMs);
-  const humPhase = (firstIndex % HUM_CYCLE.length) + HUM_CYCLE.length;
-  for (let index = 0; index < samples.length; index += 1) {
-    const hum = HUM_CYCLE[(humPhase + index) % HUM_CYCLE.length] as number;
-    samples[index] = (samples[index] as number) * (1 + (swells[index] as number)) + humMv * hum;
-  }
-  for (const band of wanderBands) addBand(samples, band, startMs);
-  return samples;
 }

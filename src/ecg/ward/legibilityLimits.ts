@@ -1,44 +1,75 @@
 import type { Morphology } from '@/ecg/strip';
+import { getRrIntervalsMs } from '@/ecg/timing/intervals';
 import type { RhythmLayout } from '@/ecg/timing/layout';
 
 /** Where realism and a fair question conflict, these limits settle it for fairness. */
 export interface LegibilityLimits {
   readonly minPMv: number;
   readonly minQrsMv: number;
-  readonly needsUprightT: boolean;
+  /** Null where the T wave may be flat or inverted. */
+  readonly minTMv: number | null;
   /** Set where noise as slow as an atrial wave could be read as one. */
   readonly needsQuietBaseline: boolean;
-  /** Large waves fill the strip, so it can take the movement of a patient who has collapsed. */
-  readonly allowsHeavyMotion: boolean;
+  /** How much the strip can show of the movement of a patient who has collapsed. */
+  readonly collapse: 'none' | 'driftOnly' | 'full';
 }
 
 /** Without a QRS at a fixed distance to show where to look, a P wave must be taller to be found. */
-const MIN_P_MV = { conductedSinus: 0.08, other: 0.13 };
-const MIN_QRS_MV = { usual: 0.35, amongLargeWaves: 0.55, underArtifact: 0.9 };
+const MIN_P_MV = { conductedSinus: 0.075, other: 0.12, alone: 0.15 };
+const MIN_QRS_MV = {
+  usual: 0.32,
+  amongLargeWaves: 0.45,
+  besideEctopicP: 0.55,
+  amongLonePWaves: 0.68,
+  underArtifact: 0.9,
+};
+/** A fast inverted T imitates flutter, and a flat one hides the long QT before torsades. */
+const MIN_T_MV = { fast: 0.11, beforeTorsades: 0.17 };
+/** A longer gap is searched for a lone P wave. */
+const PAUSE_MS = 2000;
 
-function getMinQrsMv({ artifacts, flutterWaves }: RhythmLayout, isCrowded: boolean): number {
-  if (artifacts?.length) return MIN_QRS_MV.underArtifact;
-  return flutterWaves || isCrowded ? MIN_QRS_MV.amongLargeWaves : MIN_QRS_MV.usual;
+function hasMorphology({ complexes }: RhythmLayout, morphology: Morphology): boolean {
+  return complexes.some(({ beat }) => beat.morphology === morphology);
+}
+
+function getMinQrsMv(layout: RhythmLayout): number {
+  if (layout.artifacts) return MIN_QRS_MV.underArtifact;
+  const hasLonePWaves = layout.pWaves.some(
+    ({ conduction }) => conduction === 'blocked' || conduction === 'dissociated',
+  );
+  if (hasLonePWaves) return MIN_QRS_MV.amongLonePWaves;
+  if (layout.pWaves.some(({ focus }) => focus !== 'sinus')) return MIN_QRS_MV.besideEctopicP;
+  const hasLargeWaves = layout.flutterWaves ?? hasMorphology(layout, 'tallNarrow');
+  return hasLargeWaves ? MIN_QRS_MV.amongLargeWaves : MIN_QRS_MV.usual;
+}
+
+function getMinTMv(layout: RhythmLayout): number | null {
+  if (hasMorphology(layout, 'polymorphic')) return MIN_T_MV.beforeTorsades;
+  return hasMorphology(layout, 'tallNarrow') ? MIN_T_MV.fast : null;
+}
+
+function getCollapse({ complexes, fibrillation }: RhythmLayout): LegibilityLimits['collapse'] {
+  if (complexes.length === 0) return fibrillation?.size === 'coarse' ? 'full' : 'driftOnly';
+  return complexes.every(({ beat }) => beat.morphology === 'sustained') ? 'full' : 'none';
 }
 
 export function getLegibilityLimits(layout: RhythmLayout): LegibilityLimits {
-  const { complexes, pWaves, fibrillation, flutterWaves } = layout;
-  const hasMorphology = (morphology: Morphology): boolean =>
-    complexes.some(({ beat }) => beat.morphology === morphology);
+  const { complexes, pWaves, fibrillation } = layout;
   const isConductedSinus =
     pWaves.length > 0 &&
     pWaves.every(({ focus, conduction }) => focus === 'sinus' && conduction === 'conducted');
-  const allowsHeavyMotion =
-    complexes.length > 0
-      ? complexes.every(({ beat }) => beat.morphology === 'sustained')
-      : fibrillation?.size === 'coarse';
-  const isCrowded = hasMorphology('tallNarrow');
+  const isStandstill = complexes.length === 0 && pWaves.length > 0;
+  const isAtrialFibrillation = complexes.length > 0 && fibrillation !== undefined;
+  const hasPause =
+    getRrIntervalsMs(complexes.map(({ beat }) => beat)).some((rrMs) => rrMs > PAUSE_MS) &&
+    pWaves.length > 0;
+  const collapse = getCollapse(layout);
   return {
-    minPMv: isConductedSinus ? MIN_P_MV.conductedSinus : MIN_P_MV.other,
-    minQrsMv: getMinQrsMv(layout, isCrowded),
-    // A fast inverted T imitates flutter, and a flat one hides the long QT before torsades.
-    needsUprightT: isCrowded || hasMorphology('polymorphic'),
-    needsQuietBaseline: !(isConductedSinus || allowsHeavyMotion || fibrillation || flutterWaves),
-    allowsHeavyMotion,
+    minPMv: MIN_P_MV[isConductedSinus ? 'conductedSinus' : isStandstill ? 'alone' : 'other'],
+    minQrsMv: getMinQrsMv(layout),
+    minTMv: getMinTMv(layout),
+    needsQuietBaseline:
+      hasPause || !(isConductedSinus || isAtrialFibrillation || collapse === 'full'),
+    collapse,
   };
 }

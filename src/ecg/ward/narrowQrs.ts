@@ -18,28 +18,51 @@ interface QrsPattern {
   readonly lastWave: Range | null;
 }
 
-const R_MV: Quantiles = [0.35, 0.52, 0.63, 0.74, 0.86, 1, 1.18, 1.45, 1.9];
+interface Peak {
+  readonly sizeMv: number;
+  /** The share of each limb's time that it spends above half its height. */
+  readonly bluntness: number;
+}
+
+const R_MV: Quantiles = [0.32, 0.54, 0.68, 0.8, 0.93, 1.06, 1.22, 1.48, 1.95];
 const PATTERNS: Record<string, QrsPattern> = {
-  qRs: { weight: 26, peakMv: R_MV, firstWave: [0.03, 0.13], lastWave: [0.05, 0.33] },
+  qRs: { weight: 25, peakMv: R_MV, firstWave: [0.03, 0.13], lastWave: [0.04, 0.28] },
   qR: { weight: 20, peakMv: R_MV, firstWave: [0.03, 0.15], lastWave: null },
-  Rs: { weight: 22, peakMv: R_MV, firstWave: null, lastWave: [0.08, 0.4] },
-  R: { weight: 11, peakMv: R_MV, firstWave: null, lastWave: null },
-  RS: { weight: 16, peakMv: [0.35, 0.45, 0.6, 1.1], firstWave: null, lastWave: [0.4, 0.74] },
+  Rs: { weight: 22, peakMv: R_MV, firstWave: null, lastWave: [0.06, 0.36] },
+  R: { weight: 14, peakMv: R_MV, firstWave: null, lastWave: null },
+  RS: { weight: 14, peakMv: [0.32, 0.38, 0.55, 1.1], firstWave: null, lastWave: [0.4, 0.74] },
   rS: { weight: 5, peakMv: [-1, -0.6, -0.4], firstWave: [0.15, 0.6], lastWave: null },
 };
 /** The first and last deflections are at least this large, so that calipers find the QRS edges. */
-const VISIBLE_MV = 0.055;
+const VISIBLE_MV = 0.05;
+const BLUNTNESS: Quantiles = [0.18, 0.225, 0.26, 0.31, 0.45];
 
-function sampleInitial(random: Random, sizeMv: number, firstWave: Range | null): WaveShape {
-  const midLimb = sampleUniform(random, 0.58, 0.78);
+function sampleInitial(
+  random: Random,
+  { sizeMv, bluntness }: Peak,
+  firstWave: Range | null,
+): WaveShape {
+  const midLimb = 1 - bluntness * sampleUniform(random, 0.9, 1.2);
   const foot: WaveShape = firstWave
-    ? [[midLimb - 0.36, -Math.max(VISIBLE_MV, sizeMv * sampleRange(random, firstWave))]]
-    : [[0.26, VISIBLE_MV + sizeMv * sampleUniform(random, 0, 0.06)]];
+    ? [
+        [
+          Math.max(0.22, midLimb - 0.36),
+          -Math.max(VISIBLE_MV, sizeMv * sampleRange(random, firstWave)),
+        ],
+      ]
+    : [
+        [0.2, VISIBLE_MV],
+        [0.68 * midLimb, VISIBLE_MV + sizeMv * sampleUniform(random, 0.04, 0.14)],
+      ];
   return [[0, 0], ...foot, [midLimb, sizeMv * sampleUniform(random, 0.42, 0.58)], [1, sizeMv]];
 }
 
-function sampleTerminal(random: Random, sizeMv: number, lastWave: Range | null): WaveShape {
-  const midLimb = sampleUniform(random, 0.2, 0.38);
+function sampleTerminal(
+  random: Random,
+  { sizeMv, bluntness }: Peak,
+  lastWave: Range | null,
+): WaveShape {
+  const midLimb = bluntness * sampleUniform(random, 0.8, 1.05);
   const midLimbMv = sizeMv * sampleUniform(random, 0.36, 0.56);
   if (!lastWave) {
     return [
@@ -63,11 +86,12 @@ export function sampleNarrowQrs(random: Random, { minQrsMv }: LegibilityLimits):
   const drawnMv = sampleQuantiles(random, pattern.peakMv);
   const sign = Math.sign(drawnMv);
   const sizeMv = Math.max(minQrsMv, Math.abs(drawnMv));
+  const peak = { sizeMv, bluntness: sampleQuantiles(random, BLUNTNESS) };
   const orientShape = (shape: WaveShape): WaveShape =>
     shape.map(([fraction, mv]) => [fraction, sign * mv]);
   return {
     peakMv: sign * sizeMv,
-    initial: orientShape(sampleInitial(random, sizeMv, pattern.firstWave)),
-    terminal: orientShape(sampleTerminal(random, sizeMv, pattern.lastWave)),
+    initial: orientShape(sampleInitial(random, peak, pattern.firstWave)),
+    terminal: orientShape(sampleTerminal(random, peak, pattern.lastWave)),
   };
 }

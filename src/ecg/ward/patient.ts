@@ -21,7 +21,7 @@ export interface Patient {
 export function samplePatient(seed: number, layout: RhythmLayout): Patient {
   const limits = getLegibilityLimits(layout);
   const createStream = (part: keyof Patient) => createRandom(hashText(`${part}:${seed}`));
-  const atria = sampleAtria(createStream('atria'), limits);
+  const atria = sampleAtria(createStream('atria'), limits, layout.pWaveGain ?? 1);
   return {
     atria,
     ventricles: sampleVentricles(createStream('ventricles'), limits),

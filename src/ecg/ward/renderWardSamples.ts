@@ -6,8 +6,8 @@ import { createRandom } from '@/random/mulberry32';
 
 import { getAtrialCurves } from './atria';
 import { addFibrillation } from './fibrillation';
-import { renderInterference } from './interference';
 import type { Patient } from './patient';
+import { renderInterference } from './renderInterference';
 import { getVentricularCurves } from './ventricles';
 
 export interface Recording {

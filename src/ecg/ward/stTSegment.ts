@@ -31,52 +31,59 @@ interface StTPattern {
 
 // prettier-ignore
 const PATTERNS = {
-  upright: { weight: 70, jMv: [-0.06, -0.02, 0, 0.02, 0.07], stRiseFractionOfT: [0.05, 0.3], tMv: [0.12, 0.17, 0.21, 0.26, 0.33, 0.5] },
+  upright: { weight: 74, jMv: [-0.05, -0.012, 0.003, 0.018, 0.06], stRiseFractionOfT: [0.02, 0.22], tMv: [0.13, 0.18, 0.22, 0.27, 0.34, 0.5] },
   low: { weight: 14, jMv: [-0.05, -0.01, 0.02], stRiseFractionOfT: [-0.1, 0.3], tMv: [0.06, 0.12] },
-  sagging: { weight: 8, jMv: [-0.08, -0.02], stRiseFractionOfT: [-0.4, -0.1], tMv: [0.06, 0.15] },
-  inverted: { weight: 8, jMv: [-0.07, -0.02, 0.01], stRiseFractionOfT: [0, 0.25], tMv: [-0.26, -0.14, -0.09] },
+  sagging: { weight: 6, jMv: [-0.08, -0.02], stRiseFractionOfT: [-0.4, -0.1], tMv: [0.06, 0.15] },
+  inverted: { weight: 6, jMv: [-0.07, -0.02, 0.01], stRiseFractionOfT: [0, 0.25], tMv: [-0.26, -0.14, -0.09] },
 } satisfies Record<string, StTPattern>;
-const RATE_DEPRESSION_MV: Quantiles = [0, 0.04, 0.1, 0.22];
-const MIN_UPRIGHT_T_MV = 0.17;
+const RATE_DEPRESSION_MV: Quantiles = [0, 0.02, 0.06, 0.18];
 /** A taller T wave could be counted as a complex. */
 const MAX_T_FRACTION_OF_QRS = 0.55;
 /** Low and broad, so that a U wave cannot pass for a blocked P wave. */
 const U_MV: Range = [0, 0.035];
+/** A taller T wave sinks towards this height as the rate rises. */
+const FLATTENED_T_MV = 0.12;
+/** From QRS end to the end of the U wave, in units of the time from QRS end to T end. */
+export const U_END_FRACTION = 2.2;
 const RESTING_JT_MS = 300;
 const SHORTEST_JT_MS = 160;
 
 export function sampleStTSegment(
   random: Random,
-  { needsUprightT }: LegibilityLimits,
+  { minTMv }: LegibilityLimits,
   qrsSizeMv: number,
 ): StTSegment {
   const drawn = sampleWeightedItem(random, Object.values(PATTERNS), ({ weight }) => weight);
-  const pattern = needsUprightT ? PATTERNS.upright : drawn;
+  const pattern = minTMv !== null && drawn === PATTERNS.inverted ? PATTERNS.sagging : drawn;
   const gain = Math.sqrt(qrsSizeMv);
   const drawnTMv = Math.min(
     gain * sampleQuantiles(random, pattern.tMv),
     MAX_T_FRACTION_OF_QRS * qrsSizeMv,
   );
-  const tMv = needsUprightT ? Math.max(MIN_UPRIGHT_T_MV, drawnTMv) : drawnTMv;
+  const tMv = Math.max(minTMv ?? -Infinity, drawnTMv);
   return {
     jMv: gain * sampleQuantiles(random, pattern.jMv),
     stRiseMv: tMv * sampleRange(random, pattern.stRiseFractionOfT),
     tMv,
     uMv: sampleRange(random, U_MV),
-    riseFraction: sampleUniform(random, 0.34, 0.5),
+    riseFraction: sampleUniform(random, 0.32, 0.48),
     fallFraction: sampleUniform(random, 0.25, 0.36),
-    fullness: sampleUniform(random, 0.38, 0.56),
+    fullness: sampleUniform(random, 0.36, 0.52),
     rateDepressionMv: gain * sampleQuantiles(random, RATE_DEPRESSION_MV),
   };
 }
 
-/** `jtMs` runs from QRS end to T end, and shortens as the rate rises. */
-export function getJPointMv({ jMv, rateDepressionMv }: StTSegment, jtMs: number): number {
-  const strain = Math.max(0, (RESTING_JT_MS - jtMs) / (RESTING_JT_MS - SHORTEST_JT_MS));
-  return jMv - rateDepressionMv * Math.min(1, strain * strain);
+/** From 0 at rest to 1 at the fastest rates. `jtMs` runs from QRS end to T end. */
+export function getStrain(jtMs: number): number {
+  return Math.max(0, Math.min(1, (RESTING_JT_MS - jtMs) / (RESTING_JT_MS - SHORTEST_JT_MS)));
 }
 
-/** From the J point on. At a fast rate the T wave absorbs the ST segment. */
+export function getJPointMv({ jMv, rateDepressionMv }: StTSegment, jtMs: number): number {
+  const strain = getStrain(jtMs);
+  return jMv - rateDepressionMv * strain * strain;
+}
+
+/** From the J point on. At a fast rate the T wave flattens, and absorbs the ST segment. */
 export function getStTShape(segment: StTSegment, jtMs: number, tWaveGain: number): WaveShape {
   const { riseFraction, fallFraction, fullness } = segment;
   const widening = Math.sqrt(RESTING_JT_MS / Math.max(SHORTEST_JT_MS, jtMs));
@@ -85,7 +92,8 @@ export function getStTShape(segment: StTSegment, jtMs: number, tWaveGain: number
   const rise = Math.min(riseFraction * widening, peak - 0.14);
   const jMv = getJPointMv(segment, jtMs);
   const stMv = jMv + tWaveGain * segment.stRiseMv;
-  const tMv = tWaveGain * segment.tMv + (segment.tMv < 0 ? Math.min(0, jMv) : 0);
+  const flatteningMv = Math.max(0, segment.tMv - FLATTENED_T_MV) * 0.7 * getStrain(jtMs);
+  const tMv = tWaveGain * (segment.tMv - flatteningMv) + (segment.tMv < 0 ? Math.min(0, jMv) : 0);
   const uMv = tWaveGain * segment.uMv;
   return [
     [0, jMv],
@@ -97,6 +105,6 @@ export function getStTShape(segment: StTSegment, jtMs: number, tWaveGain: number
     [1, 0.06 * tMv], // T end
     [1.14, 0.6 * uMv],
     [1.4, uMv],
-    [2.2, 0],
+    [U_END_FRACTION, 0],
   ];
 }

@@ -1,5 +1,6 @@
 import type { Beat, Morphology } from '@/ecg/strip';
 import type { Breathing } from '@/ecg/timing/breathing';
+import { isNarrow } from '@/ecg/timing/complexes';
 import type { RhythmLayout } from '@/ecg/timing/layout';
 import { sampleJitter, sampleQuantiles, type Quantiles } from '@/ecg/timing/range';
 import type { Curve } from '@/ecg/waves/curve';
@@ -11,7 +12,13 @@ import { sampleSeed } from '@/random/sampling';
 import { createEventRandom } from './eventRandom';
 import type { LegibilityLimits } from './legibilityLimits';
 import { sampleNarrowQrs, type NarrowQrs } from './narrowQrs';
-import { getJPointMv, getStTShape, sampleStTSegment, type StTSegment } from './stTSegment';
+import {
+  getJPointMv,
+  getStrain,
+  getStTShape,
+  sampleStTSegment,
+  type StTSegment,
+} from './stTSegment';
 import { sampleWideComplex } from './wideComplex';
 
 export interface Ventricles {
@@ -24,8 +31,8 @@ export interface Ventricles {
   readonly gainJitter: number;
 }
 
-const RESPIRATORY_GAIN: Quantiles = [0.01, 0.03, 0.045, 0.07, 0.13];
-const GAIN_JITTER: Quantiles = [0.005, 0.025, 0.06];
+const RESPIRATORY_GAIN: Quantiles = [0.005, 0.016, 0.028, 0.046, 0.1];
+const GAIN_JITTER: Quantiles = [0, 0.01, 0.025, 0.06];
 const T_GAIN_JITTER = 0.07;
 
 export function sampleVentricles(random: Random, limits: LegibilityLimits): Ventricles {
@@ -59,15 +66,14 @@ export function getVentricularCurves(
   const wideShapes: Partial<Record<Morphology, ComplexShape>> = {};
   const curves = complexes.map(({ beat, axisGain = 1 }) => {
     const { morphology, qrs, peakMs, tWave } = beat;
-    const isNarrow = morphology === 'narrow' || morphology === 'tallNarrow';
-    const shape = isNarrow
+    const shape = isNarrow(beat)
       ? getNarrowShape(ventricles, beat, tWaveGain)
       : (wideShapes[morphology] ??= sampleWideComplex(seed, beat, Math.abs(ventricles.qrs.peakMv)));
     const random = createEventRandom(seed, qrs.onsetMs);
-    const qrsGain =
-      axisGain * (1 + respiratoryGain * breathing(peakMs) + sampleJitter(random, gainJitter));
+    const variation = respiratoryGain * breathing(peakMs) + sampleJitter(random, gainJitter);
+    const qrsGain = axisGain * (1 + variation * (1 + getStrain(tWave.endMs - qrs.endMs)));
     const tGain =
-      (isNarrow || beat.isPremature ? 1 : tWaveGain) *
+      (isNarrow(beat) || beat.isPremature ? 1 : tWaveGain) *
       qrsGain *
       (1 + sampleJitter(random, T_GAIN_JITTER));
     return sampleWave(random, shape.initial, qrs.onsetMs, peakMs, qrsGain).concat(

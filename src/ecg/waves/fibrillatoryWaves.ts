@@ -7,8 +7,13 @@ import { addCurve, SAMPLE_PERIOD_MS, SAMPLE_RATE_HZ } from './curve';
 import { sampleOscillation } from './oscillation';
 import { getVoltageRange } from './voltageRange';
 
+export interface Wavefront {
+  readonly frequencyRatio: number;
+  readonly gain: number;
+}
+
 /** Wavefronts at unrelated frequencies interfere, so their sum never repeats. */
-const WAVEFRONTS = [
+const WAVEFRONTS: readonly Wavefront[] = [
   { frequencyRatio: 1, gain: 0.54 },
   { frequencyRatio: 0.74, gain: 0.28 },
   { frequencyRatio: 1.7, gain: 0.25 },
@@ -49,9 +54,10 @@ export function renderFibrillation(
   random: Random,
   { frequencyHz, peakToPeakMv, minPeakToPeakMv }: Fibrillation,
   durationMs: number,
+  wavefronts = WAVEFRONTS,
 ): Float32Array {
   const samples = new Float32Array(durationMs / SAMPLE_PERIOD_MS);
-  for (const { frequencyRatio, gain } of WAVEFRONTS) {
+  for (const { frequencyRatio, gain } of wavefronts) {
     const wavefrontHz = frequencyHz * frequencyRatio;
     addCurve(samples, sampleOscillation(random, wavefrontHz, peakToPeakMv * gain, durationMs));
   }
