@@ -1,7 +1,7 @@
 import { getSampleIndex, sliceSamples } from '@test/strips/signalAnalysis';
 import { getAutocorrelations, getMean } from '@test/strips/statistics';
 import { assertForBothLevels, assertForStrips, expectWithin } from '@test/strips/stripAssertions';
-import { sliceWave } from '@test/strips/waveMeasures';
+import { measureHeightMv, sliceWave } from '@test/strips/waveMeasures';
 import { sliceWholeGroups } from '@test/strips/wholeGroups';
 
 import { generateStrip } from './generateStrip';
@@ -82,6 +82,21 @@ test.each(RHYTHM_IDS)('the trace of %s stays on the paper', (rhythmId) => {
   assertForBothLevels(rhythmId, ({ samples }) =>
     expectWithin([Math.min(...samples), Math.max(...samples)], TRACE_MIN_MV, TRACE_MAX_MV),
   );
+});
+
+test.each(RHYTHM_IDS)('each P wave of %s that stands clear has its stated polarity', (rhythmId) => {
+  assertForStrips(rhythmId, (strip) => {
+    const misdrawn = strip.pWaves
+      .slice(1, -1)
+      .filter(
+        ({ onsetMs, endMs }) =>
+          !strip.beats.some(({ qrs, tWave }) => endMs > qrs.onsetMs && onsetMs < tWave.endMs),
+      )
+      .filter(
+        (pWave) => pWave.polarity === (measureHeightMv(strip, pWave) > 0 ? 'inverted' : 'upright'),
+      );
+    expect(misdrawn).toEqual([]);
+  });
 });
 
 describe.each(BEATING_RHYTHM_IDS)('beats of %s', (rhythmId) => {

@@ -48,9 +48,10 @@ export function layOutJunctionalBeats(
   pDelayMs: number | null,
 ): RhythmLayout {
   const prMs = pDelayMs !== null && pDelayMs < 0 ? -pDelayMs : null;
+  const pWaves = pDelayMs === null ? [] : createRetrogradePWaves(onsetsMs, pDelayMs, P_DURATION_MS);
   return {
     complexes: onsetsMs.map((onsetMs) => createComplex(timing, onsetMs, prMs)),
-    pWaves: pDelayMs === null ? [] : createRetrogradePWaves(onsetsMs, pDelayMs, P_DURATION_MS),
+    pWaves: timing.isPremature ? pWaves.map((pWave) => ({ ...pWave, isPremature: true })) : pWaves,
   };
 }
 

@@ -33,6 +33,14 @@ describe.each(['pac', 'pjc'])('%s', (rhythmId) => {
     });
   });
 
+  test('exactly the P waves that are not sinus are premature', () => {
+    assertForBothLevels(rhythmId, ({ pWaves }) => {
+      expect(pWaves.filter(({ isPremature }) => isPremature)).toEqual(
+        pWaves.filter(({ focus }) => focus !== 'sinus'),
+      );
+    });
+  });
+
   test('an early QRS is as narrow as the others', () => {
     assertForBothLevels(rhythmId, ({ beats, qrsMs }) => {
       expect(new Set(beats.map(({ qrs }) => getWidthMs(qrs)))).toEqual(new Set([qrsMs]));
