@@ -28,14 +28,9 @@ const STRIPS_PER_RHYTHM = 21;
 const OVERVIEW_SEED = 14;
 const FONT_PATH = require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
 const COLUMN_COUNT = 3;
-/** Every six-second strip has the same paper. */
-const PAPER = createPaperGeometry(
-  generateStrip({ rhythmId: 'asystole', seed: 0, durationS: 6, level: 'textbook' }),
-  {
-    pixelRatio: 1,
-    availableWidth: 750,
-  },
-);
+const PAPER_OPTIONS = { pixelRatio: 1, availableWidth: 750 };
+/** The paper of every six-second strip has this size. */
+const PAPER = createPaperGeometry(generateFairStrip('asystole', 'textbook', 0), PAPER_OPTIONS);
 const SIZE_PX = { gap: 20, captionRow: 32, font: 22 };
 const COLUMN_WIDTH_PX = PAPER.width + SIZE_PX.gap;
 const ROW_HEIGHT_PX = SIZE_PX.captionRow + PAPER.height + SIZE_PX.gap;
@@ -49,7 +44,8 @@ function drawCell(canvas: SkCanvas, font: SkFont, { caption, strip }: SheetCell)
   paint.dispose();
   canvas.translate(0, SIZE_PX.captionRow);
   canvas.clipRect(skia.XYWHRect(0, 0, PAPER.width, PAPER.height), ClipOp.Intersect, false);
-  drawPaper(createSkiaContext(skia, canvas, { fromX: 0, toX: PAPER.width }), strip, PAPER, colors);
+  const context = createSkiaContext(skia, canvas, { fromX: 0, toX: PAPER.width });
+  drawPaper(context, strip, createPaperGeometry(strip, PAPER_OPTIONS), colors);
 }
 
 function writeSheet(
