@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { RHYTHMS } from '@/ecg/rhythmCatalog';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 
 import { test } from './support/fixtures';
 import { readQuestion, readSession } from './support/savedState';
@@ -30,7 +31,7 @@ test('Acceptance check 2: Rhythm Quiz summary', async ({ page }) => {
   await pressButton(page, 'Done');
   await openTab(page, 'Progress');
 
-  for (const { id, name } of RHYTHMS) {
+  for (const { id, name } of CORE_RHYTHM_IDS.map(getRhythm)) {
     const rhythmResults = results.filter((_, index) => questions[index].stripKey.rhythmId === id);
     const counts = `${rhythmResults.filter(Boolean).length} of ${rhythmResults.length}`;
     const expectedText = rhythmResults.length === 0 ? 'Not tried' : counts;

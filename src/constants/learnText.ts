@@ -8,7 +8,8 @@ export const LEARN_TEXT = {
     atrial: 'Atrial rhythms',
     junctional: 'Junctional rhythm',
     ventricular: 'Ventricular rhythms',
-    blocks: 'Heart blocks',
+    blocks: 'Blocks and conduction',
+    paced: 'Paced rhythms',
   },
   path: {
     formatPosition: (stageNumber: number, stageCount: number, stageName: string): string =>

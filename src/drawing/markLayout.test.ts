@@ -28,7 +28,7 @@ function checkEveryMarkup(assertion, zooms = [1, 2]) {
   fc.assert(
     fc.property(arbitrary, ({ rhythmId, seed, durationS, kind, ...options }) => {
       const strip = generateStrip({ rhythmId, seed, durationS, level: 'textbook' });
-      assertion(createLayout(strip, markStrip(strip, kind).marks, options));
+      assertion(createLayout(strip, markStrip(strip, 's', kind).marks, options));
     }),
     { seed: 1, numRuns: 300 },
   );

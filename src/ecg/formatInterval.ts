@@ -56,3 +56,10 @@ export function formatLimits(limitsMs: readonly number[], unit: IntervalUnit): s
   const otherUnit = unit === 'ms' ? 's' : 'ms';
   return `${formatIntervals(limitsMs, '–', unit)} (${formatIntervals(limitsMs, '–', otherUnit)})`;
 }
+
+/** Fixed wording, or wording that cites an interval and so depends on the unit. */
+export type UnitText = string | ((unit: IntervalUnit) => string);
+
+export function resolveText(text: UnitText, unit: IntervalUnit): string {
+  return typeof text === 'string' ? text : text(unit);
+}

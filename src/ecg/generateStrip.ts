@@ -2,7 +2,7 @@ import { hashText } from '@/random/hash';
 import { createRandom, UINT32_RANGE } from '@/random/mulberry32';
 
 import { LAYOUTS_BY_RHYTHM } from './layouts/layoutCatalog';
-import { RHYTHM_IDS } from './rhythmIds';
+import { isRhythmId, RHYTHM_IDS } from './rhythmIds';
 import {
   STRIP_DURATIONS_S,
   STRIP_LEVELS,
@@ -22,7 +22,7 @@ import { renderSamples } from './waves/renderSamples';
 import { classifyFibrillation } from './waves/swings';
 
 function validateKey({ rhythmId, seed, durationS, level }: StripKey): void {
-  if (!Object.keys(LAYOUTS_BY_RHYTHM).includes(rhythmId)) {
+  if (!isRhythmId(rhythmId)) {
     throw new RangeError(`rhythmId must be one of ${RHYTHM_IDS.join(', ')}; received ${rhythmId}`);
   }
   if (!Number.isInteger(seed) || seed < 0 || seed >= UINT32_RANGE) {

@@ -6,4 +6,5 @@ export const GROUP_NAMES: Readonly<Record<RhythmGroup, string>> = {
   junctional: 'Junctional',
   ventricular: 'Ventricular',
   blocks: 'Blocks',
+  paced: 'Paced',
 };

@@ -3,18 +3,40 @@ export const RHYTHM_IDS = [
   'normalSinus',
   'sinusBradycardia',
   'sinusTachycardia',
+  'sinusArrhythmia',
+  'sinusPause',
+  'sinusArtefact',
   'atrialFibrillation',
   'atrialFlutter',
   'svt',
+  'pac',
+  'wanderingPacemaker',
+  'multifocalAtrialTachycardia',
   'junctional',
+  'acceleratedJunctional',
+  'junctionalTachycardia',
+  'pjc',
   'pvc',
+  'vtRun',
   'ventricularTachycardia',
+  'torsades',
   'ventricularFibrillation',
   'asystole',
+  'idioventricular',
+  'acceleratedIdioventricular',
+  'ventricularStandstill',
   'firstDegreeBlock',
   'mobitzI',
   'mobitzII',
+  'twoToOneBlock',
   'completeHeartBlock',
+  'bundleBranchBlock',
+  'preExcitation',
+  'atrialPaced',
+  'ventricularPaced',
+  'avPaced',
+  'failureToCapture',
+  'failureToSense',
 ] as const;
 
 export type RhythmId = (typeof RHYTHM_IDS)[number];
@@ -38,7 +60,14 @@ export const CORE_RHYTHM_IDS: readonly RhythmId[] = [
   'completeHeartBlock',
 ];
 
-export const RHYTHM_GROUPS = ['sinus', 'atrial', 'junctional', 'ventricular', 'blocks'] as const;
+export const RHYTHM_GROUPS = [
+  'sinus',
+  'atrial',
+  'junctional',
+  'ventricular',
+  'blocks',
+  'paced',
+] as const;
 
 export type RhythmGroup = (typeof RHYTHM_GROUPS)[number];
 

@@ -1,5 +1,5 @@
-import { getCoreRhythmIds } from '@/ecg/rhythmCatalog';
-import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
+import { CORE_RHYTHM_GROUPS, getCoreRhythmIds } from '@/ecg/rhythmCatalog';
+import type { RhythmGroup, RhythmId } from '@/ecg/rhythmIds';
 import { MODES } from '@/quiz/modes';
 import { RATE_METHODS, type RateMethod } from '@/quiz/question';
 
@@ -62,7 +62,10 @@ function getGroupStage(group: RhythmGroup, { progress, profile }: PathRecord): S
 }
 
 export function listStages(record: PathRecord): Stage[] {
-  return [getBasicsStage(record), ...RHYTHM_GROUPS.map((group) => getGroupStage(group, record))];
+  return [
+    getBasicsStage(record),
+    ...CORE_RHYTHM_GROUPS.map((group) => getGroupStage(group, record)),
+  ];
 }
 
 /** The first incomplete stage. Basics is skipped once any rhythm group is complete. */

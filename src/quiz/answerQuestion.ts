@@ -50,7 +50,10 @@ function recordAttempt(session: Session, attempt: Attempt, time: EventTime): Ses
 function createSteps({ config }: Session, question: Question): readonly GatedStep[] {
   switch (question.kind) {
     case 'strip':
-      return config.isStepByStep ? createReadingSteps(generateStrip(question.stripKey)) : [];
+      // The unit changes only the wording.
+      return config.isStepByStep
+        ? createReadingSteps(generateStrip(question.stripKey), 'ms', config.answerPool)
+        : [];
     case 'rate':
       return [];
     case 'abg':

@@ -11,7 +11,7 @@ import { usePathRecord } from '@/components/learn/usePathRecord';
 import { TabPage } from '@/components/shell/TabPage';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { MODE_ICONS } from '@/constants/modeText';
-import { RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { listStages } from '@/progress/guidedPath';
 
 export function LearnScreen(): ReactElement {
@@ -19,7 +19,7 @@ export function LearnScreen(): ReactElement {
   const masteredCount = stages.reduce((count, stage) => count + stage.masteredCount, 0);
   return (
     <TabPage
-      overline={LEARN_TEXT.formatOverline(masteredCount, RHYTHM_IDS.length)}
+      overline={LEARN_TEXT.formatOverline(masteredCount, CORE_RHYTHM_IDS.length)}
       title={LEARN_TEXT.title}
     >
       <PathHero />

@@ -1,55 +1,165 @@
-import { sliceWholeGroups } from '@test/strips/wholeGroups';
-
 import type { Strip } from '@/ecg/strip';
 
-/** Raw measurements for the findings tests. They share no code with src/ecg/findings. */
-export function measureStrip(strip: Strip) {
-  const { beats, pWaves, flutterWaves, samples, sampleRateHz } = strip;
-  const rrMs = getGaps(beats.map((beat) => beat.peakMs));
-  const atrialGapsMs = getGaps([...pWaves, ...flutterWaves].map((wave) => wave.onsetMs));
-  const uprightOnsetsMs = pWaves.filter((p) => p.polarity === 'upright').map((p) => p.onsetMs);
-  const hasQrsWithin = (fromMs, toMs) =>
-    beats.some(({ qrs }) => qrs.onsetMs > fromMs && qrs.onsetMs < toMs);
-  const pToQrsMs = beats.map(({ qrs }) => {
-    const pWave = pWaves.filter((p) => p.onsetMs >= 0 && p.onsetMs < qrs.onsetMs).at(-1);
-    return pWave ? Math.round(qrs.onsetMs - pWave.onsetMs) : null;
+const MAX_PR_MS = 520;
+
+export const getRange = (values: number[]) => Math.max(...values) - Math.min(...values);
+
+export function getGaps(timesMs: number[]) {
+  return timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
+}
+
+export function getRateBpm(gapsMs: number[]) {
+  if (gapsMs.length === 0) return 0;
+  return Math.round((60_000 * gapsMs.length) / gapsMs.reduce((sumMs, gapMs) => sumMs + gapMs));
+}
+
+function getVoltageMv({ samples, sampleRateHz }: Strip, timeMs: number) {
+  return samples[Math.min(samples.length - 1, Math.round((timeMs * sampleRateHz) / 1000))];
+}
+
+/** Counts swings of over 1 mm within 80 ms, after averaging out noise and mains hum. */
+function isOscillating(strip: Strip) {
+  const levelsMv = Array.from({ length: strip.durationS * 25 }, (_, index) => {
+    const window = strip.samples.subarray(index * 10, (index + 1) * 10);
+    return window.reduce((sumMv, valueMv) => sumMv + valueMv) / window.length;
   });
-  const widthsMs = beats.map(({ qrs }) => Math.round(qrs.endMs - qrs.onsetMs));
-  const lagCount = Math.round(sampleRateHz / 10);
+  const swings = levelsMv
+    .slice(2)
+    .filter((levelMv, index) => Math.abs(levelMv - levelsMv[index]) > 0.1);
+  return swings.length >= strip.durationS;
+}
+
+function measureBeats(strip: Strip) {
+  const { beats, pWaves, pacingSpikes } = strip;
+  const follows = (pWave, { qrs }) =>
+    pWave.polarity === 'inverted' && pWave.onsetMs > qrs.onsetMs && pWave.onsetMs < qrs.endMs + 80;
+  const hasSpikeAt = (atMs) => pacingSpikes.some(({ timeMs }) => Math.abs(timeMs - atMs) < 5);
+  return beats.map((beat, index) => {
+    const { qrs, peakMs } = beat;
+    const previous = beats[index - 1];
+    const lastP = pWaves.findLast(
+      (p) =>
+        p.onsetMs < qrs.onsetMs &&
+        !(previous && (p.onsetMs < previous.qrs.onsetMs || follows(p, previous))),
+    );
+    const gapMs = lastP ? Math.round(qrs.onsetMs - lastP.onsetMs) : null;
+    const trailingP = pWaves.find((p) => follows(p, beat));
+    const maxPrMs = lastP?.polarity === 'inverted' ? 200 : MAX_PR_MS;
+    const leadingP = lastP && gapMs <= maxPrMs && !trailingP ? lastP : undefined;
+    return {
+      peakMs,
+      qrs,
+      qtMs: Math.round(beat.tWave.endMs - qrs.onsetMs),
+      widthMs: Math.round(qrs.endMs - qrs.onsetMs),
+      rrBeforeMs: previous ? peakMs - previous.peakMs : NaN,
+      gapMs: lastP?.onsetMs >= 0 ? gapMs : null,
+      leadingP,
+      hasVisibleTrailingP: trailingP?.endMs > qrs.endMs + 20,
+      isPaced: hasSpikeAt(qrs.onsetMs),
+      hasPacedP: !!leadingP && hasSpikeAt(leadingP.onsetMs),
+    };
+  });
+}
+
+/** Beats that differ from a strip's sinus beats, in width or P wave, and come sooner than they do. */
+function findEarlyBeats(beats, pShapeCount) {
+  const isSinus = ({ leadingP, widthMs }) => leadingP?.focus === 'sinus' && widthMs < 120;
+  const sinusRrMs = beats
+    .slice(1)
+    .filter(isSinus)
+    .map(({ rrBeforeMs }) => rrBeforeMs);
+  if (pShapeCount >= 3) return [];
+  return beats.filter((beat) => !isSinus(beat) && beat.rrBeforeMs < 0.92 * Math.max(...sinusRrMs));
+}
+
+function findLongestRun(beats, earlyBeats) {
+  const runs = [[]];
+  for (const beat of beats) {
+    if (earlyBeats.includes(beat)) runs.at(-1).push(beat);
+    else runs.push([]);
+  }
+  return runs.reduce((longest, run) => (run.length > longest.length ? run : longest));
+}
+
+function measureSpikes({ pacingSpikes, beats, pWaves, durationS }: Strip) {
+  const timesMs = pacingSpikes.map(({ timeMs }) => timeMs);
+  const onsetsMs = [...pWaves, ...beats.map(({ qrs }) => qrs)].map(({ onsetMs }) => onsetMs);
+  // Near an edge, a spike's beat can be off the strip.
+  const idleMs = timesMs.filter(
+    (timeMs) =>
+      timeMs > beats[0].peakMs &&
+      timeMs < durationS * 1000 - 200 &&
+      onsetsMs.every((onsetMs) => Math.abs(onsetMs - timeMs) >= 5),
+  );
+  const inBeatCount = idleMs.filter((timeMs) =>
+    beats.some(({ qrs, tWave }) => timeMs > qrs.onsetMs && timeMs < tWave.endMs),
+  ).length;
+  return {
+    count: timesMs.length,
+    gapsMs: getGaps(timesMs),
+    inBeatCount,
+    loneCount: idleMs.length - inBeatCount,
+  };
+}
+
+/**
+ * Raw measurements for the findings tests. They share no code with src/ecg/findings, and work from
+ * the times of the waves, not from the generator's labels for conduction, prematurity or capture.
+ */
+export function measureStrip(strip: Strip) {
+  const { pWaves, flutterWaves, durationS } = strip;
+  const beats = measureBeats(strip);
+  const rrMs = getGaps(beats.map(({ peakMs }) => peakMs));
+  const atrialGapsMs = getGaps([...pWaves, ...flutterWaves].map(({ onsetMs }) => onsetMs));
+  const uprightPWaves = pWaves.filter(({ polarity }) => polarity === 'upright');
+  const pToQrsMs = beats.map(({ gapMs }) => gapMs).filter((gapMs) => gapMs !== null);
+  const isRegular = rrMs.length > 0 && getRange(rrMs) <= 95;
+  const isDissociated = isRegular && uprightPWaves.length > 0 && getRange(pToQrsMs) > 100;
+  const pShapeCount = new Set(pWaves.map(({ focus }) => focus)).size;
+  const earlyBeats = findEarlyBeats(beats, pShapeCount);
+  const run = findLongestRun(beats, earlyBeats);
+  const runHeightsMv = run.map(({ peakMs }) => getVoltageMv(strip, peakMs));
+  const regularBeats = beats.filter((beat) => !earlyBeats.includes(beat));
+  const widthsMs = beats.map(({ widthMs }) => widthMs);
+  const unconductedPWaves = uprightPWaves.filter(
+    (p) => !beats.some(({ leadingP }) => leadingP === p),
+  );
   return {
     strip,
+    beats,
+    /** Without the first and last, whose waves an edge may cut off. */
+    innerBeats: beats.slice(1, -1),
+    earlyBeats,
+    regularBeats,
+    run,
+    isTwisting:
+      Math.max(...runHeightsMv) > 0.3 && Math.min(...runHeightsMv) < -0.3 && run.length > 5,
     rrMs,
     shortestRrMs: Math.round(Math.min(...rrMs)),
     longestRrMs: Math.round(Math.max(...rrMs)),
-    isRegular: rrMs.length > 0 && Math.max(...rrMs) - Math.min(...rrMs) <= 61,
-    rateBpm: getRateBpm(
-      pWaves.some(({ conduction }) => conduction === 'blocked') ? sliceWholeGroups(rrMs) : rrMs,
-    ),
+    isRegular,
+    isDissociated,
+    rateBpm: getRateBpm(rrMs),
+    atrialGapsMs,
     atrialRateBpm: getRateBpm(atrialGapsMs),
-    uprightCount: uprightOnsetsMs.length,
-    blockedCount: pWaves.filter(
-      (p) => p.conduction === 'blocked' && !hasQrsWithin(p.onsetMs, p.onsetMs + 600),
+    uprightCount: uprightPWaves.length,
+    pShapeCount,
+    unconductedCount: unconductedPWaves.length,
+    /** Excludes a last P wave whose QRS could be beyond the edge. */
+    blockedCount: unconductedPWaves.filter(
+      ({ onsetMs }) => onsetMs < durationS * 1000 - MAX_PR_MS - 100,
     ).length,
-    pToQrsMs: pToQrsMs.filter((gapMs) => gapMs !== null),
-    prsMs: pToQrsMs.filter((gapMs) => gapMs !== null && gapMs <= 400),
+    pToQrsMs,
+    prsMs: isDissociated
+      ? []
+      : regularBeats
+          .filter(({ leadingP, gapMs }) => leadingP && gapMs !== null)
+          .map(({ gapMs }) => gapMs),
     widthsMs,
     wideCount: widthsMs.filter((widthMs) => widthMs >= 120).length,
-    isOscillating:
-      beats.length === 0 &&
-      samples.some(
-        (valueMv, index) =>
-          index >= lagCount && Math.abs(valueMv - samples[index - lagCount]) > 0.15,
-      ),
+    spikes: measureSpikes(strip),
+    isOscillating: beats.length === 0 && pWaves.length === 0 && isOscillating(strip),
   };
 }
 
 export type Measurements = ReturnType<typeof measureStrip>;
-
-function getGaps(timesMs: number[]) {
-  return timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
-}
-
-function getRateBpm(gapsMs: number[]) {
-  if (gapsMs.length === 0) return 0;
-  return Math.round((60_000 * gapsMs.length) / gapsMs.reduce((sumMs, gapMs) => sumMs + gapMs));
-}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { generateStrip } from '@/ecg/generateStrip';
+import { pickLookAlike } from '@/ecg/lookAlikes';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { launchApp } from '@test/support/launchApp';
 import { answerStrip, chooseRhythms, pressButton, pressControl } from '@test/support/userActions';
@@ -62,7 +63,7 @@ test('a right answer has no "Why not my answer?" section', async () => {
 
 test('the look-alike links to its Learn page', async () => {
   const { app, strip } = await startMobitzQuiz();
-  const lookAlike = getRhythm(getRhythm(strip.rhythmId).lookAlikes[0].rhythmId);
+  const lookAlike = getRhythm(pickLookAlike(strip, []).rhythmId);
   await answerStrip(app, true);
 
   await pressButton(lookAlike.name);

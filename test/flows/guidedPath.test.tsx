@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { RHYTHMS } from '@/ecg/rhythmCatalog';
-import { RHYTHM_GROUPS } from '@/ecg/rhythmIds';
+import { CORE_RHYTHM_GROUPS, getRhythm } from '@/ecg/rhythmCatalog';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { listStages } from '@/progress/guidedPath';
 import { BASICS_TOPIC_IDS } from '@/progress/lessons';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
@@ -37,7 +37,7 @@ describe('the Learn tab', () => {
       'Large-box rate',
       'Six-second rate',
       'The five steps',
-      ...RHYTHMS.map(({ name }) => name),
+      ...CORE_RHYTHM_IDS.map(getRhythm).map(({ name }) => name),
     ]);
   });
 
@@ -53,7 +53,7 @@ describe('the Learn tab', () => {
 
   test('starts step-by-step reading from a stage', async () => {
     const app = await launchLearn();
-    await pressButton('Step by step: Heart blocks');
+    await pressButton('Step by step: Blocks and conduction');
     expect((await app.readSession()).config).toMatchObject({ stage: 'blocks', isStepByStep: true });
     expect(screen.getByText('What is the average QRS rate?')).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe('the guided path', () => {
   });
 
   test('ends by offering a Mock Exam', async () => {
-    const app = await launchLearn({ masteredGroups: RHYTHM_GROUPS });
+    const app = await launchLearn({ masteredGroups: CORE_RHYTHM_GROUPS });
     await pressButton('Sit a Mock Exam');
     expect(app.getPathname()).toBe('/start/mock');
   });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getRhythm, RHYTHMS } from '@/ecg/rhythmCatalog';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import * as historyModule from '@/progress/history';
 import { launchAfterSessions } from '@test/support/launchAfterSessions';
 import { launchApp } from '@test/support/launchApp';
@@ -29,7 +30,7 @@ test('Acceptance check 2: Rhythm Quiz summary', async () => {
   await pressButton('Done');
   await openTab('Progress');
   expect(['Accuracy', 'Best streak', 'Day streak'].map(getFigure)).toEqual(['70%', '4', '1']);
-  for (const { id, name } of RHYTHMS) {
+  for (const { id, name } of CORE_RHYTHM_IDS.map(getRhythm)) {
     const rhythmResults = results.filter(
       (_, index) => pendingQuestions[index].stripKey.rhythmId === id,
     );

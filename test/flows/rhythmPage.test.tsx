@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { STEP_KINDS } from '@/ecg/findings/findingKinds';
 import { generateStrip } from '@/ecg/generateStrip';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { createSuppliedQuestionSource } from '@test/standIns/questionSources';
@@ -12,8 +13,15 @@ describe('a rhythm page', () => {
   test('shows the criteria, mistakes, caveats, significance and causes', async () => {
     await launchApp({ url: '/rhythm/mobitzI' });
     const { criteria, mistakes, caveats, significance, causes } = getRhythm('mobitzI');
-    const summaries = Object.values(criteria).map(({ summary }) => summary);
-    const texts = [...summaries, ...mistakes, ...caveats, significance, ...causes, /Wenckebach/];
+    const summaries = STEP_KINDS.map((kind) => criteria[kind].summary);
+    const texts = [
+      ...summaries,
+      ...mistakes,
+      ...caveats,
+      significance,
+      ...causes,
+      /^Also.*Wenckebach/,
+    ];
     expect(texts.filter((text) => !screen.queryByText(text))).toEqual([]);
   });
 
@@ -49,7 +57,7 @@ describe('a rhythm page', () => {
   });
 
   test('is not found for an unknown rhythm', async () => {
-    await launchApp({ url: '/rhythm/torsades' });
+    await launchApp({ url: '/rhythm/brugada' });
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();
   });
 });

@@ -15,7 +15,7 @@ async function startReading() {
   const { stripKey } = await app.readQuestion();
   return {
     app,
-    steps: createReadingSteps(generateStrip(stripKey)),
+    steps: createReadingSteps(generateStrip(stripKey), 'ms', []),
   };
 }
 

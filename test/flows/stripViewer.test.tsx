@@ -43,7 +43,7 @@ test('a screen reader scrolls by adjusting the overview', async () => {
 
 test("the explanation scrolls its marks' focus to within half a label of the center", async () => {
   const app = await startQuizOnPhone();
-  const { focusMs } = markStrip(await readStrip(app));
+  const { focusMs } = markStrip(await readStrip(app), 'ms');
   const expectedMs = Math.min(Math.max(focusMs - VISIBLE_MS / 2, 0), MAX_SCROLL_MS);
   await dragHorizontally('strip-scroll', 300, 100);
   await answerStrip(app, true);
@@ -58,7 +58,7 @@ describe('the strip in words', () => {
   });
 
   test.each(['accessibilityTap', 'accessibilityAction'])('opens on %s', async (eventName) => {
-    const description = describeStrip(await readStrip(await startQuizOnPhone()));
+    const description = describeStrip(await readStrip(await startQuizOnPhone()), 'ms', false);
     fireEvent(screen.getByRole('button', { name: 'Describe this strip' }), eventName);
     expect(screen.getByText(description)).toBeOnTheScreen();
   });

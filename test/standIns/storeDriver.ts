@@ -1,7 +1,7 @@
 import { createAbgSteps } from '@/abg/abgSteps';
 import { createReadingSteps } from '@/ecg/findings/readingSteps';
 import { generateStrip } from '@/ecg/generateStrip';
-import { getRhythm } from '@/ecg/rhythmCatalog';
+import { listLookAlikes } from '@/ecg/lookAlikes';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { getQuestion } from '@/quiz/session';
 import type { StartOptions } from '@/state/appStoreState';
@@ -17,7 +17,7 @@ const ANSWER_TIME_MS = 2000;
 export type StoreDriver = Awaited<ReturnType<typeof launchStore>>;
 
 export function getWrongAnswer(rhythmId: RhythmId) {
-  return getRhythm(rhythmId).lookAlikes[0]!.rhythmId;
+  return listLookAlikes(rhythmId, [])[0]!.rhythmId;
 }
 
 export function repeatResult(isCorrect: boolean, count: number): boolean[] {
@@ -61,7 +61,11 @@ export async function launchStore(overrides: Partial<StandInDependencies> = {}) 
       getState().answerQuestion(sessionId, session.questionIndex, { kind: 'rate', enteredBpm });
     } else {
       if (session.config.isStepByStep)
-        answerSteps(sessionId, createReadingSteps(generateStrip(question.stripKey)), true);
+        answerSteps(
+          sessionId,
+          createReadingSteps(generateStrip(question.stripKey), 'ms', []),
+          true,
+        );
       const { rhythmId } = question.stripKey;
       const chosen = isCorrect ? rhythmId : getWrongAnswer(rhythmId);
       getState().answerQuestion(sessionId, session.questionIndex, { kind: 'strip', chosen });

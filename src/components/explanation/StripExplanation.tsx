@@ -1,4 +1,4 @@
-import { useContext, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useContext, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/controls/Typography';
@@ -9,9 +9,12 @@ import { formatStripVerdict, SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
 import { explainStrip } from '@/ecg/findings/explainStrip';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
+import { pickLookAlike } from '@/ecg/lookAlikes';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { Strip } from '@/ecg/strip';
+import { useAppStore } from '@/state/appStoreContext';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 import { LookAlikeLink } from './LookAlikeLink';
 import { WhyNotChosen } from './WhyNotChosen';
@@ -30,7 +33,9 @@ export function StripExplanation({
   onSelectKind,
 }: StripExplanationProps): ReactElement {
   const scrollToTop = useContext(ScrollToTopContext);
-  const { why, lookAlike } = useMemo(() => explainStrip(strip), [strip]);
+  const why = explainStrip(strip, useIntervalUnit());
+  const offeredRhythmIds = useAppStore((state) => state.profile.offeredRhythmIds);
+  const lookAlike = pickLookAlike(strip, offeredRhythmIds);
   const isCorrect = chosenId === strip.rhythmId;
   // The sections under the findings start off screen, so they render after the verdict.
   const isLowerPartDue = useDeferredValue(true, false);

@@ -15,6 +15,7 @@ import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { findFairStripKey } from '@/ecg/sampleStripKey';
 import type { Strip } from '@/ecg/strip';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 interface ComparisonStripProps {
   readonly rhythmId: RhythmId;
@@ -30,7 +31,7 @@ function ComparisonStrip({ rhythmId, seed, kind }: ComparisonStripProps): ReactE
       ),
     [rhythmId, seed],
   );
-  const markup = useMemo(() => markStrip(strip, kind), [strip, kind]);
+  const markup = markStrip(strip, useIntervalUnit(), kind);
   return (
     <FullBleed>
       <StripViewer strip={strip} markup={markup} />
@@ -48,7 +49,7 @@ export const WhyNotChosen = memo(function WhyNotChosen({
   strip,
   chosenId,
 }: WhyNotChosenProps): ReactElement {
-  const { kind, heading, reason } = ruleOutRhythm(strip, chosenId);
+  const { kind, heading, reason } = ruleOutRhythm(strip, chosenId, useIntervalUnit());
   return (
     <View style={styles.section}>
       <Typography variant="overline" color="muted" headingLevel={3}>

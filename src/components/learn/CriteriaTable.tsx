@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { RowPanel } from '@/components/controls/RowPanel';
-import { FINDING_KINDS } from '@/ecg/findings/findingKinds';
+import { listShownKinds } from '@/ecg/findings/findingKinds';
+import { resolveText } from '@/ecg/formatInterval';
 import type { Criteria } from '@/ecg/rhythmDef';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 import { FindingRow } from './FindingRow';
 
@@ -13,11 +15,13 @@ interface CriteriaTableProps {
 }
 
 export function CriteriaTable({ criteria, header, footer }: CriteriaTableProps): ReactElement {
+  const unit = useIntervalUnit();
+  const kinds = listShownKinds(!criteria.pacing.allowed.includes('none'));
   return (
     <RowPanel>
       {header}
-      {FINDING_KINDS.map((kind) => (
-        <FindingRow key={kind} kind={kind} text={criteria[kind].summary} />
+      {kinds.map((kind) => (
+        <FindingRow key={kind} kind={kind} text={resolveText(criteria[kind].summary, unit)} />
       ))}
       {footer}
     </RowPanel>

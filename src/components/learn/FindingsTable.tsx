@@ -1,11 +1,12 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { RowPanel } from '@/components/controls/RowPanel';
 import { Touchable } from '@/components/controls/Touchable';
 import { LEARN_TEXT } from '@/constants/learnText';
-import { FINDING_KINDS, FINDING_NAMES, type FindingKind } from '@/ecg/findings/findingKinds';
+import { FINDING_NAMES, listShownKinds, type FindingKind } from '@/ecg/findings/findingKinds';
 import { readFindings } from '@/ecg/findings/readFindings';
 import type { Strip } from '@/ecg/strip';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 import { FindingRow } from './FindingRow';
 
@@ -22,10 +23,10 @@ export function FindingsTable({
   selectedKind,
   onSelectKind,
 }: FindingsTableProps): ReactElement {
-  const findings = useMemo(() => readFindings(strip), [strip]);
+  const findings = readFindings(strip, useIntervalUnit());
   return (
     <RowPanel>
-      {FINDING_KINDS.map((kind) => {
+      {listShownKinds(strip.pacingSpikes.length > 0).map((kind) => {
         const isSelected = kind === selectedKind;
         return (
           <Touchable

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/components/controls/ChipGroup';
@@ -11,7 +11,9 @@ import { StripViewer } from '@/components/strip/StripViewer';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SPACE } from '@/design/metrics';
 import type { LessonPoint } from '@/ecg/basics/basicsLesson';
+import { resolveText } from '@/ecg/formatInterval';
 import type { Strip } from '@/ecg/strip';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 interface LessonPointViewProps {
   readonly strip: Strip;
@@ -26,10 +28,12 @@ export function LessonPointView({
   point,
   onSelectPoint,
 }: LessonPointViewProps): ReactElement {
-  const markup = useMemo(() => point.mark(strip), [point, strip]);
+  const unit = useIntervalUnit();
+  const markup = point.mark(strip, unit);
   const isSideBySide = useIsLandscapePhone();
-  const explanation = point.explain(strip);
-  const liveRegionProps = useAnnouncement(`${point.heading}. ${explanation}`);
+  const heading = resolveText(point.heading, unit);
+  const explanation = point.explain(strip, unit);
+  const liveRegionProps = useAnnouncement(`${heading}. ${explanation}`);
   const viewer = <StripViewer strip={strip} markup={markup} hasCalipers={point.hasCalipers} />;
   return (
     <View style={styles.view}>
@@ -47,7 +51,7 @@ export function LessonPointView({
         )}
         <Panel {...liveRegionProps} style={isSideBySide && styles.column}>
           <Typography variant="heading" headingLevel={2}>
-            {point.heading}
+            {heading}
           </Typography>
           <Typography>{explanation}</Typography>
         </Panel>

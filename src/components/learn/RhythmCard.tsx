@@ -6,8 +6,10 @@ import { Touchable } from '@/components/controls/Touchable';
 import { Typography } from '@/components/controls/Typography';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SPACE } from '@/design/metrics';
+import { listLookAlikes } from '@/ecg/lookAlikes';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmDef } from '@/ecg/rhythmDef';
+import { useAppStore } from '@/state/appStoreContext';
 
 import { BulletList } from './BulletList';
 import { CriteriaTable } from './CriteriaTable';
@@ -56,9 +58,10 @@ function Pitfalls({ rhythm }: RhythmCardProps): ReactElement {
 }
 
 function PitfallDetails({ rhythm }: RhythmCardProps): ReactElement {
+  const offeredRhythmIds = useAppStore((state) => state.profile.offeredRhythmIds);
   return (
     <View style={styles.details}>
-      {rhythm.lookAlikes.map(({ rhythmId, decidingFeature }) => (
+      {listLookAlikes(rhythm.id, offeredRhythmIds).map(({ rhythmId, decidingFeature }) => (
         <View key={rhythmId}>
           <Typography variant="bodyStrong">
             {LEARN_TEXT.sheet.formatLookAlike(getRhythm(rhythmId).nameInSentence)}

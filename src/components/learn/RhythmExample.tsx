@@ -1,4 +1,4 @@
-import { useContext, useMemo, useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SwitchRow } from '@/components/controls/SwitchRow';
@@ -13,6 +13,7 @@ import { explainStrip } from '@/ecg/findings/explainStrip';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { markStrip } from '@/ecg/findings/markStrip';
 import type { RhythmId } from '@/ecg/rhythmIds';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 import { FindingsTable } from './FindingsTable';
 import { NewExampleButton } from './NewExampleButton';
@@ -27,8 +28,9 @@ export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
   const { strip, replaceStrip } = useExampleStrip(rhythmId);
   const [areMarksShown, setAreMarksShown] = useState(true);
   const [selectedKind, setSelectedKind] = useState<FindingKind>();
-  const markup = useMemo(() => markStrip(strip, selectedKind), [strip, selectedKind]);
-  const { why } = explainStrip(strip);
+  const unit = useIntervalUnit();
+  const markup = markStrip(strip, unit, selectedKind);
+  const why = explainStrip(strip, unit);
   const liveRegionProps = useAnnouncement(why);
 
   function showMarks(areShown: boolean, kind?: FindingKind): void {

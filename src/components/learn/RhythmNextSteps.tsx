@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import { PillButton } from '@/components/controls/PillButton';
 import { LEARN_TEXT } from '@/constants/learnText';
-import { RHYTHMS } from '@/ecg/rhythmCatalog';
+import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmDef } from '@/ecg/rhythmDef';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import type { StageStep } from '@/progress/nextStep';
 
 import { describeStageStep } from './describeStageStep';
@@ -13,13 +14,16 @@ interface RhythmProps {
   readonly rhythm: RhythmDef;
 }
 
-/** The next rhythm's page, with practice ahead of it where a stage ends. */
+/** The path's next rhythm, with practice ahead of it where a stage ends. */
 function listNextSteps(rhythm: RhythmDef): StageStep[] {
-  const nextRhythm = RHYTHMS[RHYTHMS.indexOf(rhythm) + 1];
+  const index = CORE_RHYTHM_IDS.indexOf(rhythm.id);
+  if (index === -1) return [];
+  const nextId = CORE_RHYTHM_IDS[index + 1];
   const steps: StageStep[] = [];
-  if (nextRhythm?.group !== rhythm.group)
+  if (!nextId || getRhythm(nextId).group !== rhythm.group) {
     steps.push({ kind: 'stagePractice', stage: rhythm.group });
-  if (nextRhythm) steps.push({ kind: 'lesson', lessonId: nextRhythm.id });
+  }
+  if (nextId) steps.push({ kind: 'lesson', lessonId: nextId });
   return steps;
 }
 

@@ -8,7 +8,9 @@ import { SectionTitle } from '@/components/controls/SectionTitle';
 import { Typography } from '@/components/controls/Typography';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SPACE } from '@/design/metrics';
+import { listLookAlikes } from '@/ecg/lookAlikes';
 import type { LookAlike, RhythmDef } from '@/ecg/rhythmDef';
+import { useAppStore } from '@/state/appStoreContext';
 
 import { BulletList } from './BulletList';
 import { CriteriaTable } from './CriteriaTable';
@@ -22,6 +24,7 @@ interface RhythmNotesProps {
 /** The textbook part of a rhythm's page. */
 export function RhythmNotes({ rhythm }: RhythmNotesProps): ReactElement {
   const titles = LEARN_TEXT.rhythm;
+  const offeredRhythmIds = useAppStore((state) => state.profile.offeredRhythmIds);
   return (
     <>
       <SectionTitle>{titles.criteria}</SectionTitle>
@@ -29,7 +32,7 @@ export function RhythmNotes({ rhythm }: RhythmNotesProps): ReactElement {
       <NoteSection title={titles.mechanism} notes={[rhythm.mechanism]} />
       <SectionTitle>{titles.lookAlikes}</SectionTitle>
       <RowPanel>
-        {rhythm.lookAlikes.map((lookAlike) => (
+        {listLookAlikes(rhythm.id, offeredRhythmIds).map((lookAlike) => (
           <LookAlikeRow key={lookAlike.rhythmId} {...lookAlike} />
         ))}
       </RowPanel>

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 
 import { LEARN_TEXT } from '@/constants/learnText';
 import { BASICS_LESSONS } from '@/ecg/basics/basicsCatalog';
-import { getRhythm, getRhythmsInGroup } from '@/ecg/rhythmCatalog';
+import { getCoreRhythmIds, getRhythm } from '@/ecg/rhythmCatalog';
 import { isRhythmId } from '@/ecg/rhythmIds';
 import { BASICS_TOPIC_IDS, type LessonId } from '@/progress/lessons';
 
@@ -18,9 +18,11 @@ export function getLessonDetails(lessonId: LessonId): LessonDetails {
   const { formatLessonPosition, stageNames } = LEARN_TEXT;
   if (isRhythmId(lessonId)) {
     const rhythm = getRhythm(lessonId);
-    const rhythms = getRhythmsInGroup(rhythm.group);
-    const lessonNumber = rhythms.indexOf(rhythm) + 1;
-    const overline = formatLessonPosition(stageNames[rhythm.group], lessonNumber, rhythms.length);
+    const stageIds = getCoreRhythmIds(rhythm.group);
+    const stageName = stageNames[rhythm.group];
+    const overline = stageIds.includes(lessonId)
+      ? formatLessonPosition(stageName, stageIds.indexOf(lessonId) + 1, stageIds.length)
+      : stageName;
     return { title: rhythm.name, summary: rhythm.hallmark, overline, href: `/rhythm/${lessonId}` };
   }
   const { title, summary } = BASICS_LESSONS[lessonId];

@@ -9,6 +9,7 @@ import { PROGRESS_TEXT } from '@/constants/progressText';
 import { SPACE } from '@/design/metrics';
 import { RHYTHMS } from '@/ecg/rhythmCatalog';
 import { isWeak, type RhythmStat, type RhythmStats } from '@/progress/rhythmStats';
+import { useAppStore } from '@/state/appStoreContext';
 
 import { AccuracyBar } from './AccuracyBar';
 
@@ -17,10 +18,13 @@ interface RhythmAccuracyPanelProps {
 }
 
 export function RhythmAccuracyPanel({ stats }: RhythmAccuracyPanelProps): ReactElement {
+  const offeredRhythmIds = useAppStore((state) => state.profile.offeredRhythmIds);
   const attempted = RHYTHMS.filter(({ id }) => stats[id].attemptCount > 0).sort((first, second) =>
     compareWeakestFirst(stats[first.id], stats[second.id]),
   );
-  const unattempted = RHYTHMS.filter(({ id }) => stats[id].attemptCount === 0);
+  const unattempted = RHYTHMS.filter(
+    ({ id }) => stats[id].attemptCount === 0 && offeredRhythmIds.includes(id),
+  );
   return (
     <Panel style={styles.panel}>
       {[...attempted, ...unattempted].map(({ id, name }) => (

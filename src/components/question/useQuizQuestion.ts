@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { markStrip } from '@/ecg/findings/markStrip';
 import { createReadingSteps } from '@/ecg/findings/readingSteps';
@@ -7,6 +5,7 @@ import type { Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
 import { partitionSteps } from '@/quiz/gatedSteps';
 import type { Session } from '@/quiz/session';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 import type { GatedStep } from '@/steps/gatedStep';
 
 import { getDisplayedIndex } from './getDisplayedIndex';
@@ -25,17 +24,13 @@ export function useQuizQuestion(
   selectedKind: FindingKind | undefined,
 ): QuizQuestion {
   const { config, stepChoices, attempts } = session;
-  const { isStepByStep } = config;
+  const unit = useIntervalUnit();
   const strip = useQuestionStrip(session);
-  const steps = useMemo(
-    () => (isStepByStep ? createReadingSteps(strip) : []),
-    [isStepByStep, strip],
-  );
+  const steps = config.isStepByStep ? createReadingSteps(strip, unit, config.answerPool) : [];
   const isNamed = getDisplayedIndex(session) < attempts.length;
   const lastStepKind = partitionSteps(steps, stepChoices).answered.at(-1)?.step.id;
-  const markup = useMemo(() => {
-    if (isNamed) return markStrip(strip, selectedKind);
-    return lastStepKind && markStrip(strip, lastStepKind);
-  }, [isNamed, strip, selectedKind, lastStepKind]);
+  const markup = isNamed
+    ? markStrip(strip, unit, selectedKind)
+    : lastStepKind && markStrip(strip, unit, lastStepKind);
   return { strip, steps, markup };
 }

@@ -10,6 +10,7 @@ import { STRIP_TEXT } from '@/constants/stripText';
 import { describeStrip } from '@/ecg/findings/explainStrip';
 import { getStripId, type Strip } from '@/ecg/strip';
 import { useAppStore } from '@/state/appStoreContext';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
@@ -42,6 +43,7 @@ interface DescribeButtonProps {
 export function DescribeButton(props: DescribeButtonProps): ReactElement {
   const { strip, isRateHidden, hasRoom } = props;
   const isSettingOn = useAppStore((state) => state.profile.isStripDescriptionOn);
+  const unit = useIntervalUnit();
   const [isOpen, setIsOpen] = useKeyedState(getStripId(strip), false);
   const openSheet = (): void => setIsOpen(true);
   return (
@@ -58,7 +60,7 @@ export function DescribeButton(props: DescribeButtonProps): ReactElement {
       )}
       {isOpen && (
         <ModalSheet isOpen title={STRIP_TEXT.descriptionTitle} onClose={() => setIsOpen(false)}>
-          <Typography>{describeStrip(strip, isRateHidden)}</Typography>
+          <Typography>{describeStrip(strip, unit, isRateHidden)}</Typography>
         </ModalSheet>
       )}
     </>

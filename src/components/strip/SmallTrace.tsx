@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useColors } from '@/design/colorScheme';
 import { STRIP_SIZE } from '@/design/stripMetrics';
 import { getDurationMs, sliceSignal, type Signal } from '@/drawing/projection';
-import { markStrip } from '@/ecg/findings/markStrip';
+import { findFocusMs } from '@/ecg/findings/markStrip';
 import { generateStrip } from '@/ecg/generateStrip';
 import { getStripId, type StripKey } from '@/ecg/strip';
 
@@ -20,7 +20,7 @@ function createExcerpt(stripKey: StripKey, width: number): Signal {
   const excerptMs = width * MAX_MS_PER_PT;
   const maxFromMs = getDurationMs(strip) - excerptMs;
   if (maxFromMs <= 0) return strip;
-  const fromMs = Math.min(Math.max(markStrip(strip).focusMs - excerptMs / 2, 0), maxFromMs);
+  const fromMs = Math.min(Math.max(findFocusMs(strip) - excerptMs / 2, 0), maxFromMs);
   return sliceSignal(strip, fromMs, fromMs + excerptMs);
 }
 

@@ -39,7 +39,7 @@ function checkEveryLayout(options, assertion) {
     const constraints = { ...sampled, ...phone, ...options };
     const strip = generateStrip(constraints);
     const layout = layOutViewer(strip, constraints);
-    const { marks, focusMs } = markStrip(strip, constraints.kind);
+    const { marks, focusMs } = markStrip(strip, 's', constraints.kind);
     const markLayout = layOutMarks(marks, strip, layout.closeUp, STRIP_SIZE.labelFont);
     assertion({ ...layout, constraints, strip, marks, focusMs, markLayout });
   });

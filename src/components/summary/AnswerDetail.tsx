@@ -13,6 +13,7 @@ import { generateStrip } from '@/ecg/generateStrip';
 import type { Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
 import type { Attempt, RateAttempt, StripAttempt } from '@/quiz/question';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 interface MarkedStripProps extends PropsWithChildren {
   readonly strip: Strip;
@@ -33,8 +34,9 @@ function MarkedStrip({ strip, markup, children }: MarkedStripProps): ReactElemen
 function StripAnswerDetail({ attempt }: { readonly attempt: StripAttempt }): ReactElement {
   const [selectedKind, setSelectedKind] = useState<FindingKind>();
   const strip = useMemo(() => generateStrip(attempt.stripKey), [attempt.stripKey]);
+  const unit = useIntervalUnit();
   return (
-    <MarkedStrip strip={strip} markup={markStrip(strip, selectedKind)}>
+    <MarkedStrip strip={strip} markup={markStrip(strip, unit, selectedKind)}>
       <StripExplanation
         strip={strip}
         chosenId={attempt.chosen}

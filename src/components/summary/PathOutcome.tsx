@@ -5,7 +5,7 @@ import { usePathRecord } from '@/components/learn/usePathRecord';
 import { NextStepRow } from '@/components/practice/NextStepRow';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
-import { getRhythmsInGroup } from '@/ecg/rhythmCatalog';
+import { getCoreRhythmIds, getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
 
 interface PathOutcomeProps {
@@ -15,7 +15,7 @@ interface PathOutcomeProps {
 /** How much of a stage is mastered and, once all of it is, the next step of the path. */
 export function PathOutcome({ stage }: PathOutcomeProps): ReactElement {
   const { rhythmStats } = usePathRecord().progress;
-  const rhythms = getRhythmsInGroup(stage);
+  const rhythms = getCoreRhythmIds(stage).map(getRhythm);
   const unmasteredNames = rhythms
     .filter(({ id }) => !rhythmStats[id].isMastered)
     .map(({ name }) => name);

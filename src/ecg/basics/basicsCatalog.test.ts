@@ -9,8 +9,8 @@ const findPoint = ({ points }, label) => points.find((point) => point.label === 
 const matchFigures = (text, pattern) => text.match(pattern).slice(1).map(Number);
 
 test.each(Object.values(BASICS_LESSONS))('$title fills in every figure', ({ rhythmId, points }) => {
-  const texts = sampleStrips(rhythmId).flatMap((strip) =>
-    points.flatMap(({ explain, mark }) => [explain(strip), JSON.stringify(mark(strip))]),
+  const texts = sampleStrips(rhythmId, ['textbook']).flatMap((strip) =>
+    points.flatMap(({ explain, mark }) => [explain(strip, 's'), JSON.stringify(mark(strip, 's'))]),
   );
   expect(texts.join('\n')).not.toMatch(/null|undefined|NaN|Infinity/);
 });
@@ -21,12 +21,13 @@ test.each([
 ])('%s tints %d ms from a heavy line', (label, expectedMs) => {
   const [{ fromMs, toMs }] = findPoint(paper, label).mark(
     generateStrip({ rhythmId: 'normalSinus', seed: 1, durationS: 6, level: 'textbook' }),
+    'ms',
   ).marks;
   expect([fromMs % 200, toMs - fromMs]).toEqual([0, expectedMs]);
 });
 
 test('the stated R height is the rise of the marked samples', () => {
-  for (const strip of sampleStrips(paper.rhythmId)) {
+  for (const strip of sampleStrips(paper.rhythmId, ['textbook'])) {
     const [{ fromMs, toMs, text }] = findPoint(paper, 'Height').mark(strip).marks;
     const samplesPerMs = strip.sampleRateHz / 1000;
     const samples = strip.samples.slice(fromMs * samplesPerMs, toMs * samplesPerMs);
@@ -36,7 +37,7 @@ test('the stated R height is the rise of the marked samples', () => {
 });
 
 test('the large-box working comes within 10% of the rate', () => {
-  for (const strip of sampleStrips(largeBoxRate.rhythmId)) {
+  for (const strip of sampleStrips(largeBoxRate.rhythmId, ['textbook'])) {
     const text = findPoint(largeBoxRate, 'Divide').explain(strip);
     const [boxCount, rateBpm] = matchFigures(text, /300 ÷ ([\d.]+) = (\d+)/);
     expect(rateBpm).toBe(Math.round(300 / boxCount));
@@ -55,4 +56,15 @@ test('the six-second working counts the complexes on the strip', () => {
   expect(findPoint(sixSecondRate, 'Multiply').explain(strip)).toContain(
     `${beatCount} × 10 = ${beatCount * 10}`,
   );
+});
+
+test('the 1500 working gives the same rate as the 300 working', () => {
+  for (const strip of sampleStrips(largeBoxRate.rhythmId, ['textbook'])) {
+    const [boxCount, rateBpm] = matchFigures(
+      findPoint(largeBoxRate, '1500').explain(strip),
+      /1500 ÷ (\d+) = (\d+)/,
+    );
+    expect(rateBpm).toBe(Math.round(1500 / boxCount));
+    expect(findPoint(largeBoxRate, 'Divide').explain(strip)).toContain(`= ${rateBpm} `);
+  }
 });

@@ -1,3 +1,4 @@
+import type { IntervalUnit, UnitText } from '@/ecg/formatInterval';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
@@ -5,9 +6,9 @@ import type { StripMarkup } from '@/ecg/stripMark';
 /** One idea, taught in the numbers and marks of the strip on screen. */
 export interface LessonPoint {
   readonly label: string;
-  readonly heading: string;
-  readonly explain: (strip: Strip) => string;
-  readonly mark: (strip: Strip) => StripMarkup;
+  readonly heading: UnitText;
+  readonly explain: (strip: Strip, unit: IntervalUnit) => string;
+  readonly mark: (strip: Strip, unit: IntervalUnit) => StripMarkup;
   readonly hasCalipers?: boolean;
 }
 

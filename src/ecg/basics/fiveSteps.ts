@@ -1,15 +1,18 @@
-import { FINDING_NAMES, type FindingKind } from '@/ecg/findings/findingKinds';
+import { FINDING_NAMES, type StepKind } from '@/ecg/findings/findingKinds';
 import { markStrip } from '@/ecg/findings/markStrip';
 import { readFindings } from '@/ecg/findings/readFindings';
+import { resolveText, type UnitText } from '@/ecg/formatInterval';
+import { citeNormalPr, citeWideQrs } from '@/ecg/limitText';
 
 import type { BasicsLesson, LessonPoint } from './basicsLesson';
 
-function createStepPoint(kind: FindingKind, heading: string, guidance: string): LessonPoint {
+function createStepPoint(kind: StepKind, heading: string, guidance: UnitText): LessonPoint {
   return {
     label: FINDING_NAMES[kind],
     heading,
-    explain: (strip) => `${guidance} ${readFindings(strip)[kind].evidence}`,
-    mark: (strip) => markStrip(strip, kind),
+    explain: (strip, unit) =>
+      `${resolveText(guidance, unit)} ${readFindings(strip, unit)[kind].evidence}`,
+    mark: (strip, unit) => markStrip(strip, unit, kind),
   };
 }
 
@@ -26,7 +29,7 @@ export const fiveSteps: BasicsLesson = {
     createStepPoint(
       'regularity',
       '2. Is it regular?',
-      'Compare the R-R intervals. A difference of a small box or two is only breathing. If there is more, look for a pattern.',
+      'Compare the R-R intervals. Breathing alone changes them by a small box or two. If they differ by more, look for a pattern.',
     ),
     createStepPoint(
       'pWaves',
@@ -36,12 +39,14 @@ export const fiveSteps: BasicsLesson = {
     createStepPoint(
       'pr',
       '4. How long is the PR?',
-      'Normal is three to five small boxes, on every beat. A long or changing PR points to a heart block.',
+      (unit) =>
+        `Normal is three to five small boxes, or ${citeNormalPr(unit)}, on every beat. A long or growing PR points to an AV block.`,
     ),
     createStepPoint(
       'qrs',
       '5. How wide is the QRS?',
-      'Under three small boxes, the beat came from above the ventricles. A wider one began in them, or crossed them slowly.',
+      (unit) =>
+        `A narrow QRS is under three small boxes, or ${citeWideQrs(unit)}, and came from above the ventricles. A wider one began in them, or crossed them slowly.`,
     ),
   ],
 };

@@ -6,7 +6,7 @@ import { markSpan } from './markSpan';
 
 export const largeBoxRate: BasicsLesson = {
   title: 'Large-box rate',
-  summary: '300 ÷ boxes, for regular rhythms',
+  summary: 'The 300 and 1500 methods, for regular rhythms',
   rhythmId: 'normalSinus',
   points: [
     {
@@ -47,6 +47,18 @@ export const largeBoxRate: BasicsLesson = {
       explain: () =>
         'One to six large boxes give 300, 150, 100, 75, 60 and 50. Say them as you step from box to box, and you have the rate with no arithmetic. Fewer than three boxes is fast; more than five is slow.',
       mark: markLargeBoxes,
+    },
+    {
+      label: '1500',
+      heading: 'Or divide 1500 by the small boxes',
+      explain: (strip) => {
+        const { smallBoxCount, rateBpm } = countLargeBoxes(strip);
+        return `A minute also holds 1500 small boxes, which gives the 1500 method. This R-R is ${smallBoxCount} small boxes, so the rate is 1500 ÷ ${smallBoxCount} = ${rateBpm} bpm. It is the same sum without the decimals, and exams often ask for it.`;
+      },
+      mark: (strip) => {
+        const { fromMs, toMs, smallBoxCount } = countLargeBoxes(strip);
+        return markSpan('bracket', fromMs, toMs, `${smallBoxCount} small boxes`);
+      },
     },
   ],
 };

@@ -18,7 +18,7 @@ export const sixSecondRate: BasicsLesson = {
         const { shortestMs, longestMs } = getRrRangeMs(strip);
         return `This rhythm is irregular. Counting boxes would give anything from ${Math.round(MS_PER_MINUTE / longestMs)} to ${Math.round(MS_PER_MINUTE / shortestMs)} bpm, depending on which two beats you picked.`;
       },
-      mark: (strip) => markStrip(strip, 'regularity'),
+      mark: (strip, unit) => markStrip(strip, unit, 'regularity'),
     },
     {
       label: 'Count',

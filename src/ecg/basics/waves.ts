@@ -1,4 +1,8 @@
+import { markInterval } from '@/ecg/findings/intervalMarks';
 import { findFocusBeat, markStrip } from '@/ecg/findings/markStrip';
+import { getLengthMs, getQtInterval, getTypicalPrMs } from '@/ecg/findings/measurements';
+import { formatInterval } from '@/ecg/formatInterval';
+import { citeNormalPr, citeWideQrs } from '@/ecg/limitText';
 
 import type { BasicsLesson } from './basicsLesson';
 import { markSpan } from './markSpan';
@@ -10,41 +14,55 @@ export const waves: BasicsLesson = {
   points: [
     {
       label: 'P wave',
-      heading: 'P: the atria fire',
+      heading: 'P: the atria depolarise',
       explain: () =>
-        'A beat starts in the sinus node, the heart’s own pacemaker, and spreads across the upper chambers, the atria. That draws the small, round P wave. In lead II, the view used here, it points up.',
-      mark: (strip) => markStrip(strip, 'pWaves'),
+        'A beat starts in the sinus (SA) node, the heart’s own pacemaker. Its impulse spreads across the upper chambers, the atria, and makes them contract. That spread is called depolarisation, and it draws the small, round P wave. In lead II, the view used here, it points up.',
+      mark: (strip, unit) => markStrip(strip, unit, 'pWaves'),
     },
     {
       label: 'PR',
       heading: 'PR: a wait at the AV node',
-      explain: ({ prMs }) =>
-        `The AV node is the gate to the lower chambers, and it holds each impulse while they fill. The PR interval runs from the start of the P to the start of the next spike. Normal is 120 to 200 ms; here it is ${prMs}.`,
-      mark: (strip) => markStrip(strip, 'pr'),
+      explain: (strip, unit) =>
+        `The AV node is the gate to the lower chambers, the ventricles. It holds each impulse while the atria top them up, which is the atrial kick. The PR interval runs from the start of the P to the start of the tall complex. Normal is ${citeNormalPr(unit)}; here it is ${formatInterval(getTypicalPrMs(strip), unit)}.`,
+      mark: (strip, unit) => markStrip(strip, unit, 'pr'),
     },
     {
       label: 'QRS',
-      heading: 'QRS: the ventricles fire',
-      explain: ({ qrsMs }) =>
-        `The spike is the QRS complex. R is its peak, and Q and S are any dips before and after. Fast fibres spread the impulse through the ventricles in under 120 ms, so it is narrow: here ${qrsMs} ms.`,
-      mark: (strip) => markStrip(strip, 'qrs'),
+      heading: 'QRS: the ventricles depolarise',
+      explain: ({ qrsMs }, unit) =>
+        `The tall, sharp complex is the QRS. R is its peak, and Q and S are any dips before and after. Fast fibres spread the impulse through the ventricles in under ${citeWideQrs(unit)}, so it is narrow: here ${formatInterval(qrsMs, unit)}.`,
+      mark: (strip, unit) => markStrip(strip, unit, 'qrs'),
     },
     {
-      label: 'T wave',
-      heading: 'T: the ventricles recover',
+      label: 'ST and T',
+      heading: 'T: the ventricles repolarise',
       explain: () =>
-        'A broad T wave follows every QRS as the ventricles recharge, or repolarise. Find it first on any strip, so that you never mistake it for a P wave.',
+        'After the QRS comes the ST segment, which normally lies close to the baseline. It leads into the broad T wave, drawn as the ventricles recharge: repolarisation. Find the T first on any strip, so that you never mistake it for a P wave.',
       mark: (strip) => {
-        const { tWave } = findFocusBeat(strip);
-        return markSpan('band', tWave.onsetMs, tWave.endMs, 'T wave');
+        const { qrs, tWave } = findFocusBeat(strip);
+        const { marks, focusMs } = markSpan('band', tWave.onsetMs, tWave.endMs, 'T wave');
+        return {
+          marks: [...marks, ...markSpan('bracket', qrs.endMs, tWave.onsetMs, 'ST').marks],
+          focusMs,
+        };
+      },
+    },
+    {
+      label: 'QT',
+      heading: 'QT: from firing to recovery',
+      explain: (strip, unit) =>
+        `The QT interval runs from the start of the QRS to the end of the T wave; here it is ${formatInterval(getLengthMs(getQtInterval(findFocusBeat(strip))), unit)}. It shortens as the rate rises, so it is judged after correcting for rate, as the QTc. A long one raises the risk of a lethal rhythm.`,
+      mark: (strip, unit) => {
+        const beat = findFocusBeat(strip);
+        return { marks: [markInterval('QT', getQtInterval(beat), unit)], focusMs: beat.peakMs };
       },
     },
     {
       label: 'R-R',
       heading: 'R-R: one whole beat',
       explain: () =>
-        'The time from one R peak to the next is the R-R interval, marked here in ms. The shorter it is, the faster the heart. When all are about the same, the rhythm is regular.',
-      mark: (strip) => markStrip(strip, 'regularity'),
+        'The time from one R peak to the next is the R-R interval. The shorter it is, the faster the heart. When all are about the same, the rhythm is regular.',
+      mark: (strip, unit) => markStrip(strip, unit, 'regularity'),
     },
   ],
 };

@@ -1,62 +1,93 @@
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
-import { measureStrip } from '@test/findings/measureStrip';
-import { sampleStrips } from '@test/findings/sampleStrips';
+import { getGaps, getRange, getRateBpm, measureStrip } from '@test/findings/measureStrip';
+import { findStrip, sampleStrips } from '@test/findings/sampleStrips';
 
 import { describeStrip, explainStrip } from './explainStrip';
 
-const TEXTBOOK_LIMITS = [60, 100, 200];
 const RHYTHM_NAME_PATTERN =
-  /sinus|cardia|fibrillat|flutter|SVT|junction|PVC|\bV[TF]\b|asystole|degree|mobitz|wenckebach|block\b/i;
+  /sinus|cardia|fibrillat|flutter|SVT|junction|\bP[AJV]Cs?\b|\bV[TF]\b|asystole|degree|mobitz|wenckebach|block\b|torsades|artefact|idioventricular|standstill|wandering|WPW|failure/i;
 
-function listFigures(strip) {
-  const measured = measureStrip(strip);
-  const { rateBpm, atrialRateBpm, shortestRrMs, longestRrMs, wideCount, prsMs, widthsMs } =
-    measured;
-  const conductionRatio = Math.round(atrialRateBpm / rateBpm);
-  return [rateBpm, atrialRateBpm, conductionRatio, shortestRrMs, longestRrMs, wideCount].concat(
-    prsMs,
-    widthsMs,
-    strip.durationS,
-    TEXTBOOK_LIMITS,
-  );
+const matchFigures = (text, pattern) => (text.match(pattern) ?? []).map(Number);
+
+function listIntervalsMs({ rrMs, beats }) {
+  const beatFigures = beats.flatMap(({ gapMs, widthMs, qtMs }) => [gapMs, widthMs, qtMs]);
+  return [200, ...rrMs.map(Math.round), ...beatFigures];
 }
 
-test.each(RHYTHM_IDS)('every figure in the explanation of %s is on the strip', (rhythmId) => {
-  for (const strip of sampleStrips(rhythmId)) {
-    const figures = (explainStrip(strip).why.match(/\d+|null|undefined|NaN|Infinity/g) ?? []).map(
-      Number,
-    );
-    expect(listFigures(strip).filter(Number.isFinite)).toEqual(expect.arrayContaining(figures));
-  }
-});
+function listRatesBpm({ strip, atrialRateBpm, run, spikes, rrMs }) {
+  const runBpm = getRateBpm(getGaps(run.map(({ peakMs }) => peakMs)));
+  const sinusBpm = run.length > 0 ? rrMs.map((intervalMs) => getRateBpm([intervalMs])) : [];
+  return [strip.rateBpm, atrialRateBpm, runBpm, getRateBpm(spikes.gapsMs), ...sinusBpm];
+}
 
-test.each(RHYTHM_IDS)('the description of %s names no rhythm', (rhythmId) => {
-  expect(
-    sampleStrips(rhythmId)
-      .map((strip) => describeStrip(strip, false))
-      .join('\n'),
-  ).not.toMatch(RHYTHM_NAME_PATTERN);
+/** "n" for each narrow beat and "W" for each wide one. */
+const getWidthPattern = (strip) =>
+  measureStrip(strip)
+    .widthsMs.map((widthMs) => (widthMs < 120 ? 'n' : 'W'))
+    .join('');
+
+describe.each(RHYTHM_IDS)('for %s', (rhythmId) => {
+  const strips = sampleStrips(rhythmId);
+
+  test('every interval in the explanation is on the strip', () => {
+    for (const strip of strips) {
+      const figures = matchFigures(explainStrip(strip, 'ms'), /\d+(?=( to \d+)? ms)/g);
+      expect(listIntervalsMs(measureStrip(strip))).toEqual(expect.arrayContaining(figures));
+    }
+  });
+
+  test('every rate in the explanation is on the strip', () => {
+    for (const strip of strips) {
+      const figures = matchFigures(explainStrip(strip, 'ms'), /\d+(?= bpm| a minute)/g);
+      expect(listRatesBpm(measureStrip(strip)).filter(Boolean)).toEqual(
+        expect.arrayContaining(figures),
+      );
+    }
+  });
+
+  test('the explanation in seconds fills in every figure, and none in ms', () => {
+    const texts = strips.map((strip) => explainStrip(strip, 's'));
+    expect(texts.join('\n')).not.toMatch(/\bms\b|null|undefined|false|NaN|Infinity/);
+  });
+
+  test('the description names no rhythm', () => {
+    const descriptions = strips.map((strip) => describeStrip(strip, 'ms', false));
+    expect(descriptions.join('\n')).not.toMatch(RHYTHM_NAME_PATTERN);
+  });
+
+  test('the description omits a hidden rate', () => {
+    for (const strip of strips) {
+      expect(describeStrip(strip, 'ms', true)).not.toMatch(
+        new RegExp(`bpm|\\b${strip.rateBpm} a minute`),
+      );
+    }
+  });
 });
 
 test.each([
-  ['fine', 'asystole'],
-  ['coarse', 'ventricularTachycardia'],
-])('the look-alike of %s VF is %s', (size, expectedId) => {
-  const strip = sampleStrips('ventricularFibrillation').find(
-    ({ fibrillation }) => fibrillation === size,
-  );
-  expect(explainStrip(strip).lookAlike.rhythmId).toBe(expectedId);
-});
-
-test('any other strip gets the most common look-alike of its rhythm', () => {
-  const lookAlikeIds = sampleStrips('atrialFibrillation').map(
-    (strip) => explainStrip(strip).lookAlike.rhythmId,
-  );
-  expect(new Set(lookAlikeIds)).toEqual(new Set(['atrialFlutter']));
-});
-
-test.each(RHYTHM_IDS)('the description of %s omits a hidden rate', (rhythmId) => {
-  const descriptions = sampleStrips(rhythmId).map((strip) => describeStrip(strip, true));
-
-  expect(descriptions.join('\n')).not.toContain('bpm');
-});
+  ['atrialFibrillation', 'rapid ventricular response', ({ rateBpm }) => rateBpm > 100],
+  [
+    'atrialFibrillation',
+    'controlled ventricular response',
+    ({ rateBpm }) => rateBpm >= 60 && rateBpm <= 100,
+  ],
+  ['atrialFibrillation', 'slow ventricular response', ({ rateBpm }) => rateBpm < 60],
+  ['atrialFlutter', 'variable conduction', ({ rrMs }) => getRange(rrMs) > 150],
+  ['firstDegreeBlock', 'sinus bradycardia', ({ rateBpm }) => rateBpm < 60],
+  ['pvc', 'couplet', (strip) => getWidthPattern(strip).includes('WW')],
+  ['pvc', 'multifocal', (strip) => new Set(measureStrip(strip).widthsMs).size > 2],
+  [
+    'pvc',
+    'interpolated',
+    (strip) =>
+      /^n+Wn+$/.test(getWidthPattern(strip)) && Math.max(...strip.rrMs) < 1.1 * strip.rrMs[0],
+  ],
+  ['atrialFlutter', '2:1 conduction', ({ rrMs }) => Math.max(...rrMs) < 490],
+  ['pvc', 'is bigeminy', (strip) => /^n+(Wn){3,}n*$/.test(getWidthPattern(strip))],
+  ['pvc', 'is trigeminy', (strip) => /^n+(Wnn){3,}n*$/.test(getWidthPattern(strip))],
+])(
+  'an explanation of %s says "%s" where the strip shows it',
+  (rhythmId, expectedText, predicate) => {
+    expect(explainStrip(findStrip(rhythmId, 'ward', predicate), 'ms')).toContain(expectedText);
+  },
+);

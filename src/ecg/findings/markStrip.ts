@@ -1,19 +1,16 @@
+import type { IntervalUnit } from '@/ecg/formatInterval';
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { Beat, Strip } from '@/ecg/strip';
 import type { StripMark, StripMarkup } from '@/ecg/stripMark';
 
+import { findWholeGroup, getBlockedPWaves } from './atrialActivity';
+import { getPrematureBeats } from './earlyBeats';
 import type { FindingKind } from './findingKinds';
 import { markPr, markQrs, markRate, markRegularity } from './intervalMarks';
-import {
-  findMinimum,
-  findWholeGroup,
-  getBlockedPWaves,
-  getLengthMs,
-  getPrematureBeats,
-  getRrIntervals,
-} from './measurements';
-import { markPWaves } from './pWaveMarks';
+import { findMinimum, getLengthMs, getRrIntervals, getUnderlyingBeats } from './measurements';
+import { markPacing } from './pacingMarks';
+import { markEachPWave, markPWaves } from './pWaveMarks';
 import { classifyRegularity } from './readRegularity';
 
 /** The time range that the narrowest phone shows before any scrolling. */
@@ -21,8 +18,12 @@ const OPENING_VIEW = { fromMs: 300, toMs: 2300 };
 const OPENING_FOCUS_MS = (OPENING_VIEW.fromMs + OPENING_VIEW.toMs) / 2;
 /** Keeps two PR intervals before a blocked P wave in view, and the one after it. */
 const BLOCKED_P_FOCUS_OFFSET_MS = -200;
+/** Keeps the beat that starts a long R-R in view, with its P wave. */
+const MAX_FOCUS_AFTER_BEAT_MS = 850;
+/** The rate's marks end with the marked six seconds. */
+const LAST_RATE_FOCUS_MS = 5000;
 
-type Marker = (strip: Strip, focusBeat: Beat) => readonly StripMark[];
+type Marker = (strip: Strip, focusBeat: Beat, unit: IntervalUnit) => readonly StripMark[];
 
 const MARKERS: Readonly<Record<FindingKind, Marker>> = {
   rate: markRate,
@@ -30,49 +31,70 @@ const MARKERS: Readonly<Record<FindingKind, Marker>> = {
   pWaves: markPWaves,
   pr: markPr,
   qrs: markQrs,
+  pacing: markPacing,
 };
 
-function markWithoutComplexes({ fibrillation }: Strip, kind: FindingKind): StripMark {
+function markAbsence({ fibrillation, pWaves }: Strip, kind: FindingKind): StripMark {
+  const baseline = pWaves.length > 0 ? 'no beats' : 'only a slow drift';
   const texts: Record<FindingKind, string> = {
     rate: 'no beats to count',
-    regularity: fibrillation ? 'no two waves alike' : 'only a slow drift',
+    regularity: fibrillation ? 'no two waves alike' : baseline,
     pWaves: 'no P waves',
     pr: 'no PR',
     qrs: 'no QRS',
+    pacing: 'no spikes',
   };
   return { kind: 'band', ...OPENING_VIEW, text: texts[kind] };
 }
 
-/** One focus serves every finding, so the paper stays still while the learner compares them. */
-function findFocusMs(strip: Strip): number {
+/** The first event that breaks the strip's rhythm, if there is one. */
+function findEventMs(strip: Strip): number | undefined {
   if (getBlockedPWaves(strip).length > 0) {
     return findWholeGroup(strip).blockedPWave.onsetMs + BLOCKED_P_FOCUS_OFFSET_MS;
   }
-  const [prematureBeat] = getPrematureBeats(strip);
-  if (prematureBeat) return prematureBeat.peakMs;
-  if (classifyRegularity(strip) === 'irregular') {
-    // The longest R-R shows the most baseline.
-    const intervals = getRrIntervals(strip).filter(({ toMs }) => toMs < COUNTING_WINDOW_MS);
-    return findMinimum(intervals, (interval) => -getLengthMs(interval)).toMs;
-  }
-  const [{ fromMs, toMs } = OPENING_VIEW] = getRrIntervals(strip);
-  return Math.max(OPENING_FOCUS_MS, (fromMs + toMs) / 2);
+  return (
+    strip.pacingSpikes.find(({ capture }) => capture !== 'captured')?.timeMs ??
+    getPrematureBeats(strip)[0]?.peakMs ??
+    strip.artifacts[0]?.onsetMs
+  );
+}
+
+/** One focus serves every finding, so the paper stays still while the learner compares them. */
+export function findFocusMs(strip: Strip): number {
+  const intervals = getRrIntervals(strip).filter(({ toMs }) => toMs < COUNTING_WINDOW_MS);
+  const [firstInterval] = intervals;
+  if (!firstInterval) return OPENING_FOCUS_MS;
+  // The longest R-R of an irregular rhythm shows the most baseline.
+  const { fromMs, toMs } =
+    classifyRegularity(strip) === 'regular'
+      ? firstInterval
+      : findMinimum(intervals, (interval) => -getLengthMs(interval));
+  const centerMs = Math.min((fromMs + toMs) / 2, fromMs + MAX_FOCUS_AFTER_BEAT_MS);
+  return findEventMs(strip) ?? Math.max(OPENING_FOCUS_MS, centerMs);
 }
 
 /** The underlying beat nearest the focus. It carries the marks that every beat could have. */
 export function findFocusBeat(strip: Strip): Beat {
   const focusMs = findFocusMs(strip);
-  const underlyingBeats = strip.beats.filter(({ isPremature }) => !isPremature);
-  return findMinimum(underlyingBeats, ({ peakMs }) => Math.abs(peakMs - focusMs));
+  const wholeBeats = getUnderlyingBeats(strip).filter(({ qrs }) => qrs.onsetMs >= 0);
+  return findMinimum(wholeBeats, ({ peakMs }) => Math.abs(peakMs - focusMs));
 }
 
-/** Marks one finding or, without `kind`, the findings that decide the strip's rhythm. */
-export function markStrip(strip: Strip, kind?: FindingKind): StripMarkup {
-  const kinds = kind ? [kind] : getRhythm(strip.rhythmId).decidingFindings;
-  const marks = kinds.flatMap((markedKind) =>
-    strip.beats.length === 0
-      ? markWithoutComplexes(strip, markedKind)
-      : MARKERS[markedKind](strip, findFocusBeat(strip)),
-  );
-  return { marks, focusMs: findFocusMs(strip) };
+function markFinding(strip: Strip, kind: FindingKind, unit: IntervalUnit): readonly StripMark[] {
+  if (strip.beats.length > 0) return MARKERS[kind](strip, findFocusBeat(strip), unit);
+  const hasLonePWaves = kind === 'pWaves' && strip.pWaves.length > 0;
+  return hasLonePWaves ? markEachPWave(strip) : [markAbsence(strip, kind)];
+}
+
+/**
+ * Marks one finding or, without `kind`, the findings that decide the strip's rhythm. Those also
+ * stand in for pacing on a strip that has no spike to mark.
+ */
+export function markStrip(strip: Strip, unit: IntervalUnit, kind?: FindingKind): StripMarkup {
+  const canMarkKind = kind && (kind !== 'pacing' || strip.pacingSpikes.length > 0);
+  const kinds = canMarkKind ? [kind] : getRhythm(strip.rhythmId).decidingFindings;
+  return {
+    marks: kinds.flatMap((markedKind) => markFinding(strip, markedKind, unit)),
+    focusMs: Math.min(findFocusMs(strip), kind === 'rate' ? LAST_RATE_FOCUS_MS : Infinity),
+  };
 }

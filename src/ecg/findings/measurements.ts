@@ -1,6 +1,8 @@
+import { MAX_NORMAL_PR_MS, MIN_NORMAL_PR_MS, MIN_WIDE_QRS_MS } from '@/ecg/normalLimits';
 import { SMALL_BOX_MS } from '@/ecg/paperScale';
-import type { Beat, PWave, Strip } from '@/ecg/strip';
-import { getMidpointMs, getWidthMs, isWithinWave } from '@/ecg/waveSpan';
+import type { Beat, Strip, WaveSpan } from '@/ecg/strip';
+
+const LIMITS_MS = [MIN_NORMAL_PR_MS, MAX_NORMAL_PR_MS, MIN_WIDE_QRS_MS];
 
 export interface Interval {
   readonly fromMs: number;
@@ -11,9 +13,17 @@ export function getLengthMs({ fromMs, toMs }: Interval): number {
   return Math.round(toMs - fromMs);
 }
 
-/** To the nearest half box, which is as finely as a strip can be read. */
-export function countSmallBoxes(durationMs: number): number {
-  return Math.round((2 * durationMs) / SMALL_BOX_MS) / 2;
+/**
+ * "about 3.5 small boxes", to the nearest half, which is as finely as a strip can be read.
+ * A duration that rounds to a limit says which side of it it is on.
+ */
+export function formatSmallBoxes(durationMs: number): string {
+  const boxCount = Math.round((2 * durationMs) / SMALL_BOX_MS) / 2;
+  const roundedMs = boxCount * SMALL_BOX_MS;
+  if (roundedMs === durationMs || !LIMITS_MS.includes(roundedMs)) {
+    return `about ${boxCount} small boxes`;
+  }
+  return `just ${durationMs < roundedMs ? 'under' : 'over'} ${boxCount} small boxes`;
 }
 
 export function findMinimum<Item>(items: readonly Item[], getScore: (item: Item) => number): Item {
@@ -48,47 +58,40 @@ export function getPToQrsIntervals({ beats, pWaves }: Pick<Strip, 'beats' | 'pWa
 }
 
 /** The PR of each conducted beat whose P wave starts on the strip. */
-export function getPrIntervals({ beats }: Strip): Interval[] {
+export function getPrIntervals(beats: readonly Beat[]): Interval[] {
   return beats.flatMap(({ qrs, prMs }) =>
     prMs !== null && qrs.onsetMs >= prMs ? { fromMs: qrs.onsetMs - prMs, toMs: qrs.onsetMs } : [],
   );
 }
 
-export function getPrematureBeats(strip: Strip): Beat[] {
-  return strip.beats.filter((beat) => beat.isPremature);
+/** The lower of the middle two in a list of even length, so that it is one of `values`. */
+export function findMedian(values: readonly number[]): number {
+  return (
+    [...values].sort((first, second) => first - second)[Math.floor((values.length - 1) / 2)] ?? 0
+  );
 }
 
-/** The widest, where PVCs of several shapes occur. */
-export function getPrematureQrsMs(strip: Strip): number {
-  return Math.max(...getPrematureBeats(strip).map((beat) => getWidthMs(beat.qrs)));
+export function isInArtifact({ artifacts }: Strip, { onsetMs, endMs }: WaveSpan): boolean {
+  return artifacts.some((artifact) => endMs > artifact.onsetMs && onsetMs < artifact.endMs);
 }
 
-export function getBlockedPWaves(strip: Strip): PWave[] {
-  return strip.pWaves.filter((pWave) => pWave.conduction === 'blocked');
+/** The beats that are not early, and whose P wave and QRS are clear of any artefact. */
+export function getUnderlyingBeats(strip: Strip): Beat[] {
+  return strip.beats.filter(
+    ({ isPremature, qrs, prMs }) =>
+      !isPremature && !isInArtifact(strip, { ...qrs, onsetMs: qrs.onsetMs - (prMs ?? 0) }),
+  );
 }
 
-/** A P wave inside every QRS does not count: on one strip it looks like an ordinary s wave. */
-export function hasVisiblePWaves({ pWaves, beats }: Strip): boolean {
-  return pWaves.some((pWave) => !beats.some(({ qrs }) => isWithinWave(getMidpointMs(pWave), qrs)));
+export function getUnderlyingPrsMs(strip: Strip): number[] {
+  return getPrIntervals(getUnderlyingBeats(strip)).map(getLengthMs);
 }
 
-export function countFlutterWavesPerBeat(strip: Strip): number {
-  return Math.round((strip.atrialRateBpm ?? 0) / strip.rateBpm);
+/** 0 without a PR. */
+export function getTypicalPrMs(strip: Strip): number {
+  return findMedian(getUnderlyingPrsMs(strip));
 }
 
-interface BeatGroup {
-  readonly prsMs: readonly number[];
-  readonly blockedPWave: PWave;
-}
-
-/** The first of the longest runs of beats that end in a blocked P. An edge may cut the others. */
-export function findWholeGroup(strip: Strip): BeatGroup {
-  const groups = getBlockedPWaves(strip).map((blockedPWave, index, blockedPWaves) => {
-    const startMs = blockedPWaves[index - 1]?.onsetMs ?? 0;
-    const prsMs = getPrIntervals(strip)
-      .filter(({ fromMs }) => fromMs >= startMs && fromMs < blockedPWave.onsetMs)
-      .map(getLengthMs);
-    return { prsMs, blockedPWave };
-  });
-  return findMinimum(groups, ({ prsMs }) => -prsMs.length);
+export function getQtInterval({ qrs, tWave }: Beat): Interval {
+  return { fromMs: qrs.onsetMs, toMs: tWave.endMs };
 }

@@ -10,6 +10,7 @@ import type { Strip } from '@/ecg/strip';
 import { findMinimum, getLengthMs, getRrIntervals, type Interval } from './measurements';
 
 interface LargeBoxCount extends Interval {
+  readonly smallBoxCount: number;
   /** To the nearest small box, which adds 0.2. */
   readonly largeBoxCount: number;
   readonly rateBpm: number;
@@ -32,6 +33,7 @@ export function countLargeBoxes(strip: Strip): LargeBoxCount {
   const smallBoxCount = Math.round(getLengthMs(interval) / SMALL_BOX_MS);
   return {
     ...interval,
+    smallBoxCount,
     largeBoxCount: smallBoxCount / SMALL_BOXES_PER_LARGE_BOX,
     rateBpm: Math.round(MS_PER_MINUTE / (smallBoxCount * SMALL_BOX_MS)),
   };

@@ -1,40 +1,46 @@
 import { LARGE_BOX_MS, MS_PER_MINUTE } from '@/ecg/paperScale';
+import { joinSentences, spellCount } from '@/ecg/sentences';
 import type { Strip } from '@/ecg/strip';
 
-import type { Finding, Findings } from './findingKinds';
+import { getRunRateBpm } from './earlyBeats';
+import type { Finding, FindingWording } from './findingKinds';
 import { countSixSeconds } from './rateMethods';
 import { classifyRegularity } from './readRegularity';
 
-const MIN_NORMAL_BPM = 60;
-const MAX_NORMAL_BPM = 100;
-
-export function classifyRate(rateBpm: number): Findings['rate'] {
-  if (rateBpm === 0) return 'none';
-  if (rateBpm < MIN_NORMAL_BPM) return 'slow';
-  return rateBpm > MAX_NORMAL_BPM ? 'fast' : 'normal';
+function explainBoxCount({ rateBpm, artifacts }: Strip): string {
+  const largeBoxCount = Number((MS_PER_MINUTE / rateBpm / LARGE_BOX_MS).toFixed(1));
+  return joinSentences(
+    `The rate here is ${rateBpm} bpm: the complexes are about ${largeBoxCount} large boxes apart.`,
+    artifacts.length > 0 && 'Only the sharp peaks are complexes.',
+  );
 }
 
-function explainVentricularRate(strip: Strip): string {
-  const { rateBpm } = strip;
-  if (classifyRegularity(strip) === 'regular') {
-    const largeBoxCount = Number((MS_PER_MINUTE / rateBpm / LARGE_BOX_MS).toFixed(1));
-    return `The rate here is ${rateBpm} bpm: the complexes are about ${largeBoxCount} large boxes apart.`;
+function explainSixSecondCount(strip: Strip): string {
+  const { peaksMs, rateBpm } = countSixSeconds(strip);
+  return `Counting the ${spellCount(peaksMs.length)} complexes in six seconds gives an estimate of ${rateBpm}.`;
+}
+
+function describeRate(strip: Strip): FindingWording {
+  const { rateBpm, atrialRateBpm, fibrillation, beats } = strip;
+  const summary = `${rateBpm} bpm${atrialRateBpm === null ? '' : `, atrial ${atrialRateBpm}`}`;
+  if (beats.length === 0) {
+    return {
+      summary: fibrillation ? 'No beats to count' : summary,
+      evidence: 'There is no QRS here, so there are no beats to count.',
+    };
   }
-  const count = countSixSeconds(strip);
-  return `The rate here averages ${rateBpm} bpm. Counting the ${count.peaksMs.length} complexes in six seconds gives an estimate of ${count.rateBpm}.`;
+  const regularity = classifyRegularity(strip);
+  if (regularity === 'regular') return { summary, evidence: explainBoxCount(strip) };
+  const average = `The rate here averages ${rateBpm} bpm`;
+  if (regularity !== 'run') {
+    return { summary, evidence: `${average}. ${explainSixSecondCount(strip)}` };
+  }
+  return {
+    summary: `${getRunRateBpm(strip)} bpm in the run`,
+    evidence: `${average}, and is ${getRunRateBpm(strip)} in the fast part. ${explainSixSecondCount(strip)}`,
+  };
 }
 
 export function readRate(strip: Strip): Finding<'rate'> {
-  const { rateBpm, atrialRateBpm, fibrillation } = strip;
-  const value = classifyRate(rateBpm);
-  if (value === 'none') {
-    const summary = fibrillation ? 'No beats to count' : '0 bpm';
-    return { value, summary, evidence: 'There is no QRS here, so there are no beats to count.' };
-  }
-  const atrialSuffix = atrialRateBpm === null ? '' : `, atrial ${atrialRateBpm}`;
-  return {
-    value,
-    summary: `${rateBpm} bpm${atrialSuffix}`,
-    evidence: explainVentricularRate(strip),
-  };
+  return { value: strip.rateBpm, ...describeRate(strip) };
 }

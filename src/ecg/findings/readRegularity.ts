@@ -1,75 +1,155 @@
+import { formatInterval, formatIntervals, type IntervalUnit } from '@/ecg/formatInterval';
 import { SMALL_BOX_MS } from '@/ecg/paperScale';
+import { capitalize, joinSentences, spellCount } from '@/ecg/sentences';
 import type { Strip } from '@/ecg/strip';
+import { getSpread } from '@/ecg/timing/intervals';
+import { getWidthMs } from '@/ecg/waveSpan';
 
+import { findWholeGroup, getBlockedPWaves, hasMultiformPWaves } from './atrialActivity';
+import { findRun, getPrematureBeats } from './earlyBeats';
 import type { Finding, Findings, FindingWording, WordingTable } from './findingKinds';
-import { findWholeGroup, getBlockedPWaves, getPrematureBeats, getRrRangeMs } from './measurements';
+import {
+  findMedian,
+  getLengthMs,
+  getRrIntervals,
+  getRrRangeMs,
+  type Interval,
+} from './measurements';
+import { classifyPr } from './readPr';
 
-/** Breathing alone varies the R-R of a regular rhythm by up to this much. */
-const MAX_REGULAR_SPREAD_MS = 2 * SMALL_BOX_MS;
+/** The textbook limit, beyond which a sinus rhythm is called sinus arrhythmia. */
+const MAX_REGULAR_SPREAD_MS = 3 * SMALL_BOX_MS;
+/** Of the median R-R. A missed beat gives about 2, and breathing never gives this much. */
+const MIN_PAUSE_RATIO = 1.7;
+
+/** The R-R intervals from which a beat is missing. */
+export function findPauses(strip: Strip): Interval[] {
+  const missedBeatsMs = [
+    ...getBlockedPWaves(strip).map(({ onsetMs }) => onsetMs),
+    ...strip.pacingSpikes.filter(({ capture }) => capture === 'failed').map(({ timeMs }) => timeMs),
+  ];
+  const minPauseMs = MIN_PAUSE_RATIO * findMedian(strip.rrMs);
+  return getRrIntervals(strip).filter(
+    ({ fromMs, toMs }) =>
+      toMs - fromMs > minPauseMs || missedBeatsMs.some((atMs) => atMs > fromMs && atMs < toMs),
+  );
+}
 
 export function classifyRegularity(strip: Strip): Findings['regularity'] {
-  if (strip.beats.length === 0) return strip.fibrillation ? 'chaotic' : 'flat';
-  const { shortestMs, longestMs } = getRrRangeMs(strip);
-  if (longestMs - shortestMs <= MAX_REGULAR_SPREAD_MS) return 'regular';
+  const { beats, pWaves, flutterWaves, fibrillation, rrMs } = strip;
+  if (beats.length === 0) {
+    if (fibrillation) return 'chaotic';
+    return pWaves.length > 0 ? 'atrialOnly' : 'flat';
+  }
+  if (findRun(strip).length > 0) return 'run';
   if (getPrematureBeats(strip).length > 0) return 'earlyBeats';
-  return getBlockedPWaves(strip).length > 0 ? 'pauses' : 'irregular';
+  if (fibrillation || hasMultiformPWaves(strip)) return 'irregular';
+  if (getSpread(rrMs) <= MAX_REGULAR_SPREAD_MS) return 'regular';
+  if (flutterWaves.length > 0) return 'stepped';
+  return findPauses(strip).length > 0 ? 'pauses' : 'cyclic';
 }
 
-function describeRegular(strip: Strip): FindingWording {
+/** "640 to 920 ms". */
+export function formatRrRange(strip: Strip, unit: IntervalUnit): string {
+  const { shortestMs, longestMs } = getRrRangeMs(strip);
+  return formatIntervals([shortestMs, longestMs], ' to ', unit);
+}
+
+function describeRegular(strip: Strip, unit: IntervalUnit): FindingWording {
   const { shortestMs, longestMs } = getRrRangeMs(strip);
   const typicalMs = Math.round((shortestMs + longestMs) / 20) * 10;
+  const hasArtifact = strip.artifacts.length > 0;
   return {
-    summary: 'Regular',
-    evidence: `The beats here are evenly spaced. Every R-R is close to ${typicalMs} ms, with no early beat and no pause.`,
+    summary: hasArtifact ? 'Regular, through the burst' : 'Regular',
+    evidence: joinSentences(
+      `The beats here are evenly spaced. Every R-R is close to ${formatInterval(typicalMs, unit)}, with no early beat and no pause.`,
+      hasArtifact && 'Their sharp peaks keep time right through the burst of extra waves.',
+    ),
   };
 }
 
-function describeIrregular(strip: Strip): FindingWording {
-  const { shortestMs, longestMs } = getRrRangeMs(strip);
+function describeStepped(strip: Strip, unit: IntervalUnit): FindingWording {
+  const stepMs = findMedian(strip.flutterWaves.map(getWidthMs));
   return {
-    summary: 'Irregularly irregular',
-    evidence: `The R-R here varies from ${shortestMs} to ${longestMs} ms, with no pattern that predicts the next beat.`,
+    summary: 'Irregular, in fixed steps',
+    evidence: `The R-R here varies from ${formatRrRange(strip, unit)}. It keeps to a few lengths, each close to a multiple of ${formatInterval(stepMs, unit)}.`,
   };
 }
 
-function describeEarlyBeats(strip: Strip): FindingWording {
-  const { shortestMs, longestMs } = getRrRangeMs(strip);
+function describeEarlyBeats(strip: Strip, unit: IntervalUnit): FindingWording {
+  const { beats, rrMs } = strip;
   const count = getPrematureBeats(strip).length;
+  const beforeMs = Math.min(...rrMs.filter((_, index) => beats[index + 1]?.isPremature));
+  const before = formatInterval(beforeMs, unit);
   return count === 1
     ? {
-        summary: 'Regular, but 1 early beat',
-        evidence: `One beat here comes early, only ${shortestMs} ms after the beat before, and a pause of ${longestMs} ms follows it.`,
+        summary: 'Regular, but for one early beat',
+        evidence: `One beat here comes early, only ${before} after the beat before. The rest keep a steady rhythm.`,
       }
     : {
-        summary: `Broken by ${count} early beats`,
-        evidence: `Here ${count} beats come early, as little as ${shortestMs} ms after the beat before. A pause of up to ${longestMs} ms follows each.`,
+        summary: `Broken by ${spellCount(count)} early beats`,
+        evidence: `${capitalize(spellCount(count))} beats here come early, as little as ${before} after the beat before.`,
       };
 }
 
-function describePauses(strip: Strip): FindingWording {
-  const beatCount = findWholeGroup(strip).prsMs.length;
+function describeRun(strip: Strip): FindingWording {
+  const run = findRun(strip);
+  const hasEnded = run.at(-1) !== strip.beats.at(-1);
   return {
-    summary: `Grouped beats, ${beatCount + 1}:${beatCount}`,
-    evidence: `The beats here come in groups of ${beatCount}. A pause of up to ${getRrRangeMs(strip).longestMs} ms separates one group from the next.`,
+    summary: hasEnded ? `Broken by a run of ${run.length}` : 'Steady, then a fast run',
+    evidence: `A run of ${spellCount(run.length)} fast beats breaks in suddenly here. ${hasEnded ? 'It stops by itself, and the slower rhythm returns' : 'It is still going when the strip ends'}.`,
+  };
+}
+
+function describePauses(strip: Strip, unit: IntervalUnit): FindingWording {
+  const pausesMs = findPauses(strip).map(getLengthMs);
+  const longest = formatInterval(Math.max(...pausesMs), unit);
+  const pauses =
+    pausesMs.length === 1
+      ? `one pause of ${longest}`
+      : `${spellCount(pausesMs.length)} pauses of up to ${longest}`;
+  if (classifyPr(strip) === 'lengthening') {
+    const beatCount = findWholeGroup(strip).prsMs.length;
+    return {
+      summary: `Grouped beats, ${beatCount + 1}:${beatCount}`,
+      evidence: `The beats here come in groups, separated by ${pauses}. No beat comes early.`,
+    };
+  }
+  return {
+    summary: pausesMs.length === 1 ? 'Regular, but for one pause' : 'Regular, with pauses',
+    evidence: `The beats here are evenly spaced, apart from ${pauses}. No beat comes early.`,
   };
 }
 
 const WORDING: WordingTable<'regularity'> = {
   regular: describeRegular,
-  irregular: describeIrregular,
+  cyclic: (strip, unit) => ({
+    summary: 'Speeds up and slows down',
+    evidence: `The beats here speed up and slow down smoothly. The R-R ranges from ${formatRrRange(strip, unit)}, with no sudden change.`,
+  }),
+  stepped: describeStepped,
+  irregular: (strip, unit) => ({
+    summary: 'Irregularly irregular',
+    evidence: `The R-R here varies from ${formatRrRange(strip, unit)}, with no pattern that predicts the next beat.`,
+  }),
   earlyBeats: describeEarlyBeats,
+  run: describeRun,
   pauses: describePauses,
   chaotic: () => ({
     summary: 'Chaotic',
     evidence: 'The trace here swings up and down several times a second, and no two waves match.',
   }),
+  atrialOnly: () => ({
+    summary: 'No beats; small, regular waves',
+    evidence: 'There are no beats here. Only small, evenly spaced waves break the line.',
+  }),
   flat: () => ({
     summary: 'None, a drifting line',
-    evidence: 'The line here only drifts, slowly. It has no beats and no quick ripples.',
+    evidence: 'The line here is almost flat. It drifts, with no beats and no repeating waves.',
   }),
 };
 
-export function readRegularity(strip: Strip): Finding<'regularity'> {
+export function readRegularity(strip: Strip, unit: IntervalUnit): Finding<'regularity'> {
   const value = classifyRegularity(strip);
-  return { value, ...WORDING[value](strip) };
+  return { value, ...WORDING[value](strip, unit) };
 }

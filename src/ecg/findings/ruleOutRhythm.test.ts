@@ -1,115 +1,54 @@
 import { generateStrip } from '@/ecg/generateStrip';
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
-import { isEvidenceTrue } from '@test/findings/isEvidenceTrue';
+import { listFalseSentences } from '@test/findings/claims';
 import { measureStrip } from '@test/findings/measureStrip';
-import { sampleStrips } from '@test/findings/sampleStrips';
+import { findStrip, sampleStrips } from '@test/findings/sampleStrips';
+import { TEXTBOOK } from '@test/findings/textbook';
 
 import { ruleOutRhythm } from './ruleOutRhythm';
 
-const hasRate = (minBpm, maxBpm) => (measured) =>
-  measured.rateBpm >= minBpm && measured.rateBpm <= maxBpm;
-const hasConstantPr =
-  (minMs, maxMs) =>
-  ({ prsMs }) =>
-    new Set(prsMs).size === 1 && prsMs[0] >= minMs && prsMs[0] <= maxMs;
-const isRegular = (measured) => measured.isRegular;
-const hasBeats = ({ widthsMs }) => widthsMs.length > 0;
-const hasNoBeats = (measured) => !hasBeats(measured);
-const isNarrow = (measured) => hasBeats(measured) && measured.wideCount === 0;
-const hasBlockedPWave = ({ blockedCount }) => blockedCount > 0;
-const hasSinusPWaves = ({ uprightCount, atrialRateBpm, rateBpm }) =>
-  uprightCount > 0 && atrialRateBpm <= rateBpm + 3;
-const hasNoSinusOrFlutterWaves = ({ uprightCount, strip }) =>
-  uprightCount === 0 && strip.flutterWaves.length === 0;
+const generateExample = (rhythmId) =>
+  generateStrip({ rhythmId, seed: 1, durationS: 6, level: 'textbook' });
+const formatKey = ({ strip: { level, seed } }) => `${level} seed ${seed}`;
 
-const SINUS = {
-  regularity: isRegular,
-  pWaves: hasSinusPWaves,
-  pr: hasConstantPr(120, 200),
-  qrs: isNarrow,
-};
+describe.each(RHYTHM_IDS)('at both levels, a strip of %s', (rhythmId) => {
+  const cases = sampleStrips(rhythmId).map((strip) => ({
+    measured: measureStrip(strip),
+    ruleOuts: RHYTHM_IDS.filter((chosenId) => chosenId !== rhythmId).map((chosenId) => ({
+      chosenId,
+      ...ruleOutRhythm(strip, chosenId, 'ms'),
+    })),
+  }));
 
-/** The textbook restated in raw measurements. A criterion left out may never be the reason. */
-const TEXTBOOK = {
-  normalSinus: { ...SINUS, rate: hasRate(60, 100) },
-  sinusBradycardia: { ...SINUS, rate: hasRate(1, 59) },
-  sinusTachycardia: { ...SINUS, rate: hasRate(101, 220) },
-  atrialFibrillation: {
-    regularity: (measured) => !measured.isRegular,
-    pWaves: hasNoSinusOrFlutterWaves,
-    qrs: hasBeats,
-  },
-  atrialFlutter: { pWaves: ({ atrialRateBpm }) => atrialRateBpm >= 250, qrs: hasBeats },
-  svt: {
-    rate: hasRate(150, 250),
-    regularity: isRegular,
-    pWaves: hasNoSinusOrFlutterWaves,
-    qrs: isNarrow,
-  },
-  junctional: {
-    rate: hasRate(40, 60),
-    regularity: isRegular,
-    pWaves: hasNoSinusOrFlutterWaves,
-    qrs: isNarrow,
-  },
-  pvc: { qrs: ({ wideCount, widthsMs }) => wideCount > 0 && wideCount < widthsMs.length },
-  ventricularTachycardia: {
-    rate: hasRate(101, 250),
-    qrs: ({ widthsMs }) =>
-      widthsMs
-        .map((ms) => Number(ms >= 120))
-        .join('')
-        .includes('111'),
-  },
-  ventricularFibrillation: { regularity: ({ isOscillating }) => isOscillating, qrs: hasNoBeats },
-  asystole: { regularity: ({ isOscillating }) => !isOscillating, qrs: hasNoBeats },
-  firstDegreeBlock: { pWaves: hasSinusPWaves, pr: hasConstantPr(201, 400), qrs: hasBeats },
-  mobitzI: {
-    regularity: hasBlockedPWave,
-    pr: ({ prsMs }) => new Set(prsMs).size > 1,
-    qrs: hasBeats,
-  },
-  mobitzII: { pWaves: hasBlockedPWave, pr: hasConstantPr(120, 400), qrs: hasBeats },
-  completeHeartBlock: {
-    regularity: isRegular,
-    pWaves: (measured) => measured.uprightCount > 0 && !hasSinusPWaves(measured),
-    qrs: hasBeats,
-  },
-};
-
-describe.each(RHYTHM_IDS)('every wrong answer to a strip of %s', (rhythmId) => {
-  const cases = sampleStrips(rhythmId)
-    .map(measureStrip)
-    .flatMap((measured) =>
-      RHYTHM_IDS.filter((chosenId) => chosenId !== rhythmId).map((chosenId) => ({
-        measured,
-        chosenId,
-        ...ruleOutRhythm(measured.strip, chosenId),
-      })),
+  test('gives every wrong answer a reason that is true of it', () => {
+    const failures = cases.flatMap(({ measured, ruleOuts }) =>
+      [...new Set(ruleOuts.map(({ reason }) => reason))]
+        .flatMap((reason) => listFalseSentences(measured, reason))
+        .map((sentence) => `${formatKey(measured)}: ${sentence}`),
     );
-  const formatCase = ({ measured, chosenId, reason }) =>
-    `seed ${measured.strip.seed}, ${chosenId}: ${reason}`;
-
-  test('gets a reason that is true of the strip', () => {
-    const failures = cases.filter(({ measured, reason }) => !isEvidenceTrue(measured, reason));
-    expect(failures.map(formatCase)).toEqual([]);
+    expect(failures).toEqual([]);
   });
 
-  test('is ruled out by a criterion that the strip fails', () => {
-    const failures = cases.filter(({ measured, chosenId, kind }) =>
-      TEXTBOOK[chosenId][kind](measured),
+  test('fails the criterion by which each wrong answer is ruled out', () => {
+    const failures = cases.flatMap(({ measured, ruleOuts }) =>
+      ruleOuts
+        .filter(
+          ({ chosenId, kind, heading }) =>
+            !heading.startsWith('In ') || (TEXTBOOK[chosenId][kind]?.(measured) ?? true),
+        )
+        .map(({ chosenId, kind }) => `${formatKey(measured)}: ${chosenId} by ${kind}`),
     );
-    expect(failures.map(formatCase)).toEqual([]);
+    expect(failures).toEqual([]);
   });
-});
 
-test.each(RHYTHM_IDS)('the restated textbook accepts strips of %s', (rhythmId) => {
-  const failedKinds = sampleStrips(rhythmId)
-    .map(measureStrip)
-    .flatMap((measured) =>
-      Object.keys(TEXTBOOK[rhythmId]).filter((kind) => !TEXTBOOK[rhythmId][kind](measured)),
+  test('meets its own criteria in the restated textbook', () => {
+    const failures = cases.flatMap(({ measured }) =>
+      Object.keys(TEXTBOOK[rhythmId])
+        .filter((kind) => !TEXTBOOK[rhythmId][kind](measured))
+        .map((kind) => `${formatKey(measured)}: ${kind}`),
     );
-  expect(failedKinds).toEqual([]);
+    expect(failures).toEqual([]);
+  });
 });
 
 test.each([
@@ -126,29 +65,38 @@ test.each([
   ['completeHeartBlock', 'sinusBradycardia', 'pWaves'],
   ['ventricularFibrillation', 'asystole', 'regularity'],
   ['ventricularFibrillation', 'atrialFibrillation', 'qrs'],
+  ['sinusPause', 'mobitzII', 'pWaves'],
+  ['pac', 'pjc', 'pWaves'],
+  ['pvc', 'pjc', 'qrs'],
+  ['multifocalAtrialTachycardia', 'atrialFibrillation', 'pWaves'],
+  ['acceleratedIdioventricular', 'ventricularTachycardia', 'rate'],
+  ['atrialPaced', 'normalSinus', 'pacing'],
+  ['failureToSense', 'pvc', 'pacing'],
 ])('%s mistaken for %s is settled by %s', (rhythmId, chosenId, expectedKind) => {
-  const kinds = sampleStrips(rhythmId).map((strip) => ruleOutRhythm(strip, chosenId).kind);
+  const kinds = sampleStrips(rhythmId).map((strip) => ruleOutRhythm(strip, chosenId, 'ms').kind);
   expect(new Set(kinds)).toEqual(new Set([expectedKind]));
 });
 
 test('a rate just under 100 is not the reason against sinus tachycardia', () => {
-  const strip = sampleStrips('atrialFlutter').find(({ rateBpm }) => rateBpm > 92 && rateBpm <= 100);
-  expect(ruleOutRhythm(strip, 'sinusTachycardia').kind).toBe('pWaves');
+  const strip = findStrip(
+    'atrialFlutter',
+    'textbook',
+    ({ rateBpm }) => rateBpm > 92 && rateBpm <= 100,
+  );
+  expect(ruleOutRhythm(strip, 'sinusTachycardia', 'ms').kind).toBe('pWaves');
 });
 
 test('the heading states the criterion of the chosen rhythm', () => {
-  const { heading } = ruleOutRhythm(
-    generateStrip({ rhythmId: 'mobitzI', seed: 1, durationS: 6, level: 'textbook' }),
-    'mobitzII',
-  );
+  const { heading } = ruleOutRhythm(generateExample('mobitzI'), 'mobitzII', 'ms');
   expect(heading).toBe('In Mobitz II the PR never changes');
 });
 
-test('the right answer cannot be ruled out', () => {
-  expect(() =>
-    ruleOutRhythm(
-      generateStrip({ rhythmId: 'svt', seed: 1, durationS: 6, level: 'textbook' }),
-      'svt',
-    ),
-  ).toThrow(RangeError);
+test('a limit in the heading leads with the chosen unit', () => {
+  const { heading } = ruleOutRhythm(generateExample('normalSinus'), 'firstDegreeBlock', 's');
+  expect(heading).toBe('In first-degree AV block the PR is constant and over 0.20 s (200 ms)');
+});
+
+test('a strip that fails no criterion gets the case for its own rhythm', () => {
+  const { heading } = ruleOutRhythm(generateExample('svt'), 'svt', 'ms');
+  expect(heading).toBe('The best name here is SVT');
 });

@@ -1,11 +1,11 @@
+import { resolveText, type IntervalUnit } from '@/ecg/formatInterval';
 import { getRhythm } from '@/ecg/rhythmCatalog';
-import type { Criteria } from '@/ecg/rhythmDef';
+import type { Criteria, RhythmDef } from '@/ecg/rhythmDef';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { Strip } from '@/ecg/strip';
 
 import { FINDING_KINDS, type FindingKind } from './findingKinds';
 import { readFindings, type StripFindings } from './readFindings';
-import { classifyRate } from './readRate';
 
 /** How far a careful count of the rate can be out. */
 const RATE_ERROR_FACTORS = [0.9, 1.1];
@@ -18,34 +18,57 @@ interface RuleOut {
   readonly reason: string;
 }
 
-function meetsCriterion<Kind extends FindingKind>(
+function isRateAllowed(rateBpm: number, { rate }: Criteria): boolean {
+  return rateBpm >= rate.minBpm && rateBpm <= rate.maxBpm;
+}
+
+export function meetsCriterion(
   findings: StripFindings,
   criteria: Criteria,
-  kind: Kind,
+  kind: FindingKind,
 ): boolean {
-  return criteria[kind].allowed.includes(findings[kind].value);
+  if (kind === 'rate') return isRateAllowed(findings.rate.value, criteria);
+  return criteria[kind].allowed.some((value) => value === findings[kind].value);
 }
 
-function isRateBorderline({ rateBpm }: Strip, { rate }: Criteria): boolean {
-  return RATE_ERROR_FACTORS.some((factor) => rate.allowed.includes(classifyRate(rateBpm * factor)));
-}
-
-/** The most convincing criterion of `chosenId` that `strip` fails. */
-export function ruleOutRhythm(strip: Strip, chosenId: RhythmId): RuleOut {
-  const { criteria, ruleOutOrder, nameInSentence } = getRhythm(chosenId);
-  const findings = readFindings(strip);
-  // An absent QRS takes priority. A rate within counting error of a limit is only a fallback.
-  const preferredKinds: readonly FindingKind[] =
-    findings.qrs.value === 'none'
-      ? ['qrs']
-      : ruleOutOrder.filter((kind) => kind !== 'rate' || !isRateBorderline(strip, criteria));
-  const kind = [...preferredKinds, ...FINDING_KINDS].find(
-    (candidate) => !meetsCriterion(findings, criteria, candidate),
+/** False within counting error of a limit, and where a fast run makes the average misleading. */
+function isRateConvincing({ rate, regularity }: StripFindings, criteria: Criteria): boolean {
+  return (
+    regularity.value !== 'run' &&
+    !RATE_ERROR_FACTORS.some((factor) => isRateAllowed(rate.value * factor, criteria))
   );
-  if (!kind) throw new RangeError(`ruleOutRhythm: strip meets every criterion of ${chosenId}`);
+}
+
+/** The most convincing first. Pacing spikes and an absent QRS outrank a rhythm's own order. */
+function orderKinds(findings: StripFindings, { criteria, ruleOutOrder }: RhythmDef): FindingKind[] {
+  const absentKinds: FindingKind[] = findings.qrs.value === 'none' ? ['qrs'] : [];
+  const kinds: FindingKind[] = ['pacing', ...absentKinds, ...ruleOutOrder, ...FINDING_KINDS];
+  return isRateConvincing(findings, criteria)
+    ? kinds
+    : [...kinds.filter((kind) => kind !== 'rate'), 'rate'];
+}
+
+/**
+ * The most convincing criterion of `chosenId` that `strip` fails. Should it fail none, the result
+ * gives the case for the strip's own rhythm.
+ */
+export function ruleOutRhythm(strip: Strip, chosenId: RhythmId, unit: IntervalUnit): RuleOut {
+  const chosen = getRhythm(chosenId);
+  const findings = readFindings(strip, unit);
+  const kind = orderKinds(findings, chosen).find(
+    (candidate) => !meetsCriterion(findings, chosen.criteria, candidate),
+  );
+  if (!kind) {
+    const { decidingFindings, nameInSentence, explain } = getRhythm(strip.rhythmId);
+    return {
+      kind: decidingFindings[0],
+      heading: `The best name here is ${nameInSentence}`,
+      reason: explain(strip, unit),
+    };
+  }
   return {
     kind,
-    heading: `In ${nameInSentence} ${criteria[kind].clause}`,
+    heading: `In ${chosen.nameInSentence} ${resolveText(chosen.criteria[kind].clause, unit)}`,
     reason: findings[kind].evidence,
   };
 }

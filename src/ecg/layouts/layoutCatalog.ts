@@ -39,35 +39,7 @@ import { ventricularTachycardiaLayouts } from './ventricularTachycardia';
 import { vtRunLayouts } from './vtRun';
 import { wanderingPacemakerLayouts } from './wanderingPacemaker';
 
-/** The rhythms that have layouts but are not yet in RHYTHM_IDS. */
-export const WIDER_RHYTHM_IDS = [
-  'sinusArrhythmia',
-  'sinusPause',
-  'sinusArtefact',
-  'pac',
-  'wanderingPacemaker',
-  'multifocalAtrialTachycardia',
-  'pjc',
-  'acceleratedJunctional',
-  'junctionalTachycardia',
-  'vtRun',
-  'torsades',
-  'idioventricular',
-  'acceleratedIdioventricular',
-  'ventricularStandstill',
-  'twoToOneBlock',
-  'bundleBranchBlock',
-  'preExcitation',
-  'atrialPaced',
-  'ventricularPaced',
-  'avPaced',
-  'failureToCapture',
-  'failureToSense',
-] as const;
-
-export const LAYOUTS_BY_RHYTHM: Readonly<
-  Record<RhythmId | (typeof WIDER_RHYTHM_IDS)[number], LayoutsByLevel>
-> = {
+export const LAYOUTS_BY_RHYTHM: Readonly<Record<RhythmId, LayoutsByLevel>> = {
   normalSinus: normalSinusLayouts,
   sinusBradycardia: sinusBradycardiaLayouts,
   sinusTachycardia: sinusTachycardiaLayouts,

@@ -1,5 +1,6 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { NO_PR, NO_QRS } from '@/ecg/sharedCriteria';
+import { spellCount } from '@/ecg/sentences';
+import { NO_PACING, NO_PR, NO_QRS, NO_RATE } from '@/ecg/sharedCriteria';
 
 export const asystole: RhythmDef = {
   id: 'asystole',
@@ -7,13 +8,14 @@ export const asystole: RhythmDef = {
   nameInSentence: 'asystole',
   fullName: 'Asystole',
   otherNames: ['flatline', 'cardiac standstill'],
+  searchTerms: ['flat line', 'cardiac arrest', 'non-shockable', 'Hs and Ts'],
   group: 'ventricular',
   isLethal: true,
   hallmark: 'An almost flat line',
   mechanism:
     'No pacemaker is driving the ventricles, so they have no electrical activity to record. What is left is the slow drift of the baseline.',
   criteria: {
-    rate: { allowed: ['none'], summary: '0 bpm', clause: 'the rate is 0' },
+    rate: NO_RATE,
     regularity: { allowed: ['flat'], summary: 'None', clause: 'the line is almost flat' },
     pWaves: {
       allowed: ['absent'],
@@ -22,24 +24,29 @@ export const asystole: RhythmDef = {
     },
     pr: NO_PR,
     qrs: NO_QRS,
+    pacing: NO_PACING,
   },
   decidingFindings: ['regularity'],
-  ruleOutOrder: ['qrs', 'regularity'],
+  ruleOutOrder: ['qrs', 'pWaves', 'regularity'],
   explain: ({ durationS }) =>
-    `There is not one complex in ${durationS} seconds. The line drifts a little, but it does not oscillate.`,
+    `There is not one complex in ${spellCount(durationS)} seconds, and no P wave. The line drifts a little, but it has no repeating waves.`,
   lookAlikes: [
     {
       rhythmId: 'ventricularFibrillation',
       decidingFeature:
         'Fine VF ripples several times a second. In asystole there is only a slow drift.',
     },
+    {
+      rhythmId: 'ventricularStandstill',
+      decidingFeature: 'Neither has a QRS. In ventricular standstill, regular P waves carry on.',
+    },
   ],
   mistakes: [
     'Forgetting the patient, the leads and the gain. A lead that has come off also draws a flat line, often a perfectly straight one.',
-    'Calling lone P waves complete heart block. Complete block has escape beats; with no QRS at all, it is asystole.',
+    'Calling lone P waves complete heart block. Complete block has escape beats; with no QRS at all, the ventricles are in asystole.',
   ],
   caveats: [
-    'The atria sometimes carry on for a while, leaving P waves with no QRS. That is P-wave asystole, or ventricular standstill. It is never asked here.',
+    'The atria sometimes carry on for a while, leaving P waves with no QRS. That is P-wave asystole, or ventricular standstill.',
   ],
   significance:
     'It is a cardiac arrest, and the one with the poorest outlook. It is a non-shockable rhythm, which is why telling it from fine VF matters.',

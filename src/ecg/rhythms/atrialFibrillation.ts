@@ -1,13 +1,34 @@
-import { getRrRangeMs } from '@/ecg/findings/measurements';
+import { classifyQrs } from '@/ecg/findings/readQrs';
+import { formatRrRange } from '@/ecg/findings/readRegularity';
+import type { IntervalUnit } from '@/ecg/formatInterval';
+import { MAX_NORMAL_BPM, MIN_NORMAL_BPM } from '@/ecg/normalLimits';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { NO_PR, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
+import { joinSentences } from '@/ecg/sentences';
+import { NO_PACING, NO_PR, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
+import type { Strip } from '@/ecg/strip';
+
+function describeResponse(rateBpm: number): string {
+  if (rateBpm > MAX_NORMAL_BPM) return 'a rapid ventricular response (RVR)';
+  return rateBpm < MIN_NORMAL_BPM
+    ? 'a slow ventricular response'
+    : 'a controlled ventricular response';
+}
+
+function explainAtrialFibrillation(strip: Strip, unit: IntervalUnit): string {
+  return joinSentences(
+    `The R-R varies from ${formatRrRange(strip, unit)} with no pattern, and a quivering baseline has replaced the P waves.`,
+    `At ${strip.rateBpm} bpm, it has ${describeResponse(strip.rateBpm)}.`,
+    classifyQrs(strip) === 'wide' && 'The wide QRS suggests a bundle branch block as well.',
+  );
+}
 
 export const atrialFibrillation: RhythmDef = {
   id: 'atrialFibrillation',
   name: 'Atrial fibrillation',
   nameInSentence: 'atrial fibrillation',
   fullName: 'Atrial fibrillation',
-  otherNames: ['AF', 'A-fib'],
+  otherNames: ['AF', 'A-fib', 'AFib'],
+  searchTerms: ['rapid ventricular response', 'RVR', 'irregularly irregular', 'atrial kick'],
   group: 'atrial',
   isLethal: false,
   hallmark: 'Irregularly irregular, no P waves',
@@ -16,8 +37,8 @@ export const atrialFibrillation: RhythmDef = {
   criteria: {
     rate: { ...UNDERLYING_RATE, summary: 'Any, often fast' },
     regularity: {
-      // Early beats and pauses occur in AF too, so there it takes P waves to rule it out.
-      allowed: ['irregular', 'earlyBeats', 'pauses'],
+      // A few seconds of AF can mimic any uneven rhythm, so there it takes P waves to rule it out.
+      allowed: ['irregular', 'cyclic', 'stepped', 'earlyBeats', 'run', 'pauses'],
       summary: 'Irregularly irregular',
       clause: 'the beats are irregular, with no pattern',
     },
@@ -29,13 +50,11 @@ export const atrialFibrillation: RhythmDef = {
     },
     pr: NO_PR,
     qrs: USUALLY_NARROW_QRS,
+    pacing: NO_PACING,
   },
   decidingFindings: ['pWaves', 'regularity'],
   ruleOutOrder: ['regularity', 'pWaves'],
-  explain: (strip) => {
-    const { shortestMs, longestMs } = getRrRangeMs(strip);
-    return `The R-R jumps between ${shortestMs} and ${longestMs} ms with no pattern, and a quivering baseline has replaced the P waves.`;
-  },
+  explain: explainAtrialFibrillation,
   lookAlikes: [
     {
       rhythmId: 'atrialFlutter',
@@ -47,6 +66,11 @@ export const atrialFibrillation: RhythmDef = {
       decidingFeature:
         'Both are irregular, but Mobitz I has clear P waves and its groups of beats repeat.',
     },
+    {
+      rhythmId: 'multifocalAtrialTachycardia',
+      decidingFeature:
+        'Both are irregularly irregular. MAT has a distinct P wave before each QRS, in three or more shapes.',
+    },
   ],
   mistakes: [
     'Reading coarse fibrillatory waves as P waves. True P waves share one shape and keep time.',
@@ -54,9 +78,10 @@ export const atrialFibrillation: RhythmDef = {
   ],
   caveats: [
     'Over 100 bpm it is called AF with a rapid ventricular response. The faster it runs, the more regular it looks, so use calipers.',
+    'Tremor can make the baseline quiver in sinus rhythm too. The R-R then stays regular.',
   ],
   significance:
-    'It is the most common sustained arrhythmia. Blood pools in the quivering atria and can clot, which raises the risk of stroke about fivefold. A rate that stays fast can lead to heart failure.',
+    'It is the most common sustained arrhythmia. Blood pools in the quivering atria and can clot, which raises the risk of stroke about fivefold. The atrial kick is lost, which lowers cardiac output, and a rate that stays fast can lead to heart failure.',
   causes: [
     'Older age and hypertension',
     'Valve disease, coronary disease and heart failure',

@@ -1,7 +1,20 @@
-import { countFlutterWavesPerBeat } from '@/ecg/findings/measurements';
+import { listFlutterRatios } from '@/ecg/findings/atrialActivity';
 import type { RhythmDef } from '@/ecg/rhythmDef';
+import { joinSentences, spellCount } from '@/ecg/sentences';
 import { OVERLAPPING_RATES_CAVEAT } from '@/ecg/sharedCaveats';
-import { NO_PR, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
+import { NO_PACING, NO_PR, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
+import type { Strip } from '@/ecg/strip';
+
+function explainAtrialFlutter(strip: Strip): string {
+  const ratios = listFlutterRatios(strip);
+  const notation = ratios.map((ratio) => `${ratio}:1`).join(', ');
+  return joinSentences(
+    `Identical sawtooth waves run without a break at ${strip.atrialRateBpm} a minute.`,
+    ratios.length === 1
+      ? `There are ${ratios.map(spellCount).join()} for each QRS, which is ${notation} conduction and gives ${strip.rateBpm} bpm.`
+      : `The number for each QRS keeps changing (${notation}). That is variable conduction, and it makes the beats irregular.`,
+  );
+}
 
 export const atrialFlutter: RhythmDef = {
   id: 'atrialFlutter',
@@ -9,15 +22,16 @@ export const atrialFlutter: RhythmDef = {
   nameInSentence: 'atrial flutter',
   fullName: 'Atrial flutter',
   otherNames: ['A-flutter', 'AFL'],
+  searchTerms: ['sawtooth', 'F waves', '2:1 conduction', 'variable block'],
   group: 'atrial',
   isLethal: false,
   hallmark: 'A sawtooth at about 300 a minute',
   mechanism:
-    'One impulse circles the right atrium about five times a second. The AV node cannot keep up, and passes on every second, third or fourth lap.',
+    'One impulse circles the right atrium about five times a second. The AV node cannot keep up, and passes on every second, third or fourth lap: 2:1, 3:1 or 4:1 conduction.',
   criteria: {
     rate: { ...UNDERLYING_RATE, summary: 'Atrial 250–350 a minute' },
     regularity: {
-      allowed: ['regular', 'irregular'],
+      allowed: ['regular', 'stepped'],
       summary: 'Regular, unless the ratio varies',
       clause: 'the beats keep time with the flutter waves',
     },
@@ -28,14 +42,15 @@ export const atrialFlutter: RhythmDef = {
     },
     pr: { ...NO_PR, summary: 'Not measured' },
     qrs: USUALLY_NARROW_QRS,
+    pacing: NO_PACING,
   },
   decidingFindings: ['pWaves'],
   ruleOutOrder: ['pWaves'],
-  explain: (strip) =>
-    `Identical sawtooth waves run without a break at ${strip.atrialRateBpm} a minute. One in ${countFlutterWavesPerBeat(strip)} reaches the ventricles, which gives ${strip.rateBpm} bpm.`,
+  explain: explainAtrialFlutter,
   lookAlikes: [
     {
       rhythmId: 'svt',
+      appliesTo: (strip) => listFlutterRatios(strip).every((ratio) => ratio === 2),
       decidingFeature:
         'Look between the complexes. Only flutter has a sawtooth, with about one tooth to each large box.',
     },
@@ -51,7 +66,7 @@ export const atrialFlutter: RhythmDef = {
   ],
   caveats: [
     OVERLAPPING_RATES_CAVEAT,
-    'The ratio can change from beat to beat. The rhythm is then irregular, but the sawtooth stays even.',
+    'The ratio can change from beat to beat, which is called variable conduction or variable block. The rhythm is then irregular, but the sawtooth stays even.',
   ],
   significance:
     'Like atrial fibrillation, it carries a risk of clots and stroke. The ventricular rate can jump when the ratio changes: from 75 at 4:1 to 150 at 2:1.',

@@ -1,12 +1,14 @@
+import { classifyQrs } from '@/ecg/findings/readQrs';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
+import { NO_PACING, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
 
 export const completeHeartBlock: RhythmDef = {
   id: 'completeHeartBlock',
   name: 'Complete heart block',
   nameInSentence: 'complete heart block',
   fullName: 'Complete heart block',
-  otherNames: ['third-degree AV block', 'CHB'],
+  otherNames: ['third-degree AV block', '3° AV block', 'CHB'],
+  searchTerms: ['3rd degree heart block', 'AV dissociation', 'AVB'],
   group: 'blocks',
   isLethal: true,
   hallmark: 'P waves and QRS keep separate time',
@@ -14,7 +16,8 @@ export const completeHeartBlock: RhythmDef = {
     'No impulse gets from the atria to the ventricles. An escape pacemaker takes over below the block. The junction gives narrow beats at 40 to 60 bpm, and a ventricle gives wide ones at 20 to 40.',
   criteria: {
     rate: {
-      allowed: ['slow'],
+      minBpm: 20,
+      maxBpm: 60,
       summary: '40–60 if narrow, 20–40 if wide',
       clause: 'the ventricles escape at 20 to 60',
     },
@@ -27,18 +30,19 @@ export const completeHeartBlock: RhythmDef = {
     pr: {
       allowed: ['unrelated'],
       summary: 'No true PR',
-      clause: 'the gap from P to QRS wanders',
+      clause: 'the gap from P to QRS keeps changing',
     },
     qrs: {
       allowed: ['narrow', 'wide'],
       summary: 'Narrow or wide',
       clause: 'slow escape complexes keep coming',
     },
+    pacing: NO_PACING,
   },
   decidingFindings: ['pr'],
   ruleOutOrder: ['regularity', 'pWaves'],
-  explain: ({ atrialRateBpm, rateBpm }) =>
-    `The P waves march at ${atrialRateBpm} a minute and the complexes at ${rateBpm}. Each is regular, but neither takes any notice of the other.`,
+  explain: (strip) =>
+    `The P waves are regular at ${strip.atrialRateBpm} a minute and the complexes at ${strip.rateBpm}, but the two are unrelated: third-degree AV block. The escape beats are ${classifyQrs(strip) === 'wide' ? 'wide, which points to a ventricle' : 'narrow, which points to the AV junction'} as their source.`,
   lookAlikes: [
     {
       rhythmId: 'mobitzII',
@@ -50,6 +54,11 @@ export const completeHeartBlock: RhythmDef = {
       decidingFeature:
         'A changing PR with a regular QRS is complete block. With pauses, it is Mobitz I.',
     },
+    {
+      rhythmId: 'twoToOneBlock',
+      decidingFeature:
+        'Both are slow and regular, with spare P waves. In 2:1 block the PR is the same on every beat.',
+    },
   ],
   mistakes: [
     'Missing P waves that are buried in a QRS or T wave. Set the calipers on two clear ones and march them along.',
@@ -57,6 +66,7 @@ export const completeHeartBlock: RhythmDef = {
   ],
   caveats: [
     'AV dissociation is not always a block: it also occurs in VT. In complete block the atria are the faster of the two.',
+    'The escape beats are themselves a junctional or an idioventricular rhythm. A full reading names the block first, then the escape rhythm.',
   ],
   significance:
     'It is life-threatening. The circulation depends on an escape pacemaker that may be too slow or may stop, above all when the QRS is wide. Fainting, heart failure and cardiac arrest can follow.',

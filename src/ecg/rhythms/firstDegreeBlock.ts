@@ -1,36 +1,46 @@
+import { getTypicalPrMs } from '@/ecg/findings/measurements';
+import { formatInterval } from '@/ecg/formatInterval';
+import { citeMaxPr } from '@/ecg/limitText';
+import { MAX_NORMAL_PR_MS } from '@/ecg/normalLimits';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { REGULAR_RHYTHM, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
+import { joinSentences } from '@/ecg/sentences';
+import { SINUS_CRITERIA, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
+import { createUnderlyingRhythmAnswers, describeUnderlyingRate } from '@/ecg/sharedExplanations';
 
 export const firstDegreeBlock: RhythmDef = {
   id: 'firstDegreeBlock',
   name: 'First-degree AV block',
   nameInSentence: 'first-degree AV block',
   fullName: 'First-degree AV block',
-  otherNames: ['first-degree heart block', 'prolonged PR'],
+  otherNames: ['first-degree heart block', '1° AV block', 'prolonged PR'],
+  searchTerms: ['1st degree AV block', 'AVB'],
   group: 'blocks',
   isLethal: false,
   hallmark: 'A long PR, and no beat dropped',
   mechanism:
     'Each impulse is held up for too long, usually in the AV node, but every one gets through. It is a delay more than a block.',
   criteria: {
+    ...SINUS_CRITERIA,
     rate: UNDERLYING_RATE,
-    regularity: REGULAR_RHYTHM,
     pWaves: {
-      allowed: ['upright', 'sinusBeatsOnly'],
+      allowed: ['upright', 'obscured', 'sinusBeatsOnly', 'earlyEctopic', 'earlyInverted'],
       summary: 'Upright, and all conduct',
-      clause: 'there are upright P waves, and all conduct',
+      clause: 'there are upright P waves of one shape, and all conduct',
     },
     pr: {
       allowed: ['long'],
-      summary: 'Over 200 ms, constant',
-      clause: 'the PR is constant and over 200 ms',
+      summary: (unit) => `Constant, over ${citeMaxPr(unit)}`,
+      clause: (unit) => `the PR is constant and over ${citeMaxPr(unit)}`,
     },
-    qrs: USUALLY_NARROW_QRS,
   },
   decidingFindings: ['pr'],
   ruleOutOrder: ['pWaves', 'pr'],
-  explain: ({ prMs }) =>
-    `The PR is ${prMs} ms, over the limit of 200. It is the same on every beat, and every P wave has its QRS.`,
+  explain: (strip, unit) =>
+    joinSentences(
+      `The PR is ${formatInterval(getTypicalPrMs(strip), unit)}, over the limit of ${formatInterval(MAX_NORMAL_PR_MS, unit)}. It is the same on every beat, and every P wave has its QRS.`,
+      describeUnderlyingRate(strip),
+    ),
+  broaderAnswers: createUnderlyingRhythmAnswers('the prolonged PR'),
   lookAlikes: [
     {
       rhythmId: 'normalSinus',
@@ -45,7 +55,7 @@ export const firstDegreeBlock: RhythmDef = {
   ],
   mistakes: [
     'Measuring to the R peak. The PR runs from the start of the P wave to the start of the QRS.',
-    'Expecting dropped beats. Once a P wave fails to conduct, the block is at least second-degree.',
+    'Expecting dropped beats. Once an on-time P wave fails to conduct, the block is at least second-degree.',
   ],
   caveats: [
     'A full reading names the underlying rhythm too, as in “sinus bradycardia with first-degree AV block”.',

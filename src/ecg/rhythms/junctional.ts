@@ -1,36 +1,27 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { NARROW_QRS, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
+import { JUNCTIONAL_CRITERIA } from '@/ecg/sharedCriteria';
+import { explainJunctionalOrigin } from '@/ecg/sharedExplanations';
 
 export const junctional: RhythmDef = {
   id: 'junctional',
-  name: 'Junctional',
-  nameInSentence: 'a junctional rhythm',
-  fullName: 'Junctional rhythm',
-  otherNames: ['junctional escape rhythm', 'nodal rhythm'],
+  name: 'Junctional escape',
+  nameInSentence: 'a junctional escape rhythm',
+  fullName: 'Junctional escape rhythm',
+  otherNames: ['junctional rhythm', 'nodal rhythm', 'JR'],
+  searchTerms: ['junctional bradycardia', 'retrograde P wave', 'inverted P wave'],
   group: 'junctional',
   isLethal: false,
   hallmark: 'Slow and narrow, P inverted or hidden',
   mechanism:
-    'The sinus node has slowed or stopped, and the AV junction takes over. The atria are fired backwards, so the P wave is upside down and falls before, inside or after the QRS.',
+    'The sinus node has slowed or stopped, and the AV junction takes over. The atria depolarise backwards (retrograde), so the P wave is inverted and falls before, inside or after the QRS.',
   criteria: {
-    rate: { allowed: ['slow'], summary: '40–60 bpm', clause: 'the rate is 40 to 60' },
-    regularity: REGULAR_RHYTHM,
-    pWaves: {
-      allowed: ['inverted', 'absent'],
-      summary: 'Inverted or hidden',
-      clause: 'the P waves are inverted or hidden',
-    },
-    pr: {
-      allowed: ['short', 'none'],
-      summary: 'Under 120 ms, if the P leads',
-      clause: 'any PR is under 120 ms',
-    },
-    qrs: NARROW_QRS,
+    ...JUNCTIONAL_CRITERIA,
+    rate: { minBpm: 40, maxBpm: 60, summary: '40–60 bpm', clause: 'the rate is 40 to 60' },
   },
-  decidingFindings: ['pWaves'],
-  ruleOutOrder: ['regularity', 'pWaves', 'rate'],
-  explain: ({ rateBpm, pWaves }) =>
-    `Narrow complexes come regularly at ${rateBpm} bpm, the junction’s own pace, and ${pWaves.length > 0 ? 'the P waves are upside down' : 'no P wave can be seen'}.`,
+  decidingFindings: ['pWaves', 'rate'],
+  ruleOutOrder: ['regularity', 'pWaves', 'qrs', 'rate'],
+  explain: (strip, unit) =>
+    `${explainJunctionalOrigin(strip, unit)} At ${strip.rateBpm} bpm it is within the junction’s own rate of 40 to 60.`,
   lookAlikes: [
     {
       rhythmId: 'sinusBradycardia',
@@ -42,13 +33,23 @@ export const junctional: RhythmDef = {
       decidingFeature:
         'Complete block can have the same slow, narrow beats, but upright P waves march through them.',
     },
+    {
+      rhythmId: 'acceleratedJunctional',
+      decidingFeature:
+        'Only the rate differs: 40 to 60 is an escape rhythm, and 60 to 100 is accelerated.',
+    },
+    {
+      rhythmId: 'idioventricular',
+      decidingFeature:
+        'Both are slow, with no upright P wave. Junctional beats are narrow, and ventricular ones wide.',
+    },
   ],
   mistakes: [
     'Calling every rhythm without P waves atrial fibrillation. This one is regular, and its baseline is quiet.',
     'Missing a P wave after the QRS. Look for a small dip between the QRS and the T wave.',
   ],
   caveats: [
-    'Faster junctional rhythms have their own names: accelerated junctional rhythm from 60 to 100 bpm, and junctional tachycardia above 100.',
+    'Faster junctional rhythms have their own names: accelerated junctional rhythm from 60 to 100 bpm, and junctional tachycardia above 100. Under 40 it is junctional bradycardia.',
   ],
   significance:
     'It is a back-up rhythm that keeps the ventricles beating, so the real problem is whatever silenced the sinus node. The slow rate and the lost atrial kick can lower cardiac output.',

@@ -1,31 +1,28 @@
-import { findWholeGroup } from '@/ecg/findings/measurements';
+import { findWholeGroup } from '@/ecg/findings/atrialActivity';
+import { formatIntervals } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { TWO_TO_ONE_BLOCK_CAVEAT } from '@/ecg/sharedCaveats';
-import {
-  SECOND_DEGREE_P_WAVES,
-  SECOND_DEGREE_RATE,
-  USUALLY_NARROW_QRS,
-} from '@/ecg/sharedCriteria';
+import { MOBITZ_CRITERIA, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
 
 export const mobitzI: RhythmDef = {
   id: 'mobitzI',
   name: 'Mobitz I',
   nameInSentence: 'Mobitz I',
   fullName: 'Mobitz I (Wenckebach)',
-  otherNames: ['Wenckebach', 'second-degree AV block type I'],
+  otherNames: ['second-degree AV block type I', 'Wenckebach'],
+  searchTerms: ['Mobitz 1', '2nd degree heart block type 1', 'grouped beats', 'AVB'],
   group: 'blocks',
   isLethal: false,
   hallmark: 'The PR grows, then a QRS drops',
   mechanism:
-    'The AV node conducts more slowly with each beat until one impulse fails. The pause lets it recover, and the cycle starts again.',
+    'The AV node conducts more slowly with each beat until one impulse fails. The pause lets it recover, and the cycle starts again. Four P waves to three QRS complexes is called 4:3 conduction.',
   criteria: {
-    rate: SECOND_DEGREE_RATE,
+    ...MOBITZ_CRITERIA,
     regularity: {
       allowed: ['pauses'],
       summary: 'Grouped beats',
       clause: 'the beats come in groups, each ended by a dropped QRS',
     },
-    pWaves: SECOND_DEGREE_P_WAVES,
     pr: {
       allowed: ['lengthening'],
       summary: 'Lengthens, then resets',
@@ -34,10 +31,10 @@ export const mobitzI: RhythmDef = {
     qrs: USUALLY_NARROW_QRS,
   },
   decidingFindings: ['pr'],
-  ruleOutOrder: ['regularity', 'pr'],
-  explain: (strip) => {
+  ruleOutOrder: ['regularity', 'pWaves', 'pr'],
+  explain: (strip, unit) => {
     const { prsMs } = findWholeGroup(strip);
-    return `The PR grows from ${Math.min(...prsMs)} to ${Math.max(...prsMs)} ms, until a P wave is not conducted. Then it resets.`;
+    return `The PR grows from ${formatIntervals([Math.min(...prsMs), Math.max(...prsMs)], ' to ', unit)}, until a P wave is not conducted. Then it resets. This is second-degree AV block of the Wenckebach type, here with ${prsMs.length + 1}:${prsMs.length} conduction.`;
   },
   lookAlikes: [
     {

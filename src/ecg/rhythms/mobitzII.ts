@@ -1,6 +1,10 @@
+import { getTypicalPrMs } from '@/ecg/findings/measurements';
+import { classifyQrs } from '@/ecg/findings/readQrs';
+import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
+import { joinSentences } from '@/ecg/sentences';
 import { TWO_TO_ONE_BLOCK_CAVEAT } from '@/ecg/sharedCaveats';
-import { SECOND_DEGREE_P_WAVES, SECOND_DEGREE_RATE } from '@/ecg/sharedCriteria';
+import { CONSTANT_PR, MOBITZ_CRITERIA } from '@/ecg/sharedCriteria';
 
 export const mobitzII: RhythmDef = {
   id: 'mobitzII',
@@ -8,22 +12,21 @@ export const mobitzII: RhythmDef = {
   nameInSentence: 'Mobitz II',
   fullName: 'Mobitz II',
   otherNames: ['second-degree AV block type II'],
+  searchTerms: ['Mobitz 2', '2nd degree heart block type 2', 'dropped beat', 'AVB'],
   group: 'blocks',
   isLethal: false,
   hallmark: 'A fixed PR, then a QRS drops',
   mechanism:
     'The fault lies below the AV node, in the bundle of His or its branches. That tissue conducts on time or not at all, so a beat drops without warning.',
   criteria: {
-    rate: SECOND_DEGREE_RATE,
+    ...MOBITZ_CRITERIA,
     regularity: {
       allowed: ['pauses'],
       summary: 'Regular, with pauses',
       clause: 'a dropped QRS leaves a pause',
     },
-    pWaves: SECOND_DEGREE_P_WAVES,
     pr: {
-      allowed: ['normal', 'long'],
-      summary: 'Constant, normal or long',
+      ...CONSTANT_PR,
       clause: 'the PR never changes',
     },
     qrs: {
@@ -34,8 +37,11 @@ export const mobitzII: RhythmDef = {
   },
   decidingFindings: ['pr'],
   ruleOutOrder: ['pWaves', 'pr'],
-  explain: ({ prMs }) =>
-    `A P wave arrives on time and no QRS follows. The PR gives no warning: it is ${prMs} ms before the pause and after it.`,
+  explain: (strip, unit) =>
+    joinSentences(
+      `A P wave arrives on time and no QRS follows: second-degree AV block. The PR gives no warning, at ${formatInterval(getTypicalPrMs(strip), unit)} before the pause and after it.`,
+      classifyQrs(strip) === 'wide' && 'The wide QRS also points to a fault below the AV node.',
+    ),
   lookAlikes: [
     {
       rhythmId: 'mobitzI',
@@ -47,12 +53,25 @@ export const mobitzII: RhythmDef = {
       decidingFeature:
         'Both have spare P waves. In Mobitz II every QRS still follows a P wave at the same PR.',
     },
+    {
+      rhythmId: 'twoToOneBlock',
+      decidingFeature:
+        'Mobitz II needs two conducted beats in a row with the same PR. At 2:1 there never are two.',
+    },
+    {
+      rhythmId: 'sinusPause',
+      decidingFeature:
+        'Search the gap. In Mobitz II it holds an on-time P wave; a sinus pause is empty.',
+    },
   ],
   mistakes: [
     'Calling every 2:1 block Mobitz II. You need two conducted beats in a row to show that the PR is fixed.',
     'Missing the blocked P wave. Search every pause, and march the P waves through it with calipers.',
   ],
-  caveats: [TWO_TO_ONE_BLOCK_CAVEAT],
+  caveats: [
+    TWO_TO_ONE_BLOCK_CAVEAT,
+    'A blocked P wave that is early and oddly shaped is a non-conducted PAC, which is common and harmless. In Mobitz II it is on time and like the others.',
+  ],
   significance:
     'This is the dangerous second-degree block. It shows that the conduction system is damaged, and it can turn into complete heart block suddenly.',
   causes: [

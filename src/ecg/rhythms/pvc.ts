@@ -1,47 +1,131 @@
-import { getPrematureBeats, getPrematureQrsMs } from '@/ecg/findings/measurements';
+import {
+  findEarlyBeatPeriod,
+  getPrematureBeats,
+  getPrematureQrsMs,
+  getUnderlyingCycleMs,
+  groupPrematureBeats,
+} from '@/ecg/findings/earlyBeats';
+import { formatInterval, type IntervalUnit } from '@/ecg/formatInterval';
+import { SMALL_BOX_MS } from '@/ecg/paperScale';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { NORMAL_PR, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
+import { capitalize, joinSentences, spellCount } from '@/ecg/sentences';
+import { EARLY_BEATS, NO_PACING, SINUS_BEATS_PR, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
+import { createUnderlyingRhythmAnswers, describeUnderlyingRate } from '@/ecg/sharedExplanations';
+import type { Strip } from '@/ecg/strip';
+
+const PATTERNS_BY_PERIOD: Readonly<Record<number, { ordinal: string; name: string }>> = {
+  2: { ordinal: 'second', name: 'bigeminy' },
+  3: { ordinal: 'third', name: 'trigeminy' },
+  4: { ordinal: 'fourth', name: 'quadrigeminy' },
+};
+/** A pattern has to repeat before it earns its name. */
+const MIN_PATTERN_PVC_COUNT = 3;
+const COMPENSATORY_TOLERANCE_CYCLES = 0.1;
+
+function describePattern(strip: Strip): string | undefined {
+  if (groupPrematureBeats(strip).some(({ length }) => length === 2)) {
+    return 'Two in a row make a couplet.';
+  }
+  const pattern = PATTERNS_BY_PERIOD[findEarlyBeatPeriod(strip) ?? 0];
+  if (!pattern) return undefined;
+  return getPrematureBeats(strip).length >= MIN_PATTERN_PVC_COUNT
+    ? `A PVC on every ${pattern.ordinal} beat is ${pattern.name}.`
+    : `If they kept coming on every ${pattern.ordinal} beat, it would be ${pattern.name}.`;
+}
+
+/** From the beat before the first PVC to the beat after it, in sinus cycles. */
+function describePause(strip: Strip): string | undefined {
+  const index = strip.beats.findIndex(({ isPremature }) => isPremature);
+  const [beforeMs = 0, afterMs = 0] = strip.rrMs.slice(index - 1);
+  const cycleCount = (beforeMs + afterMs) / getUnderlyingCycleMs(strip);
+  if (strip.beats[index + 1]?.isPremature) return undefined;
+  if (Math.round(cycleCount) === 1) return 'A PVC with no pause after it is called interpolated.';
+  return Math.abs(cycleCount - 2) <= COMPENSATORY_TOLERANCE_CYCLES
+    ? 'A compensatory pause follows, and the sinus rhythm carries on in step.'
+    : undefined;
+}
+
+function hasROnT({ beats }: Strip): boolean {
+  return beats.some(({ isPremature, qrs }, index) => {
+    const tEndMs = beats[index - 1]?.tWave.endMs ?? 0;
+    return isPremature && !beats[index - 1]?.isPremature && qrs.onsetMs < tEndMs - SMALL_BOX_MS;
+  });
+}
+
+function describePvcs(strip: Strip, unit: IntervalUnit): string {
+  const pvcs = getPrematureBeats(strip);
+  const width = formatInterval(getPrematureQrsMs(strip), unit);
+  if (pvcs.length === 1) return `One beat comes early, ${width} wide and with no P wave in front.`;
+  const opening = `${capitalize(spellCount(pvcs.length))} beats come early, with no P wave in front.`;
+  return new Set(pvcs.map(({ morphology }) => morphology)).size > 1
+    ? `${opening} They are up to ${width} wide and differ in shape (multifocal).`
+    : `${opening} They are ${width} wide and share one shape (unifocal).`;
+}
+
+function explainPvc(strip: Strip, unit: IntervalUnit): string {
+  return joinSentences(
+    describePvcs(strip, unit),
+    describePattern(strip) ?? describePause(strip),
+    hasROnT(strip) && 'A PVC that lands on the T wave before it, as here, is called R-on-T.',
+    describeUnderlyingRate(strip),
+  );
+}
 
 export const pvc: RhythmDef = {
   id: 'pvc',
   name: 'PVC',
   nameInSentence: 'sinus rhythm with PVCs',
   fullName: 'Premature ventricular complexes',
-  otherNames: ['premature ventricular complex or contraction', 'ventricular ectopic'],
+  otherNames: [
+    'premature ventricular complex or contraction',
+    'ventricular ectopic',
+    'ventricular premature beat',
+    'VPB',
+    'VEB',
+  ],
+  searchTerms: [
+    'premature ventricular contraction',
+    'bigeminy',
+    'trigeminy',
+    'quadrigeminy',
+    'couplet',
+    'unifocal',
+    'multifocal',
+    'interpolated',
+    'R-on-T',
+    'compensatory pause',
+  ],
   group: 'ventricular',
   isLethal: false,
   hallmark: 'An early, wide beat, then a pause',
   mechanism:
-    'A spot in a ventricle fires before the next sinus beat is due. The impulse spreads slowly from cell to cell, so the complex is wide. The sinus node keeps its own time, which leaves a pause.',
+    'A spot in a ventricle fires before the next sinus beat is due. Depolarisation spreads slowly from cell to cell, so the complex is wide. The sinus node usually keeps its own time, which leaves a pause.',
   criteria: {
     rate: UNDERLYING_RATE,
-    regularity: {
-      allowed: ['earlyBeats'],
-      summary: 'Interrupted by early beats',
-      clause: 'an early beat comes before each pause',
-    },
+    regularity: EARLY_BEATS,
     pWaves: {
       allowed: ['sinusBeatsOnly'],
       summary: 'None before the PVC',
       clause: 'only the early beats lack a P wave',
     },
-    pr: { ...NORMAL_PR, summary: 'On the sinus beats only' },
+    pr: SINUS_BEATS_PR,
     qrs: {
       allowed: ['mixed'],
       summary: 'PVC wide, its T opposite',
-      clause: 'an early, wide beat stands out from the rest',
+      clause: 'early, wide beats stand out from the rest, one or two at a time',
     },
+    pacing: NO_PACING,
   },
   decidingFindings: ['regularity'],
   ruleOutOrder: ['qrs'],
-  explain: (strip) => {
-    const count = getPrematureBeats(strip).length;
-    const widthMs = getPrematureQrsMs(strip);
-    return count === 1
-      ? `One beat comes early, ${widthMs} ms wide and with no P wave before it. After a pause, the sinus rhythm carries on.`
-      : `There are ${count} early beats, up to ${widthMs} ms wide and with no P wave before them. After each pause, the sinus rhythm carries on.`;
-  },
+  explain: explainPvc,
+  broaderAnswers: createUnderlyingRhythmAnswers('the early, wide beats'),
   lookAlikes: [
+    {
+      rhythmId: 'pac',
+      decidingFeature:
+        'Both come early. A PVC is wide with no P wave in front; a PAC has one, and is usually narrow.',
+    },
     {
       rhythmId: 'ventricularTachycardia',
       decidingFeature:
@@ -52,25 +136,32 @@ export const pvc: RhythmDef = {
       decidingFeature:
         'See what starts the pause: an early, wide beat with a PVC, but a lone P wave in a block.',
     },
+    {
+      rhythmId: 'vtRun',
+      decidingFeature:
+        'Count the wide beats in a row. Two are a couplet; three or more, at over 100, are VT.',
+    },
   ],
   mistakes: [
     'Naming only the underlying rhythm. Read the whole strip, because a single odd beat changes the answer.',
-    'Calling the pause a block. It is compensatory: the beats on either side of the PVC are two normal cycles apart.',
+    'Calling the pause a block. It is usually compensatory: the beats on either side of the PVC are two normal cycles apart.',
   ],
   caveats: [
-    'A PVC on every second beat is bigeminy, on every third trigeminy, and two together are a couplet. PVCs of differing shapes are multiform, or multifocal.',
+    'A PVC on every second beat is bigeminy, on every third trigeminy, and two together are a couplet. PVCs of differing shapes are multifocal, or multiform.',
+    'At slow rates a PVC can fit between two sinus beats with no pause, and is called interpolated. One that lands on the T wave before it is called R-on-T.',
   ],
   significance:
-    'Occasional PVCs are common in healthy people. They matter more in a damaged heart, and when they are frequent, multiform, in runs or landing on a T wave, where they can set off VT or VF.',
+    'Occasional PVCs are common in healthy people. They matter more in a damaged heart, and when they are frequent, multifocal, in runs or landing on a T wave, where they can set off VT or VF.',
   causes: [
     'Often none is found',
     'Stress, caffeine, alcohol and stimulants',
+    'Hypoxia',
     'Low potassium or magnesium',
     'Ischaemia, an old infarct or cardiomyopathy',
     'Digoxin toxicity',
   ],
   source: {
-    title: 'StatPearls: Ventricular premature complexes',
-    url: 'https://statpearls.com/point-of-care/31088',
+    title: 'Merck Manual: Ventricular premature beats',
+    url: 'https://www.merckmanuals.com/en-ca/professional/cardiovascular-disorders/specific-cardiac-arrhythmias/ventricular-premature-beats-vpb',
   },
 };

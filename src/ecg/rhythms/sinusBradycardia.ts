@@ -1,5 +1,8 @@
+import { getTypicalPrMs } from '@/ecg/findings/measurements';
+import { formatInterval } from '@/ecg/formatInterval';
+import { MIN_NORMAL_BPM } from '@/ecg/normalLimits';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { NARROW_QRS, NORMAL_PR, REGULAR_RHYTHM, SINUS_P_WAVES } from '@/ecg/sharedCriteria';
+import { SINUS_CRITERIA } from '@/ecg/sharedCriteria';
 
 export const sinusBradycardia: RhythmDef = {
   id: 'sinusBradycardia',
@@ -13,16 +16,18 @@ export const sinusBradycardia: RhythmDef = {
   mechanism:
     'The sinus node is still in charge, but fires slowly. Each impulse conducts normally, so only the gap between beats changes.',
   criteria: {
-    rate: { allowed: ['slow'], summary: 'Under 60 bpm', clause: 'the rate is under 60' },
-    regularity: REGULAR_RHYTHM,
-    pWaves: SINUS_P_WAVES,
-    pr: NORMAL_PR,
-    qrs: NARROW_QRS,
+    ...SINUS_CRITERIA,
+    rate: {
+      minBpm: 1,
+      maxBpm: MIN_NORMAL_BPM - 1,
+      summary: 'Under 60 bpm',
+      clause: 'the rate is under 60',
+    },
   },
   decidingFindings: ['rate', 'pWaves'],
   ruleOutOrder: ['regularity', 'rate', 'pWaves'],
-  explain: ({ rateBpm, prMs }) =>
-    `Each QRS has its own upright P wave and a normal PR of ${prMs} ms. Only the rate is unusual: ${rateBpm} bpm, under 60.`,
+  explain: (strip, unit) =>
+    `Each QRS has its own upright P wave and a normal PR of ${formatInterval(getTypicalPrMs(strip), unit)}. Only the rate is unusual: ${strip.rateBpm} bpm, under 60.`,
   lookAlikes: [
     {
       rhythmId: 'junctional',
@@ -34,9 +39,14 @@ export const sinusBradycardia: RhythmDef = {
       decidingFeature:
         'Count the P waves. Sinus bradycardia has exactly one for each QRS, always at the same PR.',
     },
+    {
+      rhythmId: 'twoToOneBlock',
+      decidingFeature:
+        'Look halfway between the P waves. In 2:1 block there is another one, with no QRS.',
+    },
   ],
   mistakes: [
-    'Calling it a block because it is slow. A block needs a long PR or a P wave with no QRS.',
+    'Calling it a heart block because it is slow. AV block needs a long PR, or an on-time P wave with no QRS.',
     'Trusting the six-second count near 60. It moves in steps of ten, so a true 55 can count as 60. Use the large boxes.',
   ],
   caveats: [],

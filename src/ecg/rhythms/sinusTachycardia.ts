@@ -1,33 +1,29 @@
+import { getTypicalPrMs } from '@/ecg/findings/measurements';
+import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { OVERLAPPING_RATES_CAVEAT } from '@/ecg/sharedCaveats';
-import { NARROW_QRS, NORMAL_PR, REGULAR_RHYTHM, SINUS_P_WAVES } from '@/ecg/sharedCriteria';
+import { FAST_RATE, SINUS_CRITERIA, SINUS_P_WAVES } from '@/ecg/sharedCriteria';
 
 export const sinusTachycardia: RhythmDef = {
   id: 'sinusTachycardia',
   name: 'Sinus tachycardia',
   nameInSentence: 'sinus tachycardia',
   fullName: 'Sinus tachycardia',
-  otherNames: ['sinus tachy', 'sinus tach'],
+  otherNames: ['sinus tachy', 'sinus tach', 'ST'],
   group: 'sinus',
   isLethal: false,
   hallmark: 'Normal beats, over 100 a minute',
   mechanism:
     'The sinus node fires faster because the body is asking for more. The beats are normal but crowded, so each P wave sits close to the T wave before it.',
   criteria: {
-    rate: {
-      allowed: ['fast'],
-      summary: 'Over 100 bpm, can pass 150',
-      clause: 'the rate is over 100',
-    },
-    regularity: REGULAR_RHYTHM,
+    ...SINUS_CRITERIA,
+    rate: { ...FAST_RATE, summary: 'Over 100 bpm, can pass 150' },
     pWaves: { ...SINUS_P_WAVES, summary: 'Upright, may merge with the T' },
-    pr: NORMAL_PR,
-    qrs: NARROW_QRS,
   },
   decidingFindings: ['rate', 'pWaves'],
-  ruleOutOrder: ['regularity', 'rate', 'qrs', 'pWaves'],
-  explain: ({ rateBpm, prMs }) =>
-    `The rate is ${rateBpm} bpm, over 100, yet an upright P wave still leads every narrow QRS, with a normal PR of ${prMs} ms.`,
+  ruleOutOrder: ['regularity', 'rate', 'pWaves'],
+  explain: (strip, unit) =>
+    `The rate is ${strip.rateBpm} bpm, over 100, yet an upright P wave still leads every QRS, with a normal PR of ${formatInterval(getTypicalPrMs(strip), unit)}.`,
   lookAlikes: [
     {
       rhythmId: 'svt',
@@ -37,7 +33,12 @@ export const sinusTachycardia: RhythmDef = {
     {
       rhythmId: 'atrialFlutter',
       decidingFeature:
-        'Sinus tachycardia has one upright P wave for each QRS. Flutter has two or more downward teeth.',
+        'Sinus tachycardia has one upright P wave for each QRS. Flutter has two or more sawtooth waves.',
+    },
+    {
+      rhythmId: 'junctionalTachycardia',
+      decidingFeature:
+        'A sinus P wave is upright, with a normal PR. A junctional one is inverted and close to the QRS.',
     },
   ],
   mistakes: [

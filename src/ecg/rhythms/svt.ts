@@ -1,33 +1,61 @@
+import { hasVisiblePWaves } from '@/ecg/findings/atrialActivity';
+import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
+import { joinSentences } from '@/ecg/sentences';
 import { OVERLAPPING_RATES_CAVEAT } from '@/ecg/sharedCaveats';
-import { NO_PR, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
+import { NO_PACING, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
+import type { Strip } from '@/ecg/strip';
+
+function describePWaves(strip: Strip): string {
+  if (hasVisiblePWaves(strip)) return 'An inverted P wave follows each QRS, and none leads it.';
+  return joinSentences(
+    'There is no upright P wave and no sawtooth.',
+    strip.pWaves.length > 0 &&
+      'The dip that ends each QRS may be a buried P wave, called a pseudo-S.',
+  );
+}
 
 export const svt: RhythmDef = {
   id: 'svt',
   name: 'SVT',
   nameInSentence: 'SVT',
   fullName: 'Supraventricular tachycardia',
-  otherNames: ['supraventricular tachycardia', 'PSVT'],
+  otherNames: ['supraventricular tachycardia', 'paroxysmal SVT', 'PSVT'],
+  searchTerms: ['AVNRT', 'AVRT', 'atrial tachycardia', 'PAT', 'narrow-complex tachycardia'],
   group: 'atrial',
   isLethal: false,
   hallmark: 'Very fast and narrow, no upright P',
   mechanism:
-    'An impulse is caught in a loop that runs through the AV node. Each lap fires the atria and the ventricles almost together, so the P wave is lost in the QRS, or at most deepens the dip at its end (a pseudo-S wave).',
+    'An impulse is caught in a loop that runs through the AV node. Each lap depolarises the atria and the ventricles almost together, so the P wave is lost in the QRS, or at most deepens the dip at its end (a pseudo-S wave).',
   criteria: {
-    rate: { allowed: ['fast'], summary: '150–250 bpm', clause: 'the rate is 150 to 250' },
+    rate: {
+      minBpm: 150,
+      maxBpm: 250,
+      summary: '150–250 bpm',
+      clause: 'the rate is usually 150 to 250',
+    },
     regularity: { ...REGULAR_RHYTHM, summary: 'Very regular' },
     pWaves: {
       allowed: ['absent', 'inverted'],
       summary: 'Hidden, or just after the QRS',
-      clause: 'no atrial waves are seen ahead of the QRS',
+      clause: 'the P waves are usually hidden or inverted, and there is no sawtooth',
     },
-    pr: NO_PR,
-    qrs: { allowed: ['narrow'], summary: 'Usually narrow', clause: 'the QRS is usually narrow' },
+    pr: {
+      allowed: ['none', 'short'],
+      summary: 'Usually none to measure',
+      clause: 'there is usually no PR to measure',
+    },
+    qrs: {
+      allowed: ['narrow'],
+      summary: 'Usually narrow',
+      clause: 'each beat has a QRS, usually narrow',
+    },
+    pacing: NO_PACING,
   },
   decidingFindings: ['rate', 'qrs'],
-  ruleOutOrder: ['rate', 'regularity', 'qrs', 'pWaves'],
-  explain: ({ rateBpm, qrsMs }) =>
-    `It is very fast and very regular at ${rateBpm} bpm. The QRS is narrow at ${qrsMs} ms, and there is no upright P wave or sawtooth.`,
+  ruleOutOrder: ['regularity', 'qrs', 'pWaves', 'rate'],
+  explain: (strip, unit) =>
+    `It is very fast and very regular at ${strip.rateBpm} bpm, with a narrow QRS of ${formatInterval(strip.qrsMs, unit)}. ${describePWaves(strip)}`,
   lookAlikes: [
     {
       rhythmId: 'sinusTachycardia',
@@ -36,11 +64,16 @@ export const svt: RhythmDef = {
     },
     {
       rhythmId: 'atrialFlutter',
-      decidingFeature: 'Near 150, look for two downward teeth for each QRS. SVT has no sawtooth.',
+      decidingFeature: 'Near 150, look for two sawtooth waves for each QRS. SVT has none.',
     },
     {
       rhythmId: 'ventricularTachycardia',
       decidingFeature: 'Measure the QRS. In SVT it is usually under three small boxes.',
+    },
+    {
+      rhythmId: 'junctionalTachycardia',
+      decidingFeature:
+        'Under 150, with inverted P waves beside the QRS, it can be named as junctional tachycardia.',
     },
   ],
   mistakes: [
@@ -50,6 +83,7 @@ export const svt: RhythmDef = {
   caveats: [
     OVERLAPPING_RATES_CAVEAT,
     'Strictly, SVT covers every tachycardia that starts above the ventricles. On a rhythm exam it means the regular re-entrant kinds, AVNRT and AVRT.',
+    'In atrial tachycardia, one spot in an atrium fires at about 150 to 250 a minute, and a P wave of one odd shape leads each QRS. When those P waves hide in the T waves, one strip can only call it SVT.',
   ],
   significance:
     'It is paroxysmal, starting and stopping abruptly, often in a healthy heart. The ventricles have little time to fill, so it can cause palpitations, dizziness, chest pain or hypotension.',

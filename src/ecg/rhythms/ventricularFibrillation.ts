@@ -1,19 +1,20 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { NO_PR, NO_QRS } from '@/ecg/sharedCriteria';
+import { NO_PACING, NO_PR, NO_QRS, NO_RATE } from '@/ecg/sharedCriteria';
 
 export const ventricularFibrillation: RhythmDef = {
   id: 'ventricularFibrillation',
   name: 'Ventricular fibrillation',
   nameInSentence: 'ventricular fibrillation',
   fullName: 'Ventricular fibrillation',
-  otherNames: ['VF', 'V-fib'],
+  otherNames: ['VF', 'V-fib', 'VFib'],
+  searchTerms: ['coarse VF', 'fine VF', 'cardiac arrest', 'shockable'],
   group: 'ventricular',
   isLethal: true,
   hallmark: 'Chaotic waves, no complexes',
   mechanism:
     'Wavefronts break up and scatter through the ventricles. The muscle quivers without ever contracting as one, so there is no QRS and no pulse.',
   criteria: {
-    rate: { allowed: ['none'], summary: 'Not measurable', clause: 'there are no beats to count' },
+    rate: { ...NO_RATE, summary: 'Not measurable' },
     regularity: {
       allowed: ['chaotic'],
       summary: 'Chaotic',
@@ -22,6 +23,7 @@ export const ventricularFibrillation: RhythmDef = {
     pWaves: { allowed: ['absent'], summary: 'None', clause: 'there are no P waves' },
     pr: NO_PR,
     qrs: NO_QRS,
+    pacing: NO_PACING,
   },
   decidingFindings: ['regularity'],
   ruleOutOrder: ['qrs', 'regularity'],
@@ -30,15 +32,23 @@ export const ventricularFibrillation: RhythmDef = {
   lookAlikes: [
     {
       rhythmId: 'ventricularTachycardia',
-      fibrillation: 'coarse',
+      appliesTo: ({ fibrillation }) => fibrillation === 'coarse',
       decidingFeature:
         'Coarse VF can be as tall as VT, but no two waves match. VT repeats one shape at one spacing.',
     },
     {
       rhythmId: 'asystole',
-      fibrillation: 'fine',
       decidingFeature:
         'Fine VF is small, but oscillates several times a second. Asystole only drifts.',
+    },
+    {
+      rhythmId: 'torsades',
+      decidingFeature:
+        'Torsades swells and shrinks in orderly spindles, and follows beats with a long QT. VF has no order.',
+    },
+    {
+      rhythmId: 'sinusArtefact',
+      decidingFeature: 'Look for sharp peaks that keep time through the chaos. True VF has none.',
     },
   ],
   mistakes: [

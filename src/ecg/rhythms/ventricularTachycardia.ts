@@ -1,36 +1,47 @@
+import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { NO_PR, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
+import {
+  FAST_RATE,
+  NO_LEADING_P_WAVES,
+  NO_PACING,
+  NO_PR,
+  REGULAR_RHYTHM,
+  WIDE_QRS,
+} from '@/ecg/sharedCriteria';
+import { VT_SOURCE } from '@/ecg/sharedSources';
 
 export const ventricularTachycardia: RhythmDef = {
   id: 'ventricularTachycardia',
   name: 'Ventricular tachycardia',
   nameInSentence: 'ventricular tachycardia',
   fullName: 'Ventricular tachycardia',
-  otherNames: ['VT', 'V-tach'],
+  otherNames: ['VT', 'V-tach', 'monomorphic VT'],
+  searchTerms: [
+    'Vtach',
+    'sustained VT',
+    'pulseless VT',
+    'wide-complex tachycardia',
+    'broad-complex tachycardia',
+    'capture beat',
+    'fusion beat',
+  ],
   group: 'ventricular',
   isLethal: true,
   hallmark: 'Fast, wide and regular',
   mechanism:
     'A circuit or focus in a ventricle, often beside a scar, takes over at speed. It bypasses the fast conduction fibres, so every complex is wide.',
   criteria: {
-    rate: { allowed: ['fast'], summary: 'Over 100 bpm, up to 250', clause: 'the rate is over 100' },
+    rate: { ...FAST_RATE, summary: 'Over 100 bpm, up to 250' },
     regularity: REGULAR_RHYTHM,
-    pWaves: {
-      allowed: ['absent', 'dissociated'],
-      summary: 'Unseen, or unrelated',
-      clause: 'no P wave leads the QRS',
-    },
+    pWaves: NO_LEADING_P_WAVES,
     pr: NO_PR,
-    qrs: {
-      allowed: ['wide'],
-      summary: 'Wide, 3 or more in a row',
-      clause: 'wide complexes of one shape follow in a run',
-    },
+    qrs: { ...WIDE_QRS, clause: 'wide complexes of one shape follow without a break' },
+    pacing: NO_PACING,
   },
   decidingFindings: ['rate', 'qrs'],
-  ruleOutOrder: ['qrs', 'rate'],
-  explain: ({ rateBpm, qrsMs }) =>
-    `Complexes of one shape, each ${qrsMs} ms wide, follow one another regularly at ${rateBpm} bpm. No P wave leads them.`,
+  ruleOutOrder: ['qrs', 'rate', 'pWaves'],
+  explain: ({ rateBpm, qrsMs }, unit) =>
+    `Complexes ${formatInterval(qrsMs, unit)} wide follow one another regularly at ${rateBpm} bpm, and no P wave leads them. All have one shape, so it is monomorphic VT.`,
   lookAlikes: [
     {
       rhythmId: 'svt',
@@ -41,6 +52,16 @@ export const ventricularTachycardia: RhythmDef = {
       rhythmId: 'ventricularFibrillation',
       decidingFeature: 'In VT each complex is a copy of the last. In VF no two waves match.',
     },
+    {
+      rhythmId: 'torsades',
+      decidingFeature:
+        'In monomorphic VT every complex matches. In torsades they swell, shrink and flip over.',
+    },
+    {
+      rhythmId: 'acceleratedIdioventricular',
+      decidingFeature:
+        'Count the rate. The same wide complexes at 40 to 100 are an accelerated idioventricular rhythm.',
+    },
   ],
   mistakes: [
     'Explaining it away as SVT with aberrant conduction. Read a fast, wide, regular rhythm as VT until it is shown not to be.',
@@ -49,17 +70,15 @@ export const ventricularTachycardia: RhythmDef = {
   caveats: [
     'These strips show monomorphic VT. In polymorphic VT, which includes torsades de pointes, the shape changes from beat to beat.',
     'VT is called sustained once it lasts 30 seconds, or sooner if the circulation fails.',
+    'A sinus impulse sometimes gets through, and makes one narrow capture beat or a half-wide fusion beat. Either is strong evidence of VT.',
   ],
   significance:
-    'It is life-threatening. Output can fall sharply, and it can degenerate into VF. Without a pulse it is a cardiac arrest, and one of the two shockable rhythms.',
+    'It is life-threatening. With little time to fill and no atrial kick, output can fall sharply, and it can degenerate into VF. Without a pulse it is a cardiac arrest, and one of the two shockable rhythms.',
   causes: [
     'Scar from an old myocardial infarction',
     'Acute ischaemia',
     'Cardiomyopathy and myocarditis',
     'Abnormal potassium or magnesium, and drug toxicity',
   ],
-  source: {
-    title: 'AccessMedicine: Sustained monomorphic ventricular tachycardia',
-    url: 'https://accessmedicine.mhmedical.com/content.aspx?bookid=3095&sectionid=265451396',
-  },
+  source: VT_SOURCE,
 };

@@ -1,0 +1,24 @@
+import { getRhythm } from './rhythmCatalog';
+import type { LookAlike } from './rhythmDef';
+import { CORE_RHYTHM_IDS, type RhythmId } from './rhythmIds';
+import type { Strip } from './strip';
+
+/** A core rhythm's look-alikes go beyond the core only to rhythms that the learner has chosen. */
+export function listLookAlikes(
+  rhythmId: RhythmId,
+  offeredRhythmIds: readonly RhythmId[],
+): readonly LookAlike[] {
+  const { lookAlikes } = getRhythm(rhythmId);
+  if (!CORE_RHYTHM_IDS.includes(rhythmId)) return lookAlikes;
+  const knownIds = [...CORE_RHYTHM_IDS, ...offeredRhythmIds];
+  return lookAlikes.filter((lookAlike) => knownIds.includes(lookAlike.rhythmId));
+}
+
+/** The rhythm that `strip` is most often mistaken for. */
+export function pickLookAlike(strip: Strip, offeredRhythmIds: readonly RhythmId[]): LookAlike {
+  return (
+    listLookAlikes(strip.rhythmId, offeredRhythmIds).find(
+      ({ appliesTo }) => appliesTo?.(strip) ?? true,
+    ) ?? getRhythm(strip.rhythmId).lookAlikes[0]
+  );
+}

@@ -1,0 +1,44 @@
+import { hasVisiblePWaves } from './findings/atrialActivity';
+import { getUnderlyingCycleMs } from './findings/earlyBeats';
+import { getTypicalPrMs } from './findings/measurements';
+import { formatInterval, type IntervalUnit } from './formatInterval';
+import { MAX_NORMAL_BPM, MIN_NORMAL_BPM } from './normalLimits';
+import { MS_PER_MINUTE } from './paperScale';
+import type { BroaderAnswers } from './rhythmDef';
+import type { Strip } from './strip';
+
+function describeJunctionalPWaves(strip: Strip, unit: IntervalUnit): string {
+  if (!hasVisiblePWaves(strip)) return 'no P wave to be seen';
+  const prMs = getTypicalPrMs(strip);
+  return prMs === 0
+    ? 'an inverted P wave after each QRS'
+    : `an inverted P wave and a short PR of ${formatInterval(prMs, unit)}`;
+}
+
+/** What the three junctional rhythms have in common. */
+export function explainJunctionalOrigin(strip: Strip, unit: IntervalUnit): string {
+  return `The beats are regular and narrow, with ${describeJunctionalPWaves(strip, unit)}, so the rhythm starts in the AV junction.`;
+}
+
+/** In bigeminy no two sinus beats are adjacent, but each PVC replaces one, so the mean serves. */
+function getSinusRateBpm(strip: Strip): number {
+  const cycleMs = getUnderlyingCycleMs(strip);
+  const hasEarlyBeats = strip.beats.some(({ isPremature }) => isPremature);
+  return hasEarlyBeats && cycleMs > 0 ? Math.round(MS_PER_MINUTE / cycleMs) : strip.rateBpm;
+}
+
+/** Names the sinus rhythm under another finding, unless its rate is normal. */
+export function describeUnderlyingRate(strip: Strip): string | undefined {
+  const rateBpm = getSinusRateBpm(strip);
+  if (rateBpm >= MIN_NORMAL_BPM && rateBpm <= MAX_NORMAL_BPM) return undefined;
+  return `The underlying rhythm is sinus ${rateBpm < MIN_NORMAL_BPM ? 'bradycardia' : 'tachycardia'}, at ${rateBpm} bpm.`;
+}
+
+/** Naming only the slow or fast sinus rhythm under `finding` is a broader answer. */
+export function createUnderlyingRhythmAnswers(finding: string): BroaderAnswers {
+  const reason = `That is the underlying rhythm, but the reading must name ${finding} as well.`;
+  return {
+    sinusBradycardia: (strip) => (getSinusRateBpm(strip) < MIN_NORMAL_BPM ? reason : null),
+    sinusTachycardia: (strip) => (getSinusRateBpm(strip) > MAX_NORMAL_BPM ? reason : null),
+  };
+}
