@@ -3,7 +3,6 @@
 // Must be the first import, or Fast Refresh does not work on the web.
 import '@expo/metro-runtime';
 
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { getCalendars } from 'expo-localization';
 import { ExpoRoot } from 'expo-router';
@@ -12,6 +11,8 @@ import type { ReactElement } from 'react';
 
 import { generateCase } from '@/abg/generateCase';
 import { AppProvider } from '@/components/shell/AppProvider';
+import { deviceFiles } from '@/platform/deviceFiles';
+import { deviceStorage } from '@/platform/deviceStorage';
 import { OfflineSupport } from '@/platform/OfflineSupport';
 import { signalVerdict } from '@/platform/signalVerdict';
 import { SingleInstanceGate } from '@/platform/SingleInstanceGate';
@@ -19,7 +20,8 @@ import { sampleSeed } from '@/random/sampling';
 import type { AppDependencies } from '@/state/appDependencies';
 
 const dependencies: AppDependencies = {
-  storage: AsyncStorage,
+  storage: deviceStorage,
+  files: deviceFiles,
   clock: { getNowMs: () => Date.now(), getTimeZone: () => getCalendars()[0].timeZone },
   haptics: { signalVerdict },
   questionSource: { createSeed: () => sampleSeed(Math.random), createAbgCase: generateCase },

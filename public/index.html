@@ -56,8 +56,7 @@
     </style>
     <script>
       // Applies a theme chosen in Settings to the first paint, which precedes the bundle.
-      document.documentElement.style.colorScheme =
-        localStorage.getItem('marchout/profile')?.match(/"theme":"(light|dark)"/)?.[1] ?? '';
+      document.documentElement.style.colorScheme = localStorage.getItem('marchout-theme') ?? '';
     </script>
   </head>
   <body>

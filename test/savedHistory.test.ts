@@ -1,19 +1,26 @@
 import { createAbgSteps } from '@/abg/abgSteps';
+import { createReadingSteps } from '@/ecg/findings/readingSteps';
+import { generateStrip } from '@/ecg/generateStrip';
 import { listStudyDays } from '@/quiz/endSession';
+import { partitionSteps } from '@/quiz/gatedSteps';
 import { getScore } from '@/quiz/score';
 import { selectOpenSession } from '@/state/selectors';
+import { PROFILE_KEY } from '@/storage/storageKeys';
 import { createManualClock } from '@test/standIns/manualClock';
 import { createMemoryStorage } from '@test/standIns/memoryStorage';
 import { launchStore } from '@test/standIns/storeDriver';
+import { getSavedContent, listKillOutcomes } from '@test/support/killPoints';
 
 // Version 1.0.0's web build saved these keys. Never regenerate them: add a fixture for a new format.
 import decodedFixture from './fixtures/history-v1.decoded.json';
 import savedFixture from './fixtures/history-v1.saved.json';
+// Version 1.0.0's store saved these, in Node.
+import openSessionsFixture from './fixtures/open-sessions-v1.saved.json';
 
-function launchWithFixture() {
+function launchWithFixture({ items, savedAtMs } = savedFixture) {
   return launchStore({
-    storage: createMemoryStorage(new Map(Object.entries(savedFixture.items))),
-    clock: createManualClock(savedFixture.savedAtMs),
+    storage: createMemoryStorage(new Map(Object.entries(items))),
+    clock: createManualClock(savedAtMs),
   });
 }
 
@@ -47,6 +54,38 @@ describe('a history saved by version 1.0.0', () => {
     const { getState } = await launchWithFixture();
 
     expect(getState().saveStatus).toBe('ok');
+  });
+
+  test('is rewritten in format 2 at its first launch', async () => {
+    const { getState, storage } = await launchWithFixture();
+
+    await getState().flushWrites();
+
+    expect([...storage.items.values()].map((text) => JSON.parse(text).version)).toEqual([2, 2, 2]);
+  });
+
+  test('opens whole after a kill at any write of that launch', async () => {
+    const expected = await launchWithFixture();
+    const items = new Map(Object.entries(savedFixture.items));
+
+    const outcomes = await listKillOutcomes(items, undefined, { clock: expected.clock });
+
+    const contents = outcomes.map(({ relaunched }) => getSavedContent(relaunched));
+    expect(contents).toEqual(Array(items.size + 1).fill(getSavedContent(expected)));
+  });
+
+  test('is cleared if version 1.0.0 was killed during a reset', async () => {
+    const profileText = savedFixture.items[PROFILE_KEY].replace(
+      '"isResetPending":false',
+      '"isResetPending":true',
+    );
+
+    const { getState } = await launchWithFixture({
+      ...savedFixture,
+      items: { ...savedFixture.items, [PROFILE_KEY]: profileText },
+    });
+
+    expect([getState().history, getState().badges]).toEqual([[], {}]);
   });
 
   test('has every session with the score that was played', async () => {
@@ -101,5 +140,43 @@ describe('a history saved by version 1.0.0', () => {
     const { attempts } = driver.getSession(exam.id);
     const answered = attempts.filter(({ chosen }) => chosen !== null);
     expect(answered.map(({ isCorrect }) => isCorrect)).toEqual([true, false, true, true, true]);
+  });
+});
+
+describe('a session that version 1.0.0 left open', () => {
+  describe.each([
+    ['abg', ({ abgCase }) => createAbgSteps(abgCase), [true, false, true]],
+    [
+      'rhythm',
+      ({ stripKey }) => createReadingSteps(generateStrip(stripKey)),
+      [true, false, true, true],
+    ],
+  ])('before the last step of its second %s question', (mode, createSteps, expectedResults) => {
+    let driver;
+    let session;
+    let steps;
+    beforeEach(async () => {
+      driver = await launchWithFixture(openSessionsFixture[mode]);
+      session = selectOpenSession(driver.getState(), mode);
+      steps = partitionSteps(createSteps(session.pendingQuestions[0]), session.stepChoices);
+    });
+
+    test('keeps the verdict of each answered step', () => {
+      expect(steps.answered.map(({ isCorrect }) => isCorrect)).toEqual(expectedResults);
+    });
+
+    test('accepts an answer to the last step', () => {
+      driver.getState().answerStep(session.id, 1, steps.current.id, steps.current.correctId);
+
+      expect(driver.haptics.verdicts).toEqual([true]);
+    });
+  });
+
+  test('after one of three reviews resolves the other two misses', async () => {
+    const driver = await launchWithFixture(openSessionsFixture.review);
+
+    driver.answerQuestions(selectOpenSession(driver.getState(), 'review').id, [true, true]);
+
+    expect(driver.getState().progress).toMatchObject({ openMissCount: 0, resolvedMissCount: 3 });
   });
 });

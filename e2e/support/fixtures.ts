@@ -30,16 +30,18 @@ function delayRepeatedClicks({ radius, durationMs }) {
   window.addEventListener('click', coverClickPosition, { capture: true });
 }
 
+export function paceClicks(context: BrowserContext) {
+  return context.addInitScript(delayRepeatedClicks, {
+    radius: SIZE.doubleTapRadius,
+    durationMs: DURATION_MS.doubleTap,
+  });
+}
+
 /** Playwright's `test`, which also fails on any fault that recordFaults lists. */
 export const test = baseTest.extend<{ allowsDoubleTaps: boolean }>({
   allowsDoubleTaps: [false, { option: true }],
   context: async ({ context, baseURL, allowsDoubleTaps }, runTest) => {
-    if (!allowsDoubleTaps) {
-      await context.addInitScript(delayRepeatedClicks, {
-        radius: SIZE.doubleTapRadius,
-        durationMs: DURATION_MS.doubleTap,
-      });
-    }
+    if (!allowsDoubleTaps) await paceClicks(context);
     const faults = recordFaults(context, baseURL);
     await runTest(context);
     expect(faults).toEqual([]);

@@ -5,11 +5,11 @@ import type { StoreDriver } from '@test/standIns/storeDriver';
 import { getAnswerLabel } from '@test/support/savedSessions';
 import { getCorrectIndex } from '@test/support/stepOptions';
 
-import { createSavedItems, readQuestion, writeLocalStorage } from './savedState';
+import { createSavedItems, readQuestion, writeSavedItems } from './savedState';
 
 /** Opens `url` with the disclaimer accepted. `prepare` adds to the saved state first. */
 export async function openApp(page: Page, url = '/', prepare?: (driver: StoreDriver) => void) {
-  await writeLocalStorage(page, await createSavedItems(prepare));
+  await writeSavedItems(page, await createSavedItems(prepare));
   await page.goto(url);
 }
 

@@ -21,13 +21,5 @@ export const SETTINGS_TAB_TEXT = {
   },
   notice: 'Educational notice',
   about: 'About Marchout',
-  reset: 'Reset all progress',
-  resetDialog: {
-    title: 'Reset all progress?',
-    message:
-      'Every session, miss, streak and badge will be deleted, and settings will return to their defaults. This cannot be undone.',
-    confirmLabel: 'Reset everything',
-  },
-  resetDone: 'Your progress has been reset',
   formatStripLength: (durationS: number): string => `${durationS} seconds`,
 } as const;

@@ -14,7 +14,8 @@ export const SHELL_TEXT = {
       'Progress is not being saved, because your history could not be read. Restart or update the app.',
   },
   salvageNotice: {
-    message: 'Part of your saved progress was damaged and has been set aside. The rest is safe.',
+    message:
+      'Part of your saved progress could not be read and has been set aside. The rest is safe.',
     dismiss: 'Dismiss',
   },
   notFound: {

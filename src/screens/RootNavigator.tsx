@@ -10,6 +10,7 @@ import { useColors } from '@/design/colorScheme';
 import { useAppStore } from '@/state/appStoreContext';
 
 import { CrashScreen } from './CrashScreen';
+import { RecoveryScreen } from './RecoveryScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 /**
@@ -30,6 +31,7 @@ export function RootNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isAccepted = useAppStore((state) => state.profile.disclaimerAcceptedAtMs !== null);
+  const recoveryBackup = useAppStore((state) => state.recoveryBackup);
   // The native stack shows the theme's background behind its screens during a transition.
   const navigationTheme = {
     ...DefaultTheme,
@@ -41,7 +43,10 @@ export function RootNavigator(): ReactElement {
       <ThemeProvider value={navigationTheme}>
         <SessionLauncher>
           <Stack
-            screenLayout={({ children }) => (isAccepted ? children : <WelcomeScreen />)}
+            screenLayout={({ children }) => {
+              if (recoveryBackup) return <RecoveryScreen backup={recoveryBackup} />;
+              return isAccepted ? children : <WelcomeScreen />;
+            }}
             unstable_screenErrorBoundary={CrashScreen}
             screenOptions={{
               headerShown: false,

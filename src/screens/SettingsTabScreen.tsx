@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Glyph } from '@/components/controls/Glyph';
 import { NavigationRow } from '@/components/controls/NavigationRow';
 import { PreferencesPanel } from '@/components/settings/PreferencesPanel';
-import { ResetButton } from '@/components/settings/ResetButton';
+import { SavedProgressGroup } from '@/components/settings/SavedProgressGroup';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { TabPage } from '@/components/shell/TabPage';
 import { SETTINGS_TAB_TEXT } from '@/constants/settingsText';
@@ -13,6 +13,7 @@ export function SettingsTabScreen(): ReactElement {
   return (
     <TabPage overline={SETTINGS_TAB_TEXT.overline} title={SETTINGS_TAB_TEXT.title}>
       <PreferencesPanel />
+      <SavedProgressGroup />
       <SettingsGroup title={SETTINGS_TAB_TEXT.groups.about}>
         <NavigationRow
           leading={<Glyph name="school-outline" color="accent" />}
@@ -25,7 +26,6 @@ export function SettingsTabScreen(): ReactElement {
           onPress={() => router.navigate('/about')}
         />
       </SettingsGroup>
-      <ResetButton />
     </TabPage>
   );
 }

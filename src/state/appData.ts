@@ -23,6 +23,7 @@ export function createInitialData({ nowMs, timeZone }: ClockReading): AppData {
     isLoaded: false,
     saveStatus: 'ok',
     hasSalvageNotice: false,
+    recoveryBackup: null,
     timeZone,
     today: getLocalDate(nowMs, timeZone),
     progress: EMPTY_PROGRESS,

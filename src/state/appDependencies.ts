@@ -1,5 +1,6 @@
 import type { AbgCase } from '@/abg/abgCase';
 import type { TimeZone } from '@/calendar/wallClock';
+import type { BackupFiles } from '@/storage/backupFiles';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
 
 export interface Clock {
@@ -21,6 +22,7 @@ export interface QuestionSource {
 /** Everything that the entry point hands to the app. */
 export interface AppDependencies {
   readonly storage: KeyValueStorage;
+  readonly files: BackupFiles;
   readonly clock: Clock;
   readonly haptics: Haptics;
   readonly questionSource: QuestionSource;

@@ -8,13 +8,16 @@ import type { Progress } from '@/progress/progress';
 import type { Answer, AttemptKey } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 import type { SessionOptions } from '@/quiz/sessionConfig';
+import type { Backup, BackupFault } from '@/storage/backupFormat';
 import type { SavedData, SaveStatus } from '@/storage/savedData';
 
 export interface AppData extends SavedData {
   readonly isLoaded: boolean;
   readonly saveStatus: SaveStatus;
-  /** Whether this launch set malformed data aside, and the learner has yet to dismiss the notice. */
+  /** Whether this launch found data malformed or missing, and the learner has yet to dismiss the notice. */
   readonly hasSalvageNotice: boolean;
+  /** The automatic copy, while it is on offer because storage came up empty. */
+  readonly recoveryBackup: Backup | null;
   readonly timeZone: TimeZone;
   /** The learner's date, which changes at `profile.dayStartHour`. */
   readonly today: LocalDate;
@@ -66,13 +69,28 @@ export interface HistoryActions {
   readonly deleteMiss: (miss: AttemptKey) => void;
 }
 
+export type SaveBackupResult = 'saved' | 'cancelled' | 'saveFailed';
+export type OpenBackupResult = Backup | BackupFault | 'cancelled' | 'tooLarge' | 'readFailed';
+
+/** None of these rejects. */
+export interface BackupActions {
+  readonly saveBackup: () => Promise<SaveBackupResult>;
+  /** Lets the learner pick a file, and reads it without changing anything. */
+  readonly openBackup: () => Promise<OpenBackupResult>;
+  /** Resolves to false, with nothing changed, if storage refuses. */
+  readonly restoreBackup: (backup: Backup) => Promise<boolean>;
+  /** Clears everything except the acceptance of the disclaimer. Resolves as restoreBackup does. */
+  readonly resetAll: () => Promise<boolean>;
+  /** Does nothing if today's copy exists. After a failure the previous copy stays. */
+  readonly saveAutomaticCopy: () => void;
+}
+
 interface LifecycleActions {
   /** Never rejects, and reads storage only once. No other action has an effect before it ends. */
   readonly loadState: () => Promise<void>;
   /** Saves the time of timed sessions, retries any failed write, and resolves when all is written. */
   readonly flushWrites: () => Promise<void>;
-  /** Clears everything except the acceptance of the disclaimer. */
-  readonly resetAll: () => void;
+  readonly declineRecovery: () => void;
   readonly dismissSalvageNotice: () => void;
   /** Updates `today` and ends overdue sessions. */
   readonly refreshClock: () => void;
@@ -86,6 +104,7 @@ export type AppStoreState = AppData &
   SessionActions &
   ProfileActions &
   HistoryActions &
+  BackupActions &
   LifecycleActions;
 
 export type AppStore = StoreApi<AppStoreState>;

@@ -116,7 +116,9 @@ async function runStep(app, oracle, step) {
   const { action, outcome, callIndex } = step;
   // Only a reset makes more than three writes.
   injectWriteFault(app.storage, action === 'reset' ? step : { outcome, callIndex: callIndex % 3 });
-  ACTIONS[action](app, step);
+  // A reset changes memory only once it is committed.
+  const resetResult = ACTIONS[action](app, step);
+  if (resetResult) await resetResult;
   const removals = oracle.recordRemoval(app.getState(), action === 'reset');
   if (action !== 'reset' && action !== 'deleteSession') {
     expect(removals.filter((fact) => !fact.startsWith('miss'))).toEqual([]);

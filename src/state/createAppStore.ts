@@ -1,15 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
-import { DEFAULT_PROFILE } from '@/progress/profile';
 import { checkpointSession } from '@/quiz/clockRollback';
 import { readSnapshot } from '@/storage/readSnapshot';
-import type { SaveStatus } from '@/storage/savedData';
+import type { SavedData, SaveStatus } from '@/storage/savedData';
 import { createStorageWriter } from '@/storage/storageWriter';
 import { createWriteQueue, type WriteQueue } from '@/storage/writeQueue';
 
-import { createEmptySavedData, createInitialData, rebuildData, type DataUpdate } from './appData';
+import { createInitialData, rebuildData, type DataUpdate } from './appData';
 import type { AppDependencies } from './appDependencies';
 import type { AppStore, AppStoreState } from './appStoreState';
+import { createBackupActions, readAutomaticCopy } from './backupActions';
 import { createClockReader } from './clockReader';
 import { createHistoryActions } from './historyActions';
 import { createProfileActions } from './profileActions';
@@ -17,7 +17,7 @@ import { createSessionActions } from './sessionActions';
 import { advanceClock, updateOpenSessions } from './sessionUpdates';
 
 export function createAppStore(dependencies: AppDependencies): AppStore {
-  const { storage, questionSource } = dependencies;
+  const { storage, files, questionSource } = dependencies;
   const { takeReading, getNowMs } = createClockReader(dependencies.clock);
 
   return createStore<AppStoreState>((set, get) => {
@@ -38,21 +38,30 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
       if (saveStatus !== get().saveStatus) set({ saveStatus });
     }
 
+    function applyReplacement(savedData: SavedData): void {
+      const data = advanceClock(rebuildData(get(), savedData), takeReading());
+      set({ ...data, recoveryBackup: null, hasSalvageNotice: false });
+    }
+
     async function loadSnapshot(): Promise<void> {
       const snapshot = await readSnapshot(storage);
-      const { data, isResetPending, isWritable } = snapshot;
-      if (isWritable) {
-        writeQueue = createWriteQueue(createStorageWriter(storage, snapshot), get, setSaveStatus);
-      }
-      if (isResetPending) writeQueue?.requestReset();
-      const savedData = isResetPending ? createEmptySavedData(data.profile) : data;
+      const { data, isWritable, isSalvaged } = snapshot;
+      const isEmpty = isWritable && data.history.length === 0;
+      const recoveryBackup = isEmpty ? await readAutomaticCopy(files) : null;
       set({
-        ...advanceClock(rebuildData(get(), savedData), takeReading()),
+        ...advanceClock(rebuildData(get(), data), takeReading()),
         isLoaded: true,
         saveStatus: isWritable ? 'ok' : 'notSaving',
-        hasSalvageNotice: snapshot.malformedTexts.size > 0 && !isResetPending,
+        hasSalvageNotice: isSalvaged,
+        recoveryBackup,
       });
-      void writeQueue?.flush();
+      if (!isWritable) return;
+      writeQueue = createWriteQueue(createStorageWriter(storage, snapshot), {
+        getLatestData: get,
+        onReplaced: applyReplacement,
+        onStatus: setSaveStatus,
+      });
+      void writeQueue.flush();
     }
 
     async function flushWrites(): Promise<void> {
@@ -62,11 +71,8 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
       await writeQueue?.flush();
     }
 
-    function resetAll(): void {
-      const { disclaimerAcceptedAtMs } = get().profile;
-      const savedData = createEmptySavedData({ ...DEFAULT_PROFILE, disclaimerAcceptedAtMs });
-      writeQueue?.requestReset();
-      commitUpdate((data) => rebuildData(data, savedData));
+    async function replaceSavedData(data: SavedData): Promise<boolean> {
+      return writeQueue?.replace(data) ?? false;
     }
 
     return {
@@ -74,9 +80,10 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
       ...createSessionActions(commitUpdate, dependencies),
       ...createProfileActions(commitUpdate),
       ...createHistoryActions(commitUpdate),
+      ...createBackupActions(get, replaceSavedData, dependencies),
       loadState: () => (loadPromise ??= loadSnapshot()),
       flushWrites,
-      resetAll,
+      declineRecovery: () => set({ recoveryBackup: null }),
       dismissSalvageNotice: () => set({ hasSalvageNotice: false }),
       refreshClock: () => commitUpdate((data) => data),
       getNowMs,

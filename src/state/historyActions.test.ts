@@ -124,7 +124,7 @@ test('Reset all clears everything except the disclaimer', async () => {
   app.startSession({ mode: 'mock' });
   await app.getState().flushWrites();
 
-  app.getState().resetAll();
+  await app.getState().resetAll();
 
   for (const state of [app.getState(), (await relaunchStore(app)).getState()]) {
     expect(state).toMatchObject({ history: [], openSessions: [], progress: EMPTY_PROGRESS });

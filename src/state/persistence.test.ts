@@ -95,12 +95,49 @@ test('the study days of a malformed Profile are recovered from history', async (
   expect(profile.studyDays).toEqual(savedState.profile.studyDays);
 });
 
-test('pages after two absent ones still load', async () => {
+describe.each([
+  ['3 missing pages, with no saved page count', 3, undefined],
+  ['100 missing pages', 100, 103],
+])('after %s', (_, gapPageCount, pageCount) => {
+  function launchWithGap() {
+    const { data } = JSON.parse(savedItems.get(PROFILE_KEY));
+    const storage = createStorage({
+      [PROFILE_KEY]: JSON.stringify({ version: 2, data: { ...data, pageCount } }),
+      [getPageKey(2 + gapPageCount)]: savedItems.get(getPageKey(2)),
+    });
+    storage.items.delete(getPageKey(2));
+    return launchStore({ storage });
+  }
+
+  test('later pages load', async () => {
+    expect((await launchWithGap()).getState().history.flat()).toEqual(savedState.history.flat());
+  });
+
+  test('the learner is told once', async () => {
+    const app = await launchWithGap();
+    expect(app.getState().hasSalvageNotice).toBe(true);
+    expect((await relaunchStore(app)).getState().hasSalvageNotice).toBe(false);
+  });
+
+  test('Reset all removes later pages', async () => {
+    const app = await launchWithGap();
+    await app.getState().resetAll();
+    expect([...app.storage.items.keys()]).toEqual([PROFILE_KEY]);
+  });
+});
+
+test('a missing last page raises the notice', async () => {
   const storage = createStorage();
-  storage.items.delete(getPageKey(0));
-  storage.items.delete(getPageKey(1));
-  const { history } = (await launchStore({ storage })).getState();
-  expect(history).toEqual([[], [], savedState.history[2]]);
+  storage.items.delete(getPageKey(2));
+  expect((await launchStore({ storage })).getState().hasSalvageNotice).toBe(true);
+});
+
+test('Reset all removes the text of malformed documents', async () => {
+  const app = await relaunchStore(
+    await launchWith({ [getPageKey(1)]: '{', [PROFILE_KEY]: '{', [BADGES_KEY]: '{' }),
+  );
+  await app.getState().resetAll();
+  expect([...app.storage.items.keys()]).toEqual([PROFILE_KEY]);
 });
 
 describe('what could not be read is never overwritten', () => {
@@ -110,8 +147,7 @@ describe('what could not be read is never overwritten', () => {
     storage.stopFailing();
     const sessionId = await playQuiz(app);
     expect(app.getSession(sessionId).state).toBe('completed');
-    app.getState().resetAll();
-    await app.getState().flushWrites();
+    expect(await app.getState().resetAll()).toBe(false);
     expect(app.getState().saveStatus).toBe('notSaving');
     expect(storage.items).toEqual(itemsBefore);
   }
@@ -220,6 +256,19 @@ describe('writing', () => {
     await answerWhileWritesFail();
     await app.getState().flushWrites();
     expect(await countSavedAnswers()).toBe(1);
+  });
+
+  test('a new page is not written while the page before it cannot be', async () => {
+    app.storage.failWhen(({ key }) => key === getPageKey(3));
+    while (app.getState().history.length < 5) await playQuiz(app);
+    expect(app.storage.items.has(getPageKey(4))).toBe(false);
+  });
+
+  test('a reset that cannot be written reports failure and clears nothing', async () => {
+    const { history } = app.getState();
+    app.storage.failWhen(isWrite);
+    expect(await app.getState().resetAll()).toBe(false);
+    expect(app.getState().history).toBe(history);
   });
 
   describe('in a full store', () => {

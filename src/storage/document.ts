@@ -4,7 +4,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { ReportMalformed } from './salvage';
 import { getQuarantineKey } from './storageKeys';
 
-const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 2;
 
 // When a value shrinks to 1,024 characters or fewer, iOS deletes it before it writes the new one.
 const MIN_DOCUMENT_LENGTH = 1025;

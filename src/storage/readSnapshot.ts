@@ -7,64 +7,96 @@ import { decodePage, joinPages, type SavedPage } from './pageFormat';
 import { decodeProfileDocument } from './profileDocument';
 import { decodeBadges } from './profileFormat';
 import type { SavedData } from './savedData';
-import { BADGES_KEY, getPageKey, PROFILE_KEY } from './storageKeys';
+import { BADGES_KEY, getPageKey, getStagedPageKey, PROFILE_KEY } from './storageKeys';
 
-const READ_BATCH_SIZE = 32;
+/** The saved page count can lag or be lost, so history ends where this many in a row are absent. */
+const END_GAP_PAGE_COUNT = 32;
 
-/** There is no index of pages: history ends where this many in a row are absent. */
-const END_GAP_PAGE_COUNT = 3;
+type PageResult = ReadResult<SavedPage>;
 
 export interface StorageSnapshot {
-  /** What could be read, including the remains of a pending reset. */
+  /** What could be read. */
   readonly data: SavedData;
   /** False if a read failed or found a newer format, so that a write could destroy data. */
   readonly isWritable: boolean;
-  readonly isResetPending: boolean;
+  /** Whether part of `data` was malformed or missing. */
+  readonly isSalvaged: boolean;
+  /** How many superseded pages an unfinished reset or restore has left; null if there is none. */
+  readonly supersededPageCount: number | null;
   /** The text of each malformed document, by key. */
   readonly malformedTexts: ReadonlyMap<string, string>;
-  /** The keys to rewrite even if nothing changes: those malformed or in an older format. */
+  /** The keys to rewrite even if nothing changes: those malformed, missing or in an older format. */
   readonly staleKeys: ReadonlySet<string>;
 }
 
 /** Failed reads do not count, or a storage that fails every read would be read for ever. */
-function countPages(results: readonly ReadResult<SavedPage>[]): number {
-  return results.findLastIndex(({ status }) => status !== 'absent' && status !== 'readFailed') + 1;
+function countPages(results: readonly PageResult[], savedPageCount: number): number {
+  const lastIndex = results.findLastIndex(
+    ({ status }) => status !== 'absent' && status !== 'readFailed',
+  );
+  return Math.max(lastIndex + 1, savedPageCount);
 }
 
-async function readPages(storage: KeyValueStorage): Promise<ReadResult<SavedPage>[]> {
-  const results: ReadResult<SavedPage>[] = [];
-  while (results.length < countPages(results) + END_GAP_PAGE_COUNT) {
-    const reads = Array.from({ length: READ_BATCH_SIZE }, (_, offset) =>
-      readDocument(storage, getPageKey(results.length + offset), decodePage),
-    );
-    results.push(...(await Promise.all(reads)));
+function readPages(
+  storage: KeyValueStorage,
+  pageCount: number,
+  getKey: (index: number) => string,
+): Promise<PageResult[]> {
+  const keys = Array.from({ length: pageCount }, (_, index) => getKey(index));
+  return Promise.all(keys.map((key) => readDocument(storage, key, decodePage)));
+}
+
+/** The results run on past the last page. */
+async function scanHistory(
+  storage: KeyValueStorage,
+  savedPageCount: number,
+): Promise<PageResult[]> {
+  let results: PageResult[] = [];
+  for (;;) {
+    const startIndex = results.length;
+    const unreadCount = countPages(results, savedPageCount) + END_GAP_PAGE_COUNT - startIndex;
+    if (unreadCount === 0) return results;
+    const getKey = (offset: number): string => getPageKey(startIndex + offset);
+    results = results.concat(await readPages(storage, unreadCount, getKey));
   }
-  return results;
+}
+
+function isReadable({ status }: ReadResult<unknown>): boolean {
+  return status !== 'readFailed' && status !== 'newerVersion';
 }
 
 /** Never rejects. */
 export async function readSnapshot(storage: KeyValueStorage): Promise<StorageSnapshot> {
-  const [profile, badges, pages] = await Promise.all([
+  const [profileResult, badgesResult] = await Promise.all([
     readDocument(storage, PROFILE_KEY, decodeProfileDocument),
     readDocument(storage, BADGES_KEY, decodeBadges),
-    readPages(storage),
   ]);
+  const { profile = DEFAULT_PROFILE, pageCount = 0, replacement } = profileResult.value ?? {};
+  const scanned = await scanHistory(storage, pageCount);
+  const savedPages = scanned.slice(0, countPages(scanned, pageCount));
+  const pages = replacement
+    ? await readPages(storage, replacement.stagedPageCount, getStagedPageKey)
+    : savedPages;
+
+  const keyedPages = pages.map((page, pageIndex) => ({ key: getPageKey(pageIndex), ...page }));
   const results = [
-    { key: PROFILE_KEY, ...profile },
-    { key: BADGES_KEY, ...badges },
-    ...pages.map((page, pageIndex) => ({ key: getPageKey(pageIndex), ...page })),
+    { key: PROFILE_KEY, ...profileResult },
+    { key: BADGES_KEY, ...badgesResult },
+    ...keyedPages,
   ];
+  const missing = keyedPages.filter(({ status }) => status === 'absent');
   const malformed = results.filter((result) => result.status === 'malformed');
   const outdated = results.filter(({ status }) => status === 'olderVersion');
   return {
     data: {
-      profile: profile.value?.profile ?? DEFAULT_PROFILE,
-      badges: badges.value ?? NO_BADGES,
-      ...joinPages(pages.slice(0, countPages(pages)).map(({ value }) => value)),
+      profile,
+      badges: replacement?.badges ?? badgesResult.value ?? NO_BADGES,
+      ...joinPages(pages.map(({ value }) => value)),
     },
-    isWritable: results.every(({ status }) => status !== 'readFailed' && status !== 'newerVersion'),
-    isResetPending: profile.value?.isResetPending ?? false,
+    isWritable: results.every(isReadable) && scanned.every(isReadable),
+    isSalvaged: missing.length + malformed.length > 0,
+    supersededPageCount: replacement ? savedPages.length : null,
     malformedTexts: new Map(malformed.map(({ key, text }) => [key, text])),
-    staleKeys: new Set([...malformed, ...outdated].map(({ key }) => key)),
+    staleKeys: new Set([...missing, ...malformed, ...outdated].map(({ key }) => key)),
   };
 }

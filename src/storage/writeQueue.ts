@@ -1,47 +1,48 @@
 import type { SavedData, SaveStatus } from './savedData';
 import type { StorageWriter } from './storageWriter';
 
+/** Neither method rejects. */
 export interface WriteQueue {
-  /** Saves the latest data after any write in flight. Never rejects. */
+  /** Saves the latest data after any write in flight. */
   readonly flush: () => Promise<void>;
-  /** Makes the next flush clear storage first. Nothing else is written until that succeeds. */
-  readonly requestReset: () => void;
+  /** Replaces everything saved with `data`. Resolves to false if that failed and nothing changed. */
+  readonly replace: (data: SavedData) => Promise<boolean>;
+}
+
+interface WriteQueueOwner {
+  readonly getLatestData: () => SavedData;
+  /** Must make `data` the latest data before it returns. */
+  readonly onReplaced: (data: SavedData) => void;
+  readonly onStatus: (status: SaveStatus) => void;
 }
 
 export function createWriteQueue(
   writer: StorageWriter,
-  getLatestData: () => SavedData,
-  onStatus: (status: SaveStatus) => void,
+  { getLatestData, onReplaced, onStatus }: WriteQueueOwner,
 ): WriteQueue {
   let lastWrite = Promise.resolve();
-  let isWriteQueued = false;
-  let isResetRequested = false;
-
-  async function writeLatestData(): Promise<boolean> {
-    // Another reset can be requested while one is being written.
-    while (isResetRequested) {
-      isResetRequested = false;
-      if (!(await writer.writeReset(getLatestData().profile))) {
-        isResetRequested = true;
-        return false;
-      }
-    }
-    return writer.writeChanges(getLatestData());
-  }
+  let isFlushLast = false;
 
   function flush(): Promise<void> {
-    if (isWriteQueued) return lastWrite;
-    isWriteQueued = true;
+    if (isFlushLast) return lastWrite;
+    isFlushLast = true;
     lastWrite = lastWrite.then(async () => {
-      isWriteQueued = false;
-      onStatus((await writeLatestData()) ? 'ok' : 'writeFailing');
+      isFlushLast = false;
+      onStatus((await writer.writeChanges(getLatestData())) ? 'ok' : 'writeFailing');
     });
     return lastWrite;
   }
 
-  function requestReset(): void {
-    isResetRequested = true;
+  async function replace(data: SavedData): Promise<boolean> {
+    let isCommitted = false;
+    isFlushLast = false;
+    lastWrite = lastWrite.then(async () => {
+      isCommitted = await writer.commitReplacement(data);
+      if (isCommitted) onReplaced(data);
+    });
+    await flush();
+    return isCommitted;
   }
 
-  return { flush, requestReset };
+  return { flush, replace };
 }

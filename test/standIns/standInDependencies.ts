@@ -1,12 +1,14 @@
 import type { AppDependencies } from '@/state/appDependencies';
 
 import { createManualClock, type ManualClock } from './manualClock';
+import { createMemoryFiles, type MemoryFiles } from './memoryFiles';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
 import { createSeededQuestionSource } from './questionSources';
 import { createRecordingHaptics, type RecordingHaptics } from './recordingHaptics';
 
 export interface StandInDependencies extends AppDependencies {
   readonly storage: MemoryStorage;
+  readonly files: MemoryFiles;
   readonly clock: ManualClock;
   readonly haptics: RecordingHaptics;
 }
@@ -16,6 +18,7 @@ export function createStandInDependencies(
 ): StandInDependencies {
   return {
     storage: createMemoryStorage(),
+    files: createMemoryFiles(),
     clock: createManualClock(),
     haptics: createRecordingHaptics(),
     questionSource: createSeededQuestionSource(),

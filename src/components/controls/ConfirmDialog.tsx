@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SHELL_TEXT } from '@/constants/shellText';
@@ -20,6 +20,8 @@ interface ConfirmDialogProps {
   readonly onAlternative?: () => void;
   readonly onConfirm: () => void;
   readonly onCancel: () => void;
+  /** Detail shown under the message. */
+  readonly children?: ReactNode;
 }
 
 /** Replaces React Native's Alert, which does nothing on the web. */
@@ -33,6 +35,7 @@ export function ConfirmDialog({
   onAlternative,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmDialogProps): ReactElement | null {
   if (!isOpen) return null;
   return (
@@ -43,6 +46,7 @@ export function ConfirmDialog({
             {title}
           </Typography>
           <Typography color="muted">{message}</Typography>
+          {children}
           {/* Cancel comes first, so that it takes the initial keyboard focus. */}
           <PillButton label={cancelLabel} tone="outline" onPress={onCancel} />
           {alternativeLabel && onAlternative && (

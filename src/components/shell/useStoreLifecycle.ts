@@ -5,15 +5,15 @@ import type { AppStore } from '@/state/appStoreState';
 
 const CLOCK_REFRESH_INTERVAL_MS = 1000;
 
-/** Loads the store, keeps its date and deadlines current, and flushes it on backgrounding. */
+/** Loads the store, keeps its date and deadlines current, and saves it on backgrounding. */
 export function useStoreLifecycle(store: AppStore): void {
   useEffect(() => {
-    const { loadState, refreshClock, flushWrites } = store.getState();
+    const { loadState, refreshClock, flushWrites, saveAutomaticCopy } = store.getState();
     void loadState();
     const intervalId = setInterval(refreshClock, CLOCK_REFRESH_INTERVAL_MS);
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') refreshClock();
-      else void flushWrites();
+      else void flushWrites().then(saveAutomaticCopy);
     });
     return () => {
       clearInterval(intervalId);
