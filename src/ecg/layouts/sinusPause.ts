@@ -49,5 +49,5 @@ export const sinusPauseLayouts: LayoutsByLevel = bindRanges(layOut, {
     pauseMs: [2100, 2900],
     multipleClearanceMs: 190,
   },
-  ward: { rateBpm: [63, 96], spreadMs: 26, pauseMs: [2040, 3200], multipleClearanceMs: 170 },
+  ward: { rateBpm: [63, 96], spreadMs: 20, pauseMs: [2040, 3200], multipleClearanceMs: 175 },
 });

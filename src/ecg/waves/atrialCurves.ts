@@ -14,8 +14,8 @@ import { sampleEctopicPShape } from './ectopicPShapes';
 import { sampleWave, type WaveShape } from './waveShape';
 
 const UPRIGHT_P_MV: Quantiles = [0.095, 0.103, 0.116, 0.138, 0.175];
-/** Without a QRS after it to show where to look, a P wave has to be taller to be found. */
-const NONCONDUCTED_P_MV: Quantiles = [0.135, 0.15, 0.175];
+/** For a P wave that has no QRS after it to show where to look, or whose shape must be compared. */
+const PROMINENT_P_MV: Quantiles = [0.135, 0.15, 0.175];
 /** With no QRS on the strip, the P waves alone tell it from asystole. */
 const STANDSTILL_P_MV: Range = [0.16, 0.2];
 const INVERTED_P_MV: Range = [-0.22, -0.15];
@@ -55,8 +55,11 @@ export function samplePHeightMv(random: Random, pWaves: readonly PWave[]): numbe
   const areAllBlocked =
     pWaves.length > 0 && pWaves.every(({ conduction }) => conduction === 'blocked');
   if (areAllBlocked) return sampleRange(random, STANDSTILL_P_MV);
-  const areAllConducted = pWaves.every(({ conduction }) => conduction === 'conducted');
-  return sampleQuantiles(random, areAllConducted ? UPRIGHT_P_MV : NONCONDUCTED_P_MV);
+  const isConductedSinus = pWaves.every(
+    ({ conduction, focus, isPremature }) =>
+      isPremature || (conduction === 'conducted' && focus === 'sinus'),
+  );
+  return sampleQuantiles(random, isConductedSinus ? UPRIGHT_P_MV : PROMINENT_P_MV);
 }
 
 export function samplePWaveCurves(
