@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import { createAbgSteps } from '@/abg/abgSteps';
+import { createGasSteps } from '@/quiz/gasSteps';
 
 import { test } from './support/fixtures';
 import { failOneQuiz, openRoute, ROUTES } from './support/routes';
@@ -17,6 +17,7 @@ import {
   openApp,
   pressButton,
   selectRhythm,
+  startAbgQuiz,
   startMockExam,
   startRateDrill,
   startSpeedRound,
@@ -128,8 +129,8 @@ test.describe('axe finds nothing in either theme', () => {
 
   test('ABG Quiz', async ({ page }) => {
     await openApp(page);
-    await pressButton(page, /^ABG Quiz/);
-    const steps = createAbgSteps((await readQuestion(page)).abgCase);
+    await startAbgQuiz(page);
+    const steps = createGasSteps(await readQuestion(page));
     await expectNoViolations(page, 'first step');
     await expectAccessibleDialog(page, 'Learn');
     for (const step of steps.slice(0, -1)) await answerStepCorrectly(page, step);

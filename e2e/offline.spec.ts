@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
-import { createAbgSteps } from '@/abg/abgSteps';
+import { createGasSteps } from '@/quiz/gasSteps';
 import { MODE_IDS, type ModeId } from '@/quiz/modes';
 
 import { test as baseTest } from './support/fixtures';
@@ -23,6 +23,7 @@ import {
   openApp,
   pressButton,
   selectRhythm,
+  startAbgQuiz,
   startMockExam,
   startRateDrill,
   startSpeedRound,
@@ -68,9 +69,9 @@ const MODE_ACTIONS: Record<ModeId, ModeActions> = {
     answerQuestion: (page) => answerRate(page, 70),
   },
   abg: {
-    startSession: (page) => pressButton(page, /^ABG Quiz/),
+    startSession: startAbgQuiz,
     async answerQuestion(page) {
-      const steps = createAbgSteps((await readQuestion(page)).abgCase);
+      const steps = createGasSteps(await readQuestion(page));
       for (const step of steps) await answerStepCorrectly(page, step);
     },
   },

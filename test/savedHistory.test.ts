@@ -28,7 +28,7 @@ function launchWithFixture({ items, savedAtMs } = savedFixture) {
 function toVersion1Question(question) {
   const { stripKey, abgCase, stepChoices } = question;
   if (!stepChoices) return { ...question, ...stripKey };
-  const optionIndexes = createAbgSteps(abgCase).map(({ id, options }) =>
+  const optionIndexes = createAbgSteps(abgCase, 'mmHg').map(({ id, options }) =>
     options.findIndex((option) => option.id === stepChoices[id]),
   );
   return { ...question, stepChoices: optionIndexes };

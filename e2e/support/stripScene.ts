@@ -29,6 +29,9 @@ export function drawScene(context, { seed, pixelRatio }) {
   for (const shape of layOutMarks(MARKS, strip, geometry, 12).shapes) {
     drawMark(context, shape, colors.measurement);
   }
+  context.fillPath({ color: colors.accent, opacity: 0.3 }, (builder) =>
+    builder.addOval({ x: 100, y: 10, width: 60, height: 30 }),
+  );
 }
 
 /** Runs in the page. Returns RGBA bytes in base64. */

@@ -76,6 +76,12 @@ export async function startRateDrill(page: Page, methodName: 'Large boxes' | 'Si
   await pressButton(page, new RegExp(`^${methodName}`));
 }
 
+export async function startAbgQuiz(page: Page, buttonName: string | RegExp = 'Start quiz') {
+  await pressButton(page, /^ABG Quiz/);
+  await getHeading(page, 'ABG Quiz').waitFor();
+  await pressButton(page, buttonName);
+}
+
 export async function answerRate(page: Page, rateBpm: number) {
   await page.getByRole('textbox', { name: 'Heart rate' }).fill(String(rateBpm));
   await pressButton(page, 'Check answer');

@@ -11,6 +11,8 @@ export const COMPENSATIONS = ['none', 'partial', 'full'] as const;
 
 export type Compensation = (typeof COMPENSATIONS)[number];
 
+export type Duration = 'acute' | 'chronic';
+
 export interface GasValues {
   readonly pH: number;
   /** mmHg */
@@ -27,6 +29,6 @@ export interface GasOutcome {
 export interface LabeledGas extends GasValues, GasOutcome {}
 
 export interface AbgCase extends LabeledGas {
-  /** mmHg on room air; informational only. */
+  /** mmHg on room air; explained but not marked. */
   readonly pao2: number;
 }

@@ -1,10 +1,10 @@
 import { getCorrectIndex, getCorrectLabel } from '@test/support/stepOptions';
 
-import { createAbgSteps } from './abgSteps';
+import { createAbgSteps, getAbgKeys } from './abgSteps';
 import { GAS_POOL } from './gasPool';
 import { formatOutcome } from './gasWording';
 
-const getCorrectOptions = (gas) => createAbgSteps(gas).map(getCorrectLabel);
+const getCorrectOptions = (gas) => createAbgSteps(gas, 'mmHg').map(getCorrectLabel);
 
 describe('createAbgSteps', () => {
   test('reads 7.30 / 55 / 24 as uncompensated respiratory acidosis', () => {
@@ -26,22 +26,45 @@ describe('createAbgSteps', () => {
   });
 
   test('explains full compensation by the side of 7.40', () => {
-    expect(createAbgSteps({ pH: 7.36, paco2: 31, hco3: 17 })[3].reason).toBe(
+    expect(createAbgSteps({ pH: 7.36, paco2: 33, hco3: 18 }, 'mmHg')[3].reason).toBe(
       'The pH of 7.36 is normal, but on the acidic side of 7.40. ' +
-        'The low HCO₃⁻ of 17 pushes it that way, so this is metabolic acidosis. ' +
-        'The low PaCO₂ of 31 shows the lungs pushing back, and the pH is back in range, ' +
+        'The low HCO₃⁻ of 18 pushes it that way, so this is metabolic acidosis. ' +
+        'The low PaCO₂ of 33 shows the lungs pushing back, and the pH is back in range, ' +
         'so compensation is full.',
     );
   });
 
+  test.each([
+    [
+      { pH: 7.28, paco2: 35, hco3: 16 },
+      'mmHg',
+      'Winter’s formula expects a PaCO₂ of about 32 mmHg, so a clinician would also consider a respiratory acidosis.',
+    ],
+    [
+      { pH: 7.38, paco2: 28, hco3: 16 },
+      'kPa',
+      'Winter’s formula expects a PaCO₂ of about 4.3 kPa, so a clinician would also consider a respiratory alkalosis.',
+    ],
+  ])('gives the exam’s name and the expected PaCO2 for %j in %s', (gas, unit, expected) => {
+    expect(createAbgSteps(gas, unit)[3].reason).toContain(
+      `That is the exam’s name for it. At this HCO₃⁻, ${expected}`,
+    );
+  });
+
+  test('has the keys of getAbgKeys for every pooled gas', () => {
+    const getStepKeys = (gas) =>
+      Object.fromEntries(createAbgSteps(gas, 'kPa').map(({ id, correctId }) => [id, correctId]));
+    expect(GAS_POOL.map(getStepKeys)).toEqual(GAS_POOL.map(getAbgKeys));
+  });
+
   test('explains that a value on a limit is normal', () => {
-    expect(createAbgSteps({ pH: 7.45, paco2: 28, hco3: 19 })[0].reason).toContain(
+    expect(createAbgSteps({ pH: 7.45, paco2: 28, hco3: 19 }, 'mmHg')[0].reason).toContain(
       'The pH of 7.45 is within the normal range of 7.35 to 7.45, which includes its limits.',
     );
   });
 
   test('no reason before the last step mentions compensation', () => {
-    const reasons = GAS_POOL.flatMap((gas) => createAbgSteps(gas).slice(0, 3)).map(
+    const reasons = GAS_POOL.flatMap((gas) => createAbgSteps(gas, 'mmHg').slice(0, 3)).map(
       ({ reason }) => reason,
     );
 
@@ -54,7 +77,7 @@ describe('createAbgSteps', () => {
 
   test("quotes the case's own numbers in every reason", () => {
     for (const gas of GAS_POOL) {
-      const steps = createAbgSteps(gas);
+      const steps = createAbgSteps(gas, 'mmHg');
       const quotes = [
         `pH of ${gas.pH.toFixed(2)}`,
         `PaCO₂ of ${gas.paco2}`,
@@ -68,7 +91,7 @@ describe('createAbgSteps', () => {
   });
 
   test('orders the twelve outcomes row-major over their two axes', () => {
-    const step = createAbgSteps({ pH: 7.29, paco2: 26, hco3: 12 })[3];
+    const step = createAbgSteps({ pH: 7.29, paco2: 26, hco3: 12 }, 'mmHg')[3];
     const [rows, columns] = step.axes;
     const correctIndex = getCorrectIndex(step);
     expect(rows.labels[Math.floor(correctIndex / 3)]).toBe('Metabolic acidosis');
@@ -76,6 +99,8 @@ describe('createAbgSteps', () => {
   });
 
   test('throws for a gas without a single outcome', () => {
-    expect(() => createAbgSteps({ pH: 7.4, paco2: 40, hco3: 24 })).toThrow('no single outcome');
+    expect(() => createAbgSteps({ pH: 7.4, paco2: 40, hco3: 24 }, 'mmHg')).toThrow(
+      'no single outcome',
+    );
   });
 });

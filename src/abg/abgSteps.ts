@@ -1,13 +1,17 @@
 import type { GatedStep } from '@/steps/gatedStep';
 
-import { COMPENSATIONS, PRIMARY_DISORDERS, type GasValues } from './abgCase';
+import { COMPENSATIONS, PRIMARY_DISORDERS, type GasValues, type LabeledGas } from './abgCase';
 import { classifyGas } from './classifyGas';
 import { explainLevel, explainOutcome } from './explainGas';
 import { GAS_OUTCOMES, getOutcomeId } from './gasOutcomes';
-import { ANALYTE_NAMES, COMPENSATION_NAMES, DISORDER_NAMES, formatOutcome } from './gasWording';
+import type { GasUnit } from './gasUnits';
+import { COMPENSATION_NAMES, DISORDER_NAMES, formatOutcome, GAS_STEP_TITLES } from './gasWording';
 import { ANALYTES, getLevel, LEVELS, type Analyte, type Level } from './normalRanges';
 
-type AbgStep = GatedStep<Analyte | 'outcome'>;
+type AbgStepId = Analyte | 'outcome';
+type AbgStep = GatedStep<AbgStepId>;
+
+export const OUTCOME_PROMPT = 'What does this gas show?';
 
 const LEVEL_LABELS: Readonly<Record<Analyte, Record<Level, string>>> = {
   pH: { low: 'Acidosis', normal: 'Normal', high: 'Alkalosis' },
@@ -23,30 +27,41 @@ const LEVEL_LABELS: Readonly<Record<Analyte, Record<Level, string>>> = {
   },
 };
 
-export function createAbgSteps(gas: GasValues): readonly AbgStep[] {
-  return [...ANALYTES.map((analyte) => createLevelStep(gas, analyte)), createOutcomeStep(gas)];
-}
-
-function createLevelStep(gas: GasValues, analyte: Analyte): AbgStep {
+/** The `correctId` of each step, without the cost of its wording. */
+export function getAbgKeys(gas: LabeledGas): Readonly<Record<AbgStepId, string>> {
   return {
-    id: analyte,
-    title: ANALYTE_NAMES[analyte],
-    prompt: `What is the ${ANALYTE_NAMES[analyte]}?`,
-    options: LEVELS.map((id) => ({ id, label: LEVEL_LABELS[analyte][id] })),
-    correctId: getLevel(gas, analyte),
-    reason: explainLevel(gas, analyte),
+    pH: getLevel(gas, 'pH'),
+    paco2: getLevel(gas, 'paco2'),
+    hco3: getLevel(gas, 'hco3'),
+    outcome: getOutcomeId(gas),
   };
 }
 
-function createOutcomeStep(gas: GasValues): AbgStep {
+export function createAbgSteps(gas: GasValues, unit: GasUnit): readonly AbgStep[] {
+  const levelSteps = ANALYTES.map((analyte) => createLevelStep(gas, analyte, unit));
+  return [...levelSteps, createOutcomeStep(gas, unit)];
+}
+
+function createLevelStep(gas: GasValues, analyte: Analyte, unit: GasUnit): AbgStep {
+  return {
+    id: analyte,
+    title: GAS_STEP_TITLES[analyte],
+    prompt: `What does the ${GAS_STEP_TITLES[analyte]} show?`,
+    options: LEVELS.map((id) => ({ id, label: LEVEL_LABELS[analyte][id] })),
+    correctId: getLevel(gas, analyte),
+    reason: explainLevel(gas, analyte, unit),
+  };
+}
+
+export function createOutcomeStep(gas: GasValues, unit: GasUnit): AbgStep {
   const outcome = classifyGas(gas);
   if (!outcome) {
-    throw new RangeError(`createAbgSteps: gas ${JSON.stringify(gas)} has no single outcome`);
+    throw new RangeError(`createOutcomeStep: gas ${JSON.stringify(gas)} has no single outcome`);
   }
   return {
     id: 'outcome',
-    title: 'Disorder and compensation',
-    prompt: 'What does this gas show?',
+    title: GAS_STEP_TITLES.outcome,
+    prompt: OUTCOME_PROMPT,
     options: GAS_OUTCOMES.map((option) => ({
       id: getOutcomeId(option),
       label: formatOutcome(option),
@@ -56,6 +71,6 @@ function createOutcomeStep(gas: GasValues): AbgStep {
       { title: 'Compensation', labels: COMPENSATIONS.map((id) => COMPENSATION_NAMES[id]) },
     ],
     correctId: getOutcomeId(outcome),
-    reason: explainOutcome({ ...gas, ...outcome }),
+    reason: explainOutcome({ ...gas, ...outcome }, unit),
   };
 }

@@ -1,5 +1,13 @@
 import type { GasValues, LabeledGas, PrimaryDisorder } from './abgCase';
-import { ANALYTE_NAMES, DISORDER_NAMES, formatAnalyteValue, formatNormalRange } from './gasWording';
+import {
+  getDistanceOutsideBand,
+  getExpectedBand,
+  getExpectedPaco2,
+  isMetabolic,
+  METABOLIC_RULES,
+} from './expectedCompensation';
+import { formatPressureWithUnit, type GasUnit } from './gasUnits';
+import { DISORDER_NAMES, formatNormalRange, LEVEL_PREPOSITIONS, quoteValue } from './gasWording';
 import { getLevel, MIDPOINT_PH, NORMAL_RANGES, type Analyte, type Level } from './normalRanges';
 
 interface DisorderRoles {
@@ -25,17 +33,11 @@ const DISORDER_ROLES: Readonly<Record<PrimaryDisorder, DisorderRoles>> = {
   metabolicAlkalosis: METABOLIC,
 };
 
-const LEVEL_PREPOSITIONS: Readonly<Record<Level, string>> = {
-  low: 'below',
-  normal: 'within',
-  high: 'above',
-};
-
 const LEVEL_MEANINGS: Readonly<Record<Analyte, Readonly<Record<Level, string>>>> = {
   pH: {
-    low: 'A low pH means acidosis.',
+    low: 'A low pH is acidaemia, and the process behind it is an acidosis.',
     normal: 'A normal pH does not rule out a disorder, so note which side of 7.40 it is on.',
-    high: 'A high pH means alkalosis.',
+    high: 'A high pH is alkalaemia, and the process behind it is an alkalosis.',
   },
   paco2: {
     low: 'CO₂ acts as an acid, so too little pushes the pH up, towards alkaline.',
@@ -49,34 +51,44 @@ const LEVEL_MEANINGS: Readonly<Record<Analyte, Readonly<Record<Level, string>>>>
   },
 };
 
-export function explainLevel(gas: GasValues, analyte: Analyte): string {
+export function explainLevel(gas: GasValues, analyte: Analyte, unit: GasUnit): string {
+  return `${explainPosition(gas, analyte, unit)} ${LEVEL_MEANINGS[analyte][getLevel(gas, analyte)]}`;
+}
+
+export function explainPosition(gas: GasValues, analyte: Analyte, unit: GasUnit): string {
   const level = getLevel(gas, analyte);
-  const position = `${LEVEL_PREPOSITIONS[level]} the normal range of ${formatNormalRange(analyte)}`;
+  const position = `${LEVEL_PREPOSITIONS[level]} the normal range of ${formatNormalRange(analyte, unit)}`;
   const { min, max } = NORMAL_RANGES[analyte];
   const limitNote = [min, max].includes(gas[analyte]) ? ', which includes its limits' : '';
-  return `The ${quoteValue(gas, analyte)} is ${position}${limitNote}. ${LEVEL_MEANINGS[analyte][level]}`;
+  return `The ${quoteValue(gas, analyte, unit)} is ${position}${limitNote}.`;
 }
 
-export function explainOutcome(gas: LabeledGas): string {
-  return `${explainPrimary(gas)} ${explainCompensation(gas)}`;
+export function explainOutcome(gas: LabeledGas, unit: GasUnit): string {
+  return [
+    explainPrimary(gas, gas.primary, unit),
+    explainCompensation(gas, unit),
+    explainExamConvention(gas, unit),
+  ]
+    .filter((sentence) => sentence !== null)
+    .join(' ');
 }
 
-function explainPrimary(gas: LabeledGas): string {
-  const { primary, compensation } = gas;
+export function explainPrimary(gas: GasValues, primary: PrimaryDisorder, unit: GasUnit): string {
   const { cause } = DISORDER_ROLES[primary];
   const side = gas.pH < MIDPOINT_PH ? 'acidic' : 'alkaline';
-  const phState = compensation === 'full' ? `normal, but on the ${side} side of 7.40` : side;
+  const phState =
+    getLevel(gas, 'pH') === 'normal' ? `normal, but on the ${side} side of 7.40` : side;
   return (
-    `The ${quoteValue(gas, 'pH')} is ${phState}. ` +
-    `The ${getLevel(gas, cause)} ${quoteValue(gas, cause)} pushes it that way, ` +
+    `The ${quoteValue(gas, 'pH', unit)} is ${phState}. ` +
+    `The ${getLevel(gas, cause)} ${quoteValue(gas, cause, unit)} pushes it that way, ` +
     `so this is ${DISORDER_NAMES[primary].toLowerCase()}.`
   );
 }
 
-function explainCompensation(gas: LabeledGas): string {
+function explainCompensation(gas: LabeledGas, unit: GasUnit): string {
   const { primary, compensation } = gas;
   const { compensator, compensatingOrgans } = DISORDER_ROLES[primary];
-  const value = quoteValue(gas, compensator);
+  const value = quoteValue(gas, compensator, unit);
   if (compensation === 'none')
     return `The ${value} is still normal, so the disorder is uncompensated.`;
 
@@ -86,6 +98,16 @@ function explainCompensation(gas: LabeledGas): string {
     : `${response}, and the pH is back in range, so compensation is full.`;
 }
 
-function quoteValue(gas: GasValues, analyte: Analyte): string {
-  return `${ANALYTE_NAMES[analyte]} of ${formatAnalyteValue(analyte, gas[analyte])}`;
+/** Returns null if the compensation formula fits `gas`, as it does for every respiratory case. */
+function explainExamConvention(gas: LabeledGas, unit: GasUnit): string | null {
+  const { primary, paco2, hco3 } = gas;
+  if (!isMetabolic(primary)) return null;
+  if (getDistanceOutsideBand(gas, getExpectedBand(primary, gas)) <= 0) return null;
+  const expectedPaco2 = getExpectedPaco2(primary, hco3);
+  const second = paco2 > expectedPaco2 ? 'acidosis' : 'alkalosis';
+  return (
+    `That is the exam’s name for it. At this HCO₃⁻, ${METABOLIC_RULES[primary].name} expects a ` +
+    `PaCO₂ of about ${formatPressureWithUnit(expectedPaco2, unit)}, ` +
+    `so a clinician would also consider a respiratory ${second}.`
+  );
 }

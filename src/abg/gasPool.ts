@@ -1,6 +1,15 @@
-import type { Compensation, GasValues, LabeledGas } from './abgCase';
+import type { GasOutcome, GasValues, LabeledGas } from './abgCase';
 import { classifyGas } from './classifyGas';
-import type { Analyte, ValueRange } from './normalRanges';
+import { getDistanceOutsideBand, getExpectedBand } from './expectedCompensation';
+import { createGas } from './gasEquations';
+import { isSameOutcome } from './gasOutcomes';
+import {
+  AMBIGUOUS_PH_RANGE,
+  DISPUTED_HCO3_VALUES,
+  isInRange,
+  type Analyte,
+  type ValueRange,
+} from './normalRanges';
 
 export const GENERATED_RANGES: Readonly<Record<Analyte, ValueRange>> = {
   pH: { min: 7.1, max: 7.6 },
@@ -8,28 +17,17 @@ export const GENERATED_RANGES: Readonly<Record<Analyte, ValueRange>> = {
   hco3: { min: 8, max: 45 },
 };
 
-/** Courses that teach a range of 21 to 28 call these normal. */
-const DISPUTED_HCO3_VALUES = [21, 27, 28];
-/** Too close to 7.40 to name the primary disorder fairly. */
-const AMBIGUOUS_PH_RANGE = { min: 7.39, max: 7.41 };
 /** Lower values are implausible in respiratory alkalosis, or with a normal pH. */
 const MIN_COMPENSATED_HCO3 = 15;
 const MIN_COMPENSATED_ALKALOSIS_PH = 7.43;
 
-/**
- * Allowed PaCO2 minus expected PaCO2, in mmHg. Partial compensation has the textbook margin. The
- * wider margins admit outcomes that exams ask for but that the formulas almost exclude.
- */
-const ACIDOSIS_PACO2_MARGINS: Readonly<Record<Compensation, ValueRange>> = {
-  none: { min: -2, max: 6 },
-  partial: { min: -2, max: 2 },
-  full: { min: -5, max: 2 },
-};
-const ALKALOSIS_PACO2_MARGINS: Readonly<Record<Compensation, ValueRange>> = {
-  none: { min: -5, max: 5 },
-  partial: { min: -5, max: 5 },
-  full: { min: -5, max: 8 },
-};
+/** Exams ask for these, but the formulas almost exclude them. */
+const EXAM_ONLY_OUTCOMES: readonly GasOutcome[] = [
+  { primary: 'metabolicAcidosis', compensation: 'none' },
+  { primary: 'metabolicAcidosis', compensation: 'full' },
+  { primary: 'metabolicAlkalosis', compensation: 'full' },
+];
+const EXAM_ONLY_ALLOWANCE_MMHG = 2;
 
 /** Every gas that the quiz can ask. */
 export const GAS_POOL: readonly LabeledGas[] = listIntegers(GENERATED_RANGES.paco2)
@@ -38,13 +36,7 @@ export const GAS_POOL: readonly LabeledGas[] = listIntegers(GENERATED_RANGES.pac
     const outcome = classifyGas(gas);
     return outcome ? [{ ...gas, ...outcome }] : [];
   })
-  .filter((gas) => isFairQuestion(gas) && hasPlausibleCompensation(gas));
-
-/** The pH follows the Henderson-Hasselbalch equation, rounded as it is displayed. */
-function createGas(paco2: number, hco3: number): GasValues {
-  const pH = 6.1 + Math.log10(hco3 / (0.03 * paco2));
-  return { pH: Math.round(pH * 100) / 100, paco2, hco3 };
-}
+  .filter((gas) => isFairQuestion(gas) && isPlausible(gas) && isNearExpectedBand(gas));
 
 function isFairQuestion({ pH, hco3 }: GasValues): boolean {
   return (
@@ -54,34 +46,23 @@ function isFairQuestion({ pH, hco3 }: GasValues): boolean {
   );
 }
 
-/** Slopes are written as integer ratios so that a value exactly on a limit compares as equal. */
-function hasPlausibleCompensation({ pH, paco2, hco3, primary, compensation }: LabeledGas): boolean {
-  const paco2Change = paco2 - 40;
+function isPlausible({ pH, hco3, primary, compensation }: LabeledGas): boolean {
   switch (primary) {
-    // The HCO3 lies between the acute and the chronic response, each with a margin of 2.
     case 'respiratoryAcidosis':
-      return isInRange(hco3, { min: 22 + paco2Change / 10, max: 26 + (4 * paco2Change) / 10 });
+      return true;
     case 'respiratoryAlkalosis':
-      return (
-        isInRange(hco3, { min: 22 + (5 * paco2Change) / 10, max: 26 + (2 * paco2Change) / 10 }) &&
-        hco3 >= MIN_COMPENSATED_HCO3
-      );
-    // Winters' formula.
+      return hco3 >= MIN_COMPENSATED_HCO3;
     case 'metabolicAcidosis':
-      return (
-        isInRange(paco2 - ((15 * hco3) / 10 + 8), ACIDOSIS_PACO2_MARGINS[compensation]) &&
-        (compensation !== 'full' || hco3 >= MIN_COMPENSATED_HCO3)
-      );
+      return compensation !== 'full' || hco3 >= MIN_COMPENSATED_HCO3;
     case 'metabolicAlkalosis':
-      return (
-        isInRange(paco2 - ((7 * hco3) / 10 + 20), ALKALOSIS_PACO2_MARGINS[compensation]) &&
-        (compensation !== 'full' || pH >= MIN_COMPENSATED_ALKALOSIS_PH)
-      );
+      return compensation !== 'full' || pH >= MIN_COMPENSATED_ALKALOSIS_PH;
   }
 }
 
-function isInRange(value: number, { min, max }: ValueRange): boolean {
-  return value >= min && value <= max;
+function isNearExpectedBand(gas: LabeledGas): boolean {
+  const isExamOnly = EXAM_ONLY_OUTCOMES.some((outcome) => isSameOutcome(gas, outcome));
+  const distance = getDistanceOutsideBand(gas, getExpectedBand(gas.primary, gas));
+  return distance <= (isExamOnly ? EXAM_ONLY_ALLOWANCE_MMHG : 0);
 }
 
 function listIntegers({ min, max }: ValueRange): number[] {

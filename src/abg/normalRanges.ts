@@ -21,6 +21,18 @@ export const NORMAL_RANGES: Readonly<Record<Analyte, ValueRange>> = {
 };
 
 export const MIDPOINT_PH = 7.4;
+/** The values from which the compensation formulas measure a change. */
+export const BASELINE_PACO2 = 40;
+export const BASELINE_HCO3 = 24;
+
+/** Courses that teach a range of 21 to 28 call these normal. */
+export const DISPUTED_HCO3_VALUES: readonly number[] = [21, 27, 28];
+/** Too close to 7.40 to name the primary disorder fairly. */
+export const AMBIGUOUS_PH_RANGE: ValueRange = { min: 7.39, max: 7.41 };
+
+export function isInRange(value: number, { min, max }: ValueRange): boolean {
+  return value >= min && value <= max;
+}
 
 export function getLevel(gas: GasValues, analyte: Analyte): Level {
   const { min, max } = NORMAL_RANGES[analyte];

@@ -1,7 +1,11 @@
+import { formatDisorders } from '@/abg/advanced/caseReading';
+import { GAS_OUTCOMES, getOutcomeId } from '@/abg/gasOutcomes';
 import { formatOutcome } from '@/abg/gasWording';
 import { getRhythm } from '@/ecg/rhythmCatalog';
-import type { Attempt } from '@/quiz/question';
+import { listStepResults } from '@/quiz/gasSteps';
+import type { Attempt, GasAttempt } from '@/quiz/question';
 
+import { ABG_TEXT } from './abgText';
 import { RATE_TEXT } from './rateText';
 import { formatStripVerdict, SESSION_TEXT } from './sessionText';
 
@@ -12,6 +16,23 @@ interface AttemptWording {
   readonly verdict: string;
   /** The wrong answer, as Review Misses states it. */
   readonly miss: string;
+}
+
+function formatStepVerdict(attempt: GasAttempt): string {
+  const results = listStepResults(attempt);
+  const wrongCount = results.filter(({ isCorrect }) => !isCorrect).length;
+  return ABG_TEXT.formatVerdict(wrongCount, results.length);
+}
+
+/** The outcome chosen, if it was wrong, or else the steps that were. */
+function describeGasError(attempt: GasAttempt): string {
+  const wrongIds = listStepResults(attempt).flatMap(({ stepId, isCorrect }) =>
+    isCorrect ? [] : stepId,
+  );
+  const chosen = GAS_OUTCOMES.find((item) => getOutcomeId(item) === attempt.stepChoices.outcome);
+  return chosen && wrongIds.includes('outcome')
+    ? ABG_TEXT.formatWrongChoice(formatOutcome(chosen))
+    : ABG_TEXT.formatWrongSteps(wrongIds);
 }
 
 export function describeAttempt(attempt: Attempt): AttemptWording {
@@ -36,8 +57,20 @@ export function describeAttempt(attempt: Attempt): AttemptWording {
     case 'abg':
       return {
         subject: formatOutcome(attempt.abgCase),
-        verdict: attempt.isCorrect ? SESSION_TEXT.correct : SESSION_TEXT.incorrect,
-        miss: `${pronoun} misread this blood gas`,
+        verdict: formatStepVerdict(attempt),
+        miss: `${pronoun} ${describeGasError(attempt)}`,
+      };
+    case 'quickAbg':
+      return {
+        subject: formatOutcome(attempt.abgCase),
+        verdict: attempt.isCorrect ? SESSION_TEXT.correct : `You ${describeGasError(attempt)}`,
+        miss: `${pronoun} ${describeGasError(attempt)}`,
+      };
+    case 'advancedAbg':
+      return {
+        subject: formatDisorders(attempt.advancedCase),
+        verdict: formatStepVerdict(attempt),
+        miss: `${pronoun} ${describeGasError(attempt)}`,
       };
   }
 }

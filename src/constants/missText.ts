@@ -11,7 +11,7 @@ export const MISS_TEXT = {
   rhythmFilter: 'Filter by rhythm',
   allRhythms: 'All rhythms',
   states: { open: 'To retry', resolved: 'Resolved' },
-  hints: { open: 'Redraws this strip for another try', resolved: 'Opens the explanation' },
+  hints: { open: 'Asks this question again', resolved: 'Opens the explanation' },
   empty: {
     open: {
       title: 'Nothing to retry',

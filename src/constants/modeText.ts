@@ -1,4 +1,5 @@
 import type { ModeId } from '@/quiz/modes';
+import type { GasKind } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 
 export const MODE_NAMES: Readonly<Record<ModeId, string>> = {
@@ -23,6 +24,19 @@ export const MODE_ICONS = {
   review: 'refresh-outline',
 } as const satisfies Record<ModeId, string>;
 
+export const GAS_KIND_NAMES: Readonly<Record<GasKind, string>> = {
+  abg: MODE_NAMES.abg,
+  quickAbg: 'Quick ABG',
+  advancedAbg: 'Advanced ABG',
+};
+
+export const GAS_KIND_ICONS = {
+  abg: MODE_ICONS.abg,
+  quickAbg: 'flash-outline',
+  advancedAbg: 'flask-outline',
+} as const satisfies Record<GasKind, string>;
+
 export function getSessionTitle({ mode, config }: Session): string {
+  if (config.gasKind) return GAS_KIND_NAMES[config.gasKind];
   return config.isStepByStep ? 'Step by step' : MODE_NAMES[mode];
 }

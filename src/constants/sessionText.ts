@@ -12,6 +12,8 @@ export const NEXT_QUESTION_LABELS: Readonly<Record<QuestionKind, string>> = {
   strip: 'Next strip',
   rate: 'Next strip',
   abg: 'Next case',
+  quickAbg: 'Next case',
+  advancedAbg: 'Next case',
 };
 
 export const SESSION_TEXT = {

@@ -12,6 +12,7 @@ export const SETTINGS_TAB_TEXT = {
   },
   intervalUnit: { label: 'Intervals', detail: 'A PR of 160 ms is 0.16 s.' },
   intervalUnitNames: { ms: 'Milliseconds', s: 'Seconds' },
+  gasUnit: { label: 'Blood gases', detail: 'A PaCO₂ of 40 mmHg is 5.3 kPa.' },
   theme: { label: 'Theme' },
   themeNames: { system: 'System', light: 'Light', dark: 'Dark' },
   vibration: { label: 'Vibration', detail: 'Feel right and wrong answers.' },

@@ -64,6 +64,17 @@ export const START_TEXT = {
       },
     ],
   },
+  abg: {
+    overline: 'Arterial blood gases',
+    heroTitle: 'Ten cases',
+    action: 'Start quiz',
+    details: {
+      abg: 'Four steps each: the pH, the PaCO₂, the HCO₃⁻, then the disorder.',
+      quickAbg: 'Ten cases, with one answer each',
+      advancedAbg: 'Five patients, with oxygen, the gap and mixed gases',
+    },
+    lessonsTitle: 'See how it is done',
+  },
   rate: {
     overline: 'Two methods',
     prompt: 'Choose a method. New strips keep coming until you stop.',

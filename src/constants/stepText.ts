@@ -1,8 +1,11 @@
 export const STEP_TEXT = {
   correct: 'Correct',
   wrong: 'Wrong',
+  now: 'Now',
+  locked: 'locked',
   formatPosition: (stepNumber: number, stepCount: number): string =>
     `Step ${stepNumber} of ${stepCount}`,
   formatCorrection: (option: string): string => `Answer: ${option}`,
-  formatLockedLabel: (title: string): string => `${title}, locked`,
+  formatKeyStatus: (label: string, isCorrect: boolean): string =>
+    `${label}, answered ${isCorrect ? 'correctly' : 'wrongly'}`,
 } as const;

@@ -36,6 +36,14 @@ export function createBrowserContext(
       }
       canvas.globalAlpha = 1;
     },
+    fillPath: ({ color, opacity = 1 }, buildPath) => {
+      canvas.fillStyle = color;
+      canvas.globalAlpha = opacity;
+      canvas.beginPath();
+      buildPath(createPathBuilder(canvas));
+      canvas.fill();
+      canvas.globalAlpha = 1;
+    },
     strokePath: ({ color, width, dashLength }, buildPath) => {
       canvas.strokeStyle = color;
       canvas.lineWidth = width;

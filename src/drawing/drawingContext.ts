@@ -30,6 +30,7 @@ export interface VisibleRange {
 export interface DrawingContext extends VisibleRange {
   /** Edges snap to device pixels. */
   readonly fillRects: (style: FillStyle, rects: readonly SkRect[]) => void;
+  readonly fillPath: (style: FillStyle, buildPath: BuildPath) => void;
   /** Joins are beveled: a trace has one at every sample, and arcs take half as long again. */
   readonly strokePath: (style: LineStyle, buildPath: BuildPath) => void;
 }

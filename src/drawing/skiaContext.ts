@@ -1,6 +1,6 @@
 import type { PaintStyle, SkCanvas, Skia, SkPaint, StrokeJoin } from '@shopify/react-native-skia';
 
-import type { DrawingContext, FillStyle, VisibleRange } from './drawingContext';
+import type { BuildPath, DrawingContext, FillStyle, VisibleRange } from './drawingContext';
 
 // Importing the enums as values would load React Native; the annotations check the numbers.
 const PAINT_STYLE_STROKE: PaintStyle.Stroke = 1;
@@ -19,6 +19,15 @@ export function createSkiaContext(
   canvas: SkCanvas,
   range: VisibleRange,
 ): DrawingContext {
+  /** Disposes of `paint`. */
+  function drawPath(paint: SkPaint, buildPath: BuildPath): void {
+    const builder = skia.PathBuilder.Make();
+    buildPath(builder);
+    const path = builder.build();
+    canvas.drawPath(path, paint);
+    for (const resource of [paint, path, builder]) resource.dispose();
+  }
+
   return {
     ...range,
     fillRects: (style, rects) => {
@@ -27,18 +36,16 @@ export function createSkiaContext(
       for (const rect of rects) canvas.drawRect(rect, paint);
       paint.dispose();
     },
+    fillPath: (style, buildPath) => drawPath(createPaint(skia, style), buildPath),
     strokePath: ({ color, width, dashLength }, buildPath) => {
-      const builder = skia.PathBuilder.Make();
-      buildPath(builder);
-      const path = builder.build();
       const dash = dashLength ? skia.PathEffect.MakeDash([dashLength, dashLength]) : null;
       const paint = createPaint(skia, { color });
       paint.setStyle(PAINT_STYLE_STROKE);
       paint.setStrokeJoin(STROKE_JOIN_BEVEL);
       paint.setStrokeWidth(width);
       if (dash) paint.setPathEffect(dash);
-      canvas.drawPath(path, paint);
-      for (const resource of [paint, dash, path, builder]) resource?.dispose();
+      drawPath(paint, buildPath);
+      dash?.dispose();
     },
   };
 }

@@ -1,3 +1,4 @@
+import type { GasUnit } from '@/abg/gasUnits';
 import type { DayStartHour, LocalDate } from '@/calendar/localDate';
 import type { IntervalUnit } from '@/ecg/formatInterval';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
@@ -13,6 +14,7 @@ type ThemeSetting = (typeof THEME_SETTINGS)[number];
 
 export interface LearnerSettings extends StripSettings {
   readonly intervalUnit: IntervalUnit;
+  readonly gasUnit: GasUnit;
   readonly isStripDescriptionOn: boolean;
   readonly isVibrationOn: boolean;
   readonly theme: ThemeSetting;
@@ -35,6 +37,7 @@ export const DEFAULT_PROFILE: Profile = {
   stripLevel: 'textbook',
   stripDurationS: 6,
   intervalUnit: 'ms',
+  gasUnit: 'mmHg',
   isStripDescriptionOn: false,
   isVibrationOn: true,
   theme: 'system',

@@ -12,6 +12,7 @@ import { getScore } from '@/quiz/score';
 import type { Session } from '@/quiz/session';
 
 import { EMPTY_CONFUSION_COUNTS, tallyConfusion } from './confusedPairs';
+import { copyGasStats, EMPTY_GAS_STATS, tallyGas, type GasStats } from './gasStats';
 import { addResult, EMPTY_RHYTHM_STATS, type RhythmStat } from './rhythmStats';
 
 /** The reducer's accumulator. It is mutated so that a replay does not copy it for each attempt. */
@@ -23,6 +24,7 @@ interface Tally {
   openMissCount: number;
   resolvedMissCount: number;
   correctRateCounts: Record<RateMethod, number>;
+  gasStats: GasStats;
   /** The most correct answers in an ended session of each mode. */
   bestScores: Record<ModeId, number>;
   /** The session that set each of `bestScores`. */
@@ -41,6 +43,7 @@ export const EMPTY_PROGRESS: Progress = {
   openMissCount: 0,
   resolvedMissCount: 0,
   correctRateCounts: { largeBoxes: 0, sixSecond: 0 },
+  gasStats: EMPTY_GAS_STATS,
   bestScores: { rhythm: 0, speed: 0, rate: 0, abg: 0, mock: 0, daily: 0, weak: 0, review: 0 },
   bestSessionIds: {},
   nextSequence: 0,
@@ -52,6 +55,7 @@ function createTally(progress: Progress): Tally {
     rhythmStats: { ...progress.rhythmStats },
     confusionCounts: [...progress.confusionCounts],
     correctRateCounts: { ...progress.correctRateCounts },
+    gasStats: copyGasStats(progress.gasStats),
     bestScores: { ...progress.bestScores },
     bestSessionIds: { ...progress.bestSessionIds },
   };
@@ -98,6 +102,9 @@ function tallyAttempt(tally: Tally, attempt: Attempt, mode: ModeId): void {
       tally.correctRateCounts[attempt.method] += Number(attempt.isCorrect);
       break;
     case 'abg':
+    case 'quickAbg':
+    case 'advancedAbg':
+      tallyGas(tally.gasStats, attempt);
       break;
     default:
       attempt satisfies never;
@@ -106,6 +113,8 @@ function tallyAttempt(tally: Tally, attempt: Attempt, mode: ModeId): void {
 
 function tallyScore(tally: Tally, session: Session): void {
   if (session.state === 'inProgress') return;
+  // Only the four-step quiz sets the ABG best, which earns a badge.
+  if (session.config.gasKind) return;
   const { correctCount } = getScore(session.attempts);
   if (correctCount <= tally.bestScores[session.mode]) return;
   tally.bestScores[session.mode] = correctCount;

@@ -1,19 +1,34 @@
 import { scoreByDisorder, scoreByStep } from './abgScores';
 
-const acidosis = { pH: 7.3, paco2: 55, hco3: 24, primary: 'respiratoryAcidosis' };
-const alkalosis = { pH: 7.5, paco2: 42, hco3: 32, primary: 'metabolicAlkalosis' };
+const acidosis = {
+  pH: 7.3,
+  paco2: 55,
+  hco3: 24,
+  primary: 'respiratoryAcidosis',
+  compensation: 'none',
+};
+const alkalosis = {
+  pH: 7.5,
+  paco2: 42,
+  hco3: 32,
+  primary: 'metabolicAlkalosis',
+  compensation: 'none',
+};
 const attempts = [
   {
+    kind: 'abg',
     abgCase: alkalosis,
     stepChoices: { pH: 'high', paco2: 'normal', hco3: 'high', outcome: 'respiratoryAcidosis/none' },
     isCorrect: false,
   },
   {
+    kind: 'abg',
     abgCase: acidosis,
     stepChoices: { pH: 'low', paco2: 'high', hco3: 'normal', outcome: 'respiratoryAcidosis/none' },
     isCorrect: true,
   },
   {
+    kind: 'abg',
     abgCase: acidosis,
     stepChoices: {
       pH: 'low',

@@ -1,4 +1,3 @@
-import { createAbgSteps } from '@/abg/abgSteps';
 import { createReadingSteps } from '@/ecg/findings/readingSteps';
 import { generateStrip } from '@/ecg/generateStrip';
 import type { GatedStep, StepChoices } from '@/steps/gatedStep';
@@ -6,6 +5,7 @@ import type { GatedStep, StepChoices } from '@/steps/gatedStep';
 import { createAttempt, getAttemptTiming, type EventTime } from './attempts';
 import { setDraftAnswer } from './drafts';
 import { endSession } from './endSession';
+import { createGasSteps } from './gasSteps';
 import { areStepsComplete, partitionSteps } from './gatedSteps';
 import { markAnswer } from './markAnswer';
 import { MODES } from './modes';
@@ -57,7 +57,9 @@ function createSteps({ config }: Session, question: Question): readonly GatedSte
     case 'rate':
       return [];
     case 'abg':
-      return createAbgSteps(question.abgCase);
+    case 'quickAbg':
+    case 'advancedAbg':
+      return createGasSteps(question);
   }
 }
 
@@ -68,6 +70,8 @@ function getAnswerFromSteps({ kind }: Question, stepChoices: StepChoices): Answe
     case 'rate':
       return null;
     case 'abg':
+    case 'quickAbg':
+    case 'advancedAbg':
       return { kind, stepChoices };
   }
 }

@@ -1,6 +1,6 @@
-import { createAbgSteps } from '@/abg/abgSteps';
 import { generateStrip } from '@/ecg/generateStrip';
 
+import { createGasSteps } from './gasSteps';
 import { areStepsCorrect } from './gatedSteps';
 import type { Answer, MarkedAnswer, PendingQuestion } from './question';
 import { isRateCorrect } from './rateMarking';
@@ -22,10 +22,13 @@ export function markAnswer(
       const isCorrect = isRateCorrect(strip, question.method, answer.enteredBpm);
       return { ...question, ...answer, isCorrect };
     }
-    case 'abg': {
-      if (answer?.kind !== 'abg') return null;
-      const isCorrect = areStepsCorrect(createAbgSteps(question.abgCase), answer.stepChoices);
-      return { ...question, ...answer, isCorrect };
+    case 'abg':
+    case 'quickAbg':
+    case 'advancedAbg': {
+      if (answer?.kind !== question.kind) return null;
+      const { stepChoices } = answer;
+      const isCorrect = areStepsCorrect(createGasSteps(question), stepChoices);
+      return { ...question, stepChoices, isCorrect };
     }
   }
 }

@@ -1,10 +1,10 @@
-import type { AbgCase } from '@/abg/abgCase';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { sampleStripKey } from '@/ecg/sampleStripKey';
-import { sampleItems, sampleSeed } from '@/random/sampling';
+import { sampleItems } from '@/random/sampling';
 
 import { createDailySet } from './dailySet';
 import { MODES, type PickerId } from './modes';
+import { pickGasQuestions, type GasSelection } from './pickGasQuestions';
 import { pickRateQuestion } from './pickRateQuestion';
 import {
   pickEveryRhythm,
@@ -21,10 +21,9 @@ export const MIN_POOL_SIZE = 2;
 /** The current question and the next, whose strip is prepared while the learner reads. */
 const LOOKAHEAD_COUNT = 2;
 
-export interface PickContext extends RhythmSelection {
+export interface PickContext extends RhythmSelection, GasSelection {
   readonly weakRhythmIds: readonly RhythmId[];
   readonly missQuestions: readonly PendingQuestion[];
-  readonly createAbgCase: (seed: number) => AbgCase;
 }
 
 type Picker = (session: Session, count: number, context: PickContext) => PendingQuestion[];
@@ -77,11 +76,7 @@ const PICKERS: Record<PickerId, Picker> = {
   daily: ({ dailyDate }) => (dailyDate === null ? [] : createDailySet(dailyDate)),
   misses: (_session, count, { random, missQuestions }) => sampleItems(random, missQuestions, count),
   rate: pickRateQuestions,
-  abg: (_session, count, { random, createAbgCase }) =>
-    Array.from({ length: count }, () => ({
-      kind: 'abg',
-      abgCase: createAbgCase(sampleSeed(random)),
-    })),
+  abg: ({ config }, count, context) => pickGasQuestions(config.gasKind ?? 'abg', count, context),
 };
 
 function appendQuestions(session: Session, count: number, context: PickContext): Session {

@@ -1,4 +1,5 @@
 import type { AbgCase } from '@/abg/abgCase';
+import type { AdvancedCase } from '@/abg/advanced/advancedCase';
 import type { LocalDate } from '@/calendar/localDate';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { StripKey } from '@/ecg/strip';
@@ -7,6 +8,10 @@ import type { StepChoices } from '@/steps/gatedStep';
 export const RATE_METHODS = ['largeBoxes', 'sixSecond'] as const;
 
 export type RateMethod = (typeof RATE_METHODS)[number];
+
+export const GAS_KINDS = ['abg', 'quickAbg', 'advancedAbg'] as const;
+
+export type GasKind = (typeof GAS_KINDS)[number];
 
 /** Identifies an attempt, and the miss that it made. */
 export interface AttemptKey {
@@ -36,25 +41,27 @@ interface RateAnswer {
   readonly enteredBpm: number;
 }
 
-export interface AbgQuestion {
-  readonly kind: 'abg';
-  readonly abgCase: AbgCase;
-}
+export type GasQuestion =
+  | { readonly kind: 'abg'; readonly abgCase: AbgCase }
+  | { readonly kind: 'quickAbg'; readonly abgCase: AbgCase }
+  | { readonly kind: 'advancedAbg'; readonly advancedCase: AdvancedCase };
 
-interface AbgAnswer {
-  readonly kind: 'abg';
+interface StepAnswer<Kind extends GasKind> {
+  readonly kind: Kind;
   readonly stepChoices: StepChoices;
 }
+
+type GasAnswer = StepAnswer<'abg'> | StepAnswer<'quickAbg'> | StepAnswer<'advancedAbg'>;
 
 /**
  * Code that treats kinds differently uses an exhaustive switch or a Record over QuestionKind, so
  * that a new kind does not compile until it is handled.
  */
-export type Question = StripQuestion | RateQuestion | AbgQuestion;
+export type Question = StripQuestion | RateQuestion | GasQuestion;
 
 export type QuestionKind = Question['kind'];
 
-export type Answer = StripAnswer | RateAnswer | AbgAnswer;
+export type Answer = StripAnswer | RateAnswer | GasAnswer;
 
 export type PendingQuestion = Question & {
   /** The miss that a correct answer resolves. Set in a review. */
@@ -80,7 +87,7 @@ export type Attempt = MarkedAnswer & AttemptTiming & { readonly missState: MissS
 
 export type StripAttempt = Extract<Attempt, StripQuestion>;
 export type RateAttempt = Extract<Attempt, RateQuestion>;
-export type AbgAttempt = Extract<Attempt, AbgQuestion>;
+export type GasAttempt = Extract<Attempt, GasQuestion>;
 
 /** Returns null for a question that shows no strip. */
 export function getStripKey(question: Question): StripKey | null {
@@ -89,6 +96,8 @@ export function getStripKey(question: Question): StripKey | null {
     case 'rate':
       return question.stripKey;
     case 'abg':
+    case 'quickAbg':
+    case 'advancedAbg':
       return null;
   }
 }
@@ -104,8 +113,14 @@ export function isNaming(attempt: Attempt): attempt is StripAttempt {
       return true;
     case 'rate':
     case 'abg':
+    case 'quickAbg':
+    case 'advancedAbg':
       return false;
   }
+}
+
+export function isGasAttempt(attempt: Attempt): attempt is GasAttempt {
+  return GAS_KINDS.some((kind) => kind === attempt.kind);
 }
 
 /** A blank exam question is an attempt but not an answer. */
@@ -115,6 +130,8 @@ export function isAnswered(attempt: Attempt): boolean {
       return attempt.chosen !== null;
     case 'rate':
     case 'abg':
+    case 'quickAbg':
+    case 'advancedAbg':
       return true;
   }
 }
@@ -127,6 +144,9 @@ export function extractQuestion(attempt: Attempt): Question {
     case 'rate':
       return { kind: 'rate', stripKey: attempt.stripKey, method: attempt.method };
     case 'abg':
-      return { kind: 'abg', abgCase: attempt.abgCase };
+    case 'quickAbg':
+      return { kind: attempt.kind, abgCase: attempt.abgCase };
+    case 'advancedAbg':
+      return { kind: 'advancedAbg', advancedCase: attempt.advancedCase };
   }
 }

@@ -2,7 +2,7 @@ import { CORE_RHYTHM_IDS, RHYTHM_IDS, type RhythmGroup, type RhythmId } from '@/
 import type { StripDurationS, StripLevel } from '@/ecg/strip';
 
 import { MODES, type ModeId } from './modes';
-import type { RateMethod } from './question';
+import type { GasKind, RateMethod } from './question';
 
 /** Resolved when a session starts and saved with it, so that no later setting changes its rules. */
 export interface SessionConfig {
@@ -21,12 +21,20 @@ export interface SessionConfig {
   readonly isStepByStep?: boolean;
   /** Required by the Rate Drill. */
   readonly rateMethod?: RateMethod;
+  /** ABG Quiz: omitted for the standard four steps. */
+  readonly gasKind?: Exclude<GasKind, 'abg'>;
 }
 
 /** An omitted field comes from the mode or from the learner's settings. */
 export interface SessionOptions extends Partial<SessionConfig> {
   readonly mode: ModeId;
 }
+
+export const GAS_SESSION_OPTIONS: Readonly<Record<GasKind, SessionOptions>> = {
+  abg: { mode: 'abg' },
+  quickAbg: { mode: 'abg', gasKind: 'quickAbg' },
+  advancedAbg: { mode: 'abg', gasKind: 'advancedAbg', questionLimit: 5 },
+};
 
 /** The strips that the learner has chosen to practise on. */
 export interface StripSettings {

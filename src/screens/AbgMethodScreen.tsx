@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { PRIMARY_DISORDERS } from '@/abg/abgCase';
-import { LESSON_CAVEATS } from '@/abg/abgLesson';
+import { createMethodSections, LESSON_CAVEATS } from '@/abg/abgLesson';
 import { DisorderPanel } from '@/components/abg/DisorderPanel';
-import { MethodSteps } from '@/components/abg/MethodSteps';
+import { LessonPanel } from '@/components/abg/LessonPanel';
 import { WorkedExample } from '@/components/abg/WorkedExample';
 import { Panel } from '@/components/controls/Panel';
 import { PillButton } from '@/components/controls/PillButton';
@@ -12,13 +12,17 @@ import { BulletList } from '@/components/learn/BulletList';
 import { StackPage } from '@/components/shell/StackPage';
 import { useStartSession } from '@/components/shell/useStartSession';
 import { ABG_TEXT } from '@/constants/abgText';
+import { useGasUnit } from '@/state/useGasUnit';
 
 export function AbgMethodScreen(): ReactElement {
   const startSession = useStartSession();
+  const unit = useGasUnit();
   const text = ABG_TEXT.method;
   return (
     <StackPage overline={text.overline} title={text.title}>
-      <MethodSteps headingLevel={2} />
+      {createMethodSections(unit).map((section) => (
+        <LessonPanel key={section.title} section={section} headingLevel={2} />
+      ))}
       <WorkedExample />
       <SectionTitle>{text.disorders}</SectionTitle>
       {PRIMARY_DISORDERS.map((disorder) => (

@@ -1,16 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Glyph } from '@/components/controls/Glyph';
-import { NavigationRow } from '@/components/controls/NavigationRow';
-import { RowPanel } from '@/components/controls/RowPanel';
+import { GasLessonList } from '@/components/abg/GasLessonList';
 import { SectionTitle } from '@/components/controls/SectionTitle';
 import { PathHero } from '@/components/learn/PathHero';
 import { StageSection } from '@/components/learn/StageSection';
 import { usePathRecord } from '@/components/learn/usePathRecord';
 import { TabPage } from '@/components/shell/TabPage';
 import { LEARN_TEXT } from '@/constants/learnText';
-import { MODE_ICONS } from '@/constants/modeText';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { listStages } from '@/progress/guidedPath';
 
@@ -27,14 +23,7 @@ export function LearnScreen(): ReactElement {
         <StageSection key={stage.id} stage={stage} />
       ))}
       <SectionTitle>{LEARN_TEXT.abg.heading}</SectionTitle>
-      <RowPanel>
-        <NavigationRow
-          title={LEARN_TEXT.abg.title}
-          detail={LEARN_TEXT.abg.detail}
-          leading={<Glyph name={MODE_ICONS.abg} />}
-          onPress={() => router.navigate('/abg-method')}
-        />
-      </RowPanel>
+      <GasLessonList />
     </TabPage>
   );
 }

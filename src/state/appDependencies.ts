@@ -1,4 +1,5 @@
 import type { AbgCase } from '@/abg/abgCase';
+import type { CaseSelection } from '@/abg/generateCase';
 import type { TimeZone } from '@/calendar/wallClock';
 import type { BackupFiles } from '@/storage/backupFiles';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
@@ -16,7 +17,7 @@ export interface Haptics {
 export interface QuestionSource {
   /** Returns a uint32. */
   readonly createSeed: () => number;
-  readonly createAbgCase: (seed: number) => AbgCase;
+  readonly createAbgCase: (seed: number, selection: CaseSelection) => AbgCase;
 }
 
 /** Everything that the entry point hands to the app. */

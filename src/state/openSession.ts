@@ -58,7 +58,7 @@ export function openSession(
   if (picker === 'daily' && profile.dailyDates.includes(today)) return { data, sessionId: null };
 
   const missQuestions = picker === 'misses' ? listMissQuestions(history, misses) : [];
-  const context = createPickContext(questionSource, progress.rhythmStats, missQuestions);
+  const context = createPickContext(questionSource, progress, missQuestions);
   const config = resolveConfig({ ...options, ...getMissPool(missQuestions) }, profile);
   const id = createUuid(nowMs, questionSource.createSeed);
   const session = createSession({ id, mode, config, startedAtMs: nowMs }, today, context);

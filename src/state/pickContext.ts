@@ -1,4 +1,6 @@
-import { getSelectionWeight, listWeakRhythms, type RhythmStats } from '@/progress/rhythmStats';
+import { getGasWeight } from '@/progress/gasStats';
+import type { Progress } from '@/progress/progress';
+import { getSelectionWeight, listWeakRhythms } from '@/progress/rhythmStats';
 import type { PickContext } from '@/quiz/pickQuestions';
 import type { PendingQuestion } from '@/quiz/question';
 import { createRandom } from '@/random/mulberry32';
@@ -8,12 +10,13 @@ import type { QuestionSource } from './appDependencies';
 /** Takes one seed from `questionSource`. */
 export function createPickContext(
   questionSource: QuestionSource,
-  rhythmStats: RhythmStats,
+  { rhythmStats, gasStats }: Progress,
   missQuestions: readonly PendingQuestion[] = [],
 ): PickContext {
   return {
     random: createRandom(questionSource.createSeed()),
     createAbgCase: questionSource.createAbgCase,
+    getGasWeight: (outcomeId) => getGasWeight(gasStats, outcomeId),
     getWeight: (rhythmId) => getSelectionWeight(rhythmStats[rhythmId]),
     isMastered: (rhythmId) => rhythmStats[rhythmId].isMastered,
     weakRhythmIds: listWeakRhythms(rhythmStats),

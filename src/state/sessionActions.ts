@@ -45,8 +45,7 @@ export function createSessionActions(
         if (previous.questionIndex !== questionIndex) return previous;
         const { session, isCorrect } = applyInput(previous, time);
         if (isCorrect !== undefined && data.profile.isVibrationOn) haptics.signalVerdict(isCorrect);
-        const { rhythmStats } = data.progress;
-        return refillQuestions(session, () => createPickContext(questionSource, rhythmStats));
+        return refillQuestions(session, () => createPickContext(questionSource, data.progress));
       }),
     );
   }

@@ -1,3 +1,4 @@
+import { PICTURE_IDS, type PictureId } from '@/abg/advanced/clinicalPictures';
 import { STRIP_DURATIONS_S, type StripDurationS, type StripKey } from '@/ecg/strip';
 import type { Answer, Question, QuestionKind } from '@/quiz/question';
 import type { StepChoices } from '@/steps/gatedStep';
@@ -64,6 +65,12 @@ function decodeStepChoices(cell: unknown): StepChoices {
   return stepChoices;
 }
 
+function decodePictureId(cell: unknown): PictureId {
+  const pictureId = PICTURE_IDS.find((id) => id === cell);
+  if (!pictureId) throw new RangeError(`Unknown pictureId ${cell}`);
+  return pictureId;
+}
+
 /** The cells of an attempt row that depend on its kind. */
 export function encodeAnswer(answer: Question & Answer): unknown[] {
   switch (answer.kind) {
@@ -78,10 +85,17 @@ export function encodeAnswer(answer: Question & Answer): unknown[] {
         RATE_METHOD_CODES.encode(answer.method),
         answer.enteredBpm,
       ];
-    case 'abg': {
+    case 'abg':
+    case 'quickAbg': {
       const { pH, paco2, hco3, pao2, primary, compensation } = answer.abgCase;
       const label = [DISORDER_CODES.encode(primary), COMPENSATION_CODES.encode(compensation)];
       return [pH, paco2, hco3, pao2, ...label, encodeStepChoices(answer.stepChoices)];
+    }
+    case 'advancedAbg': {
+      const { pH, paco2, hco3, pao2, oxygenPercent, sodium, chloride, pictureId } =
+        answer.advancedCase;
+      const values = [pH, paco2, hco3, pao2, oxygenPercent, sodium, chloride];
+      return [...values, pictureId, encodeStepChoices(answer.stepChoices)];
     }
   }
 }
@@ -103,6 +117,7 @@ export function decodeAnswer(kind: QuestionKind, readCell: ReadCell): Question &
         enteredBpm: decodeNumber(readCell()),
       };
     case 'abg':
+    case 'quickAbg':
       return {
         kind,
         abgCase: {
@@ -112,6 +127,21 @@ export function decodeAnswer(kind: QuestionKind, readCell: ReadCell): Question &
           pao2: decodeNumber(readCell()),
           primary: DISORDER_CODES.decode(readCell()),
           compensation: COMPENSATION_CODES.decode(readCell()),
+        },
+        stepChoices: decodeStepChoices(readCell()),
+      };
+    case 'advancedAbg':
+      return {
+        kind,
+        advancedCase: {
+          pH: decodeNumber(readCell()),
+          paco2: decodeNumber(readCell()),
+          hco3: decodeNumber(readCell()),
+          pao2: decodeNumber(readCell()),
+          oxygenPercent: decodeNumber(readCell()),
+          sodium: decodeNumber(readCell()),
+          chloride: decodeNumber(readCell()),
+          pictureId: decodePictureId(readCell()),
         },
         stepChoices: decodeStepChoices(readCell()),
       };

@@ -12,6 +12,7 @@ const optionsSchema = v.object({
   stage: v.optional(v.picklist(RHYTHM_GROUPS)),
   isStepByStep: v.optional(v.boolean()),
   rateMethod: v.optional(v.picklist(RATE_METHODS)),
+  gasKind: v.optional(v.picklist(['quickAbg', 'advancedAbg'])),
 });
 
 /** decodeConfig names the columns. */

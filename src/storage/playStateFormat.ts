@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { COMPENSATIONS, PRIMARY_DISORDERS } from '@/abg/abgCase';
+import { PICTURE_IDS } from '@/abg/advanced/clinicalPictures';
 import { RATE_METHODS, type Answer, type Question, type QuestionKind } from '@/quiz/question';
 import type { PlayState, Session } from '@/quiz/session';
 import { UINT32_RANGE } from '@/random/mulberry32';
@@ -26,6 +27,22 @@ const stripKeySchema = v.object({
   level: stripLevelSchema,
 });
 
+const GAS_VALUE_SCHEMAS = { pH: v.number(), paco2: v.number(), hco3: v.number(), pao2: v.number() };
+
+const abgCaseSchema = v.object({
+  ...GAS_VALUE_SCHEMAS,
+  primary: v.picklist(PRIMARY_DISORDERS),
+  compensation: v.picklist(COMPENSATIONS),
+});
+
+const advancedCaseSchema = v.object({
+  ...GAS_VALUE_SCHEMAS,
+  oxygenPercent: v.number(),
+  sodium: v.number(),
+  chloride: v.number(),
+  pictureId: v.picklist(PICTURE_IDS),
+});
+
 const QUESTION_SCHEMAS: SchemasByKind<Question> = {
   strip: v.object({ kind: v.literal('strip'), stripKey: stripKeySchema }),
   rate: v.object({
@@ -33,23 +50,17 @@ const QUESTION_SCHEMAS: SchemasByKind<Question> = {
     stripKey: stripKeySchema,
     method: v.picklist(RATE_METHODS),
   }),
-  abg: v.object({
-    kind: v.literal('abg'),
-    abgCase: v.object({
-      pH: v.number(),
-      paco2: v.number(),
-      hco3: v.number(),
-      pao2: v.number(),
-      primary: v.picklist(PRIMARY_DISORDERS),
-      compensation: v.picklist(COMPENSATIONS),
-    }),
-  }),
+  abg: v.object({ kind: v.literal('abg'), abgCase: abgCaseSchema }),
+  quickAbg: v.object({ kind: v.literal('quickAbg'), abgCase: abgCaseSchema }),
+  advancedAbg: v.object({ kind: v.literal('advancedAbg'), advancedCase: advancedCaseSchema }),
 };
 
 const ANSWER_SCHEMAS: SchemasByKind<Answer> = {
   strip: v.object({ kind: v.literal('strip'), chosen: v.nullable(rhythmIdSchema) }),
   rate: v.object({ kind: v.literal('rate'), enteredBpm: v.number() }),
   abg: v.object({ kind: v.literal('abg'), stepChoices: stepChoicesSchema }),
+  quickAbg: v.object({ kind: v.literal('quickAbg'), stepChoices: stepChoicesSchema }),
+  advancedAbg: v.object({ kind: v.literal('advancedAbg'), stepChoices: stepChoicesSchema }),
 };
 
 const pendingQuestionSchema = v.intersect([

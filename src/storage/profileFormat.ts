@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { GAS_UNITS } from '@/abg/gasUnits';
 import { DAY_START_HOURS } from '@/calendar/localDate';
 import { INTERVAL_UNITS } from '@/ecg/formatInterval';
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
@@ -25,6 +26,7 @@ const PROFILE_SCHEMAS: ProfileSchemas = {
   stripLevel: stripLevelSchema,
   stripDurationS: stripDurationSchema,
   intervalUnit: v.picklist(INTERVAL_UNITS),
+  gasUnit: v.picklist(GAS_UNITS),
   isStripDescriptionOn: v.boolean(),
   isVibrationOn: v.boolean(),
   theme: v.picklist(THEME_SETTINGS),

@@ -68,7 +68,13 @@ export const RHYTHM_CODES = createCodeTable<RhythmId>({
 
 export const LEVEL_CODES = createCodeTable<StripLevel>({ textbook: 0, ward: 1 });
 
-export const KIND_CODES = createCodeTable<QuestionKind>({ strip: 0, rate: 1, abg: 2 });
+export const KIND_CODES = createCodeTable<QuestionKind>({
+  strip: 0,
+  rate: 1,
+  abg: 2,
+  quickAbg: 3,
+  advancedAbg: 4,
+});
 
 export const MODE_CODES = createCodeTable<ModeId>({
   rhythm: 0,
@@ -129,4 +135,18 @@ export const CODED_STEP_IDS: readonly string[] = [
   'metabolicAlkalosis/none',
   'metabolicAlkalosis/partial',
   'metabolicAlkalosis/full',
+  'oxygenation',
+  'primary',
+  'compensation',
+  'anionGap',
+  'further',
+  'hypoxemia',
+  'type1Failure',
+  'type2Failure',
+  'raised',
+  'none',
+  'respiratoryAcidosis',
+  'respiratoryAlkalosis',
+  'metabolicAcidosis',
+  'metabolicAlkalosis',
 ];

@@ -15,10 +15,11 @@ const ACCEPTANCE_CASE = {
   compensation: 'none',
 };
 
-async function startAbgQuiz() {
+async function startAbgQuiz(buttonName = 'Start quiz') {
   const abgCases = Array(10).fill(ACCEPTANCE_CASE);
   const app = await launchApp({ questionSource: createSuppliedQuestionSource({ abgCases }) });
   await pressButton(/^ABG Quiz/);
+  await pressButton(buttonName);
   return app;
 }
 
@@ -45,13 +46,25 @@ function getStepState() {
 test('Acceptance check 8: ABG step gating', async () => {
   await startAbgQuiz();
   for (const value of ['7.30', '55', '24']) expect(screen.getByText(value)).toBeVisible();
-  expect(getStepState()).toEqual({ prompt: 'What is the pH?', lockedCount: 3, gaugeCount: 0 });
+  expect(getStepState()).toEqual({
+    prompt: 'What does the pH show?',
+    lockedCount: 3,
+    gaugeCount: 0,
+  });
 
   await pressButton('Acidosis');
-  expect(getStepState()).toEqual({ prompt: 'What is the PaCO₂?', lockedCount: 2, gaugeCount: 1 });
+  expect(getStepState()).toEqual({
+    prompt: 'What does the PaCO₂ show?',
+    lockedCount: 2,
+    gaugeCount: 1,
+  });
 
   await pressButton('High, pushes towards acid');
-  expect(getStepState()).toEqual({ prompt: 'What is the HCO₃⁻?', lockedCount: 1, gaugeCount: 2 });
+  expect(getStepState()).toEqual({
+    prompt: 'What does the HCO₃⁻ show?',
+    lockedCount: 1,
+    gaugeCount: 2,
+  });
 
   await pressButton('Normal');
   await pressControl('radio', 'Respiratory acidosis');
@@ -68,11 +81,25 @@ describe('an ABG case', () => {
 
     await pressButton('Alkalosis');
 
-    expect(screen.getByText('Answer: Acidosis')).toBeVisible();
+    expect(screen.getAllByText('Answer: Acidosis')[0]).toBeVisible();
     expect(
       screen.getByText(/^The pH of 7.30 is below the normal range of 7.35 to 7.45/),
     ).toBeVisible();
-    expect(getStepState().prompt).toBe('What is the PaCO₂?');
+    expect(getStepState().prompt).toBe('What does the PaCO₂ show?');
+  });
+
+  test('gives the normal range of its PaO2', async () => {
+    await startAbgQuiz();
+
+    expect(screen.getByText('PaO₂ 68 mmHg on room air (normal 80 to 100)')).toBeVisible();
+  });
+
+  test('says in its explanation what the PaO2 shows', async () => {
+    await startAbgQuiz();
+
+    await answerCase();
+
+    expect(screen.getByText(/^The PaO₂ of 68 .* hypoxaemia/)).toBeVisible();
   });
 
   test('takes a double tap as one answer', async () => {
@@ -98,7 +125,7 @@ describe('an ABG case', () => {
 
     await app.relaunch({ url: app.getPathname() });
 
-    expect(getStepState().prompt).toBe('What is the PaCO₂?');
+    expect(getStepState().prompt).toBe('What does the PaCO₂ show?');
   });
 
   test('opens the method from its Learn button', async () => {
@@ -108,6 +135,45 @@ describe('an ABG case', () => {
 
     expect(screen.getByText('Normal 35 to 45 mmHg')).toBeVisible();
   });
+});
+
+describe('a quick case', () => {
+  test('is answered with one tap', async () => {
+    await startAbgQuiz(/^Quick ABG/);
+
+    await pressButton('Respiratory acidosis: None');
+
+    expect(screen.getByRole('alert', { name: 'Correct' })).toBeVisible();
+  });
+
+  test('becomes a miss that one tap resolves', async () => {
+    const app = await startAbgQuiz(/^Quick ABG/);
+    await pressButton('Metabolic acidosis: Full');
+    await app.relaunch({ url: '/misses' });
+
+    await pressButton(/You chose metabolic acidosis, fully compensated/);
+    await pressButton('Respiratory acidosis: None');
+    await app.relaunch({ url: '/misses' });
+
+    expect(screen.getByText('0 to retry · 1 resolved')).toBeVisible();
+  });
+});
+
+test('the kPa setting converts a case and its explanation, after a relaunch', async () => {
+  const questionSource = createSuppliedQuestionSource({ abgCases: [ACCEPTANCE_CASE] });
+  const app = await launchApp({ url: '/settings', questionSource });
+  await pressControl('radio', 'kPa');
+  await app.relaunch({ url: '/start/abg' });
+
+  await pressButton('Start quiz');
+  await pressButton('Acidosis');
+  await pressButton('Normal');
+
+  expect(screen.getByLabelText('PaCO₂ 7.3 kPa')).toBeVisible();
+  expect(screen.getByLabelText('HCO₃⁻ 24 mmol/L')).toBeVisible();
+  expect(
+    screen.getByText(/^The PaCO₂ of 7.3 is above the normal range of 4.7 to 6.0/),
+  ).toBeVisible();
 });
 
 describe('the ABG summary', () => {
@@ -142,7 +208,8 @@ describe('the ABG summary', () => {
 
 test('the ABG method page works through a new example on request', async () => {
   await launchApp({ url: '/abg-method' });
-  const getExample = () => screen.UNSAFE_getAllByType(RangeGauge).map(({ props }) => props.value);
+  const getExample = () =>
+    screen.UNSAFE_getAllByType(RangeGauge).map(({ props }) => props.gas[props.analyte]);
   const firstExample = getExample();
 
   await pressButton('New example');

@@ -31,7 +31,7 @@ const MODE_SCENARIOS = {
     await pressButtons(/^All questions/, 'Submit exam', 'Submit anyway');
   },
   async abg() {
-    await pressButtons(/ABG Quiz/, 'Normal', 'Normal', 'Normal');
+    await pressButtons(/ABG Quiz/, 'Start quiz', 'Normal', 'Normal', 'Normal');
     await pressControl('radio', 'Metabolic acidosis');
     await pressButton(/^Partial/);
   },

@@ -19,6 +19,6 @@ export function createSuppliedQuestionSource(supplied: {
   const fallback = createSeededQuestionSource();
   return {
     createSeed: () => seeds.shift() ?? fallback.createSeed(),
-    createAbgCase: (seed) => abgCases.shift() ?? fallback.createAbgCase(seed),
+    createAbgCase: (seed, selection) => abgCases.shift() ?? fallback.createAbgCase(seed, selection),
   };
 }

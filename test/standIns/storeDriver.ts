@@ -1,8 +1,8 @@
-import { createAbgSteps } from '@/abg/abgSteps';
 import { createReadingSteps } from '@/ecg/findings/readingSteps';
 import { generateStrip } from '@/ecg/generateStrip';
 import { listLookAlikes } from '@/ecg/lookAlikes';
 import type { RhythmId } from '@/ecg/rhythmIds';
+import { createGasSteps } from '@/quiz/gasSteps';
 import { getQuestion } from '@/quiz/session';
 import type { StartOptions } from '@/state/appStoreState';
 import { createAppStore } from '@/state/createAppStore';
@@ -54,8 +54,12 @@ export async function launchStore(overrides: Partial<StandInDependencies> = {}) 
   function answerQuestion(sessionId: string, isCorrect: boolean) {
     const session = getSession(sessionId);
     const question = getQuestion(session, session.questionIndex)!;
-    if (question.kind === 'abg') {
-      answerSteps(sessionId, createAbgSteps(question.abgCase), isCorrect);
+    if (
+      question.kind === 'abg' ||
+      question.kind === 'quickAbg' ||
+      question.kind === 'advancedAbg'
+    ) {
+      answerSteps(sessionId, createGasSteps(question), isCorrect);
     } else if (question.kind === 'rate') {
       const enteredBpm = generateStrip(question.stripKey).rateBpm + (isCorrect ? 0 : 55);
       getState().answerQuestion(sessionId, session.questionIndex, { kind: 'rate', enteredBpm });

@@ -7,6 +7,7 @@ import { AccuracyBar } from '@/components/progress/AccuracyBar';
 import { ABG_TEXT } from '@/constants/abgText';
 import { SPACE } from '@/design/metrics';
 import { scoreByDisorder, scoreByStep, type NamedScore } from '@/quiz/abgScores';
+import { isGasAttempt } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 
 interface AbgBreakdownProps {
@@ -19,11 +20,15 @@ interface ScoreSectionProps {
 }
 
 export function AbgBreakdown({ session }: AbgBreakdownProps): ReactElement {
-  const attempts = session.attempts.filter((attempt) => attempt.kind === 'abg');
+  const attempts = session.attempts.filter(isGasAttempt);
+  const stepScores = scoreByStep(attempts);
+  const disorderScores = scoreByDisorder(attempts);
   return (
     <>
-      <ScoreSection title={ABG_TEXT.byStep} scores={scoreByStep(attempts)} />
-      <ScoreSection title={ABG_TEXT.byDisorder} scores={scoreByDisorder(attempts)} />
+      {stepScores.length > 1 && <ScoreSection title={ABG_TEXT.byStep} scores={stepScores} />}
+      {disorderScores.length > 0 && (
+        <ScoreSection title={ABG_TEXT.byDisorder} scores={disorderScores} />
+      )}
     </>
   );
 }

@@ -1,22 +1,24 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColumnCount } from '@/components/shell/contentLayout';
 import { SIZE, SPACE } from '@/design/metrics';
+import type { GasQuestion } from '@/quiz/question';
 
 import { GasPanel } from './GasPanel';
 
-interface CaseLayoutProps extends ComponentProps<typeof GasPanel> {
+interface CaseLayoutProps {
+  readonly question: GasQuestion;
   readonly children: ReactNode;
 }
 
 /** The gas above its steps, or beside them where two columns fit. */
-export function CaseLayout({ children, ...gasPanelProps }: CaseLayoutProps): ReactElement {
+export function CaseLayout({ question, children }: CaseLayoutProps): ReactElement {
   const isSideBySide = useColumnCount(SIZE.panelMinWidth, 2) === 2;
   return (
     <View style={[styles.stack, isSideBySide && styles.row]}>
       <View style={isSideBySide && styles.column}>
-        <GasPanel {...gasPanelProps} />
+        <GasPanel question={question} />
       </View>
       <View style={[styles.stack, isSideBySide && styles.column]}>{children}</View>
     </View>

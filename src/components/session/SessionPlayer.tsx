@@ -24,7 +24,9 @@ function ExplainedPlayer(props: PlayerProps): ReactElement {
     case 'rate':
       return <RatePlayer {...props} method={question.method} />;
     case 'abg':
-      return <AbgPlayer {...props} />;
+    case 'quickAbg':
+    case 'advancedAbg':
+      return <AbgPlayer {...props} question={question} />;
   }
 }
 

@@ -10,6 +10,7 @@ import { THEME_SETTINGS } from '@/progress/profile';
 import { useAppStore } from '@/state/appStoreContext';
 
 import { ChoiceRow } from './ChoiceRow';
+import { GasUnitRow } from './GasUnitRow';
 import { SettingsGroup } from './SettingsGroup';
 
 const DAY_START_OPTIONS = DAY_START_HOURS.map((value) => ({
@@ -55,6 +56,7 @@ export function PreferencesPanel(): ReactElement {
           selectedValue={profile.intervalUnit}
           onSelect={(intervalUnit) => updateSettings({ intervalUnit })}
         />
+        <GasUnitRow />
       </SettingsGroup>
       <SettingsGroup title={SETTINGS_TAB_TEXT.groups.device}>
         <ChoiceRow

@@ -25,7 +25,7 @@ const START_SCREENS: Readonly<Record<ModeId, Href | null>> = {
   rhythm: null,
   speed: '/start/speed',
   rate: '/start/rate',
-  abg: null,
+  abg: '/start/abg',
   mock: '/start/mock',
   daily: null,
   weak: null,

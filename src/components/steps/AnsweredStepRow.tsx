@@ -9,15 +9,16 @@ import type { AnsweredStep } from '@/quiz/gatedSteps';
 import { getOptionLabel } from '@/steps/gatedStep';
 
 interface AnsweredStepRowProps extends AnsweredStep {
-  readonly isReasonHidden?: boolean;
+  /** Defaults to true for a wrong choice. */
+  readonly hasReason?: boolean;
 }
 
-/** The learner's choice and its verdict. A wrong choice adds the right answer and the reason. */
+/** The learner's choice and its verdict. A wrong choice adds the right answer. */
 export function AnsweredStepRow({
   step,
   chosenId,
   isCorrect,
-  isReasonHidden = false,
+  hasReason = !isCorrect,
 }: AnsweredStepRowProps): ReactElement {
   return (
     <View style={styles.row}>
@@ -35,13 +36,11 @@ export function AnsweredStepRow({
           </Typography>
         </View>
         {!isCorrect && (
-          <>
-            <Typography variant="label">
-              {STEP_TEXT.formatCorrection(getOptionLabel(step, step.correctId))}
-            </Typography>
-            {!isReasonHidden && <Typography variant="caption">{step.reason}</Typography>}
-          </>
+          <Typography variant="label">
+            {STEP_TEXT.formatCorrection(getOptionLabel(step, step.correctId))}
+          </Typography>
         )}
+        {hasReason && <Typography variant="caption">{step.reason}</Typography>}
       </View>
     </View>
   );

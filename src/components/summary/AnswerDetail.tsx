@@ -1,7 +1,8 @@
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AbgAnswerDetail } from '@/components/abg/AbgAnswerDetail';
+import { CaseLayout } from '@/components/abg/CaseLayout';
+import { GasExplanation } from '@/components/abg/GasExplanation';
 import { StripExplanation } from '@/components/explanation/StripExplanation';
 import { markRateWorking } from '@/components/rate/markRateWorking';
 import { RateFeedback } from '@/components/rate/RateFeedback';
@@ -63,6 +64,12 @@ export function AnswerDetail({ attempt }: { readonly attempt: Attempt }): ReactE
     case 'rate':
       return <RateAnswerDetail attempt={attempt} />;
     case 'abg':
-      return <AbgAnswerDetail attempt={attempt} />;
+    case 'quickAbg':
+    case 'advancedAbg':
+      return (
+        <CaseLayout question={attempt}>
+          <GasExplanation attempt={attempt} />
+        </CaseLayout>
+      );
   }
 }

@@ -1,0 +1,3 @@
+import { AbgLessonScreen } from '@/screens/AbgLessonScreen';
+
+export default AbgLessonScreen;

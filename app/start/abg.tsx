@@ -1,0 +1,3 @@
+import { AbgStartScreen } from '@/screens/AbgStartScreen';
+
+export default AbgStartScreen;
