@@ -4,7 +4,7 @@ import { createHistory } from '@test/standIns/createHistory';
 
 import { test } from './support/fixtures';
 import { failOneQuiz } from './support/routes';
-import { writeLocalStorage } from './support/savedState';
+import { writeSavedItems } from './support/savedState';
 import { answerStrip, getButton, getText, openApp } from './support/userActions';
 
 const MISS_ROW = / You /;
@@ -35,7 +35,7 @@ for (const [url, rowName] of [
   ['/progress', SESSION_ROW],
 ] as const) {
   test(`${url} with 10,000 answers is as it was left after a row is opened`, async ({ page }) => {
-    await writeLocalStorage(page, await createHistory(10_000));
+    await writeSavedItems(page, await createHistory(10_000));
     await page.goto(url);
     const rows = getButton(page, rowName);
     await scrollList(page, 4000);

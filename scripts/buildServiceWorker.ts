@@ -7,7 +7,7 @@ async function buildServiceWorker(outputDirectory: string): Promise<void> {
     swDest: path.join(outputDirectory, 'sw.js'),
     globDirectory: outputDirectory,
     globPatterns: ['**/*'],
-    // Replaces the default, which skips the fonts that Expo exports under assets/node_modules/.
+    // Replaces the default, which skips the images that Expo exports under assets/node_modules/.
     globIgnores: ['metadata.json'],
     // The bundle is larger than the default limit of 2 MiB.
     maximumFileSizeToCacheInBytes: 6_000_000,
