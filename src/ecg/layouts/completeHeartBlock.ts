@@ -98,7 +98,12 @@ export const completeHeartBlockLayouts: LayoutsByLevel = bindRanges(layOut, {
     spreadMs: 24,
     escapePacemakers: [
       { origin: 'junctional', morphology: 'narrow', rateBpm: [41, 54], tWaveGain: 0.7 },
-      { origin: 'ventricular', morphology: 'bundleBranchBlock', rateBpm: [28, 39], tWaveGain: 0.7 },
+      {
+        origin: 'ventricular',
+        morphology: 'bundleBranchBlock',
+        rateBpm: [30, 39],
+        tWaveGain: 0.85,
+      },
     ],
   },
 });

@@ -19,7 +19,7 @@ const QRS_MS: Record<StripLevel, Record<Morphology, Range>> = {
   textbook: TEXTBOOK_QRS_MS,
   ward: {
     ...TEXTBOOK_QRS_MS,
-    narrow: [72, 100],
+    narrow: [76, 100],
     ectopic: [140, 176],
     secondEctopic: [140, 176],
   },

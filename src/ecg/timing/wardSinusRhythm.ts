@@ -19,8 +19,10 @@ export interface WardSinusRanges {
 const SPREAD_FRACTION_OF_CYCLE: Quantiles = [0.012, 0.03, 0.046, 0.07, 0.1, 0.1];
 const MAX_SPREAD_MS = 90;
 const RESTING_CYCLE_MS = 850;
+const MAX_P_WAVE_GAIN = 1.15;
 const P_DURATION_MS: Range = [90, 122];
 const MIN_PR_SEGMENT_MS = 28;
+const WARD_MIN_TP_SEGMENT_MS = 10;
 /** The drive that speeds the sinus node up also shortens the PR. */
 const MAX_PR_FRACTION_OF_CYCLE = { normal: 0.33, long: 0.4 };
 const MAX_NORMAL_PR_MS = 200;
@@ -55,8 +57,7 @@ export function layOutWardSinusRhythm(
   const spreadMs = Math.min(sampleWardSpreadMs(context, cycleMs), ranges.maxSpreadMs ?? Infinity);
   const sinus = sampleSinusConduction(context, {
     cycleMs,
-    // A P wave may start just as the T wave ends.
-    shortestCycleMs: cycleMs - spreadMs / 2 + MIN_TP_SEGMENT_MS,
+    shortestCycleMs: cycleMs - spreadMs / 2 + MIN_TP_SEGMENT_MS - WARD_MIN_TP_SEGMENT_MS,
     prRangeMs: [prMs, prMs],
     morphology: cycleMs < CROWDED_CYCLE_MS ? 'tallNarrow' : 'narrow',
   });
@@ -66,5 +67,5 @@ export function layOutWardSinusRhythm(
   const rateBpm = getMeanRateBpm(getRrIntervalsMs(getBeatsUntil(layout.complexes, durationMs)));
   if (BORDERLINE_RATES_BPM.some((range) => isWithinRange(rateBpm, range))) return null;
   // A faster sinus node fires from higher in the atrium, which gives a taller P wave in lead II.
-  return { ...layout, pWaveGain: Math.sqrt(RESTING_CYCLE_MS / cycleMs) };
+  return { ...layout, pWaveGain: Math.min(MAX_P_WAVE_GAIN, Math.sqrt(RESTING_CYCLE_MS / cycleMs)) };
 }

@@ -32,17 +32,17 @@ const UPRIGHT_FLUTTER_SHAPE: WaveShape = [[0.12, 0.36], [0.32, -0.28], [0.5, -0.
 /** A P wave of unit height, then the shallow opposite wave of atrial repolarization. */
 function sampleSinusPShape(random: Random): WaveShape {
   const peak = sampleUniform(random, 0.42, 0.62);
-  const flankLevel = sampleUniform(random, 0.28, 0.46);
+  const flankLevel = sampleUniform(random, 0.34, 0.48);
   const repolarizationLevel = sampleUniform(random, -0.55, -0.1);
   const isNotched = random() < NOTCHED_P_PROBABILITY;
-  const sampleShoulder = (): number => flankLevel + sampleUniform(random, 0.28, 0.5);
+  const sampleShoulder = (): number => flankLevel + sampleUniform(random, 0.26, 0.46);
   // prettier-ignore
   const summit: WaveShape = isNotched
     ? [[0.33, 0.92], [0.49, 0.76], [0.65, 1]]
     : [[peak - 0.14, sampleShoulder()], [peak, 1], [peak + 0.11, sampleShoulder()]];
   return [
     [0, 0],
-    [0.14, flankLevel],
+    [0.13, flankLevel],
     ...summit,
     [0.85, flankLevel],
     [1, repolarizationLevel * 0.35], // P end

@@ -44,12 +44,12 @@ const BANDS = {
   bursts: { profile: 'bursts', spacingMs: [200, 800] },
   collapseDrift: { profile: 'rhythmic', spacingMs: [1400, 2800] },
   collapseSway: { profile: 'even', spacingMs: [110, 220] },
-  collapseNotches: { profile: 'even', spacingMs: [9, 16] },
+  collapseNotches: { profile: 'sporadic', spacingMs: [11, 20] },
 } satisfies Record<string, BandKind>;
 
 const DRIFT_LIMIT_MV: Quantiles = [0.008, 0.016, 0.024, 0.034, 0.05, 0.08, 0.14, 0.3];
-const SWAY_FLOOR_MV: Range = [0.012, 0.04];
-const SWAY_FRACTION_OF_DRIFT: Range = [0.2, 0.7];
+const SWAY_FLOOR_MV: Range = [0.012, 0.05];
+const SWAY_FRACTION_OF_DRIFT: Range = [0.2, 0.85];
 const MUSCLE_RMS_MV: Quantiles = [0.0025, 0.0045, 0.006, 0.008, 0.0105, 0.0135, 0.019, 0.034];
 /** A clean flat line suggests a loose lead rather than asystole. */
 const MIN_ARREST_MUSCLE_RMS_MV = 0.006;
@@ -74,7 +74,7 @@ const COLLAPSE_BANDS: Record<LegibilityLimits['collapse'], readonly [BandKind, Q
   full: [
     [BANDS.collapseDrift, [0.04, 0.12, 0.25, 0.55]],
     [BANDS.collapseSway, [0.03, 0.08, 0.17]],
-    [BANDS.collapseNotches, [0.015, 0.04, 0.065, 0.12]],
+    [BANDS.collapseNotches, [0.03, 0.08, 0.14, 0.25]],
   ],
 };
 

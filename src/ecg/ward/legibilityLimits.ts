@@ -20,11 +20,15 @@ const MIN_QRS_MV = {
   usual: 0.32,
   amongLargeWaves: 0.45,
   besideEctopicP: 0.55,
+  besideFastP: 0.6,
   amongLonePWaves: 0.68,
   underArtifact: 0.9,
 };
-/** A fast inverted T imitates flutter, and a flat one hides the long QT before torsades. */
-const MIN_T_MV = { fast: 0.11, beforeTorsades: 0.17 };
+/**
+ * At speed, an inverted T wave imitates flutter, and so does one no taller than the P wave beside
+ * it. A flat one hides the long QT before torsades.
+ */
+const MIN_T_MV = { fast: 0.11, besideFastP: 0.24, beforeTorsades: 0.17 };
 /** A longer gap is searched for a lone P wave. */
 const PAUSE_MS = 2000;
 
@@ -39,13 +43,16 @@ function getMinQrsMv(layout: RhythmLayout): number {
   );
   if (hasLonePWaves) return MIN_QRS_MV.amongLonePWaves;
   if (layout.pWaves.some(({ focus }) => focus !== 'sinus')) return MIN_QRS_MV.besideEctopicP;
+  if (layout.pWaves.length > 0 && hasMorphology(layout, 'tallNarrow'))
+    return MIN_QRS_MV.besideFastP;
   const hasLargeWaves = layout.flutterWaves ?? hasMorphology(layout, 'tallNarrow');
   return hasLargeWaves ? MIN_QRS_MV.amongLargeWaves : MIN_QRS_MV.usual;
 }
 
 function getMinTMv(layout: RhythmLayout): number | null {
   if (hasMorphology(layout, 'polymorphic')) return MIN_T_MV.beforeTorsades;
-  return hasMorphology(layout, 'tallNarrow') ? MIN_T_MV.fast : null;
+  if (!hasMorphology(layout, 'tallNarrow')) return null;
+  return layout.pWaves[0]?.focus === 'sinus' ? MIN_T_MV.besideFastP : MIN_T_MV.fast;
 }
 
 function getCollapse({ complexes, fibrillation }: RhythmLayout): LegibilityLimits['collapse'] {

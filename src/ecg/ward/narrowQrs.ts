@@ -26,11 +26,11 @@ interface Peak {
 
 const R_MV: Quantiles = [0.32, 0.54, 0.68, 0.8, 0.93, 1.06, 1.22, 1.48, 1.95];
 const PATTERNS: Record<string, QrsPattern> = {
-  qRs: { weight: 25, peakMv: R_MV, firstWave: [0.03, 0.13], lastWave: [0.04, 0.28] },
+  qRs: { weight: 25, peakMv: R_MV, firstWave: [0.03, 0.13], lastWave: [0.03, 0.24] },
   qR: { weight: 20, peakMv: R_MV, firstWave: [0.03, 0.15], lastWave: null },
-  Rs: { weight: 22, peakMv: R_MV, firstWave: null, lastWave: [0.06, 0.36] },
-  R: { weight: 14, peakMv: R_MV, firstWave: null, lastWave: null },
-  RS: { weight: 14, peakMv: [0.32, 0.38, 0.55, 1.1], firstWave: null, lastWave: [0.4, 0.74] },
+  Rs: { weight: 22, peakMv: R_MV, firstWave: null, lastWave: [0.05, 0.32] },
+  R: { weight: 17, peakMv: R_MV, firstWave: null, lastWave: null },
+  RS: { weight: 13, peakMv: [0.32, 0.38, 0.55, 1.1], firstWave: null, lastWave: [0.4, 0.74] },
   rS: { weight: 5, peakMv: [-1, -0.6, -0.4], firstWave: [0.15, 0.6], lastWave: null },
 };
 /** The first and last deflections are at least this large, so that calipers find the QRS edges. */

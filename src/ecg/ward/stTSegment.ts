@@ -11,6 +11,8 @@ export interface StTSegment {
   /** The change in level along the ST segment. */
   readonly stRiseMv: number;
   readonly tMv: number;
+  /** Its height at the fastest rates. */
+  readonly fastTMv: number;
   readonly uMv: number;
   /** The T wave's two limbs, as fractions of the time from QRS end to T end. */
   readonly riseFraction: number;
@@ -41,8 +43,8 @@ const RATE_DEPRESSION_MV: Quantiles = [0, 0.02, 0.06, 0.18];
 const MAX_T_FRACTION_OF_QRS = 0.55;
 /** Low and broad, so that a U wave cannot pass for a blocked P wave. */
 const U_MV: Range = [0, 0.035];
-/** A taller T wave sinks towards this height as the rate rises. */
-const FLATTENED_T_MV = 0.12;
+/** A tall T wave flattens as the rate rises. */
+const FAST_T = { baseMv: 0.08, gain: 0.35 };
 /** From QRS end to the end of the U wave, in units of the time from QRS end to T end. */
 export const U_END_FRACTION = 2.2;
 const RESTING_JT_MS = 300;
@@ -65,9 +67,10 @@ export function sampleStTSegment(
     jMv: gain * sampleQuantiles(random, pattern.jMv),
     stRiseMv: tMv * sampleRange(random, pattern.stRiseFractionOfT),
     tMv,
+    fastTMv: Math.min(tMv, Math.max(minTMv ?? 0, FAST_T.baseMv + FAST_T.gain * tMv)),
     uMv: sampleRange(random, U_MV),
     riseFraction: sampleUniform(random, 0.32, 0.48),
-    fallFraction: sampleUniform(random, 0.25, 0.36),
+    fallFraction: sampleUniform(random, 0.23, 0.34),
     fullness: sampleUniform(random, 0.36, 0.52),
     rateDepressionMv: gain * sampleQuantiles(random, RATE_DEPRESSION_MV),
   };
@@ -89,11 +92,12 @@ export function getStTShape(segment: StTSegment, jtMs: number, tWaveGain: number
   const widening = Math.sqrt(RESTING_JT_MS / Math.max(SHORTEST_JT_MS, jtMs));
   const fall = fallFraction * widening;
   const peak = 1 - fall;
-  const rise = Math.min(riseFraction * widening, peak - 0.14);
+  const rise = Math.min(riseFraction * widening, peak - 0.18);
   const jMv = getJPointMv(segment, jtMs);
   const stMv = jMv + tWaveGain * segment.stRiseMv;
-  const flatteningMv = Math.max(0, segment.tMv - FLATTENED_T_MV) * 0.7 * getStrain(jtMs);
-  const tMv = tWaveGain * (segment.tMv - flatteningMv) + (segment.tMv < 0 ? Math.min(0, jMv) : 0);
+  const heightMv = segment.tMv + (segment.fastTMv - segment.tMv) * getStrain(jtMs);
+  // An inverted T wave hangs from a depressed ST segment.
+  const tMv = tWaveGain * heightMv + (heightMv < 0 ? Math.min(0, jMv) : 0);
   const uMv = tWaveGain * segment.uMv;
   return [
     [0, jMv],
@@ -101,7 +105,7 @@ export function getStTShape(segment: StTSegment, jtMs: number, tWaveGain: number
     [peak - 0.47 * rise, stMv + (tMv - stMv) * fullness],
     [peak - 0.17 * rise, stMv + (tMv - stMv) * 0.9],
     [peak, tMv],
-    [peak + 0.55 * fall, tMv * fullness],
+    [peak + 0.64 * fall, tMv * fullness],
     [1, 0.06 * tMv], // T end
     [1.14, 0.6 * uMv],
     [1.4, uMv],

@@ -34,7 +34,7 @@ const LIMBS = {
 } satisfies Record<string, WaveRanges>;
 
 // prettier-ignore
-const SEPARATE_T_WAVE: WaveRanges = [[0, [0.22, 0.45]], [0.25, [0.48, 0.68]], [[0.52, 0.66], 1], [0.84, [0.32, 0.46]], [1, 0.05], [1.3, 0]];
+const SEPARATE_T_WAVE: WaveRanges = [[0, [0.22, 0.45]], [0.25, [0.48, 0.68]], [[0.52, 0.66], 1], [0.87, [0.34, 0.46]], [1, 0.05], [1.3, 0]];
 
 const ECTOPIC: ShapeFamily = {
   outlines: [
@@ -75,7 +75,7 @@ const BUNDLE_BRANCH_BLOCKS: readonly (ShapeFamily & { weight: number; peakMv: Ra
     tLevel: [0.18, 0.38],
     onsetLevel: [0, 0],
     // prettier-ignore
-    repolarization: [[0, [-0.1, 0.05]], [0.26, [0.1, 0.25]], [0.5, [0.55, 0.7]], [[0.62, 0.7], 1], [0.86, [0.32, 0.44]], [1, 0.04], [1.3, 0]],
+    repolarization: [[0, [-0.1, 0.05]], [0.26, [0.1, 0.25]], [0.5, [0.55, 0.7]], [[0.62, 0.7], 1], [0.88, [0.34, 0.44]], [1, 0.04], [1.3, 0]],
   },
   // Left bundle
   {

@@ -41,3 +41,9 @@ test('never overshoots its knots', () => {
   });
   fc.assert(property, { seed: 1 });
 });
+
+test('startMs sets the time of the first sample', () => {
+  const samples = new Float32Array(3);
+  addCurve(samples, PEAK, 12);
+  expect([...samples]).toEqual([0.5, 1, 0.5]);
+});
