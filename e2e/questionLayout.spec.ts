@@ -1,58 +1,108 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
+
+import { CORE_RHYTHM_IDS, RHYTHM_IDS } from '@/ecg/rhythmIds';
 
 import { test } from './support/fixtures';
+import { emulatePhone, PHONES } from './support/phones';
 import { getPaper } from './support/stripActions';
-import { expectStripDrawn } from './support/stripImage';
-import { answerStrips, getButton, openApp, pressButton } from './support/userActions';
+import {
+  answerStrip,
+  getButton,
+  getText,
+  openApp,
+  pressButton,
+  startSpeedRound,
+} from './support/userActions';
 
-const PORTRAIT_INSETS = { top: 47, bottom: 34 };
-const LANDSCAPE_INSETS = { left: 47, right: 47, bottom: 21 };
-
-async function startQuiz(page: Page, insets = {}) {
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await openApp(page);
-  await pressButton(page, 'Start quiz');
+/** Also fails if an element is clipped by its scroll view. */
+async function expectAllInView(locator: Locator) {
+  await expect(locator.first()).toBeVisible();
+  for (const element of await locator.all()) await expect(element).toBeInViewport({ ratio: 0.99 });
 }
 
-async function capturePaper(page: Page) {
-  await expectStripDrawn(page);
-  return getPaper(page).screenshot();
-}
+for (const [phoneName, phone] of Object.entries(PHONES)) {
+  test.describe(`on a ${phoneName} phone`, () => {
+    test.beforeEach(({ page }) => emulatePhone(page, phone));
 
-test('the strip and all fifteen answers fit a 390 x 844 phone with a notch', async ({ page }) => {
-  await startQuiz(page, PORTRAIT_INSETS);
+    for (const offeredRhythmIds of [CORE_RHYTHM_IDS, RHYTHM_IDS]) {
+      test(`all ${offeredRhythmIds.length} answers are reached without scrolling`, async ({
+        page,
+      }) => {
+        await openApp(page, '/', ({ getState }) => getState().updateSettings({ offeredRhythmIds }));
+        await startSpeedRound(page);
+        const answers = page.getByRole('group', { name: 'Name the rhythm' }).getByRole('button');
+        const families = page.getByRole('radiogroup', { name: 'Rhythm family' }).getByRole('radio');
+        await expectAllInView(getPaper(page));
 
-  await expect(getPaper(page)).toBeInViewport({ ratio: 1 });
-  await expect(page.getByRole('radio', { name: 'Complete heart block' })).toBeInViewport({
-    ratio: 1,
+        const names = new Set();
+        for (const family of await families.all()) {
+          await family.click();
+          await expectAllInView(answers.last());
+          for (const name of await answers.allTextContents()) names.add(name);
+        }
+
+        expect(names.size).toBe(offeredRhythmIds.length);
+      });
+    }
+
+    test("a wrong answer shows the strip and the chosen rhythm's example together", async ({
+      page,
+    }) => {
+      await openApp(page, '/', (driver) =>
+        driver.startSession({ mode: 'rhythm', questionPool: ['mobitzI', 'mobitzII'] }),
+      );
+      await pressButton(page, 'Resume quiz');
+
+      await answerStrip(page, false);
+
+      const strips = page.getByRole('img', { name: /^ECG strip/ });
+      await expect(strips).toHaveCount(2);
+      await expectAllInView(strips);
+    });
   });
-});
+}
 
-test('the header and the main action stay inside the safe area', async ({ page }) => {
-  await startQuiz(page, PORTRAIT_INSETS);
+for (const phoneName of ['tall', 'small', 'narrow']) {
+  test(`Practice shows every mode above the tab bar of a ${phoneName} phone`, async ({ page }) => {
+    await emulatePhone(page, PHONES[phoneName]);
+    await openApp(page);
 
-  const quitBox = await getButton(page, 'Quit').boundingBox();
-  const checkBox = await getButton(page, 'Check answer').boundingBox();
+    const lastTile = await getButton(page, /^ABG Quiz/).boundingBox();
+    const tabBar = await page.getByRole('tablist').boundingBox();
 
-  expect(quitBox.y).toBeGreaterThanOrEqual(PORTRAIT_INSETS.top);
-  expect(checkBox.y + checkBox.height).toBeLessThanOrEqual(844 - PORTRAIT_INSETS.bottom);
-});
+    expect(lastTile.y + lastTile.height).toBeLessThanOrEqual(tabBar.y);
+  });
+}
 
-test('a landscape phone shows all six seconds between its insets', async ({ page }) => {
-  await page.setViewportSize({ width: 844, height: 390 });
-  await startQuiz(page, LANDSCAPE_INSETS);
+test.describe('a quiz on a phone with a notch', () => {
+  test.beforeEach(async ({ page }) => {
+    await emulatePhone(page, PHONES.tall);
+    await openApp(page);
+    await pressButton(page, 'Start quiz');
+  });
 
-  await expect.poll(() => getPaper(page).boundingBox()).toMatchObject({ x: 47, width: 750 });
-  await expect(page.getByRole('slider', { name: 'Position on the strip' })).toHaveCount(0);
-});
+  test('shows the strip and all fifteen answers at once', async ({ page }) => {
+    const answers = page.getByRole('radiogroup', { name: 'Name the rhythm' }).getByRole('radio');
 
-test('a strip that was drawn ahead matches the same question after a reload', async ({ page }) => {
-  await startQuiz(page);
-  await answerStrips(page, [true]);
-  const preparedImage = await capturePaper(page);
+    await expect(answers).toHaveCount(15);
+    await expectAllInView(answers.or(getPaper(page)));
+  });
 
-  await page.reload();
+  test('keeps the header and the main action inside the safe area', async ({ page }) => {
+    const { height, insets } = PHONES.tall;
 
-  expect((await capturePaper(page)).equals(preparedImage)).toBe(true);
+    const quitBox = await getButton(page, 'Quit').boundingBox();
+    const checkBox = await getButton(page, 'Check answer').boundingBox();
+
+    expect(quitBox.y).toBeGreaterThanOrEqual(insets.top);
+    expect(checkBox.y + checkBox.height).toBeLessThanOrEqual(height - insets.bottom);
+  });
+
+  test('keeps the strip in view while the explanation scrolls', async ({ page }) => {
+    await answerStrip(page, false);
+
+    await getText(page, 'Common look-alike').scrollIntoViewIfNeeded();
+
+    await expectAllInView(getPaper(page).first());
+  });
 });

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { RHYTHMS } from '@/ecg/rhythmCatalog';
+import { GROUP_NAMES } from '@/ecg/rhythmGroups';
 import type { GatedStep } from '@/steps/gatedStep';
 import type { StoreDriver } from '@test/standIns/storeDriver';
 import { getAnswerLabel } from '@test/support/savedSessions';
@@ -37,10 +39,14 @@ export function openTab(page: Page, name: string) {
 /** Selects the right answer or its look-alike, without checking it. */
 export async function selectRhythm(page: Page, isCorrect: boolean) {
   const name = getAnswerLabel(await readQuestion(page), isCorrect);
-  await page
-    .getByRole('radiogroup', { name: 'Name the rhythm' })
-    .getByRole('radio', { name, exact: true })
-    .click();
+  const answers = page.getByRole('radiogroup', { name: 'Name the rhythm' });
+  const option = answers.getByRole('radio', { name, exact: true });
+  await answers.waitFor();
+  if (!(await option.isVisible())) {
+    const { group } = RHYTHMS.find((rhythm) => rhythm.name === name);
+    await page.getByRole('radio', { name: GROUP_NAMES[group], exact: true }).click();
+  }
+  await option.click();
 }
 
 /** Names the current strip and stays on its explanation. */

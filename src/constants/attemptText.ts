@@ -42,7 +42,7 @@ export function describeAttempt(attempt: Attempt): AttemptWording {
       const { stripKey, chosen } = attempt;
       return {
         subject: getRhythm(stripKey.rhythmId).name,
-        verdict: formatStripVerdict(stripKey.rhythmId, chosen),
+        verdict: formatStripVerdict(stripKey, chosen),
         miss: chosen
           ? `${pronoun} chose ${getRhythm(chosen).nameInSentence}`
           : 'Left blank in a Mock Exam',

@@ -67,7 +67,7 @@ export const LEARN_TEXT = {
     formatSourceFailure: (url: string): string => `The link did not open. Its address is ${url}`,
   },
   sheet: {
-    allRhythms: 'All rhythms',
+    details: 'Criteria and look-alikes',
     pitfalls: 'Look-alikes and mistakes',
     formatLookAlike: (name: string): string => `Or is it ${name}?`,
   },

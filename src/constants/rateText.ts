@@ -8,12 +8,36 @@ export const RATE_TEXT = {
       icon: 'grid-outline',
       summary: 'For regular rhythms: 300 ÷ the large boxes between two R waves',
       prompt: 'Divide 300 by the large boxes between two R waves. Each small box adds 0.2.',
+      steps: [
+        {
+          icon: 'grid-outline',
+          heading: 'Count large boxes from one R wave to the next',
+          body: 'Each small box left over adds 0.2, so three large and two small make 3.4.',
+        },
+        {
+          icon: 'calculator-outline',
+          heading: 'Divide 300 by that count',
+          body: 'One to six large boxes give 300, 150, 100, 75, 60 and 50. Or divide 1500 by the small boxes.',
+        },
+      ],
     },
     sixSecond: {
       name: 'Six-second',
       icon: 'stopwatch-outline',
       summary: 'For any rhythm: the complexes in six seconds × 10',
       prompt: 'Count the QRS complexes from the left edge to the 6 s mark, then multiply by 10.',
+      steps: [
+        {
+          icon: 'stopwatch-outline',
+          heading: 'Count the QRS complexes in six seconds',
+          body: 'Use the upper strip, from its left edge to the second tick. Count early and wide beats too.',
+        },
+        {
+          icon: 'calculator-outline',
+          heading: 'Multiply by 10',
+          body: 'Seven complexes give 70 bpm. With no complexes, the rate is 0.',
+        },
+      ],
     },
   },
   fieldLabel: 'Heart rate',

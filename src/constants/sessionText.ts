@@ -1,8 +1,9 @@
+import { isBroaderAnswer } from '@/ecg/broaderAnswers';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
+import type { StripKey } from '@/ecg/strip';
 import type { QuestionKind } from '@/quiz/question';
 import type { Score } from '@/quiz/score';
-import { getOptionLabel, type GatedStep } from '@/steps/gatedStep';
 
 export function formatSeconds(durationMs: number): string {
   return `${(durationMs / 1000).toFixed(1)} s`;
@@ -27,14 +28,13 @@ export const SESSION_TEXT = {
   nameAfterSteps: 'So which rhythm is it?',
   correct: 'Correct',
   incorrect: 'Wrong',
+  close: 'Close',
   whyNot: 'Why not my answer?',
   lookAlike: 'Common look-alike',
   speedHint: 'One tap answers',
-  formatStepRecap: (steps: readonly GatedStep[]): string =>
-    steps.map((step) => `${step.title}: ${getOptionLabel(step, step.correctId)}.`).join(' '),
   formatAnswer: (rhythmName: string): string => `This is ${rhythmName}`,
-  formatExampleCaption: (rhythmName: string): string =>
-    `For comparison, an example of ${rhythmName}:`,
+  formatExampleCaption: (rhythmName: string): string => `${rhythmName} example`,
+  formatContrast: (reason: string): string => `Now look at your strip. ${reason}`,
   formatCorrectCount: (correctCount: number): string => `${correctCount} correct`,
   formatPosition: (questionNumber: number, questionCount: number | null): string =>
     questionCount === null ? `#${questionNumber}` : `${questionNumber} / ${questionCount}`,
@@ -47,8 +47,9 @@ export const SESSION_TEXT = {
       : `${correctCount} of ${attemptCount} right · avg ${formatSeconds(averageMs)}`,
 } as const;
 
-export function formatStripVerdict(correctId: RhythmId, chosenId: RhythmId | null): string {
+export function formatStripVerdict(stripKey: StripKey, chosenId: RhythmId | null): string {
   if (chosenId === null) return 'Not answered';
-  if (chosenId === correctId) return SESSION_TEXT.correct;
-  return `Wrong. You chose ${getRhythm(chosenId).nameInSentence}`;
+  if (chosenId === stripKey.rhythmId) return SESSION_TEXT.correct;
+  const verdict = isBroaderAnswer(stripKey, chosenId) ? SESSION_TEXT.close : SESSION_TEXT.incorrect;
+  return `${verdict}. You chose ${getRhythm(chosenId).nameInSentence}`;
 }

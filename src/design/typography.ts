@@ -18,6 +18,7 @@ export const TEXT_STYLES = StyleSheet.create({
   bodyStrong: { fontFamily: proseStrong, fontSize: 15, lineHeight: 22 },
   caption: { fontFamily: prose, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: proseStrong, fontSize: 13, lineHeight: 16 },
+  tile: { fontFamily: proseStrong, fontSize: 13, lineHeight: 16, letterSpacing: -0.3 },
   tab: { fontFamily: proseStrong, fontSize: 12, lineHeight: 16 },
   overline: {
     fontFamily: figure,

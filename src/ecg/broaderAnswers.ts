@@ -11,3 +11,7 @@ export function explainBroaderAnswer(stripKey: StripKey, chosenId: RhythmId): st
   const reason = getRhythm(stripKey.rhythmId).broaderAnswers?.[chosenId] ?? null;
   return typeof reason === 'function' ? reason(generateStrip(stripKey)) : reason;
 }
+
+export function isBroaderAnswer(stripKey: StripKey, chosenId: RhythmId | null): boolean {
+  return chosenId !== null && explainBroaderAnswer(stripKey, chosenId) !== null;
+}

@@ -1,7 +1,14 @@
 import type { LocalDate } from '@/calendar/localDate';
+import { isBroaderAnswer } from '@/ecg/broaderAnswers';
 
 import { MODES, type ModeId } from './modes';
-import { isAnswered, type Attempt, type AttemptTiming, type MarkedAnswer } from './question';
+import {
+  isAnswered,
+  isNaming,
+  type Attempt,
+  type AttemptTiming,
+  type MarkedAnswer,
+} from './question';
 import type { Session } from './session';
 
 /** A question left on screen for hours must not skew the average answer time. */
@@ -37,4 +44,9 @@ export function createAttempt(answer: MarkedAnswer, mode: ModeId, timing: Attemp
 
 export function hasAnswers({ attempts }: Session): boolean {
   return attempts.some(isAnswered);
+}
+
+/** A naming that was true but less specific than the answer. It earns no point. */
+export function isCloseAttempt(attempt: Attempt): boolean {
+  return isNaming(attempt) && isBroaderAnswer(attempt.stripKey, attempt.chosen);
 }

@@ -2,8 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FocusTarget } from '@/components/controls/FocusTarget';
 import { GlyphButton } from '@/components/controls/GlyphButton';
-import { StackPage } from '@/components/shell/StackPage';
+import { Typography } from '@/components/controls/Typography';
+import { BackBar } from '@/components/shell/BackBar';
+import { PageSurface } from '@/components/shell/PageSurface';
 import { AnswerDetail } from '@/components/summary/AnswerDetail';
 import { getSessionTitle } from '@/constants/modeText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
@@ -37,16 +40,23 @@ export function AnswerScreen(): ReactElement {
   );
 
   return (
-    <StackPage
-      overline={getSessionTitle(session)}
-      title={SUMMARY_TEXT.formatAnswerTitle(answerNumber)}
-      action={pager}
-    >
+    <PageSurface>
+      <BackBar action={pager}>
+        <FocusTarget focusKey={answerNumber} style={styles.title}>
+          <Typography variant="overline" color="muted">
+            {getSessionTitle(session)}
+          </Typography>
+          <Typography variant="heading" headingLevel={1}>
+            {SUMMARY_TEXT.formatAnswerTitle(answerNumber)}
+          </Typography>
+        </FocusTarget>
+      </BackBar>
       <AnswerDetail key={answerNumber} attempt={attempt} />
-    </StackPage>
+    </PageSurface>
   );
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
   pager: { flexDirection: 'row' },
 });

@@ -1,3 +1,5 @@
+import { ComparisonStrip } from '@/components/strip/ComparisonStrip';
+import { launchOnSession } from '@test/support/launchAfterSessions';
 import { screen } from '@testing-library/react-native';
 
 import { generateStrip } from '@/ecg/generateStrip';
@@ -51,6 +53,7 @@ test('a wrong answer is ruled out beside an example of the chosen rhythm', async
 
   expect(screen.getByText(/^In atrial flutter /)).toBeVisible();
   expect(screen.getAllByLabelText(/^ECG strip/)).toHaveLength(2);
+  expect(screen.UNSAFE_getByType(ComparisonStrip).props.strip.rhythmId).toBe('atrialFlutter');
 });
 
 test('a right answer has no "Why not my answer?" section', async () => {
@@ -69,4 +72,17 @@ test('the look-alike links to its Learn page', async () => {
   await pressButton(lookAlike.name);
 
   expect(app.getPathname()).toBe(`/rhythm/${lookAlike.id}`);
+});
+
+test('a true but broader answer is "Close", and earns no point', async () => {
+  const app = await launchOnSession((driver) =>
+    driver.startSession({ mode: 'rhythm', questionPool: ['torsades', 'vtRun'] }),
+  );
+
+  await pressControl('radio', 'Ventricular');
+  await pressControl('radio', 'Ventricular tachycardia');
+  await pressButton('Check answer');
+
+  expect(screen.getByText(/^Close\. You chose/)).toBeVisible();
+  expect((await app.readSession()).attempts).toMatchObject([{ isCorrect: false }]);
 });

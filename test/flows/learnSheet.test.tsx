@@ -1,10 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
-import { getRhythm, RHYTHMS } from '@/ecg/rhythmCatalog';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { screen, within } from '@testing-library/react-native';
+
+import { getRhythm } from '@/ecg/rhythmCatalog';
 import { launchApp } from '@test/support/launchApp';
 import { pressButton, pressControl } from '@test/support/userActions';
 
-const CARD_TOGGLE_PATTERN = /^Look-alikes and mistakes: /;
+const CARD_TOGGLE_PATTERN = /^(Look-alikes and mistakes|Criteria and look-alikes): /;
 
 function listCardNames() {
   return screen
@@ -20,7 +23,7 @@ describe('the Learn sheet in a quiz', () => {
 
   test('shows every rhythm in the usual order, so it reveals nothing', async () => {
     await pressButton('Learn');
-    expect(listCardNames()).toEqual(RHYTHMS.map(({ name }) => name));
+    expect(listCardNames()).toEqual(CORE_RHYTHM_IDS.map((id) => getRhythm(id).name));
   });
 
   test('shows the group that the learner filtered to', async () => {
@@ -33,8 +36,27 @@ describe('the Learn sheet in a quiz', () => {
     const { lookAlikes, mistakes } = getRhythm('svt');
     await pressButton('Learn');
     expect(screen.queryByText(mistakes[0])).toBeNull();
-    await pressButton('Look-alikes and mistakes: SVT');
+    await pressButton('Criteria and look-alikes: SVT');
     expect(screen.getByText(lookAlikes[0].decidingFeature)).toBeOnTheScreen();
     expect(screen.getByText(mistakes[0])).toBeOnTheScreen();
   });
+});
+
+test('the Learn sheet of a timed mode shows the clock', async () => {
+  await launchApp({ url: '/start/speed' });
+  await pressButton('Start the clock');
+
+  await pressButton('Learn');
+
+  const sheet = within(screen.UNSAFE_getByType(Modal));
+  expect(sheet.getByRole('timer')).toHaveAccessibleName('1:00 left');
+});
+
+test('the Learn sheet of the Rate Drill shows its counting method', async () => {
+  await launchApp({ url: '/start/rate' });
+  await pressButton(/^Large boxes/);
+
+  await pressButton('Learn');
+
+  expect(screen.getByText('Divide 300 by that count')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { repeatResult } from '@test/standIns/storeDriver';
-import { launchAfterSessions, launchAtSummary } from '@test/support/launchAfterSessions';
+import { launchAfterSessions, launchOnSession } from '@test/support/launchAfterSessions';
 import { readSessions } from '@test/support/savedSessions';
 import { answerStrip, pressButton } from '@test/support/userActions';
 
@@ -100,7 +100,7 @@ describe('"Go again"', () => {
       level: 'ward',
       isStepByStep: true,
     };
-    const app = await launchAtSummary((driver) => driver.playSession(options, [true, true]));
+    const app = await launchOnSession((driver) => driver.playSession(options, [true, true]));
 
     await pressButton('Go again');
 
@@ -109,7 +109,7 @@ describe('"Go again"', () => {
   });
 
   test('gives way to a note once the last weak rhythm has recovered', async () => {
-    await launchAtSummary((driver) => {
+    await launchOnSession((driver) => {
       const options = { mode: 'rhythm', questionPool: ['svt', 'pvc'], questionLimit: 40 };
       driver.playSession(options, repeatResult(false, 10));
       return driver.playSession({ ...options, mode: 'weak' }, repeatResult(true, 40));

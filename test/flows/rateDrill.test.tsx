@@ -95,3 +95,11 @@ test('VF expects 0, and says that there are no complexes to count', async () => 
   expect(screen.getByText('Correct. You entered 0')).toBeVisible();
   expect(screen.getByText(/no complexes to count/)).toBeVisible();
 });
+
+test('the number pad takes three digits', async () => {
+  await startDrill('sixSecond', () => true);
+
+  for (const digit of '1234') await pressButton(digit);
+
+  expect(screen.getByLabelText('Heart rate')).toHaveDisplayValue('123');
+});

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { listRhythmIds } from '@/quiz/question';
 import { repeatResult } from '@test/standIns/storeDriver';
-import { launchAtSummary } from '@test/support/launchAfterSessions';
+import { launchOnSession } from '@test/support/launchAfterSessions';
 import { launchApp } from '@test/support/launchApp';
 import { chooseRhythms, pressButton, pressControl } from '@test/support/userActions';
 
@@ -47,7 +47,7 @@ test('the chosen level outlasts a relaunch', async () => {
 });
 
 test('a score of 90% suggests the step up', async () => {
-  await launchAtSummary((driver) =>
+  await launchOnSession((driver) =>
     driver.playSession({ mode: 'rhythm' }, [false, ...repeatResult(true, 9)]),
   );
 
@@ -61,7 +61,7 @@ test.each([
   ['100% on a pair of rhythms', { questionPool: ['svt', 'pvc'] }, 10],
 ])('a score of %s suggests no step up', async (_, options, correctCount) => {
   const results = Array.from({ length: 10 }, (_, index) => index < correctCount);
-  await launchAtSummary((driver) => driver.playSession({ mode: 'rhythm', ...options }, results));
+  await launchOnSession((driver) => driver.playSession({ mode: 'rhythm', ...options }, results));
 
   expect(screen.getByText('Your answers')).toBeVisible();
   expect(screen.queryByText(/^Step up/)).toBeNull();

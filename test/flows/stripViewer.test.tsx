@@ -1,3 +1,5 @@
+import { StripToolbar } from '@/components/strip/StripToolbar';
+import { launchOnSession } from '@test/support/launchAfterSessions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { describeStrip } from '@/ecg/findings/explainStrip';
@@ -41,12 +43,29 @@ test('a screen reader scrolls by adjusting the overview', async () => {
   expect(await readScrollMs()).toBe(400);
 });
 
+function getFocusScrollMs(strip) {
+  const { focusMs } = markStrip(strip, 'ms');
+  return Math.min(Math.max(focusMs - VISIBLE_MS / 2, 0), MAX_SCROLL_MS);
+}
+
+/** Returns the id of a quiz whose first strip has its dropped beat out of the opening view. */
+function startQuizWithLateFocus(driver) {
+  const sessionId = driver.startSession({ mode: 'rhythm', questionPool: ['mobitzI', 'mobitzII'] });
+  const [{ stripKey }] = driver.getSession(sessionId).pendingQuestions;
+  return getFocusScrollMs(generateStrip(stripKey)) > VISIBLE_MS / 2
+    ? sessionId
+    : startQuizWithLateFocus(driver);
+}
+
 test("the explanation scrolls its marks' focus to within half a label of the center", async () => {
-  const app = await startQuizOnPhone();
-  const { focusMs } = markStrip(await readStrip(app), 'ms');
-  const expectedMs = Math.min(Math.max(focusMs - VISIBLE_MS / 2, 0), MAX_SCROLL_MS);
-  await dragHorizontally('strip-scroll', 300, 100);
+  const app = await launchOnSession(startQuizWithLateFocus, launchOnPhone);
+  const expectedMs = getFocusScrollMs(await readStrip(app));
+  // Jest has no layout, and the small overview waits for the width of its slot in the toolbar.
+  const slot = screen.UNSAFE_getByType(StripToolbar).find(({ props }) => props.onLayout);
+  fireEvent(slot, 'layout', { nativeEvent: { layout: { width: 160 } } });
+
   await answerStrip(app, true);
+
   expect(Math.abs((await readScrollMs()) - expectedMs)).toBeLessThanOrEqual(HALF_LABEL_MS);
 });
 

@@ -14,9 +14,12 @@ export async function launchAfterSessions(
 }
 
 /** Launches the app on the session whose id `playSessions` returns. */
-export async function launchAtSummary(playSessions: (driver: StoreDriver) => string) {
+export async function launchOnSession(
+  playSessions: (driver: StoreDriver) => string,
+  launch = launchApp,
+) {
   const driver = await launchStore();
   const sessionId = playSessions(driver);
   await driver.getState().flushWrites();
-  return launchApp({ ...driver.dependencies, url: `/session/${sessionId}` });
+  return launch({ ...driver.dependencies, url: `/session/${sessionId}` });
 }

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: SIZE.chip,
-    paddingHorizontal: SPACE.xs + SPACE.xxs,
+    paddingHorizontal: SPACE.xs,
     borderRadius: CORNER.pill,
     // Android drops the radius when a transparent view gains a background, unless it clips.
     overflow: 'hidden',

@@ -12,6 +12,8 @@ interface NavigationRowProps extends Omit<TouchableProps, 'children'> {
   readonly detail?: string;
   readonly leading?: ReactNode;
   readonly trailing?: ReactNode;
+  /** Shown under the text, such as a small trace. */
+  readonly children?: ReactNode;
 }
 
 /** A row of a RowPanel that opens another screen. */
@@ -20,6 +22,7 @@ export function NavigationRow({
   detail,
   leading,
   trailing,
+  children,
   style,
   ...touchableProps
 }: NavigationRowProps): ReactElement {
@@ -33,6 +36,7 @@ export function NavigationRow({
             {detail}
           </Typography>
         )}
+        {children}
       </View>
       {trailing}
       <Glyph name="chevron-forward" color="muted" />

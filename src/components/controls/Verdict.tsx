@@ -5,25 +5,21 @@ import { SPACE } from '@/design/metrics';
 
 import { Typography } from './Typography';
 import { useAnnouncement } from './useAnnouncement';
-import { VerdictGlyph } from './VerdictGlyph';
+import { VerdictGlyph, type VerdictGlyphProps } from './VerdictGlyph';
 
-interface VerdictProps {
-  readonly isCorrect: boolean;
+interface VerdictProps extends VerdictGlyphProps {
   /** Must state the result in words, because the icon is decorative. */
   readonly text: string;
 }
 
 /** A result in an icon and words, which screen readers announce when it appears. */
-export function Verdict({ isCorrect, text }: VerdictProps): ReactElement {
+export function Verdict({ isCorrect, isClose, text }: VerdictProps): ReactElement {
   useAnnouncement(text);
+  const color = isCorrect ? 'correct' : 'incorrect';
   return (
     <View accessible role="alert" style={styles.row}>
-      <VerdictGlyph isCorrect={isCorrect} />
-      <Typography
-        variant="bodyStrong"
-        color={isCorrect ? 'correct' : 'incorrect'}
-        style={styles.text}
-      >
+      <VerdictGlyph isCorrect={isCorrect} isClose={isClose} />
+      <Typography variant="bodyStrong" color={isClose ? 'muted' : color} style={styles.text}>
         {text}
       </Typography>
     </View>

@@ -1,12 +1,12 @@
-import { useContext, useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
 import { FindingsTable } from '@/components/learn/FindingsTable';
-import { ScrollToTopContext } from '@/components/shell/PageScrollView';
 import { formatStripVerdict, SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
+import { isBroaderAnswer } from '@/ecg/broaderAnswers';
 import { explainStrip } from '@/ecg/findings/explainStrip';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { pickLookAlike } from '@/ecg/lookAlikes';
@@ -32,33 +32,33 @@ export function StripExplanation({
   selectedKind,
   onSelectKind,
 }: StripExplanationProps): ReactElement {
-  const scrollToTop = useContext(ScrollToTopContext);
   const why = explainStrip(strip, useIntervalUnit());
   const offeredRhythmIds = useAppStore((state) => state.profile.offeredRhythmIds);
   const lookAlike = pickLookAlike(strip, offeredRhythmIds);
   const isCorrect = chosenId === strip.rhythmId;
-  // The sections under the findings start off screen, so they render after the verdict.
-  const isLowerPartDue = useDeferredValue(true, false);
-
-  function showFinding(kind: FindingKind | undefined): void {
-    onSelectKind(kind);
-    scrollToTop();
-  }
-
+  const isMisnamed = !isCorrect && chosenId !== null;
+  const { nameInSentence, fullName } = getRhythm(strip.rhythmId);
   return (
     <View style={styles.explanation}>
       <View style={styles.section}>
-        <Verdict isCorrect={isCorrect} text={formatStripVerdict(strip.rhythmId, chosenId)} />
+        <Verdict
+          isCorrect={isCorrect}
+          isClose={isBroaderAnswer(strip, chosenId)}
+          text={formatStripVerdict(strip, chosenId)}
+        />
         <Typography variant="title" headingLevel={2}>
-          {SESSION_TEXT.formatAnswer(getRhythm(strip.rhythmId).nameInSentence)}
+          {SESSION_TEXT.formatAnswer(nameInSentence)}
         </Typography>
+        {isMisnamed && <WhyNotChosen strip={strip} chosenId={chosenId} />}
+        {isMisnamed && (
+          <Typography variant="overline" color="muted" headingLevel={3} style={styles.heading}>
+            {fullName}
+          </Typography>
+        )}
         <Typography>{why}</Typography>
       </View>
-      <FindingsTable strip={strip} selectedKind={selectedKind} onSelectKind={showFinding} />
-      {isLowerPartDue && !isCorrect && chosenId !== null && (
-        <WhyNotChosen strip={strip} chosenId={chosenId} />
-      )}
-      {isLowerPartDue && <LookAlikeLink {...lookAlike} />}
+      <FindingsTable strip={strip} selectedKind={selectedKind} onSelectKind={onSelectKind} />
+      <LookAlikeLink {...lookAlike} />
     </View>
   );
 }
@@ -66,4 +66,5 @@ export function StripExplanation({
 const styles = StyleSheet.create({
   explanation: { gap: SPACE.md, paddingTop: SPACE.xs },
   section: { gap: SPACE.xs },
+  heading: { marginTop: SPACE.sm },
 });

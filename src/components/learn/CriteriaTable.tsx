@@ -10,13 +10,20 @@ import { FindingRow } from './FindingRow';
 
 interface CriteriaTableProps {
   readonly criteria: Criteria;
+  /** Shows only the header and footer. */
+  readonly isCollapsed?: boolean;
   readonly header?: ReactNode;
   readonly footer?: ReactNode;
 }
 
-export function CriteriaTable({ criteria, header, footer }: CriteriaTableProps): ReactElement {
+export function CriteriaTable({
+  criteria,
+  isCollapsed,
+  header,
+  footer,
+}: CriteriaTableProps): ReactElement {
   const unit = useIntervalUnit();
-  const kinds = listShownKinds(!criteria.pacing.allowed.includes('none'));
+  const kinds = isCollapsed ? [] : listShownKinds(!criteria.pacing.allowed.includes('none'));
   return (
     <RowPanel>
       {header}

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Glyph } from '@/components/controls/Glyph';
 import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
 import { DeletableRow } from '@/components/progress/DeletableRow';
 import { useStartSession } from '@/components/shell/useStartSession';
+import { AttemptTrace } from '@/components/summary/AttemptTrace';
 import { describeAttempt } from '@/constants/attemptText';
 import { MISS_TEXT } from '@/constants/missText';
-import { MODE_ICONS } from '@/constants/modeText';
 import type { Miss } from '@/progress/misses';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -34,13 +33,7 @@ export function MissRow({ miss }: MissRowProps): ReactElement {
       onDelete={() => deleteMiss(miss)}
       renderRow={(isSwiping) => (
         <DeletableRow
-          leading={
-            isResolved ? (
-              <VerdictGlyph isCorrect />
-            ) : (
-              <Glyph name={MODE_ICONS.review} color="accent" />
-            )
-          }
+          leading={isResolved && <VerdictGlyph isCorrect />}
           title={describeAttempt(attempt).subject}
           detail={MISS_TEXT.formatDetail(attempt, timeZone)}
           accessibilityHint={isResolved ? MISS_TEXT.hints.resolved : MISS_TEXT.hints.open}
@@ -48,7 +41,9 @@ export function MissRow({ miss }: MissRowProps): ReactElement {
           deleteLabel={MISS_TEXT.formatDeleteLabel(attempt, timeZone)}
           onDelete={() => deleteMiss(miss)}
           disabled={isSwiping}
-        />
+        >
+          <AttemptTrace attempt={attempt} />
+        </DeletableRow>
       )}
     />
   );

@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 0,
     paddingVertical: SPACE.xs,
+    paddingLeft: SPACE.md,
     paddingRight: SPACE.sm,
   },
   title: { flexGrow: 1 },

@@ -38,7 +38,7 @@ export function ModeTile({
       ]}
     >
       <Glyph name={isDone ? 'checkmark-circle' : MODE_ICONS[mode]} color={color} />
-      <Typography variant="label" color={color} style={styles.text}>
+      <Typography variant="tile" color={color} style={styles.text}>
         {MODE_NAMES[mode]}
       </Typography>
       <Typography

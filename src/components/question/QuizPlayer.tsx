@@ -12,7 +12,7 @@ import { AdvanceButton } from './AdvanceButton';
 import { AnswerPicker } from './AnswerPicker';
 import { getDisplayedIndex } from './getDisplayedIndex';
 import type { PlayerProps } from './playerProps';
-import { ReadingSteps } from './ReadingSteps';
+import { ReadingRecap, ReadingSteps } from './ReadingSteps';
 import { StripQuestionFrame } from './StripQuestionFrame';
 import { useKeyedState } from '@/components/controls/useKeyedState';
 import { useQuizQuestion } from './useQuizQuestion';
@@ -50,6 +50,7 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
       session={session}
       onFinish={onFinish}
       strip={strip}
+      form={attempt ? 'short' : 'full'}
       markup={markup}
       isRateHidden={isReading && stepCount === 0}
       learnGroup={group}
@@ -80,6 +81,7 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
             selectedId={selectedId}
             onSelect={setSelectedId}
           />
+          {config.isStepByStep && !isReading && <ReadingRecap steps={steps} />}
         </View>
       </View>
       {attempt?.kind === 'strip' && (

@@ -2,15 +2,18 @@ import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FocusTarget } from '@/components/controls/FocusTarget';
+import { RowPanel } from '@/components/controls/RowPanel';
 import { Typography } from '@/components/controls/Typography';
+import { FindingRow } from '@/components/learn/FindingRow';
 import { ScrollToTopContext } from '@/components/shell/PageScrollView';
 import { AnsweredStepRow } from '@/components/steps/AnsweredStepRow';
 import { CurrentStep } from '@/components/steps/CurrentStep';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { STEP_TEXT } from '@/constants/stepText';
 import { SPACE } from '@/design/metrics';
+import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { partitionSteps } from '@/quiz/gatedSteps';
-import type { GatedStep, StepChoices } from '@/steps/gatedStep';
+import { getOptionLabel, type GatedStep, type StepChoices } from '@/steps/gatedStep';
 
 interface ReadingStepsProps {
   readonly steps: readonly GatedStep[];
@@ -44,19 +47,32 @@ export function ReadingSteps({ steps, choices, onChoose }: ReadingStepsProps): R
           onChoose={chooseOption}
         />
       ) : (
-        <View>
-          <Typography variant="title" headingLevel={2}>
-            {SESSION_TEXT.nameAfterSteps}
-          </Typography>
-          <Typography variant="caption" color="muted">
-            {SESSION_TEXT.formatStepRecap(steps)}
-          </Typography>
-        </View>
+        <Typography variant="heading" headingLevel={2}>
+          {SESSION_TEXT.nameAfterSteps}
+        </Typography>
       )}
     </View>
   );
 }
 
+/** What each step showed. It goes under the answers, which it would otherwise push out of view. */
+export function ReadingRecap({
+  steps,
+}: {
+  readonly steps: readonly GatedStep<FindingKind>[];
+}): ReactElement {
+  return (
+    <View style={styles.recap}>
+      <RowPanel>
+        {steps.map((step) => (
+          <FindingRow key={step.id} kind={step.id} text={getOptionLabel(step, step.correctId)} />
+        ))}
+      </RowPanel>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  recap: { marginTop: SPACE.md },
   steps: { gap: SPACE.sm },
 });

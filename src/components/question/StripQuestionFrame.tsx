@@ -1,8 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { LearnSheet } from '@/components/learn/LearnSheet';
-import { FullBleed } from '@/components/shell/FullBleed';
 import { StripViewer } from '@/components/strip/StripViewer';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
 import type { Strip } from '@/ecg/strip';
@@ -10,13 +8,17 @@ import type { StripMarkup } from '@/ecg/stripMark';
 
 import type { PlayerProps } from './playerProps';
 import { SessionFrame } from './SessionFrame';
+import { usePinnedStripHeight } from './usePinnedStripHeight';
 
 interface StripQuestionFrameProps extends PlayerProps {
   readonly strip: Strip;
+  readonly form?: 'full' | 'short';
   readonly markup?: StripMarkup;
   readonly isRateHidden?: boolean;
   /** The group that the learner filtered to. The Learn sheet follows it, never the strip. */
   readonly learnGroup: RhythmGroup | null;
+  /** The method of a drill, which the Learn sheet shows above the rhythms. */
+  readonly learnContent?: ReactNode;
   readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
@@ -26,27 +28,39 @@ export function StripQuestionFrame({
   session,
   onFinish,
   strip,
+  form,
   markup,
   isRateHidden,
   learnGroup,
+  learnContent,
   footer,
   children,
 }: StripQuestionFrameProps): ReactElement {
   const [isLearnOpen, setIsLearnOpen] = useState(false);
+  const maxHeight = usePinnedStripHeight();
   return (
     <SessionFrame
       onFinish={onFinish}
       session={session}
+      pinned={
+        <StripViewer
+          hasCalipers
+          strip={strip}
+          form={form}
+          markup={markup}
+          maxHeight={maxHeight}
+          isRateHidden={isRateHidden}
+        />
+      }
       footer={footer}
       onOpenLearn={() => setIsLearnOpen(true)}
     >
-      <View>
-        <FullBleed>
-          <StripViewer hasCalipers strip={strip} markup={markup} isRateHidden={isRateHidden} />
-        </FullBleed>
-        {children}
-      </View>
-      <LearnSheet isOpen={isLearnOpen} group={learnGroup} onClose={() => setIsLearnOpen(false)} />
+      {children}
+      {isLearnOpen && (
+        <LearnSheet session={session} group={learnGroup} onClose={() => setIsLearnOpen(false)}>
+          {learnContent}
+        </LearnSheet>
+      )}
     </SessionFrame>
   );
 }

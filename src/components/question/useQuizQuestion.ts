@@ -1,9 +1,11 @@
+import { markAnsweredStrip } from '@/components/explanation/markAnsweredStrip';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { markStrip } from '@/ecg/findings/markStrip';
 import { createReadingSteps } from '@/ecg/findings/readingSteps';
 import type { Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
 import { partitionSteps } from '@/quiz/gatedSteps';
+import { isNaming } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
 import type { GatedStep } from '@/steps/gatedStep';
@@ -14,7 +16,7 @@ import { useQuestionStrip } from './useQuestionStrip';
 interface QuizQuestion {
   readonly strip: Strip;
   /** Empty unless the session is step by step. */
-  readonly steps: readonly GatedStep[];
+  readonly steps: readonly GatedStep<FindingKind>[];
   readonly markup: StripMarkup | undefined;
 }
 
@@ -27,10 +29,11 @@ export function useQuizQuestion(
   const unit = useIntervalUnit();
   const strip = useQuestionStrip(session);
   const steps = config.isStepByStep ? createReadingSteps(strip, unit, config.answerPool) : [];
-  const isNamed = getDisplayedIndex(session) < attempts.length;
+  const attempt = attempts[getDisplayedIndex(session)];
   const lastStepKind = partitionSteps(steps, stepChoices).answered.at(-1)?.step.id;
-  const markup = isNamed
-    ? markStrip(strip, unit, selectedKind)
-    : lastStepKind && markStrip(strip, unit, lastStepKind);
+  const markup =
+    attempt && isNaming(attempt)
+      ? markAnsweredStrip(strip, attempt.chosen, unit, selectedKind)
+      : lastStepKind && markStrip(strip, unit, lastStepKind);
   return { strip, steps, markup };
 }

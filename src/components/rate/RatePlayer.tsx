@@ -1,11 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { PointList } from '@/components/controls/PointList';
 import { AdvanceButton } from '@/components/question/AdvanceButton';
 import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
 import { useKeyedState } from '@/components/controls/useKeyedState';
 import { useQuestionStrip } from '@/components/question/useQuestionStrip';
+import { RATE_TEXT } from '@/constants/rateText';
 import { parseRate, type RateInputError } from '@/quiz/parseRate';
 import type { RateMethod } from '@/quiz/question';
 import { useAppStore } from '@/state/appStoreContext';
@@ -50,6 +52,7 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
       markup={markup}
       isRateHidden={!attempt}
       learnGroup={null}
+      learnContent={<PointList points={RATE_TEXT.methods[method].steps} />}
       footer={<AdvanceButton session={session} onCheck={submitRate} onFinish={onFinish} />}
     >
       {attempt?.kind === 'rate' ? (

@@ -10,13 +10,16 @@ import { navigateBack } from './navigateBack';
 
 interface BackBarProps {
   readonly action?: ReactNode;
+  /** Shown between the back button and the action. */
+  readonly children?: ReactNode;
 }
 
-export function BackBar({ action }: BackBarProps): ReactElement {
+export function BackBar({ action, children }: BackBarProps): ReactElement {
   const margin = useContentMargin();
   return (
     <View style={[styles.bar, { paddingLeft: margin - SPACE.md, paddingRight: margin }]}>
       <GlyphButton icon="arrow-back" label={SHELL_TEXT.back} onPress={navigateBack} />
+      {children}
       {action}
     </View>
   );

@@ -18,7 +18,7 @@ export const ScrollToTopContext = createContext<() => void>(() => undefined);
 
 interface PageScrollViewProps {
   /** The page returns to its top when this changes. */
-  readonly resetKey: string;
+  readonly resetKey?: string;
   readonly hasFooter: boolean;
   readonly children: ReactNode;
 }

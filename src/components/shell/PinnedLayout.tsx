@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZE } from '@/design/metrics';
+import { SIZE, SPACE } from '@/design/metrics';
 
 import { SideColumnContext, useIsLandscapePhone } from './contentLayout';
 import { useFullBleedStyle } from './FullBleed';
@@ -33,5 +33,5 @@ export function PinnedLayout({ pinned, children }: PinnedLayoutProps): ReactElem
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', gap: SPACE.sm },
 });

@@ -11,10 +11,24 @@ import { useQuestionStrip } from '@/components/question/useQuestionStrip';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SIZE, SPACE } from '@/design/metrics';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
+import { isCloseAttempt } from '@/quiz/attempts';
+import type { Attempt } from '@/quiz/question';
 import { getScore } from '@/quiz/score';
 import { useAppStore } from '@/state/appStoreContext';
 
 import { VerdictFlash } from './VerdictFlash';
+
+function SpeedVerdict({ attempt }: { readonly attempt: Attempt }): ReactElement {
+  const { isCorrect } = attempt;
+  if (isCloseAttempt(attempt))
+    return <Verdict isClose isCorrect={false} text={SESSION_TEXT.close} />;
+  return (
+    <Verdict
+      isCorrect={isCorrect}
+      text={isCorrect ? SESSION_TEXT.correct : SESSION_TEXT.incorrect}
+    />
+  );
+}
 
 export function SpeedPlayer({ session, onFinish }: PlayerProps): ReactElement {
   const answerQuestion = useAppStore((state) => state.answerQuestion);
@@ -26,11 +40,7 @@ export function SpeedPlayer({ session, onFinish }: PlayerProps): ReactElement {
   const scoreLine = (
     <View style={styles.scoreLine}>
       {lastAttempt ? (
-        <Verdict
-          key={attempts.length}
-          isCorrect={lastAttempt.isCorrect}
-          text={lastAttempt.isCorrect ? SESSION_TEXT.correct : SESSION_TEXT.incorrect}
-        />
+        <SpeedVerdict key={attempts.length} attempt={lastAttempt} />
       ) : (
         <Typography color="muted">{SESSION_TEXT.speedHint}</Typography>
       )}

@@ -1,15 +1,16 @@
-import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { CaseLayout } from '@/components/abg/CaseLayout';
 import { GasExplanation } from '@/components/abg/GasExplanation';
+import { markAnsweredStrip } from '@/components/explanation/markAnsweredStrip';
 import { StripExplanation } from '@/components/explanation/StripExplanation';
+import { usePinnedStripHeight } from '@/components/question/usePinnedStripHeight';
 import { markRateWorking } from '@/components/rate/markRateWorking';
 import { RateFeedback } from '@/components/rate/RateFeedback';
-import { FullBleed } from '@/components/shell/FullBleed';
+import { PageScrollView } from '@/components/shell/PageScrollView';
+import { PinnedLayout } from '@/components/shell/PinnedLayout';
 import { StripViewer } from '@/components/strip/StripViewer';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
-import { markStrip } from '@/ecg/findings/markStrip';
 import { generateStrip } from '@/ecg/generateStrip';
 import type { Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
@@ -19,25 +20,32 @@ import { useIntervalUnit } from '@/state/useIntervalUnit';
 interface MarkedStripProps extends PropsWithChildren {
   readonly strip: Strip;
   readonly markup: StripMarkup;
+  readonly form?: 'short';
 }
 
-function MarkedStrip({ strip, markup, children }: MarkedStripProps): ReactElement {
+function DetailScrollView({ children }: PropsWithChildren): ReactElement {
+  return <PageScrollView hasFooter={false}>{children}</PageScrollView>;
+}
+
+function MarkedStrip({ children, ...viewerProps }: MarkedStripProps): ReactElement {
+  const maxHeight = usePinnedStripHeight();
   return (
-    <View>
-      <FullBleed>
-        <StripViewer hasCalipers strip={strip} markup={markup} />
-      </FullBleed>
-      {children}
-    </View>
+    <PinnedLayout pinned={<StripViewer hasCalipers maxHeight={maxHeight} {...viewerProps} />}>
+      <DetailScrollView>{children}</DetailScrollView>
+    </PinnedLayout>
   );
 }
 
 function StripAnswerDetail({ attempt }: { readonly attempt: StripAttempt }): ReactElement {
   const [selectedKind, setSelectedKind] = useState<FindingKind>();
-  const strip = useMemo(() => generateStrip(attempt.stripKey), [attempt.stripKey]);
+  const strip = generateStrip(attempt.stripKey);
   const unit = useIntervalUnit();
   return (
-    <MarkedStrip strip={strip} markup={markStrip(strip, unit, selectedKind)}>
+    <MarkedStrip
+      strip={strip}
+      form="short"
+      markup={markAnsweredStrip(strip, attempt.chosen, unit, selectedKind)}
+    >
       <StripExplanation
         strip={strip}
         chosenId={attempt.chosen}
@@ -67,9 +75,11 @@ export function AnswerDetail({ attempt }: { readonly attempt: Attempt }): ReactE
     case 'quickAbg':
     case 'advancedAbg':
       return (
-        <CaseLayout question={attempt}>
-          <GasExplanation attempt={attempt} />
-        </CaseLayout>
+        <DetailScrollView>
+          <CaseLayout question={attempt}>
+            <GasExplanation attempt={attempt} />
+          </CaseLayout>
+        </DetailScrollView>
       );
   }
 }
