@@ -91,13 +91,13 @@ export const NARROW_QRS: Criterion<'qrs'> = {
 export const USUALLY_NARROW_QRS: Criterion<'qrs'> = {
   allowed: ['narrow', 'wide'],
   summary: 'Usually narrow',
-  clause: 'there are clear complexes, usually all narrow',
+  clause: 'the complexes are usually all narrow',
 };
 
 export const NARROW_EARLY_QRS: Criterion<'qrs'> = {
   allowed: ['narrow'],
   summary: 'Usually like the sinus beats',
-  clause: 'every beat is usually narrow, even an early one',
+  clause: 'the early beats are usually as narrow as the rest',
 };
 
 export const WIDE_QRS: Criterion<'qrs'> = {
@@ -144,7 +144,7 @@ export const JUNCTIONAL_CRITERIA: Omit<Criteria, 'rate'> = {
   qrs: {
     allowed: ['narrow'],
     summary: 'Usually narrow',
-    clause: 'each beat has a QRS, usually narrow',
+    clause: 'the QRS is usually narrow',
   },
   pacing: NO_PACING,
 };

@@ -2,9 +2,9 @@ import type { RhythmDef } from './rhythmDef';
 
 type Source = RhythmDef['source'];
 
-export const ECTOPIC_ATRIAL_SOURCE: Source = {
-  title: 'Merck Manual: Ectopic supraventricular arrhythmias',
-  url: 'https://www.merckmanuals.com/professional/cardiovascular-disorders/specific-cardiac-arrhythmias/ectopic-supraventricular-arrhythmias',
+export const ASYSTOLE_SOURCE: Source = {
+  title: 'ProACLS: Asystole',
+  url: 'https://www.proacls.com/wiki/ekg-rhythms/asystole-ecg/',
 };
 
 export const JUNCTIONAL_SOURCE: Source = {
@@ -15,6 +15,11 @@ export const JUNCTIONAL_SOURCE: Source = {
 export const VT_SOURCE: Source = {
   title: 'Life in the Fast Lane: Ventricular tachycardia',
   url: 'https://lifeinthefastlane.com/ecg-library/ventricular-tachycardia/',
+};
+
+export const PACING_SOURCE: Source = {
+  title: 'Life in the Fast Lane: Pacemaker rhythms',
+  url: 'https://litfl.com/pacemaker-rhythms-normal-patterns',
 };
 
 export const PACING_FAULT_SOURCE: Source = {

@@ -131,6 +131,10 @@ const P_WAVE_CLAIMS: Claim[] = [
     /^One upright P wave leads every QRS|^All have the same shape/,
     (measured) => facts.hasOneUprightPPerQrs(measured) && !facts.hasArtifact(measured),
   ],
+  [
+    /^The pause is empty/,
+    (measured) => facts.listPausesMs(measured).length > 0 && measured.blockedCount === 0,
+  ],
   [/^Where the trace is clean/, facts.hasOneUprightPPerQrs],
   [/leads every beat that comes on time/, facts.hasUprightPBeforeRegularBeats],
   [

@@ -64,9 +64,22 @@ function listBeatGroups(strip: Strip): BeatGroup[] {
   });
 }
 
-/** The first of the longest runs of beats that end in a blocked P. An edge may cut the others. */
+/** Leaves out a first group that starts with an already lengthened PR: the left edge has cut it. */
+function listWholeGroups(strip: Strip): BeatGroup[] {
+  const groups = listBeatGroups(strip);
+  const [firstPrMs = Infinity] = groups[0]?.prsMs ?? [];
+  return groups.length > 1 && firstPrMs > (strip.prMs ?? 0) ? groups.slice(1) : groups;
+}
+
+/** The first of the longest runs of beats that end in a blocked P and have a beat after them. */
 export function findWholeGroup(strip: Strip): BeatGroup {
-  return findMinimum(listBeatGroups(strip), ({ prsMs, nextPrMs }) =>
+  return findMinimum(listWholeGroups(strip), ({ prsMs, nextPrMs }) =>
     nextPrMs === undefined ? 0 : -prsMs.length,
   );
+}
+
+/** P waves to complexes in each size of group: "4:3", or "3:2 and 4:3". */
+export function formatGroupRatios(strip: Strip): string {
+  const ratios = listWholeGroups(strip).map(({ prsMs }) => `${prsMs.length + 1}:${prsMs.length}`);
+  return [...new Set(ratios)].sort().join(' and ');
 }

@@ -73,6 +73,12 @@ test.each([
   ],
   ['atrialFibrillation', 'slow ventricular response', ({ rateBpm }) => rateBpm < 60],
   ['atrialFlutter', 'variable conduction', ({ rrMs }) => getRange(rrMs) > 150],
+  [
+    'mobitzI',
+    '3:2 and 4:3',
+    ({ pWaves }) =>
+      /bccbcccb|bcccbccb/.test(pWaves.map(({ conduction }) => conduction[0]).join('')),
+  ],
   ['firstDegreeBlock', 'sinus bradycardia', ({ rateBpm }) => rateBpm < 60],
   ['pvc', 'couplet', (strip) => getWidthPattern(strip).includes('WW')],
   ['pvc', 'multifocal', (strip) => new Set(measureStrip(strip).widthsMs).size > 2],

@@ -8,7 +8,13 @@ import { findWholeGroup, getBlockedPWaves } from './atrialActivity';
 import { getPrematureBeats } from './earlyBeats';
 import type { FindingKind } from './findingKinds';
 import { markPr, markQrs, markRate, markRegularity } from './intervalMarks';
-import { findMinimum, getLengthMs, getRrIntervals, getUnderlyingBeats } from './measurements';
+import {
+  findMinimum,
+  getLengthMs,
+  getRrIntervals,
+  getUnderlyingBeats,
+  type Interval,
+} from './measurements';
 import { markPacing } from './pacingMarks';
 import { markEachPWave, markPWaves } from './pWaveMarks';
 import { classifyRegularity } from './readRegularity';
@@ -18,8 +24,8 @@ const OPENING_VIEW = { fromMs: 300, toMs: 2300 };
 const OPENING_FOCUS_MS = (OPENING_VIEW.fromMs + OPENING_VIEW.toMs) / 2;
 /** Keeps two PR intervals before a blocked P wave in view, and the one after it. */
 const BLOCKED_P_FOCUS_OFFSET_MS = -200;
-/** Keeps the beat that starts a long R-R in view, with its P wave. */
-const MAX_FOCUS_AFTER_BEAT_MS = 850;
+/** A beat this far from the focus is in view, with its P wave. */
+const MAX_FOCUS_TO_BEAT_MS = 850;
 /** The rate's marks end with the marked six seconds. */
 const LAST_RATE_FOCUS_MS = 5000;
 
@@ -59,18 +65,22 @@ function findEventMs(strip: Strip): number | undefined {
   );
 }
 
+/** The middle of an R-R interval, or as near to it as keeps one of its beats in view. */
+function findIntervalFocusMs(strip: Strip, intervals: readonly Interval[]): number {
+  if (classifyRegularity(strip) === 'regular') {
+    const { fromMs, toMs } = findMinimum(intervals, (interval) => interval.fromMs);
+    return Math.max((fromMs + toMs) / 2, toMs - MAX_FOCUS_TO_BEAT_MS);
+  }
+  // The longest R-R shows the most baseline.
+  const { fromMs, toMs } = findMinimum(intervals, (interval) => -getLengthMs(interval));
+  return Math.min((fromMs + toMs) / 2, fromMs + MAX_FOCUS_TO_BEAT_MS);
+}
+
 /** One focus serves every finding, so the paper stays still while the learner compares them. */
 export function findFocusMs(strip: Strip): number {
   const intervals = getRrIntervals(strip).filter(({ toMs }) => toMs < COUNTING_WINDOW_MS);
-  const [firstInterval] = intervals;
-  if (!firstInterval) return OPENING_FOCUS_MS;
-  // The longest R-R of an irregular rhythm shows the most baseline.
-  const { fromMs, toMs } =
-    classifyRegularity(strip) === 'regular'
-      ? firstInterval
-      : findMinimum(intervals, (interval) => -getLengthMs(interval));
-  const centerMs = Math.min((fromMs + toMs) / 2, fromMs + MAX_FOCUS_AFTER_BEAT_MS);
-  return findEventMs(strip) ?? Math.max(OPENING_FOCUS_MS, centerMs);
+  if (intervals.length === 0) return OPENING_FOCUS_MS;
+  return findEventMs(strip) ?? Math.max(OPENING_FOCUS_MS, findIntervalFocusMs(strip, intervals));
 }
 
 /** The underlying beat nearest the focus. It carries the marks that every beat could have. */

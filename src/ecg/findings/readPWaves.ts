@@ -16,6 +16,7 @@ import type { Finding, Findings, FindingWording, WordingTable } from './findingK
 import { findMedian, getLengthMs, getPrIntervals } from './measurements';
 import { describePToQrsGaps } from './readPr';
 import { classifyQrs } from './readQrs';
+import { classifyRegularity } from './readRegularity';
 
 const SHAPE_NAMES: Readonly<Record<AtrialFocus, string>> = {
   sinus: 'rounded',
@@ -137,10 +138,12 @@ function describeAbsent(strip: Strip): FindingWording {
 }
 
 const WORDING: WordingTable<'pWaves'> = {
-  upright: () => ({
+  upright: (strip) => ({
     summary: 'Upright, one per QRS',
-    evidence:
+    evidence: joinSentences(
       'One upright P wave leads every QRS here. All have the same shape, and none is left without a QRS.',
+      classifyRegularity(strip) === 'pauses' && 'The pause is empty, with no blocked P wave in it.',
+    ),
   }),
   obscured: () => ({
     summary: 'Upright, where the trace is clean',

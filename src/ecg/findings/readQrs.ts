@@ -1,6 +1,6 @@
 import { formatInterval, formatIntervalValue, type IntervalUnit } from '@/ecg/formatInterval';
 import { MIN_WIDE_QRS_MS } from '@/ecg/normalLimits';
-import { spellCount } from '@/ecg/sentences';
+import { joinSentences, spellCount } from '@/ecg/sentences';
 import type { Strip } from '@/ecg/strip';
 import { getWidthMs } from '@/ecg/waveSpan';
 
@@ -19,11 +19,19 @@ export function classifyQrs(strip: Strip): Findings['qrs'] {
   return findRun(strip).length > 0 ? 'wideRun' : 'mixed';
 }
 
-function describeUniform({ qrsMs }: Strip, unit: IntervalUnit, width: string): FindingWording {
+function describeUniform(
+  { qrsMs, artifacts }: Strip,
+  unit: IntervalUnit,
+  width: string,
+): FindingWording {
   const qrs = formatInterval(qrsMs, unit);
   return {
     summary: `${qrs}, ${width}`,
-    evidence: `Every QRS here has the same shape and is ${width}: ${qrs}, or ${formatSmallBoxes(qrsMs)}.`,
+    evidence: joinSentences(
+      `Every QRS here has the same shape and is ${width}: ${qrs}, or ${formatSmallBoxes(qrsMs)}.`,
+      artifacts.length > 0 &&
+        'Inside the burst they show as sharp peaks, on time, and the other waves are not complexes.',
+    ),
   };
 }
 

@@ -1,11 +1,12 @@
 import { LARGE_BOX_MS, MS_PER_MINUTE } from '@/ecg/paperScale';
 import { joinSentences, spellCount } from '@/ecg/sentences';
 import type { Strip } from '@/ecg/strip';
+import { getMeanRateBpm } from '@/ecg/timing/intervals';
 
 import { getRunRateBpm } from './earlyBeats';
 import type { Finding, FindingWording } from './findingKinds';
 import { countSixSeconds } from './rateMethods';
-import { classifyRegularity } from './readRegularity';
+import { classifyRegularity, findPauses } from './readRegularity';
 
 function explainBoxCount({ rateBpm, artifacts }: Strip): string {
   const largeBoxCount = Number((MS_PER_MINUTE / rateBpm / LARGE_BOX_MS).toFixed(1));
@@ -20,6 +21,11 @@ function explainSixSecondCount(strip: Strip): string {
   return `Counting the ${spellCount(peaksMs.length)} complexes in six seconds gives an estimate of ${rateBpm}.`;
 }
 
+function getRateWithoutPausesBpm(strip: Strip): number {
+  const shortestPauseMs = Math.min(...findPauses(strip).map(({ fromMs, toMs }) => toMs - fromMs));
+  return getMeanRateBpm(strip.rrMs.filter((rrMs) => rrMs < shortestPauseMs));
+}
+
 function describeRate(strip: Strip): FindingWording {
   const { rateBpm, atrialRateBpm, fibrillation, beats } = strip;
   const summary = `${rateBpm} bpm${atrialRateBpm === null ? '' : `, atrial ${atrialRateBpm}`}`;
@@ -32,12 +38,20 @@ function describeRate(strip: Strip): FindingWording {
   const regularity = classifyRegularity(strip);
   if (regularity === 'regular') return { summary, evidence: explainBoxCount(strip) };
   const average = `The rate here averages ${rateBpm} bpm`;
-  if (regularity !== 'run') {
-    return { summary, evidence: `${average}. ${explainSixSecondCount(strip)}` };
+  const count = explainSixSecondCount(strip);
+  if (regularity === 'run') {
+    const runBpm = getRunRateBpm(strip);
+    return {
+      summary: `${runBpm} bpm in the run`,
+      evidence: `${average}, and is ${runBpm} in the fast part. ${count}`,
+    };
   }
+  const isUnderlyingRateHidden = regularity === 'pauses' && atrialRateBpm === null;
   return {
-    summary: `${getRunRateBpm(strip)} bpm in the run`,
-    evidence: `${average}, and is ${getRunRateBpm(strip)} in the fast part. ${explainSixSecondCount(strip)}`,
+    summary: isUnderlyingRateHidden
+      ? `${summary}, underlying ${getRateWithoutPausesBpm(strip)}`
+      : summary,
+    evidence: `${average}. ${count}`,
   };
 }
 

@@ -5,7 +5,7 @@ import type { Strip } from '@/ecg/strip';
 import { getSpread } from '@/ecg/timing/intervals';
 import { getWidthMs } from '@/ecg/waveSpan';
 
-import { findWholeGroup, getBlockedPWaves, hasMultiformPWaves } from './atrialActivity';
+import { formatGroupRatios, getBlockedPWaves, hasMultiformPWaves } from './atrialActivity';
 import { findRun, getPrematureBeats } from './earlyBeats';
 import type { Finding, Findings, FindingWording, WordingTable } from './findingKinds';
 import {
@@ -96,7 +96,7 @@ function describeRun(strip: Strip): FindingWording {
   const run = findRun(strip);
   const hasEnded = run.at(-1) !== strip.beats.at(-1);
   return {
-    summary: hasEnded ? `Broken by a run of ${run.length}` : 'Steady, then a fast run',
+    summary: hasEnded ? `Broken by a ${run.length}-beat run` : 'Steady, then a fast run',
     evidence: `A run of ${spellCount(run.length)} fast beats breaks in suddenly here. ${hasEnded ? 'It stops by itself, and the slower rhythm returns' : 'It is still going when the strip ends'}.`,
   };
 }
@@ -109,9 +109,8 @@ function describePauses(strip: Strip, unit: IntervalUnit): FindingWording {
       ? `one pause of ${longest}`
       : `${spellCount(pausesMs.length)} pauses of up to ${longest}`;
   if (classifyPr(strip) === 'lengthening') {
-    const beatCount = findWholeGroup(strip).prsMs.length;
     return {
-      summary: `Grouped beats, ${beatCount + 1}:${beatCount}`,
+      summary: `Grouped beats, ${formatGroupRatios(strip)}`,
       evidence: `The beats here come in groups, separated by ${pauses}. No beat comes early.`,
     };
   }

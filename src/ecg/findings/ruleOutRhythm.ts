@@ -9,6 +9,8 @@ import { readFindings, type StripFindings } from './readFindings';
 
 /** How far a careful count of the rate can be out. */
 const RATE_ERROR_FACTORS = [0.9, 1.1];
+/** Against a strip with no QRS, the chosen rhythm's QRS width is beside the point. */
+const QRS_PRESENT_CLAUSE = 'there are QRS complexes to be seen';
 
 interface RuleOut {
   readonly kind: FindingKind;
@@ -66,9 +68,11 @@ export function ruleOutRhythm(strip: Strip, chosenId: RhythmId, unit: IntervalUn
       reason: explain(strip, unit),
     };
   }
+  const isQrsAbsent = kind === 'qrs' && findings.qrs.value === 'none';
+  const clause = isQrsAbsent ? QRS_PRESENT_CLAUSE : chosen.criteria[kind].clause;
   return {
     kind,
-    heading: `In ${chosen.nameInSentence} ${resolveText(chosen.criteria[kind].clause, unit)}`,
+    heading: `In ${chosen.nameInSentence} ${resolveText(clause, unit)}`,
     reason: findings[kind].evidence,
   };
 }

@@ -54,7 +54,7 @@ export const acceleratedIdioventricular: RhythmDef = {
     'High vagal tone, as in athletes',
   ],
   source: {
-    title: 'EKG Academy: Accelerated idioventricular rhythm',
-    url: 'https://ekg.academy/lesson/1036/accelerated-idioventricular-rhythm',
+    title: 'Life in the Fast Lane: Accelerated idioventricular rhythm',
+    url: 'https://lifeinthefastlane.com/ecg-library/aivr/',
   },
 };

@@ -1,6 +1,7 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { spellCount } from '@/ecg/sentences';
 import { NO_PACING, NO_PR, NO_QRS, NO_RATE } from '@/ecg/sharedCriteria';
+import { ASYSTOLE_SOURCE } from '@/ecg/sharedSources';
 
 export const asystole: RhythmDef = {
   id: 'asystole',
@@ -55,8 +56,5 @@ export const asystole: RhythmDef = {
     'The Hs: hypoxia, hypovolaemia, hydrogen ions (acidosis), high or low potassium and hypothermia',
     'The Ts: tension pneumothorax, tamponade, toxins and thrombosis, coronary or pulmonary',
   ],
-  source: {
-    title: 'StatPearls: Asystole',
-    url: 'https://statpearls.com/ArticleLibrary/viewarticle/17935',
-  },
+  source: ASYSTOLE_SOURCE,
 };

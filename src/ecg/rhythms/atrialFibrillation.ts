@@ -78,6 +78,7 @@ export const atrialFibrillation: RhythmDef = {
   ],
   caveats: [
     'Over 100 bpm it is called AF with a rapid ventricular response. The faster it runs, the more regular it looks, so use calipers.',
+    'Fibrillatory waves are called fine or coarse, with the boundary at 0.5 or 1 mm. They can be too fine to see.',
     'Tremor can make the baseline quiver in sinus rhythm too. The R-R then stays regular.',
   ],
   significance:
@@ -85,12 +86,12 @@ export const atrialFibrillation: RhythmDef = {
   causes: [
     'Older age and hypertension',
     'Valve disease, coronary disease and heart failure',
-    'Hyperthyroidism',
-    'Alcohol',
+    'Sepsis and heart surgery',
+    'Hyperthyroidism and alcohol',
     'Sleep apnoea and lung disease',
   ],
   source: {
-    title: 'Piedmont Healthcare: Atrial fibrillation',
-    url: 'https://piedmont.org/marcus-heart-valve-center/conditions-diseases/atrial-fibrillation',
+    title: 'Life in the Fast Lane: Atrial fibrillation',
+    url: 'https://litfl.com/atrial-fibrillation-ecg-library/',
   },
 };

@@ -69,7 +69,7 @@ export const atrialFlutter: RhythmDef = {
     'The ratio can change from beat to beat, which is called variable conduction or variable block. The rhythm is then irregular, but the sawtooth stays even.',
   ],
   significance:
-    'Like atrial fibrillation, it carries a risk of clots and stroke. The ventricular rate can jump when the ratio changes: from 75 at 4:1 to 150 at 2:1.',
+    'Like atrial fibrillation, it carries a risk of clots and stroke. The ventricular rate can jump when the ratio changes: from 75 at 4:1 to 150 at 2:1, or rarely to a life-threatening 300 at 1:1.',
   causes: [
     'Coronary disease, valve disease and heart failure',
     'Pulmonary embolism and chronic lung disease',
@@ -77,7 +77,7 @@ export const atrialFlutter: RhythmDef = {
     'Hyperthyroidism and alcohol',
   ],
   source: {
-    title: 'Queen’s University School of Medicine: Atrial flutter',
-    url: 'http://meds.queensu.ca/central/assets/modules/ECG/atrial_flutter.html',
+    title: 'MedSchool: Atrial flutter',
+    url: 'https://medschool.co/diseases/arrhythmias/atrial-flutter',
   },
 };

@@ -3,6 +3,7 @@ import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { SMALL_SPIKES_CAVEAT } from '@/ecg/sharedCaveats';
 import { CONSTANT_PR, PACED_P_WAVES, PACED_RATE, SINUS_CRITERIA } from '@/ecg/sharedCriteria';
+import { PACING_SOURCE } from '@/ecg/sharedSources';
 
 export const atrialPaced: RhythmDef = {
   id: 'atrialPaced',
@@ -57,8 +58,5 @@ export const atrialPaced: RhythmDef = {
     'A pacemaker fitted for sinus node disease',
     'Temporary pacing wires after heart surgery',
   ],
-  source: {
-    title: 'EKG Academy: Atrial pacemaker rhythm',
-    url: 'https://ekg.academy/lesson/1065/atrial-pacemaker-rhythm',
-  },
+  source: PACING_SOURCE,
 };

@@ -8,6 +8,7 @@ import {
   REGULAR_RHYTHM,
   VENTRICULAR_PACING_CRITERIA,
 } from '@/ecg/sharedCriteria';
+import { PACING_SOURCE } from '@/ecg/sharedSources';
 
 export const avPaced: RhythmDef = {
   id: 'avPaced',
@@ -15,7 +16,7 @@ export const avPaced: RhythmDef = {
   nameInSentence: 'normal AV pacing',
   fullName: 'AV paced rhythm',
   otherNames: ['AV sequential pacing', 'dual-chamber pacing', 'atrioventricular paced rhythm'],
-  searchTerms: ['DDD', 'pacemaker', 'AV delay', 'pacing spike'],
+  searchTerms: ['DDD', 'AV sequential pacemaker', 'AV delay', 'pacing spike'],
   group: 'paced',
   isLethal: false,
   hallmark: 'Two spikes in every beat',
@@ -61,8 +62,5 @@ export const avPaced: RhythmDef = {
     'A pacemaker fitted for AV block with a slow sinus node',
     'Temporary pacing wires after heart surgery',
   ],
-  source: {
-    title: 'Essential Arrhythmias: AV sequential pacing',
-    url: 'https://e-gcrme.com/gcrme/essArrhythmias_html/avsequential.html',
-  },
+  source: PACING_SOURCE,
 };

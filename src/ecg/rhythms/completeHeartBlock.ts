@@ -35,7 +35,7 @@ export const completeHeartBlock: RhythmDef = {
     qrs: {
       allowed: ['narrow', 'wide'],
       summary: 'Narrow or wide',
-      clause: 'slow escape complexes keep coming',
+      clause: 'the escape complexes all have one shape',
     },
     pacing: NO_PACING,
   },
@@ -78,7 +78,7 @@ export const completeHeartBlock: RhythmDef = {
     'Lyme disease and hyperkalaemia',
   ],
   source: {
-    title: 'ECGwaves: Third-degree AV block',
-    url: 'https://ecgwaves.com/topic/ecg-third-degree-av-block-iii-3-criteria-management/',
+    title: 'ECG Stampede: Third-degree AV block',
+    url: 'https://www.ecgstampede.com/glossary/third-degree-atrioventricular-block/',
   },
 };

@@ -59,7 +59,7 @@ export const firstDegreeBlock: RhythmDef = {
   ],
   caveats: [
     'A full reading names the underlying rhythm too, as in “sinus bradycardia with first-degree AV block”.',
-    'A PR over 300 ms is called marked. The P wave may then hide in the T wave before it.',
+    'A PR over one and a half large boxes is called marked. The P wave may then hide in the T wave before it.',
   ],
   significance:
     'Alone it rarely causes symptoms. A PR that is new, or that grows from one day to the next, can point to a drug effect or to disease of the conduction system.',
@@ -68,10 +68,11 @@ export const firstDegreeBlock: RhythmDef = {
     'Beta blockers, calcium channel blockers, digoxin and amiodarone',
     'Inferior myocardial infarction',
     'Myocarditis, as in Lyme disease',
+    'Hyperkalaemia',
     'Fibrosis of the conduction system with age',
   ],
   source: {
     title: 'Life in the Fast Lane: First degree heart block',
-    url: 'http://lifeinthefastlane.com/ecg-library/basics/first-degree-heart-block/',
+    url: 'https://litfl.com/first-degree-heart-block-ecg-library/',
   },
 };

@@ -57,7 +57,7 @@ export const idioventricular: RhythmDef = {
     'Advanced disease of the conduction system',
   ],
   source: {
-    title: 'Practical Clinical Skills: Idioventricular rhythm',
-    url: 'https://www.practicalclinicalskills.com/ekg-reference-details/45/idioventricular-rhythm',
+    title: 'Life in the Fast Lane: Ventricular escape rhythm',
+    url: 'https://lifeinthefastlane.com/ecg-library/ventricular-escape-rhythm/',
   },
 };

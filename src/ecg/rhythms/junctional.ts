@@ -61,7 +61,7 @@ export const junctional: RhythmDef = {
     'High vagal tone',
   ],
   source: {
-    title: 'StatPearls: Junctional rhythm',
-    url: 'https://statpearls.com/point-of-care/23829',
+    title: 'ACLS Certification Association: Junctional rhythms',
+    url: 'https://aclscertification.org/ecg-course-advanced-junctional-rhythms/',
   },
 };

@@ -1,4 +1,4 @@
-import { findWholeGroup } from '@/ecg/findings/atrialActivity';
+import { findWholeGroup, formatGroupRatios } from '@/ecg/findings/atrialActivity';
 import { formatIntervals } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { TWO_TO_ONE_BLOCK_CAVEAT } from '@/ecg/sharedCaveats';
@@ -34,7 +34,7 @@ export const mobitzI: RhythmDef = {
   ruleOutOrder: ['regularity', 'pWaves', 'pr'],
   explain: (strip, unit) => {
     const { prsMs } = findWholeGroup(strip);
-    return `The PR grows from ${formatIntervals([Math.min(...prsMs), Math.max(...prsMs)], ' to ', unit)}, until a P wave is not conducted. Then it resets. This is second-degree AV block of the Wenckebach type, here with ${prsMs.length + 1}:${prsMs.length} conduction.`;
+    return `The PR grows from ${formatIntervals([Math.min(...prsMs), Math.max(...prsMs)], ' to ', unit)}, until a P wave is not conducted. Then it resets. This is second-degree AV block of the Wenckebach type, here with ${formatGroupRatios(strip)} conduction.`;
   },
   lookAlikes: [
     {

@@ -32,7 +32,7 @@ export const mobitzII: RhythmDef = {
     qrs: {
       allowed: ['narrow', 'wide'],
       summary: 'Often wide',
-      clause: 'there are clear complexes, often wide',
+      clause: 'the complexes all have one shape',
     },
   },
   decidingFindings: ['pr'],
@@ -82,7 +82,7 @@ export const mobitzII: RhythmDef = {
     'Hyperkalaemia',
   ],
   source: {
-    title: 'Prague ICU, ECG Academy: Mobitz type II',
-    url: 'https://pragueicu.com/ecg-academy/second-degree-atrioventricular-av-block-mobitz-type-ii',
+    title: 'ECG Stampede: Mobitz II',
+    url: 'https://www.ecgstampede.com/glossary/second-degree-atrioventricular-block-mobitz-ii/',
   },
 };

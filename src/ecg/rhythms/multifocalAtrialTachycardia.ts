@@ -1,7 +1,6 @@
 import { formatPWaveShapes } from '@/ecg/findings/readPWaves';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { FAST_RATE, MULTIFOCAL_CRITERIA } from '@/ecg/sharedCriteria';
-import { ECTOPIC_ATRIAL_SOURCE } from '@/ecg/sharedSources';
 
 export const multifocalAtrialTachycardia: RhythmDef = {
   id: 'multifocalAtrialTachycardia',
@@ -56,5 +55,8 @@ export const multifocalAtrialTachycardia: RhythmDef = {
     'Low potassium or magnesium',
     'Theophylline and beta agonists',
   ],
-  source: ECTOPIC_ATRIAL_SOURCE,
+  source: {
+    title: 'Life in the Fast Lane: Multifocal atrial tachycardia',
+    url: 'https://litfl.com/multifocal-atrial-tachycardia-mat-ecg-library/',
+  },
 };

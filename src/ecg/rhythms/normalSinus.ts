@@ -43,13 +43,14 @@ export const normalSinus: RhythmDef = {
   ],
   caveats: [
     'When the R-R varies with breathing by more than three small boxes, the name is sinus arrhythmia. It is normal, above all in the young.',
+    'Many courses give a normal QRS as no more than two and a half small boxes. It is not called wide until three.',
     PULSE_CAVEAT,
   ],
   significance:
     'This is the yardstick. Every other rhythm is named by how it differs from this one in rate, regularity, P waves, PR or QRS.',
   causes: ['A working sinus node and conduction system, at rest'],
   source: {
-    title: 'Healio, Learn the Heart: Normal sinus rhythm',
-    url: 'https://www.healio.com/cardiology/learn-the-heart/cardiology-review/topic-reviews/sinus-rhythm',
+    title: 'Life in the Fast Lane: Normal sinus rhythm',
+    url: 'https://lifeinthefastlane.com/ecg-library/normal-sinus-rhythm/',
   },
 };

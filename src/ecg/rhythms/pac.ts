@@ -10,7 +10,6 @@ import {
   SINUS_CRITERIA,
   UNDERLYING_RATE,
 } from '@/ecg/sharedCriteria';
-import { ECTOPIC_ATRIAL_SOURCE } from '@/ecg/sharedSources';
 import type { Strip } from '@/ecg/strip';
 
 function explainPac(strip: Strip, unit: IntervalUnit): string {
@@ -54,7 +53,7 @@ export const pac: RhythmDef = {
     pWaves: {
       allowed: ['earlyEctopic'],
       summary: 'Early, of a different shape',
-      clause: 'an odd P wave leads each early beat, by three small boxes or more',
+      clause: 'each early beat has its own P wave, with a PR of at least three small boxes',
     },
     pr: { ...NORMAL_PR, summary: 'Normal; the PAC’s may differ' },
     qrs: NARROW_EARLY_QRS,
@@ -96,5 +95,8 @@ export const pac: RhythmDef = {
     'Lung disease and heart failure',
     'Low potassium or magnesium',
   ],
-  source: ECTOPIC_ATRIAL_SOURCE,
+  source: {
+    title: 'Merck Manual: Ectopic supraventricular arrhythmias',
+    url: 'https://www.merckmanuals.com/professional/cardiovascular-disorders/specific-cardiac-arrhythmias/ectopic-supraventricular-arrhythmias',
+  },
 };

@@ -52,7 +52,7 @@ export const pjc: RhythmDef = {
       allowed: ['earlyInverted', 'sinusBeatsOnly'],
       summary: 'Inverted or hidden in the PJC',
       clause:
-        'an early beat’s P wave is hidden, or inverted and under three small boxes from its QRS',
+        'an early beat has no P wave in front, or an inverted one with a PR under three small boxes',
     },
     pr: { ...NORMAL_PR, summary: 'Short or none in the PJC' },
     qrs: NARROW_EARLY_QRS,

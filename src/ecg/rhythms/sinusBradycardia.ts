@@ -60,7 +60,7 @@ export const sinusBradycardia: RhythmDef = {
     'Hypothyroidism, hypothermia and raised intracranial pressure',
   ],
   source: {
-    title: 'MedSchool: Sinus bradycardia',
-    url: 'https://medschool.co/diseases/arrhythmias/sinus-bradycardia',
+    title: 'Healio, Learn the Heart: Sinus bradycardia',
+    url: 'https://www.healio.com/cardiology/learn-the-heart/cardiology-review/topic-reviews/sinus-bradycardia',
   },
 };

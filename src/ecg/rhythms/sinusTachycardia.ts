@@ -59,7 +59,7 @@ export const sinusTachycardia: RhythmDef = {
     'Hyperthyroidism, caffeine and other stimulants',
   ],
   source: {
-    title: 'RnCeus: Sinus tachycardia',
-    url: 'http://www.rnceus.com/ekg/sinus_tach2024.html',
+    title: 'Life in the Fast Lane: Sinus tachycardia',
+    url: 'https://lifeinthefastlane.com/ecg-library/sinus-tachycardia/',
   },
 };

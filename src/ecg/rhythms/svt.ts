@@ -48,7 +48,7 @@ export const svt: RhythmDef = {
     qrs: {
       allowed: ['narrow'],
       summary: 'Usually narrow',
-      clause: 'each beat has a QRS, usually narrow',
+      clause: 'the QRS is usually narrow',
     },
     pacing: NO_PACING,
   },
@@ -93,7 +93,7 @@ export const svt: RhythmDef = {
     'Triggers such as exertion, caffeine, alcohol and stimulants',
   ],
   source: {
-    title: 'Life in the Fast Lane: Supraventricular tachycardia',
-    url: 'https://litfl.com/supraventricular-tachycardia-svt-ecg-library/',
+    title: 'Healio, Learn the Heart: Supraventricular tachycardia',
+    url: 'https://www.healio.com/cardiology/learn-the-heart/cardiology-review/topic-reviews/supraventricular-tachycardia',
   },
 };

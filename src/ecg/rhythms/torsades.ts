@@ -88,7 +88,7 @@ export const torsades: RhythmDef = {
     'Congenital long QT syndrome',
   ],
   source: {
-    title: 'ECG Guru: Torsades de pointes',
-    url: 'https://www.ecgguru.com/ecg/ecg-basics-torsades-de-pointes',
+    title: 'Merck Manual: Torsades de pointes',
+    url: 'https://www.merckmanuals.com/en-ca/professional/cardiovascular-disorders/specific-cardiac-arrhythmias/torsades-de-pointes-ventricular-tachycardia',
   },
 };

@@ -31,13 +31,12 @@ export const twoToOneBlock: RhythmDef = {
     pWaves: {
       allowed: ['alternateBlocked'],
       summary: 'Regular, two per QRS',
-      clause: 'upright P waves conduct and are blocked by turns',
+      clause: 'there are upright P waves, and exactly every second one conducts',
     },
     pr: CONSTANT_PR,
     qrs: {
       ...USUALLY_NARROW_QRS,
       summary: 'Narrow or wide',
-      clause: 'a QRS follows every second P wave',
     },
     pacing: NO_PACING,
   },

@@ -69,7 +69,7 @@ export const ventricularFibrillation: RhythmDef = {
     'Electric shock',
   ],
   source: {
-    title: 'CCAGEM, EKG Epistemology: Ventricular fibrillation',
-    url: 'https://www.ccagem.com/ekg-epistemology/ventricular-fibrillation',
+    title: 'Merck Manual: Ventricular fibrillation',
+    url: 'https://www.merckmanuals.com/en-ca/professional/cardiovascular-disorders/arrhythmias-and-conduction-disorders/ventricular-fibrillation-vf',
   },
 };

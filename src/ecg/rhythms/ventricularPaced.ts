@@ -2,6 +2,7 @@ import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { SMALL_SPIKES_CAVEAT } from '@/ecg/sharedCaveats';
 import { REGULAR_RHYTHM, VENTRICULAR_PACING_CRITERIA } from '@/ecg/sharedCriteria';
+import { PACING_SOURCE } from '@/ecg/sharedSources';
 
 export const ventricularPaced: RhythmDef = {
   id: 'ventricularPaced',
@@ -59,8 +60,5 @@ export const ventricularPaced: RhythmDef = {
     'A pacemaker fitted for AV block or slow atrial fibrillation',
     'Temporary pacing for a dangerous bradycardia',
   ],
-  source: {
-    title: 'EKG Academy: Ventricular pacemaker rhythm',
-    url: 'https://ekg.academy/lesson/1066',
-  },
+  source: PACING_SOURCE,
 };

@@ -1,6 +1,7 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { spellCount } from '@/ecg/sentences';
 import { NO_PACING, NO_PR, NO_QRS, NO_RATE } from '@/ecg/sharedCriteria';
+import { ASYSTOLE_SOURCE } from '@/ecg/sharedSources';
 
 export const ventricularStandstill: RhythmDef = {
   id: 'ventricularStandstill',
@@ -70,8 +71,5 @@ export const ventricularStandstill: RhythmDef = {
     'Hyperkalaemia and hypoxia',
     'Toxicity from beta blockers, calcium channel blockers or digoxin',
   ],
-  source: {
-    title: 'ProACLS: Asystole',
-    url: 'https://www.proacls.com/wiki/ekg-rhythms/asystole-ecg/',
-  },
+  source: ASYSTOLE_SOURCE,
 };
