@@ -1,3 +1,5 @@
+import { sliceWholeGroups } from '@test/strips/wholeGroups';
+
 import { getGaps, getRange, getRateBpm, type Measurements } from './measureStrip';
 import * as facts from './stripFacts';
 
@@ -16,14 +18,9 @@ export function listFigures(text: string) {
   );
 }
 
-/** A repeating pattern is averaged over its whole groups, so any stretch of half the strip counts. */
-function isMeanRate({ rrMs }, statedBpm) {
-  return rrMs.some((_, start) =>
-    rrMs.some(
-      (__, end) =>
-        end - start + 1 >= rrMs.length / 2 && getRateBpm(rrMs.slice(start, end + 1)) === statedBpm,
-    ),
-  );
+function isMeanRate(measured, statedBpm) {
+  const { rrMs } = measured;
+  return statedBpm === getRateBpm(facts.hasDroppedBeats(measured) ? sliceWholeGroups(rrMs) : rrMs);
 }
 
 const hasRrRange = ({ shortestRrMs, longestRrMs }, [shortestMs, longestMs]) =>

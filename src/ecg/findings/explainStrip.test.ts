@@ -79,6 +79,12 @@ test.each([
     ({ pWaves }) =>
       /bccbcccb|bcccbccb/.test(pWaves.map(({ conduction }) => conduction[0]).join('')),
   ],
+  ['ventricularFibrillation', 'this is fine VF', ({ fibrillation }) => fibrillation === 'fine'],
+  [
+    'ventricularFibrillation',
+    'VF at any size',
+    ({ fibrillation }) => fibrillation === 'borderline',
+  ],
   ['firstDegreeBlock', 'sinus bradycardia', ({ rateBpm }) => rateBpm < 60],
   ['pvc', 'couplet', (strip) => getWidthPattern(strip).includes('WW')],
   ['pvc', 'multifocal', (strip) => new Set(measureStrip(strip).widthsMs).size > 2],

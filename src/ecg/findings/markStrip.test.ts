@@ -1,5 +1,5 @@
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
-import { sampleStrips } from '@test/findings/sampleStrips';
+import { findStrip, sampleStrips } from '@test/findings/sampleStrips';
 
 import { FINDING_KINDS } from './findingKinds';
 import { markStrip } from './markStrip';
@@ -106,4 +106,16 @@ test('failure to capture marks exactly the spikes that have no QRS', () => {
       loneSpikes.map(({ timeMs }) => expect.closeTo(timeMs)),
     );
   }
+});
+
+test('a P wave whose QRS is beyond the right edge is marked as such', () => {
+  const strip = findStrip(
+    'firstDegreeBlock',
+    'textbook',
+    ({ beats, pWaves }) => pWaves.at(-1).onsetMs > beats.at(-1).peakMs,
+  );
+  expect(markStrip(strip, 'ms').marks.at(-1)).toMatchObject({
+    text: 'QRS cut off',
+    toMs: strip.durationS * 1000,
+  });
 });

@@ -17,6 +17,7 @@ import {
 } from './measurements';
 import { markPacing } from './pacingMarks';
 import { markEachPWave, markPWaves } from './pWaveMarks';
+import { classifyQrs } from './readQrs';
 import { classifyRegularity } from './readRegularity';
 
 /** The time range that the narrowest phone shows before any scrolling. */
@@ -24,6 +25,8 @@ const OPENING_VIEW = { fromMs: 300, toMs: 2300 };
 const OPENING_FOCUS_MS = (OPENING_VIEW.fromMs + OPENING_VIEW.toMs) / 2;
 /** Keeps two PR intervals before a blocked P wave in view, and the one after it. */
 const BLOCKED_P_FOCUS_OFFSET_MS = -200;
+/** Keeps the long QT before the run in view. */
+const TWISTING_FOCUS_OFFSET_MS = -300;
 /** A beat this far from the focus is in view, with its P wave. */
 const MAX_FOCUS_TO_BEAT_MS = 850;
 /** The rate's marks end with the marked six seconds. */
@@ -58,11 +61,13 @@ function findEventMs(strip: Strip): number | undefined {
   if (getBlockedPWaves(strip).length > 0) {
     return findWholeGroup(strip).blockedPWave.onsetMs + BLOCKED_P_FOCUS_OFFSET_MS;
   }
-  return (
-    strip.pacingSpikes.find(({ capture }) => capture !== 'captured')?.timeMs ??
-    getPrematureBeats(strip)[0]?.peakMs ??
-    strip.artifacts[0]?.onsetMs
-  );
+  const [artifact] = strip.artifacts;
+  if (artifact) return artifact.onsetMs;
+  const firstEarlyMs = getPrematureBeats(strip)[0]?.peakMs;
+  if (firstEarlyMs !== undefined && classifyQrs(strip) === 'twisting') {
+    return firstEarlyMs + TWISTING_FOCUS_OFFSET_MS;
+  }
+  return strip.pacingSpikes.find(({ capture }) => capture !== 'captured')?.timeMs ?? firstEarlyMs;
 }
 
 /** The middle of an R-R interval, or as near to it as keeps one of its beats in view. */

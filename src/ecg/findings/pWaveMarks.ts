@@ -43,7 +43,7 @@ function getPWaveNote(strip: Strip, pWave: PWave): string | null {
     case 'blocked':
       return 'no QRS';
     case 'retrograde':
-      return 'inverted';
+      return 'inverted P';
     case 'conducted':
       return pWave.isPremature ? 'early P' : null;
     case 'dissociated': {

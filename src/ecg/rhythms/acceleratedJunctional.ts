@@ -15,7 +15,7 @@ export const acceleratedJunctional: RhythmDef = {
   mechanism:
     'The AV junction fires faster than its own 40 to 60 a minute, and overtakes the sinus node. The atria depolarise backwards, so the P wave is inverted and falls before, inside or after the QRS.',
   criteria: { ...JUNCTIONAL_CRITERIA, rate: NORMAL_RATE },
-  decidingFindings: ['pWaves', 'rate'],
+  decidingFindings: ['rate', 'pWaves'],
   ruleOutOrder: ['regularity', 'pWaves', 'qrs', 'rate'],
   explain: (strip, unit) =>
     `${explainJunctionalOrigin(strip, unit)} At ${strip.rateBpm} bpm it is faster than the junction’s own 40 to 60, but not over 100.`,

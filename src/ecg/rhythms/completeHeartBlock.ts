@@ -42,7 +42,7 @@ export const completeHeartBlock: RhythmDef = {
   decidingFindings: ['pr'],
   ruleOutOrder: ['regularity', 'pWaves'],
   explain: (strip) =>
-    `The P waves are regular at ${strip.atrialRateBpm} a minute and the complexes at ${strip.rateBpm}, but the two are unrelated: third-degree AV block. The escape beats are ${classifyQrs(strip) === 'wide' ? 'wide, which points to a ventricle' : 'narrow, which points to the AV junction'} as their source.`,
+    `The P waves are regular at ${strip.atrialRateBpm} a minute and the complexes at ${strip.rateBpm}, but the two are unrelated: third-degree AV block. The escape beats are ${classifyQrs(strip) === 'wide' ? 'wide, so they probably start in a ventricle' : 'narrow, so they start in the AV junction'}.`,
   lookAlikes: [
     {
       rhythmId: 'mobitzII',

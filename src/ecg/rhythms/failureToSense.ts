@@ -7,7 +7,7 @@ import type { Strip } from '@/ecg/strip';
 
 function explainFailureToSense(strip: Strip): string {
   const count = countSpikes(strip, 'refractory');
-  return `The patient has beats of their own, yet spikes keep coming at ${getSpikeRateBpm(strip)} a minute. ${capitalize(spellCount(count))} ${count === 1 ? 'lands' : 'land'} inside a beat, where the muscle is refractory. A pacemaker that sensed those beats would have waited.`;
+  return `The heart is making its own beats, yet spikes keep coming at ${getSpikeRateBpm(strip)} a minute. ${capitalize(spellCount(count))} ${count === 1 ? 'spike lands' : 'spikes land'} inside a beat, where the muscle is refractory. A pacemaker that sensed those beats would have waited.`;
 }
 
 export const failureToSense: RhythmDef = {

@@ -18,7 +18,7 @@ export const junctional: RhythmDef = {
     ...JUNCTIONAL_CRITERIA,
     rate: { minBpm: 40, maxBpm: 60, summary: '40–60 bpm', clause: 'the rate is 40 to 60' },
   },
-  decidingFindings: ['pWaves', 'rate'],
+  decidingFindings: ['rate', 'pWaves'],
   ruleOutOrder: ['regularity', 'pWaves', 'qrs', 'rate'],
   explain: (strip, unit) =>
     `${explainJunctionalOrigin(strip, unit)} At ${strip.rateBpm} bpm it is within the junction’s own rate of 40 to 60.`,

@@ -24,7 +24,7 @@ export const junctionalTachycardia: RhythmDef = {
       clause: 'the rate is over 100, and usually under 150',
     },
   },
-  decidingFindings: ['pWaves', 'rate'],
+  decidingFindings: ['rate', 'pWaves'],
   ruleOutOrder: ['regularity', 'pWaves', 'qrs', 'rate'],
   explain: (strip, unit) =>
     `${explainJunctionalOrigin(strip, unit)} At ${strip.rateBpm} bpm, over 100, it is a tachycardia.`,

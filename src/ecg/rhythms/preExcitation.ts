@@ -30,7 +30,7 @@ export const preExcitation: RhythmDef = {
       clause: 'every QRS starts with a slurred delta wave',
     },
   },
-  decidingFindings: ['qrs', 'pr'],
+  decidingFindings: ['pr', 'qrs'],
   ruleOutOrder: ['pWaves', 'pr', 'qrs'],
   explain: (strip, unit) =>
     `The P waves are upright, but the PR is short, at ${formatInterval(getTypicalPrMs(strip), unit)}. Each QRS starts with a slurred delta wave, which widens it to ${formatInterval(strip.qrsMs, unit)}.`,

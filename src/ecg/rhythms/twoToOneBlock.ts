@@ -43,7 +43,7 @@ export const twoToOneBlock: RhythmDef = {
   decidingFindings: ['pr'],
   ruleOutOrder: ['pWaves'],
   explain: (strip, unit) =>
-    `P waves come at ${strip.atrialRateBpm} a minute, and every second one is blocked: 2:1 conduction. The PR is a fixed ${formatInterval(getTypicalPrMs(strip), unit)}, but with no two conducted in a row, the Mobitz type cannot be told.`,
+    `P waves come at ${strip.atrialRateBpm} a minute, and every second one is blocked: 2:1 conduction. The PR is a fixed ${formatInterval(getTypicalPrMs(strip), unit)}, but it takes two conducted beats in a row to tell Mobitz I from II.`,
   broaderAnswers: {
     mobitzI:
       'It is a second-degree block, and it may be Mobitz I. Only two conducted beats in a row could show the PR growing, so call it 2:1 block.',

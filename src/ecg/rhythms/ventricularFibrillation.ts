@@ -1,5 +1,14 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
+import { joinSentences } from '@/ecg/sentences';
 import { NO_PACING, NO_PR, NO_QRS, NO_RATE } from '@/ecg/sharedCriteria';
+import type { Strip } from '@/ecg/strip';
+
+const SIZE_SENTENCES: Readonly<Record<NonNullable<Strip['fibrillation']>, string>> = {
+  fine: 'None is over 3 mm, so this is fine VF.',
+  borderline:
+    'They are small, near the 3 mm that divides fine VF from coarse. It is VF at any size.',
+  coarse: 'The largest are well over 3 mm, so this is coarse VF.',
+};
 
 export const ventricularFibrillation: RhythmDef = {
   id: 'ventricularFibrillation',
@@ -28,7 +37,10 @@ export const ventricularFibrillation: RhythmDef = {
   decidingFindings: ['regularity'],
   ruleOutOrder: ['qrs', 'regularity'],
   explain: ({ fibrillation }) =>
-    `The waves keep changing in height, width and shape, with no QRS among them. They are ${fibrillation === 'fine' ? 'small' : 'large'}, so this is ${fibrillation} VF.`,
+    joinSentences(
+      'The waves keep changing in height, width and shape, with no QRS among them.',
+      fibrillation !== null && SIZE_SENTENCES[fibrillation],
+    ),
   lookAlikes: [
     {
       rhythmId: 'ventricularTachycardia',

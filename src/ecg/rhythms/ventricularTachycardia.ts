@@ -41,7 +41,7 @@ export const ventricularTachycardia: RhythmDef = {
   decidingFindings: ['rate', 'qrs'],
   ruleOutOrder: ['qrs', 'rate', 'pWaves'],
   explain: ({ rateBpm, qrsMs }, unit) =>
-    `Complexes ${formatInterval(qrsMs, unit)} wide follow one another regularly at ${rateBpm} bpm, and no P wave leads them. All have one shape, so it is monomorphic VT.`,
+    `It is fast and regular at ${rateBpm} bpm, with a wide QRS of ${formatInterval(qrsMs, unit)} and no P wave in front. Every complex has the same shape, so it is monomorphic VT.`,
   lookAlikes: [
     {
       rhythmId: 'svt',
