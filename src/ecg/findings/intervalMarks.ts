@@ -24,7 +24,7 @@ import { classifyRegularity, findPauses } from './readRegularity';
 /** The width of a label such as "R-R 0.48" on a phone's paper. */
 const LABEL_SPACING_MS = 560;
 /** A band's label is at its centre, which a longer band would push out of view. */
-const MAX_BAND_BEAT_COUNT = 7;
+const MAX_BAND_BEAT_COUNT = 5;
 
 /** A bracket that names its interval: "PR 160" or "PR 0.16". */
 export function markInterval(name: string, interval: Interval, unit: IntervalUnit): StripMark {
