@@ -60,7 +60,7 @@ export const MAP_BANDS: readonly MapBand[] = [
     disorder: 'respiratoryAlkalosis',
     duration: 'chronic',
     extent: { min: 17, max: NORMAL_RANGES.paco2.min },
-    labelPoint: { pH: 7.5, hco3: 5.5 },
+    labelPoint: { pH: 7.48, hco3: 5.5 },
   },
 ];
 
