@@ -20,7 +20,7 @@ export type MetabolicDisorder = keyof typeof METABOLIC_RULES;
 export type RespiratoryDisorder = keyof typeof RESPIRATORY_RULES;
 
 /** Where compensation alone puts the value that did not cause the disorder. */
-export interface ExpectedBand extends ValueRange {
+interface ExpectedBand extends ValueRange {
   readonly analyte: 'paco2' | 'hco3';
 }
 

@@ -3,11 +3,11 @@ import { formatPressure, formatPressureWithUnit, type GasUnit } from './gasUnits
 import { NORMAL_RANGES, type ValueRange } from './normalRanges';
 
 /** mmHg, on room air. */
-export const NORMAL_PAO2: ValueRange = { min: 80, max: 100 };
+const NORMAL_PAO2: ValueRange = { min: 80, max: 100 };
 /** mmHg. A lower PaO2 is respiratory failure. */
 export const FAILURE_PAO2 = 60;
 /** mmHg. On added oxygen, a lower PaO2 ÷ FiO2 is respiratory failure. */
-export const FAILURE_PF_RATIO = 300;
+const FAILURE_PF_RATIO = 300;
 
 export type Oxygenation = 'normal' | 'hypoxemia' | 'type1Failure' | 'type2Failure';
 

@@ -38,9 +38,9 @@ function getGasKeys(question: GasQuestion): Partial<Record<GasStepId, string>> {
   }
 }
 
-/** In step order. Builds no wording, since launch calls it for every gas in history. */
+/** In step order. Launch calls it for every gas in history, so only a wrong one is marked again. */
 export function listStepResults(attempt: GasAttempt): StepResult[] {
-  const keys = getGasKeys(attempt);
+  const keys = attempt.isCorrect ? attempt.stepChoices : getGasKeys(attempt);
   return (Object.keys(keys) as GasStepId[]).map((stepId) => ({
     stepId,
     isCorrect: attempt.stepChoices[stepId] === keys[stepId],

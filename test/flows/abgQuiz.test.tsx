@@ -194,6 +194,19 @@ describe('the ABG summary', () => {
     expect(getScoreRow('Respiratory acidosis').getByText('9 of 10')).toBeVisible();
   });
 
+  test('follows the X after the last case', async () => {
+    await startAbgQuiz(/^Quick ABG/);
+    for (let caseIndex = 0; caseIndex < 9; caseIndex += 1) {
+      await pressButton('Respiratory acidosis: None');
+      await pressButton('Next case');
+    }
+    await pressButton('Respiratory acidosis: None');
+
+    await pressButton('Quit');
+
+    expect(getFigure('Correct')).toBe('10/10');
+  });
+
   test('reopens a case with its answers', async () => {
     await startAbgQuiz();
     await answerCase('Partial');

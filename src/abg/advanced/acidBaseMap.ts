@@ -9,12 +9,12 @@ import { DURATION_NAMES } from './caseReading';
 export type MapPoint = Pick<GasValues, 'pH' | 'hco3'>;
 
 /** The gases that one disorder gives with its expected compensation. */
-export interface MapBand {
+interface MapBand {
   readonly disorder: PrimaryDisorder;
   readonly duration?: Duration;
   /** Of the value that causes the disorder. */
   readonly extent: ValueRange;
-  /** The centre of its name, clear of the bands and of every generated case. */
+  /** The centre of its name. */
   readonly labelPoint: MapPoint;
   readonly isLabelOnOneLine?: boolean;
 }

@@ -13,7 +13,7 @@ interface Presentation {
   readonly oxygenPercents: readonly number[];
 }
 
-export interface ClinicalPicture {
+interface ClinicalPicture {
   readonly name: string;
   readonly mechanism: string;
   readonly presentation: Presentation;
