@@ -97,7 +97,7 @@ function writeOverviews(font: SkFont): void {
   const coreCells = CORE_RHYTHM_IDS.map((rhythmId) => createCell(rhythmId, 'textbook'));
   writeSheet('docs/images/rhythms.png', font, coreCells);
   const cells = RHYTHM_IDS.flatMap((id) => STRIP_LEVELS.map((level) => createCell(id, level)));
-  writeSheet('docs/images/levels.png', font, cells, STRIP_LEVELS.length);
+  writeSheet('sheets/levels.png', font, cells, STRIP_LEVELS.length);
 }
 
 function parseRhythmId(argument: string): RhythmId {
@@ -107,7 +107,7 @@ function parseRhythmId(argument: string): RhythmId {
   );
 }
 
-/** With no `rhythmIds`, draws every rhythm and the pictures in the docs. */
+/** With no `rhythmIds`, draws every rhythm and the two overviews. */
 async function drawSheets(rhythmIds: readonly RhythmId[]): Promise<void> {
   await LoadSkiaWeb();
   const { Skia: skia } = getSkiaExports();
