@@ -22,14 +22,14 @@ interface Ranges {
   readonly spindleBeatCount: Range;
   readonly spindleGain: Range;
   readonly gainJitter: number;
+  /** The T wave must be plain for the long QT to be measured. */
+  readonly tWaveGain: number;
 }
 
 const FIRST_P_ONSET_MS: Range = [40, 260];
 /** The run starts this long before the T wave would end. */
 const R_ON_T_MS: Range = [20, 60];
 const WAIST_GAIN = 0.17;
-/** The T wave must be plain for the long QT to be measured. */
-const T_WAVE_GAIN = 1.4;
 
 /** The gains of one spindle, which swell smoothly from a waist to 1 and shrink again. */
 function getSpindleGains(beatCount: number): number[] {
@@ -68,14 +68,14 @@ function layOutRun(context: LayoutContext, ranges: Ranges, startMs: number): Ven
 function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout {
   const { random } = context;
   const cycleMs = sampleCycleMs(random, ranges.sinusRateBpm);
-  const sinus = sampleSinusConduction(context, { cycleMs });
+  const sinus = sampleSinusConduction(context, { cycleMs, morphology: 'tallNarrow' });
   const timing = { ...sinus.timing, qtMs: sampleRange(random, ranges.qtMs) };
   const firstMs = sampleRange(random, FIRST_P_ONSET_MS);
   const onsetsMs = [firstMs - cycleMs, firstMs, firstMs + cycleMs];
   const { complexes, pWaves } = layOutConductedBeats({ ...sinus, timing }, onsetsMs);
   const startMs = getLastTEndMs(complexes) - sampleRange(random, R_ON_T_MS);
   const run = layOutRun(context, ranges, startMs);
-  return { complexes: [...complexes, ...run], pWaves, tWaveGain: T_WAVE_GAIN };
+  return { complexes: [...complexes, ...run], pWaves, tWaveGain: ranges.tWaveGain };
 }
 
 export const torsadesLayouts: LayoutsByLevel = bindRanges(layOut, {
@@ -87,6 +87,7 @@ export const torsadesLayouts: LayoutsByLevel = bindRanges(layOut, {
     spindleBeatCount: [7, 8],
     spindleGain: [0.9, 1],
     gainJitter: 0.03,
+    tWaveGain: 1.7,
   },
   ward: {
     sinusRateBpm: [52, 68],
@@ -96,5 +97,6 @@ export const torsadesLayouts: LayoutsByLevel = bindRanges(layOut, {
     spindleBeatCount: [6, 10],
     spindleGain: [0.7, 1],
     gainJitter: 0.1,
+    tWaveGain: 1.4,
   },
 });
