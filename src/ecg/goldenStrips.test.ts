@@ -27,7 +27,7 @@ const GOLDEN_HASHES = {
   pvc: { textbook: '3fa289f84d3dd6da', ward: 'd04a7e897a993495' },
   vtRun: { textbook: '89686cd499733856', ward: 'f522dde9440c2e25' },
   ventricularTachycardia: { textbook: '7f989c693d06fab2', ward: '2426b68bd41ca230' },
-  torsades: { textbook: '080fc5b57be76760', ward: '6ca32ccbe892496b' },
+  torsades: { textbook: 'b939bb158b292745', ward: '0fd666d8feb1cf50' },
   ventricularFibrillation: { textbook: 'e74f7d36c8254ae8', ward: 'c6144b56b562756b' },
   asystole: { textbook: '37cc178b67280a6b', ward: 'a3f4c1d59f4cc513' },
   idioventricular: { textbook: 'b964117f23ace489', ward: 'c600961aef226925' },

@@ -1,10 +1,9 @@
 import type { AtrialFocus, Morphology, PWave } from '@/ecg/strip';
 
 import { createComplex, sampleComplexTiming, type ComplexTiming } from './complexes';
-import type { LayoutContext, RhythmLayout } from './layout';
+import type { LayoutContext, RhythmLayout, VentricularEvent } from './layout';
 import { sampleQuantiles, sampleRange, type Range } from './range';
-import { MIN_TP_SEGMENT_MS, NORMAL_PR_MS } from './sinusRhythm';
-import { WARD_NORMAL_PR_MS } from './wardSinusRhythm';
+import { MIN_TP_SEGMENT_MS, NORMAL_PR_MS, WARD_NORMAL_PR_MS } from './sinusRhythm';
 
 const PR_MS = { textbook: NORMAL_PR_MS, ward: WARD_NORMAL_PR_MS };
 const P_WAVES_BY_FOCUS: Record<AtrialFocus, { polarity: PWave['polarity']; durationMs: Range }> = {
@@ -93,8 +92,11 @@ export function layOutConductedBeats(
 
 /** Joins the P waves and complexes of layouts that follow one another in time. */
 export function concatLayouts(layouts: readonly RhythmLayout[]): RhythmLayout {
-  return {
-    pWaves: layouts.flatMap(({ pWaves }) => pWaves),
-    complexes: layouts.flatMap(({ complexes }) => complexes),
-  };
+  const pWaves: PWave[] = [];
+  const complexes: VentricularEvent[] = [];
+  for (const layout of layouts) {
+    pWaves.push(...layout.pWaves);
+    complexes.push(...layout.complexes);
+  }
+  return { pWaves, complexes };
 }

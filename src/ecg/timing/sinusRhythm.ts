@@ -3,9 +3,10 @@ import type { PWave } from '@/ecg/strip';
 import { createComplex, sampleComplexTiming } from './complexes';
 import { sampleImpulseTimes, type Pacemaker } from './impulseTrain';
 import type { LayoutContext, RhythmLayout } from './layout';
-import { sampleRange, type Range } from './range';
+import { sampleRange, type Quantiles, type Range } from './range';
 
 export const NORMAL_PR_MS: Range = [140, 180];
+export const WARD_NORMAL_PR_MS: Quantiles = [128, 152, 165, 176, 188];
 /** Where calipers must march P waves through a pause, cycles differ by under half a small box. */
 export const STEADY_SPREAD_MS = 14;
 /** The least time from the end of a T wave to the next sinus P wave. */

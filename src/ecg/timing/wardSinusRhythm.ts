@@ -6,9 +6,7 @@ import { sampleImpulseTimes } from './impulseTrain';
 import { getMeanRateBpm, getRrIntervalsMs } from './intervals';
 import type { LayoutContext, RhythmLayout } from './layout';
 import { isWithinRange, sampleQuantiles, sampleRange, type Quantiles, type Range } from './range';
-import { MIN_TP_SEGMENT_MS } from './sinusRhythm';
-
-export const WARD_NORMAL_PR_MS: Quantiles = [128, 152, 165, 176, 188];
+import { MIN_TP_SEGMENT_MS, WARD_NORMAL_PR_MS } from './sinusRhythm';
 
 export interface WardSinusRanges {
   readonly rateBpm: Quantiles;
