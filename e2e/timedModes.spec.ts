@@ -70,7 +70,7 @@ test('Acceptance check 6: Mock Exam time-out', async ({ page }) => {
   await page.clock.setFixedTime(START_MS + 15 * MINUTE_MS);
   await page.goto(examUrl);
 
-  await expect(getHeading(page, 'Time is up')).toBeVisible();
+  await expect(getHeading(page, 'Not passed')).toBeVisible();
   await expect(getButton(page, /^\d+\. .*Correct/)).toHaveCount(5);
   await expect(getButton(page, /^\d+\. .*Not answered/)).toHaveCount(15);
   await expect(page.getByRole('main')).toContainText(/25%\s*Score/);

@@ -1,7 +1,3 @@
-import type { ReactElement } from 'react';
+import { ExamStartScreen } from '@/screens/ExamStartScreen';
 
-import { TimedStartScreen } from '@/screens/TimedStartScreen';
-
-export default function MockStartRoute(): ReactElement {
-  return <TimedStartScreen mode="mock" />;
-}
+export default ExamStartScreen;

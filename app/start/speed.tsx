@@ -1,7 +1,3 @@
-import type { ReactElement } from 'react';
+import { SpeedStartScreen } from '@/screens/SpeedStartScreen';
 
-import { TimedStartScreen } from '@/screens/TimedStartScreen';
-
-export default function SpeedStartRoute(): ReactElement {
-  return <TimedStartScreen mode="speed" />;
-}
+export default SpeedStartScreen;

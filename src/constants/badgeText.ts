@@ -26,7 +26,7 @@ export const BADGE_TEXT = {
   mockPass: {
     name: 'Exam ready',
     icon: 'school',
-    requirement: 'Score 85% (17 right) in a Mock Exam',
+    requirement: 'Score 85% in a Mock Exam, with no lethal miss',
   },
   fiveDailies: { name: 'Daily rounds', icon: 'calendar', requirement: 'Finish 5 Daily Challenges' },
   sevenDayStreak: {

@@ -2,6 +2,8 @@ import type { ModeId } from '@/quiz/modes';
 import type { GasKind } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 
+import { EXAM_NAMES } from './examStartText';
+
 export const MODE_NAMES: Readonly<Record<ModeId, string>> = {
   rhythm: 'Rhythm Quiz',
   speed: 'Speed Round',
@@ -38,5 +40,8 @@ export const GAS_KIND_ICONS = {
 
 export function getSessionTitle({ mode, config }: Session): string {
   if (config.gasKind) return GAS_KIND_NAMES[config.gasKind];
+  if (config.exam && config.exam.examId !== 'standard') {
+    return `${EXAM_NAMES[config.exam.examId]} Exam`;
+  }
   return config.isStepByStep ? 'Step by step' : MODE_NAMES[mode];
 }

@@ -12,7 +12,6 @@ export const PRACTICE_TEXT = {
   dailyDone: 'Done for today',
   rateDetail: 'Count boxes',
   abgDetail: 'Ten gases',
-  mockDetail: 'Timed',
   resume: 'Resume',
   unseenResult: 'See your results',
   beginner: { title: 'New to strips?', learn: 'Learn basics', drill: 'Drill rates' },
@@ -29,6 +28,8 @@ export const PRACTICE_TEXT = {
     `${doneCount} of ${totalCount} done`,
   formatEnding: (sessionTitle: string, isTimedOut: boolean): string =>
     isTimedOut ? `${sessionTitle}: time ran out` : `${sessionTitle}: finished`,
+  formatExamDetail: (lastPercent: number | undefined): string =>
+    lastPercent === undefined ? 'Timed' : `Last ${lastPercent}%`,
   formatSpeedDetail: (bestCount: number): string =>
     bestCount > 0 ? `Best ${bestCount}` : '60 seconds',
   formatWeakDetail: (weakCount: number): string =>

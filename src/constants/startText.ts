@@ -43,27 +43,6 @@ export const START_TEXT = {
       },
     ],
   },
-  mock: {
-    overline: '20 strips · 15 minutes',
-    action: 'Start exam',
-    rules: [
-      {
-        icon: 'grid-outline',
-        heading: 'Answer in any order',
-        body: 'Skip, flag and change your answers until you submit.',
-      },
-      {
-        icon: 'eye-off-outline',
-        heading: 'Marked at the end',
-        body: 'There is no feedback before then. A blank counts as wrong.',
-      },
-      {
-        icon: 'time-outline',
-        heading: 'The clock never pauses',
-        body: 'The exam submits itself after 15 minutes, even if the app is closed.',
-      },
-    ],
-  },
   abg: {
     overline: 'Arterial blood gases',
     heroTitle: 'Ten cases',

@@ -67,7 +67,10 @@ function getCorrectCounts(progress: Progress, rhythmIds: readonly RhythmId[]): n
 const BLOCK_IDS = getCoreRhythmIds('blocks');
 const ARREST_IDS = ['ventricularTachycardia', 'ventricularFibrillation', 'asystole'] as const;
 const MOCK_PASS_PERCENT = 85;
-const MOCK_PASS_COUNT = Math.ceil((MODES.mock.questionLimit * MOCK_PASS_PERCENT) / 100);
+
+function getBestSafePercent({ examStats }: Progress): number {
+  return Math.max(0, ...Object.values(examStats).map(({ bestSafePercent }) => bestSafePercent));
+}
 
 const BADGE_RULES: Record<BadgeId, (record: LearnerRecord) => BadgeProgress> = {
   firstSession: ({ profile }) => getCountProgress(profile.studyDays.length, 1),
@@ -85,7 +88,7 @@ const BADGE_RULES: Record<BadgeId, (record: LearnerRecord) => BadgeProgress> = {
       10,
     ),
   perfectAbg: ({ progress }) => getCountProgress(progress.bestScores.abg, MODES.abg.questionLimit),
-  mockPass: ({ progress }) => getCountProgress(progress.bestScores.mock, MOCK_PASS_COUNT),
+  mockPass: ({ progress }) => getCountProgress(getBestSafePercent(progress), MOCK_PASS_PERCENT),
   fiveDailies: ({ profile }) => getCountProgress(profile.dailyDates.length, 5),
   sevenDayStreak: ({ profile, today }) => getCountProgress(getStudyStreak(profile, today), 7),
   tenMissesResolved: ({ progress }) => getCountProgress(progress.resolvedMissCount, 10),

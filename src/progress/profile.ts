@@ -3,6 +3,7 @@ import type { DayStartHour, LocalDate } from '@/calendar/localDate';
 import type { IntervalUnit } from '@/ecg/formatInterval';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { listStudyDays } from '@/quiz/endSession';
+import { DEFAULT_EXAM_RULES, type ExamSettings } from '@/quiz/exams';
 import type { Session } from '@/quiz/session';
 import type { StripSettings } from '@/quiz/sessionConfig';
 
@@ -12,7 +13,7 @@ export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 
 type ThemeSetting = (typeof THEME_SETTINGS)[number];
 
-export interface LearnerSettings extends StripSettings {
+export interface LearnerSettings extends StripSettings, ExamSettings {
   readonly intervalUnit: IntervalUnit;
   readonly gasUnit: GasUnit;
   readonly isStripDescriptionOn: boolean;
@@ -33,6 +34,8 @@ export interface Profile extends LearnerSettings {
 }
 
 export const DEFAULT_PROFILE: Profile = {
+  ...DEFAULT_EXAM_RULES,
+  hasExtraTime: false,
   offeredRhythmIds: CORE_RHYTHM_IDS,
   stripLevel: 'textbook',
   stripDurationS: 6,

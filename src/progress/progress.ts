@@ -12,6 +12,7 @@ import { getScore } from '@/quiz/score';
 import type { Session } from '@/quiz/session';
 
 import { EMPTY_CONFUSION_COUNTS, tallyConfusion } from './confusedPairs';
+import { addExamResult, type ExamStats } from './examStats';
 import { copyGasStats, EMPTY_GAS_STATS, tallyGas, type GasStats } from './gasStats';
 import { addResult, EMPTY_RHYTHM_STATS, type RhythmStat } from './rhythmStats';
 
@@ -25,6 +26,7 @@ interface Tally {
   resolvedMissCount: number;
   correctRateCounts: Record<RateMethod, number>;
   gasStats: GasStats;
+  examStats: ExamStats;
   /** The most correct answers in an ended session of each mode. */
   bestScores: Record<ModeId, number>;
   /** The session that set each of `bestScores`. */
@@ -44,6 +46,7 @@ export const EMPTY_PROGRESS: Progress = {
   resolvedMissCount: 0,
   correctRateCounts: { largeBoxes: 0, sixSecond: 0 },
   gasStats: EMPTY_GAS_STATS,
+  examStats: {},
   bestScores: { rhythm: 0, speed: 0, rate: 0, abg: 0, mock: 0, daily: 0, weak: 0, review: 0 },
   bestSessionIds: {},
   nextSequence: 0,
@@ -113,6 +116,9 @@ function tallyAttempt(tally: Tally, attempt: Attempt, mode: ModeId): void {
 
 function tallyScore(tally: Tally, session: Session): void {
   if (session.state === 'inProgress') return;
+  if (MODES[session.mode].picker === 'exam') {
+    tally.examStats = addExamResult(tally.examStats, session);
+  }
   // Only the four-step quiz sets the ABG best, which earns a badge.
   if (session.config.gasKind) return;
   const { correctCount } = getScore(session.attempts);

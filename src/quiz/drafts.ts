@@ -23,6 +23,11 @@ export function toggleDraftFlag(session: Session, nowMs: number): Session {
   return draft ? updateCurrentDraft(session, nowMs, { isFlagged: !draft.isFlagged }) : session;
 }
 
+/** Only an exam's result says so. */
+export function markLearnUsed(session: Session): Session {
+  return session.drafts.length > 0 ? { ...session, isLearnUsed: true } : session;
+}
+
 export function jumpToDraft(session: Session, targetIndex: number, nowMs: number): Session {
   if (!session.drafts[targetIndex]) return session;
   return { ...updateCurrentDraft(session, nowMs, {}), questionIndex: targetIndex };

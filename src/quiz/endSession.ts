@@ -12,9 +12,18 @@ type EndState = Exclude<SessionState, 'inProgress'>;
 export function endSession(session: Session, state: EndState, time: EventTime): Session {
   const isAbandoned = state === 'abandoned';
   const attempts = [...session.attempts, ...(isAbandoned ? [] : markDrafts(session, time))];
+  const flaggedIndexes = session.drafts.flatMap(({ isFlagged }, index) => (isFlagged ? index : []));
   // The summary of a single answer would only repeat its verdict.
   const isResultUnseen = attempts.length > 1;
-  return { ...session, ...IDLE_PLAY_STATE, state, attempts, endedAtMs: time.nowMs, isResultUnseen };
+  return {
+    ...session,
+    ...IDLE_PLAY_STATE,
+    state,
+    attempts,
+    endedAtMs: time.nowMs,
+    isResultUnseen,
+    flaggedIndexes: flaggedIndexes.length > 0 ? flaggedIndexes : undefined,
+  };
 }
 
 /** Whether a drill has enough answers to count as complete whenever the learner leaves it. */

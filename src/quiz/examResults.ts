@@ -1,7 +1,9 @@
-import { getRhythm, RHYTHMS } from '@/ecg/rhythmCatalog';
+import { isBroaderAnswer } from '@/ecg/broaderAnswers';
+import { getRhythm } from '@/ecg/rhythmCatalog';
 import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
 
-import { isNaming, type Attempt } from './question';
+import type { ExamRules } from './exams';
+import { isNaming, listRhythmIds, type Attempt, type StripAttempt } from './question';
 import { getScore, type Score } from './score';
 
 interface GroupScore extends Score {
@@ -18,12 +20,47 @@ export function listGroupScores(attempts: readonly Attempt[]): GroupScore[] {
   }).filter(({ attemptCount }) => attemptCount > 0);
 }
 
-/** Each lethal rhythm that was misnamed or left blank, once. */
-export function listLethalMisses(attempts: readonly Attempt[]): RhythmId[] {
-  const missedIds = attempts.flatMap((attempt) =>
-    isNaming(attempt) && !attempt.isCorrect ? [attempt.stripKey.rhythmId] : [],
+function isLethalQuestion(attempt: Attempt): attempt is StripAttempt {
+  return isNaming(attempt) && getRhythm(attempt.stripKey.rhythmId).isLethal;
+}
+
+/** A true but broader answer that is itself lethal has recognised the danger. */
+export function isLethalMiss(attempt: Attempt): boolean {
+  if (!isLethalQuestion(attempt) || attempt.isCorrect) return false;
+  const { stripKey, chosen } = attempt;
+  return chosen === null || !getRhythm(chosen).isLethal || !isBroaderAnswer(stripKey, chosen);
+}
+
+export interface ExamGrade {
+  readonly score: Score;
+  readonly lethalScore: Score;
+  readonly isAtPassMark: boolean;
+  readonly breaksLethalRule: boolean;
+  readonly isPassed: boolean;
+}
+
+export function gradeExam(attempts: readonly Attempt[], rules: ExamRules): ExamGrade {
+  const score = getScore(attempts);
+  const lethalScore = getScore(
+    attempts.filter(isLethalQuestion).map((attempt) => ({ isCorrect: !isLethalMiss(attempt) })),
   );
-  return RHYTHMS.filter(({ id, isLethal }) => isLethal && missedIds.includes(id)).map(
-    ({ id }) => id,
-  );
+  const isAtPassMark = 100 * score.correctCount >= rules.passPercent * score.attemptCount;
+  const breaksLethalRule =
+    rules.hasLethalRule && lethalScore.correctCount < lethalScore.attemptCount;
+  return {
+    score,
+    lethalScore,
+    isAtPassMark,
+    breaksLethalRule,
+    isPassed: isAtPassMark && !breaksLethalRule,
+  };
+}
+
+/** The missed rhythms. A lone one comes with what it was taken for, since a quiz needs two. */
+export function listPracticeRhythms(attempts: readonly Attempt[]): RhythmId[] {
+  const misses = attempts.filter(isNaming).filter(({ isCorrect }) => !isCorrect);
+  const missedIds = [...new Set(listRhythmIds(misses))];
+  const [miss] = misses;
+  if (!miss || missedIds.length > 1) return missedIds;
+  return [...missedIds, miss.chosen ?? getRhythm(miss.stripKey.rhythmId).lookAlikes[0].rhythmId];
 }

@@ -11,7 +11,7 @@ export const MODE_IDS = [
 
 export type ModeId = (typeof MODE_IDS)[number];
 
-export type PickerId = 'weighted' | 'weak' | 'everyRhythm' | 'daily' | 'misses' | 'rate' | 'abg';
+export type PickerId = 'weighted' | 'weak' | 'exam' | 'daily' | 'misses' | 'rate' | 'abg';
 
 interface Mode {
   readonly picker: PickerId;
@@ -57,7 +57,7 @@ export const MODES = {
   abg: { ...QUIZ, picker: 'abg' },
   mock: {
     ...QUIZ,
-    picker: 'everyRhythm',
+    picker: 'exam',
     questionLimit: 20,
     timeLimitMs: 15 * 60_000,
     feedback: 'deferred',

@@ -3,18 +3,15 @@ import { sampleStripKey } from '@/ecg/sampleStripKey';
 import { sampleItems } from '@/random/sampling';
 
 import { createDailySet } from './dailySet';
+import { EXAMS } from './exams';
 import { MODES, type PickerId } from './modes';
+import { pickExamRhythms } from './pickExamRhythms';
 import { pickGasQuestions, type GasSelection } from './pickGasQuestions';
 import { pickRateQuestion } from './pickRateQuestion';
-import {
-  pickEveryRhythm,
-  pickStageRhythms,
-  pickWeightedRhythms,
-  type RhythmSelection,
-} from './pickRhythms';
+import { pickStageRhythms, pickWeightedRhythms, type RhythmSelection } from './pickRhythms';
 import { listRhythmIds, type PendingQuestion, type Question, type StripQuestion } from './question';
 import type { Session } from './session';
-import type { SessionConfig } from './sessionConfig';
+import { getExamRules, type SessionConfig } from './sessionConfig';
 
 export const MIN_POOL_SIZE = 2;
 
@@ -60,6 +57,12 @@ function pickRateQuestions(session: Session, count: number, { random }: PickCont
   return questions;
 }
 
+function pickExamQuestions({ config }: Session, _count: number, context: PickContext): Question[] {
+  const { stripCount } = EXAMS[getExamRules(config).examId];
+  const rhythmIds = pickExamRhythms(config.questionPool, stripCount, context.random);
+  return createStripQuestions(rhythmIds, config, context);
+}
+
 const PICKERS: Record<PickerId, Picker> = {
   weighted: (session, count, context) =>
     createStripQuestions(pickQuizRhythms(session, count, context), session.config, context),
@@ -67,12 +70,7 @@ const PICKERS: Record<PickerId, Picker> = {
     const pool = config.questionPool.filter((id) => context.weakRhythmIds.includes(id));
     return createStripQuestions(pickWeightedRhythms(pool, count, context), config, context);
   },
-  everyRhythm: ({ config }, count, context) =>
-    createStripQuestions(
-      pickEveryRhythm(config.questionPool, count, context.random),
-      config,
-      context,
-    ),
+  exam: pickExamQuestions,
   daily: ({ dailyDate }) => (dailyDate === null ? [] : createDailySet(dailyDate)),
   misses: (_session, count, { random, missQuestions }) => sampleItems(random, missQuestions, count),
   rate: pickRateQuestions,

@@ -2,7 +2,7 @@ import { getCoreRhythmIds } from '@/ecg/rhythmCatalog';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { createRandom } from '@/random/mulberry32';
 
-import { pickEveryRhythm, pickStageRhythms, pickWeightedRhythms } from './pickRhythms';
+import { pickStageRhythms, pickWeightedRhythms } from './pickRhythms';
 
 const SEEDS = Array.from({ length: 100 }, (_, seed) => seed);
 
@@ -73,24 +73,5 @@ describe('pickStageRhythms', () => {
   test('takes at least half from a stage that is all mastered', () => {
     const picks = pickStageRhythms('blocks', 10, createSelection(1, { isMastered: () => true }));
     expect(countMatches(picks, getCoreRhythmIds('blocks'))).toBeGreaterThanOrEqual(5);
-  });
-});
-
-describe('pickEveryRhythm', () => {
-  const exams = SEEDS.map((seed) => pickEveryRhythm(CORE_RHYTHM_IDS, 20, createRandom(seed)));
-
-  test('holds each rhythm, and five more', () => {
-    for (const exam of exams) {
-      expect(exam).toHaveLength(20);
-      expect(new Set(exam)).toEqual(new Set(CORE_RHYTHM_IDS));
-    }
-  });
-
-  test('asks no rhythm twice running', () => {
-    expect(exams.filter(hasConsecutiveRepeat)).toEqual([]);
-  });
-
-  test('can open with any rhythm', () => {
-    expect(new Set(exams.map(([first]) => first))).toEqual(new Set(CORE_RHYTHM_IDS));
   });
 });

@@ -1,7 +1,7 @@
 import { getCoreRhythmIds } from '@/ecg/rhythmCatalog';
 import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
 import type { Random } from '@/random/mulberry32';
-import { sampleItems, sampleWeightedItem, shuffleItems } from '@/random/sampling';
+import { sampleWeightedItem, shuffleItems } from '@/random/sampling';
 
 export interface RhythmSelection {
   readonly random: Random;
@@ -65,17 +65,4 @@ export function pickStageRhythms(
     index % 2 === 0 ? focusIds : revisionIds,
   );
   return pickFromPools(shuffleItems(selection.random, pools), selection);
-}
-
-/** Each rhythm once, and different ones a second time up to `count`, never twice running. */
-export function pickEveryRhythm(
-  pool: readonly RhythmId[],
-  count: number,
-  random: Random,
-): RhythmId[] {
-  const repeatedIds = sampleItems(random, pool, count - pool.length);
-  for (;;) {
-    const rhythmIds = shuffleItems(random, [...pool, ...repeatedIds]);
-    if (rhythmIds.every((rhythmId, index) => rhythmId !== rhythmIds[index + 1])) return rhythmIds;
-  }
 }

@@ -56,6 +56,10 @@ export interface Session extends PlayState {
   readonly dailyDate: LocalDate | null;
   /** True from the session's end until the learner opens its summary. */
   readonly isResultUnseen: boolean;
+  /** Mock Exam: whether the Learn sheet was opened. */
+  readonly isLearnUsed?: boolean;
+  /** Mock Exam: the questions that were flagged when it was marked. */
+  readonly flaggedIndexes?: readonly number[];
   /** In question order. */
   readonly attempts: readonly Attempt[];
 }

@@ -1,6 +1,13 @@
 import { CORE_RHYTHM_IDS, RHYTHM_IDS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
 import type { StripDurationS, StripLevel } from '@/ecg/strip';
 
+import {
+  DEFAULT_EXAM_RULES,
+  EXAMS,
+  getExamTimeLimitMs,
+  type ExamRules,
+  type ExamSettings,
+} from './exams';
 import { MODES, type ModeId } from './modes';
 import type { GasKind, RateMethod } from './question';
 
@@ -19,6 +26,8 @@ export interface SessionConfig {
   readonly stage?: RhythmGroup;
   /** Rhythm Quiz: the five reading steps come before each naming. */
   readonly isStepByStep?: boolean;
+  /** Set in a Mock Exam. */
+  readonly exam?: ExamRules;
   /** Required by the Rate Drill. */
   readonly rateMethod?: RateMethod;
   /** ABG Quiz: omitted for the standard four steps. */
@@ -71,4 +80,25 @@ export function resolveConfig(
     questionPool: sortRhythmIds(questionPool),
     answerPool: sortRhythmIds(answerPool),
   };
+}
+
+export function createExamOptions(settings: ExamSettings): SessionOptions {
+  const { examId, passPercent, hasLethalRule } = settings;
+  const { questionPool, level, stripCount, measurementCount } = EXAMS[examId];
+  return {
+    mode: 'mock',
+    questionPool,
+    level,
+    questionLimit: stripCount + measurementCount,
+    timeLimitMs: getExamTimeLimitMs(settings),
+    exam: { examId, passPercent, hasLethalRule },
+  };
+}
+
+export function getExamRules({ exam }: SessionConfig): ExamRules {
+  return exam ?? DEFAULT_EXAM_RULES;
+}
+
+export function isLearnOpen({ exam }: SessionConfig): boolean {
+  return exam === undefined || EXAMS[exam.examId].isLearnOpen;
 }

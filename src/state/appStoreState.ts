@@ -53,6 +53,7 @@ export interface SessionActions {
   readonly toggleFlag: (sessionId: string, questionIndex: number) => void;
   /** Mock Exam: shows the question at `targetIndex`. */
   readonly jumpToQuestion: (sessionId: string, targetIndex: number) => void;
+  readonly recordLearnUse: (sessionId: string) => void;
   readonly submitExam: (sessionId: string) => void;
   readonly quitSession: (sessionId: string) => void;
 }

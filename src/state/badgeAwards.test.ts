@@ -1,4 +1,4 @@
-import { getCoreRhythmIds } from '@/ecg/rhythmCatalog';
+import { getCoreRhythmIds, getRhythm } from '@/ecg/rhythmCatalog';
 import { BADGE_IDS, getBadgeProgress, listSessionBadges } from '@/progress/badges';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
@@ -43,6 +43,20 @@ function resolveMisses(count) {
   playCorrect('review', count);
 }
 
+/** Misses the first `missCount` questions whose rhythm's `isLethal` is as given. */
+function sitExam(missCount, isLethal) {
+  const sessionId = app.startSession({ mode: 'mock' });
+  const { pendingQuestions } = app.getSession(sessionId);
+  const misses = pendingQuestions
+    .filter(({ stripKey }) => getRhythm(stripKey.rhythmId).isLethal === isLethal)
+    .slice(0, missCount);
+  app.answerQuestions(
+    sessionId,
+    pendingQuestions.map((question) => !misses.includes(question)),
+  );
+  app.endSession(sessionId);
+}
+
 const SCENARIOS = {
   firstSession: [1, playDailies],
   perfectQuiz: [10, (count) => playCorrect('rhythm', count)],
@@ -54,18 +68,18 @@ const SCENARIOS = {
   speedTen: [10, (count) => playCorrect('speed', count)],
   bothRateMethods: [20, readRates],
   perfectAbg: [10, (count) => playCorrect('abg', count)],
-  mockPass: [17, (count) => playCorrect('mock', count)],
+  mockPass: [85, (percent) => sitExam((100 - percent) / 5, false), 80],
   fiveDailies: [5, playDailies],
   sevenDayStreak: [7, playDailies],
   tenMissesResolved: [10, resolveMisses],
 };
 
 describe.each(BADGE_IDS)('%s', (badgeId) => {
-  const [target, play] = SCENARIOS[badgeId];
+  const [target, play, shortfall = target - 1] = SCENARIOS[badgeId];
 
-  test(`is locked at ${target - 1} of ${target}`, () => {
-    play(target - 1);
-    expect(getBadgeProgress(badgeId, app.getState())).toEqual({ current: target - 1, target });
+  test(`is locked at ${shortfall} of ${target}`, () => {
+    play(shortfall);
+    expect(getBadgeProgress(badgeId, app.getState())).toEqual({ current: shortfall, target });
     expect(app.getState().badges).not.toHaveProperty(badgeId);
   });
 
@@ -73,6 +87,11 @@ describe.each(BADGE_IDS)('%s', (badgeId) => {
     play(target);
     expect(app.getState().badges).toHaveProperty(badgeId);
   });
+});
+
+test('95% with a lethal miss does not earn mockPass', () => {
+  sitExam(1, true);
+  expect(app.getState().badges).not.toHaveProperty('mockPass');
 });
 
 test('a badge belongs to the session that first earned it', () => {

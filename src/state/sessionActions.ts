@@ -5,7 +5,7 @@ import {
   type AnswerResult,
 } from '@/quiz/answerQuestion';
 import type { EventTime } from '@/quiz/attempts';
-import { jumpToDraft, toggleDraftFlag } from '@/quiz/drafts';
+import { jumpToDraft, markLearnUsed, toggleDraftFlag } from '@/quiz/drafts';
 import { leaveSession, submitDrafts } from '@/quiz/endSession';
 import { refillQuestions } from '@/quiz/pickQuestions';
 import type { Session } from '@/quiz/session';
@@ -70,6 +70,7 @@ export function createSessionActions(
       })),
     jumpToQuestion: (sessionId, targetIndex) =>
       updateSession(sessionId, (session, { nowMs }) => jumpToDraft(session, targetIndex, nowMs)),
+    recordLearnUse: (sessionId) => updateSession(sessionId, markLearnUsed),
     submitExam: (sessionId) => updateSession(sessionId, submitDrafts),
     quitSession: (sessionId) => updateSession(sessionId, leaveSession),
   };

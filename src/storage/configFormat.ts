@@ -4,13 +4,14 @@ import { RHYTHM_GROUPS, RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
 import { RATE_METHODS } from '@/quiz/question';
 import type { SessionConfig } from '@/quiz/sessionConfig';
 
-import { stripDurationSchema } from './fieldSchemas';
+import { examRuleEntries, stripDurationSchema } from './fieldSchemas';
 import { LEVEL_CODES, RHYTHM_CODES } from './savedCodes';
 
 /** The fields that only some modes have. */
 const optionsSchema = v.object({
   stage: v.optional(v.picklist(RHYTHM_GROUPS)),
   isStepByStep: v.optional(v.boolean()),
+  exam: v.optional(v.object(examRuleEntries)),
   rateMethod: v.optional(v.picklist(RATE_METHODS)),
   gasKind: v.optional(v.picklist(['quickAbg', 'advancedAbg'])),
 });

@@ -21,6 +21,8 @@ const EPOCH_DATE = '1970-01-01';
 const extrasSchema = v.object({
   deadlineAtMs: v.optional(timestampSchema),
   dailyDate: v.optional(localDateSchema),
+  isLearnUsed: v.optional(v.boolean()),
+  flaggedIndexes: v.optional(v.array(v.number())),
   isResultUnseen: v.optional(v.boolean()),
   playState: v.optional(playStateSchema),
 });
@@ -59,6 +61,8 @@ function encodeExtras(session: Session): v.InferInput<typeof extrasSchema> {
   return {
     deadlineAtMs: session.deadlineAtMs ?? undefined,
     dailyDate: session.dailyDate ?? undefined,
+    isLearnUsed: session.isLearnUsed,
+    flaggedIndexes: session.flaggedIndexes?.slice(),
     isResultUnseen: session.isResultUnseen || undefined,
     playState: session.state === 'inProgress' ? encodePlayState(session) : undefined,
   };
@@ -136,6 +140,8 @@ function decodeSession(
     endedAtMs: durationMs === null ? null : startedAtMs + durationMs,
     deadlineAtMs: extras.deadlineAtMs ?? null,
     dailyDate: extras.dailyDate ?? null,
+    isLearnUsed: extras.isLearnUsed,
+    flaggedIndexes: extras.flaggedIndexes,
     isResultUnseen: extras.isResultUnseen ?? false,
     attempts: salvageRows(
       attemptRows,

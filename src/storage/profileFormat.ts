@@ -9,6 +9,7 @@ import { BASICS_TOPIC_IDS } from '@/progress/lessons';
 import { DEFAULT_PROFILE, THEME_SETTINGS, type Profile } from '@/progress/profile';
 
 import {
+  examRuleEntries,
   localDateSchema,
   rhythmIdSchema,
   stripDurationSchema,
@@ -22,6 +23,8 @@ type ProfileSchemas = {
 };
 
 const PROFILE_SCHEMAS: ProfileSchemas = {
+  ...examRuleEntries,
+  hasExtraTime: v.boolean(),
   offeredRhythmIds: v.pipe(v.array(rhythmIdSchema), v.nonEmpty()),
   stripLevel: stripLevelSchema,
   stripDurationS: stripDurationSchema,

@@ -116,5 +116,5 @@ test('reopened at minute 20, it is already marked, with lethal misses called out
   await app.relaunch({ url: app.getPathname(), afterMs: 20 * MINUTE_MS });
 
   expect(getFigure('Score')).toBe('5%');
-  expect(screen.getByText('Life-threatening rhythms missed')).toBeVisible();
+  expect(screen.getByText(/under the pass mark, and you missed \d+ lethal rhythms/)).toBeVisible();
 });

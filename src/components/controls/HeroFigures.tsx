@@ -13,9 +13,11 @@ interface HeroFigure {
 
 interface HeroFiguresProps {
   readonly figures: readonly HeroFigure[];
+  /** A sentence under the figures. */
+  readonly note?: string;
 }
 
-export function HeroFigures({ figures }: HeroFiguresProps): ReactElement {
+export function HeroFigures({ figures, note }: HeroFiguresProps): ReactElement {
   return (
     <HeroPanel style={styles.row}>
       {figures.map(({ value, label }) => (
@@ -28,10 +30,16 @@ export function HeroFigures({ figures }: HeroFiguresProps): ReactElement {
           </Typography>
         </View>
       ))}
+      {note !== undefined && (
+        <Typography color="onFill" style={styles.note}>
+          {note}
+        </Typography>
+      )}
     </HeroPanel>
   );
 }
 
 const styles = StyleSheet.create({
+  note: { width: '100%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.md },
 });

@@ -57,11 +57,11 @@ export function QuestionGridSheet({ session, onClose }: QuestionGridSheetProps):
     <ModalSheet
       isOpen
       title={EXAM_TEXT.grid}
+      footer={<PillButton label={EXAM_TEXT.submit} onPress={() => setIsConfirming(true)} />}
       status={<TimeLeft session={session} />}
       onClose={onClose}
     >
       <QuestionGrid drafts={drafts} onOpenQuestion={openQuestion} />
-      <PillButton label={EXAM_TEXT.submit} onPress={() => setIsConfirming(true)} />
     </ModalSheet>
   );
 }

@@ -32,6 +32,13 @@ function SpeedTile(): ReactElement {
   return <ResumableTile mode="speed" detail={PRACTICE_TEXT.formatSpeedDetail(bestCount)} />;
 }
 
+function ExamTile(): ReactElement {
+  const lastPercent = useAppStore(
+    ({ progress, profile }) => progress.examStats[profile.examId]?.lastPercent,
+  );
+  return <ResumableTile mode="mock" detail={PRACTICE_TEXT.formatExamDetail(lastPercent)} />;
+}
+
 function WeakTile(): ReactElement {
   const weakCount = useAppStore(
     ({ progress, profile }) =>
@@ -66,7 +73,7 @@ const MODE_TILES: Readonly<Record<ModeId, ReactElement | null>> = {
   daily: <DailyTile key="daily" />,
   weak: <WeakTile key="weak" />,
   review: <MissesTile key="review" />,
-  mock: <ResumableTile key="mock" mode="mock" detail={PRACTICE_TEXT.mockDetail} />,
+  mock: <ExamTile key="mock" />,
   speed: <SpeedTile key="speed" />,
   rate: <ResumableTile key="rate" mode="rate" detail={PRACTICE_TEXT.rateDetail} />,
   abg: <ResumableTile key="abg" mode="abg" detail={PRACTICE_TEXT.abgDetail} />,

@@ -9,6 +9,8 @@ import { PageSurface } from '@/components/shell/PageSurface';
 import { PinnedLayout } from '@/components/shell/PinnedLayout';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
+import { isLearnOpen } from '@/quiz/sessionConfig';
+import { useAppStore } from '@/state/appStoreContext';
 
 import { getDisplayedIndex } from './getDisplayedIndex';
 import { LeaveSessionButton } from './LeaveSessionButton';
@@ -37,19 +39,28 @@ export function SessionFrame({
   const phaseKey = `${getDisplayedIndex(session)}/${session.attempts.length}`;
   const action = footer && <View style={isActionInHeader && styles.headerAction}>{footer}</View>;
   const hasFooter = Boolean(footer) && !isActionInHeader;
+  const recordLearnUse = useAppStore((state) => state.recordLearnUse);
+
+  function openLearn(): void {
+    recordLearnUse(session.id);
+    onOpenLearn();
+  }
+
   return (
     <PageSurface>
       <View style={[styles.header, { paddingLeft: margin - SPACE.md, paddingRight: margin }]}>
         <LeaveSessionButton session={session} onFinish={onFinish} />
         <QuestionCounter session={session} />
-        <PillButton
-          isCompact
-          tone="outline"
-          icon="book-outline"
-          label={SESSION_TEXT.learn}
-          onPress={onOpenLearn}
-          style={styles.learnButton}
-        />
+        {isLearnOpen(session.config) && (
+          <PillButton
+            isCompact
+            tone="outline"
+            icon="book-outline"
+            label={SESSION_TEXT.learn}
+            onPress={openLearn}
+            style={styles.learnButton}
+          />
+        )}
         {isActionInHeader && action}
       </View>
       <PinnedLayout pinned={pinned}>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { NavigationRow } from '@/components/controls/NavigationRow';
 import { RowPanel } from '@/components/controls/RowPanel';
@@ -8,6 +8,7 @@ import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
 import { describeAttempt } from '@/constants/attemptText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
 import { isCloseAttempt } from '@/quiz/attempts';
+import type { Attempt } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 
 import { AttemptTrace } from './AttemptTrace';
@@ -17,26 +18,42 @@ const MAX_TRACE_COUNT = 40;
 
 interface AnswerListProps {
   readonly session: Session;
+  readonly title?: string;
+  /** The attempts to list, in display order. Defaults to all of them. */
+  readonly attempts?: readonly Attempt[];
+  readonly renderTag?: (attempt: Attempt) => ReactNode;
 }
 
-export function AnswerList({ session }: AnswerListProps): ReactElement {
+export function AnswerList({
+  session,
+  title = SUMMARY_TEXT.answers,
+  attempts,
+  renderTag,
+}: AnswerListProps): ReactElement | null {
+  const shownAttempts = attempts ?? session.attempts;
+  if (shownAttempts.length === 0) return null;
   return (
     <>
-      <SectionTitle>{SUMMARY_TEXT.answers}</SectionTitle>
+      <SectionTitle>{title}</SectionTitle>
       <RowPanel>
-        {session.attempts.map((attempt, index) => (
-          <NavigationRow
-            key={index}
-            leading={
-              <VerdictGlyph isCorrect={attempt.isCorrect} isClose={isCloseAttempt(attempt)} />
-            }
-            title={`${index + 1}. ${describeAttempt(attempt).subject}`}
-            detail={describeAttempt(attempt).verdict}
-            onPress={() => router.navigate(`/session/${session.id}/${index + 1}`)}
-          >
-            {index < MAX_TRACE_COUNT && <AttemptTrace attempt={attempt} />}
-          </NavigationRow>
-        ))}
+        {shownAttempts.map((attempt, rowIndex) => {
+          const answerNumber = session.attempts.indexOf(attempt) + 1;
+          const { subject, verdict } = describeAttempt(attempt);
+          return (
+            <NavigationRow
+              key={answerNumber}
+              leading={
+                <VerdictGlyph isCorrect={attempt.isCorrect} isClose={isCloseAttempt(attempt)} />
+              }
+              title={`${answerNumber}. ${subject}`}
+              detail={verdict}
+              trailing={renderTag?.(attempt)}
+              onPress={() => router.navigate(`/session/${session.id}/${answerNumber}`)}
+            >
+              {rowIndex < MAX_TRACE_COUNT && <AttemptTrace attempt={attempt} />}
+            </NavigationRow>
+          );
+        })}
       </RowPanel>
     </>
   );

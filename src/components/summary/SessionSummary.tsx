@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { AbgBreakdown } from '@/components/abg/AbgBreakdown';
 import { StepUpRow } from '@/components/choice/StepUpRow';
 import { EmptyPanel } from '@/components/controls/EmptyPanel';
+import { ExamResult } from '@/components/exam/ExamResult';
 import { NextStepRow } from '@/components/practice/NextStepRow';
 import { ConfusedPairList } from '@/components/progress/ConfusedPairList';
 import { EarnedBadges } from '@/components/progress/EarnedBadges';
@@ -18,7 +19,6 @@ import { useAppStore } from '@/state/appStoreContext';
 
 import { AnswerList } from './AnswerList';
 import { DailyDonePanel } from './DailyDonePanel';
-import { ExamBreakdown } from './ExamBreakdown';
 import { PathOutcome } from './PathOutcome';
 import { SummaryActions } from './SummaryActions';
 import { DrillFigures, ScoreFigures, SpeedFigures } from './SummaryFigures';
@@ -34,24 +34,31 @@ interface SummaryParts {
   readonly Details?: ComponentType<SessionSummaryProps>;
 }
 
+interface OwnPage {
+  readonly Page: ComponentType<SessionSummaryProps>;
+}
+
 function NextStep(): ReactElement {
   return <NextStepRow navigationMethod="replace" />;
 }
 
-const SUMMARY_PARTS: Readonly<Record<ModeId, SummaryParts>> = {
+const SUMMARY_PARTS: Readonly<Record<ModeId, SummaryParts | OwnPage>> = {
   rhythm: { Figures: ScoreFigures },
   speed: { Figures: SpeedFigures },
   rate: { Figures: DrillFigures, Details: NextStep },
   abg: { Figures: ScoreFigures, Details: AbgBreakdown },
-  mock: { Figures: ScoreFigures, Details: ExamBreakdown },
+  mock: { Page: ExamResult },
   daily: { Figures: ScoreFigures },
   weak: { Figures: ScoreFigures, Details: WeakOutcome },
   review: { Figures: ScoreFigures },
 };
 
-export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
+function StandardSummary({
+  session,
+  Figures,
+  Details,
+}: SessionSummaryProps & SummaryParts): ReactElement {
   const { id, mode, config, state, attempts, dailyDate } = session;
-  const { Figures, Details } = SUMMARY_PARTS[mode];
   const badgeIds = useAppStore(({ badges }) => listSessionBadges(badges, id));
   const isTodaysDaily = useAppStore(({ today }) => today === dailyDate);
   const isPerfect = state === 'completed' && attempts.every(({ isCorrect }) => isCorrect);
@@ -79,5 +86,14 @@ export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
         />
       )}
     </StackPage>
+  );
+}
+
+export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
+  const parts = SUMMARY_PARTS[session.mode];
+  return 'Page' in parts ? (
+    <parts.Page session={session} />
+  ) : (
+    <StandardSummary session={session} {...parts} />
   );
 }

@@ -11,24 +11,20 @@ import { START_TEXT } from '@/constants/startText';
 import { MODES } from '@/quiz/modes';
 import { useAppStore } from '@/state/appStoreContext';
 
-interface TimedStartScreenProps {
-  readonly mode: 'speed' | 'mock';
-}
-
-export function TimedStartScreen({ mode }: TimedStartScreenProps): ReactElement {
+export function SpeedStartScreen(): ReactElement {
   const startSession = useStartSession('replace');
-  const bestScore = useAppStore((state) => state.progress.bestScores[mode]);
-  const { overline, action, rules } = START_TEXT[mode];
+  const bestScore = useAppStore((state) => state.progress.bestScores.speed);
+  const { overline, action, rules } = START_TEXT.speed;
   return (
     <StackPage
       overline={overline}
-      title={MODE_NAMES[mode]}
-      footer={<PillButton label={action} onPress={() => startSession({ mode })} />}
+      title={MODE_NAMES.speed}
+      footer={<PillButton label={action} onPress={() => startSession({ mode: 'speed' })} />}
     >
       <HeroFigures
         figures={[
           {
-            value: SESSION_TEXT.formatClock(MODES[mode].timeLimitMs / 1000),
+            value: SESSION_TEXT.formatClock(MODES.speed.timeLimitMs / 1000),
             label: START_TEXT.timeLimit,
           },
           { value: String(bestScore), label: START_TEXT.bestScore },
