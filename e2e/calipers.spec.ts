@@ -4,6 +4,7 @@ import { test } from './support/fixtures';
 import {
   dragMouse,
   dragTouch,
+  dragTouchFrom,
   findLargeBoxLineXs,
   getOverview,
   readScrollMs,
@@ -78,6 +79,55 @@ test('the legs stay on their grid lines through a rotation', async ({ page }) =>
     expect(Math.abs(x + width / 2 - lineXs[6])).toBeLessThan(1);
   }).toPass();
   await expect(getReadout(page)).toHaveValue(ONE_SECOND_READING);
+});
+
+test('a drag that pauses 15 pt from the edge does not scroll the strip', async ({ page }) => {
+  await startMeasuring(page);
+  await startMouseDrag(page, 250, PORTRAIT.width - 15);
+  await page.waitForTimeout(1000);
+  await page.mouse.up();
+  await expect(getReadout(page)).toHaveValue(ONE_SECOND_READING);
+});
+
+test.describe('with the legs at 100 and 200 pt', () => {
+  async function dragAtHandleHeight(page, x, deltaX) {
+    const { y, height } = await page.getByRole('slider', { name: 'Caliper bar' }).boundingBox();
+    await dragTouchFrom(page, { x, y: y + height / 2 }, deltaX);
+  }
+
+  async function expectLegTimesMs(page, fromMs, toMs) {
+    for (const [side, timeMs] of Object.entries({ Left: fromMs, Right: toMs })) {
+      const leg = page.getByRole('slider', { name: `${side} caliper leg` });
+      await expect(leg).toHaveAttribute('aria-valuenow', String(timeMs));
+    }
+  }
+
+  test.beforeEach(async ({ page }) => {
+    await startMeasuring(page);
+    await dragTouch(page, 100, 100);
+  });
+
+  test('a touch drag along the trace from a leg is a new measurement', async ({ page }) => {
+    await dragTouch(page, 203, 90);
+    await expectLegTimesMs(page, 1624, 2344);
+  });
+
+  test('a touch drag from a handle moves its leg', async ({ page }) => {
+    await dragAtHandleHeight(page, 210, 25);
+    await expectLegTimesMs(page, 800, 1800);
+  });
+
+  test('a touch drag from off the middle of the bar carries both legs', async ({ page }) => {
+    await dragAtHandleHeight(page, 200, 100);
+    await dragAtHandleHeight(page, 250, 25);
+    await expectLegTimesMs(page, 1000, 2600);
+  });
+
+  test("a touch drag from a March line's handle fits the span to it", async ({ page }) => {
+    await toggleTool(page, 'March');
+    await dragAtHandleHeight(page, 300, 25);
+    await expectLegTimesMs(page, 800, 1700);
+  });
 });
 
 test('a leg held at the edge scrolls the strip and stops at its end', async ({ page }) => {

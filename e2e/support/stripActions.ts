@@ -68,15 +68,21 @@ export async function dragMouse(page: Page, fromX: number, toX: number) {
   await page.mouse.up();
 }
 
-/** Starts at the paper's middle height. Playwright's own touchscreen can only tap. */
+/** Starts at the paper's middle height. */
 export async function dragTouch(page: Page, fromX: number, deltaX: number, deltaY = 0) {
-  const fromY = await getPaperCenterY(page);
+  await dragTouchFrom(page, { x: fromX, y: await getPaperCenterY(page) }, deltaX, deltaY);
+}
+
+/** Playwright's own touchscreen can only tap. */
+export async function dragTouchFrom(page: Page, start, deltaX: number, deltaY = 0) {
+  // The compositor scrolls only what it has presented, and a screenshot waits for that.
+  await page.screenshot({ clip: { ...start, width: 1, height: 1 } });
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
     const fraction = step / DRAG_STEP_COUNT;
     await session.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: fromX + fraction * deltaX, y: fromY + fraction * deltaY }],
+      touchPoints: [{ x: start.x + fraction * deltaX, y: start.y + fraction * deltaY }],
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

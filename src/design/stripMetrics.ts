@@ -28,7 +28,7 @@ export const STRIP_SIZE = {
   labelWidth: 84,
   minCroppedTrace: 44,
   /** Room for a trace and two rows of counts. */
-  minOverviewHeight: 68,
+  minOverviewHeight: 76,
   miniOverviewHeight: 34,
   legendFont: 10,
   labelFont: 12,

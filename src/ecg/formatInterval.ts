@@ -37,7 +37,6 @@ export function formatInterval(durationMs: number, unit: IntervalUnit): string {
 
 /** "160 milliseconds" or "0.16 seconds", for a screen reader. */
 export function formatSpokenInterval(durationMs: number, unit: IntervalUnit): string {
-  'worklet';
   return `${formatIntervalValue(durationMs, unit)} ${SPOKEN_UNITS[unit]}`;
 }
 

@@ -11,8 +11,12 @@ import { pressButton } from './userActions';
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** On this phone a millimeter is 5 pt, so a large box is 25 pt and a point is 8 ms. */
-export function launchOnPhone(options?) {
+export function setPhoneWindow() {
   Dimensions.set({ window: PHONE, screen: PHONE });
+}
+
+export function launchOnPhone(options?) {
+  setPhoneWindow();
   return launchApp(options);
 }
 

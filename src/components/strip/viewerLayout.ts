@@ -27,7 +27,7 @@ export interface ViewerConstraints {
   readonly hasMarks?: boolean;
 }
 
-export interface ViewerLayout {
+export interface ViewerGeometry {
   readonly closeUp: PaperGeometry;
   /** Null where the overview is not above the close-up. */
   readonly overview: PaperGeometry | null;
@@ -53,7 +53,7 @@ function getCroppedOverviewHeight(strip: Strip, width: number): number {
   return Math.min(Math.max(traceHeight + SPACE.md, SIZE.touchTarget), fullHeight);
 }
 
-export function layOutViewer(strip: Strip, constraints: ViewerConstraints): ViewerLayout {
+export function layOutViewer(strip: Strip, constraints: ViewerConstraints): ViewerGeometry {
   const { form, width, maxHeight = Infinity, pixelRatio, zoom = 1, isMeasuring } = constraints;
   const isFull = form === 'full';
   const paperHeight = maxHeight - SIZE.touchTarget;

@@ -4,6 +4,7 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { CALIPER_TEXT, STRIP_TEXT } from '@/constants/stripText';
 import { CORNER, SIZE } from '@/design/metrics';
+import { formatSpokenInterval } from '@/ecg/formatInterval';
 
 import { getScrollX, type Viewport } from '../scroll/viewport';
 import { getSliderProps } from '../sliderProps';
@@ -30,7 +31,8 @@ export function CaliperSlider({ part, calipers, viewport }: CaliperSliderProps):
     return { transform: [{ translateX: x }] };
   });
   const timeMs = getPartTimeMs(settledSpan, part);
-  const reading = formatReading({ ...settledSpan, activePart: part }, readingFormat);
+  const spokenFormat = { ...readingFormat, formatInterval: formatSpokenInterval };
+  const reading = formatReading({ ...settledSpan, activePart: part }, spokenFormat);
   const sliderProps = getSliderProps({
     label: CALIPER_TEXT.parts[part],
     value: timeMs,

@@ -1,16 +1,17 @@
+import { formatInterval } from '@/ecg/formatInterval';
 import { generateStrip } from '@/ecg/generateStrip';
 
 import { createInitialSpan } from './caliperSpan';
 import { formatReading, listCycles } from './formatReading';
 
-const WITHOUT_RATE = { unit: 'ms', cycles: [] };
+const WITHOUT_RATE = { unit: 'ms', formatInterval, cycles: [] };
 
 const createSpan = (fromMs, toMs) => ({ fromMs, toMs, activePart: 'bar' });
 const createStrip = (rhythmId, seed = 1) =>
   generateStrip({ rhythmId, seed, durationS: 6, level: 'textbook' });
 
 function readRateBpm(strip, fromMs, toMs) {
-  const format = { unit: 'ms', cycles: listCycles(strip) };
+  const format = { unit: 'ms', formatInterval, cycles: listCycles(strip) };
   const match = formatReading(createSpan(fromMs, toMs), format).match(/(\d+) bpm$/);
   return match && Number(match[1]);
 }
@@ -24,7 +25,7 @@ test.each([
 });
 
 test('formats seconds', () => {
-  expect(formatReading(createSpan(0, 160), { unit: 's', cycles: [] })).toBe(
+  expect(formatReading(createSpan(0, 160), { ...WITHOUT_RATE, unit: 's' })).toBe(
     '0.16 s · 4 small boxes',
   );
 });

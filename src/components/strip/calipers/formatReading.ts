@@ -1,5 +1,5 @@
 import { CALIPER_TEXT } from '@/constants/stripText';
-import { formatInterval, type IntervalUnit } from '@/ecg/formatInterval';
+import type { IntervalUnit } from '@/ecg/formatInterval';
 import { MS_PER_MINUTE, SMALL_BOX_MS } from '@/ecg/paperScale';
 import type { Strip, WaveSpan } from '@/ecg/strip';
 
@@ -15,6 +15,7 @@ interface Cycle extends WaveSpan {
 
 export interface ReadingFormat {
   readonly unit: IntervalUnit;
+  readonly formatInterval: (durationMs: number, unit: IntervalUnit) => string;
   /** A span has a rate only where it matches one of these. */
   readonly cycles: readonly Cycle[];
 }
@@ -54,7 +55,10 @@ function isOnLikePoints({ fromMs, toMs }: CaliperSpan, cycles: readonly Cycle[])
  * Reads the exact span to the nearest step, which is as finely as a finger can place a leg. The
  * initial span has no reading, because it could be mistaken for one of the strip's intervals.
  */
-export function formatReading(span: CaliperSpan, { unit, cycles }: ReadingFormat): string {
+export function formatReading(
+  span: CaliperSpan,
+  { unit, formatInterval, cycles }: ReadingFormat,
+): string {
   'worklet';
   if (span.activePart === null) return CALIPER_TEXT.hint;
   const spanMs = Math.round((span.toMs - span.fromMs) / CALIPER_STEP_MS) * CALIPER_STEP_MS;

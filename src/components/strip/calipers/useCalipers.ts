@@ -1,6 +1,7 @@
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { useKeyedState } from '@/components/controls/useKeyedState';
+import { formatInterval } from '@/ecg/formatInterval';
 import { getStripId, type Strip } from '@/ecg/strip';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
 
@@ -45,7 +46,7 @@ export function useCalipers(options: CaliperOptions): Calipers {
   const [isMarching, setIsMarching] = useKeyedState(getStripId(strip), false);
   const [settledSpan, setSettledSpan] = useKeyedState(getStripId(strip), createInitialSpan(0));
   const liveSpan = useSharedValue(settledSpan);
-  const readingFormat = { unit, cycles: isRateHidden ? [] : listCycles(strip) };
+  const readingFormat = { unit, formatInterval, cycles: isRateHidden ? [] : listCycles(strip) };
   const setSpan = (span: CaliperSpan): void => {
     liveSpan.set(span);
     setSettledSpan(span);

@@ -46,11 +46,6 @@ export function getScrollX(viewport: Viewport): number {
   return roundToPixel(scrollX, viewport.pixelRatio);
 }
 
-export function convertTimeToX(viewport: Viewport, timeMs: number): number {
-  'worklet';
-  return timeMs * viewport.ptPerMs - getScrollX(viewport);
-}
-
 export function convertXToTime(viewport: Viewport, x: number): number {
   'worklet';
   return (x + getScrollX(viewport)) / viewport.ptPerMs;
@@ -73,6 +68,6 @@ export function animateToCenter(viewport: Viewport, centerMs: number): void {
 /** Scrolls the least distance that brings timeMs clear of both edges. */
 export function revealTime(viewport: Viewport, timeMs: number): void {
   const margin = SIZE.touchTarget / 2;
-  const x = convertTimeToX(viewport, timeMs);
+  const x = timeMs * viewport.ptPerMs - getScrollX(viewport);
   scrollByDistance(viewport, x - clamp(x, margin, viewport.width - margin));
 }
