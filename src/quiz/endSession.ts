@@ -42,7 +42,11 @@ export function leaveSession(session: Session, time: EventTime): Session {
 export function listStudyDays(session: Session): LocalDate[] {
   const { state, attempts } = session;
   if (state !== 'completed' && state !== 'timedOut' && !hasEnoughAttempts(session)) return [];
-  return [...new Set(attempts.filter(isAnswered).map(({ date }) => date))];
+  const dates: LocalDate[] = [];
+  for (const attempt of attempts) {
+    if (!dates.includes(attempt.date) && isAnswered(attempt)) dates.push(attempt.date);
+  }
+  return dates;
 }
 
 export function submitDrafts(session: Session, time: EventTime): Session {

@@ -1,4 +1,5 @@
 import { PICTURE_IDS, type PictureId } from '@/abg/advanced/clinicalPictures';
+import type { RhythmId } from '@/ecg/rhythmIds';
 import { STRIP_DURATIONS_S, type StripDurationS, type StripKey } from '@/ecg/strip';
 import type { Answer, Question, QuestionKind } from '@/quiz/question';
 import type { StepChoices } from '@/steps/gatedStep';
@@ -31,11 +32,15 @@ function encodeStripKey({ rhythmId, seed, durationS, level }: StripKey): number[
   return [RHYTHM_CODES.encode(rhythmId), seed, levelAndDuration];
 }
 
-function decodeStripKey(readCell: ReadCell): StripKey {
-  const rhythmId = RHYTHM_CODES.decode(readCell());
-  const seed = decodeNumber(readCell());
+export function decodeStripKey(
+  rhythmCell: unknown,
+  seedCell: unknown,
+  levelCell: unknown,
+): StripKey {
+  const rhythmId = RHYTHM_CODES.decode(rhythmCell);
+  const seed = decodeNumber(seedCell);
   if (seed >>> 0 !== seed) throw new RangeError(`Expected a uint32 seed; received ${seed}`);
-  const levelAndDuration = decodeNumber(readCell());
+  const levelAndDuration = decodeNumber(levelCell);
   const durationS = (levelAndDuration % LEVEL_PLACE_VALUE) as StripDurationS;
   if (!STRIP_DURATIONS_S.includes(durationS))
     throw new RangeError(`Unknown durationS ${durationS}`);
@@ -100,19 +105,20 @@ export function encodeAnswer(answer: Question & Answer): unknown[] {
   }
 }
 
+export function decodeChosenRhythm(cell: unknown): RhythmId | null {
+  return cell === BLANK_ANSWER_CODE ? null : RHYTHM_CODES.decode(cell);
+}
+
 /** Reads the cells in the order of encodeAnswer. Throws if one is malformed. */
-export function decodeAnswer(kind: QuestionKind, readCell: ReadCell): Question & Answer {
+export function decodeAnswer(
+  kind: Exclude<QuestionKind, 'strip'>,
+  readCell: ReadCell,
+): Question & Answer {
   switch (kind) {
-    case 'strip': {
-      const stripKey = decodeStripKey(readCell);
-      const code = readCell();
-      const chosen = code === BLANK_ANSWER_CODE ? null : RHYTHM_CODES.decode(code);
-      return { kind, stripKey, chosen };
-    }
     case 'rate':
       return {
         kind,
-        stripKey: decodeStripKey(readCell),
+        stripKey: decodeStripKey(readCell(), readCell(), readCell()),
         method: RATE_METHOD_CODES.decode(readCell()),
         enteredBpm: decodeNumber(readCell()),
       };

@@ -1,7 +1,13 @@
 import { addDays, countDaysBetween, type LocalDate } from '@/calendar/localDate';
-import type { Attempt } from '@/quiz/question';
+import type { Answer, Attempt, Question, QuestionKind, StripAttempt } from '@/quiz/question';
 
-import { decodeAnswer, decodeNumber, encodeAnswer, type ReadCell } from './answerCells';
+import {
+  decodeAnswer,
+  decodeChosenRhythm,
+  decodeNumber,
+  decodeStripKey,
+  encodeAnswer,
+} from './answerCells';
 import { MAX_TIMESTAMP_MS } from './fieldSchemas';
 import { KIND_CODES, MISS_STATE_CODES, VERDICT_CODES } from './savedCodes';
 
@@ -14,6 +20,9 @@ export interface RowOrigin {
 
 /** The kind and two times, the cells of that kind, then four cells with trailing zeros omitted. */
 export type AttemptRow = readonly unknown[];
+
+const ANSWER_START_INDEX = 3;
+const STRIP_END_INDEX = 7;
 
 function omitTrailingZeros(cells: readonly number[]): number[] {
   return cells.slice(0, cells.findLastIndex((cell) => cell !== 0) + 1);
@@ -34,24 +43,60 @@ export function encodeAttempt(attempt: Attempt, rowIndex: number, origin: RowOri
   ];
 }
 
+interface RowTrailer extends Pick<Attempt, 'isCorrect' | 'missState'> {
+  readonly dayOffset: number;
+  readonly sequenceOffset: number;
+}
+
+function decodeTrailer(cells: readonly unknown[]): RowTrailer {
+  const [verdictCode = 0, missCode = 0, dayOffset = 0, sequenceOffset = 0] = cells;
+  return {
+    isCorrect: VERDICT_CODES.decode(verdictCode) === 'correct',
+    missState: MISS_STATE_CODES.decode(missCode),
+    dayOffset: decodeNumber(dayOffset),
+    sequenceOffset: decodeNumber(sequenceOffset),
+  };
+}
+
+const DEFAULT_TRAILER = decodeTrailer([]);
+
+/** Returns the answer, and the index of the cell after it. */
+function readAnswer(
+  kind: Exclude<QuestionKind, 'strip'>,
+  row: AttemptRow,
+): { answer: Question & Answer; endIndex: number } {
+  let endIndex = ANSWER_START_INDEX;
+  const answer = decodeAnswer(kind, () => row[endIndex++]);
+  return { answer, endIndex };
+}
+
 /** Throws if a cell of `row` is malformed or holds an unknown code. */
 export function decodeAttempt(row: unknown, rowIndex: number, origin: RowOrigin): Attempt {
   if (!Array.isArray(row)) throw new TypeError(`Expected an array for row; received ${row}`);
-  let cellIndex = 0;
-  const readCell: ReadCell = () => row[cellIndex++];
-  const kind = KIND_CODES.decode(readCell());
-  const createdAtMs = origin.startedAtMs + decodeNumber(readCell());
+  const kind = KIND_CODES.decode(row[0]);
+  const createdAtMs = origin.startedAtMs + decodeNumber(row[1]);
   if (Math.abs(createdAtMs) > MAX_TIMESTAMP_MS) {
     throw new RangeError(`createdAtMs ${createdAtMs} is out of range`);
   }
-  const answeredMs = decodeNumber(readCell());
-  const answer = decodeAnswer(kind, readCell);
-  const readTrailingCell = (): number => (cellIndex < row.length ? decodeNumber(readCell()) : 0);
-  const isCorrect = VERDICT_CODES.decode(readTrailingCell()) === 'correct';
-  const missState = MISS_STATE_CODES.decode(readTrailingCell());
-  const dayOffset = readTrailingCell();
+  const answeredMs = decodeNumber(row[2]);
+  const other = kind === 'strip' ? null : readAnswer(kind, row);
+  const endIndex = other?.endIndex ?? STRIP_END_INDEX;
+  const { isCorrect, missState, dayOffset, sequenceOffset } =
+    endIndex === row.length ? DEFAULT_TRAILER : decodeTrailer(row.slice(endIndex));
   const date = dayOffset === 0 ? origin.firstDate : addDays(origin.firstDate, dayOffset);
-  const sequence = origin.firstSequence + rowIndex + readTrailingCell();
-  // A spread would copy every attempt at launch.
-  return Object.assign(answer, { sequence, createdAtMs, date, answeredMs, isCorrect, missState });
+  const sequence = origin.firstSequence + rowIndex + sequenceOffset;
+  if (other)
+    return { sequence, createdAtMs, date, answeredMs, isCorrect, missState, ...other.answer };
+  // Most rows are strips, and a cell reader and a spread for each would slow the load of history.
+  return {
+    kind: 'strip',
+    stripKey: decodeStripKey(row[3], row[4], row[5]),
+    chosen: decodeChosenRhythm(row[6]),
+    sequence,
+    createdAtMs,
+    date,
+    answeredMs,
+    isCorrect,
+    missState,
+  } satisfies Required<StripAttempt>;
 }

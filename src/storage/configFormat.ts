@@ -39,9 +39,15 @@ export function encodePool(rhythmIds: readonly RhythmId[]): number {
   return rhythmIds.reduce((mask, rhythmId) => mask + getBitValue(rhythmId), 0);
 }
 
+/** A long history repeats a few pools thousands of times. */
+const poolsByMask = new Map<number, readonly RhythmId[]>();
+
 function decodePool(mask: number): readonly RhythmId[] {
-  const pool = RHYTHM_IDS.filter((rhythmId) => Math.floor(mask / getBitValue(rhythmId)) % 2 === 1);
+  const pool =
+    poolsByMask.get(mask) ??
+    RHYTHM_IDS.filter((rhythmId) => Math.floor(mask / getBitValue(rhythmId)) % 2 === 1);
   if (pool.length === 0) throw new RangeError(`Pool mask ${mask} holds no known rhythm`);
+  poolsByMask.set(mask, pool);
   return pool;
 }
 

@@ -19,13 +19,13 @@ export function salvageRows<Value>(
   reportMalformed: ReportMalformed,
 ): Value[] {
   const values: Value[] = [];
-  rows.forEach((row, rowIndex) => {
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
     try {
-      values.push(decodeRow(row, rowIndex));
+      values.push(decodeRow(rows[rowIndex], rowIndex));
     } catch {
       reportMalformed();
     }
-  });
+  }
   return values;
 }
 
