@@ -15,7 +15,7 @@ export const ABOUT_TEXT = {
     {
       icon: 'phone-portrait-outline',
       heading: 'Your data',
-      body: 'Your progress is stored on this device, and Marchout collects nothing. Removing the app, or clearing the site data in a browser, deletes it.',
+      body: 'Your progress is stored on this device, and Marchout collects nothing. Removing the app, or clearing the site data in a browser, deletes it, so save a backup from Settings.',
     },
     {
       icon: 'text-outline',

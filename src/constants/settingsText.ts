@@ -4,7 +4,7 @@ export const SETTINGS_TAB_TEXT = {
   groups: { practice: 'Practice', units: 'Units', device: 'Display and feedback', about: 'About' },
   dayStart: {
     label: 'My day starts at',
-    detail: 'For streaks and the Daily Challenge on night shifts.',
+    detail: 'Keeps a night shift on one study day.',
   },
   stripLength: {
     label: 'Strip length',

@@ -78,8 +78,15 @@ export function BackupComparison({ backup }: BackupComparisonProps): ReactElemen
 
 const styles = StyleSheet.create({
   comparison: { alignSelf: 'stretch', gap: SPACE.sm },
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.sm,
+    alignItems: 'center',
+    paddingVertical: SPACE.xs,
+  },
   separator: { borderTopWidth: SIZE.border },
-  name: { flex: 3 },
-  count: { flex: 2, textAlign: 'right' },
+  name: { flexGrow: 1 },
+  count: { minWidth: '25%', textAlign: 'right' },
 });
