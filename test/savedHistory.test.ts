@@ -1,6 +1,7 @@
 import { createAbgSteps } from '@/abg/abgSteps';
 import { createReadingSteps } from '@/ecg/findings/readingSteps';
 import { generateStrip } from '@/ecg/generateStrip';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { listStudyDays } from '@/quiz/endSession';
 import { partitionSteps } from '@/quiz/gatedSteps';
 import { getScore } from '@/quiz/score';
@@ -148,7 +149,7 @@ describe('a session that version 1.0.0 left open', () => {
     ['abg', ({ abgCase }) => createAbgSteps(abgCase), [true, false, true]],
     [
       'rhythm',
-      ({ stripKey }) => createReadingSteps(generateStrip(stripKey)),
+      ({ stripKey }) => createReadingSteps(generateStrip(stripKey), 'ms', CORE_RHYTHM_IDS),
       [true, false, true, true],
     ],
   ])('before the last step of its second %s question', (mode, createSteps, expectedResults) => {
