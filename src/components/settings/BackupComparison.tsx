@@ -80,13 +80,11 @@ const styles = StyleSheet.create({
   comparison: { alignSelf: 'stretch', gap: SPACE.sm },
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     columnGap: SPACE.sm,
     alignItems: 'center',
     paddingVertical: SPACE.xs,
   },
   separator: { borderTopWidth: SIZE.border },
-  name: { flexGrow: 1 },
+  name: { flex: 1 },
   count: { minWidth: '25%', textAlign: 'right' },
 });
