@@ -1,40 +1,37 @@
 import { generateStrip } from '@/ecg/generateStrip';
 import type { RhythmId } from '@/ecg/rhythmIds';
-import { STRIP_DURATIONS_S, type StripKey } from '@/ecg/strip';
+import { sampleStripKey } from '@/ecg/sampleStripKey';
+import { STRIP_DURATIONS_S, type StripKey, type StripLevel } from '@/ecg/strip';
+import { hashText } from '@/random/hash';
+import { createRandom } from '@/random/mulberry32';
 
 import { listFailedChecks, type Check } from './compareReading';
+import { getPaper } from './paper';
 import { readStrip } from './readStrip';
 
-/** The share of strips that must pass each check. */
-export const MIN_AGREEMENT = 0.995;
+export interface StripBatch {
+  readonly rhythmId: RhythmId;
+  readonly level: StripLevel;
+  /** Determines which strips are drawn. */
+  readonly seed: number;
+  /** The number of strips of each duration. */
+  readonly count: number;
+}
 
 export interface StripResult extends StripKey {
   readonly readAs: RhythmId | null;
   readonly failedChecks: readonly Check[];
 }
 
-/** Reads the strips of seedCount consecutive seeds, at each length. */
-export function checkRhythm(
-  rhythmId: RhythmId,
-  firstSeed: number,
-  seedCount: number,
-): StripResult[] {
-  const seeds = Array.from({ length: seedCount }, (_, index) => firstSeed + index);
-  return seeds.flatMap((seed) =>
-    STRIP_DURATIONS_S.map((durationS) => {
-      const strip = generateStrip({ rhythmId, seed, durationS, level: 'textbook' });
-      const reading = readStrip(strip.samples, strip.sampleRateHz);
-      return {
-        rhythmId,
-        seed,
-        durationS,
-        readAs: reading.rhythmId,
-        failedChecks: listFailedChecks(reading, strip),
-      };
+/** Draws strips as questions do, and compares a blind reading of each with what it states. */
+export function checkRhythm({ rhythmId, level, seed, count }: StripBatch): StripResult[] {
+  const random = createRandom(hashText(`${rhythmId}:${level}:${seed}`));
+  return STRIP_DURATIONS_S.flatMap((durationS) =>
+    Array.from({ length: count }, () => {
+      const key = sampleStripKey(random, { rhythmId, durationS, level });
+      const strip = generateStrip(key);
+      const reading = readStrip(getPaper(strip));
+      return { ...key, readAs: reading.rhythmId, failedChecks: listFailedChecks(reading, strip) };
     }),
   );
-}
-
-export function getAgreement(results: readonly StripResult[], check: Check): number {
-  return results.filter((result) => !result.failedChecks.includes(check)).length / results.length;
 }

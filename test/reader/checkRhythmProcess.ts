@@ -1,6 +1,6 @@
 // The entry point of each child process of checkStrips.ts.
-import { checkRhythm } from './checkRhythm';
+import { checkRhythm, type StripBatch } from './checkRhythm';
 
-process.once('message', (parameters: Parameters<typeof checkRhythm>) => {
-  process.send?.(checkRhythm(...parameters));
+process.once('message', (batches: StripBatch[]) => {
+  process.send?.(batches.flatMap(checkRhythm));
 });

@@ -1,22 +1,23 @@
 import { generateStrip } from '@/ecg/generateStrip';
-import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 
 import { listFailedChecks } from './compareReading';
 import { stretchTime } from './distortStrip';
+import { getPaper } from './paper';
 import { readStrip } from './readStrip';
 
 const SEED = 1;
 
 function checkStrip(strip) {
-  return listFailedChecks(readStrip(strip.samples, strip.sampleRateHz), strip);
+  return listFailedChecks(readStrip(getPaper(strip)), strip);
 }
 
 describe('a mislabeled strip', () => {
-  test.each(CORE_RHYTHM_IDS)('of %s fails under each of the other names', (rhythmId) => {
+  test.each(RHYTHM_IDS)('of %s fails under each of the other names', (rhythmId) => {
     const strip = generateStrip({ rhythmId, seed: SEED, durationS: 6, level: 'textbook' });
-    const reading = readStrip(strip.samples, strip.sampleRateHz);
+    const reading = readStrip(getPaper(strip));
 
-    const passingLabels = CORE_RHYTHM_IDS.filter(
+    const passingLabels = RHYTHM_IDS.filter(
       (label) => !listFailedChecks(reading, { ...strip, rhythmId: label }).includes('name'),
     );
 

@@ -2,139 +2,110 @@ import type { RhythmId } from '@/ecg/rhythmIds';
 
 import type { Findings } from './findings';
 
-type Criteria = { readonly [Kind in keyof Findings]: readonly Findings[Kind][] };
+const KINDS = ['regularity', 'pWaves', 'pr', 'qrs', 'interruption', 'pacing'] as const;
+
+type Criteria = { readonly [Kind in (typeof KINDS)[number]]: readonly Findings[Kind][] } & {
+  /** Inclusive limits. */
+  readonly rateBpm: readonly [number, number];
+};
+
+const ANY_RATE = [1, Infinity] as const;
+const ANY_SPACING = ['regular', 'gradual', 'irregular'] as const;
+const UNEVEN = ['gradual', 'irregular'] as const;
+const ANY_WIDTH = ['narrow', 'wide'] as const;
+const CONSTANT_PR = ['normal', 'long'] as const;
+
+const SINUS: Criteria = {
+  rateBpm: [60, 100],
+  regularity: ['regular'],
+  pWaves: ['upright'],
+  pr: ['normal'],
+  qrs: ['narrow'],
+  interruption: ['none'],
+  pacing: ['none'],
+};
+/** Where an event names the strip, the sinus rhythm around it can be of any kind. */
+const ANY_SINUS: Criteria = {
+  ...SINUS,
+  rateBpm: ANY_RATE,
+  regularity: ANY_SPACING,
+  pr: ['short', ...CONSTANT_PR],
+  qrs: ANY_WIDTH,
+};
+const NO_P: Criteria = { ...SINUS, pWaves: ['absent'], pr: ['none'] };
+const MULTIFOCAL: Criteria = { ...SINUS, pWaves: ['multiform'], pr: ['varying'] };
+const JUNCTIONAL: Criteria = { ...SINUS, pWaves: ['absent', 'inverted'], pr: ['none', 'short'] };
+const VENTRICULAR: Criteria = { ...NO_P, qrs: ['wide'] };
+const NO_QRS: Criteria = { ...NO_P, rateBpm: [0, 0], regularity: ['none'], qrs: ['none'] };
+const PACING_FAULT: Criteria = {
+  ...ANY_SINUS,
+  pWaves: ['upright', 'absent'],
+  pr: [...ANY_SINUS.pr, 'none'],
+  interruption: ['none', 'ventricularBeat'],
+};
 
 /** Restated from the textbook, so that a fault in the app's criteria cannot hide itself. */
-const CRITERIA: Partial<Record<RhythmId, Criteria>> = {
-  normalSinus: {
-    rate: ['normal'],
-    regularity: ['regular'],
-    pWaves: ['upright'],
-    pr: ['normal'],
-    qrs: ['narrow'],
-  },
-  sinusBradycardia: {
-    rate: ['slow'],
-    regularity: ['regular'],
-    pWaves: ['upright'],
-    pr: ['normal'],
-    qrs: ['narrow'],
-  },
-  sinusTachycardia: {
-    rate: ['fast'],
-    regularity: ['regular'],
-    pWaves: ['upright'],
-    pr: ['normal'],
-    qrs: ['narrow'],
-  },
-  atrialFibrillation: {
-    rate: ['slow', 'normal', 'fast'],
-    regularity: ['irregular', 'earlyBeats', 'pauses'],
-    pWaves: ['absent'],
-    pr: ['none'],
-    qrs: ['narrow', 'wide'],
-  },
-  atrialFlutter: {
-    rate: ['slow', 'normal', 'fast'],
-    regularity: ['regular', 'irregular'],
-    pWaves: ['flutter'],
-    pr: ['none'],
-    qrs: ['narrow', 'wide'],
-  },
-  svt: {
-    rate: ['fast'],
-    regularity: ['regular'],
-    pWaves: ['absent', 'inverted'],
-    pr: ['none'],
-    qrs: ['narrow'],
-  },
-  junctional: {
-    rate: ['slow'],
-    regularity: ['regular'],
-    pWaves: ['inverted', 'absent'],
-    pr: ['short', 'none'],
-    qrs: ['narrow'],
-  },
-  pvc: {
-    rate: ['slow', 'normal', 'fast'],
-    regularity: ['earlyBeats'],
-    pWaves: ['sinusBeatsOnly'],
-    pr: ['normal'],
-    qrs: ['mixed'],
-  },
-  ventricularTachycardia: {
-    rate: ['fast'],
-    regularity: ['regular'],
-    pWaves: ['absent', 'dissociated'],
-    pr: ['none'],
-    qrs: ['wide'],
-  },
-  ventricularFibrillation: {
-    rate: ['none'],
-    regularity: ['chaotic'],
-    pWaves: ['absent'],
-    pr: ['none'],
-    qrs: ['none'],
-  },
-  asystole: {
-    rate: ['none'],
-    regularity: ['flat'],
-    pWaves: ['absent'],
-    pr: ['none'],
-    qrs: ['none'],
-  },
-  firstDegreeBlock: {
-    rate: ['slow', 'normal', 'fast'],
-    regularity: ['regular'],
-    pWaves: ['upright', 'sinusBeatsOnly'],
-    pr: ['long'],
-    qrs: ['narrow', 'wide'],
-  },
-  mobitzI: {
-    rate: ['slow', 'normal', 'fast'],
-    regularity: ['pauses'],
-    pWaves: ['someBlocked'],
-    pr: ['lengthening'],
-    qrs: ['narrow', 'wide'],
-  },
-  mobitzII: {
-    rate: ['slow', 'normal', 'fast'],
-    regularity: ['pauses'],
-    pWaves: ['someBlocked'],
-    pr: ['normal', 'long'],
-    qrs: ['narrow', 'wide'],
-  },
-  completeHeartBlock: {
-    rate: ['slow'],
-    regularity: ['regular'],
-    pWaves: ['dissociated'],
-    pr: ['unrelated'],
-    qrs: ['narrow', 'wide'],
-  },
+// prettier-ignore
+const CRITERIA: Record<RhythmId, Criteria> = {
+  normalSinus: SINUS,
+  sinusBradycardia: { ...SINUS, rateBpm: [1, 59] },
+  sinusTachycardia: { ...SINUS, rateBpm: [101, 180] },
+  sinusArrhythmia: { ...SINUS, rateBpm: [45, 100], regularity: ['gradual'] },
+  sinusPause: { ...ANY_SINUS, interruption: ['pause'] },
+  sinusArtefact: { ...ANY_SINUS, interruption: ['artifact'] },
+
+  pac: { ...ANY_SINUS, interruption: ['atrialBeat'] },
+  wanderingPacemaker: { ...MULTIFOCAL, rateBpm: [1, 100], regularity: ANY_SPACING },
+  multifocalAtrialTachycardia: { ...MULTIFOCAL, rateBpm: [101, 250], regularity: UNEVEN },
+  atrialFibrillation: { ...NO_P, rateBpm: ANY_RATE, regularity: UNEVEN, qrs: ANY_WIDTH },
+  atrialFlutter: { ...ANY_SINUS, pWaves: ['flutter'], pr: ['none'] },
+  svt: { ...NO_P, rateBpm: [150, 250] },
+
+  pjc: { ...ANY_SINUS, interruption: ['junctionalBeat'] },
+  junctional: { ...JUNCTIONAL, rateBpm: [40, 60] },
+  acceleratedJunctional: { ...JUNCTIONAL, rateBpm: [61, 100] },
+  // From 150 bpm, one lead cannot tell it from any other SVT.
+  junctionalTachycardia: { ...JUNCTIONAL, rateBpm: [101, 149] },
+
+  pvc: { ...ANY_SINUS, interruption: ['ventricularBeat'] },
+  vtRun: { ...ANY_SINUS, interruption: ['uniformRun'] },
+  torsades: { ...ANY_SINUS, interruption: ['twistingRun'] },
+  idioventricular: { ...VENTRICULAR, rateBpm: [20, 40] },
+  acceleratedIdioventricular: { ...VENTRICULAR, rateBpm: [41, 100] },
+  ventricularTachycardia: { ...VENTRICULAR, rateBpm: [101, 250] },
+  ventricularFibrillation: { ...NO_QRS, regularity: ['chaotic'] },
+  ventricularStandstill: { ...NO_QRS, pWaves: ['dissociated'] },
+  asystole: NO_QRS,
+
+  firstDegreeBlock: { ...SINUS, rateBpm: ANY_RATE, pr: ['long'], qrs: ANY_WIDTH },
+  mobitzI: { ...ANY_SINUS, pWaves: ['someBlocked'], pr: ['lengthening'] },
+  mobitzII: { ...ANY_SINUS, pWaves: ['someBlocked'], pr: CONSTANT_PR },
+  twoToOneBlock: { ...ANY_SINUS, pWaves: ['alternateBlocked'], pr: CONSTANT_PR },
+  completeHeartBlock: { ...NO_P, rateBpm: [20, 60], pWaves: ['dissociated'], qrs: ANY_WIDTH },
+  bundleBranchBlock: { ...SINUS, rateBpm: ANY_RATE, qrs: ['wide'] },
+  preExcitation: { ...SINUS, rateBpm: ANY_RATE, pr: ['short'], qrs: ['wide'] },
+
+  atrialPaced: { ...ANY_SINUS, regularity: ['regular'], pacing: ['atrial'] },
+  ventricularPaced: { ...VENTRICULAR, rateBpm: ANY_RATE, pacing: ['ventricular'] },
+  avPaced: { ...ANY_SINUS, regularity: ['regular'], qrs: ['wide'], pacing: ['dual'] },
+  failureToCapture: { ...PACING_FAULT, pacing: ['lostCapture'] },
+  failureToSense: { ...PACING_FAULT, pacing: ['undersensing'] },
 };
 
-const RATE_LIMITS_BPM: Partial<Record<RhythmId, readonly [number, number]>> = {
-  svt: [150, 250],
-  junctional: [40, 60],
-  ventricularTachycardia: [100, 250],
-  completeHeartBlock: [20, 60],
-};
-
-function meetsCriteria(rhythmId: RhythmId, findings: Findings, rateBpm: number): boolean {
-  const [minBpm, maxBpm] = RATE_LIMITS_BPM[rhythmId] ?? [0, Infinity];
+function meetsCriteria(findings: Findings, criteria: Criteria): boolean {
+  const [minBpm, maxBpm] = criteria.rateBpm;
+  const rateBpm = Math.round(findings.rateBpm);
   return (
     rateBpm >= minBpm &&
     rateBpm <= maxBpm &&
-    Object.entries<readonly string[]>(CRITERIA[rhythmId] ?? {}).every(([kind, allowed]) =>
-      allowed.includes(findings[kind as keyof Findings]),
-    )
+    KINDS.every((kind) => criteria[kind].some((value) => value === findings[kind]))
   );
 }
 
 /** Returns null unless the findings meet the criteria of exactly one rhythm. */
-export function nameRhythm(findings: Findings, rateBpm: number): RhythmId | null {
+export function nameRhythm(findings: Findings): RhythmId | null {
   const [match, ...others] = (Object.keys(CRITERIA) as RhythmId[]).filter((rhythmId) =>
-    meetsCriteria(rhythmId, findings, rateBpm),
+    meetsCriteria(findings, CRITERIA[rhythmId]),
   );
   return match && others.length === 0 ? match : null;
 }

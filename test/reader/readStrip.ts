@@ -1,22 +1,29 @@
-import type { Findings } from './findings';
 import type { RhythmId } from '@/ecg/rhythmIds';
 
-import { cancelFlutter, findFlutterCycle } from './atria/findFlutterCycle';
+import { doPWavesMarchOut } from './atria/marchOutPWaves';
 import { readAtria } from './atria/readAtria';
-import type { AtrialReading } from './atria/readConduction';
+import { WIDE_QRS_MS, type Findings } from './findings';
 import { nameRhythm } from './nameRhythm';
-import { resampleSignal, type Signal } from './signal/signal';
-import { classifyQrs, classifyRate } from './textbookLimits';
-import { findComplexes, isOscillating } from './ventricles/findComplexes';
-import { getRateBpm, measureBeats } from './ventricles/measureBeats';
+import { getRecording, type Paper } from './paper';
+import { readInterruption } from './readInterruption';
+import { readPacing } from './readPacing';
+import { detrendSignal, rectifySignal, smoothSignal } from './signal/filters';
+import { SAMPLE_MS, decimateSignal, toRateBpm, type Signal } from './signal/signal';
+import { getDifferences, getMean, getMedian } from './signal/statistics';
+import { getQrsMs } from './ventricles/beatShape';
 import { readRegularity } from './ventricles/readRegularity';
+import { readVentricles } from './ventricles/readVentricles';
+
+/** That of a sine wave 0.6 mm from peak to trough. */
+const MIN_CHAOTIC_DEFLECTION_MV = 0.021;
 
 interface Measurements {
   readonly findings: Findings;
-  /** 0 without complexes. */
-  readonly rateBpm: number;
+  /** Between all complexes, ectopic ones included. */
+  readonly rrMs: readonly number[];
+  /** That of the underlying beats, and the shortest where it varies; null without one. */
   readonly prMs: number | null;
-  /** The width of the underlying beats; 0 without complexes. */
+  /** That of the underlying beats; 0 without complexes. */
   readonly qrsMs: number;
 }
 
@@ -25,42 +32,52 @@ export interface Reading extends Measurements {
   readonly rhythmId: RhythmId | null;
 }
 
-const FLUTTER: AtrialReading = { pWaves: 'flutter', pr: 'none', prMs: null };
+/** Whether the trace is in motion most of the time, which lone P waves and drift are not. */
+function isOscillating(trace: Signal): boolean {
+  const waves = detrendSignal(smoothSignal(trace, 12), 120);
+  const deflectionMv = getMedian(rectifySignal(decimateSignal(waves)));
+  return deflectionMv >= MIN_CHAOTIC_DEFLECTION_MV;
+}
 
-function describeNoBeats(regularity: 'chaotic' | 'flat'): Measurements {
+function measureWithoutComplexes(trace: Signal): Measurements {
+  const isChaotic = isOscillating(trace);
   const findings: Findings = {
-    rate: 'none',
-    regularity,
-    pWaves: 'absent',
+    rateBpm: 0,
+    regularity: isChaotic ? 'chaotic' : 'none',
+    pWaves: !isChaotic && doPWavesMarchOut(trace, []) ? 'dissociated' : 'absent',
     pr: 'none',
     qrs: 'none',
+    interruption: 'none',
+    pacing: 'none',
   };
-  return { findings, rateBpm: 0, prMs: null, qrsMs: 0 };
+  return { findings, rrMs: [], prMs: null, qrsMs: 0 };
 }
 
-function measureTrace(trace: Signal): Measurements {
-  const tips = findComplexes(trace);
-  if (tips.length === 0) return describeNoBeats(isOscillating(trace) ? 'chaotic' : 'flat');
+function measurePaper(paper: Paper): Measurements {
+  const recording = getRecording(paper);
+  const { trace } = recording;
+  const ventricles = readVentricles(trace);
+  if (!ventricles) return measureWithoutComplexes(trace);
 
-  const flutterCycle = findFlutterCycle(trace, tips);
-  const beats = measureBeats(
-    flutterCycle === null ? trace : cancelFlutter(trace, flutterCycle),
-    tips,
-  );
-  const { pWaves, pr, prMs } = flutterCycle === null ? readAtria(trace, beats) : FLUTTER;
-  const rateBpm = getRateBpm(beats.map((beat) => beat.tipIndex));
+  const { tips, ectopicRuns, intervals, shape, baseline } = ventricles;
+  const atria = readAtria(recording, ventricles);
+  const qrsMs = getQrsMs(shape);
   const findings: Findings = {
-    rate: classifyRate(rateBpm),
-    regularity: readRegularity(beats, pWaves),
-    pWaves,
-    pr,
-    qrs: classifyQrs(beats.map((beat) => beat.qrsMs)),
+    rateBpm: toRateBpm(getMean(intervals)),
+    regularity: readRegularity(intervals),
+    pWaves: atria.pWaves,
+    pr: atria.pr,
+    qrs: baseline === 'none' || qrsMs >= WIDE_QRS_MS ? 'wide' : 'narrow',
+    interruption: readInterruption(trace, ventricles, atria),
+    pacing: readPacing(recording, ventricles),
   };
-  return { findings, rateBpm, prMs, qrsMs: beats.find((beat) => !beat.isEctopic)?.qrsMs ?? 0 };
+  const allTips = [...tips, ...ectopicRuns.flat()].sort((left, right) => left - right);
+  const rrMs = getDifferences(allTips).map((interval) => interval * SAMPLE_MS);
+  return { findings, rrMs, prMs: atria.prMs, qrsMs };
 }
 
-/** Measures and names a strip from its samples, in millivolts, and nothing else. */
-export function readStrip(samples: ArrayLike<number>, sampleRateHz: number): Reading {
-  const measurements = measureTrace(resampleSignal(samples, sampleRateHz));
-  return { ...measurements, rhythmId: nameRhythm(measurements.findings, measurements.rateBpm) };
+/** Measures and names a strip from what is on its paper, and nothing else. */
+export function readStrip(paper: Paper): Reading {
+  const measurements = measurePaper(paper);
+  return { ...measurements, rhythmId: nameRhythm(measurements.findings) };
 }

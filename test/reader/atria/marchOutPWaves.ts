@@ -1,49 +1,71 @@
-import { listIndices, toSampleCount } from '../signal/signal';
-import { getDifferences } from '../signal/statistics';
-import type { MeasuredBeat } from '../ventricles/measureBeats';
-import { areRegular } from '../ventricles/readRegularity';
-import { isInQrsOrT, type PWave } from './findPWaves';
+import { findPeaks } from '../signal/search';
+import {
+  createSignal,
+  getSample,
+  getWindow,
+  listIndices,
+  maskSpans,
+  toSampleCount,
+  type Signal,
+} from '../signal/signal';
+import { getMax, getMean, getQuantile } from '../signal/statistics';
+import type { LocatedBeat } from '../ventricles/beatShape';
+import { getPHeights } from './pWaveHeights';
 
-const MIN_P_WAVE_COUNT = 3;
-const MIN_SINUS_CYCLE_MS = 320;
-/** A P wave that peaks this close to a QRS or T wave merges with it. */
-const MERGE_DISTANCE_MS = 60;
+const SINUS_CYCLE_MS = { min: 460, max: 1340 };
+const ANCHOR_COUNT = 4;
+const QRS_CLEARANCE_MS = 48;
+/** One small box. */
+const ON_TIME_TOLERANCE_MS = 40;
+const MIN_WAVE_COUNT = 3;
+/** With no QRS to show where to look, a P wave must be taller to be believed. */
+const MIN_LONE_P_MV = { anchor: 0.065, due: 0.048 };
+const MAX_MISSING_FRACTION = 0.2;
 
-function canBeBuried(index: number, beats: readonly MeasuredBeat[]): boolean {
-  const distance = toSampleCount(MERGE_DISTANCE_MS);
-  return isInQrsOrT(index - distance, beats) || isInQrsOrT(index + distance, beats);
-}
-
-function fitsCycle(
-  peaks: readonly number[],
+/** The height at each visible step of calipers that are set to `cycle` and pass through `anchor`. */
+function stepCalipers(
+  heights: Signal,
+  isVisible: readonly boolean[],
+  anchor: number,
   cycle: number,
-  beats: readonly MeasuredBeat[],
-): boolean {
-  const steps: number[] = [];
-  const unseenPeaks: number[] = [];
-  getDifferences(peaks).forEach((gap, index) => {
-    const stepCount = Math.max(1, Math.round(gap / cycle));
-    steps.push(gap / stepCount);
-    unseenPeaks.push(
-      ...listIndices(1, stepCount - 1).map(
-        (step) => (peaks[index] ?? 0) + (step * gap) / stepCount,
-      ),
-    );
-  });
-  return areRegular(steps) && unseenPeaks.every((index) => canBeBuried(index, beats));
+): number[] {
+  return listIndices(0, heights.length / cycle)
+    .map((step) => (anchor % cycle) + step * cycle)
+    .filter((index) => isVisible[index])
+    .map((index) => getSample(heights, index));
 }
 
-/** The caliper step, in samples, that always lands on a P wave or a buried one; or null. */
-export function marchOutPWaves(
-  pWaves: readonly PWave[],
-  beats: readonly MeasuredBeat[],
-): number | null {
-  if (pWaves.length < MIN_P_WAVE_COUNT) return null;
-  const peaks = pWaves.map((wave) => wave.peakIndex);
-  const shortestGap = Math.min(...getDifferences(peaks));
-  // Even the shortest gap can hold a buried P wave.
-  const cycles = [shortestGap / 2, shortestGap].filter(
-    (cycle) => cycle >= toSampleCount(MIN_SINUS_CYCLE_MS),
+/** Favors a wave at every step over a few tall ones, and many steps over few. */
+function scoreSteps(heightsMv: readonly number[]): number {
+  return getMean(heightsMv.map(Math.sqrt)) * heightsMv.length ** 0.2;
+}
+
+/** Whether upright P waves keep a sinus rate of their own, wherever no beat hides them. */
+export function doPWavesMarchOut(atrialTrace: Signal, beats: readonly LocatedBeat[]): boolean {
+  const isVisible = maskSpans(
+    atrialTrace,
+    beats.map(({ onsetIndex, tEndIndex }) => [
+      onsetIndex - toSampleCount(QRS_CLEARANCE_MS),
+      tEndIndex,
+    ]),
   );
-  return cycles.find((cycle) => fitsCycle(peaks, cycle, beats)) ?? null;
+  const heights = getPHeights(atrialTrace);
+  const nearbyHeights = createSignal(heights.length, (index) =>
+    getMax(getWindow(heights, index, ON_TIME_TOLERANCE_MS)),
+  );
+  const anchors = findPeaks(heights, MIN_LONE_P_MV.anchor, QRS_CLEARANCE_MS)
+    .filter((index) => isVisible[index])
+    .sort((left, right) => getSample(heights, right) - getSample(heights, left))
+    .slice(0, ANCHOR_COUNT);
+  const marches = listIndices(toSampleCount(SINUS_CYCLE_MS.min), toSampleCount(SINUS_CYCLE_MS.max))
+    .flatMap((cycle) =>
+      anchors.map((anchor) => stepCalipers(nearbyHeights, isVisible, anchor, cycle)),
+    )
+    .filter(({ length }) => length >= MIN_WAVE_COUNT);
+  const scores = marches.map(scoreSteps);
+  const lowHeightMv = getQuantile(
+    marches[scores.indexOf(getMax(scores))] ?? [],
+    MAX_MISSING_FRACTION,
+  );
+  return lowHeightMv >= MIN_LONE_P_MV.due;
 }

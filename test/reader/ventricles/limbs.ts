@@ -1,4 +1,5 @@
-import { getSample, type Signal } from '../signal/signal';
+import { scaleSignal } from '../signal/filters';
+import { getSample, reverseFirstHalf, type Signal } from '../signal/signal';
 
 /** Sample counts from the tip of a complex. */
 export interface QrsBounds {
@@ -16,6 +17,6 @@ interface Limbs {
 export function getLimbs(beat: Signal): Limbs {
   const tip = (beat.length - 1) / 2;
   const polarity = getSample(beat, tip) < 0 ? -1 : 1;
-  const upright = beat.map((value) => polarity * value);
-  return { before: upright.slice(0, tip + 1).reverse(), after: upright.slice(tip) };
+  const upright = scaleSignal(beat, polarity);
+  return { before: reverseFirstHalf(upright), after: upright.slice(tip) };
 }

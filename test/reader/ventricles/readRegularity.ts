@@ -1,36 +1,41 @@
 import type { Findings } from '../findings';
-
 import { toSampleCount } from '../signal/signal';
-import { getDifferences, getMean, getRange } from '../signal/statistics';
-import type { MeasuredBeat } from './measureBeats';
+import { getMean, getMedian, getRange } from '../signal/statistics';
 
-const MAX_REGULAR_SPREAD = 0.15;
-const MAX_REGULAR_RANGE_MS = 80;
-const MIN_PAUSE_RATIO = 1.25;
+/** Three small boxes, from which a sinus rhythm is called sinus arrhythmia. */
+const MAX_REGULAR_RANGE_MS = 120;
+const MAX_REGULAR_FRACTION_OF_CYCLE = 0.22;
+const MAX_GRADUAL_RATIO = 1.23;
+const MAX_EARLY_FRACTION = 0.85;
 
-/** Whether intervals, in samples, are within two small boxes or a small fraction of each other. */
+/** `intervals` are in samples. */
 export function areRegular(intervals: readonly number[]): boolean {
-  const maxRange = Math.max(
+  const maxRange = Math.min(
     toSampleCount(MAX_REGULAR_RANGE_MS),
-    MAX_REGULAR_SPREAD * getMean(intervals),
+    MAX_REGULAR_FRACTION_OF_CYCLE * getMean(intervals),
   );
   return getRange(intervals) <= maxRange;
 }
 
-export function readRegularity(
-  beats: readonly MeasuredBeat[],
-  pWaves: Findings['pWaves'],
-): Findings['regularity'] {
-  const intervals = getDifferences(beats.map((beat) => beat.tipIndex));
+function isAbrupt(first: number, second: number): boolean {
+  return Math.max(first / second, second / first) > MAX_GRADUAL_RATIO;
+}
+
+export function readRegularity(intervals: readonly number[]): Findings['regularity'] {
   if (areRegular(intervals)) return 'regular';
-
-  const hasEarlyBeat = beats.some(
-    (beat, index) =>
-      beat.isEctopic &&
-      (intervals[index] ?? 0) >= MIN_PAUSE_RATIO * (intervals[index - 1] ?? Infinity),
+  const hasAbruptChange = intervals.some((interval, index) =>
+    isAbrupt(interval, intervals[index + 1] ?? interval),
   );
-  if (hasEarlyBeat) return 'earlyBeats';
+  return hasAbruptChange ? 'irregular' : 'gradual';
+}
 
-  const hasPause = Math.max(...intervals) >= MIN_PAUSE_RATIO * Math.min(...intervals);
-  return hasPause && pWaves === 'someBlocked' ? 'pauses' : 'irregular';
+/** Whether the interval at `index` is abruptly shorter than those on both sides of it. */
+export function endsEarly(intervals: readonly number[], index: number): boolean {
+  const [interval, before, after] = [intervals[index], intervals[index - 1], intervals[index + 1]];
+  if (interval === undefined) return false;
+  const neighbors = [before, after].filter((neighbor) => neighbor !== undefined);
+  return (
+    interval <= MAX_EARLY_FRACTION * Math.min(...neighbors, getMedian(intervals)) &&
+    neighbors.some((neighbor) => isAbrupt(interval, neighbor))
+  );
 }

@@ -1,0 +1,77 @@
+import { smoothSignal } from '../signal/filters';
+import { findBestIndex } from '../signal/search';
+import { SAMPLE_MS, getSample, getWindow, toSampleCount, type Signal } from '../signal/signal';
+import { getDifferences, getMax, getMedian, getMin } from '../signal/statistics';
+import type { LocatedBeat } from '../ventricles/beatShape';
+import { areRegular } from '../ventricles/readRegularity';
+import type { LeadingPWave } from './findLeadingPWave';
+import { MIN_P_HEIGHT_MV, PEAK_TO_QRS_MS, getPHeights, measureRise } from './pWaveHeights';
+
+const MIN_FRACTION_OF_CONDUCTED = 0.42;
+/** Where every cycle has the wave, a U wave is the other explanation. */
+const MIN_FRACTION_IF_ALTERNATE = 0.65;
+const MAX_WENCKEBACH_PEAK_TO_QRS_MS = 460;
+/** A P-P interval that holds a QRS can be a little shorter than one without. */
+const MIDWAY_TOLERANCE_MS = 72;
+const MIN_DROP_RATIO = 1.6;
+
+export interface ConductedBeat {
+  readonly tipIndex: number;
+  readonly prMs: number;
+  readonly followsBlockedP: boolean;
+}
+
+/** The height of the wave midway between each P wave and the next. */
+function listMidwayHeightsMv(heights: Signal, peaks: readonly number[]): number[] {
+  return getDifferences(peaks).map((gap, index) =>
+    getMax(getWindow(heights, (peaks[index] as number) + Math.round(gap / 2), MIDWAY_TOLERANCE_MS)),
+  );
+}
+
+/** Whether a second P wave, clear of the T wave, lies midway between the conducted ones. */
+export function hasAlternateBlockedPWaves(
+  atrialTrace: Signal,
+  { peaks, heightMv }: LeadingPWave,
+): boolean {
+  const midwayFraction = getMedian(listMidwayHeightsMv(getPHeights(atrialTrace), peaks)) / heightMv;
+  return midwayFraction >= MIN_FRACTION_IF_ALTERNATE;
+}
+
+/** The peak of the tallest P wave that could have been conducted to each beat. */
+function findConductedPeaks(heights: Signal, beats: readonly LocatedBeat[]): number[] {
+  // The middle of a notched P wave is steadier than its higher peak.
+  const centers = smoothSignal(heights, 20);
+  return beats.map(({ onsetIndex }) =>
+    findBestIndex(
+      onsetIndex - toSampleCount(MAX_WENCKEBACH_PEAK_TO_QRS_MS),
+      onsetIndex - toSampleCount(PEAK_TO_QRS_MS.min),
+      (index) => getSample(centers, index),
+    ),
+  );
+}
+
+/** Each beat's PR, where regular P waves go on through the pauses; otherwise null. */
+export function findGroupedBeats(
+  atrialTrace: Signal,
+  beats: readonly LocatedBeat[],
+): ConductedBeat[] | null {
+  const heights = getPHeights(atrialTrace);
+  const peaks = findConductedPeaks(heights, beats);
+  const heightsMv = peaks.map((peak) => getSample(heights, peak));
+  const minMv = Math.max(MIN_P_HEIGHT_MV, MIN_FRACTION_OF_CONDUCTED * getMedian(heightsMv));
+  const gaps = getDifferences(peaks);
+  const isDrop = gaps.map((gap) => gap >= MIN_DROP_RATIO * getMin(gaps));
+  const marchesOut =
+    getMin(heightsMv) >= minMv &&
+    isDrop.includes(true) &&
+    areRegular(gaps.map((gap, index) => (isDrop[index] ? gap / 2 : gap))) &&
+    listMidwayHeightsMv(heights, peaks).every((mv, index) => !isDrop[index] || mv >= minMv);
+  if (!marchesOut) return null;
+
+  const rise = measureRise(atrialTrace, peaks);
+  return beats.map(({ tipIndex, onsetIndex }, index) => ({
+    tipIndex,
+    prMs: (onsetIndex - (peaks[index] as number) + rise) * SAMPLE_MS,
+    followsBlockedP: isDrop[index - 1] ?? false,
+  }));
+}
