@@ -163,7 +163,7 @@ export const MOBITZ_CRITERIA: Pick<Criteria, 'rate' | 'pWaves' | 'pacing'> = {
   pWaves: {
     allowed: ['someBlocked'],
     summary: 'Regular, some blocked',
-    clause: 'two or more P waves in a row conduct, then one is blocked',
+    clause: 'a P wave is blocked after two or more in a row have conducted',
   },
   pacing: NO_PACING,
 };

@@ -1,11 +1,23 @@
 import { hasVisiblePWaves } from './findings/atrialActivity';
-import { getUnderlyingCycleMs } from './findings/earlyBeats';
+import {
+  findEarlyBeatPeriod,
+  getPrematureBeats,
+  getUnderlyingCycleMs,
+} from './findings/earlyBeats';
 import { getTypicalPrMs } from './findings/measurements';
 import { formatInterval, type IntervalUnit } from './formatInterval';
 import { MAX_NORMAL_BPM, MIN_NORMAL_BPM } from './normalLimits';
 import { MS_PER_MINUTE } from './paperScale';
 import type { BroaderAnswers } from './rhythmDef';
 import type { Strip } from './strip';
+
+const PATTERNS_BY_PERIOD: Readonly<Record<number, { ordinal: string; name: string }>> = {
+  2: { ordinal: 'second', name: 'bigeminy' },
+  3: { ordinal: 'third', name: 'trigeminy' },
+  4: { ordinal: 'fourth', name: 'quadrigeminy' },
+};
+/** A pattern has to repeat before it earns its name. */
+const MIN_PATTERN_BEAT_COUNT = 3;
 
 function describeJunctionalPWaves(strip: Strip, unit: IntervalUnit): string {
   if (!hasVisiblePWaves(strip)) return 'no P wave to be seen';
@@ -41,4 +53,16 @@ export function createUnderlyingRhythmAnswers(finding: string): BroaderAnswers {
     sinusBradycardia: (strip) => (getSinusRateBpm(strip) < MIN_NORMAL_BPM ? reason : null),
     sinusTachycardia: (strip) => (getSinusRateBpm(strip) > MAX_NORMAL_BPM ? reason : null),
   };
+}
+
+/** Names evenly spaced early beats, as in "atrial trigeminy". */
+export function describeEarlyBeatPattern(
+  strip: Strip,
+  origin: 'atrial' | 'junctional' | 'ventricular',
+): string | undefined {
+  const pattern = PATTERNS_BY_PERIOD[findEarlyBeatPeriod(strip) ?? 0];
+  if (!pattern) return undefined;
+  return getPrematureBeats(strip).length >= MIN_PATTERN_BEAT_COUNT
+    ? `They come on every ${pattern.ordinal} beat, which is ${origin} ${pattern.name}.`
+    : `If they kept coming on every ${pattern.ordinal} beat, it would be ${origin} ${pattern.name}.`;
 }

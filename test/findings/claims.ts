@@ -12,7 +12,7 @@ const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.spl
 const NUMBER_PATTERN = new RegExp(`\\d+(?:\\.\\d+)?|\\b(?:${NUMBER_WORDS.join('|')})\\b`, 'gi');
 
 /** Every number in `text`, whether in digits or in words. */
-export function listFigures(text: string) {
+function listFigures(text: string) {
   return (text.match(NUMBER_PATTERN) ?? []).map((token) =>
     /\d/.test(token) ? Number(token) : NUMBER_WORDS.indexOf(token.toLowerCase()),
   );
@@ -280,11 +280,11 @@ const QRS_CLAIMS: Claim[] = [
     ({ regularBeats }, [widthMs]) => widthMs < 120 && haveWidth(regularBeats, widthMs),
   ],
   [
-    /^Only the (one )?early beats? (is|are) wide/,
+    /^(Only the|The one) early beats? (is|are) wide/,
     (measured, _, sentence) =>
       facts.areOnlyEarlyBeatsWide(measured) &&
       sentence.includes(`${Math.max(...measured.widthsMs)} ms`) &&
-      sentence.includes('the one') === (measured.wideCount === 1),
+      sentence.includes('The one') === (measured.wideCount === 1),
   ],
   [/each comes alone/, ({ run }) => run.length === 1],
   [/no more than two come in a row/, ({ run }) => run.length === 2],

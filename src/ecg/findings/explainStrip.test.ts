@@ -95,8 +95,8 @@ test.each([
       /^n+Wn+$/.test(getWidthPattern(strip)) && Math.max(...strip.rrMs) < 1.1 * strip.rrMs[0],
   ],
   ['atrialFlutter', '2:1 conduction', ({ rrMs }) => Math.max(...rrMs) < 490],
-  ['pvc', 'is bigeminy', (strip) => /^n+(Wn){3,}n*$/.test(getWidthPattern(strip))],
-  ['pvc', 'is trigeminy', (strip) => /^n+(Wnn){3,}n*$/.test(getWidthPattern(strip))],
+  ['pvc', 'is ventricular bigeminy', (strip) => /^n+(Wn){3,}n*$/.test(getWidthPattern(strip))],
+  ['pvc', 'is ventricular trigeminy', (strip) => /^n+(Wnn){3,}n*$/.test(getWidthPattern(strip))],
 ])(
   'an explanation of %s says "%s" where the strip shows it',
   (rhythmId, expectedText, predicate) => {

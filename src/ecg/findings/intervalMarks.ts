@@ -76,18 +76,23 @@ function markEarlyBeats(strip: Strip, beats: readonly Beat[]): StripMark {
     : markComplexes(strip, beats, `${beats.length} in a row`);
 }
 
+function markBeatsInArtifacts(strip: Strip): StripMark[] {
+  const captions = strip.beats
+    .filter(({ qrs }) => isInArtifact(strip, qrs))
+    .map(({ peakMs }): StripMark => ({ kind: 'caption', atMs: peakMs, text: 'QRS' }));
+  return [...captions, ...markArtifacts(strip)];
+}
+
 export function markRate(strip: Strip, focusBeat: Beat): readonly StripMark[] {
   if (classifyRegularity(strip) !== 'regular') return markSixSeconds(strip).marks;
   return [{ kind: 'bracket', ...findRrInterval(strip, focusBeat), text: `${strip.rateBpm} bpm` }];
 }
 
 export function markRegularity(strip: Strip, _focusBeat: Beat, unit: IntervalUnit): StripMark[] {
-  const hiddenBeats = strip.beats.filter(({ qrs }) => isInArtifact(strip, qrs));
   return [
     ...markRrIntervals(strip, unit),
     ...groupPrematureBeats(strip).map((beats) => markEarlyBeats(strip, beats)),
-    ...hiddenBeats.map(({ peakMs }): StripMark => ({ kind: 'caption', atMs: peakMs, text: 'R' })),
-    ...markArtifacts(strip),
+    ...markBeatsInArtifacts(strip),
   ];
 }
 
@@ -129,6 +134,7 @@ export function markQrs(strip: Strip, focusBeat: Beat, unit: IntervalUnit): Stri
     ...(run.length > 0
       ? [markComplexes(strip, run, `${run.length} wide beats`)]
       : wholeEarlyBeats.map(markWidth)),
+    ...markBeatsInArtifacts(strip),
   ];
   const { deltaWave } = focusBeat;
   if (deltaWave) marks.push({ kind: 'circle', atMs: getMidpointMs(deltaWave), text: 'delta wave' });

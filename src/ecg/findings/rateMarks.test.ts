@@ -13,8 +13,8 @@ test('boxes are counted from the R wave nearest a heavy line, to the nearest sma
 
 test('only the complexes in the first six seconds are numbered', () => {
   expect(markSixSeconds(createStrip([1900, 3900, 5900, 7900])).marks).toEqual([
-    { kind: 'caption', atMs: 1900, text: '1' },
-    { kind: 'caption', atMs: 3900, text: '2' },
-    { kind: 'caption', atMs: 5900, text: '3' },
+    { kind: 'caption', atMs: 1900, text: '1', isCount: true },
+    { kind: 'caption', atMs: 3900, text: '2', isCount: true },
+    { kind: 'caption', atMs: 5900, text: '3', isCount: true },
   ]);
 });

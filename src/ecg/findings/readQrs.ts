@@ -48,7 +48,7 @@ function describeMixed(strip: Strip, unit: IntervalUnit): FindingWording {
   const hasPair = groupPrematureBeats(strip).some(({ length }) => length > 1);
   const wideBeats =
     getPrematureBeats(strip).length === 1
-      ? `Only the one early beat is wide, at ${formatInterval(wideMs, unit)}.`
+      ? `The one early beat is wide, at ${formatInterval(wideMs, unit)}.`
       : `Only the early beats are wide, at up to ${formatInterval(wideMs, unit)}, and ${hasPair ? 'no more than two come in a row' : 'each comes alone'}.`;
   return {
     summary: `${narrow}; ${formatIntervalValue(wideMs, unit)} when early`,

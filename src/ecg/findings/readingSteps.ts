@@ -24,7 +24,7 @@ const PROMPTS: Readonly<Record<StepKind, string>> = {
   rate: 'What is the average QRS rate?',
   regularity: 'How are the beats spaced?',
   pWaves: 'What do the P waves show?',
-  pr: 'Early beats aside, what is the PR?',
+  pr: 'What is the usual PR?',
   qrs: 'How wide is the QRS?',
 };
 
@@ -50,7 +50,7 @@ const FIXED_OPTIONS: { readonly [Kind in FixedKind]: readonly FindingOption<Find
     },
     {
       id: 'irregular',
-      label: 'Irregular complexes, in no set order',
+      label: 'Irregular complexes, with no pattern',
       values: ['irregular', 'stepped'],
     },
     { id: 'chaotic', label: 'No complexes to compare', values: ['chaotic', 'atrialOnly', 'flat'] },
@@ -91,7 +91,7 @@ const FIXED_OPTIONS: { readonly [Kind in FixedKind]: readonly FindingOption<Find
     { id: 'lengthening', label: 'It grows, then resets after a pause', values: ['lengthening'] },
     {
       id: 'varying',
-      label: 'It changes with the P wave’s shape',
+      label: 'It differs with each of several P shapes',
       values: ['varying'],
       rhythmIds: MULTIFOCAL_RHYTHM_IDS,
     },

@@ -25,7 +25,7 @@ export const completeHeartBlock: RhythmDef = {
     pWaves: {
       allowed: ['dissociated'],
       summary: 'Regular, faster, unrelated',
-      clause: 'upright P waves march on, unrelated to the QRS',
+      clause: 'there are regular, upright P waves, unrelated to the QRS',
     },
     pr: {
       allowed: ['unrelated'],

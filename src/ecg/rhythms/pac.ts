@@ -2,7 +2,7 @@ import { getPrematureBeats } from '@/ecg/findings/earlyBeats';
 import { getEarlyPrMs, getEarlyShapeName } from '@/ecg/findings/readPWaves';
 import { formatInterval, type IntervalUnit } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { capitalize, spellCount } from '@/ecg/sentences';
+import { capitalize, joinSentences, spellCount } from '@/ecg/sentences';
 import {
   EARLY_BEATS,
   NARROW_EARLY_QRS,
@@ -10,6 +10,7 @@ import {
   SINUS_CRITERIA,
   UNDERLYING_RATE,
 } from '@/ecg/sharedCriteria';
+import { describeEarlyBeatPattern } from '@/ecg/sharedExplanations';
 import type { Strip } from '@/ecg/strip';
 
 function explainPac(strip: Strip, unit: IntervalUnit): string {
@@ -18,7 +19,10 @@ function explainPac(strip: Strip, unit: IntervalUnit): string {
     count === 1
       ? 'One narrow beat comes early. It has'
       : `${capitalize(spellCount(count))} narrow beats come early. Each has`;
-  return `${opening} its own P wave, with a normal PR of ${formatInterval(getEarlyPrMs(strip), unit)}. That P wave is ${getEarlyShapeName(strip)}, unlike the sinus ones, so it began elsewhere in the atria.`;
+  return joinSentences(
+    `${opening} its own P wave, with a normal PR of ${formatInterval(getEarlyPrMs(strip), unit)}. That P wave is ${getEarlyShapeName(strip)}, unlike the sinus ones, so it began elsewhere in the atria.`,
+    describeEarlyBeatPattern(strip, 'atrial'),
+  );
 }
 
 export const pac: RhythmDef = {

@@ -2,7 +2,7 @@ import { getPrematureBeats } from '@/ecg/findings/earlyBeats';
 import { classifyPWaves, getEarlyPrMs } from '@/ecg/findings/readPWaves';
 import { formatInterval, type IntervalUnit } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { capitalize, spellCount } from '@/ecg/sentences';
+import { capitalize, joinSentences, spellCount } from '@/ecg/sentences';
 import {
   EARLY_BEATS,
   NARROW_EARLY_QRS,
@@ -10,6 +10,7 @@ import {
   SINUS_CRITERIA,
   UNDERLYING_RATE,
 } from '@/ecg/sharedCriteria';
+import { describeEarlyBeatPattern } from '@/ecg/sharedExplanations';
 import type { Strip } from '@/ecg/strip';
 
 function describePWave(strip: Strip, unit: IntervalUnit): string {
@@ -24,7 +25,10 @@ function explainPjc(strip: Strip, unit: IntervalUnit): string {
   const count = getPrematureBeats(strip).length;
   const opening =
     count === 1 ? 'One beat comes early,' : `${capitalize(spellCount(count))} beats come early,`;
-  return `${opening} with ${describePWave(strip, unit)}. The early QRS is narrow like the others, so the impulse began in the AV junction, not in a ventricle.`;
+  return joinSentences(
+    `${opening} with ${describePWave(strip, unit)}. The early QRS is narrow like the others, so the impulse began in the AV junction, not in a ventricle.`,
+    describeEarlyBeatPattern(strip, 'junctional'),
+  );
 }
 
 export const pjc: RhythmDef = {

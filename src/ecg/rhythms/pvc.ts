@@ -1,5 +1,4 @@
 import {
-  findEarlyBeatPeriod,
   getPrematureBeats,
   getPrematureQrsMs,
   getUnderlyingCycleMs,
@@ -10,27 +9,19 @@ import { SMALL_BOX_MS } from '@/ecg/paperScale';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { capitalize, joinSentences, spellCount } from '@/ecg/sentences';
 import { EARLY_BEATS, NO_PACING, SINUS_BEATS_PR, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
-import { createUnderlyingRhythmAnswers, describeUnderlyingRate } from '@/ecg/sharedExplanations';
+import {
+  createUnderlyingRhythmAnswers,
+  describeEarlyBeatPattern,
+  describeUnderlyingRate,
+} from '@/ecg/sharedExplanations';
 import type { Strip } from '@/ecg/strip';
 
-const PATTERNS_BY_PERIOD: Readonly<Record<number, { ordinal: string; name: string }>> = {
-  2: { ordinal: 'second', name: 'bigeminy' },
-  3: { ordinal: 'third', name: 'trigeminy' },
-  4: { ordinal: 'fourth', name: 'quadrigeminy' },
-};
-/** A pattern has to repeat before it earns its name. */
-const MIN_PATTERN_PVC_COUNT = 3;
 const COMPENSATORY_TOLERANCE_CYCLES = 0.1;
 
 function describePattern(strip: Strip): string | undefined {
-  if (groupPrematureBeats(strip).some(({ length }) => length === 2)) {
-    return 'Two in a row make a couplet.';
-  }
-  const pattern = PATTERNS_BY_PERIOD[findEarlyBeatPeriod(strip) ?? 0];
-  if (!pattern) return undefined;
-  return getPrematureBeats(strip).length >= MIN_PATTERN_PVC_COUNT
-    ? `A PVC on every ${pattern.ordinal} beat is ${pattern.name}.`
-    : `If they kept coming on every ${pattern.ordinal} beat, it would be ${pattern.name}.`;
+  return groupPrematureBeats(strip).some(({ length }) => length === 2)
+    ? 'Two in a row make a couplet.'
+    : describeEarlyBeatPattern(strip, 'ventricular');
 }
 
 /** From the beat before the first PVC to the beat after it, in sinus cycles. */
@@ -112,7 +103,7 @@ export const pvc: RhythmDef = {
     qrs: {
       allowed: ['mixed'],
       summary: 'PVC wide, its T opposite',
-      clause: 'early, wide beats stand out from the rest, one or two at a time',
+      clause: 'there are early, wide beats among the rest, one or two at a time',
     },
     pacing: NO_PACING,
   },

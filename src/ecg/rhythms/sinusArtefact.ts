@@ -36,7 +36,7 @@ export const sinusArtefact: RhythmDef = {
   decidingFindings: ['regularity'],
   ruleOutOrder: ['qrs', 'regularity', 'pWaves'],
   explain: (strip) =>
-    `The burst looks like ${imitatesVf(strip) ? 'VF' : 'VT'}, but sharp, narrow peaks march through it at ${strip.rateBpm} bpm, in step with the beats on either side. No pause follows it.`,
+    `The burst could pass for ${imitatesVf(strip) ? 'VF' : 'VT'}, but sharp, narrow peaks march through it at ${strip.rateBpm} bpm, in step with the beats on either side. No pause follows it.`,
   broaderAnswers: {
     normalSinus:
       'The heart is in normal sinus rhythm, and you saw through the noise. Name the artefact too, so that nobody else takes it for VT or VF.',

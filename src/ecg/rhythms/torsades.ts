@@ -43,7 +43,7 @@ export const torsades: RhythmDef = {
     qrs: {
       allowed: ['twisting'],
       summary: 'Wide and twisting, after a long QT',
-      clause: 'wide complexes swell, shrink and flip over in a smooth sequence',
+      clause: 'the complexes are wide, and they swell, shrink and flip over in a smooth sequence',
     },
     pacing: NO_PACING,
   },

@@ -25,7 +25,7 @@ export const ventricularStandstill: RhythmDef = {
     pWaves: {
       allowed: ['allBlocked'],
       summary: 'Present, none conducted',
-      clause: 'regular P waves carry on alone',
+      clause: 'there are regular P waves, with a flat line between',
     },
     pr: NO_PR,
     qrs: NO_QRS,

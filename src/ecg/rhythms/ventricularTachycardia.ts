@@ -35,7 +35,7 @@ export const ventricularTachycardia: RhythmDef = {
     regularity: REGULAR_RHYTHM,
     pWaves: NO_LEADING_P_WAVES,
     pr: NO_PR,
-    qrs: { ...WIDE_QRS, clause: 'wide complexes of one shape follow without a break' },
+    qrs: { ...WIDE_QRS, clause: 'the complexes are wide and alike, and follow without a break' },
     pacing: NO_PACING,
   },
   decidingFindings: ['rate', 'qrs'],

@@ -32,7 +32,7 @@ export const vtRun: RhythmDef = {
     qrs: {
       allowed: ['wideRun'],
       summary: 'Wide, three or more in a row',
-      clause: 'three or more wide beats of one shape come in a row, between normal ones',
+      clause: 'there are three or more wide beats of one shape in a row, between normal ones',
     },
     pacing: NO_PACING,
   },
