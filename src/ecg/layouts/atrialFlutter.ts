@@ -8,7 +8,7 @@ import type {
   VentricularEvent,
 } from '@/ecg/timing/layout';
 import { sampleJitter, sampleRange, type Range } from '@/ecg/timing/range';
-import { sampleItem } from '@/random/sampling';
+import { sampleItem, sampleWeightedItem } from '@/random/sampling';
 
 const ATRIAL_RATE_BPM: Range = [280, 320];
 /** Weighted as in practice, where 2:1 is the most common and a fixed 3:1 the least. */
@@ -41,59 +41,90 @@ function layOutTextbook(context: LayoutContext): RhythmLayout {
   return { complexes, pWaves: [], flutterWaves, tWaveGain: T_WAVE_GAIN };
 }
 
-const WARD_ATRIAL_RATE_BPM: Range = [252, 335];
-/** Each list holds the ratios from which one strip's beats draw. */
-const WARD_RATIO_SETS = [
-  [2],
-  [2],
-  [2],
-  [2],
-  [2],
-  [2],
-  [2],
-  [2],
-  [3],
-  [4],
-  [4],
-  [2, 4],
-  [2, 2, 3],
-  [2, 3, 4],
-];
-const WARD_QRS_ONSET_FRACTION_OF_WAVE: Range = [0.82, 1];
-const WARD_CONDUCTION_JITTER_MS: Range = [2, 12];
-/** At 2:1 the T wave lies on one of the only two teeth. */
-const WARD_T_WAVE_GAIN = { twoToOne: 0.3, other: 0.6 };
-const UPRIGHT_PROBABILITY = 0.25;
+interface WardLimits {
+  readonly qrsOnsetFractionOfWave: Range;
+  readonly jitterMs: Range;
+  /** From QRS end to the tip of the next tooth. */
+  readonly toothClearanceMs: number;
+  readonly tWaveGain: number;
+}
 
-function layOutWard(context: LayoutContext): RhythmLayout | null {
+const WARD_ATRIAL_RATE_BPM: Range = [252, 335];
+/** The ratios from which one strip's beats draw. Many draws at 2:1 are then rejected. */
+const WARD_CONDUCTION = [
+  { weight: 13, ratios: [2] },
+  { weight: 1, ratios: [3] },
+  { weight: 2, ratios: [4] },
+  { weight: 1, ratios: [2, 4] },
+  { weight: 1, ratios: [2, 2, 3] },
+  { weight: 2, ratios: [2, 3, 4] },
+];
+/** At 2:1 there are only two teeth to be seen, so neither the QRS nor the T wave may hide one. */
+const TWO_TO_ONE_LIMITS: WardLimits = {
+  qrsOnsetFractionOfWave: [0.86, 0.98],
+  jitterMs: [1, 5],
+  toothClearanceMs: 40,
+  tWaveGain: 0.25,
+};
+const HIGHER_RATIO_LIMITS: WardLimits = {
+  qrsOnsetFractionOfWave: [0.82, 1],
+  jitterMs: [2, 12],
+  toothClearanceMs: 0,
+  tWaveGain: 0.5,
+};
+/** The QRS starts after the crest, since it would merge with the rise and measure wide. */
+const UPRIGHT_LIMITS: WardLimits = { ...HIGHER_RATIO_LIMITS, qrsOnsetFractionOfWave: [1.02, 1.1] };
+const MIN_QRS_MS = 72;
+const UPRIGHT_PROBABILITY = 0.22;
+
+/** Returns null where no QRS is narrow enough to end clear of the next tooth. */
+function conductWardWaves(
+  context: LayoutContext,
+  { waveMs, onsetsMs }: { waveMs: number; onsetsMs: readonly number[] },
+  ratios: readonly number[],
+  limits: WardLimits,
+): VentricularEvent[] | null {
   const { random } = context;
-  const waveMs = sampleCycleMs(random, WARD_ATRIAL_RATE_BPM);
-  const ratios = sampleItem(random, WARD_RATIO_SETS);
-  const [minRatio, maxRatio] = [Math.min(...ratios), Math.max(...ratios)];
-  const qrsDelayMs = waveMs * sampleRange(random, WARD_QRS_ONSET_FRACTION_OF_WAVE);
-  const jitterMs = sampleRange(random, WARD_CONDUCTION_JITTER_MS);
+  const qrsDelayMs = waveMs * sampleRange(random, limits.qrsOnsetFractionOfWave);
+  const jitterMs = sampleRange(random, limits.jitterMs);
+  const maxQrsMs = 1.5 * waveMs - qrsDelayMs - jitterMs - limits.toothClearanceMs;
+  if (maxQrsMs < MIN_QRS_MS) return null;
   const timing = sampleComplexTiming(context, {
     origin: 'supraventricular',
     morphology: 'narrow',
-    cycleMs: (waveMs * (minRatio + maxRatio)) / 2,
-    maxQtMs: waveMs * minRatio - 2 * jitterMs,
+    cycleMs: (waveMs * (Math.min(...ratios) + Math.max(...ratios))) / 2,
+    maxQrsMs,
+    maxQtMs: waveMs * Math.min(...ratios) - 2 * jitterMs,
   });
-  const startMs = -waveMs * maxRatio * (2 + random());
-  const onsetsMs = sampleImpulseTimes(context, { cycleMs: waveMs, spreadMs: 0, startMs });
   const complexes: VentricularEvent[] = [];
   for (let index = 0; index < onsetsMs.length; index += sampleItem(random, ratios)) {
     const delayMs = qrsDelayMs + sampleJitter(random, jitterMs);
     complexes.push(createComplex(timing, (onsetsMs[index] as number) + delayMs));
   }
+  return complexes;
+}
+
+function layOutWard(context: LayoutContext): RhythmLayout | null {
+  const { random } = context;
+  const waveMs = sampleCycleMs(random, WARD_ATRIAL_RATE_BPM);
+  const { ratios } = sampleWeightedItem(random, WARD_CONDUCTION, ({ weight }) => weight);
+  const maxRatio = Math.max(...ratios);
+  // With fewer than three in a row to be seen, upright waves would pass for P and T waves.
+  const areFlutterWavesUpright = maxRatio === 4 && random() < UPRIGHT_PROBABILITY;
+  const sawtoothLimits = maxRatio === 2 ? TWO_TO_ONE_LIMITS : HIGHER_RATIO_LIMITS;
+  const limits = areFlutterWavesUpright ? UPRIGHT_LIMITS : sawtoothLimits;
+  const startMs = -waveMs * maxRatio * (2 + random());
+  const onsetsMs = sampleImpulseTimes(context, { cycleMs: waveMs, spreadMs: 0, startMs });
+  const complexes = conductWardWaves(context, { waveMs, onsetsMs }, ratios, limits);
+  if (!complexes) return null;
   const isSeenToVary = getSpread(getRrIntervalsMs(getCountedBeats(complexes))) > waveMs / 2;
-  if (maxRatio > minRatio && !isSeenToVary) return null;
+  if (ratios.length > 1 && !isSeenToVary) return null;
   return {
     complexes,
     pWaves: [],
     flutterWaves: onsetsMs.map((onsetMs) => ({ onsetMs, endMs: onsetMs + waveMs })),
-    // With fewer than three in a row to be seen, upright waves would pass for P and T waves.
-    areFlutterWavesUpright: maxRatio === 4 && random() < UPRIGHT_PROBABILITY,
-    tWaveGain: maxRatio === 2 ? WARD_T_WAVE_GAIN.twoToOne : WARD_T_WAVE_GAIN.other,
+    areFlutterWavesUpright,
+    tWaveGain: limits.tWaveGain,
   };
 }
 

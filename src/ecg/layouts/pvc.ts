@@ -78,7 +78,7 @@ const WARD_PATTERNS: readonly WardPattern[] = [
   { weight: 10, period: 3, variant: 'multifocal' },
   { weight: 8, period: Infinity, variant: 'couplet' },
   { weight: 4, period: 7, variant: 'rOnT' },
-  { weight: 5, period: Infinity, variant: 'interpolated' },
+  { weight: 4, period: Infinity, variant: 'interpolated' },
 ];
 const WARD_SINUS: WardSinusRanges = { rateBpm: [52, 66, 73, 81, 89, 98, 114], maxSpreadMs: 36 };
 /** Only a slow sinus cycle has room for a whole extra beat. */

@@ -22,7 +22,7 @@ const PSEUDO_S: RetrogradeP = { qrsEndToOnsetMs: -36, durationMs: 36 };
 const WARD_RATE_BPM: Quantiles = [153, 157, 163, 172, 188, 230];
 const WARD_SPREAD_MS: Range = [3, 20];
 /** Null for a hidden P wave. It comes later where the circuit includes an accessory pathway. */
-const WARD_P_WAVES = [null, null, PSEUDO_S, { qrsEndToOnsetMs: 16, durationMs: 58 }];
+const WARD_P_WAVES = [null, null, PSEUDO_S, { qrsEndToOnsetMs: 32, durationMs: 54 }];
 
 function layOutCircuit(
   context: LayoutContext,

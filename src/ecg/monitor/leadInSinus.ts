@@ -10,6 +10,7 @@ import {
 } from '@/ecg/timing/intervals';
 import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
 import { isWithinRange, type Range } from '@/ecg/timing/range';
+import { WARD_NORMAL_PR_MS } from '@/ecg/timing/sinusRhythm';
 import { sampleWardSpreadMs } from '@/ecg/timing/wardSinusRhythm';
 
 /** The sinus rhythm that a patient has before the strip's rhythm begins. */
@@ -21,7 +22,6 @@ export interface LeadInSinus {
 
 /** Far enough inside the normal limits for four seconds of trace to show it. */
 const NORMAL_RATE_BPM: Range = [63, 96];
-const NORMAL_PR_MS: Range = [128, 188];
 /** A P-P interval over this many cycles spans a pause or an early beat. */
 export const MAX_REGULAR_CYCLE_RATIO = 1.15;
 
@@ -96,6 +96,6 @@ export function sampleSinus(
 export function isNormalSinus({ cycleMs, conduction }: LeadInSinus): boolean {
   return (
     isWithinRange(MS_PER_MINUTE / cycleMs, NORMAL_RATE_BPM) &&
-    isWithinRange(conduction.prMs, NORMAL_PR_MS)
+    conduction.prMs <= Math.max(...WARD_NORMAL_PR_MS)
   );
 }

@@ -22,7 +22,7 @@ export interface Atria {
 
 const P_MV: Quantiles = [0.065, 0.085, 0.098, 0.112, 0.13, 0.19];
 const NOTCHED_P_PROBABILITY = 0.15;
-const FLUTTER_PEAK_TO_PEAK_MV: Quantiles = [0.15, 0.18, 0.23, 0.38];
+const FLUTTER_PEAK_TO_PEAK_MV: Quantiles = [0.16, 0.19, 0.24, 0.33];
 const RETROGRADE_P_GAIN = 0.78;
 const GAIN_JITTER = 0.09;
 /** A circuit that runs clockwise gives rounded upright waves, with a broad trough between them. */
@@ -30,11 +30,11 @@ const GAIN_JITTER = 0.09;
 const UPRIGHT_FLUTTER_SHAPE: WaveShape = [[0.12, 0.36], [0.32, -0.28], [0.5, -0.42], [0.72, -0.22], [0.88, 0.38], [1, 0.58]];
 
 /** A P wave of unit height, then the shallow opposite wave of atrial repolarization. */
-function sampleSinusPShape(random: Random): WaveShape {
+function sampleSinusPShape(random: Random, allowsNotch: boolean): WaveShape {
   const peak = sampleUniform(random, 0.42, 0.62);
   const flankLevel = sampleUniform(random, 0.34, 0.48);
   const repolarizationLevel = sampleUniform(random, -0.55, -0.1);
-  const isNotched = random() < NOTCHED_P_PROBABILITY;
+  const isNotched = random() < NOTCHED_P_PROBABILITY && allowsNotch;
   const sampleShoulder = (): number => flankLevel + sampleUniform(random, 0.26, 0.46);
   // prettier-ignore
   const summit: WaveShape = isNotched
@@ -56,21 +56,21 @@ function sampleFlutterShape(random: Random): WaveShape {
   return [
     [0.27, sampleUniform(random, -0.26, 0.02)],
     [0.5, -0.56], // Tip
-    [sampleUniform(random, 0.74, 0.84), sampleUniform(random, 0.32, 0.44)],
-    [1, sampleUniform(random, 0.2, 0.42)],
+    [sampleUniform(random, 0.73, 0.81), sampleUniform(random, 0.32, 0.44)],
+    [1, sampleUniform(random, 0.18, 0.38)],
   ];
 }
 
 export function sampleAtria(
   random: Random,
-  { minPMv }: LegibilityLimits,
+  { minPMv, allowsNotchedP, minFlutterMv }: LegibilityLimits,
   pWaveGain: number,
 ): Atria {
   return {
     seed: sampleSeed(random),
     pMv: Math.max(minPMv, pWaveGain * sampleQuantiles(random, P_MV)),
-    pShape: sampleSinusPShape(random),
-    flutterMv: sampleQuantiles(random, FLUTTER_PEAK_TO_PEAK_MV),
+    pShape: sampleSinusPShape(random, allowsNotchedP),
+    flutterMv: Math.max(minFlutterMv, sampleQuantiles(random, FLUTTER_PEAK_TO_PEAK_MV)),
     flutterShape: sampleFlutterShape(random),
   };
 }

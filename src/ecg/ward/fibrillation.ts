@@ -14,8 +14,8 @@ const MIN_ORGANIZED_MV = 0.5;
 function sampleWavefronts(random: Random): Wavefront[] {
   return [
     { frequencyRatio: 1, gain: 0.58 },
-    { frequencyRatio: sampleUniform(random, 0.55, 0.8), gain: sampleUniform(random, 0.15, 0.32) },
-    { frequencyRatio: sampleUniform(random, 1.5, 2.1), gain: sampleUniform(random, 0.06, 0.2) },
+    { frequencyRatio: sampleUniform(random, 0.55, 0.8), gain: sampleUniform(random, 0.2, 0.34) },
+    { frequencyRatio: sampleUniform(random, 1.5, 2.1), gain: sampleUniform(random, 0.09, 0.21) },
   ];
 }
 

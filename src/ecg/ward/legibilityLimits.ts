@@ -5,6 +5,9 @@ import type { RhythmLayout } from '@/ecg/timing/layout';
 /** Where realism and a fair question conflict, these limits settle it for fairness. */
 export interface LegibilityLimits {
   readonly minPMv: number;
+  /** False beside ectopic P waves, one of which is told from the sinus P by its notch. */
+  readonly allowsNotchedP: boolean;
+  readonly minFlutterMv: number;
   readonly minQrsMv: number;
   /** Null where the T wave may be flat or inverted. */
   readonly minTMv: number | null;
@@ -15,15 +18,9 @@ export interface LegibilityLimits {
 }
 
 /** Without a QRS at a fixed distance to show where to look, a P wave must be taller to be found. */
-const MIN_P_MV = { conductedSinus: 0.075, other: 0.12, alone: 0.15 };
-const MIN_QRS_MV = {
-  usual: 0.32,
-  amongLargeWaves: 0.45,
-  besideEctopicP: 0.55,
-  besideFastP: 0.6,
-  amongLonePWaves: 0.68,
-  underArtifact: 0.9,
-};
+const MIN_P_MV = { conductedSinus: 0.08, other: 0.12, alone: 0.15 };
+const MIN_QRS_MV = { usual: 0.37, amongLargeWaves: 0.52, besidePWave: 0.57, amongLonePWaves: 0.68, underArtifact: 0.9 };
+const MIN_TWO_TO_ONE_FLUTTER_MV = 0.2;
 /**
  * At speed, an inverted T wave imitates flutter, and so does one no taller than the P wave beside
  * it. A flat one hides the long QT before torsades.
@@ -36,17 +33,22 @@ function hasMorphology({ complexes }: RhythmLayout, morphology: Morphology): boo
   return complexes.some(({ beat }) => beat.morphology === morphology);
 }
 
+/** The larger the other waves, the larger a QRS must be to stand out from them. */
 function getMinQrsMv(layout: RhythmLayout): number {
-  if (layout.artifacts) return MIN_QRS_MV.underArtifact;
-  const hasLonePWaves = layout.pWaves.some(
-    ({ conduction }) => conduction === 'blocked' || conduction === 'dissociated',
-  );
-  if (hasLonePWaves) return MIN_QRS_MV.amongLonePWaves;
-  if (layout.pWaves.some(({ focus }) => focus !== 'sinus')) return MIN_QRS_MV.besideEctopicP;
-  if (layout.pWaves.length > 0 && hasMorphology(layout, 'tallNarrow'))
-    return MIN_QRS_MV.besideFastP;
-  const hasLargeWaves = layout.flutterWaves ?? hasMorphology(layout, 'tallNarrow');
-  return hasLargeWaves ? MIN_QRS_MV.amongLargeWaves : MIN_QRS_MV.usual;
+  const { pWaves, flutterWaves, artifacts } = layout;
+  if (artifacts) return MIN_QRS_MV.underArtifact;
+  if (pWaves.some(({ conduction }) => conduction === 'blocked' || conduction === 'dissociated')) {
+    return MIN_QRS_MV.amongLonePWaves;
+  }
+  const isFast = hasMorphology(layout, 'tallNarrow');
+  if (pWaves.some(({ focus }) => isFast || focus !== 'sinus')) return MIN_QRS_MV.besidePWave;
+  const hasRun = hasMorphology(layout, 'sustained') || hasMorphology(layout, 'polymorphic');
+  return isFast || hasRun || flutterWaves ? MIN_QRS_MV.amongLargeWaves : MIN_QRS_MV.usual;
+}
+
+function getMinFlutterMv({ flutterWaves = [], complexes }: RhythmLayout): number {
+  const isMostlyTwoToOne = Math.round(flutterWaves.length / complexes.length) === 2;
+  return isMostlyTwoToOne ? MIN_TWO_TO_ONE_FLUTTER_MV : 0;
 }
 
 function getMinTMv(layout: RhythmLayout): number | null {
@@ -73,6 +75,8 @@ export function getLegibilityLimits(layout: RhythmLayout): LegibilityLimits {
   const collapse = getCollapse(layout);
   return {
     minPMv: MIN_P_MV[isConductedSinus ? 'conductedSinus' : isStandstill ? 'alone' : 'other'],
+    allowsNotchedP: pWaves.every(({ focus }) => focus === 'sinus'),
+    minFlutterMv: getMinFlutterMv(layout),
     minQrsMv: getMinQrsMv(layout),
     minTMv: getMinTMv(layout),
     needsQuietBaseline:
