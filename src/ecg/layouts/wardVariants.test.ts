@@ -132,7 +132,9 @@ test('at 2:1, each QRS ends a small box before the tip of the next flutter wave'
   const strips = listStrips('atrialFlutter').filter((strip) => Math.max(...getRatios(strip)) < 2.5);
   const gapsMs = strips.flatMap(({ beats, flutterWaves }) => {
     const tipsMs = flutterWaves.map(getMidpointMs);
-    return beats.slice(0, -1).map(({ qrs }) => tipsMs.find((tipMs) => tipMs > qrs.onsetMs) - qrs.endMs);
+    return beats
+      .slice(0, -1)
+      .map(({ qrs }) => tipsMs.find((tipMs) => tipMs > qrs.onsetMs) - qrs.endMs);
   });
   expectWithin(gapsMs.map(Math.round), 40, Infinity);
 });

@@ -19,7 +19,13 @@ export interface LegibilityLimits {
 
 /** Without a QRS at a fixed distance to show where to look, a P wave must be taller to be found. */
 const MIN_P_MV = { conductedSinus: 0.08, other: 0.12, alone: 0.15 };
-const MIN_QRS_MV = { usual: 0.37, amongLargeWaves: 0.52, besidePWave: 0.57, amongLonePWaves: 0.68, underArtifact: 0.9 };
+const MIN_QRS_MV = {
+  usual: 0.37,
+  amongLargeWaves: 0.52,
+  besidePWave: 0.57,
+  amongLonePWaves: 0.68,
+  underArtifact: 0.9,
+};
 const MIN_TWO_TO_ONE_FLUTTER_MV = 0.2;
 /**
  * At speed, an inverted T wave imitates flutter, and so does one no taller than the P wave beside
