@@ -11,6 +11,7 @@ export const PRACTICE_TEXT = {
   dailyNotStarted: 'Today’s five',
   dailyDone: 'Done for today',
   rateDetail: 'Count boxes',
+  intervalDetail: 'PR, QRS, QT',
   abgDetail: 'Ten gases',
   resume: 'Resume',
   unseenResult: 'See your results',

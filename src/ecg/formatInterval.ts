@@ -14,7 +14,7 @@ const MIN_LIMITS_MS = [MIN_NORMAL_PR_MS, MIN_WIDE_QRS_MS];
 const MAX_LIMITS_MS = [MAX_NORMAL_PR_MS];
 
 /** Never rounds into a range from outside it: a long PR of 204 ms is 0.21 s, not 0.20 s. */
-function roundToHundredthMs(wholeMs: number): number {
+export function roundToHundredthMs(wholeMs: number): number {
   'worklet';
   const roundedMs = Math.round(wholeMs / MS_PER_HUNDREDTH) * MS_PER_HUNDREDTH;
   if (wholeMs < roundedMs && MIN_LIMITS_MS.includes(roundedMs)) return roundedMs - MS_PER_HUNDREDTH;
@@ -33,6 +33,11 @@ export function formatIntervalValue(durationMs: number, unit: IntervalUnit): str
 export function formatInterval(durationMs: number, unit: IntervalUnit): string {
   'worklet';
   return `${formatIntervalValue(durationMs, unit)} ${unit}`;
+}
+
+/** "442 ms" or "0.442 s", for the result of a calculation, which rounding would falsify. */
+export function formatExactInterval(wholeMs: number, unit: IntervalUnit): string {
+  return `${unit === 'ms' ? wholeMs : (wholeMs / MS_PER_SECOND).toFixed(3)} ${unit}`;
 }
 
 /** "160 milliseconds" or "0.16 seconds", for a screen reader. */

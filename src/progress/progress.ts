@@ -14,6 +14,7 @@ import type { Session } from '@/quiz/session';
 import { EMPTY_CONFUSION_COUNTS, tallyConfusion } from './confusedPairs';
 import { addExamResult, type ExamStats } from './examStats';
 import { copyGasStats, EMPTY_GAS_STATS, tallyGas, type GasStats } from './gasStats';
+import { addIntervalResult, EMPTY_INTERVAL_STATS, type IntervalStats } from './intervalStats';
 import { addResult, EMPTY_RHYTHM_STATS, type RhythmStat } from './rhythmStats';
 
 /** The reducer's accumulator. It is mutated so that a replay does not copy it for each attempt. */
@@ -25,6 +26,7 @@ interface Tally {
   openMissCount: number;
   resolvedMissCount: number;
   correctRateCounts: Record<RateMethod, number>;
+  intervalStats: IntervalStats;
   gasStats: GasStats;
   examStats: ExamStats;
   /** The most correct answers in an ended session of each mode. */
@@ -45,9 +47,10 @@ export const EMPTY_PROGRESS: Progress = {
   openMissCount: 0,
   resolvedMissCount: 0,
   correctRateCounts: { largeBoxes: 0, sixSecond: 0 },
+  intervalStats: EMPTY_INTERVAL_STATS,
   gasStats: EMPTY_GAS_STATS,
   examStats: {},
-  bestScores: { rhythm: 0, speed: 0, rate: 0, abg: 0, mock: 0, daily: 0, weak: 0, review: 0 },
+  bestScores: { rhythm: 0, speed: 0, rate: 0, interval: 0, abg: 0, mock: 0, daily: 0, weak: 0, review: 0 },
   bestSessionIds: {},
   nextSequence: 0,
 };
@@ -103,6 +106,9 @@ function tallyAttempt(tally: Tally, attempt: Attempt, mode: ModeId): void {
       break;
     case 'rate':
       tally.correctRateCounts[attempt.method] += Number(attempt.isCorrect);
+      break;
+    case 'interval':
+      tally.intervalStats = addIntervalResult(tally.intervalStats, attempt);
       break;
     case 'abg':
     case 'quickAbg':

@@ -55,6 +55,7 @@ function createSteps({ config }: Session, question: Question): readonly GatedSte
         ? createReadingSteps(generateStrip(question.stripKey), 'ms', config.answerPool)
         : [];
     case 'rate':
+    case 'interval':
       return [];
     case 'abg':
     case 'quickAbg':
@@ -68,6 +69,7 @@ function getAnswerFromSteps({ kind }: Question, stepChoices: StepChoices): Answe
   switch (kind) {
     case 'strip':
     case 'rate':
+    case 'interval':
       return null;
     case 'abg':
     case 'quickAbg':

@@ -1,6 +1,6 @@
 import { createAttempt, getTimeOnQuestionMs, type EventTime } from './attempts';
 import { markAnswer } from './markAnswer';
-import type { Answer, Attempt } from './question';
+import { isAnswered, type Answer, type Attempt } from './question';
 import type { Draft, Session } from './session';
 
 /** Also adds the time spent on the current question to its draft. */
@@ -14,8 +14,10 @@ function updateCurrentDraft(session: Session, nowMs: number, change: Partial<Dra
   return { ...session, drafts, questionShownAtMs: nowMs };
 }
 
+/** A blank `answer` clears the draft. */
 export function setDraftAnswer(session: Session, answer: Answer, time: EventTime): Session {
-  return updateCurrentDraft(session, time.nowMs, { answer, date: time.today });
+  return updateCurrentDraft(session, time.nowMs, {
+ answer: isAnswered(answer) ? answer : null, date: time.today });
 }
 
 export function toggleDraftFlag(session: Session, nowMs: number): Session {

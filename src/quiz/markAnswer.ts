@@ -2,6 +2,7 @@ import { generateStrip } from '@/ecg/generateStrip';
 
 import { createGasSteps } from './gasSteps';
 import { areStepsCorrect } from './gatedSteps';
+import { isMeasurementCorrect } from './intervalMarking';
 import type { Answer, MarkedAnswer, PendingQuestion } from './question';
 import { isRateCorrect } from './rateMarking';
 
@@ -21,6 +22,11 @@ export function markAnswer(
       const strip = generateStrip(question.stripKey);
       const isCorrect = isRateCorrect(strip, question.method, answer.enteredBpm);
       return { ...question, ...answer, isCorrect };
+    }
+    case 'interval': {
+      if (answer && answer.kind !== 'interval') return null;
+      const measurement = answer?.measurement ?? null;
+      return { ...question, measurement, isCorrect: isMeasurementCorrect(question, measurement) };
     }
     case 'abg':
     case 'quickAbg':

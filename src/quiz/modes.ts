@@ -1,7 +1,10 @@
+import { INTERVAL_IDS } from '@/ecg/intervals/beatIntervals';
+
 export const MODE_IDS = [
   'rhythm',
   'speed',
   'rate',
+  'interval',
   'abg',
   'mock',
   'daily',
@@ -11,7 +14,7 @@ export const MODE_IDS = [
 
 export type ModeId = (typeof MODE_IDS)[number];
 
-export type PickerId = 'weighted' | 'weak' | 'exam' | 'daily' | 'misses' | 'rate' | 'abg';
+export type PickerId = 'weighted' | 'weak' | 'exam' | 'daily' | 'misses' | 'rate' | 'interval' | 'abg';
 
 interface Mode {
   readonly picker: PickerId;
@@ -19,6 +22,8 @@ interface Mode {
   readonly followsStripChoice: boolean;
   /** Null when questions continue until the time limit or until the learner leaves. */
   readonly questionLimit: number | null;
+  /** How many consecutive questions share a strip, and so a number on the counter. */
+  readonly questionsPerStrip: number;
   readonly timeLimitMs: number | null;
   /** `flash` advances on each answer; `deferred` holds answers as drafts until submission. */
   readonly feedback: 'explanation' | 'flash' | 'deferred';
@@ -36,6 +41,7 @@ const QUIZ = {
   picker: 'weighted',
   followsStripChoice: true,
   questionLimit: 10,
+  questionsPerStrip: 1,
   timeLimitMs: null,
   feedback: 'explanation',
   wrongAnswerLockMs: 0,
@@ -54,6 +60,8 @@ export const MODES = {
     wrongAnswerLockMs: 1000,
   },
   rate: { ...QUIZ, picker: 'rate', questionLimit: null, attemptsToComplete: 5 },
+  interval: {
+ ...QUIZ, picker: 'interval', questionLimit: 5 * INTERVAL_IDS.length, questionsPerStrip: INTERVAL_IDS.length },
   abg: { ...QUIZ, picker: 'abg' },
   mock: {
     ...QUIZ,

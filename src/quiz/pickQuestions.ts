@@ -7,6 +7,7 @@ import { EXAMS } from './exams';
 import { MODES, type PickerId } from './modes';
 import { pickExamRhythms } from './pickExamRhythms';
 import { pickGasQuestions, type GasSelection } from './pickGasQuestions';
+import { pickIntervalDrill } from './pickIntervalQuestions';
 import { pickRateQuestion } from './pickRateQuestion';
 import { pickStageRhythms, pickWeightedRhythms, type RhythmSelection } from './pickRhythms';
 import { listRhythmIds, type PendingQuestion, type Question, type StripQuestion } from './question';
@@ -74,6 +75,7 @@ const PICKERS: Record<PickerId, Picker> = {
   daily: ({ dailyDate }) => (dailyDate === null ? [] : createDailySet(dailyDate)),
   misses: (_session, count, { random, missQuestions }) => sampleItems(random, missQuestions, count),
   rate: pickRateQuestions,
+  interval: ({ config }, count, { random }) => pickIntervalDrill(count, config, random),
   abg: ({ config }, count, context) => pickGasQuestions(config.gasKind ?? 'abg', count, context),
 };
 

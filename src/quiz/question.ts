@@ -1,6 +1,7 @@
 import type { AbgCase } from '@/abg/abgCase';
 import type { AdvancedCase } from '@/abg/advanced/advancedCase';
 import type { LocalDate } from '@/calendar/localDate';
+import type { IntervalId, Measurement } from '@/ecg/intervals/beatIntervals';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { StripKey } from '@/ecg/strip';
 import type { StepChoices } from '@/steps/gatedStep';
@@ -41,6 +42,21 @@ interface RateAnswer {
   readonly enteredBpm: number;
 }
 
+export interface IntervalQuestion {
+  readonly kind: 'interval';
+  readonly stripKey: StripKey;
+  readonly beatIndex: number;
+  readonly intervalId: IntervalId;
+  /** Null where there is no PR. It is saved, so that replaying history generates no strip. */
+  readonly expectedMs: number | null;
+}
+
+interface IntervalAnswer {
+  readonly kind: 'interval';
+  /** Null for an exam question left blank. */
+  readonly measurement: Measurement | null;
+}
+
 export type GasQuestion =
   | { readonly kind: 'abg'; readonly abgCase: AbgCase }
   | { readonly kind: 'quickAbg'; readonly abgCase: AbgCase }
@@ -57,11 +73,11 @@ type GasAnswer = StepAnswer<'abg'> | StepAnswer<'quickAbg'> | StepAnswer<'advanc
  * Code that treats kinds differently uses an exhaustive switch or a Record over QuestionKind, so
  * that a new kind does not compile until it is handled.
  */
-export type Question = StripQuestion | RateQuestion | GasQuestion;
+export type Question = StripQuestion | RateQuestion | IntervalQuestion | GasQuestion;
 
 export type QuestionKind = Question['kind'];
 
-export type Answer = StripAnswer | RateAnswer | GasAnswer;
+export type Answer = StripAnswer | RateAnswer | IntervalAnswer | GasAnswer;
 
 export type PendingQuestion = Question & {
   /** The miss that a correct answer resolves. Set in a review. */
@@ -87,6 +103,7 @@ export type Attempt = MarkedAnswer & AttemptTiming & { readonly missState: MissS
 
 export type StripAttempt = Extract<Attempt, StripQuestion>;
 export type RateAttempt = Extract<Attempt, RateQuestion>;
+export type IntervalAttempt = Extract<Attempt, IntervalQuestion>;
 export type GasAttempt = Extract<Attempt, GasQuestion>;
 
 /** Returns null for a question that shows no strip. */
@@ -94,6 +111,7 @@ export function getStripKey(question: Question): StripKey | null {
   switch (question.kind) {
     case 'strip':
     case 'rate':
+    case 'interval':
       return question.stripKey;
     case 'abg':
     case 'quickAbg':
@@ -112,6 +130,7 @@ export function isNaming(attempt: Attempt): attempt is StripAttempt {
     case 'strip':
       return true;
     case 'rate':
+    case 'interval':
     case 'abg':
     case 'quickAbg':
     case 'advancedAbg':
@@ -119,15 +138,21 @@ export function isNaming(attempt: Attempt): attempt is StripAttempt {
   }
 }
 
+export function isIntervalAttempt(attempt: Attempt): attempt is IntervalAttempt {
+  return attempt.kind === 'interval';
+}
+
 export function isGasAttempt(attempt: Attempt): attempt is GasAttempt {
   return GAS_KINDS.some((kind) => kind === attempt.kind);
 }
 
 /** A blank exam question is an attempt but not an answer. */
-export function isAnswered(attempt: Attempt): boolean {
-  switch (attempt.kind) {
+export function isAnswered(answer: Answer): boolean {
+  switch (answer.kind) {
     case 'strip':
-      return attempt.chosen !== null;
+      return answer.chosen !== null;
+    case 'interval':
+      return answer.measurement !== null;
     case 'rate':
     case 'abg':
     case 'quickAbg':
@@ -143,6 +168,10 @@ export function extractQuestion(attempt: Attempt): Question {
       return { kind: 'strip', stripKey: attempt.stripKey };
     case 'rate':
       return { kind: 'rate', stripKey: attempt.stripKey, method: attempt.method };
+    case 'interval': {
+      const { kind, stripKey, beatIndex, intervalId, expectedMs } = attempt;
+      return { kind, stripKey, beatIndex, intervalId, expectedMs };
+    }
     case 'abg':
     case 'quickAbg':
       return { kind: attempt.kind, abgCase: attempt.abgCase };

@@ -1,4 +1,5 @@
 import { PICTURE_IDS, type PictureId } from '@/abg/advanced/clinicalPictures';
+import type { Measurement } from '@/ecg/intervals/beatIntervals';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { STRIP_DURATIONS_S, type StripDurationS, type StripKey } from '@/ecg/strip';
 import type { Answer, Question, QuestionKind } from '@/quiz/question';
@@ -8,6 +9,7 @@ import {
   CODED_STEP_IDS,
   COMPENSATION_CODES,
   DISORDER_CODES,
+  INTERVAL_CODES,
   LEVEL_CODES,
   RATE_METHOD_CODES,
   RHYTHM_CODES,
@@ -46,6 +48,16 @@ export function decodeStripKey(
     throw new RangeError(`Unknown durationS ${durationS}`);
   const level = LEVEL_CODES.decode(Math.floor(levelAndDuration / LEVEL_PLACE_VALUE));
   return { rhythmId, seed, durationS, level };
+}
+
+function decodeNullableNumber(cell: unknown): number | null {
+  return cell === null ? null : decodeNumber(cell);
+}
+
+function decodeMeasurement(cell: unknown): Measurement | null {
+  if (cell === null) return null;
+  if (!Array.isArray(cell)) throw new TypeError(`Expected an array cell; received ${cell}`);
+  return { durationMs: decodeNullableNumber(cell[0]), fromMs: decodeNullableNumber(cell[1]) };
 }
 
 /** Alternates step ids and option ids. */
@@ -90,6 +102,14 @@ export function encodeAnswer(answer: Question & Answer): unknown[] {
         RATE_METHOD_CODES.encode(answer.method),
         answer.enteredBpm,
       ];
+    case 'interval':
+      return [
+        ...encodeStripKey(answer.stripKey),
+        answer.beatIndex,
+        INTERVAL_CODES.encode(answer.intervalId),
+        answer.expectedMs,
+        answer.measurement && [answer.measurement.durationMs, answer.measurement.fromMs],
+      ];
     case 'abg':
     case 'quickAbg': {
       const { pH, paco2, hco3, pao2, primary, compensation } = answer.abgCase;
@@ -121,6 +141,15 @@ export function decodeAnswer(
         stripKey: decodeStripKey(readCell(), readCell(), readCell()),
         method: RATE_METHOD_CODES.decode(readCell()),
         enteredBpm: decodeNumber(readCell()),
+      };
+    case 'interval':
+      return {
+        kind,
+        stripKey: decodeStripKey(readCell),
+        beatIndex: decodeNumber(readCell()),
+        intervalId: INTERVAL_CODES.decode(readCell()),
+        expectedMs: decodeNullableNumber(readCell()),
+        measurement: decodeMeasurement(readCell()),
       };
     case 'abg':
     case 'quickAbg':

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { COMPENSATIONS, PRIMARY_DISORDERS } from '@/abg/abgCase';
 import { PICTURE_IDS } from '@/abg/advanced/clinicalPictures';
+import { INTERVAL_IDS } from '@/ecg/intervals/beatIntervals';
 import { RATE_METHODS, type Answer, type Question, type QuestionKind } from '@/quiz/question';
 import type { PlayState, Session } from '@/quiz/session';
 import { UINT32_RANGE } from '@/random/mulberry32';
@@ -50,6 +51,13 @@ const QUESTION_SCHEMAS: SchemasByKind<Question> = {
     stripKey: stripKeySchema,
     method: v.picklist(RATE_METHODS),
   }),
+  interval: v.object({
+    kind: v.literal('interval'),
+    stripKey: stripKeySchema,
+    beatIndex: v.number(),
+    intervalId: v.picklist(INTERVAL_IDS),
+    expectedMs: v.nullable(v.number()),
+  }),
   abg: v.object({ kind: v.literal('abg'), abgCase: abgCaseSchema }),
   quickAbg: v.object({ kind: v.literal('quickAbg'), abgCase: abgCaseSchema }),
   advancedAbg: v.object({ kind: v.literal('advancedAbg'), advancedCase: advancedCaseSchema }),
@@ -58,6 +66,12 @@ const QUESTION_SCHEMAS: SchemasByKind<Question> = {
 const ANSWER_SCHEMAS: SchemasByKind<Answer> = {
   strip: v.object({ kind: v.literal('strip'), chosen: v.nullable(rhythmIdSchema) }),
   rate: v.object({ kind: v.literal('rate'), enteredBpm: v.number() }),
+  interval: v.object({
+    kind: v.literal('interval'),
+    measurement: v.nullable(
+      v.object({ durationMs: v.nullable(v.number()), fromMs: v.nullable(v.number()) }),
+    ),
+  }),
   abg: v.object({ kind: v.literal('abg'), stepChoices: stepChoicesSchema }),
   quickAbg: v.object({ kind: v.literal('quickAbg'), stepChoices: stepChoicesSchema }),
   advancedAbg: v.object({ kind: v.literal('advancedAbg'), stepChoices: stepChoicesSchema }),

@@ -1,4 +1,5 @@
 import type { Compensation, PrimaryDisorder } from '@/abg/abgCase';
+import type { IntervalId } from '@/ecg/intervals/beatIntervals';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { StripLevel } from '@/ecg/strip';
 import type { ModeId } from '@/quiz/modes';
@@ -74,6 +75,7 @@ export const KIND_CODES = createCodeTable<QuestionKind>({
   abg: 2,
   quickAbg: 3,
   advancedAbg: 4,
+  interval: 5,
 });
 
 export const MODE_CODES = createCodeTable<ModeId>({
@@ -85,6 +87,7 @@ export const MODE_CODES = createCodeTable<ModeId>({
   daily: 5,
   weak: 6,
   review: 7,
+  interval: 8,
 });
 
 export const SESSION_STATE_CODES = createCodeTable<SessionState>({
@@ -104,6 +107,8 @@ export const MISS_STATE_CODES = createCodeTable<MissState>({
 });
 
 export const RATE_METHOD_CODES = createCodeTable<RateMethod>({ largeBoxes: 0, sixSecond: 1 });
+
+export const INTERVAL_CODES = createCodeTable<IntervalId>({ pr: 0, qrs: 1, qt: 2 });
 
 export const DISORDER_CODES = createCodeTable<PrimaryDisorder>({
   respiratoryAcidosis: 0,

@@ -63,6 +63,12 @@ export async function launchStore(overrides: Partial<StandInDependencies> = {}) 
     } else if (question.kind === 'rate') {
       const enteredBpm = generateStrip(question.stripKey).rateBpm + (isCorrect ? 0 : 55);
       getState().answerQuestion(sessionId, session.questionIndex, { kind: 'rate', enteredBpm });
+    } else if (question.kind === 'interval') {
+      const durationMs = isCorrect ? question.expectedMs : (question.expectedMs ?? 100) + 60;
+      getState().answerQuestion(sessionId, session.questionIndex, {
+        kind: 'interval',
+        measurement: { durationMs, fromMs: null },
+      });
     } else {
       if (session.config.isStepByStep)
         answerSteps(

@@ -25,6 +25,7 @@ const START_SCREENS: Readonly<Record<ModeId, Href | null>> = {
   rhythm: null,
   speed: '/start/speed',
   rate: '/start/rate',
+  interval: null,
   abg: '/start/abg',
   mock: '/start/mock',
   daily: null,

@@ -1,0 +1,48 @@
+import { getLengthMs, getQtInterval, type Interval } from '@/ecg/findings/measurements';
+import { roundToHundredthMs } from '@/ecg/formatInterval';
+import { getStripId, type Beat, type Strip } from '@/ecg/strip';
+
+/** In the order in which a beat is measured. */
+export const INTERVAL_IDS = ['pr', 'qrs', 'qt'] as const;
+
+export type IntervalId = (typeof INTERVAL_IDS)[number];
+
+export const INTERVAL_NAMES: Readonly<Record<IntervalId, string>> = {
+  pr: 'PR',
+  qrs: 'QRS',
+  qt: 'QT',
+};
+
+export interface Measurement {
+  /** Null for the answer that there is no PR to measure. */
+  readonly durationMs: number | null;
+  /** The strip time of the left caliper leg; null unless the calipers gave `durationMs`. */
+  readonly fromMs: number | null;
+}
+
+export const NO_PR_MEASUREMENT: Measurement = { durationMs: null, fromMs: null };
+
+export function getBeat(strip: Strip, beatIndex: number): Beat {
+  const beat = strip.beats[beatIndex];
+  if (!beat) throw new RangeError(`Strip ${getStripId(strip)} has no beatIndex ${beatIndex}`);
+  return beat;
+}
+
+/** Returns null for the PR of a beat that has none. */
+export function findBeatInterval(beat: Beat, intervalId: IntervalId): Interval | null {
+  const { qrs, prMs } = beat;
+  switch (intervalId) {
+    case 'pr':
+      return prMs === null ? null : { fromMs: qrs.onsetMs - prMs, toMs: qrs.onsetMs };
+    case 'qrs':
+      return { fromMs: qrs.onsetMs, toMs: qrs.endMs };
+    case 'qt':
+      return getQtInterval(beat);
+  }
+}
+
+/** Rounded as the calipers read, so that a verdict agrees with the figures shown in either unit. */
+export function getExpectedMs(beat: Beat, intervalId: IntervalId): number | null {
+  const interval = findBeatInterval(beat, intervalId);
+  return interval && roundToHundredthMs(getLengthMs(interval));
+}
