@@ -7,6 +7,7 @@ import { test } from './support/fixtures';
 import { failOneQuiz, openRoute, ROUTES } from './support/routes';
 import { readQuestion } from './support/savedState';
 import {
+  answerInterval,
   answerRate,
   answerSpeedStrip,
   answerStepCorrectly,
@@ -124,6 +125,15 @@ test.describe('axe finds nothing in either theme', () => {
     await answerRate(page, 999);
     await expectNoViolations(page, 'invalid entry');
     await answerRate(page, 400);
+    await expectNoViolations(page, 'feedback');
+  });
+
+  test('Interval Drill', async ({ page }) => {
+    await openApp(page);
+    await pressButton(page, /^Interval Drill/);
+    await answerInterval(page, '16');
+    await expectNoViolations(page, 'invalid entry');
+    await answerInterval(page, '600');
     await expectNoViolations(page, 'feedback');
   });
 

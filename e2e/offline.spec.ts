@@ -14,6 +14,7 @@ import { waitForPrecache } from './support/serviceWorker';
 import { startStaticServer } from './support/staticServer';
 import { expectStripDrawn } from './support/stripImage';
 import {
+  answerInterval,
   answerRate,
   answerSpeedStrip,
   answerStepCorrectly,
@@ -67,6 +68,10 @@ const MODE_ACTIONS: Record<ModeId, ModeActions> = {
   rate: {
     startSession: (page) => startRateDrill(page, 'Six-second'),
     answerQuestion: (page) => answerRate(page, 70),
+  },
+  interval: {
+    startSession: (page) => pressButton(page, /^Interval Drill/),
+    answerQuestion: (page) => answerInterval(page, '160'),
   },
   abg: {
     startSession: startAbgQuiz,

@@ -1,9 +1,9 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { CORE_RHYTHM_IDS, RHYTHM_IDS } from '@/ecg/rhythmIds';
 
 import { test } from './support/fixtures';
-import { emulatePhone, PHONES } from './support/phones';
+import { emulatePhone, expectAllInView, PHONES } from './support/phones';
 import { getPaper } from './support/stripActions';
 import {
   answerStrip,
@@ -14,11 +14,6 @@ import {
   startSpeedRound,
 } from './support/userActions';
 
-/** Also fails if an element is clipped by its scroll view. */
-async function expectAllInView(locator: Locator) {
-  await expect(locator.first()).toBeVisible();
-  for (const element of await locator.all()) await expect(element).toBeInViewport({ ratio: 0.99 });
-}
 
 for (const [phoneName, phone] of Object.entries(PHONES)) {
   test.describe(`on a ${phoneName} phone`, () => {

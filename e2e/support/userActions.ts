@@ -93,6 +93,11 @@ export async function answerRate(page: Page, rateBpm: number) {
   await pressButton(page, 'Check answer');
 }
 
+export async function answerInterval(page: Page, text: string) {
+  await page.getByRole('textbox', { name: /^(PR|QRS|QT)$/ }).fill(text);
+  await page.keyboard.press('Enter');
+}
+
 export async function answerStepCorrectly(page: Page, step: GatedStep) {
   const { options, axes } = step;
   const correctIndex = getCorrectIndex(step);

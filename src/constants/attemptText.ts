@@ -1,11 +1,14 @@
 import { formatDisorders } from '@/abg/advanced/caseReading';
 import { GAS_OUTCOMES, getOutcomeId } from '@/abg/gasOutcomes';
 import { formatOutcome } from '@/abg/gasWording';
+import type { IntervalUnit } from '@/ecg/formatInterval';
+import { INTERVAL_NAMES } from '@/ecg/intervals/beatIntervals';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { listStepResults } from '@/quiz/gasSteps';
 import type { Attempt, GasAttempt } from '@/quiz/question';
 
 import { ABG_TEXT } from './abgText';
+import { INTERVAL_TEXT } from './intervalText';
 import { RATE_TEXT } from './rateText';
 import { formatStripVerdict, SESSION_TEXT } from './sessionText';
 
@@ -17,6 +20,8 @@ interface AttemptWording {
   /** The wrong answer, as Review Misses states it. */
   readonly miss: string;
 }
+
+const LEFT_BLANK = 'Left blank in a Mock Exam';
 
 function formatStepVerdict(attempt: GasAttempt): string {
   const results = listStepResults(attempt);
@@ -35,7 +40,7 @@ function describeGasError(attempt: GasAttempt): string {
     : ABG_TEXT.formatWrongSteps(wrongIds);
 }
 
-export function describeAttempt(attempt: Attempt): AttemptWording {
+export function describeAttempt(attempt: Attempt, unit: IntervalUnit): AttemptWording {
   const pronoun = attempt.missState === 'resolved' ? 'You first' : 'You';
   switch (attempt.kind) {
     case 'strip': {
@@ -43,9 +48,7 @@ export function describeAttempt(attempt: Attempt): AttemptWording {
       return {
         subject: getRhythm(stripKey.rhythmId).name,
         verdict: formatStripVerdict(stripKey, chosen),
-        miss: chosen
-          ? `${pronoun} chose ${getRhythm(chosen).nameInSentence}`
-          : 'Left blank in a Mock Exam',
+        miss: chosen ? `${pronoun} chose ${getRhythm(chosen).nameInSentence}` : LEFT_BLANK,
       };
     }
     case 'rate':
@@ -54,6 +57,14 @@ export function describeAttempt(attempt: Attempt): AttemptWording {
         verdict: RATE_TEXT.formatVerdict(attempt.isCorrect, attempt.enteredBpm),
         miss: `${pronoun} gave its rate as ${attempt.enteredBpm} bpm`,
       };
+    case 'interval': {
+      const answer = INTERVAL_TEXT.describeAnswer(attempt, unit);
+      return {
+        subject: `${INTERVAL_NAMES[attempt.intervalId]} · ${getRhythm(attempt.stripKey.rhythmId).name}`,
+        verdict: INTERVAL_TEXT.formatVerdict(attempt, unit),
+        miss: answer === null ? LEFT_BLANK : `${pronoun} ${answer}`,
+      };
+    }
     case 'abg':
       return {
         subject: formatOutcome(attempt.abgCase),

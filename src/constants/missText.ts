@@ -1,4 +1,5 @@
 import type { TimeZone } from '@/calendar/wallClock';
+import type { IntervalUnit } from '@/ecg/formatInterval';
 import { MODES } from '@/quiz/modes';
 import type { Attempt } from '@/quiz/question';
 
@@ -30,8 +31,8 @@ export const MISS_TEXT = {
     return missCount > questionLimit ? `${label}, ${questionLimit} at a time` : label;
   },
   formatFilterOption: (name: string, missCount: number): string => `${name} (${missCount})`,
-  formatDetail: (attempt: Attempt, timeZone: TimeZone): string =>
-    `${describeAttempt(attempt).miss}\n${formatDateTime(attempt.createdAtMs, timeZone)}`,
-  formatDeleteLabel: (attempt: Attempt, timeZone: TimeZone): string =>
-    `Delete ${describeAttempt(attempt).subject} miss of ${formatDateTime(attempt.createdAtMs, timeZone)}`,
+  formatDetail: (attempt: Attempt, timeZone: TimeZone, unit: IntervalUnit): string =>
+    `${describeAttempt(attempt, unit).miss}\n${formatDateTime(attempt.createdAtMs, timeZone)}`,
+  formatDeleteLabel: (attempt: Attempt, timeZone: TimeZone, unit: IntervalUnit): string =>
+    `Delete ${describeAttempt(attempt, unit).subject} miss of ${formatDateTime(attempt.createdAtMs, timeZone)}`,
 } as const;

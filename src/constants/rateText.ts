@@ -42,8 +42,6 @@ export const RATE_TEXT = {
   },
   fieldLabel: 'Heart rate',
   unit: 'bpm',
-  keypad: 'Number pad',
-  deleteDigit: 'Delete digit',
   errors: {
     empty: 'Enter the rate first.',
     unreadable: 'That is not a number. Enter digits, such as 75.',

@@ -1,21 +1,30 @@
 import { isBroaderAnswer } from '@/ecg/broaderAnswers';
+import { INTERVAL_NAMES } from '@/ecg/intervals/beatIntervals';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { StripKey } from '@/ecg/strip';
-import type { QuestionKind } from '@/quiz/question';
+import type { Question } from '@/quiz/question';
 import type { Score } from '@/quiz/score';
 
 export function formatSeconds(durationMs: number): string {
   return `${(durationMs / 1000).toFixed(1)} s`;
 }
 
-export const NEXT_QUESTION_LABELS: Readonly<Record<QuestionKind, string>> = {
-  strip: 'Next strip',
-  rate: 'Next strip',
-  abg: 'Next case',
-  quickAbg: 'Next case',
-  advancedAbg: 'Next case',
-};
+export function formatNextLabel(nextQuestion: Question): string {
+  switch (nextQuestion.kind) {
+    case 'strip':
+    case 'rate':
+      return 'Next strip';
+    case 'interval': {
+      const { intervalId } = nextQuestion;
+      return intervalId === 'pr' ? 'Next strip' : `Measure the ${INTERVAL_NAMES[intervalId]}`;
+    }
+    case 'abg':
+    case 'quickAbg':
+    case 'advancedAbg':
+      return 'Next case';
+  }
+}
 
 export const SESSION_TEXT = {
   leave: 'Quit',
@@ -29,6 +38,10 @@ export const SESSION_TEXT = {
   correct: 'Correct',
   incorrect: 'Wrong',
   close: 'Close',
+  notAnswered: 'Not answered',
+  keypad: 'Number pad',
+  decimalPoint: 'Decimal point',
+  deleteDigit: 'Delete digit',
   whyNot: 'Why not my answer?',
   lookAlike: 'Common look-alike',
   speedHint: 'One tap answers',
@@ -48,7 +61,7 @@ export const SESSION_TEXT = {
 } as const;
 
 export function formatStripVerdict(stripKey: StripKey, chosenId: RhythmId | null): string {
-  if (chosenId === null) return 'Not answered';
+  if (chosenId === null) return SESSION_TEXT.notAnswered;
   if (chosenId === stripKey.rhythmId) return SESSION_TEXT.correct;
   const verdict = isBroaderAnswer(stripKey, chosenId) ? SESSION_TEXT.close : SESSION_TEXT.incorrect;
   return `${verdict}. You chose ${getRhythm(chosenId).nameInSentence}`;

@@ -1,7 +1,13 @@
+import type { ColorRole } from '@/design/colors';
 import { STRIP_OPACITY, STRIP_SIZE } from '@/design/stripMetrics';
+import type { StripMark } from '@/ecg/stripMark';
 
 import type { DrawingContext } from './drawingContext';
 import type { MarkShape } from './markShapes';
+
+export function getMarkColorRole(mark: StripMark): ColorRole {
+  return mark.kind === 'band' && mark.isAnswer ? 'correct' : 'measurement';
+}
 
 /** Draws a mark's shape. Its label is text in a view above the canvas. */
 export function drawMark(context: DrawingContext, { mark, rect }: MarkShape, color: string): void {
@@ -15,13 +21,15 @@ export function drawMark(context: DrawingContext, { mark, rect }: MarkShape, col
       return context.strokePath({ ...line, dashLength: STRIP_SIZE.markDash }, (builder) =>
         builder.addOval(rect),
       );
-    case 'bracket':
+    case 'bracket': {
+      const top = mark.hasLegs ? STRIP_SIZE.textLane : rect.y;
       return context.strokePath(line, (builder) => {
-        builder.moveTo(rect.x, rect.y);
+        builder.moveTo(rect.x, top);
         builder.lineTo(rect.x, bottom);
         builder.lineTo(right, bottom);
-        builder.lineTo(right, rect.y);
+        builder.lineTo(right, top);
       });
+    }
     case 'caption':
       return;
   }

@@ -40,6 +40,8 @@ export interface PaperConstraints {
   readonly insets?: PaperInsets;
   /** The height kept under the trace, where there is room. It includes the bottom inset. */
   readonly bottomMargin?: number;
+  /** Keeps a row above the trace when zoom would fill it. */
+  readonly hasTopLabels?: boolean;
 }
 
 export function roundToPixel(length: number, pixelRatio: number): number {
@@ -130,7 +132,9 @@ export function createPaperGeometry(signal: Signal, constraints: PaperConstraint
   const basePtPerMm = fitPtPerMm(constraints);
   const ptPerMm = basePtPerMm * zoom;
   const frame = createTraceFrame(signal, constraints, insets.top);
-  const maxPtPerMm = Math.max(floorToPixel(findMaxPtPerMm(signal, frame), pixelRatio), basePtPerMm);
+  const topMargin = insets.top + (constraints.hasTopLabels ? STRIP_SIZE.labelLane : 0);
+  const fittingPtPerMm = findMaxPtPerMm(signal, { ...frame, topMargin });
+  const maxPtPerMm = Math.max(floorToPixel(fittingPtPerMm, pixelRatio), basePtPerMm);
   const ptPerMv = Math.min(ptPerMm, maxPtPerMm) * PAPER_GAIN_MM_PER_MV;
   return {
     pixelRatio,

@@ -15,6 +15,8 @@ export type StripMark =
       readonly fromMs: number;
       readonly toMs: number;
       readonly text: string;
+      /** Extends its ends across the trace, to show where calipers stood. */
+      readonly hasLegs?: boolean;
     }
   /** A tinted range of the paper, with a label above the trace. */
   | {
@@ -22,6 +24,8 @@ export type StripMark =
       readonly fromMs: number;
       readonly toMs: number;
       readonly text: string;
+      /** Gives it the color of a correct answer. */
+      readonly isAnswer?: boolean;
     };
 
 export interface StripMarkup {

@@ -3,7 +3,7 @@ import type { RhythmGroup, RhythmId } from '@/ecg/rhythmIds';
 import { MODES } from '@/quiz/modes';
 import { RATE_METHODS, type RateMethod } from '@/quiz/question';
 
-import { BASICS_TOPIC_IDS, type LessonId } from './lessons';
+import { BASICS_TOPIC_IDS, REQUIRED_TOPIC_IDS, type LessonId } from './lessons';
 import type { Profile } from './profile';
 import type { Progress } from './progress';
 
@@ -37,14 +37,14 @@ export function findUnpracticedRateMethod(progress: Progress): RateMethod | unde
 }
 
 function getBasicsStage({ progress, profile }: PathRecord): Stage {
-  const readCount = countRead(BASICS_TOPIC_IDS, profile);
+  const isRead = countRead(REQUIRED_TOPIC_IDS, profile) === REQUIRED_TOPIC_IDS.length;
   return {
     id: 'basics',
     lessonIds: BASICS_TOPIC_IDS,
     rhythmIds: [],
-    readCount,
+    readCount: countRead(BASICS_TOPIC_IDS, profile),
     masteredCount: 0,
-    isComplete: readCount === BASICS_TOPIC_IDS.length && !findUnpracticedRateMethod(progress),
+    isComplete: isRead && !findUnpracticedRateMethod(progress),
   };
 }
 

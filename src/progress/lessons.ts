@@ -6,10 +6,14 @@ export const BASICS_TOPIC_IDS = [
   'waves',
   'largeBoxRate',
   'sixSecondRate',
+  'measuring',
   'fiveSteps',
 ] as const;
 
 export type BasicsTopicId = (typeof BASICS_TOPIC_IDS)[number];
+
+/** Version 1 had no lesson on measuring, and a learner who completed its Basics stays complete. */
+export const REQUIRED_TOPIC_IDS = BASICS_TOPIC_IDS.filter((topicId) => topicId !== 'measuring');
 
 export type LessonId = BasicsTopicId | RhythmId;
 

@@ -84,3 +84,9 @@ test.each([
   const record = createRecord({ masteredIds: RHYTHM_IDS, ...overrides });
   expect(getNextStep(record)).toEqual({ kind: 'mode', mode });
 });
+
+test('Basics stays complete for a learner who read the five lessons of version 1', () => {
+  const lessonsRead = ['paper', 'waves', 'largeBoxRate', 'sixSecondRate', 'fiveSteps'];
+  const [basics] = listStages(createRecord({ profile: { lessonsRead }, progress: PRACTICED_RATES }));
+  expect(basics.isComplete).toBe(true);
+});

@@ -50,7 +50,17 @@ export const EMPTY_PROGRESS: Progress = {
   intervalStats: EMPTY_INTERVAL_STATS,
   gasStats: EMPTY_GAS_STATS,
   examStats: {},
-  bestScores: { rhythm: 0, speed: 0, rate: 0, interval: 0, abg: 0, mock: 0, daily: 0, weak: 0, review: 0 },
+  bestScores: {
+    rhythm: 0,
+    speed: 0,
+    rate: 0,
+    interval: 0,
+    abg: 0,
+    mock: 0,
+    daily: 0,
+    weak: 0,
+    review: 0,
+  },
   bestSessionIds: {},
   nextSequence: 0,
 };

@@ -17,7 +17,9 @@ function updateCurrentDraft(session: Session, nowMs: number, change: Partial<Dra
 /** A blank `answer` clears the draft. */
 export function setDraftAnswer(session: Session, answer: Answer, time: EventTime): Session {
   return updateCurrentDraft(session, time.nowMs, {
- answer: isAnswered(answer) ? answer : null, date: time.today });
+    answer: isAnswered(answer) ? answer : null,
+    date: time.today,
+  });
 }
 
 export function toggleDraftFlag(session: Session, nowMs: number): Session {

@@ -14,7 +14,8 @@ export const MODE_IDS = [
 
 export type ModeId = (typeof MODE_IDS)[number];
 
-export type PickerId = 'weighted' | 'weak' | 'exam' | 'daily' | 'misses' | 'rate' | 'interval' | 'abg';
+export type PickerId =
+  'weighted' | 'weak' | 'exam' | 'daily' | 'misses' | 'rate' | 'interval' | 'abg';
 
 interface Mode {
   readonly picker: PickerId;
@@ -61,7 +62,11 @@ export const MODES = {
   },
   rate: { ...QUIZ, picker: 'rate', questionLimit: null, attemptsToComplete: 5 },
   interval: {
- ...QUIZ, picker: 'interval', questionLimit: 5 * INTERVAL_IDS.length, questionsPerStrip: INTERVAL_IDS.length },
+    ...QUIZ,
+    picker: 'interval',
+    questionLimit: 5 * INTERVAL_IDS.length,
+    questionsPerStrip: INTERVAL_IDS.length,
+  },
   abg: { ...QUIZ, picker: 'abg' },
   mock: {
     ...QUIZ,

@@ -7,7 +7,7 @@ import { launchApp } from '@test/support/launchApp';
 import { queryMarks } from '@test/support/queryMarks';
 import { pressButton, pressControl } from '@test/support/userActions';
 
-const LAST_POINT_LABELS = ['Measure', 'R-R', '1500', 'Multiply', 'QRS'];
+const LAST_POINT_LABELS = ['Measure', 'R-R', '1500', 'Multiply', 'QTc', 'QRS'];
 
 test('Next moves to the following point of a lesson, and marks it on the strip', async () => {
   await launchApp({ url: '/basics/paper' });

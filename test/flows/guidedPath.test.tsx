@@ -36,6 +36,7 @@ describe('the Learn tab', () => {
       'The waves',
       'Large-box rate',
       'Six-second rate',
+      'Measuring intervals',
       'The five steps',
       ...CORE_RHYTHM_IDS.map(getRhythm).map(({ name }) => name),
     ]);

@@ -20,6 +20,7 @@ import { createGasSteps } from '@/quiz/gasSteps';
 import { partitionSteps, type AnsweredStep } from '@/quiz/gatedSteps';
 import type { GasAttempt } from '@/quiz/question';
 import { useGasUnit } from '@/state/useGasUnit';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 import { AcidBaseMap } from './AcidBaseMap';
 import { DisorderPanel } from './DisorderPanel';
@@ -105,7 +106,7 @@ interface ConclusionProps extends ExplanationProps {
 }
 
 function Conclusion({ attempt, paragraphs }: ConclusionProps): ReactElement {
-  const { subject, verdict } = describeAttempt(attempt);
+  const { subject, verdict } = describeAttempt(attempt, useIntervalUnit());
   return (
     <View style={styles.conclusion}>
       <Verdict isCorrect={attempt.isCorrect} text={verdict} />

@@ -9,6 +9,7 @@ import { describeAttempt } from '@/constants/attemptText';
 import { MISS_TEXT } from '@/constants/missText';
 import type { Miss } from '@/progress/misses';
 import { useAppStore } from '@/state/appStoreContext';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -19,6 +20,7 @@ interface MissRowProps {
 export function MissRow({ miss }: MissRowProps): ReactElement {
   const startSession = useStartSession();
   const timeZone = useAppStore((state) => state.timeZone);
+  const unit = useIntervalUnit();
   const deleteMiss = useAppStore((state) => state.deleteMiss);
   const { attempt, sessionId, attemptIndex } = miss;
   const isResolved = attempt.missState === 'resolved';
@@ -34,11 +36,11 @@ export function MissRow({ miss }: MissRowProps): ReactElement {
       renderRow={(isSwiping) => (
         <DeletableRow
           leading={isResolved && <VerdictGlyph isCorrect />}
-          title={describeAttempt(attempt).subject}
-          detail={MISS_TEXT.formatDetail(attempt, timeZone)}
+          title={describeAttempt(attempt, unit).subject}
+          detail={MISS_TEXT.formatDetail(attempt, timeZone, unit)}
           accessibilityHint={isResolved ? MISS_TEXT.hints.resolved : MISS_TEXT.hints.open}
           onPress={openMiss}
-          deleteLabel={MISS_TEXT.formatDeleteLabel(attempt, timeZone)}
+          deleteLabel={MISS_TEXT.formatDeleteLabel(attempt, timeZone, unit)}
           onDelete={() => deleteMiss(miss)}
           disabled={isSwiping}
         >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PillButton } from '@/components/controls/PillButton';
-import { NEXT_QUESTION_LABELS, SESSION_TEXT } from '@/constants/sessionText';
+import { formatNextLabel, SESSION_TEXT } from '@/constants/sessionText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
 import { getQuestion } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
@@ -25,7 +25,7 @@ export function AdvanceButton({ session, onCheck, onFinish }: AdvanceButtonProps
   if (nextQuestion && questionIndex < attempts.length) {
     return (
       <PillButton
-        label={NEXT_QUESTION_LABELS[nextQuestion.kind]}
+        label={formatNextLabel(nextQuestion)}
         onPress={() => goToNextQuestion(id, questionIndex)}
       />
     );

@@ -7,6 +7,7 @@ import { Typography } from '@/components/controls/Typography';
 import { getSessionTitle } from '@/constants/modeText';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
+import { MODES } from '@/quiz/modes';
 import { getAverageAnswerMs, getScore } from '@/quiz/score';
 import { getQuestionCount, type Session } from '@/quiz/session';
 
@@ -15,6 +16,15 @@ import { getDisplayedIndex } from './getDisplayedIndex';
 
 interface QuestionCounterProps {
   readonly session: Session;
+}
+
+function formatStripPosition(session: Session): string {
+  const { questionsPerStrip } = MODES[session.mode];
+  const questionCount = getQuestionCount(session);
+  return SESSION_TEXT.formatPosition(
+    Math.floor(getDisplayedIndex(session) / questionsPerStrip) + 1,
+    questionCount === null ? null : Math.ceil(questionCount / questionsPerStrip),
+  );
 }
 
 function SessionProgress({ session }: QuestionCounterProps): ReactElement {
@@ -44,9 +54,7 @@ export function QuestionCounter({ session }: QuestionCounterProps): ReactElement
         </Typography>
         <TimeLeft session={session} />
         {session.deadlineAtMs === null && (
-          <Typography variant="figure">
-            {SESSION_TEXT.formatPosition(questionIndex + 1, getQuestionCount(session))}
-          </Typography>
+          <Typography variant="figure">{formatStripPosition(session)}</Typography>
         )}
       </FocusTarget>
       <SessionProgress session={session} />

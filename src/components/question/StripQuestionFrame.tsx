@@ -1,20 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { LearnSheet } from '@/components/learn/LearnSheet';
-import { StripViewer } from '@/components/strip/StripViewer';
+import { StripViewer, type StripViewerProps } from '@/components/strip/StripViewer';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
-import type { Strip } from '@/ecg/strip';
-import type { StripMarkup } from '@/ecg/stripMark';
 
 import type { PlayerProps } from './playerProps';
 import { SessionFrame } from './SessionFrame';
 import { usePinnedStripHeight } from './usePinnedStripHeight';
 
-interface StripQuestionFrameProps extends PlayerProps {
-  readonly strip: Strip;
-  readonly form?: 'full' | 'short';
-  readonly markup?: StripMarkup;
-  readonly isRateHidden?: boolean;
+interface StripQuestionFrameProps
+  extends PlayerProps, Omit<StripViewerProps, 'hasCalipers' | 'maxHeight'> {
   /** The group that the learner filtered to. The Learn sheet follows it, never the strip. */
   readonly learnGroup: RhythmGroup | null;
   /** The method of a drill, which the Learn sheet shows above the rhythms. */
@@ -27,14 +22,11 @@ interface StripQuestionFrameProps extends PlayerProps {
 export function StripQuestionFrame({
   session,
   onFinish,
-  strip,
-  form,
-  markup,
-  isRateHidden,
   learnGroup,
   learnContent,
   footer,
   children,
+  ...viewerProps
 }: StripQuestionFrameProps): ReactElement {
   const [isLearnOpen, setIsLearnOpen] = useState(false);
   const maxHeight = usePinnedStripHeight();
@@ -42,16 +34,7 @@ export function StripQuestionFrame({
     <SessionFrame
       onFinish={onFinish}
       session={session}
-      pinned={
-        <StripViewer
-          hasCalipers
-          strip={strip}
-          form={form}
-          markup={markup}
-          maxHeight={maxHeight}
-          isRateHidden={isRateHidden}
-        />
-      }
+      pinned={<StripViewer hasCalipers maxHeight={maxHeight} {...viewerProps} />}
       footer={footer}
       onOpenLearn={() => setIsLearnOpen(true)}
     >

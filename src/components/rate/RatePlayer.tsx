@@ -3,18 +3,18 @@ import { useMemo, type ReactElement } from 'react';
 import { PointList } from '@/components/controls/PointList';
 import { AdvanceButton } from '@/components/question/AdvanceButton';
 import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
+import { NumberEntry } from '@/components/question/NumberEntry';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
 import { useKeyedState } from '@/components/controls/useKeyedState';
 import { useQuestionStrip } from '@/components/question/useQuestionStrip';
 import { RATE_TEXT } from '@/constants/rateText';
-import { parseRate, type RateInputError } from '@/quiz/parseRate';
+import { MAX_RATE_BPM, parseRate, type RateInputError } from '@/quiz/parseRate';
 import type { RateMethod } from '@/quiz/question';
 import { useAppStore } from '@/state/appStoreContext';
 
 import { FinishDrillButton } from './FinishDrillButton';
 import { markRateWorking } from './markRateWorking';
-import { RateEntry } from './RateEntry';
 import { RateFeedback } from './RateFeedback';
 
 interface RatePlayerProps extends PlayerProps {
@@ -61,10 +61,13 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
           <FinishDrillButton session={session} />
         </>
       ) : (
-        <RateEntry
-          method={method}
+        <NumberEntry
+          label={RATE_TEXT.fieldLabel}
+          unit={RATE_TEXT.unit}
+          prompt={RATE_TEXT.methods[method].prompt}
+          maxPadLength={String(MAX_RATE_BPM).length}
           text={text}
-          error={error}
+          error={error && RATE_TEXT.errors[error]}
           onChangeText={changeText}
           onSubmit={submitRate}
         />

@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { AbgPlayer } from '@/components/abg/AbgPlayer';
 import { ExamPlayer } from '@/components/exam/ExamPlayer';
+import { IntervalPlayer } from '@/components/interval/IntervalPlayer';
 import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { QuizPlayer } from '@/components/question/QuizPlayer';
@@ -23,6 +24,8 @@ function ExplainedPlayer(props: PlayerProps): ReactElement {
       return <QuizPlayer {...props} />;
     case 'rate':
       return <RatePlayer {...props} method={question.method} />;
+    case 'interval':
+      return <IntervalPlayer {...props} question={question} />;
     case 'abg':
     case 'quickAbg':
     case 'advancedAbg':
@@ -34,6 +37,7 @@ const PLAYERS: Readonly<Record<ModeId, ComponentType<PlayerProps>>> = {
   rhythm: ExplainedPlayer,
   speed: SpeedPlayer,
   rate: ExplainedPlayer,
+  interval: ExplainedPlayer,
   abg: ExplainedPlayer,
   mock: ExamPlayer,
   daily: ExplainedPlayer,

@@ -36,12 +36,14 @@ function ScreenReaderButton({ onActivate }: { readonly onActivate: () => void })
 interface DescribeButtonProps {
   readonly strip: Strip;
   readonly isRateHidden: boolean;
+  /** Replaces the findings. */
+  readonly description?: string;
   readonly hasRoom: boolean;
 }
 
 /** Opens the strip's findings in words. They can give the answer away, so a setting shows it. */
 export function DescribeButton(props: DescribeButtonProps): ReactElement {
-  const { strip, isRateHidden, hasRoom } = props;
+  const { strip, isRateHidden, description, hasRoom } = props;
   const isSettingOn = useAppStore((state) => state.profile.isStripDescriptionOn);
   const unit = useIntervalUnit();
   const [isOpen, setIsOpen] = useKeyedState(getStripId(strip), false);
@@ -60,7 +62,7 @@ export function DescribeButton(props: DescribeButtonProps): ReactElement {
       )}
       {isOpen && (
         <ModalSheet isOpen title={STRIP_TEXT.descriptionTitle} onClose={() => setIsOpen(false)}>
-          <Typography>{describeStrip(strip, unit, isRateHidden)}</Typography>
+          <Typography>{description ?? describeStrip(strip, unit, isRateHidden)}</Typography>
         </ModalSheet>
       )}
     </>

@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useColors } from '@/design/colorScheme';
 import { SPACE } from '@/design/metrics';
 import { FONT_FAMILY } from '@/design/typography';
+import { getMarkColorRole } from '@/drawing/drawMark';
 import type { MarkLayout } from '@/drawing/markLayout';
 
 interface MarkLabelsProps {
@@ -11,14 +12,14 @@ interface MarkLabelsProps {
 }
 
 export function MarkLabels({ layout: { labels, fontSize } }: MarkLabelsProps): ReactElement[] {
-  const { measurement, paper } = useColors();
-  return labels.map(({ mark: { kind, text }, rect: { x, y, width, height } }, index) => (
+  const colors = useColors();
+  return labels.map(({ mark, rect: { x, y, width, height } }, index) => (
     <View
       key={index}
       style={[
         styles.label,
         { left: x, top: y, width, height },
-        kind !== 'caption' && { backgroundColor: measurement },
+        mark.kind !== 'caption' && { backgroundColor: colors[getMarkColorRole(mark)] },
       ]}
     >
       <Text
@@ -28,10 +29,14 @@ export function MarkLabels({ layout: { labels, fontSize } }: MarkLabelsProps): R
         ellipsizeMode="clip"
         style={[
           styles.text,
-          { fontSize, lineHeight: height, color: kind === 'caption' ? measurement : paper },
+          {
+            fontSize,
+            lineHeight: height,
+            color: mark.kind === 'caption' ? colors.measurement : colors.paper,
+          },
         ]}
       >
-        {text}
+        {mark.text}
       </Text>
     </View>
   ));

@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { STRIP_TEXT } from '@/constants/stripText';
 import { useColors } from '@/design/colorScheme';
 import type { Drawing } from '@/drawing/drawingContext';
-import { drawMark } from '@/drawing/drawMark';
+import { drawMark, getMarkColorRole } from '@/drawing/drawMark';
 import { drawPaper } from '@/drawing/drawPaper';
 
 import { TiledCanvas } from './canvas/TiledCanvas';
@@ -27,7 +27,9 @@ export function StripPaper({ view, scrollingContent, children }: StripPaperProps
   const gesture = useScrollGesture(viewport);
   const draw: Drawing = (context) => {
     drawPaper(context, strip, closeUp, colors);
-    markLayout?.shapes.forEach((shape) => drawMark(context, shape, colors.measurement));
+    markLayout?.shapes.forEach((shape) =>
+      drawMark(context, shape, colors[getMarkColorRole(shape.mark)]),
+    );
   };
   const label = STRIP_TEXT.formatPaperLabel(strip.durationS);
   return (

@@ -37,19 +37,25 @@ interface StripToolbarProps {
   readonly view: StripView;
   readonly calipers?: Calipers;
   readonly isRateHidden: boolean;
+  readonly description?: string;
   readonly zoom: number;
   readonly onChangeZoom: (zoom: number) => void;
 }
 
 export function StripToolbar(props: StripToolbarProps): ReactElement {
-  const { view, calipers, isRateHidden, zoom, onChangeZoom } = props;
+  const { view, calipers, isRateHidden, description, zoom, onChangeZoom } = props;
   const isZoomed = zoom === STRIP_ZOOM;
   const isRowFull = calipers?.isOn && view.viewport.width < STRIP_SIZE.allToolsMinWidth;
   return (
     <View style={styles.row}>
       {calipers && <CaliperTools calipers={calipers} />}
       <OverviewSlot view={view} />
-      <DescribeButton strip={view.strip} isRateHidden={isRateHidden} hasRoom={!isRowFull} />
+      <DescribeButton
+        strip={view.strip}
+        isRateHidden={isRateHidden}
+        description={description}
+        hasRoom={!isRowFull}
+      />
       <ToolToggle
         text={STRIP_TEXT.formatZoomLevel(STRIP_ZOOM)}
         label={STRIP_TEXT.formatZoomLabel(STRIP_ZOOM)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useKeyedState } from '@/components/controls/useKeyedState';
+import { STRIP_ZOOM } from '@/design/stripMetrics';
 import { findViewCenterX } from '@/drawing/markFocus';
 import { getStripId, type Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
@@ -8,7 +9,7 @@ import type { StripMarkup } from '@/ecg/stripMark';
 import { CaliperControls } from './calipers/CaliperControls';
 import { CaliperShape } from './calipers/CaliperShape';
 import { getSpanFocusMs } from './calipers/caliperSpan';
-import { useCalipers } from './calipers/useCalipers';
+import { useCalipers, type CaliperTask } from './calipers/useCalipers';
 import { PaperLegend } from './PaperLegend';
 import { getCenterMs } from './scroll/viewport';
 import { StripFrame } from './StripFrame';
@@ -17,7 +18,7 @@ import { StripPaper } from './StripPaper';
 import { StripToolbar } from './StripToolbar';
 import { useStripView, type StripView } from './useStripView';
 
-interface StripViewerProps {
+export interface StripViewerProps {
   readonly strip: Strip;
   /** A new object scrolls its focus into view. */
   readonly markup?: StripMarkup;
@@ -31,6 +32,12 @@ interface StripViewerProps {
   readonly hasCalipers?: boolean;
   /** Keeps bpm out of the caliper reading and the description. */
   readonly isRateHidden?: boolean;
+  /** Starts with the zoom on. */
+  readonly isZoomed?: boolean;
+  /** Starts with the calipers on, around the markup's focus. */
+  readonly caliperTask?: CaliperTask;
+  /** Replaces the findings in "This strip in words". */
+  readonly description?: string;
 }
 
 /** The view's center, moved as far as keeps one of the labels in view after magnification. */
@@ -49,12 +56,21 @@ function findZoomCenterMs(
 /** A calibrated, scrolling ECG strip with its overview and tools. It fills its parent's width. */
 export function StripViewer(props: StripViewerProps): ReactElement {
   const { strip, markup, form = 'full', maxHeight, hasCalipers, isRateHidden = false } = props;
-  const viewKey = `${getStripId(strip)}/${form}`;
-  const [zoom, setZoom] = useKeyedState(viewKey, 1);
-  const [isOn, setIsOn] = useKeyedState(`${viewKey}/${hasCalipers}`, false);
-  const view = useStripView(strip, markup, { form, maxHeight, zoom, isMeasuring: isOn });
+  const { isZoomed = false, caliperTask, description } = props;
+  const viewKey = `${getStripId(strip)}/${form}/${isZoomed}/${caliperTask?.key}`;
+  const [zoom, setZoom] = useKeyedState<number>(viewKey, isZoomed ? STRIP_ZOOM : 1);
+  const [isOn, setIsOn] = useKeyedState(`${viewKey}/${hasCalipers}`, caliperTask !== undefined);
+  const view = useStripView(strip, markup, { form, maxHeight, zoom, isMeasuring: isOn, viewKey });
   const { closeUp, overview, viewport } = view;
-  const calipers = useCalipers({ strip, viewport, isRateHidden, isOn, setIsOn });
+  const calipers = useCalipers({
+    strip,
+    viewport,
+    isRateHidden,
+    isOn,
+    setIsOn,
+    task: caliperTask,
+    initialCenterMs: markup?.focusMs ?? 0,
+  });
 
   const changeZoom = (nextZoom: number): void => {
     const centerMs = isOn
@@ -85,6 +101,7 @@ export function StripViewer(props: StripViewerProps): ReactElement {
         view={view}
         calipers={hasCalipers ? calipers : undefined}
         isRateHidden={isRateHidden}
+        description={description}
         zoom={zoom}
         onChangeZoom={changeZoom}
       />

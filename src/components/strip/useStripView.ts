@@ -25,7 +25,13 @@ export interface StripView {
   readonly onLayout: (event: LayoutChangeEvent) => void;
 }
 
-type ViewOptions = Pick<ViewerConstraints, 'form' | 'maxHeight' | 'zoom' | 'isMeasuring'>;
+interface ViewOptions extends Pick<
+  ViewerConstraints,
+  'form' | 'maxHeight' | 'zoom' | 'isMeasuring'
+> {
+  /** A change jumps to the markup's focus. */
+  readonly viewKey?: string;
+}
 
 /** Jumps to focusMs when viewKey changes, and scrolls there when the markup alone does. */
 function useScrollToFocus(
@@ -46,19 +52,20 @@ function useScrollToFocus(
 export function useStripView(
   strip: Strip,
   markup: StripMarkup | undefined,
-  { form, maxHeight, zoom, isMeasuring }: ViewOptions,
+  { form, maxHeight, zoom, isMeasuring, viewKey = getStripId(strip) }: ViewOptions,
 ): StripView {
   const { width: windowWidth, scale: pixelRatio, fontScale } = useWindowDimensions();
   const { width, onLayout } = useLayoutWidth(Math.min(windowWidth, SIZE.stripMaxWidth));
   // Counts need the room above the trace instead. A cropped form keeps one height for all marks.
   const hasMarks = markup !== undefined && (form !== 'full' || !markup.marks.every(isCountMark));
+  const hasTopLabels = markup?.marks.some(({ kind }) => kind === 'caption' || kind === 'band');
   const constraints = { form, width, maxHeight, pixelRatio, zoom, isMeasuring, hasMarks };
-  const { closeUp, overview, visibleWidth } = layOutViewer(strip, constraints);
+  const { closeUp, overview, visibleWidth } = layOutViewer(strip, { ...constraints, hasTopLabels });
   const viewport = useViewport(closeUp, visibleWidth);
   const fontSize = STRIP_SIZE.labelFont * Math.min(fontScale, PAPER_MAX_FONT_SCALE);
   const markLayout = markup && layOutMarks(markup.marks, strip, closeUp, fontSize);
   const focusX = (markup?.focusMs ?? 0) * closeUp.ptPerMs;
   const centerX = findViewCenterX(markLayout?.labels ?? [], focusX, visibleWidth, closeUp.width);
-  useScrollToFocus(viewport, `${getStripId(strip)}/${form}`, markup, centerX / closeUp.ptPerMs);
+  useScrollToFocus(viewport, viewKey, markup, centerX / closeUp.ptPerMs);
   return { strip, closeUp, overview, markLayout, viewport, parentWidth: width, onLayout };
 }

@@ -25,6 +25,8 @@ export interface ViewerConstraints {
   readonly isMeasuring?: boolean;
   /** Keeps room under the trace for brackets and their labels. */
   readonly hasMarks?: boolean;
+  /** Keeps room above a zoomed trace for captions and the labels of bands. */
+  readonly hasTopLabels?: boolean;
 }
 
 export interface ViewerGeometry {
@@ -71,12 +73,15 @@ export function layOutViewer(strip: Strip, constraints: ViewerConstraints): View
     top: form === 'short' && !isMeasuring ? 0 : STRIP_SIZE.textLane,
     bottom: isMeasuring ? STRIP_SIZE.handleLane : 0,
   };
-  const markLanesHeight = constraints.hasMarks ? getMarkLanesHeight(strip, unzoomed.ptPerMs) : 0;
+  const markLanesHeight = constraints.hasMarks
+    ? getMarkLanesHeight(strip, unzoomed.ptPerMs * zoom)
+    : 0;
   const closeUp = createPaperGeometry(strip, {
     ...widthConstraints,
     availableHeight: paperHeight - fullOverviewHeight,
     maxCroppedHeight: isFull ? undefined : paperHeight - overviewHeight,
     bottomMargin: Math.max(insets.bottom + markLanesHeight, STRIP_SIZE.handleLane),
+    hasTopLabels: constraints.hasTopLabels,
     insets,
     zoom,
   });

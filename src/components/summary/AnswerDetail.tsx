@@ -4,6 +4,8 @@ import { CaseLayout } from '@/components/abg/CaseLayout';
 import { GasExplanation } from '@/components/abg/GasExplanation';
 import { markAnsweredStrip } from '@/components/explanation/markAnsweredStrip';
 import { StripExplanation } from '@/components/explanation/StripExplanation';
+import { IntervalFeedback } from '@/components/interval/IntervalFeedback';
+import { useBeatMarkup } from '@/components/interval/useBeatMarkup';
 import { usePinnedStripHeight } from '@/components/question/usePinnedStripHeight';
 import { markRateWorking } from '@/components/rate/markRateWorking';
 import { RateFeedback } from '@/components/rate/RateFeedback';
@@ -14,13 +16,14 @@ import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { generateStrip } from '@/ecg/generateStrip';
 import type { Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
-import type { Attempt, RateAttempt, StripAttempt } from '@/quiz/question';
+import type { Attempt, IntervalAttempt, RateAttempt, StripAttempt } from '@/quiz/question';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 interface MarkedStripProps extends PropsWithChildren {
   readonly strip: Strip;
   readonly markup: StripMarkup;
   readonly form?: 'short';
+  readonly isZoomed?: boolean;
 }
 
 function DetailScrollView({ children }: PropsWithChildren): ReactElement {
@@ -65,12 +68,24 @@ function RateAnswerDetail({ attempt }: { readonly attempt: RateAttempt }): React
   );
 }
 
+function IntervalAnswerDetail({ attempt }: { readonly attempt: IntervalAttempt }): ReactElement {
+  const strip = generateStrip(attempt.stripKey);
+  const markup = useBeatMarkup(strip, attempt.beatIndex, attempt);
+  return (
+    <MarkedStrip isZoomed strip={strip} markup={markup}>
+      <IntervalFeedback strip={strip} attempt={attempt} />
+    </MarkedStrip>
+  );
+}
+
 export function AnswerDetail({ attempt }: { readonly attempt: Attempt }): ReactElement {
   switch (attempt.kind) {
     case 'strip':
       return <StripAnswerDetail attempt={attempt} />;
     case 'rate':
       return <RateAnswerDetail attempt={attempt} />;
+    case 'interval':
+      return <IntervalAnswerDetail attempt={attempt} />;
     case 'abg':
     case 'quickAbg':
     case 'advancedAbg':

@@ -10,6 +10,7 @@ import { SUMMARY_TEXT } from '@/constants/summaryText';
 import { isCloseAttempt } from '@/quiz/attempts';
 import type { Attempt } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 import { AttemptTrace } from './AttemptTrace';
 
@@ -30,6 +31,7 @@ export function AnswerList({
   attempts,
   renderTag,
 }: AnswerListProps): ReactElement | null {
+  const unit = useIntervalUnit();
   const shownAttempts = attempts ?? session.attempts;
   if (shownAttempts.length === 0) return null;
   return (
@@ -38,7 +40,7 @@ export function AnswerList({
       <RowPanel>
         {shownAttempts.map((attempt, rowIndex) => {
           const answerNumber = session.attempts.indexOf(attempt) + 1;
-          const { subject, verdict } = describeAttempt(attempt);
+          const { subject, verdict } = describeAttempt(attempt, unit);
           return (
             <NavigationRow
               key={answerNumber}

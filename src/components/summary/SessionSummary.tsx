@@ -4,6 +4,7 @@ import { AbgBreakdown } from '@/components/abg/AbgBreakdown';
 import { StepUpRow } from '@/components/choice/StepUpRow';
 import { EmptyPanel } from '@/components/controls/EmptyPanel';
 import { ExamResult } from '@/components/exam/ExamResult';
+import { IntervalBreakdown } from '@/components/interval/IntervalBreakdown';
 import { NextStepRow } from '@/components/practice/NextStepRow';
 import { ConfusedPairList } from '@/components/progress/ConfusedPairList';
 import { EarnedBadges } from '@/components/progress/EarnedBadges';
@@ -46,6 +47,7 @@ const SUMMARY_PARTS: Readonly<Record<ModeId, SummaryParts | OwnPage>> = {
   rhythm: { Figures: ScoreFigures },
   speed: { Figures: SpeedFigures },
   rate: { Figures: DrillFigures, Details: NextStep },
+  interval: { Figures: ScoreFigures, Details: IntervalBreakdown },
   abg: { Figures: ScoreFigures, Details: AbgBreakdown },
   mock: { Page: ExamResult },
   daily: { Figures: ScoreFigures },

@@ -1,6 +1,7 @@
 import { getLengthMs, getQtInterval, type Interval } from '@/ecg/findings/measurements';
-import { roundToHundredthMs } from '@/ecg/formatInterval';
+import { formatIntervalValue, roundToHundredthMs, type IntervalUnit } from '@/ecg/formatInterval';
 import { getStripId, type Beat, type Strip } from '@/ecg/strip';
+import type { StripMark } from '@/ecg/stripMark';
 
 /** In the order in which a beat is measured. */
 export const INTERVAL_IDS = ['pr', 'qrs', 'qt'] as const;
@@ -42,7 +43,23 @@ export function findBeatInterval(beat: Beat, intervalId: IntervalId): Interval |
 }
 
 /** Rounded as the calipers read, so that a verdict agrees with the figures shown in either unit. */
+function roundLengthMs(interval: Interval): number {
+  return roundToHundredthMs(getLengthMs(interval));
+}
+
 export function getExpectedMs(beat: Beat, intervalId: IntervalId): number | null {
   const interval = findBeatInterval(beat, intervalId);
-  return interval && roundToHundredthMs(getLengthMs(interval));
+  return interval && roundLengthMs(interval);
+}
+
+/** A band with the interval's name and value; no mark for the PR of a beat that has none. */
+export function markExpectedInterval(
+  beat: Beat,
+  intervalId: IntervalId,
+  unit: IntervalUnit,
+): StripMark[] {
+  const interval = findBeatInterval(beat, intervalId);
+  if (!interval) return [];
+  const text = `${INTERVAL_NAMES[intervalId]} ${formatIntervalValue(roundLengthMs(interval), unit)}`;
+  return [{ kind: 'band', ...interval, text, isAnswer: true }];
 }

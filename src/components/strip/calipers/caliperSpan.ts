@@ -1,3 +1,4 @@
+import type { Measurement } from '@/ecg/intervals/beatIntervals';
 import { SMALL_BOX_MS } from '@/ecg/paperScale';
 
 /** A nudge, and the precision of the reading. The legs themselves rest anywhere. */
@@ -20,6 +21,17 @@ export interface CaliperSpan {
 export function createInitialSpan(centerMs: number): CaliperSpan {
   const fromMs = centerMs - INITIAL_SPAN_MS / 2;
   return { fromMs, toMs: fromMs + INITIAL_SPAN_MS, activePart: null };
+}
+
+/** Returns null for a measurement that the calipers did not make. */
+export function restoreSpan({ fromMs, durationMs }: Measurement): CaliperSpan | null {
+  if (fromMs === null || durationMs === null) return null;
+  return { fromMs, toMs: fromMs + durationMs, activePart: 'rightLeg' };
+}
+
+export function getReadingMs({ fromMs, toMs }: CaliperSpan): number {
+  'worklet';
+  return Math.round((toMs - fromMs) / CALIPER_STEP_MS) * CALIPER_STEP_MS;
 }
 
 export function getPartTimeMs({ fromMs, toMs }: CaliperSpan, part: CaliperPart): number {

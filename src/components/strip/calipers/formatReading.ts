@@ -3,7 +3,7 @@ import type { IntervalUnit } from '@/ecg/formatInterval';
 import { MS_PER_MINUTE, SMALL_BOX_MS } from '@/ecg/paperScale';
 import type { Strip, WaveSpan } from '@/ecg/strip';
 
-import { CALIPER_STEP_MS, type CaliperSpan } from './caliperSpan';
+import { getReadingMs, type CaliperSpan } from './caliperSpan';
 
 /** How far a leg may miss a wave, and how far two legs may differ in their places on two waves. */
 const LIKE_POINT_TOLERANCE_MS = SMALL_BOX_MS;
@@ -61,7 +61,7 @@ export function formatReading(
 ): string {
   'worklet';
   if (span.activePart === null) return CALIPER_TEXT.hint;
-  const spanMs = Math.round((span.toMs - span.fromMs) / CALIPER_STEP_MS) * CALIPER_STEP_MS;
+  const spanMs = getReadingMs(span);
   const boxCount = spanMs / SMALL_BOX_MS;
   const segments = [
     formatInterval(spanMs, unit),

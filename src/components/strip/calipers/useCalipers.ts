@@ -1,7 +1,9 @@
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { useKeyedState } from '@/components/controls/useKeyedState';
 import { formatInterval } from '@/ecg/formatInterval';
+import type { Measurement } from '@/ecg/intervals/beatIntervals';
 import { getStripId, type Strip } from '@/ecg/strip';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
 
@@ -10,7 +12,9 @@ import {
   CALIPER_STEP_MS,
   createInitialSpan,
   getPartTimeMs,
+  getReadingMs,
   movePart,
+  restoreSpan,
   type CaliperPart,
   type CaliperSpan,
 } from './caliperSpan';
@@ -31,6 +35,15 @@ export interface Calipers {
   readonly nudgePart: (stepCount: number, part?: CaliperPart) => void;
 }
 
+/** A question that the calipers answer. */
+export interface CaliperTask {
+  /** A change resets scroll, zoom and calipers. */
+  readonly key: string | number;
+  readonly initialMeasurement?: Measurement | null;
+  /** Called after each drag or nudge that moves a leg. */
+  readonly onMeasure: (measurement: Measurement) => void;
+}
+
 interface CaliperOptions {
   readonly strip: Strip;
   readonly viewport: Viewport;
@@ -38,18 +51,33 @@ interface CaliperOptions {
   /** The viewer holds this state, because its layout depends on it. */
   readonly isOn: boolean;
   readonly setIsOn: (isOn: boolean) => void;
+  readonly task?: CaliperTask;
+  readonly initialCenterMs: number;
 }
 
 export function useCalipers(options: CaliperOptions): Calipers {
-  const { strip, viewport, isRateHidden, isOn, setIsOn } = options;
+  const { strip, viewport, isRateHidden, isOn, setIsOn, task, initialCenterMs } = options;
   const unit = useIntervalUnit();
-  const [isMarching, setIsMarching] = useKeyedState(getStripId(strip), false);
-  const [settledSpan, setSettledSpan] = useKeyedState(getStripId(strip), createInitialSpan(0));
+  const resetKey = `${getStripId(strip)}/${task?.key}`;
+  const restoredSpan = task?.initialMeasurement && restoreSpan(task.initialMeasurement);
+  const initialSpan = restoredSpan ?? createInitialSpan(initialCenterMs);
+  const [isMarching, setIsMarching] = useKeyedState(resetKey, false);
+  const [settledSpan, setSettledSpan] = useKeyedState(resetKey, initialSpan);
   const liveSpan = useSharedValue(settledSpan);
   const readingFormat = { unit, formatInterval, cycles: isRateHidden ? [] : listCycles(strip) };
+
+  const resetLiveSpan = useEffectEvent(() => liveSpan.set(settledSpan));
+  useLayoutEffect(() => resetLiveSpan(), [resetKey]);
+
+  const settleSpan = (span: CaliperSpan): void => {
+    setSettledSpan(span);
+    const hasMoved = span.fromMs !== settledSpan.fromMs || span.toMs !== settledSpan.toMs;
+    if (!hasMoved || span.activePart === null) return;
+    task?.onMeasure({ durationMs: getReadingMs(span), fromMs: Math.round(span.fromMs) });
+  };
   const setSpan = (span: CaliperSpan): void => {
     liveSpan.set(span);
-    setSettledSpan(span);
+    settleSpan(span);
   };
   return {
     isOn,
@@ -57,7 +85,7 @@ export function useCalipers(options: CaliperOptions): Calipers {
     readingFormat,
     liveSpan,
     settledSpan,
-    setSettledSpan,
+    setSettledSpan: settleSpan,
     toggleCalipers: () => {
       const centerMs = getCenterMs(viewport);
       const distanceMs = Math.abs(getPartTimeMs(settledSpan, 'bar') - centerMs);

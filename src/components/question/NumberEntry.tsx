@@ -3,36 +3,38 @@ import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
-import { RATE_TEXT } from '@/constants/rateText';
 import { SIZE, SPACE } from '@/design/metrics';
-import type { RateMethod } from '@/quiz/question';
 
+import { NumberField, type NumberFieldProps } from './NumberField';
 import { NumberPad } from './NumberPad';
-import { RateField, type RateFieldProps } from './RateField';
 
-const MAX_DIGIT_COUNT = 3;
-
-interface RateEntryProps extends RateFieldProps {
-  readonly method: RateMethod;
+interface NumberEntryProps extends NumberFieldProps {
+  readonly prompt: string;
+  /** The pad adds nothing to text of this length. A keyboard can, so that a unit can be typed. */
+  readonly maxPadLength: number;
+  readonly hasDecimalKey?: boolean;
 }
 
-export function RateEntry({ method, ...fieldProps }: RateEntryProps): ReactElement {
+/** A prompt, a field and the app's own number pad. */
+export function NumberEntry(props: NumberEntryProps): ReactElement {
+  const { prompt, maxPadLength, hasDecimalKey = false, ...fieldProps } = props;
   const { text, error, onChangeText } = fieldProps;
   return (
     <View style={styles.entry}>
       {/* One slot for both, so that the keys do not move when typing clears an error. */}
       <View style={styles.message}>
         {error ? (
-          <Verdict isCorrect={false} text={RATE_TEXT.errors[error]} />
+          <Verdict isCorrect={false} text={error} />
         ) : (
           <Typography variant="caption" color="muted">
-            {RATE_TEXT.methods[method].prompt}
+            {prompt}
           </Typography>
         )}
       </View>
-      <RateField {...fieldProps} />
+      <NumberField {...fieldProps} />
       <NumberPad
-        onDigit={(digit) => onChangeText(text.length < MAX_DIGIT_COUNT ? text + digit : text)}
+        hasDecimalKey={hasDecimalKey}
+        onKey={(character) => onChangeText(text.length < maxPadLength ? text + character : text)}
         onDelete={() => onChangeText(text.slice(0, -1))}
       />
     </View>
