@@ -7,8 +7,21 @@ import { LARGE_BOX_MS } from '@/ecg/paperScale';
 import { test } from './support/fixtures';
 import { emulatePhone, expectAllInView, PHONES } from './support/phones';
 import { readQuestion } from './support/savedState';
-import { dragMouse, dragTouch, findLargeBoxLineXs, getPaper, readScrollMs } from './support/stripActions';
-import { answerInterval, getButton, getHeading, getText, openApp, pressButton } from './support/userActions';
+import {
+  dragMouse,
+  dragTouch,
+  findLargeBoxLineXs,
+  getPaper,
+  readScrollMs,
+} from './support/stripActions';
+import {
+  answerInterval,
+  getButton,
+  getHeading,
+  getText,
+  openApp,
+  pressButton,
+} from './support/userActions';
 
 test.use({ deviceScaleFactor: 2, hasTouch: true });
 

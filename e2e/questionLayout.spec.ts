@@ -14,7 +14,6 @@ import {
   startSpeedRound,
 } from './support/userActions';
 
-
 for (const [phoneName, phone] of Object.entries(PHONES)) {
   test.describe(`on a ${phoneName} phone`, () => {
     test.beforeEach(({ page }) => emulatePhone(page, phone));

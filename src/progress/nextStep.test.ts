@@ -87,6 +87,8 @@ test.each([
 
 test('Basics stays complete for a learner who read the five lessons of version 1', () => {
   const lessonsRead = ['paper', 'waves', 'largeBoxRate', 'sixSecondRate', 'fiveSteps'];
-  const [basics] = listStages(createRecord({ profile: { lessonsRead }, progress: PRACTICED_RATES }));
+  const [basics] = listStages(
+    createRecord({ profile: { lessonsRead }, progress: PRACTICED_RATES }),
+  );
   expect(basics.isComplete).toBe(true);
 });

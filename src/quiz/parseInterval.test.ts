@@ -1,11 +1,19 @@
 import { inferUnit, parseInterval } from './parseInterval';
 
-test.each(['0.16', '.16', '0,16', '160', '160 ms', ' 160MS ', '0.160 s', '.16 sec.', '160.0', '٠٫١٦'])(
-  '%j is 160 ms',
-  (text) => {
-    expect(parseInterval(text, 'pr')).toEqual({ isValid: true, durationMs: 160 });
-  },
-);
+test.each([
+  '0.16',
+  '.16',
+  '0,16',
+  '160',
+  '160 ms',
+  ' 160MS ',
+  '0.160 s',
+  '.16 sec.',
+  '160.0',
+  '٠٫١٦',
+])('%j is 160 ms', (text) => {
+  expect(parseInterval(text, 'pr')).toEqual({ isValid: true, durationMs: 160 });
+});
 
 test.each([
   ['', 'pr', 'empty'],

@@ -27,14 +27,17 @@ test('a drill asks the PR, QRS and QT of five beats', () => {
   expect(countBeats(questions)).toBe(5);
 });
 
-test.each([1, 2, 3])('drill %d of a new install has short, long, wide and absent values', (seed) => {
-  const questions = pickDrill({}, seed);
-  const prsMs = listExpectedMs(questions, 'pr');
-  expect(prsMs).toContain(null);
-  expect(Math.min(...prsMs.filter(Boolean))).toBeLessThan(120);
-  expect(Math.max(...prsMs)).toBeGreaterThan(200);
-  expect(Math.max(...listExpectedMs(questions, 'qrs'))).toBeGreaterThanOrEqual(120);
-});
+test.each([1, 2, 3])(
+  'drill %d of a new install has short, long, wide and absent values',
+  (seed) => {
+    const questions = pickDrill({}, seed);
+    const prsMs = listExpectedMs(questions, 'pr');
+    expect(prsMs).toContain(null);
+    expect(Math.min(...prsMs.filter(Boolean))).toBeLessThan(120);
+    expect(Math.max(...prsMs)).toBeGreaterThan(200);
+    expect(Math.max(...listExpectedMs(questions, 'qrs'))).toBeGreaterThanOrEqual(120);
+  },
+);
 
 test('a drill keeps to the rhythms chosen', () => {
   const questionPool = ['normalSinus', 'mobitzI'];

@@ -41,9 +41,13 @@ const BEAT_CATEGORIES: Readonly<Record<string, BeatCategory>> = {
   shortPr: {
     rhythmIds: ['junctional', 'acceleratedJunctional', 'junctionalTachycardia', 'preExcitation'],
     isMatch: ({ prMs }) => prMs !== null && prMs < MIN_NORMAL_PR_MS,
-    intervalIds: ['pr'],
+    intervalIds: ['pr', 'qrs'],
   },
-  longPr: { rhythmIds: ['firstDegreeBlock', 'mobitzI'], isMatch: hasLongPr, intervalIds: ['pr'] },
+  longPr: {
+    rhythmIds: ['firstDegreeBlock', 'mobitzI'],
+    isMatch: hasLongPr,
+    intervalIds: ['pr', 'qt'],
+  },
   noPr: {
     rhythmIds: ['atrialFibrillation', 'junctional', 'acceleratedJunctional', 'completeHeartBlock'],
     isMatch: ({ prMs }) => prMs === null,

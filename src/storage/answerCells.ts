@@ -145,7 +145,7 @@ export function decodeAnswer(
     case 'interval':
       return {
         kind,
-        stripKey: decodeStripKey(readCell),
+        stripKey: decodeStripKey(readCell(), readCell(), readCell()),
         beatIndex: decodeNumber(readCell()),
         intervalId: INTERVAL_CODES.decode(readCell()),
         expectedMs: decodeNullableNumber(readCell()),

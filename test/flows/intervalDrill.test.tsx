@@ -3,7 +3,12 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { generateStrip } from '@/ecg/generateStrip';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
 import { queryMarks } from '@test/support/queryMarks';
-import { dragHorizontally, getSlider, launchOnPhone, readScrollMs } from '@test/support/stripActions';
+import {
+  dragHorizontally,
+  getSlider,
+  launchOnPhone,
+  readScrollMs,
+} from '@test/support/stripActions';
 import { pressButton, pressControl } from '@test/support/userActions';
 
 const ZOOMED_MS_PER_PT = 4;
@@ -42,11 +47,16 @@ test('the tile opens the first of five strips, zoomed, marked and with calipers'
   expect(screen.getByRole('switch', { name: 'Calipers' })).toBeChecked();
 });
 
-test.each(['firstDegreeBlock', 'pvc'])('in %s the calipers start at a fixed distance from the peak', async (rhythmId) => {
-  const { beat } = await openDrill(rhythmId);
+test.each(['firstDegreeBlock', 'pvc'])(
+  'in %s the calipers start at a fixed distance from the peak',
+  async (rhythmId) => {
+    const { beat } = await openDrill(rhythmId);
 
-  expect(getSlider('Left caliper leg').props['aria-valuenow']).toBe(Math.round(beat.peakMs - 260));
-});
+    expect(getSlider('Left caliper leg').props['aria-valuenow']).toBe(
+      Math.round(beat.peakMs - 260),
+    );
+  },
+);
 
 test('calipers that start at the end of the P wave are told so, over the true span', async () => {
   const { strip, beat, expectedMs } = await openDrill('firstDegreeBlock');

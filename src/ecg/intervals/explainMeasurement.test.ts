@@ -3,7 +3,8 @@ import { generateStrip } from '@/ecg/generateStrip';
 import { NO_PR_MEASUREMENT } from './beatIntervals';
 import { explainMeasurement } from './explainMeasurement';
 
-const createStrip = (rhythmId) => generateStrip({ rhythmId, seed: 1, durationS: 6, level: 'textbook' });
+const createStrip = (rhythmId) =>
+  generateStrip({ rhythmId, seed: 1, durationS: 6, level: 'textbook' });
 
 const strip = createStrip('firstDegreeBlock');
 const beat = strip.beats[2];

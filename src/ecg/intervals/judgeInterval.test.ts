@@ -1,6 +1,9 @@
 import { judgeInterval } from './judgeInterval';
 
-function judge(intervalId, { prMs = 160, qrsMs = 80, qtMs = 400, rrMs = [1000, 1000], unit = 'ms' }) {
+function judge(
+  intervalId,
+  { prMs = 160, qrsMs = 80, qtMs = 400, rrMs = [1000, 1000], unit = 'ms' },
+) {
   const beats = [0, rrMs[0], rrMs[0] + rrMs[1]].map((onsetMs) => ({
     prMs,
     morphology: qrsMs < 120 ? 'narrow' : 'bundleBranchBlock',

@@ -1,4 +1,5 @@
 import type { Beat, Strip, WaveSpan } from '@/ecg/strip';
+import { isNarrow } from '@/ecg/timing/complexes';
 
 import { getLevelMv, measureNoiseMv } from './traceLevel';
 
@@ -19,6 +20,8 @@ const CORNER_LIMITS = {
   pOnset: { reachMs: 40, minMv: 0.06, minNoiseRatio: 6 },
   qrsOnset: { reachMs: 16, minMv: 0.035, minNoiseRatio: 4 },
   qrsEnd: { reachMs: 16, minMv: 0.04, minNoiseRatio: 4 },
+  // A broad, shallow S wave would pass for a depressed ST segment.
+  wideQrsEnd: { reachMs: 32, minMv: 0.25, minNoiseRatio: 25 },
   tEnd: { reachMs: 72, minMv: 0.13, minNoiseRatio: 12 },
 } as const satisfies Record<string, CornerLimit>;
 
@@ -45,7 +48,8 @@ function isClearOfEdges({ durationS }: Strip, { qrs, tWave, prMs }: Beat): boole
   );
 }
 
-function hasVisibleLandmarks(strip: Strip, { qrs, tWave, prMs }: Beat): boolean {
+function hasVisibleLandmarks(strip: Strip, beat: Beat): boolean {
+  const { qrs, tWave, prMs } = beat;
   const noiseMv = measureNoiseMv(strip, { onsetMs: qrs.endMs, endMs: tWave.endMs });
   const hasCorner = (atMs: number, { reachMs, minMv, minNoiseRatio }: CornerLimit): boolean => {
     const sidesMv = getLevelMv(strip, atMs - reachMs) + getLevelMv(strip, atMs + reachMs);
@@ -56,6 +60,7 @@ function hasVisibleLandmarks(strip: Strip, { qrs, tWave, prMs }: Beat): boolean 
     (prMs === null || hasCorner(qrs.onsetMs - prMs, CORNER_LIMITS.pOnset)) &&
     hasCorner(qrs.onsetMs, CORNER_LIMITS.qrsOnset) &&
     hasCorner(qrs.endMs, CORNER_LIMITS.qrsEnd) &&
+    (isNarrow(beat) || hasCorner(qrs.endMs, CORNER_LIMITS.wideQrsEnd)) &&
     hasCorner(tWave.endMs, CORNER_LIMITS.tEnd)
   );
 }
