@@ -27,7 +27,6 @@ export const EXAM_RESULT_TEXT = {
   flagged: 'What you flagged',
   correct: 'What you got right',
   byFamily: 'By family',
-  measurements: 'Measurements',
   practice: 'Practise these',
   timeUsed: 'Time used',
   learnUsed: {

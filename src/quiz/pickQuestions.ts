@@ -7,7 +7,7 @@ import { EXAMS } from './exams';
 import { MODES, type PickerId } from './modes';
 import { pickExamRhythms } from './pickExamRhythms';
 import { pickGasQuestions, type GasSelection } from './pickGasQuestions';
-import { pickIntervalDrill } from './pickIntervalQuestions';
+import { pickIntervalDrill, pickIntervalQuestions } from './pickIntervalQuestions';
 import { pickRateQuestion } from './pickRateQuestion';
 import { pickStageRhythms, pickWeightedRhythms, type RhythmSelection } from './pickRhythms';
 import { listRhythmIds, type PendingQuestion, type Question, type StripQuestion } from './question';
@@ -59,9 +59,12 @@ function pickRateQuestions(session: Session, count: number, { random }: PickCont
 }
 
 function pickExamQuestions({ config }: Session, _count: number, context: PickContext): Question[] {
-  const { stripCount } = EXAMS[getExamRules(config).examId];
+  const { stripCount, measurementCount } = EXAMS[getExamRules(config).examId];
   const rhythmIds = pickExamRhythms(config.questionPool, stripCount, context.random);
-  return createStripQuestions(rhythmIds, config, context);
+  return [
+    ...createStripQuestions(rhythmIds, config, context),
+    ...pickIntervalQuestions(measurementCount, config, context.random),
+  ];
 }
 
 const PICKERS: Record<PickerId, Picker> = {

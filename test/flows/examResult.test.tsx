@@ -79,6 +79,18 @@ describe('the result', () => {
     expect(screen.getByText(/but every lethal rhythm must be right/)).toBeVisible();
   });
 
+  test("counts the Telemetry exam's ten measurements", async () => {
+    await launchOnSession((driver) =>
+      driver.playSession(
+        createExamOptions({ ...DEFAULT_PROFILE, examId: 'telemetry' }),
+        Array(33).fill(true),
+      ),
+    );
+
+    expect(getFigure('Score')).toBe('83%');
+    expect(screen.getByText('Your score is under the pass mark.')).toBeVisible();
+  });
+
   test('states the time used', async () => {
     await launchOnResult([]);
 

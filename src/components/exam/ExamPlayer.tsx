@@ -1,22 +1,32 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 
+import { IntervalDraftPlayer } from '@/components/interval/IntervalDraftPlayer';
 import { AnswerPicker } from '@/components/question/AnswerPicker';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
 import { useKeyedState } from '@/components/controls/useKeyedState';
 import { useQuestionStrip } from '@/components/question/useQuestionStrip';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
+import { getQuestion } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
 import { ExamToolbar } from './ExamToolbar';
 import { QuestionGridSheet } from './QuestionGridSheet';
 
-export function ExamPlayer({ session, onFinish }: PlayerProps): ReactElement {
+interface NamingDraftPlayerProps extends PlayerProps, PropsWithChildren {
+  readonly footer: ReactNode;
+}
+
+function NamingDraftPlayer({
+  session,
+  onFinish,
+  footer,
+  children,
+}: NamingDraftPlayerProps): ReactElement {
   const answerQuestion = useAppStore((state) => state.answerQuestion);
   const { id, questionIndex, drafts } = session;
   const strip = useQuestionStrip(session);
   const [group, setGroup] = useKeyedState<RhythmGroup | null>(questionIndex, null);
-  const [isGridOpen, setIsGridOpen] = useState(false);
   const answer = drafts[questionIndex]?.answer;
   return (
     <StripQuestionFrame
@@ -24,7 +34,7 @@ export function ExamPlayer({ session, onFinish }: PlayerProps): ReactElement {
       onFinish={onFinish}
       strip={strip}
       learnGroup={group}
-      footer={<ExamToolbar session={session} onOpenGrid={() => setIsGridOpen(true)} />}
+      footer={footer}
     >
       <AnswerPicker
         answerPool={session.config.answerPool}
@@ -33,7 +43,32 @@ export function ExamPlayer({ session, onFinish }: PlayerProps): ReactElement {
         selectedId={answer?.kind === 'strip' ? answer.chosen : null}
         onSelect={(chosen) => answerQuestion(id, questionIndex, { kind: 'strip', chosen })}
       />
-      {isGridOpen && <QuestionGridSheet session={session} onClose={() => setIsGridOpen(false)} />}
+      {children}
     </StripQuestionFrame>
   );
+}
+
+export function ExamPlayer({ session, onFinish }: PlayerProps): ReactElement {
+  const [isGridOpen, setIsGridOpen] = useState(false);
+  const question = getQuestion(session, session.questionIndex);
+  const playerProps = {
+    session,
+    onFinish,
+    footer: <ExamToolbar session={session} onOpenGrid={() => setIsGridOpen(true)} />,
+    children: isGridOpen && (
+      <QuestionGridSheet session={session} onClose={() => setIsGridOpen(false)} />
+    ),
+  };
+  switch (question?.kind) {
+    case 'strip':
+      return <NamingDraftPlayer {...playerProps} />;
+    case 'interval':
+      return <IntervalDraftPlayer {...playerProps} question={question} />;
+    case 'rate':
+    case 'abg':
+    case 'quickAbg':
+    case 'advancedAbg':
+    case undefined:
+      throw new RangeError(`An exam cannot ask a question of kind ${question?.kind}`);
+  }
 }

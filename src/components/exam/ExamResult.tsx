@@ -10,6 +10,7 @@ import { PillButton } from '@/components/controls/PillButton';
 import { PointList } from '@/components/controls/PointList';
 import { SectionTitle } from '@/components/controls/SectionTitle';
 import { Typography } from '@/components/controls/Typography';
+import { IntervalBreakdown } from '@/components/interval/IntervalBreakdown';
 import { AccuracyBar } from '@/components/progress/AccuracyBar';
 import { EarnedBadges } from '@/components/progress/EarnedBadges';
 import { navigateBack } from '@/components/shell/navigateBack';
@@ -27,10 +28,10 @@ import { listSessionBadges } from '@/progress/badges';
 import { isReadyToStepUp } from '@/progress/stripChoice';
 import { hasAnswers } from '@/quiz/attempts';
 import { gradeExam, isLethalMiss, listGroupScores, listPracticeRhythms } from '@/quiz/examResults';
-import { isNaming, type Attempt } from '@/quiz/question';
-import { getPercent, getScore } from '@/quiz/score';
+import type { Attempt } from '@/quiz/question';
+import { getPercent } from '@/quiz/score';
 import type { Session } from '@/quiz/session';
-import { getExamRules } from '@/quiz/sessionConfig';
+import { getExamRules, type SessionOptions } from '@/quiz/sessionConfig';
 import { useAppStore } from '@/state/appStoreContext';
 
 interface ExamResultProps {
@@ -64,7 +65,6 @@ function MissedAnswers({ session }: ExamResultProps): ReactElement {
 }
 
 function FamilyScores({ session: { attempts } }: ExamResultProps): ReactElement {
-  const measurementScore = getScore(attempts.filter((attempt) => !isNaming(attempt)));
   return (
     <>
       <SectionTitle>{EXAM_RESULT_TEXT.byFamily}</SectionTitle>
@@ -72,9 +72,6 @@ function FamilyScores({ session: { attempts } }: ExamResultProps): ReactElement 
         {listGroupScores(attempts).map((score) => (
           <AccuracyBar key={score.group} name={GROUP_NAMES[score.group]} {...score} />
         ))}
-        {measurementScore.attemptCount > 0 && (
-          <AccuracyBar name={EXAM_RESULT_TEXT.measurements} {...measurementScore} />
-        )}
       </Panel>
     </>
   );
@@ -101,7 +98,13 @@ function ResultActions({ session }: ExamResultProps): ReactElement {
   const startSession = useStartSession();
   const { level, answerPool } = session.config;
   const questionPool = listPracticeRhythms(session.attempts);
-  if (questionPool.length === 0) return <SummaryActions session={session} />;
+  if (session.attempts.every(({ isCorrect }) => isCorrect)) {
+    return <SummaryActions session={session} />;
+  }
+  const options: SessionOptions =
+    questionPool.length > 0
+      ? { mode: 'rhythm', questionPool, answerPool, level }
+      : { mode: 'interval', level };
   return (
     <View style={styles.actions}>
       <PillButton
@@ -112,7 +115,7 @@ function ResultActions({ session }: ExamResultProps): ReactElement {
       />
       <PillButton
         label={EXAM_RESULT_TEXT.practice}
-        onPress={() => startSession({ mode: 'rhythm', questionPool, answerPool, level })}
+        onPress={() => startSession(options)}
         style={styles.action}
       />
     </View>
@@ -150,6 +153,7 @@ function GradedResult({ session }: ExamResultProps): ReactElement {
         attempts={attempts.filter((_, index) => flaggedIndexes?.includes(index))}
       />
       <FamilyScores session={session} />
+      <IntervalBreakdown session={session} />
       <ExamConditions session={session} />
       <AnswerList
         session={session}
