@@ -144,9 +144,9 @@ function GradedResult({ session }: ExamResultProps): ReactElement {
         ]}
         note={text.describeGrade(grade)}
       />
+      <MissedAnswers session={session} />
       <EarnedBadges badgeIds={badgeIds} />
       <StepUpRow isOffered={grade.isPassed && isStepUpDue} />
-      <MissedAnswers session={session} />
       <AnswerList
         session={session}
         title={text.flagged}

@@ -18,9 +18,12 @@ export function SummaryActions({ session }: SummaryActionsProps): ReactElement {
   const startSession = useStartSession('replace');
   const openMode = useOpenMode('replace');
   const isRepeatable = useAppStore((state) => selectIsRepeatable(state, session));
+  const updateSettings = useAppStore((state) => state.updateSettings);
   const { mode, config } = session;
 
+  /** A timed session returns to its start page, set to the same exam and rules. */
   function repeatSession(): void {
+    if (config.exam) updateSettings(config.exam);
     if (config.timeLimitMs === null) startSession({ mode, ...config });
     else openMode(mode);
   }
