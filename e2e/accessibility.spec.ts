@@ -154,7 +154,7 @@ test.describe('axe finds nothing in either theme', () => {
   for (const [url, buttonName] of [
     ['/', /^Choose your strips/],
     ['/settings', /^Reset all progress/],
-    ['/progress', /^Delete Rhythm Quiz/],
+    ['/progress?part=history', /^Delete Rhythm Quiz/],
     ['/misses', /^Filter by rhythm/],
   ] as const) {
     test(`the dialog of ${url}`, async ({ page }) => {

@@ -61,14 +61,12 @@ test.describe('the second tap', () => {
   });
 
   test('on a delete button does not confirm Delete session', async ({ page }) => {
-    await openApp(page, '/progress', (driver) => {
+    await openApp(page, '/progress?part=history', (driver) => {
       for (let index = 0; index < 8; index += 1) failOneQuiz(driver);
     });
-    await getHeading(page, 'History').evaluate((element) =>
-      element.scrollIntoView({ block: 'center' }),
-    );
 
-    await doubleTap(getButton(page, /^Delete Rhythm Quiz/).first(), LONGEST_GAP_MS);
+    // The fourth row lies where the dialog's buttons appear.
+    await doubleTap(getButton(page, /^Delete Rhythm Quiz/).nth(3), LONGEST_GAP_MS);
 
     await expect(getButton(page, 'Delete session')).toBeVisible();
   });

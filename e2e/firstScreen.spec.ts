@@ -69,8 +69,8 @@ test('on plain http the page says that it needs https', async ({ page }) => {
   await expect(page.getByText(/starts with https:/)).toBeVisible();
 });
 
-test('the exported icon font has every icon on Progress', async ({ page }) => {
-  await openApp(page, '/progress', failOneQuiz);
+test('the exported icon font has every badge icon', async ({ page }) => {
+  await openApp(page, '/progress?part=badges', failOneQuiz);
   const icons = page.getByText(/^[\ue000-\uf8ff]$/).filter({ visible: true });
   await icons.first().waitFor();
 

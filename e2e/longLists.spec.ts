@@ -32,7 +32,7 @@ async function scrollList(page: Page, distancePx: number) {
 
 for (const [url, rowName] of [
   ['/misses', MISS_ROW],
-  ['/progress', SESSION_ROW],
+  ['/progress?part=history', SESSION_ROW],
 ] as const) {
   test(`${url} with 10,000 answers is as it was left after a row is opened`, async ({ page }) => {
     await writeSavedItems(page, await createHistory(10_000));

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
+import { MS_PER_DAY } from '@/calendar/localDate';
 import { createGasSteps } from '@/quiz/gasSteps';
 import { MODE_IDS, type ModeId } from '@/quiz/modes';
 
@@ -64,6 +65,7 @@ const MODE_ACTIONS: Record<ModeId, ModeActions> = {
   daily: createQuizActions(/^Daily Challenge/),
   weak: createQuizActions(/^Weak Areas/),
   review: createQuizActions(/^Review Misses/, 'Retry all'),
+  dueReview: createQuizActions(/^Today’s review/),
   speed: { startSession: startSpeedRound, answerQuestion: (page) => answerSpeedStrip(page, true) },
   rate: {
     startSession: (page) => startRateDrill(page, 'Six-second'),
@@ -92,7 +94,10 @@ const MODE_ACTIONS: Record<ModeId, ModeActions> = {
 };
 
 test.beforeEach(async ({ page }) => {
-  await openApp(page, '/', failOneQuiz);
+  await openApp(page, '/', (driver) => {
+    driver.clock.setNowMs(Date.now() - 2 * MS_PER_DAY);
+    failOneQuiz(driver);
+  });
   await waitForPrecache(page);
 });
 

@@ -8,9 +8,9 @@ export const DAY_START_HOURS = [0, 4, 12] as const;
 export type DayStartHour = (typeof DAY_START_HOURS)[number];
 
 const MS_PER_HOUR = 3_600_000;
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 
-function formatUtcDate(timestampMs: number): LocalDate {
+export function formatUtcDate(timestampMs: number): LocalDate {
   return new Date(timestampMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 

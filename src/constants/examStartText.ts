@@ -1,4 +1,4 @@
-import { EXAMS, type ExamId, type ExamSettings } from '@/quiz/exams';
+import { EXAM_IDS, EXAMS, type ExamId, type ExamSettings } from '@/quiz/exams';
 
 export const EXAM_NAMES: Readonly<Record<ExamId, string>> = {
   standard: 'Standard',
@@ -6,7 +6,9 @@ export const EXAM_NAMES: Readonly<Record<ExamId, string>> = {
   telemetry: 'Telemetry',
 };
 
-const EXAM_CONTENTS: Readonly<Record<ExamId, string>> = {
+export const EXAM_OPTIONS = EXAM_IDS.map((value) => ({ value, label: EXAM_NAMES[value] }));
+
+export const EXAM_CONTENTS: Readonly<Record<ExamId, string>> = {
   standard: '20 Textbook strips of the core fifteen rhythms.',
   resuscitation:
     'For ACLS revision: 20 Ward strips of arrest, slow and fast rhythms, torsades included.',

@@ -28,7 +28,7 @@ export const LEARN_TEXT = {
     startPractice: 'Start practice',
     practice: 'Practise',
     stepByStep: 'Step by step',
-    statuses: { unread: 'Not read yet', read: 'Read', mastered: 'Mastered' },
+    statuses: { unread: 'Not read yet', read: 'Read', mastered: 'Mastered', due: 'Due for review' },
     complete: {
       overline: 'Path complete',
       title: 'All fifteen mastered',

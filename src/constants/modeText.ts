@@ -14,6 +14,7 @@ export const MODE_NAMES: Readonly<Record<ModeId, string>> = {
   daily: 'Daily Challenge',
   weak: 'Weak Areas',
   review: 'Review Misses',
+  dueReview: 'Today’s review',
 };
 
 export const MODE_ICONS = {
@@ -26,6 +27,7 @@ export const MODE_ICONS = {
   daily: 'calendar-outline',
   weak: 'locate-outline',
   review: 'refresh-outline',
+  dueReview: 'today-outline',
 } as const satisfies Record<ModeId, string>;
 
 export const GAS_KIND_NAMES: Readonly<Record<GasKind, string>> = {

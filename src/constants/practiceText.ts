@@ -1,6 +1,14 @@
 import type { LocalDate } from '@/calendar/localDate';
+import type { LatestStreak } from '@/progress/studyStreak';
 
 import { formatDay } from './dateText';
+import { EXAM_PLAN_TEXT } from './examPlanText';
+import { formatQuantity } from './formatQuantity';
+
+function formatStreak({ dayCount, isLapsed }: LatestStreak): string {
+  if (dayCount === 0) return 'No streak yet';
+  return isLapsed ? `Last streak ${formatQuantity(dayCount, 'day')}` : `${dayCount}-day streak`;
+}
 
 export const PRACTICE_TEXT = {
   title: 'Read a strip',
@@ -16,15 +24,10 @@ export const PRACTICE_TEXT = {
   resume: 'Resume',
   unseenResult: 'See your results',
   beginner: { title: 'New to strips?', learn: 'Learn basics', drill: 'Drill rates' },
-  nextModeDetails: {
-    weak: 'Work on the rhythms you miss most',
-    daily: 'Keep all fifteen fresh',
-    review: 'Retry the strips you got wrong',
-    mock: 'Test yourself against the clock',
-  },
   formatNextStep: (stepName: string): string => `Next: ${stepName}`,
-  formatOverline: (today: LocalDate, streakDays: number): string =>
-    `${formatDay(today)} · ${streakDays === 0 ? 'No streak yet' : `${streakDays}-day streak`}`,
+  /** The countdown takes the date's place, since a phone has no room for all three. */
+  formatOverline: (today: LocalDate, streak: LatestStreak, examDaysLeft?: number): string =>
+    `${examDaysLeft === undefined ? formatDay(today) : EXAM_PLAN_TEXT.formatCountdown(examDaysLeft)} · ${formatStreak(streak)}`,
   formatDoneCount: (doneCount: number, totalCount: number): string =>
     `${doneCount} of ${totalCount} done`,
   formatEnding: (sessionTitle: string, isTimedOut: boolean): string =>

@@ -1,58 +1,79 @@
 import type { TimeZone } from '@/calendar/wallClock';
-import { getPercent, getScore, type Score } from '@/quiz/score';
-import type { Session, SessionState } from '@/quiz/session';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import type { RhythmId } from '@/ecg/rhythmIds';
+import { getRecentScore, isWeak, type RhythmStat } from '@/progress/rhythmStats';
+import { getPercent, type Score } from '@/quiz/score';
 
-import { formatDate, formatDateTime } from './dateText';
-import { getSessionTitle } from './modeText';
+import { formatDate } from './dateText';
+import { formatQuantity } from './formatQuantity';
 
-const STATE_SUFFIXES: Readonly<Record<SessionState, string>> = {
-  inProgress: ', unfinished',
-  completed: '',
-  abandoned: ', left early',
-  timedOut: '',
-};
+interface ConfusedRhythm {
+  readonly rhythmId: RhythmId;
+  readonly count: number;
+}
+
+const WEAK = 'Weak';
+const NOT_TRIED = 'Not tried';
+
+function formatCount(count: number, total: number): string {
+  return `${count} of ${total}`;
+}
+
+function formatTimes(count: number): string {
+  return count === 1 ? 'once' : `${count} times`;
+}
+
+export function formatRecentScore(stat: RhythmStat): string {
+  const { correctCount, attemptCount } = getRecentScore(stat);
+  return `${correctCount} of the last ${attemptCount} right`;
+}
 
 export const PROGRESS_TEXT = {
   title: 'Your progress',
+  partChoice: 'Part of your progress',
+  parts: { rhythms: 'Rhythms', skills: 'Skills', badges: 'Badges', history: 'History' },
   accuracy: 'Accuracy',
   bestStreak: 'Best streak',
   studyStreak: 'Day streak',
   drillPair: 'Drill the pair',
-  weak: 'Weak',
-  weakRule:
-    'A rhythm is weak when you have tried it at least 5 times and got under 70% of the last 10 right.',
-  notTried: 'Not tried',
-  rhythmHint: 'Opens this rhythm in Learn',
-  badges: 'Badges',
-  history: 'History',
+  drillRhythm: 'Drill it',
+  openInLearn: 'Open in Learn',
+  weak: WEAK,
+  rhythmLegend:
+    'The dots and the percentage are your last 10 answers, and a ring is a wrong one. The count is of all your answers. A rhythm is weak when you have tried it at least 5 times and got under 70% of the last 10 right.',
+  notTried: NOT_TRIED,
+  skills: { rates: 'Rates', intervals: 'Intervals', gases: 'Blood gases' },
+  practice: 'Practise',
+  noGases: 'Read a few gases to see how you do at each step.',
   startQuiz: 'Start quiz',
-  empty: {
+  noRhythms: {
     title: 'No attempts yet',
-    message: 'Answer a few strips and your accuracy, streaks and weak rhythms will appear here.',
+    message: 'Name a few strips and your accuracy, streaks and weak rhythms will appear here.',
   },
-  deleteSession: { title: 'Delete this session?', confirmLabel: 'Delete session' },
-  formatOverline: (stripCount: number): string =>
-    `${stripCount.toLocaleString('en-GB')} ${stripCount === 1 ? 'strip' : 'strips'} read`,
-  formatCount: (count: number, total: number): string => `${count} of ${total}`,
+  formatOverline: (stripCount: number): string => `${formatQuantity(stripCount, 'strip')} read`,
+  formatCount,
   formatAccuracy: (score: Score): string =>
     score.attemptCount === 0 ? '–' : `${getPercent(score)}%`,
+  formatRhythmDetail: ({ correctCount, attemptCount }: Score, dueText: string): string =>
+    `${formatCount(correctCount, attemptCount)} · ${dueText}`,
+  describeRhythmRow: (name: string, stat: RhythmStat, dueText: string): string => {
+    if (stat.attemptCount === 0) return `${name}. ${NOT_TRIED}`;
+    const total = `${formatCount(stat.correctCount, stat.attemptCount)} in all`;
+    const flags = isWeak(stat) ? [WEAK] : [];
+    return [name, ...flags, formatRecentScore(stat), total, dueText].join('. ');
+  },
+  formatConfusedWith: (confusions: readonly ConfusedRhythm[]): string => {
+    const phrases = confusions.map(
+      ({ rhythmId, count }) => `${getRhythm(rhythmId).nameInSentence} (${formatTimes(count)})`,
+    );
+    return `You mixed it up with ${phrases.join(', ')}.`;
+  },
+  formatLookAlikeDrill: (rhythmIds: readonly RhythmId[]): string =>
+    `No mix-ups to mend. The drill sets it against ${rhythmIds.map((id) => getRhythm(id).nameInSentence).join(' and ')}.`,
   formatPair: (firstName: string, secondName: string): string => `${firstName} or ${secondName}`,
-  formatConfusionCount: (count: number): string =>
-    `You mixed these up ${count === 1 ? 'once' : `${count} times`}`,
+  formatConfusionCount: (count: number): string => `You mixed these up ${formatTimes(count)}`,
   formatNewBadges: (badgeCount: number): string => (badgeCount === 1 ? 'New badge' : 'New badges'),
   formatEarned: (earnedAtMs: number, timeZone: TimeZone): string =>
     `Earned ${formatDate(earnedAtMs, timeZone)}`,
   formatLocked: (current: number, target: number): string => `Locked · ${current} of ${target}`,
-  formatSessionDetail: ({ attempts, state, startedAtMs }: Session, timeZone: TimeZone): string => {
-    const { correctCount, attemptCount } = getScore(attempts);
-    return `${correctCount} of ${attemptCount} right${STATE_SUFFIXES[state]}\n${formatDateTime(startedAtMs, timeZone)}`;
-  },
-  formatDeleteLabel: (session: Session, timeZone: TimeZone): string =>
-    `Delete ${describeSession(session, timeZone)}`,
-  formatDeleteMessage: (session: Session, timeZone: TimeZone): string =>
-    `The ${describeSession(session, timeZone)} will be removed with its answers and misses, and your stats worked out again. Badges and study days stay.`,
 } as const;
-
-function describeSession(session: Session, timeZone: TimeZone): string {
-  return `${getSessionTitle(session)} session of ${formatDateTime(session.startedAtMs, timeZone)}`;
-}

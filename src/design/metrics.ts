@@ -16,6 +16,8 @@ export const SIZE = {
   gaugeTrack: 6,
   gaugeMarker: 12,
   medal: 36,
+  resultDot: 9,
+  resultRing: 2,
   percentColumn: 40,
   panelMinWidth: 264,
   listDrawDistance: 200,

@@ -91,7 +91,7 @@ const BADGE_RULES: Record<BadgeId, (record: LearnerRecord) => BadgeProgress> = {
   mockPass: ({ progress }) => getCountProgress(getBestSafePercent(progress), MOCK_PASS_PERCENT),
   fiveDailies: ({ profile }) => getCountProgress(profile.dailyDates.length, 5),
   sevenDayStreak: ({ profile, today }) => getCountProgress(getStudyStreak(profile, today), 7),
-  tenMissesResolved: ({ progress }) => getCountProgress(progress.resolvedMissCount, 10),
+  tenMissesResolved: ({ progress }) => getCountProgress(progress.totalResolvedMissCount, 10),
 };
 
 export function getBadgeProgress(badgeId: BadgeId, record: LearnerRecord): BadgeProgress {

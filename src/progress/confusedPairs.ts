@@ -1,5 +1,7 @@
 import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
-import { isNaming, type Attempt } from '@/quiz/question';
+import { isNaming, type Attempt, type StripAttempt } from '@/quiz/question';
+
+import { EMPTY_RHYTHM_STATS, type RhythmStats } from './rhythmStats';
 
 export interface ConfusedPair {
   readonly rhythmIds: readonly [RhythmId, RhythmId];
@@ -7,41 +9,69 @@ export interface ConfusedPair {
   readonly count: number;
 }
 
-/** One count for each unordered pair of rhythms, at the pair's getPairIndex. */
-type ConfusionCounts = readonly number[];
+/** One rhythm taken for another. */
+interface Confusion {
+  readonly count: number;
+  /** The `correctCount` of the first rhythm at the latest such mistake. */
+  readonly correctCountAtMiss: number;
+}
 
-export const EMPTY_CONFUSION_COUNTS: ConfusionCounts = Array(RHYTHM_IDS.length ** 2).fill(0);
+/** Keyed by getConfusionKey. */
+export type Confusions = Map<number, Confusion>;
+
+/** A confusion is resolved by this many correct answers since it last occurred. */
+const RESOLVING_CORRECT_COUNT = 3;
 
 const RHYTHM_PAIRS = RHYTHM_IDS.flatMap((first, index) =>
   RHYTHM_IDS.slice(index + 1).map((second) => [first, second] as const),
 );
 
-function getPairIndex(first: RhythmId, second: RhythmId): number {
-  const firstIndex = RHYTHM_IDS.indexOf(first);
-  const secondIndex = RHYTHM_IDS.indexOf(second);
-  return Math.min(firstIndex, secondIndex) * RHYTHM_IDS.length + Math.max(firstIndex, secondIndex);
+function getConfusionKey(rhythmId: RhythmId, chosenId: RhythmId): number {
+  return RHYTHM_IDS.indexOf(rhythmId) * RHYTHM_IDS.length + RHYTHM_IDS.indexOf(chosenId);
 }
 
-/** Increments `counts` in place if `attempt` named the wrong rhythm. */
-export function tallyConfusion(counts: number[], attempt: Attempt): void {
-  if (!isNaming(attempt) || attempt.chosen === null || attempt.isCorrect) return;
-  const pairIndex = getPairIndex(attempt.stripKey.rhythmId, attempt.chosen);
-  counts[pairIndex] = (counts[pairIndex] ?? 0) + 1;
+/** Mutates `confusions` if `attempt` named the wrong rhythm. */
+export function tallyConfusion(
+  confusions: Confusions,
+  attempt: StripAttempt,
+  stats: RhythmStats,
+): void {
+  if (attempt.isCorrect || attempt.chosen === null) return;
+  const { rhythmId } = attempt.stripKey;
+  const key = getConfusionKey(rhythmId, attempt.chosen);
+  confusions.set(key, {
+    count: (confusions.get(key)?.count ?? 0) + 1,
+    correctCountAtMiss: stats[rhythmId].correctCount,
+  });
 }
 
-/** Most confused first. */
-export function listConfusedPairs(counts: ConfusionCounts): ConfusedPair[] {
-  return RHYTHM_PAIRS.map((rhythmIds) => ({
-    rhythmIds,
-    count: counts[getPairIndex(...rhythmIds)] ?? 0,
-  }))
-    .filter(({ count }) => count > 0)
+/** The pairs with an unresolved confusion in either direction, most confused first. */
+export function listConfusedPairs(confusions: Confusions, stats: RhythmStats): ConfusedPair[] {
+  function getCount(rhythmId: RhythmId, chosenId: RhythmId): number {
+    return confusions.get(getConfusionKey(rhythmId, chosenId))?.count ?? 0;
+  }
+
+  function isUnresolved(rhythmId: RhythmId, chosenId: RhythmId): boolean {
+    const confusion = confusions.get(getConfusionKey(rhythmId, chosenId));
+    if (!confusion) return false;
+    return stats[rhythmId].correctCount - confusion.correctCountAtMiss < RESOLVING_CORRECT_COUNT;
+  }
+
+  return RHYTHM_PAIRS.filter(
+    ([first, second]) => isUnresolved(first, second) || isUnresolved(second, first),
+  )
+    .map(([first, second]) => ({
+      rhythmIds: [first, second] as const,
+      count: getCount(first, second) + getCount(second, first),
+    }))
     .sort((first, second) => second.count - first.count);
 }
 
 /** The pairs confused within one session's `attempts`, most confused first. */
 export function listSessionConfusions(attempts: readonly Attempt[]): ConfusedPair[] {
-  const counts = [...EMPTY_CONFUSION_COUNTS];
-  for (const attempt of attempts) tallyConfusion(counts, attempt);
-  return listConfusedPairs(counts);
+  const confusions: Confusions = new Map();
+  for (const attempt of attempts.filter(isNaming)) {
+    tallyConfusion(confusions, attempt, EMPTY_RHYTHM_STATS);
+  }
+  return listConfusedPairs(confusions, EMPTY_RHYTHM_STATS);
 }

@@ -1,3 +1,5 @@
+import type { LocalDate } from '@/calendar/localDate';
+import { MODES } from '@/quiz/modes';
 import type { Session } from '@/quiz/session';
 
 export type HistoryPage = readonly Session[];
@@ -54,10 +56,30 @@ export function removeSession(history: History, sessionId: string): History {
   return updatePage(history, sessionId, (page) => page.filter(({ id }) => id !== sessionId));
 }
 
+/** One session, or the single retries of one date, newest first. */
+export type SessionGroup = [Session, ...Session[]];
+
+/** Returns undefined unless `session` is a completed retry of one miss. */
+function getSingleRetryDate({ mode, state, attempts }: Session): LocalDate | undefined {
+  const isSingleRetry =
+    attempts.length === 1 && state === 'completed' && MODES[mode].picker === 'misses';
+  return isSingleRetry ? attempts[0]?.date : undefined;
+}
+
 /** Every session that counts in progress, open or ended, newest first. */
-export function listCountedSessions(history: History): Session[] {
-  return history
-    .flat()
-    .filter(({ attempts }) => attempts.length > 0)
-    .reverse();
+export function listSessionGroups(history: History): SessionGroup[] {
+  const groups: SessionGroup[] = [];
+  const retriesByDate = new Map<LocalDate, SessionGroup>();
+  for (const session of history.flat().reverse()) {
+    const retryDate = getSingleRetryDate(session);
+    const retries = retryDate && retriesByDate.get(retryDate);
+    if (retries) {
+      retries.push(session);
+    } else if (session.attempts.length > 0) {
+      const group: SessionGroup = [session];
+      groups.push(group);
+      if (retryDate) retriesByDate.set(retryDate, group);
+    }
+  }
+  return groups;
 }

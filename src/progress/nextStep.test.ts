@@ -75,14 +75,24 @@ test('a learner who mastered a group is not sent back to Basics', () => {
   expect(getNextStep(record)).toEqual({ kind: 'lesson', lessonId: 'atrialFibrillation' });
 });
 
+const HARDEST = { offeredRhythmIds: RHYTHM_IDS, stripLevel: 'ward' };
+const DAILY_DONE = { ...HARDEST, dailyDates: [TODAY] };
+
 test.each([
-  ['weak', { weakIds: ['svt'] }],
-  ['daily', { progress: { openMissCount: 1 } }],
-  ['review', { progress: { openMissCount: 1 }, profile: { dailyDates: [TODAY] } }],
-  ['mock', { profile: { dailyDates: [TODAY] } }],
-])('after the path, suggests %s given %j', (mode, overrides) => {
+  [{ kind: 'mode', mode: 'weak' }, { weakIds: ['svt'] }],
+  [{ kind: 'stepUp' }, {}],
+  [
+    { kind: 'mode', mode: 'daily' },
+    { progress: { openMissCount: 1 }, profile: HARDEST },
+  ],
+  [
+    { kind: 'mode', mode: 'review' },
+    { progress: { openMissCount: 1 }, profile: DAILY_DONE },
+  ],
+  [{ kind: 'mock', examId: 'standard' }, { profile: DAILY_DONE }],
+])('after the path, suggests %j', (expected, overrides) => {
   const record = createRecord({ masteredIds: RHYTHM_IDS, ...overrides });
-  expect(getNextStep(record)).toEqual({ kind: 'mode', mode });
+  expect(getNextStep(record)).toEqual(expected);
 });
 
 test('Basics stays complete for a learner who read the five lessons of version 1', () => {

@@ -1,7 +1,9 @@
 import type { RhythmGroup } from '@/ecg/rhythmIds';
+import type { ExamId } from '@/quiz/exams';
 import type { RateMethod } from '@/quiz/question';
 
 import type { LearnerRecord } from './badges';
+import { getExamPlan } from './examPlan';
 import {
   findCurrentStage,
   findUnpracticedRateMethod,
@@ -11,14 +13,20 @@ import {
 } from './guidedPath';
 import type { LessonId } from './lessons';
 import { listWeakRhythms } from './rhythmStats';
+import { getStepUp } from './stripChoice';
+import { countDaysUntilReview, listDueRhythms } from './todaysReview';
 
 export type StageStep =
   | { readonly kind: 'lesson'; readonly lessonId: LessonId }
   | { readonly kind: 'rateDrill'; readonly rateMethod: RateMethod }
   | { readonly kind: 'stagePractice'; readonly stage: RhythmGroup };
 
-type NextStep =
-  StageStep | { readonly kind: 'mode'; readonly mode: 'weak' | 'daily' | 'review' | 'mock' };
+export type NextStep =
+  | StageStep
+  | { readonly kind: 'dueReview' }
+  | { readonly kind: 'stepUp' }
+  | { readonly kind: 'mock'; readonly examId: ExamId }
+  | { readonly kind: 'mode'; readonly mode: 'weak' | 'daily' | 'review' };
 
 /** Study comes before practice, except for rhythms that are already mastered. */
 export function getStageStep(stage: Stage, { progress, profile }: PathRecord): StageStep {
@@ -30,13 +38,35 @@ export function getStageStep(stage: Stage, { progress, profile }: PathRecord): S
   return { kind: 'rateDrill', rateMethod: findUnpracticedRateMethod(progress) ?? 'largeBoxes' };
 }
 
-/** Follows the guided path, and after it whatever most needs revision. */
-export function getNextStep(record: LearnerRecord): NextStep {
-  const stage = findCurrentStage(listStages(record));
-  if (stage) return getStageStep(stage, record);
+function findExamPlanStep(record: LearnerRecord): NextStep | null {
+  const plan = getExamPlan(record);
+  if (!plan) return null;
+  const lessonId = plan.newIds.find((id) => !record.profile.lessonsRead.includes(id));
+  if (lessonId) return { kind: 'lesson', lessonId };
+  if (plan.newIds.length > 0) return { kind: 'dueReview' };
+  return plan.mockDates.includes(record.today) ? { kind: 'mock', examId: plan.examId } : null;
+}
+
+/** A learner who names strips without having opened Basics is taken to be revising. */
+function isBeginner(stage: Stage, { progress }: PathRecord): boolean {
+  const hasMetRhythms = Object.keys(progress.reviewCards).length > 0;
+  return stage.id === 'basics' && (stage.readCount > 0 || !hasMetRhythms);
+}
+
+function getRevisionStep(record: LearnerRecord): NextStep {
   const { progress, profile, today } = record;
   const weakIds = listWeakRhythms(progress.rhythmStats, profile.offeredRhythmIds);
   if (weakIds.length > 0) return { kind: 'mode', mode: 'weak' };
+  if (getStepUp(profile) && listDueRhythms(record).length === 0) return { kind: 'stepUp' };
   if (!profile.dailyDates.includes(today)) return { kind: 'mode', mode: 'daily' };
-  return { kind: 'mode', mode: progress.openMissCount > 0 ? 'review' : 'mock' };
+  if (progress.openMissCount > 0) return { kind: 'mode', mode: 'review' };
+  return { kind: 'mock', examId: profile.examId };
+}
+
+/** In order: today's review, the exam plan, the guided path, then revision. */
+export function getNextStep(record: LearnerRecord): NextStep {
+  if (countDaysUntilReview(record) === 0) return { kind: 'dueReview' };
+  const stage = findCurrentStage(listStages(record));
+  const planStep = stage && isBeginner(stage, record) ? null : findExamPlanStep(record);
+  return planStep ?? (stage ? getStageStep(stage, record) : getRevisionStep(record));
 }

@@ -3,7 +3,7 @@ import type { DayStartHour, LocalDate } from '@/calendar/localDate';
 import type { IntervalUnit } from '@/ecg/formatInterval';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { listStudyDays } from '@/quiz/endSession';
-import { DEFAULT_EXAM_RULES, type ExamSettings } from '@/quiz/exams';
+import { DEFAULT_EXAM_RULES, type ExamId, type ExamSettings } from '@/quiz/exams';
 import type { Session } from '@/quiz/session';
 import type { StripSettings } from '@/quiz/sessionConfig';
 
@@ -13,7 +13,14 @@ export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 
 type ThemeSetting = (typeof THEME_SETTINGS)[number];
 
+/** The learner's real exam. Sitting another kind of Mock Exam does not change it. */
+export interface PlannedExam {
+  readonly examId: ExamId;
+  readonly date: LocalDate;
+}
+
 export interface LearnerSettings extends StripSettings, ExamSettings {
+  readonly plannedExam: PlannedExam | null;
   readonly intervalUnit: IntervalUnit;
   readonly gasUnit: GasUnit;
   readonly isStripDescriptionOn: boolean;
@@ -36,6 +43,7 @@ export interface Profile extends LearnerSettings {
 export const DEFAULT_PROFILE: Profile = {
   ...DEFAULT_EXAM_RULES,
   hasExtraTime: false,
+  plannedExam: null,
   offeredRhythmIds: CORE_RHYTHM_IDS,
   stripLevel: 'textbook',
   stripDurationS: 6,

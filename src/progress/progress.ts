@@ -1,3 +1,4 @@
+import type { LocalDate } from '@/calendar/localDate';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { MODES, type ModeId } from '@/quiz/modes';
 import {
@@ -11,20 +12,29 @@ import {
 import { getScore } from '@/quiz/score';
 import type { Session } from '@/quiz/session';
 
-import { EMPTY_CONFUSION_COUNTS, tallyConfusion } from './confusedPairs';
+import { tallyConfusion, type Confusions } from './confusedPairs';
+import { tallyDay, type DayStat } from './dayStats';
 import { addExamResult, type ExamStats } from './examStats';
 import { copyGasStats, EMPTY_GAS_STATS, tallyGas, type GasStats } from './gasStats';
 import { addIntervalResult, EMPTY_INTERVAL_STATS, type IntervalStats } from './intervalStats';
+import { addReviewAnswer, type ReviewCards } from './reviewSchedule';
 import { addResult, EMPTY_RHYTHM_STATS, type RhythmStat } from './rhythmStats';
 
 /** The reducer's accumulator. It is mutated so that a replay does not copy it for each attempt. */
 interface Tally {
   rhythmStats: Record<RhythmId, RhythmStat>;
-  confusionCounts: number[];
+  reviewCards: ReviewCards;
+  /** The date on which the latest completed review of due rhythms began. */
+  lastReviewDate: LocalDate | undefined;
+  dayStats: DayStat[];
+  confusions: Confusions;
   currentStreak: number;
   bestStreak: number;
   openMissCount: number;
   resolvedMissCount: number;
+  /** Also counts the resolved misses that have been deleted. */
+  totalResolvedMissCount: number;
+  rateAttemptCounts: Record<RateMethod, number>;
   correctRateCounts: Record<RateMethod, number>;
   intervalStats: IntervalStats;
   gasStats: GasStats;
@@ -41,11 +51,16 @@ export type Progress = Readonly<Tally>;
 
 export const EMPTY_PROGRESS: Progress = {
   rhythmStats: EMPTY_RHYTHM_STATS,
-  confusionCounts: [...EMPTY_CONFUSION_COUNTS],
+  reviewCards: {},
+  lastReviewDate: undefined,
+  dayStats: [],
+  confusions: new Map(),
   currentStreak: 0,
   bestStreak: 0,
   openMissCount: 0,
   resolvedMissCount: 0,
+  totalResolvedMissCount: 0,
+  rateAttemptCounts: { largeBoxes: 0, sixSecond: 0 },
   correctRateCounts: { largeBoxes: 0, sixSecond: 0 },
   intervalStats: EMPTY_INTERVAL_STATS,
   gasStats: EMPTY_GAS_STATS,
@@ -60,6 +75,7 @@ export const EMPTY_PROGRESS: Progress = {
     daily: 0,
     weak: 0,
     review: 0,
+    dueReview: 0,
   },
   bestSessionIds: {},
   nextSequence: 0,
@@ -69,7 +85,10 @@ function createTally(progress: Progress): Tally {
   return {
     ...progress,
     rhythmStats: { ...progress.rhythmStats },
-    confusionCounts: [...progress.confusionCounts],
+    reviewCards: { ...progress.reviewCards },
+    dayStats: progress.dayStats.map((day) => ({ ...day })),
+    confusions: new Map(progress.confusions),
+    rateAttemptCounts: { ...progress.rateAttemptCounts },
     correctRateCounts: { ...progress.correctRateCounts },
     gasStats: copyGasStats(progress.gasStats),
     bestScores: { ...progress.bestScores },
@@ -80,6 +99,9 @@ function createTally(progress: Progress): Tally {
 function tallyMiss(tally: Tally, missState: MissState, change: 1 | -1): void {
   if (missState === 'open') tally.openMissCount += change;
   if (missState === 'resolved') tally.resolvedMissCount += change;
+  if (missState === 'resolved' || missState === 'resolvedAndDeleted') {
+    tally.totalResolvedMissCount += change;
+  }
 }
 
 function tallyNaming(tally: Tally, attempt: StripAttempt): void {
@@ -90,7 +112,9 @@ function tallyNaming(tally: Tally, attempt: StripAttempt): void {
   tally.rhythmStats[rhythmId] = addResult(tally.rhythmStats[rhythmId], isCorrect);
   tally.currentStreak = isCorrect ? tally.currentStreak + 1 : 0;
   tally.bestStreak = Math.max(tally.bestStreak, tally.currentStreak);
-  tallyConfusion(tally.confusionCounts, attempt);
+  tally.reviewCards[rhythmId] = addReviewAnswer(tally.reviewCards[rhythmId], attempt);
+  tallyDay(tally.dayStats, attempt);
+  tallyConfusion(tally.confusions, attempt, tally.rhythmStats);
 }
 
 /** Removes the breaks up to `sequence` from the end of `pendingBreaks`, which is in descending order. */
@@ -115,6 +139,7 @@ function tallyAttempt(tally: Tally, attempt: Attempt, mode: ModeId): void {
       tallyNaming(tally, attempt);
       break;
     case 'rate':
+      tally.rateAttemptCounts[attempt.method] += 1;
       tally.correctRateCounts[attempt.method] += Number(attempt.isCorrect);
       break;
     case 'interval':
@@ -134,6 +159,9 @@ function tallyScore(tally: Tally, session: Session): void {
   if (session.state === 'inProgress') return;
   if (MODES[session.mode].picker === 'exam') {
     tally.examStats = addExamResult(tally.examStats, session);
+  }
+  if (MODES[session.mode].picker === 'due' && session.state === 'completed') {
+    tally.lastReviewDate = session.attempts[0]?.date;
   }
   // Only the four-step quiz sets the ABG best, which earns a badge.
   if (session.config.gasKind) return;
@@ -176,21 +204,35 @@ export function listStreakBreaks({ mode, attempts }: Session): number[] {
   return [...new Set(wrongNamings.map(({ sequence }) => findSeriesStart(sequence)))];
 }
 
+/** Attempts of one session with consecutive sequence numbers. */
+interface AttemptRun extends Pick<Session, 'mode' | 'attempts'> {
+  readonly firstSequence: number;
+}
+
+/** In sequence order. Most sessions are one run, so far fewer items are sorted than attempts. */
+function listAttemptRuns(sessions: readonly Session[]): AttemptRun[] {
+  const runs = sessions.flatMap(({ mode, attempts }): AttemptRun | AttemptRun[] => {
+    const firstSequence = attempts[0]?.sequence ?? 0;
+    const isUninterrupted = attempts.at(-1)?.sequence === firstSequence + attempts.length - 1;
+    return isUninterrupted
+      ? { mode, attempts, firstSequence }
+      : attempts.map((attempt) => ({ mode, attempts: [attempt], firstSequence: attempt.sequence }));
+  });
+  return runs.sort((first, second) => first.firstSequence - second.firstSequence);
+}
+
 export function replayProgress(
   sessions: readonly Session[],
   streakBreaks: readonly number[] = [],
 ): Progress {
   const tally = createTally(EMPTY_PROGRESS);
-  const entries: { attempt: Attempt; mode: ModeId }[] = [];
-  for (const session of sessions) {
-    tallyScore(tally, session);
-    for (const attempt of session.attempts) entries.push({ attempt, mode: session.mode });
-  }
-  entries.sort((first, second) => first.attempt.sequence - second.attempt.sequence);
+  for (const session of sessions) tallyScore(tally, session);
   const pendingBreaks = [...streakBreaks].sort((first, second) => second - first);
-  for (const { attempt, mode } of entries) {
-    tallyStreakBreaks(tally, pendingBreaks, attempt.sequence);
-    tallyAttempt(tally, attempt, mode);
+  for (const { mode, attempts } of listAttemptRuns(sessions)) {
+    for (const attempt of attempts) {
+      tallyStreakBreaks(tally, pendingBreaks, attempt.sequence);
+      tallyAttempt(tally, attempt, mode);
+    }
   }
   tallyStreakBreaks(tally, pendingBreaks, Infinity);
   return tally;

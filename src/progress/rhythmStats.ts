@@ -2,15 +2,16 @@ import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
 import type { Score } from '@/quiz/score';
 
 export interface RhythmStat extends Score {
-  /** Whether each of the last ten attempts was correct, oldest first. */
-  readonly recentResults: readonly boolean[];
-  /** Stays true once any five consecutive attempts held four correct ones. */
+  /** A bit for each of the last ten results, newest lowest, so that a replay copies no array. */
+  readonly recentMask: number;
+  /** Stays true once four correct attempts fall within five consecutive ones. */
   readonly isMastered: boolean;
 }
 
 export type RhythmStats = Readonly<Record<RhythmId, RhythmStat>>;
 
-const RECENT_WINDOW = 10;
+export const RECENT_WINDOW = 10;
+const RECENT_WINDOW_MASK = (1 << RECENT_WINDOW) - 1;
 const MASTERY_WINDOW = 5;
 const MASTERY_CORRECT_COUNT = 4;
 const WEAK_MIN_ATTEMPTS = 5;
@@ -20,7 +21,7 @@ const UNATTEMPTED_ACCURACY = 0.5;
 const EMPTY_STAT: RhythmStat = {
   attemptCount: 0,
   correctCount: 0,
-  recentResults: [],
+  recentMask: 0,
   isMastered: false,
 };
 
@@ -33,27 +34,35 @@ function countCorrect(results: readonly boolean[]): number {
 }
 
 function showsMastery(recentResults: readonly boolean[]): boolean {
-  return (
-    recentResults.length >= MASTERY_WINDOW &&
-    countCorrect(recentResults.slice(-MASTERY_WINDOW)) >= MASTERY_CORRECT_COUNT
-  );
+  return countCorrect(recentResults.slice(-MASTERY_WINDOW)) >= MASTERY_CORRECT_COUNT;
+}
+
+/** Whether each of the last ten attempts was correct, oldest first. */
+export function listRecentResults({ attemptCount, recentMask }: RhythmStat): boolean[] {
+  const length = Math.min(attemptCount, RECENT_WINDOW);
+  return Array.from({ length }, (_, age) => (recentMask & (1 << age)) !== 0).reverse();
 }
 
 export function addResult(stat: RhythmStat, isCorrect: boolean): RhythmStat {
-  const recentResults = stat.recentResults.slice(1 - RECENT_WINDOW);
-  recentResults.push(isCorrect);
-  return {
+  const result = isCorrect ? 1 : 0;
+  const nextStat = {
     attemptCount: stat.attemptCount + 1,
-    correctCount: stat.correctCount + Number(isCorrect),
-    recentResults,
-    isMastered: stat.isMastered || showsMastery(recentResults),
+    correctCount: stat.correctCount + result,
+    recentMask: ((stat.recentMask << 1) | result) & RECENT_WINDOW_MASK,
+    isMastered: stat.isMastered,
   };
+  nextStat.isMastered ||= showsMastery(listRecentResults(nextStat));
+  return nextStat;
 }
 
-function getRecentAccuracy({ recentResults }: RhythmStat): number {
-  return recentResults.length === 0
-    ? UNATTEMPTED_ACCURACY
-    : countCorrect(recentResults) / recentResults.length;
+export function getRecentScore(stat: RhythmStat): Score {
+  const results = listRecentResults(stat);
+  return { correctCount: countCorrect(results), attemptCount: results.length };
+}
+
+function getRecentAccuracy(stat: RhythmStat): number {
+  const { correctCount, attemptCount } = getRecentScore(stat);
+  return attemptCount === 0 ? UNATTEMPTED_ACCURACY : correctCount / attemptCount;
 }
 
 export function isWeak(stat: RhythmStat): boolean {

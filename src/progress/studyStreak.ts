@@ -20,6 +20,20 @@ export function getStudyStreak(record: StudyRecord, today: LocalDate): number {
   return listStreakDays(record, today).length;
 }
 
+export interface LatestStreak {
+  /** 0 if there has been no study day. */
+  readonly dayCount: number;
+  readonly isLapsed: boolean;
+}
+
+/** The current streak or, after a skipped day, the one that it ended. */
+export function getLatestStreak(record: StudyRecord, today: LocalDate): LatestStreak {
+  const dayCount = getStudyStreak(record, today);
+  if (dayCount > 0 || record.studyDays.length === 0) return { dayCount, isLapsed: false };
+  const lastDay = record.studyDays.reduce((latest, day) => (day > latest ? day : latest));
+  return { dayCount: getStudyStreak(record, lastDay), isLapsed: true };
+}
+
 /** Returns `excusedDays` with the date on which the current streak next needs study. */
 export function excuseNextDay(record: StudyRecord, today: LocalDate): readonly LocalDate[] {
   const [lastDay] = listStreakDays(record, today);

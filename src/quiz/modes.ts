@@ -10,12 +10,13 @@ export const MODE_IDS = [
   'daily',
   'weak',
   'review',
+  'dueReview',
 ] as const;
 
 export type ModeId = (typeof MODE_IDS)[number];
 
 export type PickerId =
-  'weighted' | 'weak' | 'exam' | 'daily' | 'misses' | 'rate' | 'interval' | 'abg';
+  'weighted' | 'weak' | 'exam' | 'daily' | 'misses' | 'due' | 'rate' | 'interval' | 'abg';
 
 interface Mode {
   readonly picker: PickerId;
@@ -84,6 +85,8 @@ export const MODES = {
     isRepeatable: false,
   },
   weak: { ...QUIZ, picker: 'weak' },
+  // Each session takes its own limit, from what is due and the learner's pace.
+  dueReview: { ...QUIZ, picker: 'due' },
   // A review is saved on one history page, so its length is bounded.
   review: { ...QUIZ, picker: 'misses', questionLimit: 200, isTracked: false, isRepeatable: false },
 } as const satisfies Record<ModeId, Mode>;

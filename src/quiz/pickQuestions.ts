@@ -9,6 +9,7 @@ import { pickExamRhythms } from './pickExamRhythms';
 import { pickGasQuestions, type GasSelection } from './pickGasQuestions';
 import { pickIntervalDrill, pickIntervalQuestions } from './pickIntervalQuestions';
 import { pickRateQuestion } from './pickRateQuestion';
+import { pickReviewRhythms } from './pickReviewRhythms';
 import { pickStageRhythms, pickWeightedRhythms, type RhythmSelection } from './pickRhythms';
 import { listRhythmIds, type PendingQuestion, type Question, type StripQuestion } from './question';
 import type { Session } from './session';
@@ -22,6 +23,8 @@ const LOOKAHEAD_COUNT = 2;
 export interface PickContext extends RhythmSelection, GasSelection {
   readonly weakRhythmIds: readonly RhythmId[];
   readonly missQuestions: readonly PendingQuestion[];
+  /** The due and new rhythms that a review must ask. */
+  readonly reviewRhythmIds: readonly RhythmId[];
 }
 
 type Picker = (session: Session, count: number, context: PickContext) => PendingQuestion[];
@@ -73,6 +76,11 @@ const PICKERS: Record<PickerId, Picker> = {
   weak: ({ config }, count, context) => {
     const pool = config.questionPool.filter((id) => context.weakRhythmIds.includes(id));
     return createStripQuestions(pickWeightedRhythms(pool, count, context), config, context);
+  },
+  due: ({ config }, count, context) => {
+    const { reviewRhythmIds, random } = context;
+    const rhythmIds = pickReviewRhythms(reviewRhythmIds, config.questionPool, count, random);
+    return createStripQuestions(rhythmIds, config, context);
   },
   exam: pickExamQuestions,
   daily: ({ dailyDate }) => (dailyDate === null ? [] : createDailySet(dailyDate)),

@@ -97,7 +97,7 @@ export interface AttemptTiming {
   readonly answeredMs: number;
 }
 
-export type MissState = 'none' | 'open' | 'resolved' | 'deleted';
+export type MissState = 'none' | 'open' | 'resolved' | 'deleted' | 'resolvedAndDeleted';
 
 export type Attempt = MarkedAnswer & AttemptTiming & { readonly missState: MissState };
 

@@ -6,17 +6,16 @@ import { PillButton } from '@/components/controls/PillButton';
 import { PointList } from '@/components/controls/PointList';
 import { Typography } from '@/components/controls/Typography';
 import { ExamRulesRow } from '@/components/exam/ExamRulesRow';
+import { ExamPlanRow } from '@/components/plan/ExamPlanRow';
 import { StackPage } from '@/components/shell/StackPage';
 import { useStartSession } from '@/components/shell/useStartSession';
-import { EXAM_NAMES, EXAM_START_TEXT } from '@/constants/examStartText';
+import { EXAM_OPTIONS, EXAM_START_TEXT } from '@/constants/examStartText';
 import { MODE_NAMES } from '@/constants/modeText';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { START_TEXT } from '@/constants/startText';
-import { EXAM_IDS, getExamTimeLimitMs } from '@/quiz/exams';
+import { getExamTimeLimitMs } from '@/quiz/exams';
 import { createExamOptions } from '@/quiz/sessionConfig';
 import { useAppStore } from '@/state/appStoreContext';
-
-const EXAM_OPTIONS = EXAM_IDS.map((value) => ({ value, label: EXAM_NAMES[value] }));
 
 function formatPercent(percent: number | undefined): string {
   return percent === undefined ? EXAM_START_TEXT.noScore : `${percent}%`;
@@ -54,6 +53,7 @@ export function ExamStartScreen(): ReactElement {
         note={text.formatContents(profile.examId)}
       />
       <ExamRulesRow />
+      <ExamPlanRow />
       <PointList points={text.points} />
       <Typography variant="caption" color="muted">
         {text.disclaimer}

@@ -7,7 +7,8 @@ import { QuizHero } from '@/components/practice/QuizHero';
 import { UnseenResultRow } from '@/components/practice/UnseenResultRow';
 import { TabPage } from '@/components/shell/TabPage';
 import { PRACTICE_TEXT } from '@/constants/practiceText';
-import { getStudyStreak } from '@/progress/studyStreak';
+import { getExamPlan } from '@/progress/examPlan';
+import { getLatestStreak } from '@/progress/studyStreak';
 import { useAppStore } from '@/state/appStoreContext';
 import { selectUnseenResult } from '@/state/selectors';
 
@@ -24,9 +25,10 @@ function Suggestion(): ReactElement {
 export function PracticeScreen(): ReactElement {
   const today = useAppStore((state) => state.today);
   const profile = useAppStore((state) => state.profile);
+  const examDaysLeft = useAppStore((state) => getExamPlan(state)?.daysLeft);
   return (
     <TabPage
-      overline={PRACTICE_TEXT.formatOverline(today, getStudyStreak(profile, today))}
+      overline={PRACTICE_TEXT.formatOverline(today, getLatestStreak(profile, today), examDaysLeft)}
       title={PRACTICE_TEXT.title}
     >
       <QuizHero />

@@ -1,54 +1,68 @@
-import { useMemo, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyPanel } from '@/components/controls/EmptyPanel';
-import { PillButton } from '@/components/controls/PillButton';
-import { SectionTitle } from '@/components/controls/SectionTitle';
+import { ChipGroup } from '@/components/controls/ChipGroup';
 import { BadgeGrid } from '@/components/progress/BadgeGrid';
-import { ProgressOverview } from '@/components/progress/ProgressOverview';
-import { SessionHistoryList } from '@/components/progress/SessionHistoryList';
+import { HistoryRow } from '@/components/progress/HistoryRow';
+import { NoAttemptsPanel } from '@/components/progress/NoAttemptsPanel';
+import { PagedList } from '@/components/progress/PagedList';
+import { RhythmsPart } from '@/components/progress/RhythmsPart';
+import { SkillsPart } from '@/components/progress/SkillsPart';
 import { useFocusedAppState } from '@/components/progress/useFocusedAppState';
+import { useTabContentPadding } from '@/components/shell/contentLayout';
 import { Headline } from '@/components/shell/Headline';
 import { PageSurface } from '@/components/shell/PageSurface';
-import { useStartSession } from '@/components/shell/useStartSession';
+import { HISTORY_TEXT } from '@/constants/historyText';
 import { PROGRESS_TEXT } from '@/constants/progressText';
 import { SPACE } from '@/design/metrics';
-import { listCountedSessions } from '@/progress/history';
+import { listSessionGroups } from '@/progress/history';
 import { sumRhythmStats } from '@/progress/rhythmStats';
+
+const PARTS = ['rhythms', 'skills', 'badges', 'history'] as const;
+const PART_OPTIONS = PARTS.map((value) => ({ value, label: PROGRESS_TEXT.parts[value] }));
 
 export function ProgressScreen(): ReactElement {
   const state = useFocusedAppState();
-  const sessions = useMemo(() => listCountedSessions(state.history), [state.history]);
+  const contentPadding = useTabContentPadding();
+  const params = useLocalSearchParams<{ part?: string }>();
+  const part = PARTS.find((value) => value === params.part) ?? 'rhythms';
+  const sessionGroups = part === 'history' ? listSessionGroups(state.history) : [];
   const stripCount = sumRhythmStats(state.progress.rhythmStats).attemptCount;
-  const hasAttempts = stripCount > 0 || sessions.length > 0;
+  // Every part is in the one list, so that the chips keep their focus when the part changes.
   const header = (
     <View style={styles.header}>
-      <Headline overline={PROGRESS_TEXT.formatOverline(stripCount)} title={PROGRESS_TEXT.title} />
-      {hasAttempts ? <ProgressOverview record={state} /> : <NoAttemptsPanel />}
-      <SectionTitle>{PROGRESS_TEXT.badges}</SectionTitle>
-      <BadgeGrid badges={state.badges} record={state} />
-      {sessions.length > 0 && <SectionTitle>{PROGRESS_TEXT.history}</SectionTitle>}
+      <View style={styles.heading}>
+        <Headline overline={PROGRESS_TEXT.formatOverline(stripCount)} title={PROGRESS_TEXT.title} />
+        <ChipGroup
+          label={PROGRESS_TEXT.partChoice}
+          options={PART_OPTIONS}
+          selectedValue={part}
+          onSelect={(value) => router.setParams({ part: value })}
+        />
+      </View>
+      {part === 'rhythms' && <RhythmsPart record={state} />}
+      {part === 'skills' && <SkillsPart progress={state.progress} />}
+      {part === 'badges' && <BadgeGrid badges={state.badges} record={state} />}
+      {part === 'history' && sessionGroups.length === 0 && (
+        <NoAttemptsPanel {...HISTORY_TEXT.empty} />
+      )}
     </View>
   );
   return (
     <PageSurface>
-      <SessionHistoryList sessions={sessions} header={header} />
+      <PagedList
+        data={sessionGroups}
+        keyExtractor={([{ id }]) => id}
+        contentContainerStyle={contentPadding}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => <HistoryRow sessions={item} />}
+      />
     </PageSurface>
   );
 }
 
-function NoAttemptsPanel(): ReactElement {
-  const startSession = useStartSession();
-  return (
-    <EmptyPanel icon="stats-chart-outline" {...PROGRESS_TEXT.empty}>
-      <PillButton
-        label={PROGRESS_TEXT.startQuiz}
-        onPress={() => startSession({ mode: 'rhythm' })}
-      />
-    </EmptyPanel>
-  );
-}
-
 const styles = StyleSheet.create({
-  header: { gap: SPACE.md, paddingBottom: SPACE.md },
+  header: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  heading: { gap: SPACE.xs },
 });

@@ -66,7 +66,8 @@ export interface ProfileActions {
 
 export interface HistoryActions {
   readonly markResultSeen: (sessionId: string) => void;
-  readonly deleteSession: (sessionId: string) => void;
+  /** Replays the history once, however many sessions it deletes. */
+  readonly deleteSession: (...sessionIds: string[]) => void;
   readonly deleteMiss: (miss: AttemptKey) => void;
 }
 

@@ -4,21 +4,23 @@ import type { AttemptKey, MissState } from '@/quiz/question';
 
 import type { AppData } from './appStoreState';
 
-const PRIOR_STATES: Record<'resolved' | 'deleted', readonly MissState[]> = {
-  resolved: ['open'],
-  deleted: ['open', 'resolved'],
+/** For each action, the state that a miss moves to from each state that allows it. */
+const TRANSITIONS: Record<'resolve' | 'delete', Partial<Record<MissState, MissState>>> = {
+  resolve: { open: 'resolved' },
+  delete: { open: 'deleted', resolved: 'resolvedAndDeleted' },
 };
 
-/** Returns `data` itself unless the attempt at the given key has a miss that can take `missState`. */
+/** Returns `data` itself unless the attempt at the given key has a miss that allows `action`. */
 export function closeMiss(
   data: AppData,
   { sessionId, attemptIndex }: AttemptKey,
-  missState: keyof typeof PRIOR_STATES,
+  action: keyof typeof TRANSITIONS,
 ): AppData {
   const previous = findSession(data.history, sessionId);
   const attempt = previous?.attempts[attemptIndex];
   if (!previous || !attempt) return data;
-  if (!PRIOR_STATES[missState].includes(attempt.missState)) return data;
+  const missState = TRANSITIONS[action][attempt.missState];
+  if (!missState) return data;
   const attempts = [...previous.attempts];
   attempts[attemptIndex] = { ...attempt, missState };
   const session = { ...previous, attempts };

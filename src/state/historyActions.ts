@@ -1,5 +1,6 @@
 import { findPageIndex, findSession, removeSession, replaceSession } from '@/progress/history';
 import { listStreakBreaks } from '@/progress/progress';
+import type { SavedData } from '@/storage/savedData';
 
 import { rebuildData, type CommitUpdate } from './appData';
 import type { AppData, HistoryActions } from './appStoreState';
@@ -16,22 +17,27 @@ function markResultSeen(data: AppData, sessionId: string): AppData {
 }
 
 /** The streak breaks are saved on the session's own page, so that one write holds both changes. */
-function deleteSession(data: AppData, sessionId: string): AppData {
+function removeSavedSession(data: SavedData, sessionId: string): SavedData {
   const session = findSession(data.history, sessionId);
   if (!session) return data;
   const pageIndex = findPageIndex(data.history, sessionId);
   const pageBreaks = [...(data.streakBreaks[pageIndex] ?? []), ...listStreakBreaks(session)];
-  return rebuildData(data, {
+  return {
     ...data,
     history: removeSession(data.history, sessionId),
     streakBreaks: { ...data.streakBreaks, [pageIndex]: pageBreaks },
-  });
+  };
+}
+
+function deleteSessions(data: AppData, sessionIds: readonly string[]): AppData {
+  const savedData = sessionIds.reduce<SavedData>(removeSavedSession, data);
+  return savedData === data ? data : rebuildData(data, savedData);
 }
 
 export function createHistoryActions(commitUpdate: CommitUpdate): HistoryActions {
   return {
     markResultSeen: (sessionId) => commitUpdate((data) => markResultSeen(data, sessionId)),
-    deleteSession: (sessionId) => commitUpdate((data) => deleteSession(data, sessionId)),
-    deleteMiss: (miss) => commitUpdate((data) => closeMiss(data, miss, 'deleted')),
+    deleteSession: (...sessionIds) => commitUpdate((data) => deleteSessions(data, sessionIds)),
+    deleteMiss: (miss) => commitUpdate((data) => closeMiss(data, miss, 'delete')),
   };
 }

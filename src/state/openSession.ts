@@ -1,5 +1,6 @@
 import { appendSession } from '@/progress/history';
 import { listMissQuestions } from '@/progress/misses';
+import { planReview } from '@/progress/todaysReview';
 import { createSession } from '@/quiz/createSession';
 import { leaveSession } from '@/quiz/endSession';
 import { MODES } from '@/quiz/modes';
@@ -58,8 +59,12 @@ export function openSession(
   if (picker === 'daily' && profile.dailyDates.includes(today)) return { data, sessionId: null };
 
   const missQuestions = picker === 'misses' ? listMissQuestions(history, misses) : [];
-  const context = createPickContext(questionSource, progress, missQuestions);
-  const config = resolveConfig({ ...options, ...getMissPool(missQuestions) }, profile);
+  const reviewPlan = picker === 'due' ? planReview(data) : undefined;
+  const context = createPickContext(questionSource, progress, missQuestions, reviewPlan);
+  const config = resolveConfig(
+    { ...options, ...getMissPool(missQuestions), ...reviewPlan?.config },
+    profile,
+  );
   const id = createUuid(nowMs, questionSource.createSeed);
   const session = createSession({ id, mode, config, startedAtMs: nowMs }, today, context);
   return session ? { data: addSession(data, session), sessionId: id } : { data, sessionId: null };

@@ -1,6 +1,7 @@
 import { getGasWeight } from '@/progress/gasStats';
 import type { Progress } from '@/progress/progress';
 import { getSelectionWeight, listWeakRhythms } from '@/progress/rhythmStats';
+import type { ReviewPlan } from '@/progress/todaysReview';
 import type { PickContext } from '@/quiz/pickQuestions';
 import type { PendingQuestion } from '@/quiz/question';
 import { createRandom } from '@/random/mulberry32';
@@ -12,6 +13,7 @@ export function createPickContext(
   questionSource: QuestionSource,
   { rhythmStats, gasStats }: Progress,
   missQuestions: readonly PendingQuestion[] = [],
+  reviewPlan?: ReviewPlan,
 ): PickContext {
   return {
     random: createRandom(questionSource.createSeed()),
@@ -21,5 +23,6 @@ export function createPickContext(
     isMastered: (rhythmId) => rhythmStats[rhythmId].isMastered,
     weakRhythmIds: listWeakRhythms(rhythmStats),
     missQuestions,
+    reviewRhythmIds: reviewPlan ? [...reviewPlan.newIds, ...reviewPlan.dueIds] : [],
   };
 }

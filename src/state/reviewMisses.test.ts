@@ -1,3 +1,4 @@
+import { getBadgeProgress } from '@/progress/badges';
 import { listMisses } from '@/progress/misses';
 import { launchStore, relaunchStore, repeatResult } from '@test/standIns/storeDriver';
 
@@ -34,9 +35,9 @@ test('a wrong review leaves the miss open and makes no second one', () => {
 });
 
 test('reviews add nothing to stats, confusions or the streak', () => {
-  const { rhythmStats, confusionCounts } = app.getState().progress;
+  const { rhythmStats, confusions } = app.getState().progress;
   app.playSession({ mode: 'review' }, [true, false]);
-  expect(app.getState().progress).toMatchObject({ rhythmStats, confusionCounts, currentStreak: 2 });
+  expect(app.getState().progress).toMatchObject({ rhythmStats, confusions, currentStreak: 2 });
 });
 
 test('Retry all asks every open miss, shuffled', () => {
@@ -61,6 +62,14 @@ test('a resolved miss can be deleted', () => {
   app.getState().deleteMiss(miss);
   expect(listMisses(app.getState().history, 'resolved')).toEqual([]);
   expect(app.getState().progress).toMatchObject({ openMissCount: 7, resolvedMissCount: 0 });
+});
+
+test('a deleted resolved miss still counts toward its badge after a relaunch', async () => {
+  const [miss] = getOpenMisses();
+  app.playSession({ mode: 'review', misses: [miss] }, [true]);
+  app.getState().deleteMiss(miss);
+  app = await relaunchStore(app);
+  expect(getBadgeProgress('tenMissesResolved', app.getState()).current).toBe(1);
 });
 
 test('a deleted miss cannot be reviewed', () => {

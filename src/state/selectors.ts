@@ -1,5 +1,6 @@
 import { findSession } from '@/progress/history';
 import { listWeakRhythms } from '@/progress/rhythmStats';
+import { listDueRhythms } from '@/progress/todaysReview';
 import { MODES, type ModeId } from '@/quiz/modes';
 import { hasInput, type Session } from '@/quiz/session';
 
@@ -35,10 +36,11 @@ export function selectConflictingSession(data: AppData, mode: ModeId): Session |
 }
 
 /** Whether "Go again" would have something to ask. */
-export function selectIsRepeatable({ progress }: AppData, { mode, config }: Session): boolean {
+export function selectIsRepeatable(data: AppData, { mode, config }: Session): boolean {
   const { picker, isRepeatable } = MODES[mode];
+  if (picker === 'due') return listDueRhythms(data).length > 0;
   if (picker !== 'weak') return isRepeatable;
-  return listWeakRhythms(progress.rhythmStats, config.questionPool).length > 0;
+  return listWeakRhythms(data.progress.rhythmStats, config.questionPool).length > 0;
 }
 
 export function selectDailyStatus({ history, openSessions, profile, today }: AppData): DailyStatus {

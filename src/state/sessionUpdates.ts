@@ -19,7 +19,7 @@ function resolveReviewedMiss(data: AppData, previous: Session, session: Session)
   const question = previous.pendingQuestions[0];
   const isCorrect = session.attempts[previous.attempts.length]?.isCorrect;
   if (!isCorrect || !question?.reviewedMiss) return data;
-  return closeMiss(data, question.reviewedMiss, 'resolved');
+  return closeMiss(data, question.reviewedMiss, 'resolve');
 }
 
 /** Adds what `session` has gained since `previous` to progress, dates and badges. */

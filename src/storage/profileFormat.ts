@@ -25,6 +25,7 @@ type ProfileSchemas = {
 const PROFILE_SCHEMAS: ProfileSchemas = {
   ...examRuleEntries,
   hasExtraTime: v.boolean(),
+  plannedExam: v.nullable(v.object({ examId: examRuleEntries.examId, date: localDateSchema })),
   offeredRhythmIds: v.pipe(v.array(rhythmIdSchema), v.nonEmpty()),
   stripLevel: stripLevelSchema,
   stripDurationS: stripDurationSchema,

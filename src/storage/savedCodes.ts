@@ -88,6 +88,7 @@ export const MODE_CODES = createCodeTable<ModeId>({
   weak: 6,
   review: 7,
   interval: 8,
+  dueReview: 10,
 });
 
 export const SESSION_STATE_CODES = createCodeTable<SessionState>({
@@ -104,6 +105,7 @@ export const MISS_STATE_CODES = createCodeTable<MissState>({
   open: 1,
   resolved: 2,
   deleted: 3,
+  resolvedAndDeleted: 4,
 });
 
 export const RATE_METHOD_CODES = createCodeTable<RateMethod>({ largeBoxes: 0, sixSecond: 1 });

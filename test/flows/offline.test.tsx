@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@/calendar/localDate';
 import { MODE_IDS } from '@/quiz/modes';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
 import { launchApp } from '@test/support/launchApp';
@@ -24,6 +25,10 @@ const MODE_SCENARIOS = {
   async review(app) {
     await pressButton(/Review Misses/);
     await answerOneStrip(app, 'Retry all');
+  },
+  async dueReview(app) {
+    await app.relaunch({ afterMs: MS_PER_DAY });
+    await answerOneStrip(app, /Today’s review/);
   },
   async mock(app) {
     await pressButtons(/Mock Exam/, 'Start exam');

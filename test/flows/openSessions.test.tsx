@@ -87,7 +87,7 @@ describe('a result that the learner has not seen', () => {
 test("an earlier day's unfinished Daily Challenge has a row in History", async () => {
   const app = await launchWithOpenSession('/', 'daily', [true, false]);
 
-  await app.relaunch({ url: '/progress', afterMs: DAY_MS });
+  await app.relaunch({ url: '/progress?part=history', afterMs: DAY_MS });
 
   expect(screen.getByText(/1 of 2 right, unfinished/)).toBeOnTheScreen();
 });

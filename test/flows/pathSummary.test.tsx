@@ -18,7 +18,7 @@ test('the summary of a stage lists its unmastered rhythms', async () => {
 
   await openSession(driver, sessionId);
 
-  expect(screen.getByText('Still to master: Junctional.')).toBeVisible();
+  expect(screen.getByText('Still to master: Junctional escape.')).toBeVisible();
 });
 
 test('the summary of a mastered stage opens the next step', async () => {

@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_DAY } from '@/calendar/localDate';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import * as historyModule from '@/progress/history';
+import { listMisses } from '@/progress/misses';
+import { repeatResult } from '@test/standIns/storeDriver';
 import { launchAfterSessions } from '@test/support/launchAfterSessions';
 import { launchApp } from '@test/support/launchApp';
+import { nameRhythm } from '@test/support/nameRhythm';
 import { getFigure } from '@test/support/screenQueries';
 import {
   answerStrips,
@@ -12,10 +16,17 @@ import {
   endSessionEarly,
   openTab,
   pressButton,
+  pressControl,
 } from '@test/support/userActions';
 
+const HISTORY_URL = '/progress?part=history';
+
+function openPart(name: string) {
+  return pressControl('radio', name);
+}
+
 function getRhythmRow(name: string) {
-  return screen.getByRole('button', { name });
+  return screen.getByRole('button', { name: new RegExp(`^${name}\\. `) });
 }
 
 test('Acceptance check 2: Rhythm Quiz summary', async () => {
@@ -35,7 +46,7 @@ test('Acceptance check 2: Rhythm Quiz summary', async () => {
       (_, index) => pendingQuestions[index].stripKey.rhythmId === id,
     );
     const counts = `${rhythmResults.filter(Boolean).length} of ${rhythmResults.length}`;
-    const expectedText = name + (rhythmResults.length > 0 ? counts : 'Not tried');
+    const expectedText = rhythmResults.length > 0 ? `${counts} · Due` : 'Not tried';
     expect(getRhythmRow(name)).toHaveTextContent(expectedText, { exact: false });
   }
 });
@@ -66,7 +77,7 @@ test('Acceptance check 10: Weak Areas unlock', async () => {
   await missSinusBradycardia(app, 1);
 
   await openTab('Progress');
-  expect(getRhythmRow('Sinus bradycardia')).toHaveTextContent(/Weak0 of 5/);
+  expect(getRhythmRow('Sinus bradycardia')).toHaveTextContent(/Weak0%.*0 of 5/);
   await openTab('Practice');
   await pressButton('Weak Areas');
   const { pendingQuestions } = await app.readSession();
@@ -80,11 +91,12 @@ describe('Progress', () => {
     await launchApp({ url: '/progress' });
 
     expect(screen.getByText('No attempts yet')).toBeVisible();
+    await openPart('Badges');
     expect(screen.getAllByText(/^Locked · 0 of/)).toHaveLength(14);
   });
 
   test('dates an earned badge, and says how far off a locked one is', async () => {
-    await launchAfterSessions('/progress', (driver) =>
+    await launchAfterSessions('/progress?part=badges', (driver) =>
       driver.playSession({ mode: 'daily' }, [true, true, true, false, true]),
     );
 
@@ -107,17 +119,79 @@ describe('Progress', () => {
   });
 
   test('does not scan the history while a quiz covers it', async () => {
-    const app = await launchApp({ url: '/progress' });
+    const app = await launchApp({ url: HISTORY_URL });
     await pressButton('Start quiz');
-    const listCountedSessions = jest.spyOn(historyModule, 'listCountedSessions');
+    const listSessionGroups = jest.spyOn(historyModule, 'listSessionGroups');
 
     await answerStrips(app, [true, false]);
     await endSessionEarly();
-    expect(listCountedSessions).not.toHaveBeenCalled();
+    expect(listSessionGroups).not.toHaveBeenCalled();
 
     await pressButton('Done');
-    expect(listCountedSessions).toHaveBeenCalledTimes(1);
+    expect(listSessionGroups).toHaveBeenCalledTimes(1);
   });
+});
+
+describe("a rhythm's row", () => {
+  test('shows the last ten that set the weak flag, beside the total', async () => {
+    await launchAfterSessions('/progress', (driver) =>
+      nameRhythm(driver, 'mobitzII', [...repeatResult(true, 16), ...repeatResult(false, 4)]),
+    );
+
+    expect(getRhythmRow('Mobitz II')).toHaveTextContent(/Weak60%.*16 of 20 · Due in 2 days/);
+  });
+
+  test('opens to its confusions, and a drill on them', async () => {
+    const app = await launchAfterSessions('/progress', (driver) =>
+      nameRhythm(driver, 'mobitzII', [false, false]),
+    );
+
+    await pressButton(/^Mobitz II\. /);
+    expect(screen.getByText('You mixed it up with Mobitz I (2 times).')).toBeVisible();
+    await pressButton('Drill it');
+
+    expect((await app.readSession()).config.questionPool).toEqual(['mobitzI', 'mobitzII']);
+  });
+
+  test("is paused for a wider rhythm outside the learner's set", async () => {
+    await launchAfterSessions('/progress', (driver) => nameRhythm(driver, 'pac', [true]));
+
+    expect(getRhythmRow(getRhythm('pac').name)).toHaveTextContent(/Paused/);
+  });
+});
+
+describe('the plots', () => {
+  beforeEach(() =>
+    launchAfterSessions('/progress', (driver) => {
+      driver.playSession({ mode: 'mock' }, repeatResult(true, 20));
+      driver.clock.advanceBy(MS_PER_DAY);
+      const sessionId = driver.startSession({ mode: 'mock' });
+      driver.answerQuestions(sessionId, [true, true, true, false], 7500);
+      driver.endSession(sessionId);
+    }),
+  );
+
+  test.each([
+    ['Accuracy', '100% on 7 Jan; 75% today'],
+    ['Answer time', '2.0 s on 7 Jan; 7.5 s today'],
+    ['Exams', '100% (passed) on 7 Jan; 15% (under the 85% pass mark) today'],
+  ])('give %s in words', async (plotName, expectedText) => {
+    await pressControl('radio', plotName);
+
+    expect(screen.getByLabelText(expectedText)).toBeVisible();
+  });
+});
+
+test('Skills scores each rate method, interval and gas step', async () => {
+  await launchAfterSessions('/progress?part=skills', (driver) => {
+    driver.playSession({ mode: 'rate', rateMethod: 'largeBoxes' }, [true, true, false]);
+    driver.playSession({ mode: 'interval' }, [false]);
+    driver.playSession({ mode: 'abg' }, [true, false]);
+  });
+
+  expect(screen.getByText('2 of 3')).toBeVisible();
+  expect(screen.getByText('0 of 1')).toBeVisible();
+  expect(screen.getAllByText('1 of 2')).toHaveLength(4);
 });
 
 test('a summary announces a new badge', async () => {
@@ -132,7 +206,7 @@ test('a summary announces a new badge', async () => {
 
 describe('session history', () => {
   const launchWithTwoSessions = () =>
-    launchAfterSessions('/progress', (driver) => {
+    launchAfterSessions(HISTORY_URL, (driver) => {
       driver.playSession({ mode: 'rhythm' }, [true, true]);
       driver.playSession({ mode: 'speed' }, [false, false]);
     });
@@ -150,9 +224,10 @@ describe('session history', () => {
 
     await pressButton(/^Delete Speed Round/);
     await pressButton('Delete session');
+    await openPart('Rhythms');
     expect(getFigure('Accuracy')).toBe('100%');
 
-    await app.relaunch({ url: '/progress' });
+    await app.relaunch({ url: HISTORY_URL });
     expect(screen.getByRole('button', { name: /^Delete/ })).toHaveAccessibleName(/Rhythm Quiz/);
   });
 
@@ -162,6 +237,34 @@ describe('session history', () => {
     await pressButton(/^Delete Speed Round/);
     await pressButton('Cancel');
 
+    await openPart('Rhythms');
     expect(getFigure('Accuracy')).toBe('50%');
+  });
+
+  describe("a day's single retries", () => {
+    beforeEach(() =>
+      launchAfterSessions(HISTORY_URL, (driver) => {
+        driver.playSession({ mode: 'rhythm' }, repeatResult(false, 3));
+        listMisses(driver.getState().history, 'open').forEach((miss, index) =>
+          driver.playSession({ mode: 'review', misses: [miss] }, [index > 0]),
+        );
+      }),
+    );
+
+    test('share one row, which lists each', async () => {
+      await pressButton(/2 of 3 right, single retries/);
+      expect(screen.getAllByText('Review Misses', { includeHiddenElements: true })).toHaveLength(1);
+
+      await pressButton(/Wrong. You chose/);
+
+      expect(screen.getByRole('heading', { name: 'Answer 1' })).toBeVisible();
+    });
+
+    test('are deleted together', async () => {
+      await pressButton(/^Delete 3 single retries/);
+      await pressButton('Delete retries');
+
+      expect(screen.getByRole('button', { name: /^Delete/ })).toHaveAccessibleName(/Rhythm Quiz/);
+    });
   });
 });

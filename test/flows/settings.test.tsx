@@ -104,6 +104,7 @@ describe('Reset all progress', () => {
 
     await app.relaunch({ url: '/progress' });
     expect(screen.getByText('No attempts yet')).toBeVisible();
+    await pressControl('radio', 'Badges');
     expect(screen.queryByText(/^Earned/)).toBeNull();
   });
 

@@ -10,10 +10,12 @@ import { StripChoiceSheet } from './StripChoiceSheet';
 interface StepUpRowProps {
   /** A prop and not a condition around the row, since the open sheet changes what decides it. */
   readonly isOffered: boolean;
+  /** Replaces the description of the step. */
+  readonly detail?: string;
 }
 
 /** Suggests harder strips, if there are any, and opens the sheet that chooses them. */
-export function StepUpRow({ isOffered }: StepUpRowProps): ReactElement {
+export function StepUpRow({ isOffered, detail }: StepUpRowProps): ReactElement {
   const stepUp = useAppStore(({ profile }) => getStepUp(profile));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -21,7 +23,8 @@ export function StepUpRow({ isOffered }: StepUpRowProps): ReactElement {
       {isOffered && stepUp && (
         <SuggestionRow
           icon="trending-up"
-          {...STRIP_CHOICE_TEXT.stepUps[stepUp]}
+          title={STRIP_CHOICE_TEXT.stepUps[stepUp].title}
+          detail={detail ?? STRIP_CHOICE_TEXT.stepUps[stepUp].detail}
           onPress={() => setIsSheetOpen(true)}
         />
       )}

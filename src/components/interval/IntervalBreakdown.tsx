@@ -17,21 +17,15 @@ import { isIntervalAttempt } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
 
-interface IntervalStatsPanelProps {
+interface IntervalScoresProps {
   readonly stats: IntervalStats;
-  readonly title?: string;
 }
 
 /** The score for each interval, and whether the learner measures it long or short. */
-export function IntervalStatsPanel({ stats, title }: IntervalStatsPanelProps): ReactElement {
+export function IntervalScores({ stats }: IntervalScoresProps): ReactElement {
   const unit = useIntervalUnit();
   return (
-    <Panel style={styles.panel}>
-      {title !== undefined && (
-        <Typography variant="heading" headingLevel={2}>
-          {title}
-        </Typography>
-      )}
+    <>
       {INTERVAL_IDS.map((intervalId) => {
         const biasMs = getBiasMs(stats[intervalId]);
         return (
@@ -45,7 +39,7 @@ export function IntervalStatsPanel({ stats, title }: IntervalStatsPanelProps): R
           </View>
         );
       })}
-    </Panel>
+    </>
   );
 }
 
@@ -54,7 +48,14 @@ export function IntervalBreakdown({ session }: { readonly session: Session }): R
   const attempts = session.attempts.filter(isIntervalAttempt);
   if (attempts.length === 0) return null;
   const stats = attempts.reduce(addIntervalResult, EMPTY_INTERVAL_STATS);
-  return <IntervalStatsPanel title={INTERVAL_TEXT.byInterval} stats={stats} />;
+  return (
+    <Panel style={styles.panel}>
+      <Typography variant="heading" headingLevel={2}>
+        {INTERVAL_TEXT.byInterval}
+      </Typography>
+      <IntervalScores stats={stats} />
+    </Panel>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,9 @@ import { StyleSheet } from 'react-native';
 import { HeroPanel } from '@/components/controls/HeroPanel';
 import { PillButton } from '@/components/controls/PillButton';
 import { Typography } from '@/components/controls/Typography';
+import { useModeEntry } from '@/components/practice/useModeEntry';
 import { LEARN_TEXT } from '@/constants/learnText';
+import { REVIEW_TEXT } from '@/constants/reviewText';
 import { SPACE } from '@/design/metrics';
 import { findCurrentStage, listStages } from '@/progress/guidedPath';
 import { getStageStep } from '@/progress/nextStep';
@@ -14,17 +16,17 @@ import { describeStageStep, type StepDescription } from './describeStageStep';
 import { useOpenStageStep } from './useOpenStageStep';
 import { usePathRecord } from './usePathRecord';
 
+interface PathHeroProps {
+  readonly dueCount: number;
+}
+
 /** The next step of the guided path. */
-export function PathHero(): ReactElement {
+export function PathHero({ dueCount }: PathHeroProps): ReactElement {
   const record = usePathRecord();
   const openStageStep = useOpenStageStep();
   const stages = listStages(record);
   const stage = findCurrentStage(stages);
-  if (!stage) {
-    return (
-      <StepPanel {...LEARN_TEXT.path.complete} onPress={() => router.navigate('/start/mock')} />
-    );
-  }
+  if (!stage) return <CompletedPathPanel dueCount={dueCount} />;
   const step = getStageStep(stage, record);
   const stageName = LEARN_TEXT.stageNames[stage.id];
   return (
@@ -34,6 +36,14 @@ export function PathHero(): ReactElement {
       onPress={() => openStageStep(step)}
     />
   );
+}
+
+/** Mastery is claimed only while no rhythm is due. */
+function CompletedPathPanel({ dueCount }: PathHeroProps): ReactElement {
+  const { enterMode } = useModeEntry('dueReview');
+  if (dueCount > 0)
+    return <StepPanel {...REVIEW_TEXT.describeHero(dueCount)} onPress={enterMode} />;
+  return <StepPanel {...LEARN_TEXT.path.complete} onPress={() => router.navigate('/start/mock')} />;
 }
 
 interface StepPanelProps extends StepDescription {

@@ -70,6 +70,7 @@ function MissesTile(): ReactElement {
 /** In display order. Null for a mode that Practice offers elsewhere. */
 const MODE_TILES: Readonly<Record<ModeId, ReactElement | null>> = {
   rhythm: null,
+  dueReview: null,
   daily: <DailyTile key="daily" />,
   weak: <WeakTile key="weak" />,
   review: <MissesTile key="review" />,

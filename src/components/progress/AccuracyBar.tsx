@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '@/components/controls/Glyph';
 import { Meter } from '@/components/controls/Meter';
 import { Typography } from '@/components/controls/Typography';
 import { PROGRESS_TEXT } from '@/constants/progressText';
@@ -11,21 +10,14 @@ interface AccuracyBarProps {
   readonly name: string;
   readonly correctCount: number;
   readonly attemptCount: number;
-  readonly isWeak?: boolean;
 }
 
-export function AccuracyBar({
-  name,
-  correctCount,
-  attemptCount,
-  isWeak = false,
-}: AccuracyBarProps): ReactElement {
+export function AccuracyBar({ name, correctCount, attemptCount }: AccuracyBarProps): ReactElement {
   const hasAttempts = attemptCount > 0;
   return (
     <View style={styles.bar}>
       <View style={styles.labels}>
         <Typography style={styles.name}>{name}</Typography>
-        {isWeak && <WeakFlag />}
         <View style={styles.figures}>
           <Typography variant="caption" color="muted">
             {hasAttempts
@@ -44,22 +36,10 @@ export function AccuracyBar({
   );
 }
 
-function WeakFlag(): ReactElement {
-  return (
-    <View style={styles.flag}>
-      <Glyph name="flag" size="sm" color="incorrect" />
-      <Typography variant="caption" color="incorrect">
-        {PROGRESS_TEXT.weak}
-      </Typography>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   bar: { gap: SPACE.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
   name: { flexShrink: 1 },
-  flag: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
   figures: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,55 +1,59 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Panel } from '@/components/controls/Panel';
-import { Touchable } from '@/components/controls/Touchable';
+import { RowPanel } from '@/components/controls/RowPanel';
 import { Typography } from '@/components/controls/Typography';
 import { PROGRESS_TEXT } from '@/constants/progressText';
 import { SPACE } from '@/design/metrics';
 import { RHYTHMS } from '@/ecg/rhythmCatalog';
-import { isWeak, type RhythmStat, type RhythmStats } from '@/progress/rhythmStats';
-import { useAppStore } from '@/state/appStoreContext';
+import type { LearnerRecord } from '@/progress/badges';
+import { getRecentScore, isWeak, type RhythmStat } from '@/progress/rhythmStats';
+import { listScheduledRhythms } from '@/progress/todaysReview';
+import { getPercent } from '@/quiz/score';
 
-import { AccuracyBar } from './AccuracyBar';
+import { RhythmDetail } from './RhythmDetail';
+import { RhythmRow } from './RhythmRow';
 
 interface RhythmAccuracyPanelProps {
-  readonly stats: RhythmStats;
+  readonly record: LearnerRecord;
 }
 
-export function RhythmAccuracyPanel({ stats }: RhythmAccuracyPanelProps): ReactElement {
-  const offeredRhythmIds = useAppStore((state) => state.profile.offeredRhythmIds);
+export function RhythmAccuracyPanel({ record }: RhythmAccuracyPanelProps): ReactElement {
+  const [expandedId, setExpandedId] = useState<string | null>(null);
+  const stats = record.progress.rhythmStats;
+  const schedule = listScheduledRhythms(record);
   const attempted = RHYTHMS.filter(({ id }) => stats[id].attemptCount > 0).sort((first, second) =>
     compareWeakestFirst(stats[first.id], stats[second.id]),
   );
   const unattempted = RHYTHMS.filter(
-    ({ id }) => stats[id].attemptCount === 0 && offeredRhythmIds.includes(id),
+    ({ id }) => stats[id].attemptCount === 0 && record.profile.offeredRhythmIds.includes(id),
   );
   return (
-    <Panel style={styles.panel}>
+    <RowPanel>
       {[...attempted, ...unattempted].map(({ id, name }) => (
-        <Touchable
-          key={id}
-          accessibilityHint={PROGRESS_TEXT.rhythmHint}
-          onPress={() => router.navigate(`/rhythm/${id}`)}
-          style={styles.row}
-        >
-          <AccuracyBar name={name} {...stats[id]} isWeak={isWeak(stats[id])} />
-        </Touchable>
+        <Fragment key={id}>
+          <RhythmRow
+            name={name}
+            stat={stats[id]}
+            daysUntilDue={schedule.find(({ rhythmId }) => rhythmId === id)?.daysUntilDue}
+            isExpanded={id === expandedId}
+            onPress={() => setExpandedId(id === expandedId ? null : id)}
+          />
+          {id === expandedId && <RhythmDetail rhythmId={id} record={record} />}
+        </Fragment>
       ))}
-      <Typography variant="caption" color="muted" style={styles.row}>
-        {PROGRESS_TEXT.weakRule}
+      <Typography variant="caption" color="muted" style={styles.legend}>
+        {PROGRESS_TEXT.rhythmLegend}
       </Typography>
-    </Panel>
+    </RowPanel>
   );
 }
 
 function compareWeakestFirst(first: RhythmStat, second: RhythmStat): number {
   if (isWeak(first) !== isWeak(second)) return isWeak(first) ? -1 : 1;
-  return first.correctCount / first.attemptCount - second.correctCount / second.attemptCount;
+  return getPercent(getRecentScore(first)) - getPercent(getRecentScore(second));
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 0, paddingVertical: SPACE.sm },
-  row: { paddingVertical: SPACE.sm },
+  legend: { paddingVertical: SPACE.md },
 });

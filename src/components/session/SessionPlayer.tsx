@@ -43,6 +43,7 @@ const PLAYERS: Readonly<Record<ModeId, ComponentType<PlayerProps>>> = {
   daily: ExplainedPlayer,
   weak: ExplainedPlayer,
   review: ExplainedPlayer,
+  dueReview: ExplainedPlayer,
 };
 
 export function SessionPlayer(props: PlayerProps): ReactElement {

@@ -31,6 +31,7 @@ const START_SCREENS: Readonly<Record<ModeId, Href | null>> = {
   daily: null,
   weak: null,
   review: null,
+  dueReview: null,
 };
 
 /** Returns a function that opens a mode's start screen or, if it has none, starts a session. */

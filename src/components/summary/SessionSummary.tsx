@@ -21,6 +21,7 @@ import { useAppStore } from '@/state/appStoreContext';
 import { AnswerList } from './AnswerList';
 import { DailyDonePanel } from './DailyDonePanel';
 import { PathOutcome } from './PathOutcome';
+import { ReviewOutcome } from './ReviewOutcome';
 import { SummaryActions } from './SummaryActions';
 import { DrillFigures, ScoreFigures, SpeedFigures } from './SummaryFigures';
 import { WeakOutcome } from './WeakOutcome';
@@ -53,6 +54,7 @@ const SUMMARY_PARTS: Readonly<Record<ModeId, SummaryParts | OwnPage>> = {
   daily: { Figures: ScoreFigures },
   weak: { Figures: ScoreFigures, Details: WeakOutcome },
   review: { Figures: ScoreFigures },
+  dueReview: { Figures: ScoreFigures, Details: ReviewOutcome },
 };
 
 function StandardSummary({

@@ -1,0 +1,3 @@
+import { ExamPlanScreen } from '@/screens/ExamPlanScreen';
+
+export default ExamPlanScreen;

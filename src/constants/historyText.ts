@@ -1,0 +1,49 @@
+import type { TimeZone } from '@/calendar/wallClock';
+import type { SessionGroup } from '@/progress/history';
+import { getScore } from '@/quiz/score';
+import type { SessionState } from '@/quiz/session';
+
+import { formatDateTime } from './dateText';
+import { getSessionTitle } from './modeText';
+
+interface DeletionWording {
+  readonly title: string;
+  readonly message: string;
+  readonly confirmLabel: string;
+}
+
+const STATE_SUFFIXES: Readonly<Record<SessionState, string>> = {
+  inProgress: ', unfinished',
+  completed: '',
+  abandoned: ', left early',
+  timedOut: '',
+};
+
+function describeSessions(sessions: SessionGroup, timeZone: TimeZone): string {
+  const [session] = sessions;
+  const time = formatDateTime(session.startedAtMs, timeZone);
+  return sessions.length > 1
+    ? `${sessions.length} single retries up to ${time}`
+    : `${getSessionTitle(session)} session of ${time}`;
+}
+
+export const HISTORY_TEXT = {
+  retries: 'Single retries',
+  empty: {
+    title: 'No sessions yet',
+    message: 'Each session will be listed here, so that you can reopen its answers.',
+  },
+  formatDetail: (sessions: SessionGroup, timeZone: TimeZone): string => {
+    const [{ state, startedAtMs }] = sessions;
+    const { correctCount, attemptCount } = getScore(sessions.flatMap(({ attempts }) => attempts));
+    const suffix = sessions.length > 1 ? ', single retries' : STATE_SUFFIXES[state];
+    return `${correctCount} of ${attemptCount} right${suffix}\n${formatDateTime(startedAtMs, timeZone)}`;
+  },
+  formatDeleteLabel: (sessions: SessionGroup, timeZone: TimeZone): string =>
+    `Delete ${describeSessions(sessions, timeZone)}`,
+  describeDeletion: (sessions: SessionGroup, timeZone: TimeZone): DeletionWording => ({
+    title: sessions.length > 1 ? 'Delete these retries?' : 'Delete this session?',
+    message: `The ${describeSessions(sessions, timeZone)} will be removed${sessions.length > 1 ? '' : ' with its answers and misses, and your stats worked out again'}. Badges and study days stay.`,
+    confirmLabel: sessions.length > 1 ? 'Delete retries' : 'Delete session',
+  }),
+} as const;

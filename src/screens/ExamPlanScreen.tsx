@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+
+import type { LocalDate } from '@/calendar/localDate';
+import { StepUpRow } from '@/components/choice/StepUpRow';
+import { ChipGroup } from '@/components/controls/ChipGroup';
+import { PillButton } from '@/components/controls/PillButton';
+import { PointList } from '@/components/controls/PointList';
+import { SectionTitle } from '@/components/controls/SectionTitle';
+import { Typography } from '@/components/controls/Typography';
+import { ExamDateRow } from '@/components/plan/ExamDateRow';
+import { GapList } from '@/components/plan/GapList';
+import { useFocusedAppState } from '@/components/progress/useFocusedAppState';
+import { StackPage } from '@/components/shell/StackPage';
+import { useStartSession } from '@/components/shell/useStartSession';
+import { EXAM_PLAN_TEXT } from '@/constants/examPlanText';
+import { EXAM_CONTENTS, EXAM_OPTIONS } from '@/constants/examStartText';
+import { MODE_ICONS } from '@/constants/modeText';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import type { RhythmId } from '@/ecg/rhythmIds';
+import { getChosenExamId, getExamPlan, type ExamPlan } from '@/progress/examPlan';
+import { listRhythmGaps, type RhythmGap } from '@/progress/examReadiness';
+import { EXAMS, type ExamId } from '@/quiz/exams';
+
+/** A quiz needs two rhythms, so a lone one comes with its look-alike. */
+function getPracticePool(gaps: readonly RhythmGap[]): RhythmId[] {
+  return gaps.flatMap(({ rhythmId }) =>
+    gaps.length > 1 ? rhythmId : [rhythmId, getRhythm(rhythmId).lookAlikes[0].rhythmId],
+  );
+}
+
+function PlanSummary({ plan }: { readonly plan: ExamPlan }): ReactElement {
+  const newRhythms = { icon: 'book-outline', ...EXAM_PLAN_TEXT.describeNewRhythms(plan) } as const;
+  const mocks = { icon: MODE_ICONS.mock, ...EXAM_PLAN_TEXT.describeMocks(plan.mockDates) };
+  return <PointList points={plan.mockDates.length > 0 ? [newRhythms, mocks] : [newRhythms]} />;
+}
+
+export function ExamPlanScreen(): ReactElement {
+  const state = useFocusedAppState();
+  const startSession = useStartSession();
+  const { profile, today, updateSettings } = state;
+  const chosenId = getChosenExamId(profile);
+  const { level } = EXAMS[chosenId];
+  const plan = getExamPlan(state);
+  const gaps = listRhythmGaps(state);
+  const text = EXAM_PLAN_TEXT;
+
+  function saveExam(examId: ExamId, date: LocalDate | undefined): void {
+    updateSettings({ examId, plannedExam: date ? { examId, date } : null });
+  }
+
+  function practiceGaps(): void {
+    startSession({ mode: 'rhythm', level, questionPool: getPracticePool(gaps) });
+  }
+
+  return (
+    <StackPage
+      overline={plan ? text.formatCountdown(plan.daysLeft) : text.noDate}
+      title={text.title}
+      footer={gaps.length > 0 && <PillButton label={text.practice} onPress={practiceGaps} />}
+    >
+      <ChipGroup
+        label={text.examChoice}
+        options={EXAM_OPTIONS}
+        selectedValue={chosenId}
+        onSelect={(examId) => saveExam(examId, plan?.date)}
+      />
+      <Typography color="muted">{EXAM_CONTENTS[chosenId]}</Typography>
+      <ExamDateRow date={plan?.date} today={today} onChange={(date) => saveExam(chosenId, date)} />
+      {plan && plan.daysLeft > 0 && <PlanSummary plan={plan} />}
+      <SectionTitle>{text.notSolid}</SectionTitle>
+      <StepUpRow
+        isOffered={level === 'ward' && profile.stripLevel === 'textbook'}
+        detail={text.wardGap}
+      />
+      <GapList record={state} />
+      <Typography variant="caption" color="muted">
+        {text.formatRule(profile.passPercent)}
+      </Typography>
+    </StackPage>
+  );
+}
