@@ -38,12 +38,12 @@ describe('createAbgSteps', () => {
     [
       { pH: 7.28, paco2: 35, hco3: 16 },
       'mmHg',
-      'Winter’s formula expects a PaCO₂ of about 32 mmHg, so a clinician would also consider a respiratory acidosis.',
+      'Winters’ formula expects a PaCO₂ of about 32 mmHg, so a clinician would also consider a respiratory acidosis.',
     ],
     [
       { pH: 7.38, paco2: 28, hco3: 16 },
       'kPa',
-      'Winter’s formula expects a PaCO₂ of about 4.3 kPa, so a clinician would also consider a respiratory alkalosis.',
+      'Winters’ formula expects a PaCO₂ of about 4.3 kPa, so a clinician would also consider a respiratory alkalosis.',
     ],
   ])('gives the exam’s name and the expected PaCO2 for %j in %s', (gas, unit, expected) => {
     expect(createAbgSteps(gas, unit)[3].reason).toContain(

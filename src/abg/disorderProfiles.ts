@@ -25,7 +25,8 @@ export const DISORDER_PROFILES: Readonly<Record<PrimaryDisorder, DisorderProfile
       'Too much ventilation blows off CO₂. The kidneys compensate over days, by letting bicarbonate go.',
     causes: [
       'Anxiety or pain',
-      'Pulmonary embolism or pneumonia',
+      'Hypoxaemia, as in pulmonary embolism or pneumonia',
+      'Too much mechanical ventilation',
       'Fever or early sepsis',
       'Pregnancy',
       'Early aspirin poisoning',

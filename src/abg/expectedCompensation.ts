@@ -4,7 +4,7 @@ import { BASELINE_HCO3, BASELINE_PACO2, type ValueRange } from './normalRanges';
 
 /** Expected PaCO2 = slope × HCO3 + intercept ± tolerance, in mmHg. */
 export const METABOLIC_RULES = {
-  metabolicAcidosis: { name: 'Winter’s formula', slope: 1.5, intercept: 8, tolerance: 2 },
+  metabolicAcidosis: { name: 'Winters’ formula', slope: 1.5, intercept: 8, tolerance: 2 },
   metabolicAlkalosis: { name: 'the alkalosis formula', slope: 0.7, intercept: 20, tolerance: 5 },
 } as const;
 

@@ -61,6 +61,7 @@ const LESSON_FACTORIES: Readonly<Record<AdvancedLessonId, (unit: GasUnit) => Les
     notes: [
       'Type 1 is a failure to take oxygen up. Type 2 is a failure to move enough air.',
       `Courses start type 2 above a PaCO₂ of ${formatPressureWithUnit(NORMAL_RANGES.paco2.max, unit)} or a little higher, and some need no low PaO₂ for it.`,
+      'Added oxygen can hide type 2, because it lifts the PaO₂ while the PaCO₂ stays high.',
       'The normal PaO₂ falls with age and with altitude.',
     ],
     pictureIds: ['panicAttack', 'pulmonaryEmbolism', 'pneumonia', 'opioidOverdose', 'copdFlare'],
@@ -75,7 +76,7 @@ const LESSON_FACTORIES: Readonly<Record<AdvancedLessonId, (unit: GasUnit) => Les
       { term: 'One value pushes', meaning: 'PaCO₂ makes it respiratory, and HCO₃⁻ metabolic' },
       {
         term: 'Both push',
-        meaning: `Take the one that has moved further, as a share of its normal: ${formatPressure(BASELINE_PACO2, unit)} for PaCO₂, ${BASELINE_HCO3} for HCO₃⁻`,
+        meaning: `Both are disorders. Name first the one that has moved further, as a share of its normal: ${formatPressure(BASELINE_PACO2, unit)} for PaCO₂, ${BASELINE_HCO3} for HCO₃⁻`,
       },
       { term: 'Normal pH', meaning: 'Go by its side of 7.40' },
       { term: 'All normal', meaning: 'There is none so far, but still work out the anion gap' },
@@ -89,7 +90,7 @@ const LESSON_FACTORIES: Readonly<Record<AdvancedLessonId, (unit: GasUnit) => Les
     hasMap: false,
   }),
   compensation: (unit) => ({
-    summary: 'Winter’s formula, its relatives and the map',
+    summary: 'Winters’ formula, its relatives and the map',
     introduction:
       'The body compensates by a predictable amount. Work out where the other value should be. If it is somewhere else, a second disorder put it there.',
     rules: [
@@ -99,7 +100,7 @@ const LESSON_FACTORIES: Readonly<Record<AdvancedLessonId, (unit: GasUnit) => Les
       createRespiratoryRule('respiratoryAlkalosis', unit),
     ],
     notes: [
-      'The first of these is Winter’s formula.',
+      'The first of these is Winters’ formula.',
       'The kidneys need days, so the history decides: hours are acute, and weeks are chronic. If it could be either, anything between the two fits.',
       `For each ${formatPressureWithUnit(10, unit)} of PaCO₂, the HCO₃⁻ rises by 1 (acute) or 4 (chronic), and falls by 2 or 5. Some courses use 3.5 and 4 for chronic.`,
       'A normal PaCO₂ in a marked metabolic acidosis is not reassuring. It should be low.',
@@ -122,17 +123,24 @@ const LESSON_FACTORIES: Readonly<Record<AdvancedLessonId, (unit: GasUnit) => Les
     introduction:
       'The gap is Na⁺ − Cl⁻ − HCO₃⁻. It stands for the anions that are not in that sum, and it widens when an acid such as lactate adds its own.',
     rules: [
-      { term: 'Normal', meaning: 'In any metabolic acidosis, chloride has replaced bicarbonate' },
+      {
+        term: 'Normal',
+        meaning: 'If there is a metabolic acidosis, chloride has replaced the bicarbonate',
+      },
       {
         term: `${MAX_NORMAL_GAP + 1} to ${MIN_RAISED_GAP - 1}`,
         meaning: 'Borderline: laboratories differ, and alone it proves nothing',
       },
-      { term: `${MIN_RAISED_GAP} or more`, meaning: 'A metabolic acidosis, whatever the pH' },
+      {
+        term: `${MIN_RAISED_GAP} or more`,
+        meaning: 'Very likely a metabolic acidosis, whatever the pH',
+      },
     ],
     notes: [
       'For a raised gap, think of lactate, ketones, kidney failure and poisons.',
       'For an acidosis with a normal gap, think of diarrhoea, saline and renal tubular acidosis.',
       'A low albumin narrows the gap, by about 2.5 for each 10 g/L. These cases have a normal albumin.',
+      'An alkalosis alone can widen the gap a little, so many courses want 20 before they name a hidden acidosis.',
       'Some courses add potassium to the sodium, which raises each limit by about 4.',
     ],
     pictureIds: ['diarrhea', 'salineInfusion', 'ketoacidosis', 'uremiaWithVomiting'],
@@ -155,7 +163,7 @@ const LESSON_FACTORIES: Readonly<Record<AdvancedLessonId, (unit: GasUnit) => Les
       },
     ],
     notes: [
-      'There can be only one respiratory disorder at a time, but several metabolic ones.',
+      'A respiratory acidosis and alkalosis cannot occur together, but metabolic ones can.',
       `The ratio is a rough guide. It misleads when the HCO₃⁻ did not start at ${BASELINE_HCO3}, as in a chronic respiratory disorder.`,
     ],
     pictureIds: [

@@ -48,7 +48,7 @@ const AFTER_SURGERY: Presentation = {
   oxygenPercents: [21, 28],
 };
 const VOMITING: Presentation = {
-  history: 'Three days of nausea and vomiting, and now very dry.',
+  history: 'Three days of nausea and vomiting, and now very dehydrated.',
   oxygenPercents: [21],
 };
 const WEAK: Presentation = {
@@ -129,7 +129,8 @@ const PICTURES = {
   },
   panicAttack: {
     name: 'Panic attack',
-    mechanism: 'Overbreathing blows off CO₂, and healthy lungs keep the PaO₂ up.',
+    mechanism:
+      'Overbreathing blows off CO₂, and the PaO₂ stays up. A pulmonary embolism can give the same gas, so this does not rule one out.',
     presentation: BREATHLESS,
     components: ['respiratoryAlkalosis'],
     oxygenation: 'normal',
@@ -138,7 +139,7 @@ const PICTURES = {
   pulmonaryEmbolism: {
     name: 'Pulmonary embolism',
     mechanism:
-      'The clot mismatches air and blood. Fast breathing lowers the CO₂, yet the PaO₂ stays low.',
+      'The clot upsets the match of air to blood flow. Fast breathing lowers the CO₂, yet the PaO₂ stays low.',
     presentation: BREATHLESS,
     components: ['respiratoryAlkalosis'],
     oxygenation: 'hypoxemia',
@@ -148,7 +149,7 @@ const PICTURES = {
   severeAsthma: {
     name: 'Near-fatal asthma',
     mechanism:
-      'An attack lowers the PaCO₂ at first. A high one means that the breathing is failing.',
+      'An attack lowers the PaCO₂ at first. Even a normal one is a danger sign, and a high one means that the breathing is failing.',
     presentation: BREATHLESS,
     components: ['respiratoryAcidosis'],
     oxygenation: 'type2Failure',
@@ -244,7 +245,8 @@ const PICTURES = {
   },
   gastricOutletObstruction: {
     name: 'Gastric outlet obstruction',
-    mechanism: 'Vomiting removes acid and chloride, and dry kidneys hold on to bicarbonate.',
+    mechanism:
+      'Vomiting removes acid and chloride, and dehydration makes the kidneys hold on to bicarbonate.',
     presentation: VOMITING,
     components: ['metabolicAlkalosis'],
     oxygenation: 'normal',

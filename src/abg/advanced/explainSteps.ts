@@ -66,8 +66,10 @@ export function explainFurtherDisorders(gas: AdvancedCase): string {
   const isAcidosisKnown = [primary, second].includes('metabolicAcidosis');
   const sentences = [
     primary && explainSecondDisorder(primary, compensationLevel),
-    isGapRaised && !isAcidosisKnown && 'A gap this wide is a metabolic acidosis, whatever the pH.',
-    isGapRaised ? explainDeltaRatio(gas) : 'The normal gap hides nothing more.',
+    isGapRaised &&
+      !isAcidosisKnown &&
+      'A gap this wide points to a metabolic acidosis, whatever the pH.',
+    isGapRaised ? explainDeltaRatio(gas) : 'The normal gap adds nothing more.',
   ];
   return sentences.filter(Boolean).join(' ');
 }
