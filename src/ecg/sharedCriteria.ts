@@ -171,9 +171,9 @@ export const MOBITZ_CRITERIA: Pick<Criteria, 'rate' | 'pWaves' | 'pacing'> = {
 /** A wandering pacemaker and multifocal atrial tachycardia differ only in rate. */
 export const MULTIFOCAL_CRITERIA: Omit<Criteria, 'rate'> = {
   regularity: {
-    allowed: ['irregular'],
+    allowed: ['irregular', 'slightlyIrregular'],
     summary: 'Irregular',
-    clause: 'the beats are irregular, with no pattern',
+    clause: 'the R-R changes with the P wave',
   },
   pWaves: {
     allowed: ['multiform'],

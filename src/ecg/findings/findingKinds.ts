@@ -32,6 +32,8 @@ export interface Findings {
     | 'regular'
     /** Speeds up and slows down smoothly. */
     | 'cyclic'
+    /** Changes in small steps as the atrial focus moves. */
+    | 'slightlyIrregular'
     /** Every R-R is a whole number of flutter cycles, and the number changes. */
     | 'stepped'
     | 'irregular'

@@ -50,6 +50,18 @@ test('only Mobitz I is described as grouped beats', () => {
   expect(summaries.join()).not.toContain('Grouped');
 });
 
+test('a wandering pacemaker is not described as irregularly irregular', () => {
+  const summaries = sampleStrips('wanderingPacemaker').map(
+    (strip) => readFindings(strip, 'ms').regularity.summary,
+  );
+  expect(new Set(summaries)).toEqual(new Set(['Slightly irregular']));
+});
+
+test('the rate of a pacemaker that fails to capture is not called underlying', () => {
+  const { summary } = readFindings(getFirstStrip('failureToCapture'), 'ms').rate;
+  expect(summary).toMatch(/^\d+ bpm, paced at \d+$/);
+});
+
 test('a QRS that the right edge cuts off is mentioned', () => {
   const strip = findStrip(
     'firstDegreeBlock',

@@ -46,10 +46,12 @@ function describeRate(strip: Strip): FindingWording {
       evidence: `${average}, and is ${runBpm} in the fast part. ${count}`,
     };
   }
-  const isUnderlyingRateHidden = regularity === 'pauses' && atrialRateBpm === null;
+  const isBaseRateHidden = regularity === 'pauses' && atrialRateBpm === null;
+  // Beside a pacemaker, "underlying" means the patient's own rhythm.
+  const baseRateName = strip.pacingSpikes.length > 0 ? 'paced at' : 'underlying';
   return {
-    summary: isUnderlyingRateHidden
-      ? `${summary}, underlying ${getRateWithoutPausesBpm(strip)}`
+    summary: isBaseRateHidden
+      ? `${summary}, ${baseRateName} ${getRateWithoutPausesBpm(strip)}`
       : summary,
     evidence: `${average}. ${count}`,
   };

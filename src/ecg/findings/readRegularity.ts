@@ -1,4 +1,5 @@
 import { formatInterval, formatIntervals, type IntervalUnit } from '@/ecg/formatInterval';
+import { MAX_NORMAL_BPM } from '@/ecg/normalLimits';
 import { SMALL_BOX_MS } from '@/ecg/paperScale';
 import { capitalize, joinSentences, spellCount } from '@/ecg/sentences';
 import type { Strip } from '@/ecg/strip';
@@ -43,7 +44,10 @@ export function classifyRegularity(strip: Strip): Findings['regularity'] {
   }
   if (findRun(strip).length > 0) return 'run';
   if (getPrematureBeats(strip).length > 0) return 'earlyBeats';
-  if (fibrillation || hasMultiformPWaves(strip)) return 'irregular';
+  if (fibrillation) return 'irregular';
+  if (hasMultiformPWaves(strip)) {
+    return strip.rateBpm > MAX_NORMAL_BPM ? 'irregular' : 'slightlyIrregular';
+  }
   if (getSpread(rrMs) <= MAX_REGULAR_SPREAD_MS) return 'regular';
   if (flutterWaves.length > 0) return 'stepped';
   return findPauses(strip).length > 0 ? 'pauses' : 'cyclic';
@@ -125,6 +129,10 @@ const WORDING: WordingTable<'regularity'> = {
   cyclic: (strip, unit) => ({
     summary: 'Speeds up and slows down',
     evidence: `The beats here speed up and slow down smoothly. The R-R ranges from ${formatRrRange(strip, unit)}, with no sudden change.`,
+  }),
+  slightlyIrregular: (strip, unit) => ({
+    summary: 'Slightly irregular',
+    evidence: `The R-R here varies from ${formatRrRange(strip, unit)}, a little at a time.`,
   }),
   stepped: describeStepped,
   irregular: (strip, unit) => ({

@@ -11,7 +11,7 @@ const EXPECTED_OPTION_IDS = {
   normalSinus: 'regular upright normal narrow',
   sinusBradycardia: 'regular upright normal narrow',
   sinusTachycardia: 'regular upright normal narrow',
-  sinusArrhythmia: 'cyclic upright normal narrow',
+  sinusArrhythmia: 'irregular upright normal narrow',
   sinusPause: 'earlyBeats upright normal narrow',
   sinusArtefact: 'regular upright normal narrow',
   atrialFibrillation: 'irregular inverted unrelated (narrow|wide)',

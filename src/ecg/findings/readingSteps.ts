@@ -38,20 +38,14 @@ const FIXED_OPTIONS: { readonly [Kind in FixedKind]: readonly FindingOption<Find
   regularity: [
     { id: 'regular', label: 'Regular throughout', values: ['regular'] },
     {
-      id: 'cyclic',
-      label: 'Smoothly speeding up and slowing down',
-      values: ['cyclic'],
-      rhythmIds: ['sinusArrhythmia'],
-    },
-    {
       id: 'earlyBeats',
       label: 'Broken by early beats, a run or pauses',
       values: ['earlyBeats', 'run', 'pauses'],
     },
     {
       id: 'irregular',
-      label: 'Irregular complexes, with no pattern',
-      values: ['irregular', 'stepped'],
+      label: 'An R-R that varies randomly or gradually',
+      values: ['irregular', 'slightlyIrregular', 'cyclic', 'stepped'],
     },
     { id: 'chaotic', label: 'No complexes to compare', values: ['chaotic', 'atrialOnly', 'flat'] },
   ],

@@ -38,7 +38,15 @@ export const atrialFibrillation: RhythmDef = {
     rate: { ...UNDERLYING_RATE, summary: 'Any, often fast' },
     regularity: {
       // A few seconds of AF can mimic any uneven rhythm, so there it takes P waves to rule it out.
-      allowed: ['irregular', 'cyclic', 'stepped', 'earlyBeats', 'run', 'pauses'],
+      allowed: [
+        'irregular',
+        'slightlyIrregular',
+        'cyclic',
+        'stepped',
+        'earlyBeats',
+        'run',
+        'pauses',
+      ],
       summary: 'Irregularly irregular',
       clause: 'the beats are irregular, with no pattern',
     },
