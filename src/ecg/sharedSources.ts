@@ -7,6 +7,16 @@ export const ASYSTOLE_SOURCE: Source = {
   url: 'https://www.proacls.com/wiki/ekg-rhythms/asystole-ecg/',
 };
 
+export const ATRIAL_ECTOPY_SOURCE: Source = {
+  title: 'Merck Manual: Ectopic supraventricular arrhythmias',
+  url: 'https://www.merckmanuals.com/professional/cardiovascular-disorders/specific-cardiac-arrhythmias/ectopic-supraventricular-arrhythmias',
+};
+
+export const AV_BLOCK_SOURCE: Source = {
+  title: 'MSD Manual: Atrioventricular block',
+  url: 'https://www.msdmanuals.com/professional/cardiovascular-disorders/specific-cardiac-arrhythmias/atrioventricular-block',
+};
+
 export const JUNCTIONAL_SOURCE: Source = {
   title: 'Life in the Fast Lane: Accelerated junctional rhythm',
   url: 'https://litfl.com/accelerated-junctional-rhythm-ajr/',

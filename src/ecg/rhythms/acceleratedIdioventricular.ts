@@ -42,7 +42,8 @@ export const acceleratedIdioventricular: RhythmDef = {
     'Overlooking small pacing spikes, which would make it a paced rhythm.',
   ],
   caveats: [
-    'Books differ on its limits: some give 50 to 110.',
+    'Books differ on its limits: some start at 50, and some go up to 110 or 120.',
+    'A junctional rhythm with a bundle branch block can look the same. An earlier trace shows whether the QRS was already wide.',
     'It usually comes and goes as the sinus rate dips and recovers, with fusion beats, half sinus and half ventricular, at each change.',
   ],
   significance:

@@ -14,7 +14,7 @@ export const asystole: RhythmDef = {
   isLethal: true,
   hallmark: 'An almost flat line',
   mechanism:
-    'No pacemaker is driving the ventricles, so they have no electrical activity to record. What is left is the slow drift of the baseline.',
+    'No pacemaker is driving the ventricles, so they have no electrical activity to record. What is left is the drift and noise of the baseline.',
   criteria: {
     rate: NO_RATE,
     regularity: { allowed: ['flat'], summary: 'None', clause: 'the line is almost flat' },
@@ -35,7 +35,7 @@ export const asystole: RhythmDef = {
     {
       rhythmId: 'ventricularFibrillation',
       decidingFeature:
-        'Fine VF ripples several times a second. In asystole there is only a slow drift.',
+        'Fine VF has distinct waves, several a second. Asystole has only drift, and at most a fuzz of noise.',
     },
     {
       rhythmId: 'ventricularStandstill',

@@ -5,6 +5,10 @@ import { OVERLAPPING_RATES_CAVEAT } from '@/ecg/sharedCaveats';
 import { NO_PACING, NO_PR, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
 import type { Strip } from '@/ecg/strip';
 
+function isTwoToOne(strip: Strip): boolean {
+  return listFlutterRatios(strip).every((ratio) => ratio === 2);
+}
+
 function explainAtrialFlutter(strip: Strip): string {
   const ratios = listFlutterRatios(strip);
   const notation = ratios.map((ratio) => `${ratio}:1`).join(', ');
@@ -13,6 +17,7 @@ function explainAtrialFlutter(strip: Strip): string {
     ratios.length === 1
       ? `There are ${ratios.map(spellCount).join()} for each QRS, which is ${notation} conduction and gives ${strip.rateBpm} bpm.`
       : `The number for each QRS keeps changing (${notation}). That is variable conduction, and it makes the beats irregular.`,
+    isTwoToOne(strip) && 'The QRS hides part of every second wave, so march out the dips.',
   );
 }
 
@@ -27,7 +32,7 @@ export const atrialFlutter: RhythmDef = {
   isLethal: false,
   hallmark: 'A sawtooth at about 300 a minute',
   mechanism:
-    'One impulse circles the right atrium about five times a second. The AV node cannot keep up, and passes on every second, third or fourth lap: 2:1, 3:1 or 4:1 conduction.',
+    'In typical flutter, one impulse circles the right atrium about five times a second. The AV node cannot keep up, and usually passes on every second, third or fourth lap: 2:1, 3:1 or 4:1 conduction.',
   criteria: {
     rate: { ...UNDERLYING_RATE, summary: 'Atrial 250–350 a minute' },
     regularity: {
@@ -50,7 +55,7 @@ export const atrialFlutter: RhythmDef = {
   lookAlikes: [
     {
       rhythmId: 'svt',
-      appliesTo: (strip) => listFlutterRatios(strip).every((ratio) => ratio === 2),
+      appliesTo: isTwoToOne,
       decidingFeature:
         'Look between the complexes. Only flutter has a sawtooth, with about one tooth to each large box.',
     },

@@ -38,7 +38,7 @@ export const bundleBranchBlock: RhythmDef = {
     {
       rhythmId: 'preExcitation',
       decidingFeature:
-        'Measure the PR. It is normal in bundle branch block, and short in the WPW pattern.',
+        'Measure the PR. It is normal or long in bundle branch block, and short in the WPW pattern.',
     },
     {
       rhythmId: 'normalSinus',
@@ -46,15 +46,16 @@ export const bundleBranchBlock: RhythmDef = {
     },
   ],
   mistakes: [
-    'Calling every wide QRS ventricular. A P wave in front, at a fixed PR, shows that the beat came from above.',
+    'Calling every wide QRS ventricular. A P wave in front, at a fixed PR and with no pacing spike, shows that the beat came from above.',
     'Naming the side from lead II. Telling left from right takes leads V1 and V6.',
   ],
   caveats: [
     'Until a 12-lead ECG confirms it, some units chart a wide sinus QRS as an intraventricular conduction delay (IVCD).',
+    'Not every wide sinus QRS is a bundle branch block. Hyperkalaemia and poisoning with drugs such as tricyclic antidepressants widen it too, and both are life-threatening.',
     'It can widen any rhythm from above the ventricles. With a fast one, it can look just like VT.',
   ],
   significance:
-    'It causes no symptoms by itself. Right bundle branch block occurs in healthy people, whereas left more often means heart disease. A new one matters, above all with chest pain.',
+    'It seldom causes symptoms by itself. Right bundle branch block occurs in healthy people, whereas left more often means heart disease. A new one matters, above all with chest pain.',
   causes: [
     'Fibrosis of the conduction system with age',
     'Coronary disease and myocardial infarction',

@@ -1,6 +1,7 @@
 import { classifyQrs } from '@/ecg/findings/readQrs';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { NO_PACING, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
+import { AV_BLOCK_SOURCE } from '@/ecg/sharedSources';
 
 export const completeHeartBlock: RhythmDef = {
   id: 'completeHeartBlock',
@@ -77,8 +78,5 @@ export const completeHeartBlock: RhythmDef = {
     'Valve procedures and heart surgery',
     'Lyme disease and hyperkalaemia',
   ],
-  source: {
-    title: 'ECG Stampede: Third-degree AV block',
-    url: 'https://www.ecgstampede.com/glossary/third-degree-atrioventricular-block/',
-  },
+  source: AV_BLOCK_SOURCE,
 };

@@ -55,7 +55,7 @@ export const failureToCapture: RhythmDef = {
     {
       rhythmId: 'failureToSense',
       decidingFeature:
-        'See where the lone spike falls. Inside a beat of the patient’s own it is a sensing fault; on a resting baseline it is lost capture.',
+        'See where the lone spike falls. On the ST segment or T wave of the patient’s own beat it is a sensing fault; on a resting baseline it is lost capture.',
     },
     {
       rhythmId: 'ventricularPaced',

@@ -7,7 +7,7 @@ import type { Strip } from '@/ecg/strip';
 
 function explainFailureToSense(strip: Strip): string {
   const count = countSpikes(strip, 'refractory');
-  return `The heart is making its own beats, yet spikes keep coming at ${getSpikeRateBpm(strip)} a minute. ${capitalize(spellCount(count))} ${count === 1 ? 'spike lands' : 'spikes land'} inside a beat, where the muscle is refractory. A pacemaker that sensed those beats would have waited.`;
+  return `The heart is making its own beats, yet spikes keep coming at ${getSpikeRateBpm(strip)} a minute. ${capitalize(spellCount(count))} ${count === 1 ? 'spike lands' : 'spikes land'} after the QRS of such a beat, while the muscle is still refractory. A pacemaker that sensed those beats would have waited.`;
 }
 
 export const failureToSense: RhythmDef = {
@@ -70,6 +70,7 @@ export const failureToSense: RhythmDef = {
   ],
   caveats: [
     'In oversensing, the pacemaker takes a T wave or muscle noise for a beat and holds back, which leaves a pause with no spike.',
+    'A spike on the QRS itself need not be a fault. The pacemaker may have been due just before that beat reached its lead, which is called fusion or pseudofusion.',
     'A magnet over the pacemaker, or a fixed-rate mode, switches sensing off on purpose and gives the same picture.',
   ],
   significance:

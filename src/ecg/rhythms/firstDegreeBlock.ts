@@ -65,7 +65,7 @@ export const firstDegreeBlock: RhythmDef = {
     'Alone it rarely causes symptoms. A PR that is new, or that grows from one day to the next, can point to a drug effect or to disease of the conduction system.',
   causes: [
     'High vagal tone and athletic training',
-    'Beta blockers, calcium channel blockers, digoxin and amiodarone',
+    'Beta blockers, rate-slowing calcium channel blockers, digoxin and amiodarone',
     'Inferior myocardial infarction',
     'Myocarditis, as in Lyme disease',
     'Hyperkalaemia',

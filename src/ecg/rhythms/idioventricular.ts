@@ -22,7 +22,7 @@ export const idioventricular: RhythmDef = {
   decidingFindings: ['rate', 'qrs'],
   ruleOutOrder: ['qrs', 'regularity', 'pWaves', 'rate'],
   explain: ({ rateBpm, qrsMs }, unit) =>
-    `The complexes are ${formatInterval(qrsMs, unit)} wide, with no P waves, so they start in a ventricle. They come at ${rateBpm} bpm, within the ventricles’ own rate of 20 to 40.`,
+    `The complexes are ${formatInterval(qrsMs, unit)} wide, with no P waves, which points to a pacemaker in a ventricle. They come at ${rateBpm} bpm, within the ventricles’ own rate of 20 to 40.`,
   lookAlikes: [
     {
       rhythmId: 'completeHeartBlock',
@@ -49,7 +49,7 @@ export const idioventricular: RhythmDef = {
     PULSE_CAVEAT,
   ],
   significance:
-    'It is life-threatening. This is the heart’s last back-up pacemaker, too slow to keep up the circulation for long and liable to stop.',
+    'It is life-threatening. This is the heart’s last back-up pacemaker, often too slow to keep up the circulation and liable to stop.',
   causes: [
     'A large myocardial infarction',
     'Severe hyperkalaemia or hypoxia',

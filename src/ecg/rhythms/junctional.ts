@@ -56,7 +56,7 @@ export const junctional: RhythmDef = {
   causes: [
     'Sinus node disease',
     'Ischaemia, above all inferior myocardial infarction',
-    'Digoxin toxicity, beta blockers and calcium channel blockers',
+    'Digoxin toxicity, beta blockers and rate-slowing calcium channel blockers',
     'Hyperkalaemia',
     'High vagal tone',
   ],

@@ -29,7 +29,7 @@ export const junctionalTachycardia: RhythmDef = {
   explain: (strip, unit) =>
     `${explainJunctionalOrigin(strip, unit)} At ${strip.rateBpm} bpm, over 100, it is a tachycardia.`,
   broaderAnswers: {
-    svt: 'It is one kind of supraventricular tachycardia. Here the inverted P waves show where it starts, and the rate is under 150, so you can be more exact.',
+    svt: 'It is one kind of supraventricular tachycardia. Here an inverted P wave with a short PR points to the junction, and the rate is under 150, so you can be more exact.',
   },
   lookAlikes: [
     {
@@ -50,9 +50,10 @@ export const junctionalTachycardia: RhythmDef = {
   ],
   mistakes: [
     'Reading the inverted P wave as a Q or S wave. It is rounder, and stands a little apart from the QRS.',
-    'Calling every inverted P wave junctional. With a PR of three small boxes or more, it comes from low in the atria.',
+    'Calling every inverted P wave junctional. With a PR of three small boxes or more, it usually comes from low in the atria.',
   ],
   caveats: [
+    'The line at 150 is a convention. Some courses let it run to 180, and re-entrant SVT can be slower than 150.',
     'It tends to speed up and slow down gradually, whereas re-entrant SVT starts and stops within a beat.',
   ],
   significance:

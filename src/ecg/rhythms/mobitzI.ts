@@ -3,6 +3,7 @@ import { formatIntervals } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { TWO_TO_ONE_BLOCK_CAVEAT } from '@/ecg/sharedCaveats';
 import { MOBITZ_CRITERIA, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
+import { AV_BLOCK_SOURCE } from '@/ecg/sharedSources';
 
 export const mobitzI: RhythmDef = {
   id: 'mobitzI',
@@ -49,20 +50,20 @@ export const mobitzI: RhythmDef = {
     },
   ],
   mistakes: [
-    'Expecting the R-R to lengthen too. The PR grows by less each time, so the R-R typically shortens before the pause.',
+    'Expecting the R-R to lengthen too. In the classic pattern the PR grows by less each time, so the R-R shortens before the pause.',
     'Calling the uneven beats atrial fibrillation. Here the P waves are clear and the groups repeat.',
   ],
-  caveats: [TWO_TO_ONE_BLOCK_CAVEAT],
+  caveats: [
+    'Most real groups depart from the classic pattern. In a long one the PR may hardly change for several beats, but it is still shorter after the pause.',
+    TWO_TO_ONE_BLOCK_CAVEAT,
+  ],
   significance:
     'The block is usually within the AV node. It is often temporary, seldom causes symptoms, and goes on to complete block far less often than Mobitz II.',
   causes: [
     'High vagal tone, in athletes and in sleep',
-    'Beta blockers, calcium channel blockers and digoxin',
+    'Beta blockers, rate-slowing calcium channel blockers and digoxin',
     'Inferior myocardial infarction',
     'Myocarditis and heart surgery',
   ],
-  source: {
-    title: 'Healio, Learn the Heart: Second degree type I AV block',
-    url: 'https://www.healio.com/cardiology/learn-the-heart/cardiology-review/topic-reviews/second-degree-type-i-av-block',
-  },
+  source: AV_BLOCK_SOURCE,
 };

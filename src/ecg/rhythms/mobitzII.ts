@@ -17,7 +17,7 @@ export const mobitzII: RhythmDef = {
   isLethal: false,
   hallmark: 'A fixed PR, then a QRS drops',
   mechanism:
-    'The fault lies below the AV node, in the bundle of His or its branches. That tissue conducts on time or not at all, so a beat drops without warning.',
+    'The fault usually lies below the AV node, in the bundle of His or its branches. That tissue conducts on time or not at all, so a beat drops without warning.',
   criteria: {
     ...MOBITZ_CRITERIA,
     regularity: {
@@ -70,7 +70,7 @@ export const mobitzII: RhythmDef = {
   ],
   caveats: [
     TWO_TO_ONE_BLOCK_CAVEAT,
-    'A blocked P wave that is early and oddly shaped is a non-conducted PAC, which is common and harmless. In Mobitz II it is on time and like the others.',
+    'A blocked P wave that is early and oddly shaped is a non-conducted PAC, which is common and usually harmless. In Mobitz II it is on time and like the others.',
   ],
   significance:
     'This is the dangerous second-degree block. It shows that the conduction system is damaged, and it can turn into complete heart block suddenly.',
@@ -82,7 +82,7 @@ export const mobitzII: RhythmDef = {
     'Hyperkalaemia',
   ],
   source: {
-    title: 'ECG Stampede: Mobitz II',
-    url: 'https://www.ecgstampede.com/glossary/second-degree-atrioventricular-block-mobitz-ii/',
+    title: 'Life in the Fast Lane: Mobitz II',
+    url: 'https://litfl.com/av-block-2nd-degree-mobitz-ii-hay-block/',
   },
 };

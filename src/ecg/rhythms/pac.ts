@@ -11,6 +11,7 @@ import {
   UNDERLYING_RATE,
 } from '@/ecg/sharedCriteria';
 import { describeEarlyBeatPattern } from '@/ecg/sharedExplanations';
+import { ATRIAL_ECTOPY_SOURCE } from '@/ecg/sharedSources';
 import type { Strip } from '@/ecg/strip';
 
 function explainPac(strip: Strip, unit: IntervalUnit): string {
@@ -88,10 +89,10 @@ export const pac: RhythmDef = {
   ],
   caveats: [
     'A very early PAC can find the AV node still refractory and get no QRS. This non-conducted PAC is a common cause of a pause. Its P wave is early and odd, whereas the blocked P wave of Mobitz II is on time and normal.',
-    'An early PAC can also conduct aberrantly, with a wide QRS. The P wave in front tells it from a PVC.',
+    'An early PAC can also conduct aberrantly, with a wide QRS. The early P wave in front tells it from a PVC, which at most has an on-time one.',
   ],
   significance:
-    'Nearly everyone has a few, and they are harmless. Frequent PACs can come before atrial fibrillation, and one can set off SVT.',
+    'Nearly everyone has some, and a few are harmless. Frequent PACs can come before atrial fibrillation, and one can set off SVT.',
   causes: [
     'Often none is found',
     'Caffeine, alcohol, nicotine and decongestants',
@@ -99,8 +100,5 @@ export const pac: RhythmDef = {
     'Lung disease and heart failure',
     'Low potassium or magnesium',
   ],
-  source: {
-    title: 'Merck Manual: Ectopic supraventricular arrhythmias',
-    url: 'https://www.merckmanuals.com/professional/cardiovascular-disorders/specific-cardiac-arrhythmias/ectopic-supraventricular-arrhythmias',
-  },
+  source: ATRIAL_ECTOPY_SOURCE,
 };

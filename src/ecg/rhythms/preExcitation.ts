@@ -60,7 +60,7 @@ export const preExcitation: RhythmDef = {
     'Sometimes with congenital heart disease, such as Ebstein’s anomaly',
   ],
   source: {
-    title: 'Queen’s University School of Medicine: Wolff-Parkinson-White',
-    url: 'https://meds.queensu.ca/central/assets/modules/ECG/wolffparkinsonwhite_syndrome.html',
+    title: 'Life in the Fast Lane: Pre-excitation syndromes',
+    url: 'https://litfl.com/pre-excitation-syndromes-ecg-library/',
   },
 };

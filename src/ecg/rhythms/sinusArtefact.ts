@@ -60,10 +60,11 @@ export const sinusArtefact: RhythmDef = {
   ],
   caveats: [
     'A fine tremor or shivering can imitate atrial fibrillation or flutter. The R-R stays regular, unlike in AF, and normal P waves show wherever the baseline settles.',
+    'Most real traces carry a little noise, which is not named. Here the name is kept for a burst that swamps the P and T waves.',
     'Artefact often spares one lead, so compare a second.',
   ],
   significance:
-    'The rhythm is harmless, but a misreading is not. Patients have been given drugs and shocks for artefact, and frequent false alarms make real ones easier to miss.',
+    'The rhythm is harmless, but a misreading is not. Patients have been given drugs, and even implanted defibrillators, for artefact, and frequent false alarms make real ones easier to miss.',
   causes: [
     'Movement, such as brushing teeth or scratching',
     'Tremor and shivering',

@@ -26,12 +26,12 @@ export const svt: RhythmDef = {
   isLethal: false,
   hallmark: 'Very fast and narrow, no upright P',
   mechanism:
-    'An impulse is caught in a loop that runs through the AV node. Each lap depolarises the atria and the ventricles almost together, so the P wave is lost in the QRS, or at most deepens the dip at its end (a pseudo-S wave).',
+    'An impulse is caught in a loop that runs through the AV node. If the loop stays at the node (AVNRT), the atria and ventricles depolarise almost together, so the P wave is lost in the QRS or makes a dip at its end (a pseudo-S wave). If it returns by an accessory pathway (AVRT), an inverted P wave follows the QRS.',
   criteria: {
     rate: {
       minBpm: 150,
       maxBpm: 250,
-      summary: '150–250 bpm',
+      summary: 'Usually 150–250 bpm',
       clause: 'the rate is usually 150 to 250',
     },
     regularity: { ...REGULAR_RHYTHM, summary: 'Very regular' },
@@ -64,7 +64,8 @@ export const svt: RhythmDef = {
     },
     {
       rhythmId: 'atrialFlutter',
-      decidingFeature: 'Near 150, look for two sawtooth waves for each QRS. SVT has none.',
+      decidingFeature:
+        'Near 150, look for two evenly spaced dips for each QRS, one of them half hidden by it. SVT has one at most.',
     },
     {
       rhythmId: 'ventricularTachycardia',
@@ -73,7 +74,7 @@ export const svt: RhythmDef = {
     {
       rhythmId: 'junctionalTachycardia',
       decidingFeature:
-        'Under 150, with inverted P waves beside the QRS, it can be named as junctional tachycardia.',
+        'A rate under 150, with an inverted P wave just before each QRS, points to junctional tachycardia.',
     },
   ],
   mistakes: [
@@ -82,7 +83,7 @@ export const svt: RhythmDef = {
   ],
   caveats: [
     OVERLAPPING_RATES_CAVEAT,
-    'Strictly, SVT covers every tachycardia that starts above the ventricles. On a rhythm exam it means the regular re-entrant kinds, AVNRT and AVRT.',
+    'Strictly, SVT covers every tachycardia that starts above the ventricles. On a rhythm exam it means a fast, regular, narrow rhythm with no clear P wave in front, which is most often AVNRT or AVRT.',
     'In atrial tachycardia, one spot in an atrium fires at about 150 to 250 a minute, and a P wave of one odd shape leads each QRS. When those P waves hide in the T waves, one strip can only call it SVT.',
   ],
   significance:

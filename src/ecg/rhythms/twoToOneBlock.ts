@@ -81,7 +81,7 @@ export const twoToOneBlock: RhythmDef = {
   causes: [
     'Fibrosis of the conduction system with age',
     'Inferior or anterior myocardial infarction',
-    'Beta blockers, calcium channel blockers and digoxin',
+    'Beta blockers, rate-slowing calcium channel blockers and digoxin',
     'Valve procedures and heart surgery',
   ],
   source: {

@@ -51,7 +51,7 @@ export const ventricularFibrillation: RhythmDef = {
     {
       rhythmId: 'asystole',
       decidingFeature:
-        'Fine VF is small, but oscillates several times a second. Asystole only drifts.',
+        'Fine VF is small, but has distinct waves, several a second. Asystole has only drift, and at most a fuzz of noise.',
     },
     {
       rhythmId: 'torsades',
@@ -69,7 +69,7 @@ export const ventricularFibrillation: RhythmDef = {
   ],
   caveats: [
     'VF tends to fade from coarse to fine as the minutes pass. Authors put the boundary at 2 or 3 mm.',
-    'Movement or a loose lead can imitate it. A patient who stays awake and talking is not in VF.',
+    'Movement or a loose lead can imitate it. A patient who stays awake and talking is not in VF, unless a pump such as a ventricular assist device keeps the blood moving.',
   ],
   significance:
     'It is a cardiac arrest: no blood is pumped, and it is fatal within minutes unless it is stopped. It is one of the two shockable rhythms.',

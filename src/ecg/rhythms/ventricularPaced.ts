@@ -52,6 +52,7 @@ export const ventricularPaced: RhythmDef = {
   ],
   caveats: [
     'The atria often show as well: as fibrillation, as unrelated P waves, or as sinus P waves that a dual-chamber pacemaker senses and follows.',
+    'A biventricular pacemaker paces both ventricles, so its QRS can be narrower.',
     SMALL_SPIKES_CAVEAT,
   ],
   significance:

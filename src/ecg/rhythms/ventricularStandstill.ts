@@ -56,7 +56,7 @@ export const ventricularStandstill: RhythmDef = {
     },
   ],
   mistakes: [
-    'Taking the P waves for small complexes. They are rounded, and no T wave follows them.',
+    'Taking the P waves for small complexes. No T wave follows them.',
     'Trusting the monitor’s rate. It can count P waves as beats.',
   ],
   caveats: [

@@ -31,7 +31,7 @@ export const ventricularTachycardia: RhythmDef = {
   mechanism:
     'A circuit or focus in a ventricle, often beside a scar, takes over at speed. It bypasses the fast conduction fibres, so every complex is wide.',
   criteria: {
-    rate: { ...FAST_RATE, summary: 'Over 100 bpm, up to 250' },
+    rate: { ...FAST_RATE, summary: 'Over 100 bpm, usually to 250' },
     regularity: REGULAR_RHYTHM,
     pWaves: NO_LEADING_P_WAVES,
     pr: NO_PR,

@@ -39,7 +39,7 @@ export const vtRun: RhythmDef = {
   decidingFindings: ['qrs'],
   ruleOutOrder: ['qrs'],
   explain: (strip) =>
-    `${capitalize(spellCount(findRun(strip).length))} wide beats come in a row at ${getRunRateBpm(strip)} bpm, and three are enough to make VT. It stops by itself and sinus rhythm returns, so it is non-sustained.`,
+    `${capitalize(spellCount(findRun(strip).length))} wide beats come in a row at ${getRunRateBpm(strip)} bpm, and three at over 100 are enough to make VT. It stops by itself and sinus rhythm returns, so it is non-sustained.`,
   broaderAnswers: {
     ventricularTachycardia:
       'Those wide beats are VT. But it stops by itself within seconds, so the full reading is sinus rhythm with a run of non-sustained VT.',
@@ -62,14 +62,14 @@ export const vtRun: RhythmDef = {
     },
   ],
   mistakes: [
-    'Charting three in a row as PVCs. From the third beat it is VT.',
+    'Charting three in a row as PVCs. At over 100 a minute, three make VT.',
     'Reporting only the run. Give the underlying rhythm, the number of beats and their rate.',
   ],
   caveats: [
     'VT is non-sustained if it stops by itself within 30 seconds. A run of exactly three beats is also called a triplet.',
   ],
   significance:
-    'A short run may cause no symptoms, but it should always be reported. In a damaged or ischaemic heart it warns of sustained VT and VF.',
+    'A short run may cause no symptoms, but it should always be reported. In a damaged or ischaemic heart it can warn of sustained VT and VF.',
   causes: [
     'Ischaemia, or scar from an old myocardial infarction',
     'Cardiomyopathy and heart failure',

@@ -1,6 +1,7 @@
 import { formatPWaveShapes } from '@/ecg/findings/readPWaves';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { MULTIFOCAL_CRITERIA, NORMAL_RATE } from '@/ecg/sharedCriteria';
+import { ATRIAL_ECTOPY_SOURCE } from '@/ecg/sharedSources';
 
 export const wanderingPacemaker: RhythmDef = {
   id: 'wanderingPacemaker',
@@ -12,7 +13,7 @@ export const wanderingPacemaker: RhythmDef = {
   isLethal: false,
   hallmark: 'Three P shapes, at 100 or less',
   mechanism:
-    'The lead passes between the sinus node and other sites in the atria or the AV junction. Each site depolarises the atria from its own direction, and so has its own P wave and PR.',
+    'The job of setting the pace passes between the sinus node and other sites in the atria or the AV junction. Each site depolarises the atria from its own direction, and so has its own P wave and PR.',
   criteria: {
     ...MULTIFOCAL_CRITERIA,
     rate: {
@@ -47,7 +48,7 @@ export const wanderingPacemaker: RhythmDef = {
     'Looking for pacing spikes. The pacemaker that wanders is the heart’s own, not a device.',
   ],
   caveats: [
-    'When the lead moves down to the AV junction, the P wave can be inverted with a short PR, or vanish into the QRS.',
+    'When the AV junction takes a turn, the P wave can be inverted with a short PR, or vanish into the QRS.',
   ],
   significance:
     'It is usually harmless and causes no symptoms. In someone with lung disease it can come before multifocal atrial tachycardia.',
@@ -57,8 +58,5 @@ export const wanderingPacemaker: RhythmDef = {
     'Heart disease',
     'Digoxin',
   ],
-  source: {
-    title: 'RnCeus: Wandering atrial pacemaker',
-    url: 'https://www.rnceus.com/ekg/ekgwap.html',
-  },
+  source: ATRIAL_ECTOPY_SOURCE,
 };
