@@ -95,6 +95,7 @@ test.each([
       /^n+Wn+$/.test(getWidthPattern(strip)) && Math.max(...strip.rrMs) < 1.1 * strip.rrMs[0],
   ],
   ['atrialFlutter', '2:1 conduction', ({ rrMs }) => Math.max(...rrMs) < 490],
+  ['atrialFlutter', 'every second wave', ({ rrMs }) => Math.max(...rrMs) < 490],
   ['pvc', 'is ventricular bigeminy', (strip) => /^n+(Wn){3,}n*$/.test(getWidthPattern(strip))],
   ['pvc', 'is ventricular trigeminy', (strip) => /^n+(Wnn){3,}n*$/.test(getWidthPattern(strip))],
 ])(

@@ -65,7 +65,7 @@ export const svt: RhythmDef = {
     {
       rhythmId: 'atrialFlutter',
       decidingFeature:
-        'Near 150, look for two evenly spaced dips for each QRS, one of them half hidden by it. SVT has one at most.',
+        'Near 150, look for two evenly spaced dips for each QRS, one of them just after it. SVT has one at most.',
     },
     {
       rhythmId: 'ventricularTachycardia',
