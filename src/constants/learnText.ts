@@ -9,7 +9,41 @@ export const LEARN_TEXT = {
     junctional: 'Junctional rhythm',
     ventricular: 'Ventricular rhythms',
     blocks: 'Blocks and conduction',
+    moreSinus: 'More sinus rhythms',
+    moreAtrial: 'More atrial rhythms',
+    moreJunctional: 'More junctional rhythms',
+    moreVentricular: 'More ventricular rhythms',
+    moreBlocks: 'More blocks and conduction',
     paced: 'Paced rhythms',
+  },
+  search: {
+    label: 'Search rhythms',
+    clear: 'Clear search',
+    formatCount: (count: number): string => `${count} ${count === 1 ? 'rhythm' : 'rhythms'} found`,
+    emptyTitle: 'No rhythm by that name',
+    emptyMessage: 'Try fewer words, or an abbreviation such as AF, VT or CHB.',
+    showAll: 'Show all rhythms',
+  },
+  chart: {
+    title: 'Decision chart',
+    introduction: 'Say what a practice strip shows, step by step, and see which rhythms are left.',
+    restart: 'Start again',
+    prompts: {
+      rate: 'What is the QRS rate?',
+      regularity: 'What is the rhythm like?',
+      pWaves: 'What do the P waves show?',
+      pr: 'Early beats aside, what is the PR?',
+      qrs: 'How wide is the QRS?',
+      pacing: 'Are there pacing spikes?',
+    },
+    resultAdvice: 'Check the rest of the criteria against your strip before you settle on a name.',
+    formatOverline: (count: number): string =>
+      count === 1 ? '1 rhythm fits' : `${count} rhythms fit`,
+    formatOutcome: (names: readonly string[]): string =>
+      names.length === 1 ? `Points to: ${names[0]}` : `${names.length} rhythms`,
+    formatResult: (count: number): string => (count === 1 ? 'The best fit' : 'More than one fits'),
+    formatChange: (findingName: string, answer: string): string =>
+      `Change ${findingName}: ${answer}`,
   },
   path: {
     formatPosition: (stageNumber: number, stageCount: number, stageName: string): string =>
@@ -22,19 +56,34 @@ export const LEARN_TEXT = {
     formatDrill: (methodName: string): string => `Drill the ${methodName.toLowerCase()}`,
     formatDrillDetail: (targetCount: number): string =>
       `${targetCount} right by each method completes Basics`,
-    practiceDetail: 'Four right out of five masters a rhythm',
+    formatDrillProgress: (correctCount: number, targetCount: number): string =>
+      `${correctCount} of ${targetCount} right`,
+    formatSoFar: (goal: string, progress: string): string => `${goal}. This one: ${progress}.`,
+    formatPart: (partNumber: number, partCount: number): string =>
+      `Part ${partNumber} of ${partCount}`,
+    practiceDetail: 'Four right within five tries masters a rhythm',
+    continueLesson: 'Continue lesson',
+    skipBasics: 'I know this: skip Basics',
+    extend: 'Want more? Add 22 rhythms to your path',
+    shorten: 'End my path at Core 15',
+    stageComplete: 'Complete',
+    stageSkipped: 'Skipped',
+    further: {
+      title: 'Beyond Core 15',
+      detail: 'Twenty-two more that telemetry exams ask. Take them when you need them.',
+    },
     startLesson: 'Start lesson',
     startDrill: 'Start drill',
     startPractice: 'Start practice',
     practice: 'Practise',
     stepByStep: 'Step by step',
     statuses: { unread: 'Not read yet', read: 'Read', mastered: 'Mastered', due: 'Due for review' },
-    complete: {
-      overline: 'Path complete',
-      title: 'All fifteen mastered',
-      detail: 'See whether they hold up against the clock',
+    describeCompletion: (rhythmCount: number, isCoreOnly: boolean) => ({
+      overline: isCoreOnly ? 'Core 15 complete' : 'Path complete',
+      title: isCoreOnly ? 'All fifteen mastered' : `All ${rhythmCount} mastered`,
+      detail: 'You have finished the path. See whether they hold up against the clock.',
       actionLabel: 'Sit a Mock Exam',
-    },
+    }),
   },
   abg: {
     heading: 'Blood gases',
@@ -49,6 +98,18 @@ export const LEARN_TEXT = {
   basics: {
     points: 'Parts of this lesson',
     done: 'Done',
+    progressHeading: 'Basics so far',
+    completion: {
+      icon: 'star',
+      heading: 'Basics complete',
+      body: 'You can read the paper, name the waves and count a rate. The rhythms come next.',
+    },
+    formatLessonCount: (readCount: number, totalCount: number): string =>
+      `Lessons: ${readCount} of ${totalCount} read`,
+    formatDrillGoal: (correctCount: number, targetCount: number): string =>
+      correctCount < targetCount
+        ? `Basics: ${correctCount} of ${targetCount} right`
+        : `Basics: all ${targetCount} right. You can finish here.`,
     formatNextLesson: (title: string): string => `Next lesson: ${title}`,
   },
   rhythm: {

@@ -31,6 +31,7 @@ export const SUMMARY_TEXT = {
     heading: 'Your weak rhythms have recovered',
     body: 'Each is back to at least 70% over its last ten strips.',
   },
+  pathComplete: 'This stage is complete, and so is your path. Well done.',
   stageComplete: 'This stage is complete.',
   formatUnmastered: (rhythmNames: readonly string[]): string =>
     `Still to master: ${rhythmNames.join(', ')}.`,

@@ -21,6 +21,7 @@ export const SIZE = {
   percentColumn: 40,
   panelMinWidth: 264,
   listDrawDistance: 200,
+  pageEndDistance: 280,
   tabBar: 62,
   tabBarMaxWidth: 460,
   shortWindowHeight: 480,
@@ -46,4 +47,4 @@ export const ICON_SIZE = { xs: 12, sm: 16, md: 20, lg: 24, xl: 40 } as const;
 
 export const OPACITY = { pressed: 0.7, disabled: 0.45, flash: 0.25 } as const;
 
-export const DURATION_MS = { fast: 200, slow: 350, doubleTap: 300 } as const;
+export const DURATION_MS = { fast: 200, slow: 350, doubleTap: 300, scrollEvent: 16 } as const;

@@ -14,6 +14,8 @@ export const TEXT_STYLES = StyleSheet.create({
   title: { fontFamily: headline, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
   heading: { fontFamily: headline, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   button: { fontFamily: proseStrong, fontSize: 16, lineHeight: 22 },
+  // Safari on iOS zooms the page when a field with smaller text takes focus.
+  field: { fontFamily: prose, fontSize: 16 },
   body: { fontFamily: prose, fontSize: 15, lineHeight: 22 },
   bodyStrong: { fontFamily: proseStrong, fontSize: 15, lineHeight: 22 },
   caption: { fontFamily: prose, fontSize: 13, lineHeight: 18 },

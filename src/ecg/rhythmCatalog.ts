@@ -1,7 +1,6 @@
 import type { RhythmDef } from './rhythmDef';
 import {
   CORE_RHYTHM_IDS,
-  RHYTHM_GROUPS,
   RHYTHM_IDS,
   type RhythmGroup,
   type RhythmId,
@@ -102,7 +101,3 @@ export function filterByGroup(rhythmIds: readonly RhythmId[], group: RhythmGroup
 export function getCoreRhythmIds(group: RhythmGroup): RhythmId[] {
   return filterByGroup(CORE_RHYTHM_IDS, group);
 }
-
-export const CORE_RHYTHM_GROUPS: readonly RhythmGroup[] = RHYTHM_GROUPS.filter(
-  (group) => getCoreRhythmIds(group).length > 0,
-);

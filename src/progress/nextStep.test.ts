@@ -1,4 +1,5 @@
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { RHYTHM_STAGE_IDS } from '@/quiz/stages';
 
 import { listStages } from './guidedPath';
 import { BASICS_TOPIC_IDS } from './lessons';
@@ -24,9 +25,9 @@ function createRecord({ masteredIds = [], weakIds = [], progress = {}, profile =
   };
 }
 
-test('the path is Basics, then the rhythm groups', () => {
+test('the path is Basics, then the rhythm stages', () => {
   const stageIds = listStages(createRecord()).map(({ id }) => id);
-  expect(stageIds).toEqual(['basics', 'sinus', 'atrial', 'junctional', 'ventricular', 'blocks']);
+  expect(stageIds).toEqual(['basics', ...RHYTHM_STAGE_IDS]);
 });
 
 test('a stage counts its lessons read and rhythms mastered', () => {

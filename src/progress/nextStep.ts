@@ -1,6 +1,6 @@
-import type { RhythmGroup } from '@/ecg/rhythmIds';
 import type { ExamId } from '@/quiz/exams';
 import type { RateMethod } from '@/quiz/question';
+import type { RhythmStageId } from '@/quiz/stages';
 
 import type { LearnerRecord } from './badges';
 import { getExamPlan } from './examPlan';
@@ -19,7 +19,7 @@ import { countDaysUntilReview, listDueRhythms } from './todaysReview';
 export type StageStep =
   | { readonly kind: 'lesson'; readonly lessonId: LessonId }
   | { readonly kind: 'rateDrill'; readonly rateMethod: RateMethod }
-  | { readonly kind: 'stagePractice'; readonly stage: RhythmGroup };
+  | { readonly kind: 'stagePractice'; readonly stage: RhythmStageId };
 
 export type NextStep =
   | StageStep

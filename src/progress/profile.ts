@@ -7,7 +7,7 @@ import { DEFAULT_EXAM_RULES, type ExamId, type ExamSettings } from '@/quiz/exams
 import type { Session } from '@/quiz/session';
 import type { StripSettings } from '@/quiz/sessionConfig';
 
-import type { LessonId } from './lessons';
+import type { BasicsTopicId, LessonId } from './lessons';
 
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 
@@ -27,6 +27,9 @@ export interface LearnerSettings extends StripSettings, ExamSettings {
   readonly isVibrationOn: boolean;
   readonly theme: ThemeSetting;
   readonly dayStartHour: DayStartHour;
+  readonly isBasicsSkipped: boolean;
+  /** The guided path goes on past the core fifteen, whichever rhythms are offered. */
+  readonly isPathExtended: boolean;
 }
 
 /** What is saved besides history and badges. Deleting a session changes none of it. */
@@ -38,6 +41,8 @@ export interface Profile extends LearnerSettings {
   /** The dates whose Daily Challenge was completed. */
   readonly dailyDates: readonly LocalDate[];
   readonly lessonsRead: readonly LessonId[];
+  /** The index of the part at which each unfinished Basics lesson resumes. */
+  readonly lessonPositions: Readonly<Partial<Record<BasicsTopicId, number>>>;
 }
 
 export const DEFAULT_PROFILE: Profile = {
@@ -53,11 +58,14 @@ export const DEFAULT_PROFILE: Profile = {
   isVibrationOn: true,
   theme: 'system',
   dayStartHour: 0,
+  isBasicsSkipped: false,
+  isPathExtended: false,
   disclaimerAcceptedAtMs: null,
   studyDays: [],
   excusedDays: [],
   dailyDates: [],
   lessonsRead: [],
+  lessonPositions: {},
 };
 
 /** Returns `dates` itself if it already holds every one of `earnedDates`. */

@@ -1,10 +1,12 @@
 import { MS_PER_MINUTE } from '@/ecg/paperScale';
-import { CORE_RHYTHM_IDS, RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
+import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
 import { EXAMS } from '@/quiz/exams';
+import { listStageRhythms } from '@/quiz/stages';
 
 import type { LearnerRecord } from './badges';
 import { getMeanAnswerMs } from './dayStats';
 import { getExamPlan } from './examPlan';
+import { listPathStageIds } from './guidedPath';
 import type { Progress } from './progress';
 import { countDaysUntilDue, getRetrievability } from './reviewSchedule';
 
@@ -42,12 +44,13 @@ export function estimateStripMs({ dayStats }: Progress): number {
   return Math.max(getMeanAnswerMs(dayStats) + EXPLANATION_MS, MIN_STRIP_MS);
 }
 
-/** The met rhythms of the core, the learner's set and a coming exam, least retrievable first. */
+/** The met rhythms of the guided path, the learner's set and a coming exam, least retrievable first. */
 export function listScheduledRhythms(record: LearnerRecord): ScheduledRhythm[] {
   const { progress, profile, today } = record;
   const examPlan = getExamPlan(record);
   const examIds = examPlan ? EXAMS[examPlan.examId].questionPool : [];
-  const activeIds = [...CORE_RHYTHM_IDS, ...profile.offeredRhythmIds, ...examIds];
+  const pathIds = listStageRhythms(listPathStageIds(profile));
+  const activeIds = [...pathIds, ...profile.offeredRhythmIds, ...examIds];
   return RHYTHM_IDS.flatMap((rhythmId) => {
     const card = progress.reviewCards[rhythmId];
     if (!card || !activeIds.includes(rhythmId)) return [];

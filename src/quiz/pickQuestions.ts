@@ -46,7 +46,7 @@ function listAskedIds({ attempts, pendingQuestions }: Session): RhythmId[] {
 
 function pickQuizRhythms(session: Session, count: number, context: PickContext): RhythmId[] {
   const { stage, questionPool } = session.config;
-  if (stage) return pickStageRhythms(stage, count, context);
+  if (stage) return pickStageRhythms(stage, questionPool, count, context);
   if (questionPool.length < MIN_POOL_SIZE) return [];
   return pickWeightedRhythms(questionPool, count, context, listAskedIds(session));
 }

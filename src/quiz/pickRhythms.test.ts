@@ -59,19 +59,32 @@ describe('pickStageRhythms', () => {
   test('takes at least half from the unmastered rhythms of the stage', () => {
     const isMastered = (rhythmId) => rhythmId !== 'mobitzII';
     for (const seed of SEEDS) {
-      const picks = pickStageRhythms('blocks', 10, createSelection(seed, { isMastered }));
+      const picks = pickStageRhythms(
+        'blocks',
+        CORE_RHYTHM_IDS,
+        10,
+        createSelection(seed, { isMastered }),
+      );
       expect(picks).toHaveLength(10);
       expect(countMatches(picks, ['mobitzII'])).toBeGreaterThanOrEqual(5);
     }
   });
 
-  test('takes the rest from the stages so far', () => {
-    const picks = SEEDS.flatMap((seed) => pickStageRhythms('atrial', 10, createSelection(seed)));
-    expect(new Set(picks)).toEqual(new Set(['sinus', 'atrial'].flatMap(getCoreRhythmIds)));
+  test('takes the rest from the pool', () => {
+    const pool = ['sinus', 'atrial'].flatMap(getCoreRhythmIds);
+    const picks = SEEDS.flatMap((seed) =>
+      pickStageRhythms('atrial', pool, 10, createSelection(seed)),
+    );
+    expect(new Set(picks)).toEqual(new Set(pool));
   });
 
   test('takes at least half from a stage that is all mastered', () => {
-    const picks = pickStageRhythms('blocks', 10, createSelection(1, { isMastered: () => true }));
+    const picks = pickStageRhythms(
+      'blocks',
+      CORE_RHYTHM_IDS,
+      10,
+      createSelection(1, { isMastered: () => true }),
+    );
     expect(countMatches(picks, getCoreRhythmIds('blocks'))).toBeGreaterThanOrEqual(5);
   });
 });

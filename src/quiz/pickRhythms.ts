@@ -1,7 +1,8 @@
-import { getCoreRhythmIds } from '@/ecg/rhythmCatalog';
-import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
+import type { RhythmId } from '@/ecg/rhythmIds';
 import type { Random } from '@/random/mulberry32';
 import { sampleWeightedItem, shuffleItems } from '@/random/sampling';
+
+import { STAGE_RHYTHM_IDS, type RhythmStageId } from './stages';
 
 export interface RhythmSelection {
   readonly random: Random;
@@ -50,19 +51,16 @@ export function pickWeightedRhythms(
   return pool.length === 0 ? [] : pickFromPools(Array(count).fill(pool), selection, askedIds);
 }
 
-/** Half come from the unmastered rhythms of `stage`, and the rest from it and earlier stages. */
+/** Half come from the unmastered rhythms of `stage`, and the rest from all of `pool`. */
 export function pickStageRhythms(
-  stage: RhythmGroup,
+  stage: RhythmStageId,
+  pool: readonly RhythmId[],
   count: number,
   selection: RhythmSelection,
 ): RhythmId[] {
-  const stageIds = getCoreRhythmIds(stage);
+  const stageIds = STAGE_RHYTHM_IDS[stage];
   const unmasteredIds = stageIds.filter((rhythmId) => !selection.isMastered(rhythmId));
   const focusIds = unmasteredIds.length > 0 ? unmasteredIds : stageIds;
-  const stagesSoFar = RHYTHM_GROUPS.slice(0, RHYTHM_GROUPS.indexOf(stage) + 1);
-  const revisionIds = stagesSoFar.flatMap(getCoreRhythmIds);
-  const pools = Array.from({ length: count }, (_, index) =>
-    index % 2 === 0 ? focusIds : revisionIds,
-  );
+  const pools = Array.from({ length: count }, (_, index) => (index % 2 === 0 ? focusIds : pool));
   return pickFromPools(shuffleItems(selection.random, pools), selection);
 }

@@ -1,4 +1,4 @@
-import { CORE_RHYTHM_IDS, RHYTHM_IDS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
+import { CORE_RHYTHM_IDS, RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
 import type { StripDurationS, StripLevel } from '@/ecg/strip';
 
 import {
@@ -10,6 +10,7 @@ import {
 } from './exams';
 import { MODES, type ModeId } from './modes';
 import type { GasKind, RateMethod } from './question';
+import type { RhythmStageId } from './stages';
 
 /** Resolved when a session starts and saved with it, so that no later setting changes its rules. */
 export interface SessionConfig {
@@ -23,7 +24,7 @@ export interface SessionConfig {
   readonly level: StripLevel;
   readonly durationS: StripDurationS;
   /** Rhythm Quiz: practises this stage of the guided path. */
-  readonly stage?: RhythmGroup;
+  readonly stage?: RhythmStageId;
   /** Rhythm Quiz: the five reading steps come before each naming. */
   readonly isStepByStep?: boolean;
   /** Set in a Mock Exam. */

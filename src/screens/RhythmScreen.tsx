@@ -6,11 +6,11 @@ import { getLessonDetails } from '@/components/learn/lessonDetails';
 import { RhythmExample } from '@/components/learn/RhythmExample';
 import { NextRhythmButton, RhythmNextSteps } from '@/components/learn/RhythmNextSteps';
 import { RhythmNotes } from '@/components/learn/RhythmNotes';
-import { useMarkLessonRead } from '@/components/learn/useMarkLessonRead';
 import { StackPage } from '@/components/shell/StackPage';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { isRhythmId, type RhythmId } from '@/ecg/rhythmIds';
+import { useAppStore } from '@/state/appStoreContext';
 
 import { NotFoundScreen } from './NotFoundScreen';
 
@@ -28,11 +28,16 @@ interface RhythmPageProps {
 }
 
 function RhythmPage({ rhythmId }: RhythmPageProps): ReactElement {
-  useMarkLessonRead(rhythmId);
+  const markLessonRead = useAppStore((state) => state.markLessonRead);
   const rhythm = getRhythm(rhythmId);
   const { overline, title } = getLessonDetails(rhythmId);
   return (
-    <StackPage overline={overline} title={title} action={<NextRhythmButton rhythm={rhythm} />}>
+    <StackPage
+      overline={overline}
+      title={title}
+      onEndReached={() => markLessonRead(rhythmId)}
+      action={<NextRhythmButton rhythm={rhythm} />}
+    >
       <Typography variant="caption" color="muted">
         {LEARN_TEXT.rhythm.formatOtherNames(rhythm.otherNames)}
       </Typography>

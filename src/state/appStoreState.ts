@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { LocalDate } from '@/calendar/localDate';
 import type { TimeZone } from '@/calendar/wallClock';
-import type { LessonId } from '@/progress/lessons';
+import type { BasicsTopicId, LessonId } from '@/progress/lessons';
 import type { LearnerSettings } from '@/progress/profile';
 import type { Progress } from '@/progress/progress';
 import type { Answer, AttemptKey } from '@/quiz/question';
@@ -61,6 +61,7 @@ export interface SessionActions {
 export interface ProfileActions {
   readonly acceptDisclaimer: () => void;
   readonly updateSettings: (settings: Partial<LearnerSettings>) => void;
+  readonly saveLessonPosition: (topicId: BasicsTopicId, partIndex: number) => void;
   readonly markLessonRead: (lessonId: LessonId) => void;
 }
 

@@ -1,3 +1,4 @@
+import { getStagePools } from '@/progress/guidedPath';
 import { appendSession } from '@/progress/history';
 import { listMissQuestions } from '@/progress/misses';
 import { planReview } from '@/progress/todaysReview';
@@ -61,8 +62,9 @@ export function openSession(
   const missQuestions = picker === 'misses' ? listMissQuestions(history, misses) : [];
   const reviewPlan = picker === 'due' ? planReview(data) : undefined;
   const context = createPickContext(questionSource, progress, missQuestions, reviewPlan);
+  const stagePools = options.stage && getStagePools(options.stage, data);
   const config = resolveConfig(
-    { ...options, ...getMissPool(missQuestions), ...reviewPlan?.config },
+    { ...options, ...stagePools, ...getMissPool(missQuestions), ...reviewPlan?.config },
     profile,
   );
   const id = createUuid(nowMs, questionSource.createSeed);

@@ -32,6 +32,10 @@ export function createProfileActions(commitUpdate: CommitUpdate): ProfileActions
       ),
     updateSettings: (settings) =>
       commitUpdate((data, nowMs) => applySettings(data, settings, nowMs)),
+    saveLessonPosition: (topicId, partIndex) =>
+      updateProfile(({ lessonPositions }) => ({
+        lessonPositions: { ...lessonPositions, [topicId]: partIndex },
+      })),
     markLessonRead: (lessonId) =>
       updateProfile(({ lessonsRead }) =>
         lessonsRead.includes(lessonId) ? null : { lessonsRead: [...lessonsRead, lessonId] },

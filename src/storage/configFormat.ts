@@ -1,15 +1,16 @@
 import * as v from 'valibot';
 
-import { RHYTHM_GROUPS, RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
+import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
 import { RATE_METHODS } from '@/quiz/question';
 import type { SessionConfig } from '@/quiz/sessionConfig';
+import { RHYTHM_STAGE_IDS } from '@/quiz/stages';
 
 import { examRuleEntries, stripDurationSchema } from './fieldSchemas';
 import { LEVEL_CODES, RHYTHM_CODES } from './savedCodes';
 
 /** The fields that only some modes have. */
 const optionsSchema = v.object({
-  stage: v.optional(v.picklist(RHYTHM_GROUPS)),
+  stage: v.optional(v.picklist(RHYTHM_STAGE_IDS)),
   isStepByStep: v.optional(v.boolean()),
   exam: v.optional(v.object(examRuleEntries)),
   rateMethod: v.optional(v.picklist(RATE_METHODS)),

@@ -35,11 +35,17 @@ const PROFILE_SCHEMAS: ProfileSchemas = {
   isVibrationOn: v.boolean(),
   theme: v.picklist(THEME_SETTINGS),
   dayStartHour: v.picklist(DAY_START_HOURS),
+  isBasicsSkipped: v.boolean(),
+  isPathExtended: v.boolean(),
   disclaimerAcceptedAtMs: v.nullable(timestampSchema),
   studyDays: v.array(localDateSchema),
   excusedDays: v.array(localDateSchema),
   dailyDates: v.array(localDateSchema),
   lessonsRead: v.array(v.picklist([...BASICS_TOPIC_IDS, ...RHYTHM_IDS])),
+  lessonPositions: v.record(
+    v.picklist(BASICS_TOPIC_IDS),
+    v.pipe(v.number(), v.integer(), v.minValue(0)),
+  ),
 };
 
 const PROFILE_FIELDS = Object.keys(PROFILE_SCHEMAS) as (keyof Profile)[];

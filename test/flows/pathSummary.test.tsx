@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { BASICS_TOPIC_IDS } from '@/progress/lessons';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
 import { launchApp } from '@test/support/launchApp';
 import { pressButton } from '@test/support/userActions';
@@ -44,4 +45,37 @@ test('Finish drill completes a Rate Drill of five answers', async () => {
   await pressButton('Finish drill');
 
   expect((await app.readSession()).state).toBe('completed');
+});
+
+describe('for a learner who has read Basics', () => {
+  async function launchAfterLessons() {
+    const driver = await launchStore();
+    BASICS_TOPIC_IDS.forEach((topicId) => driver.getState().markLessonRead(topicId));
+    return driver;
+  }
+
+  test('the Rate Drill counts towards its target', async () => {
+    const driver = await launchAfterLessons();
+    const sessionId = driver.startSession({ mode: 'rate', rateMethod: 'largeBoxes' });
+    driver.answerQuestions(sessionId, [true, false]);
+    driver.answerQuestion(sessionId, true);
+
+    await openSession(driver, sessionId);
+
+    expect(screen.getByText('Basics: 2 of 5 right')).toBeVisible();
+  });
+
+  test.each([
+    [['largeBoxes'], /Six-second rate: 0 of 5 right/],
+    [['largeBoxes', 'sixSecond'], 'Basics complete'],
+  ])('the summary after drilling %j says %s', async (rateMethods, expectedText) => {
+    const driver = await launchAfterLessons();
+    const sessionIds = rateMethods.map((rateMethod) =>
+      driver.playSession({ mode: 'rate', rateMethod }, repeatResult(true, 5)),
+    );
+
+    await openSession(driver, sessionIds.at(-1));
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
 });

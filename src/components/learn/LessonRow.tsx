@@ -1,11 +1,16 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/controls/Glyph';
 import { NavigationRow } from '@/components/controls/NavigationRow';
+import { SmallTrace } from '@/components/strip/SmallTrace';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { MODE_ICONS } from '@/constants/modeText';
+import { SPACE } from '@/design/metrics';
+import { STRIP_SIZE } from '@/design/stripMetrics';
 import { isRhythmId } from '@/ecg/rhythmIds';
+import { getThumbnailKey } from '@/ecg/thumbnailKey';
 import type { PathRecord } from '@/progress/guidedPath';
 import type { LessonId } from '@/progress/lessons';
 import { useAppStore } from '@/state/appStoreContext';
@@ -29,23 +34,37 @@ function selectStatus(
 
 interface LessonRowProps {
   readonly lessonId: LessonId;
-  readonly isDue: boolean;
+  readonly isDue?: boolean;
+  /** A rhythm's row keeps the room for its trace either way. */
+  readonly isTraceDrawn: boolean;
 }
 
-/** Memoized because the Learn tab stays mounted beneath a quiz, where each answer updates it. */
-export const LessonRow = memo(function LessonRow({
-  lessonId,
-  isDue,
-}: LessonRowProps): ReactElement {
+export function LessonRow({ lessonId, isDue, isTraceDrawn }: LessonRowProps): ReactElement {
   const status = useAppStore((state) => (isDue ? 'due' : selectStatus(state, lessonId)));
   const { title, summary, href } = getLessonDetails(lessonId);
+
+  function openLesson(): void {
+    Keyboard.dismiss();
+    router.navigate(href);
+  }
+
   return (
     <NavigationRow
       aria-label={`${title}. ${summary}. ${LEARN_TEXT.path.statuses[status]}`}
       title={title}
       detail={summary}
       leading={<Glyph {...STATUS_GLYPHS[status]} />}
-      onPress={() => router.navigate(href)}
-    />
+      onPress={openLesson}
+    >
+      {isRhythmId(lessonId) && (
+        <View style={styles.trace}>
+          {isTraceDrawn && <SmallTrace stripKey={getThumbnailKey(lessonId)} />}
+        </View>
+      )}
+    </NavigationRow>
   );
+}
+
+const styles = StyleSheet.create({
+  trace: { height: STRIP_SIZE.smallTraceHeight, marginBottom: -SPACE.sm },
 });

@@ -4,62 +4,101 @@ import { StyleSheet } from 'react-native';
 
 import { HeroPanel } from '@/components/controls/HeroPanel';
 import { PillButton } from '@/components/controls/PillButton';
+import { Touchable } from '@/components/controls/Touchable';
 import { Typography } from '@/components/controls/Typography';
 import { useModeEntry } from '@/components/practice/useModeEntry';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { REVIEW_TEXT } from '@/constants/reviewText';
 import { SPACE } from '@/design/metrics';
-import { findCurrentStage, listStages } from '@/progress/guidedPath';
+import type { LearnerRecord } from '@/progress/badges';
+import {
+  findCurrentStage,
+  isFurtherStage,
+  listPathStageIds,
+  listStages,
+  type Stage,
+} from '@/progress/guidedPath';
 import { getStageStep } from '@/progress/nextStep';
+import type { LearnerSettings, Profile } from '@/progress/profile';
+import { listStageRhythms } from '@/quiz/stages';
+import { useAppStore } from '@/state/appStoreContext';
 
-import { describeStageStep, type StepDescription } from './describeStageStep';
+import { describeStepInProgress, type StepDescription } from './describeStageStep';
 import { useOpenStageStep } from './useOpenStageStep';
-import { usePathRecord } from './usePathRecord';
+
+/** A quiet link that changes which stages the path leads through. */
+interface PathChange {
+  readonly label: string;
+  readonly settings: Partial<LearnerSettings>;
+}
+
+function isCoreOnly(profile: Profile): boolean {
+  return !listPathStageIds(profile).some(isFurtherStage);
+}
+
+function findPathChange(stage: Stage | undefined, profile: Profile): PathChange | undefined {
+  const { skipBasics, extend, shorten } = LEARN_TEXT.path;
+  if (!stage) {
+    return isCoreOnly(profile) ? { label: extend, settings: { isPathExtended: true } } : undefined;
+  }
+  if (stage.id === 'basics') return { label: skipBasics, settings: { isBasicsSkipped: true } };
+  const settings = { isPathExtended: false };
+  const canShorten = isFurtherStage(stage.id) && isCoreOnly({ ...profile, ...settings });
+  return canShorten ? { label: shorten, settings } : undefined;
+}
 
 interface PathHeroProps {
+  readonly record: LearnerRecord;
   readonly dueCount: number;
 }
 
 /** The next step of the guided path. */
-export function PathHero({ dueCount }: PathHeroProps): ReactElement {
-  const record = usePathRecord();
+export function PathHero({ record, dueCount }: PathHeroProps): ReactElement {
   const openStageStep = useOpenStageStep();
-  const stages = listStages(record);
-  const stage = findCurrentStage(stages);
-  if (!stage) return <CompletedPathPanel dueCount={dueCount} />;
+  const stage = findCurrentStage(listStages(record));
+  if (!stage) return <CompletedPathPanel record={record} dueCount={dueCount} />;
   const step = getStageStep(stage, record);
+  const stageIds = ['basics', ...listPathStageIds(record.profile)];
+  const stageNumber = stageIds.indexOf(stage.id) + 1;
   const stageName = LEARN_TEXT.stageNames[stage.id];
   return (
     <StepPanel
-      overline={LEARN_TEXT.path.formatPosition(stages.indexOf(stage) + 1, stages.length, stageName)}
-      {...describeStageStep(step)}
+      overline={LEARN_TEXT.path.formatPosition(stageNumber, stageIds.length, stageName)}
+      {...describeStepInProgress(step, record)}
+      pathChange={findPathChange(stage, record.profile)}
       onPress={() => openStageStep(step)}
     />
   );
 }
 
 /** Mastery is claimed only while no rhythm is due. */
-function CompletedPathPanel({ dueCount }: PathHeroProps): ReactElement {
+function CompletedPathPanel({ record, dueCount }: PathHeroProps): ReactElement {
   const { enterMode } = useModeEntry('dueReview');
-  if (dueCount > 0)
+  if (dueCount > 0) {
     return <StepPanel {...REVIEW_TEXT.describeHero(dueCount)} onPress={enterMode} />;
-  return <StepPanel {...LEARN_TEXT.path.complete} onPress={() => router.navigate('/start/mock')} />;
+  }
+  const { profile } = record;
+  const rhythmCount = listStageRhythms(listPathStageIds(profile)).length;
+  return (
+    <StepPanel
+      {...LEARN_TEXT.path.describeCompletion(rhythmCount, isCoreOnly(profile))}
+      pathChange={findPathChange(undefined, profile)}
+      onPress={() => router.navigate('/start/mock')}
+    />
+  );
 }
 
 interface StepPanelProps extends StepDescription {
   readonly overline: string;
+  readonly pathChange?: PathChange;
   readonly onPress: () => void;
 }
 
-function StepPanel({
-  overline,
-  title,
-  detail,
-  actionLabel,
-  onPress,
-}: StepPanelProps): ReactElement {
+function StepPanel(props: StepPanelProps): ReactElement {
+  const { overline, title, detail, actionLabel, pathChange, onPress } = props;
+  const updateSettings = useAppStore((state) => state.updateSettings);
   return (
-    <HeroPanel style={styles.panel}>
+    <HeroPanel style={[styles.panel, pathChange && styles.panelWithLink]}>
       <Typography variant="overline" color="onFillMuted">
         {overline}
       </Typography>
@@ -68,11 +107,20 @@ function StepPanel({
       </Typography>
       <Typography color="onFillMuted">{detail}</Typography>
       <PillButton tone="onHero" label={actionLabel} onPress={onPress} style={styles.button} />
+      {pathChange && (
+        <Touchable onPress={() => updateSettings(pathChange.settings)}>
+          <Typography variant="label" color="onFill" style={styles.link}>
+            {pathChange.label}
+          </Typography>
+        </Touchable>
+      )}
     </HeroPanel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { gap: SPACE.xs },
+  panelWithLink: { paddingBottom: SPACE.xs },
   button: { marginTop: SPACE.md },
+  link: { textAlign: 'center', textDecorationLine: 'underline' },
 });

@@ -1,65 +1,39 @@
-import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@/components/controls/PillButton';
 import { useStartSession } from '@/components/shell/useStartSession';
 import { LEARN_TEXT } from '@/constants/learnText';
-import { MODE_NAMES } from '@/constants/modeText';
 import { SPACE } from '@/design/metrics';
-import type { StageId } from '@/progress/guidedPath';
+import type { RhythmStageId } from '@/quiz/stages';
 
-interface StageAction {
-  readonly label: string;
-  readonly onPress: () => void;
-}
-
-/** The main action comes first. */
-function useStageActions(stageId: StageId): readonly StageAction[] {
-  const startSession = useStartSession();
-  const { practice, stepByStep } = LEARN_TEXT.path;
-  // Basics has no rhythms of its own, so its five steps are practised on the next stage's.
-  const stage = stageId === 'basics' ? 'sinus' : stageId;
-  const stepByStepAction = {
-    label: stepByStep,
-    onPress: () => startSession({ mode: 'rhythm', stage, isStepByStep: true }),
-  };
-  if (stageId === 'basics') {
-    return [
-      { label: MODE_NAMES.rate, onPress: () => router.navigate('/start/rate') },
-      stepByStepAction,
-    ];
-  }
-  return [
-    { label: practice, onPress: () => startSession({ mode: 'rhythm', stage }) },
-    stepByStepAction,
-  ];
-}
+const ACTIONS = [
+  { label: LEARN_TEXT.path.practice, tone: 'inverse', options: {} },
+  { label: LEARN_TEXT.path.stepByStep, tone: 'outline', options: { isStepByStep: true } },
+] as const;
 
 interface StageActionsProps {
-  readonly stageId: StageId;
+  readonly stage: RhythmStageId;
 }
 
-export const StageActions = memo(function StageActions({
-  stageId,
-}: StageActionsProps): ReactElement {
-  const actions = useStageActions(stageId);
+export function StageActions({ stage }: StageActionsProps): ReactElement {
+  const startSession = useStartSession();
   return (
     <View style={styles.actions}>
-      {actions.map(({ label, onPress }, index) => (
+      {ACTIONS.map(({ label, tone, options }) => (
         <PillButton
           key={label}
           isCompact
-          tone={index === 0 ? 'inverse' : 'outline'}
+          tone={tone}
           label={label}
-          aria-label={`${label}: ${LEARN_TEXT.stageNames[stageId]}`}
-          onPress={onPress}
+          aria-label={`${label}: ${LEARN_TEXT.stageNames[stage]}`}
+          onPress={() => startSession({ mode: 'rhythm', stage, ...options })}
           style={styles.action}
         />
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   actions: {

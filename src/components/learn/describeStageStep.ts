@@ -1,5 +1,7 @@
 import { LEARN_TEXT } from '@/constants/learnText';
-import { BASICS_RATE_TARGET } from '@/progress/guidedPath';
+import { BASICS_LESSONS } from '@/ecg/basics/basicsCatalog';
+import { isRhythmId } from '@/ecg/rhythmIds';
+import { BASICS_RATE_TARGET, type PathRecord } from '@/progress/guidedPath';
 import { RATE_LESSON_IDS } from '@/progress/lessons';
 import type { StageStep } from '@/progress/nextStep';
 
@@ -9,6 +11,13 @@ export interface StepDescription {
   readonly title: string;
   readonly detail: string;
   readonly actionLabel: string;
+}
+
+export function describeDrillProgress(correctCount: number): string {
+  return LEARN_TEXT.path.formatDrillProgress(
+    Math.min(correctCount, BASICS_RATE_TARGET),
+    BASICS_RATE_TARGET,
+  );
 }
 
 export function describeStageStep(step: StageStep): StepDescription {
@@ -31,4 +40,27 @@ export function describeStageStep(step: StageStep): StepDescription {
         actionLabel: path.startPractice,
       };
   }
+}
+
+/** Also says how far the learner has got with the step. */
+export function describeStepInProgress(
+  step: StageStep,
+  { progress, profile }: PathRecord,
+): StepDescription {
+  const description = describeStageStep(step);
+  if (step.kind === 'rateDrill') {
+    const correctCount = progress.correctRateCounts[step.rateMethod];
+    return {
+      ...description,
+      detail: LEARN_TEXT.path.formatSoFar(description.detail, describeDrillProgress(correctCount)),
+    };
+  }
+  if (step.kind !== 'lesson' || isRhythmId(step.lessonId)) return description;
+  const partIndex = profile.lessonPositions[step.lessonId] ?? 0;
+  if (partIndex === 0) return description;
+  return {
+    title: description.title,
+    detail: LEARN_TEXT.path.formatPart(partIndex + 1, BASICS_LESSONS[step.lessonId].points.length),
+    actionLabel: LEARN_TEXT.path.continueLesson,
+  };
 }

@@ -2,9 +2,10 @@ import type { Href } from 'expo-router';
 
 import { LEARN_TEXT } from '@/constants/learnText';
 import { BASICS_LESSONS } from '@/ecg/basics/basicsCatalog';
-import { getCoreRhythmIds, getRhythm } from '@/ecg/rhythmCatalog';
+import { getRhythm } from '@/ecg/rhythmCatalog';
 import { isRhythmId } from '@/ecg/rhythmIds';
 import { BASICS_TOPIC_IDS, type LessonId } from '@/progress/lessons';
+import { getStageId, STAGE_RHYTHM_IDS } from '@/quiz/stages';
 
 interface LessonDetails {
   readonly title: string;
@@ -18,11 +19,10 @@ export function getLessonDetails(lessonId: LessonId): LessonDetails {
   const { formatLessonPosition, stageNames } = LEARN_TEXT;
   if (isRhythmId(lessonId)) {
     const rhythm = getRhythm(lessonId);
-    const stageIds = getCoreRhythmIds(rhythm.group);
-    const stageName = stageNames[rhythm.group];
-    const overline = stageIds.includes(lessonId)
-      ? formatLessonPosition(stageName, stageIds.indexOf(lessonId) + 1, stageIds.length)
-      : stageName;
+    const stageId = getStageId(lessonId);
+    const stageIds = STAGE_RHYTHM_IDS[stageId];
+    const rhythmNumber = stageIds.indexOf(lessonId) + 1;
+    const overline = formatLessonPosition(stageNames[stageId], rhythmNumber, stageIds.length);
     return { title: rhythm.name, summary: rhythm.hallmark, overline, href: `/rhythm/${lessonId}` };
   }
   const { title, summary } = BASICS_LESSONS[lessonId];

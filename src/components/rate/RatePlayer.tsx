@@ -13,6 +13,7 @@ import { MAX_RATE_BPM, parseRate, type RateInputError } from '@/quiz/parseRate';
 import type { RateMethod } from '@/quiz/question';
 import { useAppStore } from '@/state/appStoreContext';
 
+import { BasicsProgress } from './BasicsProgress';
 import { FinishDrillButton } from './FinishDrillButton';
 import { markRateWorking } from './markRateWorking';
 import { RateFeedback } from './RateFeedback';
@@ -57,6 +58,7 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
     >
       {attempt?.kind === 'rate' ? (
         <>
+          <BasicsProgress session={session} method={method} />
           <RateFeedback strip={strip} attempt={attempt} />
           <FinishDrillButton session={session} />
         </>

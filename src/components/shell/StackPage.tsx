@@ -12,6 +12,9 @@ interface StackPageProps extends HeadlineProps {
   /** Shown at the end of the back bar. */
   readonly action?: ReactNode;
   readonly footer?: ReactNode;
+  /** The page returns to its top when this changes. It defaults to the title. */
+  readonly resetKey?: string;
+  readonly onEndReached?: () => void;
   readonly children: ReactNode;
 }
 
@@ -21,12 +24,14 @@ export function StackPage({
   title,
   action,
   footer,
+  resetKey = title,
+  onEndReached,
   children,
 }: StackPageProps): ReactElement {
   return (
     <PageSurface>
       <BackBar action={action} />
-      <PageScrollView resetKey={title} hasFooter={Boolean(footer)}>
+      <PageScrollView resetKey={resetKey} onEndReached={onEndReached} hasFooter={Boolean(footer)}>
         <FocusTarget focusKey={title}>
           <Headline overline={overline} title={title} />
         </FocusTarget>

@@ -1,22 +1,32 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { Keyboard, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
-import { SPACE } from '@/design/metrics';
+import { DURATION_MS, SPACE } from '@/design/metrics';
 
 import { useIsTallWindow, useTabContentPadding } from './contentLayout';
 import { Headline, type HeadlineProps } from './Headline';
 import { PageSurface } from './PageSurface';
 
-interface TabPageProps extends HeadlineProps {
+interface TabPageProps extends HeadlineProps, Pick<ScrollViewProps, 'onScroll'> {
+  readonly ref?: Ref<ScrollView>;
   readonly children: ReactNode;
 }
 
-export function TabPage({ overline, title, children }: TabPageProps): ReactElement {
+export function TabPage({ overline, title, ref, onScroll, children }: TabPageProps): ReactElement {
   const contentPadding = useTabContentPadding();
   const gap = useIsTallWindow() ? SPACE.md : SPACE.sm;
   return (
     <PageSurface>
-      <ScrollView contentContainerStyle={[styles.content, contentPadding, { gap }]}>
+      <ScrollView
+        ref={ref}
+        onScroll={onScroll}
+        scrollEventThrottle={DURATION_MS.scrollEvent}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        // On the web, keyboardDismissMode would also react to a scroll that typing causes.
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+        contentContainerStyle={[styles.content, contentPadding, { gap }]}
+      >
         <Headline overline={overline} title={title} />
         {children}
       </ScrollView>

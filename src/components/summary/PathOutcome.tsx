@@ -5,17 +5,19 @@ import { usePathRecord } from '@/components/learn/usePathRecord';
 import { NextStepRow } from '@/components/practice/NextStepRow';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
-import { getCoreRhythmIds, getRhythm } from '@/ecg/rhythmCatalog';
-import type { RhythmGroup } from '@/ecg/rhythmIds';
+import { getRhythm } from '@/ecg/rhythmCatalog';
+import { findCurrentStage, listStages } from '@/progress/guidedPath';
+import { STAGE_RHYTHM_IDS, type RhythmStageId } from '@/quiz/stages';
 
 interface PathOutcomeProps {
-  readonly stage: RhythmGroup;
+  readonly stage: RhythmStageId;
 }
 
 /** How much of a stage is mastered and, once all of it is, the next step of the path. */
 export function PathOutcome({ stage }: PathOutcomeProps): ReactElement {
-  const { rhythmStats } = usePathRecord().progress;
-  const rhythms = getCoreRhythmIds(stage).map(getRhythm);
+  const record = usePathRecord();
+  const { rhythmStats } = record.progress;
+  const rhythms = STAGE_RHYTHM_IDS[stage].map(getRhythm);
   const unmasteredNames = rhythms
     .filter(({ id }) => !rhythmStats[id].isMastered)
     .map(({ name }) => name);
@@ -24,6 +26,9 @@ export function PathOutcome({ stage }: PathOutcomeProps): ReactElement {
     rhythms.length - unmasteredNames.length,
     rhythms.length,
   );
+  const completionText = findCurrentStage(listStages(record))
+    ? SUMMARY_TEXT.stageComplete
+    : SUMMARY_TEXT.pathComplete;
   return (
     <>
       <PointList
@@ -31,9 +36,7 @@ export function PathOutcome({ stage }: PathOutcomeProps): ReactElement {
           {
             icon: isComplete ? 'star' : 'star-outline',
             heading: `${LEARN_TEXT.stageNames[stage]}: ${countText}`,
-            body: isComplete
-              ? SUMMARY_TEXT.stageComplete
-              : SUMMARY_TEXT.formatUnmastered(unmasteredNames),
+            body: isComplete ? completionText : SUMMARY_TEXT.formatUnmastered(unmasteredNames),
           },
         ]}
       />

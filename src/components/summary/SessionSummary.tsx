@@ -19,6 +19,7 @@ import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
 import { AnswerList } from './AnswerList';
+import { BasicsOutcome } from './BasicsOutcome';
 import { DailyDonePanel } from './DailyDonePanel';
 import { PathOutcome } from './PathOutcome';
 import { ReviewOutcome } from './ReviewOutcome';
@@ -76,6 +77,7 @@ function StandardSummary({
       <Figures session={session} />
       {isTodaysDaily && state === 'completed' && <DailyDonePanel />}
       {config.stage && <PathOutcome stage={config.stage} />}
+      <BasicsOutcome session={session} />
       <EarnedBadges badgeIds={badgeIds} />
       <StepUpRow isOffered={isStepUpDue} />
       {Details && <Details session={session} />}

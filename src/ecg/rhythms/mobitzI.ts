@@ -11,7 +11,7 @@ export const mobitzI: RhythmDef = {
   nameInSentence: 'Mobitz I',
   fullName: 'Mobitz I (Wenckebach)',
   otherNames: ['second-degree AV block type I', 'Wenckebach'],
-  searchTerms: ['Mobitz 1', '2nd degree heart block type 1', 'grouped beats', 'AVB'],
+  searchTerms: ['Mobitz 1', '2nd degree AV heart block Mobitz type 1', 'grouped beats', 'AVB'],
   group: 'blocks',
   isLethal: false,
   hallmark: 'The PR grows, then a QRS drops',

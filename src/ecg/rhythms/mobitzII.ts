@@ -12,7 +12,7 @@ export const mobitzII: RhythmDef = {
   nameInSentence: 'Mobitz II',
   fullName: 'Mobitz II',
   otherNames: ['second-degree AV block type II'],
-  searchTerms: ['Mobitz 2', '2nd degree heart block type 2', 'dropped beat', 'AVB'],
+  searchTerms: ['Mobitz 2', '2nd degree AV heart block Mobitz type 2', 'dropped beat', 'AVB'],
   group: 'blocks',
   isLethal: false,
   hallmark: 'A fixed PR, then a QRS drops',

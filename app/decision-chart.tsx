@@ -1,0 +1,3 @@
+import { DecisionChartScreen } from '@/screens/DecisionChartScreen';
+
+export default DecisionChartScreen;

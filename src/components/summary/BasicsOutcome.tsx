@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { PointList } from '@/components/controls/PointList';
+import { describeDrillProgress } from '@/components/learn/describeStageStep';
+import { getLessonDetails } from '@/components/learn/lessonDetails';
+import { usePathRecord } from '@/components/learn/usePathRecord';
+import { NextStepRow } from '@/components/practice/NextStepRow';
+import { LEARN_TEXT } from '@/constants/learnText';
+import { getBasicsStage, isBasicsDrill } from '@/progress/guidedPath';
+import { RATE_LESSON_IDS } from '@/progress/lessons';
+import { RATE_METHODS } from '@/quiz/question';
+import type { Session } from '@/quiz/session';
+
+interface BasicsOutcomeProps {
+  readonly session: Session;
+}
+
+/** How far a Rate Drill has taken Basics, and the next step of the path. */
+export function BasicsOutcome({ session }: BasicsOutcomeProps): ReactElement | null {
+  const record = usePathRecord();
+  if (!isBasicsDrill(session, record)) return null;
+  const { isComplete, readCount, lessonIds } = getBasicsStage(record);
+  const { completion, progressHeading, formatLessonCount } = LEARN_TEXT.basics;
+  const drillLines = RATE_METHODS.map(
+    (method) =>
+      `${getLessonDetails(RATE_LESSON_IDS[method]).title}: ${describeDrillProgress(record.progress.correctRateCounts[method])}`,
+  );
+  const body = [formatLessonCount(readCount, lessonIds.length), ...drillLines].join('\n');
+  return (
+    <>
+      <PointList
+        points={[
+          isComplete ? completion : { icon: 'star-outline', heading: progressHeading, body },
+        ]}
+      />
+      <NextStepRow navigationMethod="replace" />
+    </>
+  );
+}
