@@ -90,6 +90,8 @@ test.describe('the second tap', () => {
 
   test("on Next does not skip a lesson's part", async ({ page }) => {
     await openApp(page, '/basics/waves');
+    await getButton(page, 'Try it').press('Enter');
+    await getButton(page, 'Show me').press('Enter');
 
     await doubleTap(getButton(page, /^Next/), LONGEST_GAP_MS);
 
@@ -145,9 +147,8 @@ test.describe('nothing slows', () => {
   test('a repeated key', async ({ page }) => {
     await openApp(page, '/basics/waves');
 
-    await getButton(page, /^Next/).press('Enter');
-    await getButton(page, /^Next/).press('Enter');
+    for (const name of ['Try it', 'Show me', /^Next/]) await getButton(page, name).press('Enter');
 
-    await expect(page.getByRole('radio').nth(2)).toBeChecked();
+    await expect(page.getByRole('radio').nth(1)).toBeChecked();
   });
 });

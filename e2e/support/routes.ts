@@ -31,6 +31,12 @@ export const ROUTES: readonly Route[] = [
   { file: 'about', heading: /Marchout/, startUrl: '/settings', buttons: ['About Marchout'] },
   { file: 'basics/[topicId]', heading: 'The waves', startUrl: '/learn', buttons: [/^The waves/] },
   { file: 'exam-plan', heading: 'Your exam', startUrl: '/', buttons: [/^Mock Exam/, /^Your exam/] },
+  {
+    file: 'decision-chart',
+    heading: 'Decision chart',
+    startUrl: '/learn',
+    buttons: ['Decision chart'],
+  },
   { file: 'misses', heading: 'Review Misses', startUrl: '/', buttons: [/^Review Misses/] },
   { file: 'notice', heading: 'For education only', startUrl: '/settings', buttons: [/notice/] },
   { file: 'rhythm/[rhythmId]', heading: 'Mobitz II', startUrl: '/learn', buttons: [/^Mobitz II/] },

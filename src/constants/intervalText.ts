@@ -5,12 +5,17 @@ import {
   roundToHundredthMs,
   type IntervalUnit,
 } from '@/ecg/formatInterval';
-import { INTERVAL_IDS, INTERVAL_NAMES, type IntervalId } from '@/ecg/intervals/beatIntervals';
+import {
+  INTERVAL_IDS,
+  INTERVAL_NAMES,
+  INTERVAL_TOLERANCES_MS,
+  type IntervalId,
+} from '@/ecg/intervals/beatIntervals';
 import { describeMethod } from '@/ecg/intervals/explainMeasurement';
 import { SMALL_BOX_MS } from '@/ecg/paperScale';
 import { joinSentences } from '@/ecg/sentences';
 import type { Beat } from '@/ecg/strip';
-import { getErrorMs, INTERVAL_TOLERANCES_MS } from '@/quiz/intervalMarking';
+import { getErrorMs } from '@/quiz/intervalMarking';
 import type { IntervalInputError } from '@/quiz/parseInterval';
 import type { IntervalAttempt, IntervalQuestion } from '@/quiz/question';
 

@@ -96,7 +96,8 @@ export const LEARN_TEXT = {
     `${stageName} · ${lessonNumber} of ${lessonCount}`,
   findingHint: 'Marks this finding on the strip',
   basics: {
-    points: 'Parts of this lesson',
+    parts: 'Parts of this lesson',
+    tryIt: 'Try it',
     done: 'Done',
     progressHeading: 'Basics so far',
     completion: {
@@ -111,6 +112,17 @@ export const LEARN_TEXT = {
         ? `Basics: ${correctCount} of ${targetCount} right`
         : `Basics: all ${targetCount} right. You can finish here.`,
     formatNextLesson: (title: string): string => `Next lesson: ${title}`,
+  },
+  task: {
+    instructions: {
+      tap: 'This is a new strip. Tap the paper, or drag it to see more.',
+      span: 'Drag across the paper from one end to the other. The arrows nudge the last leg that you moved.',
+    },
+    options: 'Answers',
+    reveal: 'Show me',
+    showChoices: 'Give me choices',
+    check: 'Check',
+    formatCorrect: (heading: string): string => `Correct. ${heading}`,
   },
   rhythm: {
     marks: 'Marks',

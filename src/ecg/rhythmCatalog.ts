@@ -1,10 +1,5 @@
 import type { RhythmDef } from './rhythmDef';
-import {
-  CORE_RHYTHM_IDS,
-  RHYTHM_IDS,
-  type RhythmGroup,
-  type RhythmId,
-} from './rhythmIds';
+import { CORE_RHYTHM_IDS, RHYTHM_IDS, type RhythmGroup, type RhythmId } from './rhythmIds';
 import { acceleratedIdioventricular } from './rhythms/acceleratedIdioventricular';
 import { acceleratedJunctional } from './rhythms/acceleratedJunctional';
 import { asystole } from './rhythms/asystole';

@@ -84,7 +84,9 @@ const MATCHERS: readonly ((entry: SearchEntry, query: Phrase) => boolean)[] = [
   ({ names }, query) => names.some(({ key }) => key.startsWith(query.key)),
   ({ names }, query) => names.some(({ words }) => hasWordsInOrder(words, query.words)),
   ({ phrases }, query) =>
-    phrases.some(({ key, words }) => key.startsWith(query.key) || hasWordsInOrder(words, query.words)),
+    phrases.some(
+      ({ key, words }) => key.startsWith(query.key) || hasWordsInOrder(words, query.words),
+    ),
 ];
 
 function findMatches(typedWords: readonly Word[]): SearchEntry[] {
@@ -93,7 +95,9 @@ function findMatches(typedWords: readonly Word[]): SearchEntry[] {
   const matches = MATCHERS.flatMap((isMatch) => ENTRIES.filter((entry) => isMatch(entry, query)));
   if (matches.length > 0) return matches;
   // A query such as "AF RVR" spans several phrases.
-  return ENTRIES.filter(({ words }) => typedWords.every((typed) => hasWordsInOrder(words, [typed])));
+  return ENTRIES.filter(({ words }) =>
+    typedWords.every((typed) => hasWordsInOrder(words, [typed])),
+  );
 }
 
 /** Drops filler words, and replaces each unknown word with one that it misspells. */

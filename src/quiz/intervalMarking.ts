@@ -1,12 +1,6 @@
-import type { IntervalId, Measurement } from '@/ecg/intervals/beatIntervals';
+import { INTERVAL_TOLERANCES_MS, type Measurement } from '@/ecg/intervals/beatIntervals';
 
 import type { IntervalQuestion } from './question';
-
-export const INTERVAL_TOLERANCES_MS: Readonly<Record<IntervalId, number>> = {
-  pr: 30,
-  qrs: 20,
-  qt: 40,
-};
 
 /** Positive for a measurement that is too long; null unless it and the answer are both durations. */
 export function getErrorMs(

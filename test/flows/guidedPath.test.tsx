@@ -46,7 +46,7 @@ describe('the Learn tab', () => {
   test.each([
     [/^Complete heart block/, '/rhythm/completeHeartBlock'],
     [/The ABG method/, '/abg-method'],
-    ['Rate Drill: Basics', '/start/rate'],
+    ['Decision chart', '/decision-chart'],
   ])('lets a beginner open %s', async (name, expectedPathname) => {
     const app = await launchLearn();
     await pressButton(name);
@@ -62,13 +62,13 @@ describe('the Learn tab', () => {
 });
 
 describe('the guided path', () => {
-  test('moves on once a lesson has been opened', async () => {
+  test('stays on a lesson that has only been opened', async () => {
     const app = await launchLearn();
     await pressButton('Start lesson');
     expect(app.getPathname()).toBe('/basics/paper');
     await pressButton('Back');
     await pressButton('Start lesson');
-    expect(app.getPathname()).toBe('/basics/waves');
+    expect(app.getPathname()).toBe('/basics/paper');
   });
 
   test.each([

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { AccessibilityInfo } from 'react-native';
 
 import { launchApp } from '@test/support/launchApp';
-import { pressButton } from '@test/support/userActions';
+import { pressButton, pressControl } from '@test/support/userActions';
 
 test("VoiceOver's escape gesture closes a dialog", async () => {
   await launchApp({ url: '/settings' });
@@ -13,11 +13,11 @@ test("VoiceOver's escape gesture closes a dialog", async () => {
   expect(screen.queryByRole('button', { name: 'Reset everything' })).toBeNull();
 });
 
-test('a lesson point is announced once', async () => {
+test('a lesson part is announced once', async () => {
   await launchApp({ url: '/basics/paper' });
   const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
 
-  await pressButton('Next: Large box');
+  await pressControl('radio', 'Large box');
 
   expect(announce).toHaveBeenCalledTimes(1);
   expect(screen.UNSAFE_queryAllByProps({ 'aria-live': 'polite' })).toHaveLength(0);

@@ -38,6 +38,11 @@ export async function dragHorizontally(gestureTestId: string, fromX: number, toX
   await advanceTimers(DURATION_MS.slow);
 }
 
+export async function tapPaper(x: number) {
+  act(() => fireGestureHandler(getByGestureTestId('strip-tap'), [{ state: State.ACTIVE, x }]));
+  await advanceTimers(DURATION_MS.slow);
+}
+
 export function getSlider(name: string) {
   return screen.getByRole('adjustable', { name });
 }

@@ -41,6 +41,10 @@ async function performEveryGesture() {
 
 /** Between them, these reach every worklet. Add a scene for a worklet that none of them reaches. */
 const SCENES = [
+  async function tapWave() {
+    await launchOnPhone({ url: '/basics/waves' });
+    await pressControl('button', 'Try it');
+  },
   async function measureStrip() {
     await launchOnPhone({ url: '/rhythm/mobitzI' });
     for (const toolName of ['Calipers', 'March', 'Zoom 2×']) await pressControl('switch', toolName);

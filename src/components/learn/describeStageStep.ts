@@ -60,7 +60,7 @@ export function describeStepInProgress(
   if (partIndex === 0) return description;
   return {
     title: description.title,
-    detail: LEARN_TEXT.path.formatPart(partIndex + 1, BASICS_LESSONS[step.lessonId].points.length),
+    detail: LEARN_TEXT.path.formatPart(partIndex + 1, BASICS_LESSONS[step.lessonId].parts.length),
     actionLabel: LEARN_TEXT.path.continueLesson,
   };
 }

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { STRIP_TEXT } from '@/constants/stripText';
 import { useColors } from '@/design/colorScheme';
@@ -11,6 +11,7 @@ import { drawPaper } from '@/drawing/drawPaper';
 import { TiledCanvas } from './canvas/TiledCanvas';
 import { MarkLabels } from './MarkLabels';
 import { ScrollLayer } from './scroll/ScrollLayer';
+import { createTapGesture, type TapListener } from './scroll/tapGesture';
 import { useScrollGesture } from './scroll/useScrollGesture';
 import type { StripView } from './useStripView';
 
@@ -18,13 +19,22 @@ interface StripPaperProps extends PropsWithChildren {
   readonly view: StripView;
   /** Scrolls with the paper, above the trace and under the marks' labels. */
   readonly scrollingContent?: ReactNode;
+  readonly onTap?: TapListener;
 }
 
 /** The close-up: scrolling paper with its trace and marks. Children stay still above it. */
-export function StripPaper({ view, scrollingContent, children }: StripPaperProps): ReactElement {
+export function StripPaper({
+  view,
+  scrollingContent,
+  onTap,
+  children,
+}: StripPaperProps): ReactElement {
   const { strip, closeUp, markLayout, viewport } = view;
   const colors = useColors();
-  const gesture = useScrollGesture(viewport);
+  const scrollGesture = useScrollGesture(viewport);
+  const gesture = onTap
+    ? Gesture.Race(scrollGesture, createTapGesture(viewport, onTap))
+    : scrollGesture;
   const draw: Drawing = (context) => {
     drawPaper(context, strip, closeUp, colors);
     markLayout?.shapes.forEach((shape) =>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { STRIP_TEXT } from '@/constants/stripText';
 import { SIZE, SPACE } from '@/design/metrics';
-import { STRIP_SIZE, STRIP_ZOOM } from '@/design/stripMetrics';
+import { STRIP_SIZE } from '@/design/stripMetrics';
 import { createOverviewGeometry, getPaperAspectRatio } from '@/drawing/paperGeometry';
 
 import { CaliperTools } from './calipers/CaliperTools';
@@ -39,12 +39,13 @@ interface StripToolbarProps {
   readonly isRateHidden: boolean;
   readonly description?: string;
   readonly zoom: number;
+  readonly zoomLevel: number;
   readonly onChangeZoom: (zoom: number) => void;
 }
 
 export function StripToolbar(props: StripToolbarProps): ReactElement {
-  const { view, calipers, isRateHidden, description, zoom, onChangeZoom } = props;
-  const isZoomed = zoom === STRIP_ZOOM;
+  const { view, calipers, isRateHidden, description, zoom, zoomLevel, onChangeZoom } = props;
+  const isZoomed = zoom === zoomLevel;
   const isRowFull = calipers?.isOn && view.viewport.width < STRIP_SIZE.allToolsMinWidth;
   return (
     <View style={styles.row}>
@@ -57,10 +58,10 @@ export function StripToolbar(props: StripToolbarProps): ReactElement {
         hasRoom={!isRowFull}
       />
       <ToolToggle
-        text={STRIP_TEXT.formatZoomLevel(STRIP_ZOOM)}
-        label={STRIP_TEXT.formatZoomLabel(STRIP_ZOOM)}
+        text={STRIP_TEXT.formatZoomLevel(zoomLevel)}
+        label={STRIP_TEXT.formatZoomLabel(zoomLevel)}
         isOn={isZoomed}
-        onToggle={() => onChangeZoom(isZoomed ? 1 : STRIP_ZOOM)}
+        onToggle={() => onChangeZoom(isZoomed ? 1 : zoomLevel)}
       />
     </View>
   );

@@ -11,6 +11,7 @@ import { CaliperShape } from './calipers/CaliperShape';
 import { getSpanFocusMs } from './calipers/caliperSpan';
 import { useCalipers, type CaliperTask } from './calipers/useCalipers';
 import { PaperLegend } from './PaperLegend';
+import type { TapListener } from './scroll/tapGesture';
 import { getCenterMs } from './scroll/viewport';
 import { StripFrame } from './StripFrame';
 import { StripOverview } from './StripOverview';
@@ -34,6 +35,9 @@ export interface StripViewerProps {
   readonly isRateHidden?: boolean;
   /** Starts with the zoom on. */
   readonly isZoomed?: boolean;
+  /** The magnification while the zoom is on. */
+  readonly zoomLevel?: number;
+  readonly onTap?: TapListener;
   /** Starts with the calipers on, around the markup's focus. */
   readonly caliperTask?: CaliperTask;
   /** Replaces the findings in "This strip in words". */
@@ -56,9 +60,9 @@ function findZoomCenterMs(
 /** A calibrated, scrolling ECG strip with its overview and tools. It fills its parent's width. */
 export function StripViewer(props: StripViewerProps): ReactElement {
   const { strip, markup, form = 'full', maxHeight, hasCalipers, isRateHidden = false } = props;
-  const { isZoomed = false, caliperTask, description } = props;
-  const viewKey = `${getStripId(strip)}/${form}/${isZoomed}/${caliperTask?.key}`;
-  const [zoom, setZoom] = useKeyedState<number>(viewKey, isZoomed ? STRIP_ZOOM : 1);
+  const { isZoomed = false, zoomLevel = STRIP_ZOOM, onTap, caliperTask, description } = props;
+  const viewKey = `${getStripId(strip)}/${form}/${isZoomed && zoomLevel}/${caliperTask?.key}`;
+  const [zoom, setZoom] = useKeyedState<number>(viewKey, isZoomed ? zoomLevel : 1);
   const [isOn, setIsOn] = useKeyedState(`${viewKey}/${hasCalipers}`, caliperTask !== undefined);
   const view = useStripView(strip, markup, { form, maxHeight, zoom, isMeasuring: isOn, viewKey });
   const { closeUp, overview, viewport } = view;
@@ -92,6 +96,7 @@ export function StripViewer(props: StripViewerProps): ReactElement {
         />
       )}
       <StripPaper
+        onTap={onTap}
         view={view}
         scrollingContent={isOn ? <CaliperShape calipers={calipers} viewport={viewport} /> : legend}
       >
@@ -103,6 +108,7 @@ export function StripViewer(props: StripViewerProps): ReactElement {
         isRateHidden={isRateHidden}
         description={description}
         zoom={zoom}
+        zoomLevel={zoomLevel}
         onChangeZoom={changeZoom}
       />
     </StripFrame>

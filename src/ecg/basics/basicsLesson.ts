@@ -1,21 +1,24 @@
 import type { IntervalUnit, UnitText } from '@/ecg/formatInterval';
-import type { RhythmId } from '@/ecg/rhythmIds';
 import type { Strip } from '@/ecg/strip';
 import type { StripMarkup } from '@/ecg/stripMark';
 
-/** One idea, taught in the numbers and marks of the strip on screen. */
-export interface LessonPoint {
+import type { StripRequest } from './lessonStrip';
+import type { TaskDef } from './lessonTask';
+
+/** One idea, taught in the numbers and marks of the strip on screen, and then tried on a new one. */
+export interface LessonPart {
   readonly label: string;
   readonly heading: UnitText;
   readonly explain: (strip: Strip, unit: IntervalUnit) => string;
   readonly mark: (strip: Strip, unit: IntervalUnit) => StripMarkup;
+  readonly zoom: number;
   readonly hasCalipers?: boolean;
+  readonly task: TaskDef;
 }
 
 export interface BasicsLesson {
   readonly title: string;
   readonly summary: string;
-  /** The rhythm of its example strips. */
-  readonly rhythmId: RhythmId;
-  readonly points: readonly [LessonPoint, ...LessonPoint[]];
+  readonly example: StripRequest;
+  readonly parts: readonly [LessonPart, ...LessonPart[]];
 }

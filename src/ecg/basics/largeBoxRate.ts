@@ -1,14 +1,108 @@
 import { markLargeBoxes } from '@/ecg/findings/rateMarks';
 import { countLargeBoxes } from '@/ecg/findings/rateMethods';
+import {
+  LARGE_BOX_MS,
+  MS_PER_MINUTE,
+  SMALL_BOX_MS,
+  SMALL_BOXES_PER_LARGE_BOX,
+} from '@/ecg/paperScale';
+import type { Strip } from '@/ecg/strip';
+import type { StripMarkup } from '@/ecg/stripMark';
 
 import type { BasicsLesson } from './basicsLesson';
+import { createChoiceTask, listNumericChoices } from './choiceTasks';
+import { LESSON_ZOOM } from './lessonStrip';
+import type { TaskDef } from './lessonTask';
 import { markSpan } from './markSpan';
+import { HEAVY_LINE_TASK } from './tapTasks';
+
+const COUNTING_TASK = { rhythmIds: ['normalSinus'], zoom: LESSON_ZOOM.cycle } as const;
+const SHORTCUT_BOX_COUNTS = [2, 3, 4, 5];
+
+function tintInterval(strip: Strip): StripMarkup {
+  const { fromMs, toMs } = countLargeBoxes(strip);
+  return markSpan('band', fromMs, toMs, 'R-R');
+}
+
+const COUNT_TASK: TaskDef = {
+  ...COUNTING_TASK,
+  createTask: (strip) => {
+    const { smallBoxCount, largeBoxCount } = countLargeBoxes(strip);
+    return createChoiceTask({
+      prompt: 'How many large boxes is the tinted R-R?',
+      markup: tintInterval(strip),
+      working: `It is ${Math.floor(largeBoxCount)} large boxes and ${smallBoxCount % SMALL_BOXES_PER_LARGE_BOX} small, at 0.2 each.`,
+      solutionMarks: markLargeBoxes(strip).marks,
+      choices: listNumericChoices(strip, {
+        value: smallBoxCount,
+        step: 3,
+        formatLabel: (count) => String(count / SMALL_BOXES_PER_LARGE_BOX),
+        describeMistake: (count) =>
+          `That is too ${count < smallBoxCount ? 'few' : 'many'}. Count the whole large boxes, then add 0.2 for each small one left over.`,
+      }),
+    });
+  },
+};
+
+function defineDivisionTask(size: 'small' | 'large', boxMs: number): TaskDef {
+  const boxesPerMinute = MS_PER_MINUTE / boxMs;
+  return {
+    ...COUNTING_TASK,
+    createTask: (strip) => {
+      const { fromMs, toMs, smallBoxCount, rateBpm } = countLargeBoxes(strip);
+      const boxCount = (smallBoxCount * SMALL_BOX_MS) / boxMs;
+      return createChoiceTask({
+        prompt: `Count the ${size} boxes, and divide ${boxesPerMinute} by them. What is the rate?`,
+        markup: tintInterval(strip),
+        working: `${boxesPerMinute} ÷ ${boxCount} = ${rateBpm}.`,
+        solutionMarks: markSpan('band', fromMs, toMs, `${boxCount} ${size} boxes`).marks,
+        choices: listNumericChoices(strip, {
+          value: rateBpm,
+          step: 15,
+          formatLabel: (bpm) => `${bpm} bpm`,
+          describeMistake: (bpm) =>
+            `That is too ${bpm < rateBpm ? 'slow' : 'fast'}. The tinted R-R is ${boxCount} ${size} boxes, so work out ${boxesPerMinute} ÷ ${boxCount}.`,
+        }),
+      });
+    },
+  };
+}
+
+function getShortcutBpm(largeBoxCount: number): number {
+  return MS_PER_MINUTE / (largeBoxCount * LARGE_BOX_MS);
+}
+
+const SHORTCUT_TASK: TaskDef = {
+  ...COUNTING_TASK,
+  rhythmIds: ['normalSinus', 'sinusTachycardia'],
+  isSuitable: (strip) =>
+    [2, 3].includes(countLargeBoxes(strip).smallBoxCount % SMALL_BOXES_PER_LARGE_BOX),
+  createTask: (strip) => {
+    const wholeBoxCount = Math.floor(countLargeBoxes(strip).largeBoxCount);
+    const passedBpm = Array.from({ length: wholeBoxCount }, (_, index) =>
+      getShortcutBpm(index + 1),
+    );
+    return createChoiceTask({
+      prompt: 'Say the numbers across the tinted R-R. Between which two is the rate?',
+      markup: tintInterval(strip),
+      working: `${passedBpm.join(', ')}, and the next R wave comes before ${getShortcutBpm(wholeBoxCount + 1)}.`,
+      solutionMarks: markLargeBoxes(strip).marks,
+      choices: SHORTCUT_BOX_COUNTS.map((count) => ({
+        label: `${getShortcutBpm(count)}–${getShortcutBpm(count + 1)}`,
+        mistake:
+          count === wholeBoxCount
+            ? null
+            : `That would be ${count} to ${count + 1} large boxes. Say 300 at the end of the first box, then 150, 100, 75, 60, 50.`,
+      })),
+    });
+  },
+};
 
 export const largeBoxRate: BasicsLesson = {
   title: 'Large-box rate',
   summary: 'The 300 and 1500 methods, for regular rhythms',
-  rhythmId: 'normalSinus',
-  points: [
+  example: { rhythmIds: ['normalSinus'] },
+  parts: [
     {
       label: 'Start',
       heading: 'Start on a heavy line',
@@ -21,6 +115,8 @@ export const largeBoxRate: BasicsLesson = {
           focusMs: markLargeBoxes(strip).focusMs,
         };
       },
+      zoom: LESSON_ZOOM.cycle,
+      task: HEAVY_LINE_TASK,
     },
     {
       label: 'Count',
@@ -28,6 +124,8 @@ export const largeBoxRate: BasicsLesson = {
       explain: (strip) =>
         `Count the whole large boxes, then add 0.2 for each small box left over. Here that comes to ${countLargeBoxes(strip).largeBoxCount}.`,
       mark: markLargeBoxes,
+      zoom: LESSON_ZOOM.cycle,
+      task: COUNT_TASK,
     },
     {
       label: 'Divide',
@@ -40,6 +138,8 @@ export const largeBoxRate: BasicsLesson = {
         const { fromMs, toMs, rateBpm } = countLargeBoxes(strip);
         return markSpan('bracket', fromMs, toMs, `${rateBpm} bpm`);
       },
+      zoom: LESSON_ZOOM.cycle,
+      task: defineDivisionTask('large', LARGE_BOX_MS),
     },
     {
       label: 'Shortcut',
@@ -47,6 +147,8 @@ export const largeBoxRate: BasicsLesson = {
       explain: () =>
         'One to six large boxes give 300, 150, 100, 75, 60 and 50. Say them as you step from box to box, and you have the rate with no arithmetic. Fewer than three boxes is fast; more than five is slow.',
       mark: markLargeBoxes,
+      zoom: LESSON_ZOOM.cycle,
+      task: SHORTCUT_TASK,
     },
     {
       label: '1500',
@@ -59,6 +161,8 @@ export const largeBoxRate: BasicsLesson = {
         const { fromMs, toMs, smallBoxCount } = countLargeBoxes(strip);
         return markSpan('bracket', fromMs, toMs, `${smallBoxCount} small boxes`);
       },
+      zoom: LESSON_ZOOM.cycle,
+      task: defineDivisionTask('small', SMALL_BOX_MS),
     },
   ],
 };

@@ -1,7 +1,12 @@
 import { markInterval } from '@/ecg/findings/intervalMarks';
 import { findFocusBeat } from '@/ecg/findings/markStrip';
-import { findRrInterval } from '@/ecg/findings/measurements';
-import { formatInterval, formatLimits, type IntervalUnit } from '@/ecg/formatInterval';
+import { findRrInterval, getLengthMs, getQtInterval } from '@/ecg/findings/measurements';
+import {
+  formatInterval,
+  formatLimits,
+  roundToHundredthMs,
+  type IntervalUnit,
+} from '@/ecg/formatInterval';
 import {
   getExpectedMs,
   INTERVAL_NAMES,
@@ -15,8 +20,15 @@ import { HIGH_RISK_QTC_MS, MAX_NORMAL_QTC_MS } from '@/ecg/normalLimits';
 import { SMALL_BOX_MS } from '@/ecg/paperScale';
 import { joinSentences } from '@/ecg/sentences';
 import type { Strip } from '@/ecg/strip';
+import type { StripMarkup } from '@/ecg/stripMark';
+import { createRandom } from '@/random/mulberry32';
+import { shuffleItems } from '@/random/sampling';
 
-import type { BasicsLesson, LessonPoint } from './basicsLesson';
+import type { BasicsLesson, LessonPart } from './basicsLesson';
+import { createChoiceTask } from './choiceTasks';
+import { isClearInCloseUp, LESSON_ZOOM } from './lessonStrip';
+import type { TaskDef } from './lessonTask';
+import { defineIntervalTask } from './spanTasks';
 
 function describeCount(strip: Strip, intervalId: IntervalId, unit: IntervalUnit): string | false {
   const durationMs = getExpectedMs(findFocusBeat(strip), intervalId);
@@ -26,11 +38,11 @@ function describeCount(strip: Strip, intervalId: IntervalId, unit: IntervalUnit)
   );
 }
 
-function createIntervalPoint(
+function createIntervalPart(
   intervalId: IntervalId,
   heading: string,
   getGuidance: (unit: IntervalUnit) => string,
-): LessonPoint {
+): LessonPart {
   return {
     label: INTERVAL_NAMES[intervalId],
     heading,
@@ -45,27 +57,72 @@ function createIntervalPoint(
       return { marks: markExpectedInterval(beat, intervalId, unit), focusMs: beat.peakMs };
     },
     hasCalipers: true,
+    zoom: LESSON_ZOOM.beat,
+    task: defineIntervalTask(intervalId, ['normalSinus', 'sinusBradycardia', 'firstDegreeBlock']),
   };
 }
+
+function markQtAndRr(strip: Strip, unit: IntervalUnit): StripMarkup {
+  const beat = findFocusBeat(strip);
+  const rrInterval = findRrInterval(strip, beat);
+  return {
+    marks: [...markExpectedInterval(beat, 'qt', unit), markInterval('R-R', rrInterval, 's')],
+    focusMs: (rrInterval.fromMs + beat.tWave.endMs) / 2,
+  };
+}
+
+/** Nearer one second, the right and the wrong sums give much the same result. */
+const QTC_TASK_MAX_RR_MS = 850;
+
+const QTC_TASK: TaskDef = {
+  rhythmIds: ['normalSinus'],
+  isSuitable: ({ rrMs }) => Math.max(...rrMs) <= QTC_TASK_MAX_RR_MS,
+  zoom: LESSON_ZOOM.cycle,
+  createTask: (strip, unit) => {
+    const beat = findFocusBeat(strip);
+    const qtMs = roundToHundredthMs(getLengthMs(getQtInterval(beat)));
+    const rrS = roundToHundredthMs(getLengthMs(findRrInterval(strip, beat))) / 1000;
+    const root = Number(Math.sqrt(rrS).toFixed(2));
+    const format = (durationMs: number): string =>
+      formatInterval(roundToHundredthMs(durationMs), unit);
+    return createChoiceTask({
+      prompt: `The QT is ${format(qtMs)}, and the square root of the R-R is ${root}. What is the QTc?`,
+      markup: markQtAndRr(strip, unit),
+      working: `${format(qtMs)} ÷ ${root} is about ${format(qtMs / root)}.`,
+      choices: shuffleItems(createRandom(strip.seed), [
+        { label: format(qtMs / root), mistake: null },
+        { label: format(qtMs), mistake: 'That is the QT before it is corrected.' },
+        {
+          label: format(qtMs * root),
+          mistake: 'That multiplies by the square root. Divide by it.',
+        },
+        {
+          label: format(qtMs / rrS),
+          mistake: 'That divides by the R-R itself. Use its square root.',
+        },
+      ]),
+    });
+  },
+};
 
 export const measuring: BasicsLesson = {
   title: 'Measuring intervals',
   summary: 'Where PR, QRS and QT start and stop',
-  rhythmId: 'normalSinus',
-  points: [
-    createIntervalPoint(
+  example: { rhythmIds: ['normalSinus'], isSuitable: isClearInCloseUp },
+  parts: [
+    createIntervalPart(
       'pr',
       'The PR includes the P wave',
       (unit) =>
         `Normal is ${citeNormalPr(unit)}. Despite its name, it never runs to the R peak. If no P wave belongs to the QRS, there is no PR to measure.`,
     ),
-    createIntervalPoint(
+    createIntervalPart(
       'qrs',
       'The QRS includes its small waves',
       (unit) =>
         `Normal is under ${citeWideQrs(unit)}. Measuring only the tall R wave, without the Q before it or the whole S after it, makes a wide complex seem narrow.`,
     ),
-    createIntervalPoint(
+    createIntervalPart(
       'qt',
       'The QT includes the QRS',
       () =>
@@ -76,14 +133,9 @@ export const measuring: BasicsLesson = {
       heading: 'Correct the QT for rate',
       explain: (strip, unit) =>
         `The QT shortens as the rate rises. Bazett’s formula divides it by the square root of the R-R in seconds: ${judgeInterval(strip, findFocusBeat(strip), 'qt', unit)?.working}. Limits vary by source; common ones are ${formatInterval(MAX_NORMAL_QTC_MS.men, unit)} in men and ${formatInterval(MAX_NORMAL_QTC_MS.women, unit)} in women. Over ${formatLimits([HIGH_RISK_QTC_MS], unit)}, torsades is a risk. The formula needs a regular rhythm, and reads high at fast rates and low at slow ones.`,
-      mark: (strip, unit) => {
-        const beat = findFocusBeat(strip);
-        const rrInterval = findRrInterval(strip, beat);
-        return {
-          marks: [...markExpectedInterval(beat, 'qt', unit), markInterval('R-R', rrInterval, 's')],
-          focusMs: (rrInterval.fromMs + beat.tWave.endMs) / 2,
-        };
-      },
+      mark: markQtAndRr,
+      zoom: LESSON_ZOOM.cycle,
+      task: QTC_TASK,
     },
   ],
 };

@@ -5,33 +5,42 @@ import { formatInterval } from '@/ecg/formatInterval';
 import { citeNormalPr, citeWideQrs } from '@/ecg/limitText';
 
 import type { BasicsLesson } from './basicsLesson';
-import { markSpan } from './markSpan';
+import { isClearInCloseUp, LESSON_ZOOM } from './lessonStrip';
+import { markBeatFinding, markSpan } from './markSpan';
+import { defineIntervalTask } from './spanTasks';
+import { defineWaveTask, RR_END_TASK } from './tapTasks';
 
 export const waves: BasicsLesson = {
   title: 'The waves',
   summary: 'P, QRS and T, and the gaps between',
-  rhythmId: 'normalSinus',
-  points: [
+  example: { rhythmIds: ['normalSinus'], isSuitable: isClearInCloseUp },
+  parts: [
     {
       label: 'P wave',
       heading: 'P: the atria depolarise',
       explain: () =>
         'A beat starts in the sinus (SA) node, the heart’s own pacemaker. Its impulse spreads across the upper chambers, the atria, and makes them contract. That spread is called depolarisation, and it draws the small, round P wave. In lead II, the view used here, it points up.',
-      mark: (strip, unit) => markStrip(strip, unit, 'pWaves'),
+      mark: (strip, unit) => markBeatFinding(strip, unit, 'pWaves'),
+      zoom: LESSON_ZOOM.beat,
+      task: defineWaveTask('p'),
     },
     {
       label: 'PR',
       heading: 'PR: a wait at the AV node',
       explain: (strip, unit) =>
         `The AV node is the gate to the lower chambers, the ventricles. It holds each impulse while the atria top them up, which is the atrial kick. The PR interval runs from the start of the P to the start of the tall complex. Normal is ${citeNormalPr(unit)}; here it is ${formatInterval(getTypicalPrMs(strip), unit)}.`,
-      mark: (strip, unit) => markStrip(strip, unit, 'pr'),
+      mark: (strip, unit) => markBeatFinding(strip, unit, 'pr'),
+      zoom: LESSON_ZOOM.beat,
+      task: defineIntervalTask('pr'),
     },
     {
       label: 'QRS',
       heading: 'QRS: the ventricles depolarise',
       explain: ({ qrsMs }, unit) =>
         `The tall, sharp complex is the QRS. R is its peak, and Q and S are any dips before and after. Fast fibres spread the impulse through the ventricles in under ${citeWideQrs(unit)}, so it is narrow: here ${formatInterval(qrsMs, unit)}.`,
-      mark: (strip, unit) => markStrip(strip, unit, 'qrs'),
+      mark: (strip, unit) => markBeatFinding(strip, unit, 'qrs'),
+      zoom: LESSON_ZOOM.beat,
+      task: defineWaveTask('qrs'),
     },
     {
       label: 'ST and T',
@@ -40,12 +49,14 @@ export const waves: BasicsLesson = {
         'After the QRS comes the ST segment, which normally lies close to the baseline. It leads into the broad T wave, drawn as the ventricles recharge: repolarisation. Find the T first on any strip, so that you never mistake it for a P wave.',
       mark: (strip) => {
         const { qrs, tWave } = findFocusBeat(strip);
-        const { marks, focusMs } = markSpan('band', tWave.onsetMs, tWave.endMs, 'T wave');
+        const { marks } = markSpan('band', tWave.onsetMs, tWave.endMs, 'T wave');
         return {
           marks: [...marks, ...markSpan('bracket', qrs.endMs, tWave.onsetMs, 'ST').marks],
-          focusMs,
+          focusMs: qrs.endMs,
         };
       },
+      zoom: LESSON_ZOOM.beat,
+      task: defineWaveTask('t'),
     },
     {
       label: 'QT',
@@ -54,8 +65,10 @@ export const waves: BasicsLesson = {
         `The QT interval runs from the start of the QRS to the end of the T wave; here it is ${formatInterval(getLengthMs(getQtInterval(findFocusBeat(strip))), unit)}. It shortens as the rate rises, so it is judged after correcting for rate, as the QTc. A long one raises the risk of a lethal rhythm.`,
       mark: (strip, unit) => {
         const beat = findFocusBeat(strip);
-        return { marks: [markInterval('QT', getQtInterval(beat), unit)], focusMs: beat.peakMs };
+        return { marks: [markInterval('QT', getQtInterval(beat), unit)], focusMs: beat.qrs.endMs };
       },
+      zoom: LESSON_ZOOM.beat,
+      task: defineIntervalTask('qt'),
     },
     {
       label: 'R-R',
@@ -63,6 +76,8 @@ export const waves: BasicsLesson = {
       explain: () =>
         'The time from one R peak to the next is the R-R interval. The shorter it is, the faster the heart. When all are about the same, the rhythm is regular.',
       mark: (strip, unit) => markStrip(strip, unit, 'regularity'),
+      zoom: LESSON_ZOOM.strip,
+      task: RR_END_TASK,
     },
   ],
 };

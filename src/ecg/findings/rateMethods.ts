@@ -21,7 +21,7 @@ interface SixSecondCount {
   readonly rateBpm: number;
 }
 
-function getDistanceToHeavyLineMs(timeMs: number): number {
+export function getDistanceToHeavyLineMs(timeMs: number): number {
   return Math.abs(timeMs - Math.round(timeMs / LARGE_BOX_MS) * LARGE_BOX_MS);
 }
 

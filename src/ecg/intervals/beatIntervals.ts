@@ -14,6 +14,12 @@ export const INTERVAL_NAMES: Readonly<Record<IntervalId, string>> = {
   qt: 'QT',
 };
 
+export const INTERVAL_TOLERANCES_MS: Readonly<Record<IntervalId, number>> = {
+  pr: 30,
+  qrs: 20,
+  qt: 40,
+};
+
 export interface Measurement {
   /** Null for the answer that there is no PR to measure. */
   readonly durationMs: number | null;

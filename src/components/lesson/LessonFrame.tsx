@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GlyphButton } from '@/components/controls/GlyphButton';
+import { Meter } from '@/components/controls/Meter';
+import { Typography } from '@/components/controls/Typography';
+import { BackBar } from '@/components/shell/BackBar';
+import { useIsLandscapePhone } from '@/components/shell/contentLayout';
+import { PageFooter } from '@/components/shell/PageFooter';
+import { PageScrollView } from '@/components/shell/PageScrollView';
+import { PageSurface } from '@/components/shell/PageSurface';
+import { PinnedLayout } from '@/components/shell/PinnedLayout';
+import { LEARN_TEXT } from '@/constants/learnText';
+import { SESSION_TEXT } from '@/constants/sessionText';
+import { SPACE } from '@/design/metrics';
+import type { BasicsLesson, LessonPart } from '@/ecg/basics/basicsLesson';
+
+export interface LessonViewProps {
+  readonly lesson: BasicsLesson;
+  readonly part: LessonPart;
+  readonly onNewStrip: () => void;
+}
+
+interface LessonFrameProps extends LessonViewProps {
+  readonly pinned: ReactNode;
+  /** It moves into the header on a landscape phone, to leave room for the strip. */
+  readonly action: ReactNode;
+  readonly children: ReactNode;
+}
+
+export function LessonFrame(props: LessonFrameProps): ReactElement {
+  const { lesson, part, onNewStrip, pinned, action, children } = props;
+  const isActionInHeader = useIsLandscapePhone();
+  const partNumber = lesson.parts.indexOf(part) + 1;
+  return (
+    <PageSurface>
+      <BackBar action={isActionInHeader && <View style={styles.headerAction}>{action}</View>}>
+        <View style={styles.status}>
+          <View style={styles.titleRow}>
+            <Typography variant="bodyStrong" headingLevel={1}>
+              {lesson.title}
+            </Typography>
+            <Typography variant="figure">
+              {SESSION_TEXT.formatPosition(partNumber, lesson.parts.length)}
+            </Typography>
+          </View>
+          <Meter fraction={partNumber / lesson.parts.length} />
+        </View>
+        <GlyphButton icon="shuffle-outline" label={LEARN_TEXT.newExample} onPress={onNewStrip} />
+      </BackBar>
+      <PinnedLayout pinned={pinned}>
+        <PageScrollView resetKey={part.label} hasFooter={!isActionInHeader}>
+          {children}
+        </PageScrollView>
+      </PinnedLayout>
+      {!isActionInHeader && <PageFooter>{action}</PageFooter>}
+    </PageSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flex: 1, gap: SPACE.xxs, marginRight: SPACE.md },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  headerAction: { flex: 1, marginLeft: SPACE.md },
+});

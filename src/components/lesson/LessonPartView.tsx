@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipGroup } from '@/components/controls/ChipGroup';
+import { FocusTarget } from '@/components/controls/FocusTarget';
+import { PillButton } from '@/components/controls/PillButton';
+import { Typography } from '@/components/controls/Typography';
+import { useAnnouncement } from '@/components/controls/useAnnouncement';
+import { useIsTallWindow } from '@/components/shell/contentLayout';
+import { LEARN_TEXT } from '@/constants/learnText';
+import { SPACE } from '@/design/metrics';
+import { resolveText } from '@/ecg/formatInterval';
+import type { Strip } from '@/ecg/strip';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
+
+import { LessonFrame, type LessonViewProps } from './LessonFrame';
+import { LessonStrip } from './LessonStrip';
+
+interface LessonPartViewProps extends LessonViewProps {
+  readonly strip: Strip;
+  readonly onSelectPart: (partIndex: number) => void;
+  readonly onStartTask: () => void;
+}
+
+export function LessonPartView({
+  strip,
+  onSelectPart,
+  onStartTask,
+  ...frameProps
+}: LessonPartViewProps): ReactElement {
+  const { lesson, part } = frameProps;
+  const unit = useIntervalUnit();
+  const proseVariant = useIsTallWindow() ? 'body' : 'caption';
+  const heading = resolveText(part.heading, unit);
+  const explanation = part.explain(strip, unit);
+  const liveRegionProps = useAnnouncement(`${heading}. ${explanation}`);
+  return (
+    <LessonFrame
+      {...frameProps}
+      pinned={
+        <LessonStrip
+          strip={strip}
+          markup={part.mark(strip, unit)}
+          zoom={part.zoom}
+          hasCalipers={part.hasCalipers}
+        />
+      }
+      action={<PillButton label={LEARN_TEXT.basics.tryIt} onPress={onStartTask} />}
+    >
+      <View style={styles.content}>
+        <ChipGroup
+          label={LEARN_TEXT.basics.parts}
+          options={lesson.parts.map(({ label }, value) => ({ value, label }))}
+          selectedValue={lesson.parts.indexOf(part)}
+          onSelect={onSelectPart}
+        />
+        <View {...liveRegionProps} style={styles.content}>
+          <FocusTarget focusKey={lesson.title}>
+            <Typography variant="heading" headingLevel={2}>
+              {heading}
+            </Typography>
+          </FocusTarget>
+          <Typography variant={proseVariant}>{explanation}</Typography>
+        </View>
+      </View>
+    </LessonFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.xs },
+});

@@ -1,0 +1,40 @@
+import { findFocusBeat } from '@/ecg/findings/markStrip';
+import { generateStrip } from '@/ecg/generateStrip';
+import { isMeasurableBeat } from '@/ecg/intervals/measurableBeat';
+import type { RhythmId } from '@/ecg/rhythmIds';
+import { findFairStripKey } from '@/ecg/sampleStripKey';
+import type { Strip } from '@/ecg/strip';
+import { createRandom } from '@/random/mulberry32';
+import { sampleItem, sampleSeed } from '@/random/sampling';
+
+/** Magnifications that fit several beats, one R-R interval or one beat across a phone. */
+export const LESSON_ZOOM = { strip: 1, cycle: 2, beat: 3 } as const;
+
+/** A taller trace would squash the boxes of a small phone at the largest zoom. */
+const MAX_CLOSE_UP_RANGE_MV = 1.2;
+
+export interface StripRequest {
+  readonly rhythmIds: readonly RhythmId[];
+  /** Must be true of a fair share of the strips of each of `rhythmIds`. */
+  readonly isSuitable?: (strip: Strip) => boolean;
+}
+
+export function isClearInCloseUp(strip: Strip): boolean {
+  const rangeMv = Math.max(...strip.samples) - Math.min(...strip.samples);
+  return rangeMv <= MAX_CLOSE_UP_RANGE_MV && isMeasurableBeat(strip, findFocusBeat(strip));
+}
+
+/** Always six seconds of a Textbook strip, which the lessons' wording assumes. */
+export function createLessonStrip(
+  { rhythmIds, isSuitable }: StripRequest,
+  firstSeed: number,
+): Strip {
+  const random = createRandom(firstSeed);
+  const rhythmId = sampleItem(random, rhythmIds);
+  for (let seed = firstSeed; ; seed = sampleSeed(random)) {
+    const strip = generateStrip(
+      findFairStripKey({ rhythmId, seed, durationS: 6, level: 'textbook' }),
+    );
+    if (isSuitable?.(strip) ?? true) return strip;
+  }
+}

@@ -1,0 +1,208 @@
+import { markInterval } from '@/ecg/findings/intervalMarks';
+import { findFocusBeat } from '@/ecg/findings/markStrip';
+import { findMinimum, findRrInterval, formatSmallBoxes } from '@/ecg/findings/measurements';
+import { countLargeBoxes, getDistanceToHeavyLineMs } from '@/ecg/findings/rateMethods';
+import { SMALL_BOX_MS } from '@/ecg/paperScale';
+import type { Beat, Strip, WaveSpan } from '@/ecg/strip';
+import type { StripMark } from '@/ecg/stripMark';
+import { getMidpointMs } from '@/ecg/waveSpan';
+
+import { LESSON_ZOOM } from './lessonStrip';
+import type { ChoiceTask, TapTask, TaskDef, TaskFeedback } from './lessonTask';
+import {
+  findTracePart,
+  listWaves,
+  markTracePart,
+  PART_WORDING,
+  type TracePart,
+  type WaveId,
+} from './traceParts';
+
+/** On each side of a QRS, this makes a 44 pt target at LESSON_ZOOM.cycle. */
+const TAP_REACH_MS = 50;
+/** The same without zoom. */
+const UNZOOMED_TAP_REACH_MS = 140;
+const CANDIDATE_LETTERS = 'ABC';
+
+function getDistanceMs(timeMs: number, { onsetMs, endMs }: WaveSpan): number {
+  return Math.max(onsetMs - timeMs, timeMs - endMs, 0);
+}
+
+/** A near miss counts, unless it is on a wave of another kind. */
+function findTappedWave(
+  strip: Strip,
+  timeMs: number,
+  waveId: WaveId,
+  reachMs = TAP_REACH_MS,
+): TracePart | undefined {
+  const waves = listWaves(strip);
+  if (waves.some((wave) => wave.id !== waveId && getDistanceMs(timeMs, wave) === 0))
+    return undefined;
+  return waves.find((wave) => wave.id === waveId && getDistanceMs(timeMs, wave) <= reachMs);
+}
+
+function findTappedBeat(strip: Strip, timeMs: number, reachMs?: number): Beat | undefined {
+  const wave = findTappedWave(strip, timeMs, 'qrs', reachMs);
+  return strip.beats.find(({ qrs }) => qrs.onsetMs === wave?.onsetMs);
+}
+
+function describeWrongTap(
+  strip: Strip,
+  timeMs: number,
+  givenMarks: readonly StripMark[] = [],
+): TaskFeedback {
+  const part = findTracePart(strip, timeMs);
+  if (!part) {
+    const detail = 'The beat there is cut off. Try a whole one.';
+    return {
+      isCorrect: false,
+      heading: 'That is the edge of the strip',
+      detail,
+      marks: givenMarks,
+    };
+  }
+  const { name, description } = PART_WORDING[part.id];
+  return {
+    isCorrect: false,
+    heading: `That is ${name}`,
+    detail: `${description} Try again.`,
+    marks: [...givenMarks, markTracePart(part)],
+  };
+}
+
+export function createWaveTask(strip: Strip, waveId: WaveId, prompt: string): TapTask {
+  const { fromMs, toMs } = findRrInterval(strip, findFocusBeat(strip));
+  // One wave of each kind, from a start that varies, so that a label's position gives no clue.
+  const startIndex = strip.seed % 2;
+  const candidates = listWaves(strip)
+    .filter(({ endMs }) => endMs > fromMs)
+    .slice(startIndex, startIndex + CANDIDATE_LETTERS.length);
+  const { name, description } = PART_WORDING[waveId];
+  const acceptWave = (wave: TracePart): TaskFeedback => ({
+    isCorrect: true,
+    heading: `That is ${name}`,
+    detail: description,
+    marks: [markTracePart(wave, true)],
+  });
+  return {
+    kind: 'tap',
+    prompt,
+    markup: { marks: [], focusMs: (fromMs + toMs) / 2 },
+    solution: acceptWave(findMinimum(candidates, ({ id }) => Number(id !== waveId))),
+    candidatesMs: candidates.map(getMidpointMs),
+    judgeTap: (timeMs) => {
+      const wave = findTappedWave(strip, timeMs, waveId);
+      return wave ? acceptWave(wave) : describeWrongTap(strip, timeMs);
+    },
+  };
+}
+
+export function defineWaveTask(waveId: WaveId): TaskDef {
+  return {
+    rhythmIds: ['normalSinus'],
+    zoom: LESSON_ZOOM.cycle,
+    createTask: (strip) => createWaveTask(strip, waveId, `Tap ${PART_WORDING[waveId].name}`),
+  };
+}
+
+export const RR_END_TASK: TaskDef = {
+  rhythmIds: ['normalSinus'],
+  zoom: LESSON_ZOOM.cycle,
+  createTask: (strip, unit) => {
+    const interval = findRrInterval(strip, findFocusBeat(strip));
+    const { fromMs, toMs } = interval;
+    const marks = [{ kind: 'caption', atMs: fromMs, text: 'start' }] as const;
+    const solution = {
+      isCorrect: true,
+      heading: 'That is the next R peak',
+      detail: 'From one R to the next is one whole beat.',
+      marks: [markInterval('R-R', interval, unit)],
+    };
+    return {
+      kind: 'tap',
+      prompt: 'An R-R interval starts at the mark. Tap where it ends.',
+      markup: { marks, focusMs: (fromMs + toMs) / 2 },
+      solution,
+      candidatesMs: listWaves(strip)
+        .filter(({ onsetMs }) => onsetMs > fromMs && onsetMs < toMs)
+        .map(getMidpointMs),
+      judgeTap: (timeMs) => {
+        const beat = findTappedBeat(strip, timeMs);
+        if (!beat) return describeWrongTap(strip, timeMs, marks);
+        if (beat.peakMs === toMs) return solution;
+        const heading =
+          beat.peakMs === fromMs ? 'That is where it starts' : 'That is the R of another beat';
+        return { isCorrect: false, heading, detail: 'Find the first R after the mark.', marks };
+      },
+    };
+  },
+};
+
+function judgeStartingBeat({ peakMs, qrs }: Beat): TaskFeedback {
+  const distanceMs = getDistanceToHeavyLineMs(peakMs);
+  const isCorrect = distanceMs < 1.25 * SMALL_BOX_MS;
+  return {
+    isCorrect,
+    heading: `That R wave is ${isCorrect ? 'close to a heavy line' : 'between heavy lines'}`,
+    detail: isCorrect
+      ? 'From there you can count from one heavy line to the next.'
+      : `It is ${formatSmallBoxes(distanceMs)} from the nearest. Try another.`,
+    marks: [{ kind: 'band', fromMs: qrs.onsetMs, toMs: qrs.endMs, text: 'R', isAnswer: isCorrect }],
+  };
+}
+
+function listFirstPeaksMs({ beats }: Strip): number[] {
+  return beats.slice(0, CANDIDATE_LETTERS.length).map(({ peakMs }) => peakMs);
+}
+
+export const HEAVY_LINE_TASK: TaskDef = {
+  rhythmIds: ['normalSinus'],
+  zoom: LESSON_ZOOM.strip,
+  isSuitable: (strip) => {
+    const { fromMs } = countLargeBoxes(strip);
+    const peaksMs = listFirstPeaksMs(strip);
+    return (
+      peaksMs.includes(fromMs) &&
+      getDistanceToHeavyLineMs(fromMs) < SMALL_BOX_MS / 2 &&
+      peaksMs.some((peakMs) => getDistanceToHeavyLineMs(peakMs) > 1.5 * SMALL_BOX_MS)
+    );
+  },
+  createTask: (strip) => {
+    const judgeTap = (timeMs: number): TaskFeedback => {
+      const beat = findTappedBeat(strip, timeMs, UNZOOMED_TAP_REACH_MS);
+      return beat ? judgeStartingBeat(beat) : describeWrongTap(strip, timeMs);
+    };
+    return {
+      kind: 'tap',
+      prompt: 'Tap an R wave that stands on a heavy line, or nearly',
+      markup: { marks: [], focusMs: 0 },
+      solution: judgeTap(countLargeBoxes(strip).fromMs),
+      candidatesMs: listFirstPeaksMs(strip),
+      judgeTap,
+    };
+  },
+};
+
+/** The same task for a keyboard or a switch: its candidates are lettered on the strip. */
+export function convertToChoice({
+  prompt,
+  markup,
+  solution,
+  candidatesMs,
+  judgeTap,
+}: TapTask): ChoiceTask {
+  const letters = candidatesMs.map(
+    (atMs, index) => ({ kind: 'caption', atMs, text: CANDIDATE_LETTERS.charAt(index) }) as const,
+  );
+  const options = letters.map(({ atMs, text }) => {
+    const feedback = judgeTap(atMs);
+    return { label: text, feedback: { ...feedback, marks: [...feedback.marks, ...letters] } };
+  });
+  return {
+    kind: 'choice',
+    prompt,
+    solution,
+    options,
+    markup: { ...markup, marks: [...markup.marks, ...letters] },
+  };
+}
