@@ -26,7 +26,8 @@ export const LEARN_TEXT = {
   },
   chart: {
     title: 'Decision chart',
-    introduction: 'Say what a practice strip shows, step by step, and see which rhythms are left.',
+    introduction:
+      'Say what a practice strip shows, and see which rhythms are left. Before the five steps, rule out a pacemaker, which draws thin vertical lines called spikes.',
     restart: 'Start again',
     prompts: {
       rate: 'What is the QRS rate?',
@@ -67,10 +68,11 @@ export const LEARN_TEXT = {
     extend: 'Want more? Add 22 rhythms to your path',
     shorten: 'End my path at Core 15',
     stageComplete: 'Complete',
+    stageOptional: 'Optional',
     stageSkipped: 'Skipped',
     further: {
       title: 'Beyond Core 15',
-      detail: 'Twenty-two more that telemetry exams ask. Take them when you need them.',
+      detail: 'Twenty-two more, for telemetry exams and the ward. Take them when you need them.',
     },
     startLesson: 'Start lesson',
     startDrill: 'Start drill',
@@ -97,6 +99,7 @@ export const LEARN_TEXT = {
   findingHint: 'Marks this finding on the strip',
   basics: {
     parts: 'Parts of this lesson',
+    reread: 'Read this part again',
     tryIt: 'Try it',
     done: 'Done',
     progressHeading: 'Basics so far',
@@ -122,7 +125,6 @@ export const LEARN_TEXT = {
     reveal: 'Show me',
     showChoices: 'Give me choices',
     check: 'Check',
-    formatCorrect: (heading: string): string => `Correct. ${heading}`,
   },
   rhythm: {
     marks: 'Marks',

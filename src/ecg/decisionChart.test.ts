@@ -17,6 +17,7 @@ test.each(RHYTHM_IDS)('the findings of %s lead to it alone, at both levels', (rh
   expect([...new Set(results.map(String))]).toEqual([rhythmId]);
 });
 
-test('the chart starts with the rate', () => {
-  expect(findNextQuestion([]).kind).toBe('rate');
+test('the chart rules out pacing, and then starts with the rate', () => {
+  const { kind, branches } = findNextQuestion([]);
+  expect([kind, findNextQuestion([branches[0].answer]).kind]).toEqual(['pacing', 'rate']);
 });

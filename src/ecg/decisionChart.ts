@@ -1,5 +1,5 @@
 import {
-  FINDING_KINDS,
+  STEP_KINDS,
   type FindingKind,
   type Findings,
   type NamedKind,
@@ -51,6 +51,9 @@ function createAnswers<Kind extends NamedKind>(
   });
 }
 
+/** Pacing comes first, or a paced rhythm could be left as the only fit for a strip with no spikes. */
+const QUESTION_ORDER: readonly FindingKind[] = ['pacing', ...STEP_KINDS];
+
 const ANSWERS: readonly ChartAnswer[] = [
   createRateAnswer('Under 40 bpm', 1, 39),
   createRateAnswer('40 to 59 bpm', 40, 59),
@@ -61,6 +64,7 @@ const ANSWERS: readonly ChartAnswer[] = [
   ...createAnswers('regularity', {
     regular: 'Regular',
     irregular: 'Irregular throughout',
+    slightlyIrregular: 'Irregular throughout',
     stepped: 'Irregular throughout',
     cyclic: 'Smoothly quickens and slows',
     earlyBeats: 'Broken by early beats',
@@ -139,7 +143,7 @@ function createQuestion(kind: FindingKind, answers: readonly ChartAnswer[]): Cha
 /** The first unanswered step that tells any of the fitting rhythms apart, if one does. */
 export function findNextQuestion(answers: readonly ChartAnswer[]): ChartQuestion | undefined {
   const fittingCount = listFittingRhythms(answers).length;
-  return FINDING_KINDS.filter((kind) => answers.every((answer) => answer.kind !== kind))
+  return QUESTION_ORDER.filter((kind) => answers.every((answer) => answer.kind !== kind))
     .map((kind) => createQuestion(kind, answers))
     .find(({ branches }) => branches.some(({ rhythmIds }) => rhythmIds.length < fittingCount));
 }

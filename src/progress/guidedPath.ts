@@ -42,6 +42,11 @@ function countRead(lessonIds: readonly LessonId[], { lessonsRead }: Profile): nu
   return lessonIds.filter((lessonId) => lessonsRead.includes(lessonId)).length;
 }
 
+export function hasStartedPath({ progress, profile }: PathRecord): boolean {
+  const lessonCount = profile.lessonsRead.length + Object.keys(profile.lessonPositions).length;
+  return progress.nextSequence > 0 || lessonCount > 0 || profile.isBasicsSkipped;
+}
+
 /** The first rate method that Basics still needs practice in. */
 export function findUnpracticedRateMethod(progress: Progress): RateMethod | undefined {
   return RATE_METHODS.find((method) => progress.correctRateCounts[method] < BASICS_RATE_TARGET);

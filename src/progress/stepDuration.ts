@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE } from '@/ecg/paperScale';
+import { isRhythmId } from '@/ecg/rhythmIds';
 import { getExamTimeLimitMs } from '@/quiz/exams';
 import { MODES } from '@/quiz/modes';
 
@@ -6,7 +7,8 @@ import type { LearnerRecord } from './badges';
 import type { NextStep } from './nextStep';
 import { estimateStripMs, planReview } from './todaysReview';
 
-const LESSON_MS = 3 * MS_PER_MINUTE;
+const BASICS_LESSON_MS = 5 * MS_PER_MINUTE;
+const RHYTHM_LESSON_MS = 3 * MS_PER_MINUTE;
 const BASICS_DRILL_MS = 3 * MS_PER_MINUTE;
 
 export function estimateStepMs(
@@ -17,7 +19,7 @@ export function estimateStepMs(
   const stripMs = estimateStripMs(progress);
   switch (step.kind) {
     case 'lesson':
-      return LESSON_MS;
+      return isRhythmId(step.lessonId) ? RHYTHM_LESSON_MS : BASICS_LESSON_MS;
     case 'rateDrill':
       return BASICS_DRILL_MS;
     case 'stagePractice':

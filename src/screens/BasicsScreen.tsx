@@ -82,6 +82,7 @@ function BasicsPage({ topicId }: BasicsPageProps): ReactElement {
       seed={taskSeed}
       nextButton={nextButton}
       onNewStrip={startTask}
+      onReread={() => setTaskSeed(null)}
       onSolve={completePart}
     >
       {hasCompletedBasics && <PointList points={[LEARN_TEXT.basics.completion]} />}

@@ -87,6 +87,7 @@ export function DecisionChartScreen(): ReactElement {
   const [answers, setAnswers] = useState<readonly ChartAnswer[]>([]);
   const rhythmIds = listFittingRhythms(answers);
   const question = findNextQuestion(answers);
+  const trail = answers.length > 0 && <AnswerTrail answers={answers} onChange={setAnswers} />;
   const restartButton = answers.length > 0 && (
     <PillButton
       isCompact
@@ -102,11 +103,8 @@ export function DecisionChartScreen(): ReactElement {
       action={restartButton}
       resetKey={String(answers.length)}
     >
-      {answers.length > 0 ? (
-        <AnswerTrail answers={answers} onChange={setAnswers} />
-      ) : (
-        <Typography color="muted">{CHART_TEXT.introduction}</Typography>
-      )}
+      {answers.length === 0 && <Typography color="muted">{CHART_TEXT.introduction}</Typography>}
+      {question && trail}
       <FocusTarget focusKey={answers.length}>
         <Typography variant="heading" headingLevel={2}>
           {question ? CHART_TEXT.prompts[question.kind] : CHART_TEXT.formatResult(rhythmIds.length)}
@@ -120,6 +118,7 @@ export function DecisionChartScreen(): ReactElement {
       ) : (
         <ChartResult rhythmIds={rhythmIds} />
       )}
+      {!question && trail}
     </StackPage>
   );
 }

@@ -99,7 +99,11 @@ export function LearnScreen(): ReactElement {
         <>
           <PathHero record={record} dueCount={dueIds.length} />
           <Shortcuts onShowGases={() => scrollViewRef.current?.scrollToEnd({ animated: false })} />
-          <StageList stages={listStages(record)} dueIds={dueIds} scrollY={scrollStep * SIZE.listDrawDistance} />
+          <StageList
+            stages={listStages(record)}
+            dueIds={dueIds}
+            scrollY={scrollStep * SIZE.listDrawDistance}
+          />
           <SectionTitle>{LEARN_TEXT.abg.heading}</SectionTitle>
           <GasLessonList />
         </>

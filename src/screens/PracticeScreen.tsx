@@ -8,6 +8,7 @@ import { UnseenResultRow } from '@/components/practice/UnseenResultRow';
 import { TabPage } from '@/components/shell/TabPage';
 import { PRACTICE_TEXT } from '@/constants/practiceText';
 import { getExamPlan } from '@/progress/examPlan';
+import { hasStartedPath } from '@/progress/guidedPath';
 import { getLatestStreak } from '@/progress/studyStreak';
 import { useAppStore } from '@/state/appStoreContext';
 import { selectUnseenResult } from '@/state/selectors';
@@ -15,9 +16,7 @@ import { selectUnseenResult } from '@/state/selectors';
 /** The one best thing to do now. */
 function Suggestion(): ReactElement {
   const unseenSession = useAppStore(selectUnseenResult);
-  const isNewLearner = useAppStore(
-    ({ progress, profile }) => progress.nextSequence === 0 && profile.lessonsRead.length === 0,
-  );
+  const isNewLearner = !useAppStore(hasStartedPath);
   if (unseenSession) return <UnseenResultRow session={unseenSession} />;
   return isNewLearner ? <BeginnerBanner /> : <NextStepRow />;
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getScrollX } from '@/components/strip/scroll/viewport';
 import { BASICS_LESSONS } from '@/ecg/basics/basicsCatalog';
 import { generateStrip } from '@/ecg/generateStrip';
 import { getMidpointMs } from '@/ecg/waveSpan';
@@ -10,18 +11,12 @@ import { launchStore, repeatResult } from '@test/standIns/storeDriver';
 import { launchApp } from '@test/support/launchApp';
 import { queryMarks } from '@test/support/queryMarks';
 import { getDisplayedStrip } from '@test/support/screenQueries';
-import {
-  dragHorizontally,
-  launchOnPhone,
-  readScrollMs,
-  tapPaper,
-} from '@test/support/stripActions';
+import { dragHorizontally, launchOnPhone, tapPaper } from '@test/support/stripActions';
 import { pressButton, pressControl } from '@test/support/userActions';
 
-const UNZOOMED_MS_PER_PT = 8;
-
-async function findPaperX(timeMs, zoom) {
-  return ((timeMs - (await readScrollMs())) * zoom) / UNZOOMED_MS_PER_PT;
+function getPaperX(timeMs) {
+  const { viewport } = screen.UNSAFE_root.findAll(({ props }) => props.viewport)[0].props;
+  return timeMs * viewport.ptPerMs - getScrollX(viewport);
 }
 
 async function startTask(partLabel) {
@@ -76,7 +71,7 @@ describe('a task', () => {
   test('names a wrong tap, and waits for another', async () => {
     await launchOnPhone({ url: '/basics/waves' });
     await pressButton('Try it');
-    await tapPaper(await findPaperX(getMidpointMs(getDisplayedStrip().beats[1].tWave), 2));
+    await tapPaper(getPaperX(getMidpointMs(getDisplayedStrip().beats[1].tWave)));
     expect(screen.getByRole('alert')).toHaveTextContent(/That is a T wave/);
     expect(screen.queryByText('Next: PR')).toBeNull();
   });
@@ -84,7 +79,7 @@ describe('a task', () => {
   test('leads to the next part after a right tap', async () => {
     await launchOnPhone({ url: '/basics/waves' });
     await pressButton('Try it');
-    await tapPaper(await findPaperX(getMidpointMs(getDisplayedStrip().pWaves[1]), 2));
+    await tapPaper(getPaperX(getMidpointMs(getDisplayedStrip().pWaves[1])));
     await pressButton('Next: PR');
     expect(screen.getByText('PR: a wait at the AV node')).toBeOnTheScreen();
   });
@@ -100,15 +95,17 @@ describe('a task', () => {
   test('accepts calipers set on a PR', async () => {
     await launchOnPhone({ url: '/basics/waves' });
     await startTask('PR');
-    const scrollMs = await readScrollMs();
-    const { qrs, prMs } = getDisplayedStrip().beats.find(({ peakMs }) => peakMs > scrollMs + 300);
-    const [fromX, toX] = [
-      await findPaperX(qrs.onsetMs - prMs, 3),
-      await findPaperX(qrs.onsetMs, 3),
-    ];
-    await dragHorizontally('caliper-paper', fromX, toX);
+    const { qrs, prMs } = getDisplayedStrip().beats.find(({ peakMs }) => getPaperX(peakMs) > 100);
+    await dragHorizontally('caliper-paper', getPaperX(qrs.onsetMs - prMs), getPaperX(qrs.onsetMs));
     await pressButton('Check');
     expect(screen.getByRole('alert')).toHaveTextContent(/Correct\. This PR is/);
+  });
+
+  test('leads back to the text of its part', async () => {
+    await launchApp({ url: '/basics/paper' });
+    await pressButton('Try it');
+    await pressButton('Read this part again');
+    expect(screen.getByText('A small box is 40 ms')).toBeOnTheScreen();
   });
 
   test('starts afresh after New example', async () => {

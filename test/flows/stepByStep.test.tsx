@@ -28,11 +28,11 @@ async function answerSteps(steps, isCorrect) {
 test('the rhythm can be named only after the fifth step', async () => {
   const { steps } = await startReading();
   await answerSteps(steps.slice(0, 4), true);
-  expect(screen.queryByRole('radio', { name: 'SVT' })).toBeNull();
+  expect(screen.queryByRole('radio', { name: 'Normal sinus' })).toBeNull();
 
   await answerSteps(steps.slice(4), true);
 
-  expect(screen.getByRole('radio', { name: 'SVT' })).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Normal sinus' })).toBeVisible();
 });
 
 test('a wrong step shows its reason and unlocks the next', async () => {

@@ -30,7 +30,12 @@ export function SearchResults({ query, dueIds, onClear }: SearchResultsProps): R
       {rhythmIds.length > 0 ? (
         <RowPanel>
           {rhythmIds.map((rhythmId) => (
-            <LessonRow key={rhythmId} lessonId={rhythmId} isDue={dueIds.includes(rhythmId)} isTraceDrawn />
+            <LessonRow
+              key={rhythmId}
+              lessonId={rhythmId}
+              isDue={dueIds.includes(rhythmId)}
+              isTraceDrawn
+            />
           ))}
         </RowPanel>
       ) : (

@@ -19,8 +19,12 @@ function describeStatus(stage: Stage): string {
   const { id, lessonIds, readCount, masteredCount, isComplete, isOptional } = stage;
   const { path } = LEARN_TEXT;
   if (isComplete) return path.stageComplete;
-  if (id !== 'basics') return path.formatMasteredCount(masteredCount, lessonIds.length);
-  return isOptional ? path.stageSkipped : path.formatReadCount(readCount, lessonIds.length);
+  if (id === 'basics') {
+    return isOptional ? path.stageSkipped : path.formatReadCount(readCount, lessonIds.length);
+  }
+  return isOptional && masteredCount === 0
+    ? path.stageOptional
+    : path.formatMasteredCount(masteredCount, lessonIds.length);
 }
 
 interface StageSectionProps {
@@ -50,7 +54,12 @@ export function StageSection({ stage, dueIds, scrollY }: StageSectionProps): Rea
       </View>
       <RowPanel>
         {lessonIds.map((lessonId) => (
-          <LessonRow key={lessonId} lessonId={lessonId} isDue={dueIds.includes(lessonId)} isTraceDrawn={isNearView} />
+          <LessonRow
+            key={lessonId}
+            lessonId={lessonId}
+            isDue={dueIds.includes(lessonId)}
+            isTraceDrawn={isNearView}
+          />
         ))}
         {id === 'basics' ? (
           RATE_METHODS.map((method) => <BasicsDrillRow key={method} rateMethod={method} />)

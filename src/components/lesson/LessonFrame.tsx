@@ -5,7 +5,7 @@ import { GlyphButton } from '@/components/controls/GlyphButton';
 import { Meter } from '@/components/controls/Meter';
 import { Typography } from '@/components/controls/Typography';
 import { BackBar } from '@/components/shell/BackBar';
-import { useIsLandscapePhone } from '@/components/shell/contentLayout';
+import { useIsLandscapePhone, useIsTallWindow } from '@/components/shell/contentLayout';
 import { PageFooter } from '@/components/shell/PageFooter';
 import { PageScrollView } from '@/components/shell/PageScrollView';
 import { PageSurface } from '@/components/shell/PageSurface';
@@ -21,7 +21,13 @@ export interface LessonViewProps {
   readonly onNewStrip: () => void;
 }
 
+/** A strip without zoom is the tallest, and leaves a small phone room for smaller text only. */
+export function useProseVariant(zoom: number): 'body' | 'caption' {
+  return useIsTallWindow() || zoom > 1 ? 'body' : 'caption';
+}
+
 interface LessonFrameProps extends LessonViewProps {
+  readonly onReread?: () => void;
   readonly pinned: ReactNode;
   /** It moves into the header on a landscape phone, to leave room for the strip. */
   readonly action: ReactNode;
@@ -29,7 +35,7 @@ interface LessonFrameProps extends LessonViewProps {
 }
 
 export function LessonFrame(props: LessonFrameProps): ReactElement {
-  const { lesson, part, onNewStrip, pinned, action, children } = props;
+  const { lesson, part, onNewStrip, onReread, pinned, action, children } = props;
   const isActionInHeader = useIsLandscapePhone();
   const partNumber = lesson.parts.indexOf(part) + 1;
   return (
@@ -46,6 +52,9 @@ export function LessonFrame(props: LessonFrameProps): ReactElement {
           </View>
           <Meter fraction={partNumber / lesson.parts.length} />
         </View>
+        {onReread && (
+          <GlyphButton icon="book-outline" label={LEARN_TEXT.basics.reread} onPress={onReread} />
+        )}
         <GlyphButton icon="shuffle-outline" label={LEARN_TEXT.newExample} onPress={onNewStrip} />
       </BackBar>
       <PinnedLayout pinned={pinned}>

@@ -6,14 +6,13 @@ import { FocusTarget } from '@/components/controls/FocusTarget';
 import { PillButton } from '@/components/controls/PillButton';
 import { Typography } from '@/components/controls/Typography';
 import { useAnnouncement } from '@/components/controls/useAnnouncement';
-import { useIsTallWindow } from '@/components/shell/contentLayout';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SPACE } from '@/design/metrics';
 import { resolveText } from '@/ecg/formatInterval';
 import type { Strip } from '@/ecg/strip';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
 
-import { LessonFrame, type LessonViewProps } from './LessonFrame';
+import { LessonFrame, useProseVariant, type LessonViewProps } from './LessonFrame';
 import { LessonStrip } from './LessonStrip';
 
 interface LessonPartViewProps extends LessonViewProps {
@@ -30,7 +29,7 @@ export function LessonPartView({
 }: LessonPartViewProps): ReactElement {
   const { lesson, part } = frameProps;
   const unit = useIntervalUnit();
-  const proseVariant = useIsTallWindow() ? 'body' : 'caption';
+  const proseVariant = useProseVariant(part.zoom);
   const heading = resolveText(part.heading, unit);
   const explanation = part.explain(strip, unit);
   const liveRegionProps = useAnnouncement(`${heading}. ${explanation}`);

@@ -10,13 +10,14 @@ import { useAnnouncement } from '@/components/controls/useAnnouncement';
 import { Verdict } from '@/components/controls/Verdict';
 import { useColumnCount, useIsTallWindow } from '@/components/shell/contentLayout';
 import { LEARN_TEXT } from '@/constants/learnText';
+import { SESSION_TEXT } from '@/constants/sessionText';
 import { SIZE, SPACE } from '@/design/metrics';
 import { createLessonStrip } from '@/ecg/basics/lessonStrip';
 import type { LessonTask, TaskOption } from '@/ecg/basics/lessonTask';
 import type { Strip } from '@/ecg/strip';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
 
-import { LessonFrame, type LessonViewProps } from './LessonFrame';
+import { LessonFrame, useProseVariant, type LessonViewProps } from './LessonFrame';
 import { LessonStrip } from './LessonStrip';
 import { useTaskAttempt, type TaskAttempt, type TaskOutcome } from './useTaskAttempt';
 
@@ -51,19 +52,27 @@ function TaskOptions({
   );
 }
 
-function OutcomeView({ outcome }: { readonly outcome: TaskOutcome }): ReactElement {
+/** A right option is selected just above, so the verdict does not repeat it. */
+function formatVerdict({ feedback: { isCorrect, heading }, optionLabel }: TaskOutcome): string {
+  if (!isCorrect) return heading;
+  return heading === optionLabel ? SESSION_TEXT.correct : `${SESSION_TEXT.correct}. ${heading}`;
+}
+
+interface OutcomeViewProps {
+  readonly outcome: TaskOutcome;
+  readonly zoom: number;
+}
+
+function OutcomeView({ outcome, zoom }: OutcomeViewProps): ReactElement {
   const { isCorrect, heading, detail } = outcome.feedback;
-  const proseVariant = useIsTallWindow() ? 'body' : 'caption';
+  const proseVariant = useProseVariant(zoom);
   const liveRegionProps = useAnnouncement(outcome.isRevealed ? `${heading}. ${detail}` : detail);
   return (
     <View {...liveRegionProps} style={styles.outcome}>
       {outcome.isRevealed ? (
         <Typography variant="bodyStrong">{heading}</Typography>
       ) : (
-        <Verdict
-          isCorrect={isCorrect}
-          text={isCorrect ? TASK_TEXT.formatCorrect(heading) : heading}
-        />
+        <Verdict isCorrect={isCorrect} text={formatVerdict(outcome)} />
       )}
       <Typography variant={proseVariant}>{detail}</Typography>
     </View>
@@ -101,6 +110,7 @@ function UnsolvedActions({ attempt }: AttemptProps): ReactElement {
 }
 
 interface TaskViewProps extends LessonViewProps {
+  readonly onReread: () => void;
   readonly onSolve: () => void;
   /** These two are shown once the task is solved. */
   readonly nextButton: ReactNode;
@@ -130,13 +140,13 @@ function TaskPlayer({
       pinned={<LessonStrip strip={strip} zoom={zoom} hasCalipers={hasCalipers} {...stripProps} />}
       action={isSolved ? nextButton : <UnsolvedActions attempt={attempt} />}
     >
-      <FocusTarget focusKey={task.kind}>
+      <FocusTarget focusKey={task.kind} style={styles.prompt}>
         <Typography variant={promptVariant} headingLevel={2}>
           {task.prompt}
         </Typography>
       </FocusTarget>
       {task.kind === 'choice' && <TaskOptions attempt={attempt} options={task.options} />}
-      {outcome && <OutcomeView outcome={outcome} />}
+      {outcome && <OutcomeView outcome={outcome} zoom={zoom} />}
       {!outcome && task.kind !== 'choice' && (
         <Typography color="muted">{TASK_TEXT.instructions[task.kind]}</Typography>
       )}
@@ -164,6 +174,7 @@ export function LessonTaskView({
 }
 
 const styles = StyleSheet.create({
+  prompt: { marginTop: SPACE.xs },
   option: { flexGrow: 1 },
   outcome: { gap: SPACE.xs },
   actions: { flexDirection: 'row', gap: SPACE.sm },

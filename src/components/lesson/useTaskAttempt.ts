@@ -73,6 +73,12 @@ export function useTaskAttempt(givenTask: LessonTask, onSolve: () => void): Task
       setHasChoices(true);
       setOutcome(null);
     },
-    revealSolution: () => recordOutcome({ feedback: task.solution, focusMs, isRevealed: true }),
+    revealSolution: () =>
+      recordOutcome({
+        feedback: task.solution,
+        focusMs,
+        optionLabel: task.solution.heading,
+        isRevealed: true,
+      }),
   };
 }

@@ -7,7 +7,7 @@ import { MAX_NORMAL_BPM, MIN_NORMAL_BPM } from '@/ecg/normalLimits';
 
 import type { BasicsLesson, LessonPart } from './basicsLesson';
 import { askFinding } from './choiceTasks';
-import { LESSON_ZOOM } from './lessonStrip';
+import { isClearInCloseUp, LESSON_ZOOM } from './lessonStrip';
 import type { TaskDef } from './lessonTask';
 
 /** A rate this close to a limit could fairly be counted on either side of it. */
@@ -82,7 +82,7 @@ function createStepPart(kind: StepKind, heading: string, guidance: UnitText): Le
 export const fiveSteps: BasicsLesson = {
   title: 'The five steps',
   summary: 'The same questions for every strip',
-  example: { rhythmIds: ['normalSinus'] },
+  example: { rhythmIds: ['normalSinus'], isSuitable: isClearInCloseUp },
   parts: [
     createStepPart(
       'rate',

@@ -11,7 +11,7 @@ import type { StripMarkup } from '@/ecg/stripMark';
 
 import type { BasicsLesson } from './basicsLesson';
 import { createChoiceTask, listNumericChoices } from './choiceTasks';
-import { LESSON_ZOOM } from './lessonStrip';
+import { isClearInCloseUp, LESSON_ZOOM } from './lessonStrip';
 import type { TaskDef } from './lessonTask';
 import { markSpan } from './markSpan';
 import { HEAVY_LINE_TASK } from './tapTasks';
@@ -101,7 +101,7 @@ const SHORTCUT_TASK: TaskDef = {
 export const largeBoxRate: BasicsLesson = {
   title: 'Large-box rate',
   summary: 'The 300 and 1500 methods, for regular rhythms',
-  example: { rhythmIds: ['normalSinus'] },
+  example: { rhythmIds: ['normalSinus'], isSuitable: isClearInCloseUp },
   parts: [
     {
       label: 'Start',

@@ -1,6 +1,7 @@
 import { findFocusBeat } from '@/ecg/findings/markStrip';
 import { generateStrip } from '@/ecg/generateStrip';
 import { isMeasurableBeat } from '@/ecg/intervals/measurableBeat';
+import { measureNoiseMv } from '@/ecg/intervals/traceLevel';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { findFairStripKey } from '@/ecg/sampleStripKey';
 import type { Strip } from '@/ecg/strip';
@@ -11,7 +12,9 @@ import { sampleItem, sampleSeed } from '@/random/sampling';
 export const LESSON_ZOOM = { strip: 1, cycle: 2, beat: 3 } as const;
 
 /** A taller trace would squash the boxes of a small phone at the largest zoom. */
-const MAX_CLOSE_UP_RANGE_MV = 1.2;
+const MAX_CLOSE_UP_RANGE_MV = 1.4;
+/** Magnified, more noise than this looks like waves to a beginner. */
+const MAX_CLOSE_UP_NOISE_MV = 0.0075;
 
 export interface StripRequest {
   readonly rhythmIds: readonly RhythmId[];
@@ -21,7 +24,12 @@ export interface StripRequest {
 
 export function isClearInCloseUp(strip: Strip): boolean {
   const rangeMv = Math.max(...strip.samples) - Math.min(...strip.samples);
-  return rangeMv <= MAX_CLOSE_UP_RANGE_MV && isMeasurableBeat(strip, findFocusBeat(strip));
+  const noiseMv = measureNoiseMv(strip, findFocusBeat(strip).tWave);
+  return rangeMv <= MAX_CLOSE_UP_RANGE_MV && noiseMv <= MAX_CLOSE_UP_NOISE_MV;
+}
+
+export function isMeasurableInCloseUp(strip: Strip): boolean {
+  return isClearInCloseUp(strip) && isMeasurableBeat(strip, findFocusBeat(strip));
 }
 
 /** Always six seconds of a Textbook strip, which the lessons' wording assumes. */

@@ -26,7 +26,7 @@ import { shuffleItems } from '@/random/sampling';
 
 import type { BasicsLesson, LessonPart } from './basicsLesson';
 import { createChoiceTask } from './choiceTasks';
-import { isClearInCloseUp, LESSON_ZOOM } from './lessonStrip';
+import { isMeasurableInCloseUp, LESSON_ZOOM } from './lessonStrip';
 import type { TaskDef } from './lessonTask';
 import { defineIntervalTask } from './spanTasks';
 
@@ -108,7 +108,7 @@ const QTC_TASK: TaskDef = {
 export const measuring: BasicsLesson = {
   title: 'Measuring intervals',
   summary: 'Where PR, QRS and QT start and stop',
-  example: { rhythmIds: ['normalSinus'], isSuitable: isClearInCloseUp },
+  example: { rhythmIds: ['normalSinus'], isSuitable: isMeasurableInCloseUp },
   parts: [
     createIntervalPart(
       'pr',

@@ -108,7 +108,7 @@ export const paper: BasicsLesson = {
       label: 'Large box',
       heading: (unit) => `A large box is ${formatInterval(LARGE_BOX_MS, unit)}`,
       explain: (_, unit) =>
-        `Every fifth line is heavier. From one heavy line to the next is a large box: five small boxes, or ${formatLimits([LARGE_BOX_MS], unit)}. Five of those make a second, and this strip is six seconds long. Drag it sideways, and always read to the end.`,
+        `Every fifth line is heavier. From one heavy line to the next is a large box: five small boxes, or ${formatLimits([LARGE_BOX_MS], unit)}. Five large boxes make a second, and this strip is six seconds long. Drag it sideways, and always read to the end.`,
       mark: (_, unit) => markBoxes(LARGE_BOX_MS, '1 large box', unit),
       zoom: LESSON_ZOOM.beat,
       task: defineBoxTask('large', LARGE_BOX_MS, LESSON_ZOOM.cycle),

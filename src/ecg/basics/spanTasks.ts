@@ -19,7 +19,7 @@ import type { RhythmId } from '@/ecg/rhythmIds';
 import { spellCount } from '@/ecg/sentences';
 import { getStripId, type Beat, type Strip } from '@/ecg/strip';
 
-import { isClearInCloseUp, LESSON_ZOOM } from './lessonStrip';
+import { isMeasurableInCloseUp, LESSON_ZOOM } from './lessonStrip';
 import type { TaskDef, TaskFeedback } from './lessonTask';
 import { findTracePart, PART_WORDING } from './traceParts';
 
@@ -76,7 +76,7 @@ export function defineIntervalTask(
 ): TaskDef {
   return {
     rhythmIds,
-    isSuitable: isClearInCloseUp,
+    isSuitable: isMeasurableInCloseUp,
     zoom: LESSON_ZOOM.beat,
     hasCalipers: true,
     createTask: (strip, unit) => {

@@ -7,7 +7,7 @@ import type { Beat, Strip, WaveSpan } from '@/ecg/strip';
 import type { StripMark } from '@/ecg/stripMark';
 import { getMidpointMs } from '@/ecg/waveSpan';
 
-import { LESSON_ZOOM } from './lessonStrip';
+import { isClearInCloseUp, LESSON_ZOOM } from './lessonStrip';
 import type { ChoiceTask, TapTask, TaskDef, TaskFeedback } from './lessonTask';
 import {
   findTracePart,
@@ -22,6 +22,8 @@ import {
 const TAP_REACH_MS = 50;
 /** The same without zoom. */
 const UNZOOMED_TAP_REACH_MS = 140;
+/** What reads as one small box or less. */
+const NEAR_HEAVY_LINE_MS = 1.25 * SMALL_BOX_MS;
 const CANDIDATE_LETTERS = 'ABC';
 
 function getDistanceMs(timeMs: number, { onsetMs, endMs }: WaveSpan): number {
@@ -100,6 +102,7 @@ export function createWaveTask(strip: Strip, waveId: WaveId, prompt: string): Ta
 export function defineWaveTask(waveId: WaveId): TaskDef {
   return {
     rhythmIds: ['normalSinus'],
+    isSuitable: isClearInCloseUp,
     zoom: LESSON_ZOOM.cycle,
     createTask: (strip) => createWaveTask(strip, waveId, `Tap ${PART_WORDING[waveId].name}`),
   };
@@ -107,6 +110,7 @@ export function defineWaveTask(waveId: WaveId): TaskDef {
 
 export const RR_END_TASK: TaskDef = {
   rhythmIds: ['normalSinus'],
+  isSuitable: isClearInCloseUp,
   zoom: LESSON_ZOOM.cycle,
   createTask: (strip, unit) => {
     const interval = findRrInterval(strip, findFocusBeat(strip));
@@ -140,7 +144,7 @@ export const RR_END_TASK: TaskDef = {
 
 function judgeStartingBeat({ peakMs, qrs }: Beat): TaskFeedback {
   const distanceMs = getDistanceToHeavyLineMs(peakMs);
-  const isCorrect = distanceMs < 1.25 * SMALL_BOX_MS;
+  const isCorrect = distanceMs < NEAR_HEAVY_LINE_MS;
   return {
     isCorrect,
     heading: `That R wave is ${isCorrect ? 'close to a heavy line' : 'between heavy lines'}`,
@@ -164,7 +168,7 @@ export const HEAVY_LINE_TASK: TaskDef = {
     return (
       peaksMs.includes(fromMs) &&
       getDistanceToHeavyLineMs(fromMs) < SMALL_BOX_MS / 2 &&
-      peaksMs.some((peakMs) => getDistanceToHeavyLineMs(peakMs) > 1.5 * SMALL_BOX_MS)
+      peaksMs.some((peakMs) => getDistanceToHeavyLineMs(peakMs) > NEAR_HEAVY_LINE_MS)
     );
   },
   createTask: (strip) => {

@@ -5,7 +5,7 @@ import { formatInterval } from '@/ecg/formatInterval';
 import { citeNormalPr, citeWideQrs } from '@/ecg/limitText';
 
 import type { BasicsLesson } from './basicsLesson';
-import { isClearInCloseUp, LESSON_ZOOM } from './lessonStrip';
+import { isMeasurableInCloseUp, LESSON_ZOOM } from './lessonStrip';
 import { markBeatFinding, markSpan } from './markSpan';
 import { defineIntervalTask } from './spanTasks';
 import { defineWaveTask, RR_END_TASK } from './tapTasks';
@@ -13,7 +13,7 @@ import { defineWaveTask, RR_END_TASK } from './tapTasks';
 export const waves: BasicsLesson = {
   title: 'The waves',
   summary: 'P, QRS and T, and the gaps between',
-  example: { rhythmIds: ['normalSinus'], isSuitable: isClearInCloseUp },
+  example: { rhythmIds: ['normalSinus'], isSuitable: isMeasurableInCloseUp },
   parts: [
     {
       label: 'P wave',
