@@ -7,6 +7,7 @@ import {
   dragTouchFrom,
   findLargeBoxLineXs,
   getOverview,
+  getPaper,
   readScrollMs,
   startMouseDrag,
   startQuiz,
@@ -70,7 +71,9 @@ test('the legs stay on their grid lines through a rotation', async ({ page }) =>
   await startMeasuring(page);
   await dragAcrossFiveLargeBoxes(page);
   await page.setViewportSize(LANDSCAPE);
-  await expect(getOverview(page)).toBeHidden();
+  await expect
+    .poll(async () => (await getPaper(page).boundingBox()).width)
+    .toBeGreaterThan(PORTRAIT.width);
   await expect(async () => {
     const lineXs = await findLargeBoxLineXs(page);
     const { x, width } = await page

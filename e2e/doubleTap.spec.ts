@@ -81,9 +81,9 @@ test.describe('the second tap', () => {
   });
 
   test('on ABG Quiz does not answer the first step', async ({ page }) => {
-    await openApp(page);
+    await openApp(page, '/start/abg');
 
-    await doubleTap(getButton(page, /^ABG Quiz/), LONGEST_GAP_MS);
+    await doubleTap(getButton(page, 'Start quiz'), LONGEST_GAP_MS);
 
     await expect(getText(page, /^Step 1 of/)).toBeVisible();
   });

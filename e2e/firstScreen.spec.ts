@@ -33,8 +33,12 @@ test.describe('before the bundle runs', () => {
       page,
     }) => {
       await page.emulateMedia({ colorScheme: systemScheme });
-
+      await page.unroute('**/*.js');
       await openApp(page, '/', ({ getState }) => getState().updateSettings({ theme }));
+      await pressButton(page, 'Start quiz');
+      await omitScripts(page);
+
+      await page.goto('/');
 
       const pageColor = convertHexToRgb(SCHEME_COLORS[expectedScheme].page);
       await expect(page.locator('html')).toHaveCSS('background-color', pageColor);
