@@ -1,10 +1,10 @@
 import { CORE_RHYTHM_IDS, RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { CORE_STAGE_IDS, listStageRhythms, RHYTHM_STAGE_IDS } from '@/quiz/stages';
+import { addResult } from '@test/support/addResult';
 
 import { findCurrentStage, getStagePools, listStages } from './guidedPath';
 import { DEFAULT_PROFILE } from './profile';
 import { EMPTY_PROGRESS } from './progress';
-import { addResult } from './rhythmStats';
 
 const SINUS_IDS = ['normalSinus', 'sinusBradycardia', 'sinusTachycardia'];
 

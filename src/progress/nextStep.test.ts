@@ -1,12 +1,12 @@
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { RHYTHM_STAGE_IDS } from '@/quiz/stages';
+import { addResult } from '@test/support/addResult';
 
 import { listStages } from './guidedPath';
 import { BASICS_TOPIC_IDS } from './lessons';
 import { getNextStep } from './nextStep';
 import { DEFAULT_PROFILE } from './profile';
 import { EMPTY_PROGRESS } from './progress';
-import { addResult } from './rhythmStats';
 
 const TODAY = '2027-01-07';
 const SINUS_IDS = ['normalSinus', 'sinusBradycardia', 'sinusTachycardia'];

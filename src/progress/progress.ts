@@ -17,12 +17,12 @@ import { tallyDay, type DayStat } from './dayStats';
 import { addExamResult, type ExamStats } from './examStats';
 import { copyGasStats, EMPTY_GAS_STATS, tallyGas, type GasStats } from './gasStats';
 import { addIntervalResult, EMPTY_INTERVAL_STATS, type IntervalStats } from './intervalStats';
-import { addReviewAnswer, type ReviewCards } from './reviewSchedule';
-import { addResult, EMPTY_RHYTHM_STATS, type RhythmStat } from './rhythmStats';
+import { tallyReview, type ReviewCards } from './reviewSchedule';
+import { EMPTY_RHYTHM_STATS, tallyResult, type RhythmTally } from './rhythmStats';
 
 /** The reducer's accumulator. It is mutated so that a replay does not copy it for each attempt. */
 interface Tally {
-  rhythmStats: Record<RhythmId, RhythmStat>;
+  rhythmStats: Record<RhythmId, RhythmTally>;
   reviewCards: ReviewCards;
   /** The date on which the latest completed review of due rhythms began. */
   lastReviewDate: LocalDate | undefined;
@@ -81,11 +81,17 @@ export const EMPTY_PROGRESS: Progress = {
   nextSequence: 0,
 };
 
+/** Copies `record` and each of its values. */
+function copyRecord<Values extends Record<string, object | undefined>>(record: Values): Values {
+  const entries = Object.entries(record).map(([key, value]) => [key, { ...value }]);
+  return Object.fromEntries(entries) as Values;
+}
+
 function createTally(progress: Progress): Tally {
   return {
     ...progress,
-    rhythmStats: { ...progress.rhythmStats },
-    reviewCards: { ...progress.reviewCards },
+    rhythmStats: copyRecord(progress.rhythmStats),
+    reviewCards: copyRecord(progress.reviewCards),
     dayStats: progress.dayStats.map((day) => ({ ...day })),
     confusions: new Map(progress.confusions),
     rateAttemptCounts: { ...progress.rateAttemptCounts },
@@ -105,16 +111,16 @@ function tallyMiss(tally: Tally, missState: MissState, change: 1 | -1): void {
 }
 
 function tallyNaming(tally: Tally, attempt: StripAttempt): void {
-  const {
-    stripKey: { rhythmId },
-    isCorrect,
-  } = attempt;
-  tally.rhythmStats[rhythmId] = addResult(tally.rhythmStats[rhythmId], isCorrect);
-  tally.currentStreak = isCorrect ? tally.currentStreak + 1 : 0;
-  tally.bestStreak = Math.max(tally.bestStreak, tally.currentStreak);
-  tally.reviewCards[rhythmId] = addReviewAnswer(tally.reviewCards[rhythmId], attempt);
+  tallyResult(tally.rhythmStats[attempt.stripKey.rhythmId], attempt.isCorrect);
+  tallyReview(tally.reviewCards, attempt);
   tallyDay(tally.dayStats, attempt);
-  tallyConfusion(tally.confusions, attempt, tally.rhythmStats);
+  if (attempt.isCorrect) {
+    tally.currentStreak += 1;
+    if (tally.currentStreak > tally.bestStreak) tally.bestStreak = tally.currentStreak;
+  } else {
+    tally.currentStreak = 0;
+    tallyConfusion(tally.confusions, attempt, tally.rhythmStats);
+  }
 }
 
 /** Removes the breaks up to `sequence` from the end of `pendingBreaks`, which is in descending order. */
@@ -132,7 +138,7 @@ function isCounted(attempt: Attempt, mode: ModeId): boolean {
 
 function tallyAttempt(tally: Tally, attempt: Attempt, mode: ModeId): void {
   tally.nextSequence = attempt.sequence + 1;
-  tallyMiss(tally, attempt.missState, 1);
+  if (attempt.missState !== 'none') tallyMiss(tally, attempt.missState, 1);
   if (!isCounted(attempt, mode)) return;
   switch (attempt.kind) {
     case 'strip':
@@ -204,21 +210,38 @@ export function listStreakBreaks({ mode, attempts }: Session): number[] {
   return [...new Set(wrongNamings.map(({ sequence }) => findSeriesStart(sequence)))];
 }
 
-/** Attempts of one session with consecutive sequence numbers. */
-interface AttemptRun extends Pick<Session, 'mode' | 'attempts'> {
+/** Attempts of `session` with consecutive sequence numbers. */
+interface AttemptRun {
+  readonly session: Session;
+  readonly attempts: readonly Attempt[];
   readonly firstSequence: number;
 }
 
 /** In sequence order. Most sessions are one run, so far fewer items are sorted than attempts. */
 function listAttemptRuns(sessions: readonly Session[]): AttemptRun[] {
-  const runs = sessions.flatMap(({ mode, attempts }): AttemptRun | AttemptRun[] => {
+  const runs: AttemptRun[] = [];
+  for (const session of sessions) {
+    const { attempts } = session;
     const firstSequence = attempts[0]?.sequence ?? 0;
-    const isUninterrupted = attempts.at(-1)?.sequence === firstSequence + attempts.length - 1;
-    return isUninterrupted
-      ? { mode, attempts, firstSequence }
-      : attempts.map((attempt) => ({ mode, attempts: [attempt], firstSequence: attempt.sequence }));
-  });
+    if (attempts.at(-1)?.sequence === firstSequence + attempts.length - 1) {
+      runs.push({ session, attempts, firstSequence });
+      continue;
+    }
+    for (const attempt of attempts) {
+      runs.push({ session, attempts: [attempt], firstSequence: attempt.sequence });
+    }
+  }
   return runs.sort((first, second) => first.firstSequence - second.firstSequence);
+}
+
+function tallyRun(tally: Tally, run: AttemptRun, pendingBreaks: number[]): void {
+  const { session, attempts, firstSequence } = run;
+  const hasBreak = (pendingBreaks.at(-1) ?? Infinity) < firstSequence + attempts.length;
+  attempts.forEach((attempt) => {
+    if (hasBreak) tallyStreakBreaks(tally, pendingBreaks, attempt.sequence);
+    tallyAttempt(tally, attempt, session.mode);
+  });
+  if (attempts[0] === session.attempts[0]) tallyScore(tally, session);
 }
 
 export function replayProgress(
@@ -226,14 +249,8 @@ export function replayProgress(
   streakBreaks: readonly number[] = [],
 ): Progress {
   const tally = createTally(EMPTY_PROGRESS);
-  for (const session of sessions) tallyScore(tally, session);
   const pendingBreaks = [...streakBreaks].sort((first, second) => second - first);
-  for (const { mode, attempts } of listAttemptRuns(sessions)) {
-    for (const attempt of attempts) {
-      tallyStreakBreaks(tally, pendingBreaks, attempt.sequence);
-      tallyAttempt(tally, attempt, mode);
-    }
-  }
+  for (const run of listAttemptRuns(sessions)) tallyRun(tally, run, pendingBreaks);
   tallyStreakBreaks(tally, pendingBreaks, Infinity);
   return tally;
 }

@@ -1,15 +1,21 @@
 import { addDays } from '@/calendar/localDate';
 
-import { addReviewAnswer, countDaysUntilDue } from './reviewSchedule';
+import { countDaysUntilDue, tallyReview } from './reviewSchedule';
 
 const START_DATE = '2027-01-07';
+
+function createCard(answers) {
+  const cards = {};
+  for (const answer of answers) tallyReview(cards, { stripKey: { rhythmId: 'svt' }, ...answer });
+  return cards.svt;
+}
 
 /** Each of `days` is a day number and its results: 1 for correct and 0 for wrong. */
 function getIntervalDays(...days) {
   const answers = days.flatMap(([day, results]) =>
     [...results].map((digit) => ({ date: addDays(START_DATE, day), isCorrect: digit === '1' })),
   );
-  return countDaysUntilDue(answers.reduce(addReviewAnswer, undefined), answers.at(-1).date);
+  return countDaysUntilDue(createCard(answers), answers.at(-1).date);
 }
 
 test('each correct review lengthens the interval, up to 60 days', () => {
@@ -45,7 +51,7 @@ test('a date repeated by travel adds no review', () => {
 });
 
 test('a rhythm answered under a clock set years ahead is due once the clock is corrected', () => {
-  const card = addReviewAnswer(undefined, { date: '2031-01-01', isCorrect: true });
+  const card = createCard([{ date: '2031-01-01', isCorrect: true }]);
   expect(countDaysUntilDue(card, START_DATE)).toBe(0);
 });
 

@@ -13,8 +13,8 @@ export interface ReviewCard {
   /** From the previous study day to `date`. */
   readonly elapsedDays: number;
   /** The answers on `date` that set its grade, and how many of them were correct. */
-  readonly gradedCount: number;
-  readonly correctCount: number;
+  gradedCount: number;
+  correctCount: number;
 }
 
 /** Has a card for each rhythm that the learner has met, which means answered. */
@@ -42,21 +42,22 @@ function getMemoryState(card: ReviewCard): FSRSState {
   return scheduler.next_state(card.priorState, card.elapsedDays, getGrade(card));
 }
 
-/** A wrong first answer settles the grade. */
-function addLaterAnswer(card: ReviewCard, isCorrect: boolean): ReviewCard {
-  const { gradedCount, correctCount } = card;
-  if (gradedCount === MAX_GRADED_COUNT || correctCount === 0) return card;
-  return { ...card, gradedCount: gradedCount + 1, correctCount: correctCount + Number(isCorrect) };
+/** Mutates `card`. A wrong first answer settles the grade. */
+function tallyLaterAnswer(card: ReviewCard, isCorrect: boolean): void {
+  if (card.gradedCount === MAX_GRADED_COUNT || card.correctCount === 0) return;
+  card.gradedCount += 1;
+  if (isCorrect) card.correctCount += 1;
 }
 
-export function addReviewAnswer(
-  card: ReviewCard | undefined,
-  { date, isCorrect }: Pick<StripAttempt, 'date' | 'isCorrect'>,
-): ReviewCard {
-  if (card?.date === date) return addLaterAnswer(card, isCorrect);
-  const elapsedDays = card ? countDaysBetween(card.date, date) : 0;
-  if (card && elapsedDays === MIN_ELAPSED_DAYS) return addLaterAnswer(card, isCorrect);
-  return {
+/** Mutates `cards`, or the card in it. */
+export function tallyReview(cards: ReviewCards, { stripKey, date, isCorrect }: StripAttempt): void {
+  const card = cards[stripKey.rhythmId];
+  const elapsedDays = card && card.date !== date ? countDaysBetween(card.date, date) : 0;
+  if (card && (elapsedDays === 0 || elapsedDays === MIN_ELAPSED_DAYS)) {
+    tallyLaterAnswer(card, isCorrect);
+    return;
+  }
+  cards[stripKey.rhythmId] = {
     firstDate: card?.firstDate ?? date,
     date,
     priorState: card ? getMemoryState(card) : null,

@@ -1,10 +1,6 @@
-import {
-  addResult,
-  EMPTY_RHYTHM_STATS,
-  getSelectionWeight,
-  isWeak,
-  listRecentResults,
-} from './rhythmStats';
+import { addResult } from '@test/support/addResult';
+
+import { EMPTY_RHYTHM_STATS, getSelectionWeight, isWeak, listRecentResults } from './rhythmStats';
 
 /** `results` has a 1 for each correct attempt and a 0 for each wrong one, oldest first. */
 function createStat(results) {

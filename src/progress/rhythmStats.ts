@@ -1,12 +1,16 @@
 import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
 import type { Score } from '@/quiz/score';
 
-export interface RhythmStat extends Score {
+export interface RhythmTally {
+  attemptCount: number;
+  correctCount: number;
   /** A bit for each of the last ten results, newest lowest, so that a replay copies no array. */
-  readonly recentMask: number;
+  recentMask: number;
   /** Stays true once four correct attempts fall within five consecutive ones. */
-  readonly isMastered: boolean;
+  isMastered: boolean;
 }
+
+export type RhythmStat = Readonly<RhythmTally>;
 
 export type RhythmStats = Readonly<Record<RhythmId, RhythmStat>>;
 
@@ -43,16 +47,13 @@ export function listRecentResults({ attemptCount, recentMask }: RhythmStat): boo
   return Array.from({ length }, (_, age) => (recentMask & (1 << age)) !== 0).reverse();
 }
 
-export function addResult(stat: RhythmStat, isCorrect: boolean): RhythmStat {
+/** Mutates `stat`. */
+export function tallyResult(stat: RhythmTally, isCorrect: boolean): void {
   const result = isCorrect ? 1 : 0;
-  const nextStat = {
-    attemptCount: stat.attemptCount + 1,
-    correctCount: stat.correctCount + result,
-    recentMask: ((stat.recentMask << 1) | result) & RECENT_WINDOW_MASK,
-    isMastered: stat.isMastered,
-  };
-  nextStat.isMastered ||= showsMastery(listRecentResults(nextStat));
-  return nextStat;
+  stat.attemptCount += 1;
+  stat.correctCount += result;
+  stat.recentMask = ((stat.recentMask << 1) | result) & RECENT_WINDOW_MASK;
+  stat.isMastered ||= showsMastery(listRecentResults(stat));
 }
 
 export function getRecentScore(stat: RhythmStat): Score {

@@ -33,22 +33,22 @@ export function createInitialData({ nowMs, timeZone }: ClockReading): AppData {
   };
 }
 
-/** Replaces the saved part of `data`, and recomputes everything that derives from it. */
-export function rebuildData(
-  data: AppData,
-  { history, streakBreaks, profile, badges }: SavedData,
-): AppData {
-  const sessions = history.flat();
+/** Recomputes everything that derives from `data.history`. */
+export function replayHistory(data: AppData): AppData {
+  const sessions = data.history.flat();
   return {
     ...data,
-    history,
-    streakBreaks,
-    badges,
-    // A kill can come between the write of a session and the write of the dates that it earned.
-    profile: addEarnedDates(profile, sessions),
-    progress: replayProgress(sessions, Object.values(streakBreaks).flat()),
+    progress: replayProgress(sessions, Object.values(data.streakBreaks).flat()),
     openSessions: sessions.filter(({ state }) => state === 'inProgress'),
     unseenResultIds: sessions.filter(({ isResultUnseen }) => isResultUnseen).map(({ id }) => id),
     discardedSessions: [],
   };
+}
+
+/** Replaces the saved part of `data`, and recomputes everything that derives from it. */
+export function rebuildData(data: AppData, savedData: SavedData): AppData {
+  const { history, streakBreaks, badges } = savedData;
+  // A kill can come between the write of a session and the write of the dates that it earned.
+  const profile = addEarnedDates(savedData.profile, history.flat());
+  return replayHistory({ ...data, history, streakBreaks, badges, profile });
 }

@@ -1,8 +1,7 @@
 import { findPageIndex, findSession, removeSession, replaceSession } from '@/progress/history';
 import { listStreakBreaks } from '@/progress/progress';
-import type { SavedData } from '@/storage/savedData';
 
-import { rebuildData, type CommitUpdate } from './appData';
+import { replayHistory, type CommitUpdate } from './appData';
 import type { AppData, HistoryActions } from './appStoreState';
 import { closeMiss } from './closeMiss';
 
@@ -17,7 +16,7 @@ function markResultSeen(data: AppData, sessionId: string): AppData {
 }
 
 /** The streak breaks are saved on the session's own page, so that one write holds both changes. */
-function removeSavedSession(data: SavedData, sessionId: string): SavedData {
+function removeSavedSession(data: AppData, sessionId: string): AppData {
   const session = findSession(data.history, sessionId);
   if (!session) return data;
   const pageIndex = findPageIndex(data.history, sessionId);
@@ -30,8 +29,8 @@ function removeSavedSession(data: SavedData, sessionId: string): SavedData {
 }
 
 function deleteSessions(data: AppData, sessionIds: readonly string[]): AppData {
-  const savedData = sessionIds.reduce<SavedData>(removeSavedSession, data);
-  return savedData === data ? data : rebuildData(data, savedData);
+  const remaining = sessionIds.reduce(removeSavedSession, data);
+  return remaining === data ? data : replayHistory(remaining);
 }
 
 export function createHistoryActions(commitUpdate: CommitUpdate): HistoryActions {
