@@ -21,7 +21,7 @@ function hasWaist(
   run: readonly number[],
   underlyingTips: readonly number[],
 ): boolean {
-  const cycle = Math.round(getMedian(getDifferences(run)));
+  const cycle = getMin(getDifferences(run));
   const firstTip = getMin(run);
   const lastTip = getMax(underlyingTips) > firstTip ? getMax(run) : trace.length - cycle;
   const sizesMv = listIndices(0, Math.round((lastTip - firstTip) / cycle)).map((step) =>

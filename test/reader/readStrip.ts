@@ -14,8 +14,8 @@ import { getQrsMs } from './ventricles/beatShape';
 import { readRegularity } from './ventricles/readRegularity';
 import { readVentricles } from './ventricles/readVentricles';
 
-/** That of a sine wave 0.6 mm from peak to trough. */
-const MIN_CHAOTIC_DEFLECTION_MV = 0.021;
+/** That of a sine wave 0.7 mm from peak to trough. */
+const MIN_CHAOTIC_DEFLECTION_MV = 0.024;
 
 interface Measurements {
   readonly findings: Findings;

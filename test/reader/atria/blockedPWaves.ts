@@ -1,7 +1,14 @@
 import { smoothSignal } from '../signal/filters';
-import { findBestIndex } from '../signal/search';
-import { SAMPLE_MS, getSample, getWindow, toSampleCount, type Signal } from '../signal/signal';
-import { getDifferences, getMax, getMedian, getMin } from '../signal/statistics';
+import { findPeaks } from '../signal/search';
+import {
+  SAMPLE_MS,
+  getSample,
+  getSegment,
+  getWindow,
+  toSampleCount,
+  type Signal,
+} from '../signal/signal';
+import { getDifferences, getMax, getMedian, getMin, getQuantile } from '../signal/statistics';
 import type { LocatedBeat } from '../ventricles/beatShape';
 import { areRegular } from '../ventricles/readRegularity';
 import type { LeadingPWave } from './findLeadingPWave';
@@ -13,6 +20,10 @@ const MIN_FRACTION_IF_ALTERNATE = 0.65;
 const MAX_WENCKEBACH_PEAK_TO_QRS_MS = 460;
 /** A P-P interval that holds a QRS can be a little shorter than one without. */
 const MIDWAY_TOLERANCE_MS = 72;
+const MIN_FRACTION_OF_TALLEST = 0.65;
+const MIN_PEAK_DISTANCE_MS = 72;
+/** A P wave on the tail of a T wave can be faint. */
+const MAX_FAINT_FRACTION = 0.15;
 const MIN_DROP_RATIO = 1.6;
 
 export interface ConductedBeat {
@@ -37,17 +48,16 @@ export function hasAlternateBlockedPWaves(
   return midwayFraction >= MIN_FRACTION_IF_ALTERNATE;
 }
 
-/** The peak of the tallest P wave that could have been conducted to each beat. */
+/** The peak of the last tall wave that could have been conducted to each beat. */
 function findConductedPeaks(heights: Signal, beats: readonly LocatedBeat[]): number[] {
   // The middle of a notched P wave is steadier than its higher peak.
   const centers = smoothSignal(heights, 20);
-  return beats.map(({ onsetIndex }) =>
-    findBestIndex(
-      onsetIndex - toSampleCount(MAX_WENCKEBACH_PEAK_TO_QRS_MS),
-      onsetIndex - toSampleCount(PEAK_TO_QRS_MS.min),
-      (index) => getSample(centers, index),
-    ),
-  );
+  return beats.map(({ onsetIndex }) => {
+    const fromIndex = onsetIndex - toSampleCount(MAX_WENCKEBACH_PEAK_TO_QRS_MS);
+    const window = getSegment(centers, fromIndex, onsetIndex - toSampleCount(PEAK_TO_QRS_MS.min));
+    const peaks = findPeaks(window, MIN_FRACTION_OF_TALLEST * getMax(window), MIN_PEAK_DISTANCE_MS);
+    return fromIndex + (peaks.at(-1) ?? 0);
+  });
 }
 
 /** Each beat's PR, where regular P waves go on through the pauses; otherwise null. */
@@ -62,7 +72,7 @@ export function findGroupedBeats(
   const gaps = getDifferences(peaks);
   const isDrop = gaps.map((gap) => gap >= MIN_DROP_RATIO * getMin(gaps));
   const marchesOut =
-    getMin(heightsMv) >= minMv &&
+    getQuantile(heightsMv, MAX_FAINT_FRACTION) >= minMv &&
     isDrop.includes(true) &&
     areRegular(gaps.map((gap, index) => (isDrop[index] ? gap / 2 : gap))) &&
     listMidwayHeightsMv(heights, peaks).every((mv, index) => !isDrop[index] || mv >= minMv);

@@ -26,7 +26,7 @@ const MIN_FRACTION_OF_BEATS = 0.8;
 /** The dip between two upright waves can be nearly this deep. */
 const MIN_INVERTED_MV = 0.065;
 const OUTLINE_RADIUS_MS = 100;
-const MAX_SCATTER_FRACTION = 0.95;
+const MAX_SCATTER_FRACTION = 0.88;
 
 export interface LeadingPWave {
   readonly polarity: 'upright' | 'inverted';

@@ -16,6 +16,7 @@ export const PEAK_TO_QRS_MS = { min: 32, max: 400 };
 export const MAX_RISE_MS = 112;
 
 const P_RADIUS_MS = 56;
+const MIN_COUNT_TO_CANCEL_NOISE = 4;
 const BASE_SEARCH_MS = 80;
 const FOOT_HEIGHT_FRACTION = 0.45;
 const FOOT_SEARCH_MS = 40;
@@ -29,8 +30,9 @@ export function getPHeights(atrialTrace: Signal): Signal {
 
 /** The samples from onset to peak of the average of the upright waves that peak at `peaks`. */
 export function measureRise(atrialTrace: Signal, peaks: readonly number[]): number {
+  const smoothingMs = peaks.length < MIN_COUNT_TO_CANCEL_NOISE ? 8 : 4;
   const upslope = reverseFirstHalf(
-    smoothSignal(averageWindows(atrialTrace, peaks, MAX_RISE_MS), 4),
+    smoothSignal(averageWindows(atrialTrace, peaks, MAX_RISE_MS), smoothingMs),
   );
   const nearPeak = getSegment(upslope, 0, toSampleCount(BASE_SEARCH_MS));
   const footMv = getMin(nearPeak) + FOOT_HEIGHT_FRACTION * getRange(nearPeak);

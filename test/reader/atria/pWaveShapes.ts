@@ -17,7 +17,8 @@ const ST_WINDOW_MS = { from: 12, to: 140 };
 const MIN_LOBE_MV = 0.06;
 const MIN_LOBE_RATIO = 0.45;
 const MIN_DISTINCT_MV = 0.095;
-const MIN_RATIO_TO_BASELINE = 2.1;
+const MARGIN_MV = 0.05;
+const MIN_RATIO_TO_BASELINE = 1.8;
 const MIN_PEAK_FRACTION = 0.65;
 const MIN_PEAK_DISTANCE_MS = 36;
 const MIN_SHAPE_COUNT = 3;
@@ -86,7 +87,8 @@ function areDistinctAndChanging(atrialTrace: Signal, beats: readonly LocatedBeat
   );
   const baselineMv = getMedian(stWindows.map(getRange));
   return (
-    Math.min(changeMv, smallMv) >= Math.max(MIN_DISTINCT_MV, MIN_RATIO_TO_BASELINE * baselineMv)
+    Math.min(changeMv, smallMv) >=
+    Math.max(MIN_DISTINCT_MV, MARGIN_MV + MIN_RATIO_TO_BASELINE * baselineMv)
   );
 }
 

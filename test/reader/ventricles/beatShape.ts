@@ -1,9 +1,9 @@
+import type { QrsBounds } from '../qrs/limbs';
+import { measureMergedQrs } from '../qrs/measureMergedQrs';
+import { measureQrs } from '../qrs/measureQrs';
 import { SAMPLE_MS, averageWindows, toSampleCount, type Signal } from '../signal/signal';
 import { getRange } from '../signal/statistics';
-import { getBriefWaves } from './findUnderlyingComplexes';
-import type { QrsBounds } from './limbs';
-import { measureMergedQrs } from './measureMergedQrs';
-import { measureQrs } from './measureQrs';
+import { getBriefWaves } from './findSharpComplexes';
 import { measureTWave, type TWave } from './measureTWave';
 
 const BEAT_RADIUS_MS = 680;

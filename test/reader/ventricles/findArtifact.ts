@@ -17,7 +17,7 @@ import {
   getQuantile,
   getRange,
 } from '../signal/statistics';
-import { getBriefWaves } from './findUnderlyingComplexes';
+import { getBriefWaves } from './findSharpComplexes';
 import { areRegular } from './readRegularity';
 
 const QRS_RADIUS_MS = 48;
@@ -28,7 +28,7 @@ const MIN_BEAT_COUNT = 5;
 const MIN_CYCLE_MS = 500;
 const TIP_TO_MID_BEAT_MS = 80;
 const MIN_DISTURBANCE_MV = 0.038;
-const MIN_PEAK_DISTURBANCE_MV = 0.056;
+const MIN_PEAK_DISTURBANCE_MV = 0.053;
 const MIN_RATIO_TO_CLEAN = 2;
 /** Waves that dwarf the QRS are complexes themselves. */
 const MAX_FRACTION_OF_QRS = 0.3;

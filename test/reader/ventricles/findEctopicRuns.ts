@@ -2,17 +2,18 @@ import { WIDE_QRS_MS } from '../findings';
 import { differentiateSignal, getWaveHeights, scaleSignal, smoothSignal } from '../signal/filters';
 import { findBestIndex, findPeaks } from '../signal/search';
 import { getSample, getWindow, isInSignal, toSampleCount, type Signal } from '../signal/signal';
-import { getMax, getMedian, getMin, getRange } from '../signal/statistics';
+import { getMedian, getMin, getRange } from '../signal/statistics';
 
 const WIDE_QRS_RADIUS_MS = 88;
 const MIN_HEIGHT_MV = 0.35;
 const MIN_DEFLECTION_MV = 0.25;
 const REFRACTORY_MS = 190;
 const EDGE_MARGIN_MS = 48;
-const MAX_T_RATIO_TO_QRS = 1.3;
+const MAX_T_RATIO = { toSmallest: 1.2, toQrs: 1.3 };
+const MAX_P_MV = 0.34;
 const BASELINE_RADIUS_MS = 240;
 /** A wave's steepness is its steepest rise plus its steepest fall. */
-const STEEPNESS_MV_PER_S = { minOfQrs: 16, maxOfT: 32, maxOfP: 11 };
+const STEEPNESS_MV_PER_S = { minOfQrs: 14, maxOfT: 32 };
 const TIP_TO_T_APEX_MS = { usual: 320, max: 560 };
 
 interface Wave {
@@ -30,23 +31,30 @@ function findLargeWaves(smoothed: Signal): Wave[] {
     .sort((left, right) => left.index - right.index);
 }
 
-function getSteepness(slope: Signal, index: number): number {
-  return getRange(getWindow(slope, index, WIDE_QRS_RADIUS_MS));
+function getSteepness(smoothed: Signal, index: number): number {
+  return getRange(differentiateSignal(getWindow(smoothed, index, WIDE_QRS_RADIUS_MS), 8));
 }
 
-/** The steepest that a T wave could be at `index`, even with a P wave on it. */
-function getMaxTSteepness(slope: Signal, index: number, tips: readonly number[]): number {
-  const { maxOfT, maxOfP } = STEEPNESS_MV_PER_S;
+function getSizeMv(smoothed: Signal, index: number): number {
+  return getRange(getWindow(smoothed, index, WIDE_QRS_RADIUS_MS));
+}
+
+/** A T wave is blunt, and follows every underlying complex alike, unless a P wave is on it. */
+function canBeTWave(smoothed: Signal, index: number, tips: readonly number[]): boolean {
   const previousTip = tips.findLast((tip) => tip < index);
   const offset = index - (previousTip ?? 0);
-  if (offset > toSampleCount(TIP_TO_T_APEX_MS.max)) return 0;
+  if (offset > toSampleCount(TIP_TO_T_APEX_MS.max)) return false;
+  const isBlunt = getSteepness(smoothed, index) <= STEEPNESS_MV_PER_S.maxOfT;
   // The strip can open on the T wave of a beat of any kind.
-  if (previousTip === undefined)
-    return offset < toSampleCount(TIP_TO_T_APEX_MS.usual) ? Infinity : maxOfT;
-  const steepnesses = tips
-    .filter((tip) => isInSignal(slope, tip + offset, WIDE_QRS_RADIUS_MS))
-    .map((tip) => getSteepness(slope, tip + offset));
-  return Math.min(maxOfT, getMin(steepnesses) + maxOfP);
+  if (previousTip === undefined) return isBlunt || offset < toSampleCount(TIP_TO_T_APEX_MS.usual);
+  const sizesMv = tips
+    .filter((tip) => isInSignal(smoothed, tip + offset, WIDE_QRS_RADIUS_MS))
+    .map((tip) => getSizeMv(smoothed, tip + offset));
+  const maxMv = Math.min(
+    MAX_T_RATIO.toSmallest * getMin(sizesMv) + MAX_P_MV,
+    MAX_T_RATIO.toQrs * getSizeMv(smoothed, previousTip),
+  );
+  return isBlunt && getSizeMv(smoothed, index) <= maxMv;
 }
 
 /** Of consecutive waves, those that point the way the first QRS does. The rest are T waves. */
@@ -66,17 +74,12 @@ function pickComplexes(smoothed: Signal, waves: readonly Wave[], baselineMv: num
 /** The tips of the wide complexes that interrupt the underlying ones, grouped where consecutive. */
 export function findEctopicRuns(trace: Signal, tips: readonly number[]): number[][] {
   const smoothed = smoothSignal(trace, 8);
-  const slope = differentiateSignal(smoothed, 8);
-  const getSizeMv = (index: number): number =>
-    getRange(getWindow(smoothed, index, WIDE_QRS_RADIUS_MS));
-  const maxTMv = MAX_T_RATIO_TO_QRS * getMax(tips.map(getSizeMv));
   const waves = findLargeWaves(smoothed).filter(
     ({ index }) =>
       isInSignal(trace, index, EDGE_MARGIN_MS) &&
       tips.every((tip) => Math.abs(tip - index) >= toSampleCount(REFRACTORY_MS)) &&
-      getSteepness(slope, index) >= STEEPNESS_MV_PER_S.minOfQrs &&
-      ((index > getMin(tips) && getSizeMv(index) > maxTMv) ||
-        getSteepness(slope, index) > getMaxTSteepness(slope, index, tips)),
+      getSteepness(smoothed, index) >= STEEPNESS_MV_PER_S.minOfQrs &&
+      !canBeTWave(smoothed, index, tips),
   );
   return [0, ...tips]
     .map((fromIndex, gapIndex) => {
