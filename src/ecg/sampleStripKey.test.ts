@@ -6,6 +6,7 @@ import { STRIP_DURATIONS_S, STRIP_LEVELS } from './strip';
 
 const SCREENED_KINDS = [
   'sinusTachycardia',
+  'atrialFlutter',
   'junctional',
   'ventricularFibrillation',
   'completeHeartBlock',
@@ -15,8 +16,8 @@ const SCREENED_KINDS = [
   ),
 );
 
-function createKey(rhythmId, seed) {
-  return { rhythmId, seed, durationS: 6, level: 'textbook' };
+function createKey(rhythmId, seed, level = 'textbook') {
+  return { rhythmId, seed, durationS: 6, level };
 }
 
 test.each([
@@ -29,6 +30,13 @@ test.each([
   ['ventricularFibrillation', 15, 'twists like torsades'],
 ])('%s seed %d is replaced, because it %s', (rhythmId, seed) => {
   expect(findFairStripKey(createKey(rhythmId, seed)).seed).not.toBe(seed);
+});
+
+test.each([
+  ['sinusTachycardia', 2, 'has a QRS little taller than its T and P waves'],
+  ['atrialFlutter', 6, 'shows one tooth in each cycle'],
+])('Ward %s seed %d is replaced, because it %s', (rhythmId, seed) => {
+  expect(findFairStripKey(createKey(rhythmId, seed, 'ward')).seed).not.toBe(seed);
 });
 
 test.each([

@@ -4,8 +4,10 @@ import { COUNTING_WINDOW_MS } from './paperScale';
 import type { RhythmId } from './rhythmIds';
 import type { Strip, StripKey, WaveSpan } from './strip';
 import { isWithinRange, type Range } from './timing/range';
+import { getMidpointMs, isWithinWave } from './waveSpan';
 import { SAMPLE_PERIOD_MS } from './waves/curve';
 import { measureSwingsMv } from './waves/swings';
+import { getVoltageRange } from './waves/voltageRange';
 
 /** Six complexes in six seconds count as 60, where accelerated junctional rhythm starts. */
 const MAX_ESCAPE_BEAT_COUNT = 5;
@@ -13,6 +15,8 @@ const MAX_ESCAPE_BEAT_COUNT = 5;
 const RESET_PR_MS: Range = [110, 240];
 /** The size of a T wave over that of a P wave, where each is its height times its width. */
 const ALIKE_SIZE_RATIO: Range = [0.5, 2];
+const MIN_QRS_RATIO_TO_WAVES = 1.7;
+const MIN_TOOTH_MV = 0.08;
 const FRAGMENT_FRACTION_OF_LARGEST = 0.3;
 /** Ten waves, which is one long spindle of torsades. */
 const ORDERLY_SWING_COUNT = 20;
@@ -47,6 +51,55 @@ function hasPLikeT(strip: Strip): boolean {
   return isWithinRange(ratio, ALIKE_SIZE_RATIO);
 }
 
+function getSpanRangeMv({ samples }: Strip, fromMs: number, toMs: number): Range {
+  return getVoltageRange(samples.subarray(fromMs / SAMPLE_PERIOD_MS, toMs / SAMPLE_PERIOD_MS + 1));
+}
+
+/** From the end of each QRS to the onset of the next. */
+function listGaps({ beats }: Strip): WaveSpan[] {
+  return beats.flatMap(({ qrs }, index) => {
+    const next = beats[index + 1];
+    return next ? [{ onsetMs: qrs.endMs, endMs: next.qrs.onsetMs }] : [];
+  });
+}
+
+function sumHeightsMv(strip: Strip, spans: readonly WaveSpan[]): number {
+  return spans
+    .map(({ onsetMs, endMs }) => getSpanRangeMv(strip, onsetMs, endMs))
+    .reduce((sum, [minMv, maxMv]) => sum + maxMv - minMv, 0);
+}
+
+/** A QRS little taller than its T and P waves makes three like waves, as in 3:1 flutter. */
+function hasWaveLikeQrs(strip: Strip): boolean {
+  const complexes = strip.beats.slice(1).map(({ qrs }) => qrs);
+  return (
+    sumHeightsMv(strip, complexes) < MIN_QRS_RATIO_TO_WAVES * sumHeightsMv(strip, listGaps(strip))
+  );
+}
+
+/** The smaller of the fall into a flutter wave's tip and the rise out of it, within `gap`. */
+function measureToothMv(strip: Strip, wave: WaveSpan, gap: WaveSpan): number {
+  const tipMs = getMidpointMs(wave);
+  const fall = { onsetMs: Math.max(wave.onsetMs, gap.onsetMs), endMs: tipMs };
+  const rise = { onsetMs: tipMs, endMs: Math.min(wave.endMs, gap.endMs) };
+  const tipMv = strip.samples[Math.round(tipMs / SAMPLE_PERIOD_MS)] as number;
+  return (
+    Math.min(
+      ...[fall, rise].map(({ onsetMs, endMs }) => getSpanRangeMv(strip, onsetMs, endMs)[1]),
+    ) - tipMv
+  );
+}
+
+/** Where the QRS and T hide all but one tooth in most cycles, it reads as an inverted P wave. */
+function hidesSawtooth(strip: Strip): boolean {
+  const gaps = listGaps(strip);
+  const countTeeth = (gap: WaveSpan): number =>
+    strip.flutterWaves
+      .filter((wave) => isWithinWave(getMidpointMs(wave), gap))
+      .filter((wave) => measureToothMv(strip, wave, gap) >= MIN_TOOTH_MV).length;
+  return 2 * gaps.filter((gap) => countTeeth(gap) >= 2).length < gaps.length;
+}
+
 /** Tall waves swell and shrink in an orderly run, with none of the fragments that mark VF. */
 function imitatesTorsades({ samples, fibrillation }: Strip): boolean {
   if (fibrillation !== 'coarse') return false;
@@ -61,7 +114,9 @@ function imitatesTorsades({ samples, fibrillation }: Strip): boolean {
 }
 
 const AMBIGUITY_TESTS: Partial<Record<RhythmId, (strip: Strip) => boolean>> = {
-  sinusTachycardia: hasPLikeT,
+  sinusTachycardia: (strip) => hasPLikeT(strip) || hasWaveLikeQrs(strip),
+  // The Textbook layout already keeps its QRS and T clear of the teeth.
+  atrialFlutter: (strip) => strip.level === 'ward' && hidesSawtooth(strip),
   junctional: countsAsAccelerated,
   ventricularFibrillation: imitatesTorsades,
   completeHeartBlock: imitatesWenckebach,
