@@ -37,6 +37,11 @@ export const ROUTES: readonly Route[] = [
     startUrl: '/learn',
     buttons: ['Decision chart'],
   },
+  {
+    file: 'heart/[rhythmId]',
+    heading: 'Mobitz I',
+    startUrl: '/heart/mobitzI?seed=1&durationS=10&level=ward',
+  },
   { file: 'misses', heading: 'Review Misses', startUrl: '/', buttons: [/^Review Misses/] },
   { file: 'notice', heading: 'For education only', startUrl: '/settings', buttons: [/notice/] },
   { file: 'rhythm/[rhythmId]', heading: 'Mobitz II', startUrl: '/learn', buttons: [/^Mobitz II/] },

@@ -16,6 +16,13 @@ export const STRIP_TEXT = {
   descriptionTitle: 'This strip in words',
 } as const;
 
+export const CURSOR_TEXT = {
+  label: 'Cursor',
+  play: 'Play slowly',
+  pause: 'Pause',
+  step: 'Step forward',
+} as const;
+
 /** Strings only, because the readout is formatted on the UI thread. */
 export const CALIPER_TEXT = {
   toggle: 'Calipers',

@@ -20,3 +20,8 @@ test('leaves a focus that has no label in view', () => {
 test('stays on the paper', () => {
   expect(findCenterX([2], 0)).toBe(200);
 });
+
+test('keeps the focus where the whole paper is in view', () => {
+  const labels = [{ rect: { x: 2, y: 0, width: 60, height: 16 } }];
+  expect(findViewCenterX(labels, 100, 1500, 1500)).toBe(100);
+});

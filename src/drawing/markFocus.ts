@@ -31,7 +31,8 @@ export function findViewCenterX(
   viewWidth: number,
   paperWidth: number,
 ): number {
-  if (labels.length === 0) return focusX;
+  // Where the whole paper is in view, focusX is kept for a view that later narrows.
+  if (labels.length === 0 || viewWidth >= paperWidth) return focusX;
   const rects = labels.map(({ rect }) => rect);
   const halfWidth = viewWidth / 2;
   const nearest = findMinimum(rects, (rect) => Math.abs(getCenterX(rect) - focusX));

@@ -38,10 +38,10 @@ function RhythmPage({ rhythmId }: RhythmPageProps): ReactElement {
       onEndReached={() => markLessonRead(rhythmId)}
       action={<NextRhythmButton rhythm={rhythm} />}
     >
+      <RhythmExample rhythmId={rhythmId} />
       <Typography variant="caption" color="muted">
         {LEARN_TEXT.rhythm.formatOtherNames(rhythm.otherNames)}
       </Typography>
-      <RhythmExample rhythmId={rhythmId} />
       <RhythmNotes rhythm={rhythm} />
       <RhythmNextSteps rhythm={rhythm} />
     </StackPage>

@@ -21,7 +21,7 @@ type SchemasByKind<Union extends Question | Answer> = {
   readonly [Kind in QuestionKind]: v.GenericSchema<Extract<Union, { kind: Kind }>>;
 };
 
-const stripKeySchema = v.object({
+export const stripKeySchema = v.object({
   rhythmId: rhythmIdSchema,
   seed: v.pipe(v.number(), v.integer(), v.minValue(0), v.ltValue(UINT32_RANGE)),
   durationS: stripDurationSchema,

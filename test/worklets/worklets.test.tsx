@@ -49,6 +49,11 @@ const SCENES = [
     await launchOnPhone({ url: '/rhythm/mobitzI' });
     for (const toolName of ['Calipers', 'March', 'Zoom 2×']) await pressControl('switch', toolName);
   },
+  async function playHeart() {
+    await launchOnPhone({ url: '/rhythm/atrialFibrillation' });
+    await pressControl('button', 'Play slowly');
+    await advanceTimers(HOLD_MS);
+  },
   async function measureInSeconds() {
     const app = await launchOnPhone({ url: '/settings' });
     await pressControl('radio', /^Seconds/i);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
+import { HeartLink } from '@/components/heart/HeartLink';
 import { FindingsTable } from '@/components/learn/FindingsTable';
 import { formatStripVerdict, SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
@@ -58,6 +59,7 @@ export function StripExplanation({
         <Typography>{why}</Typography>
       </View>
       <FindingsTable strip={strip} selectedKind={selectedKind} onSelectKind={onSelectKind} />
+      <HeartLink stripKey={strip} />
       <LookAlikeLink {...lookAlike} />
     </View>
   );

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SwitchRow } from '@/components/controls/SwitchRow';
 import { Typography } from '@/components/controls/Typography';
 import { useAnnouncement } from '@/components/controls/useAnnouncement';
-import { FullBleed } from '@/components/shell/FullBleed';
+import { HeartViewer } from '@/components/heart/HeartViewer';
 import { ScrollToTopContext } from '@/components/shell/PageScrollView';
-import { StripViewer } from '@/components/strip/StripViewer';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SPACE } from '@/design/metrics';
 import { explainStrip } from '@/ecg/findings/explainStrip';
@@ -41,9 +40,7 @@ export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
 
   return (
     <View>
-      <FullBleed>
-        <StripViewer strip={strip} markup={areMarksShown ? markup : undefined} hasCalipers />
-      </FullBleed>
+      <HeartViewer strip={strip} markup={areMarksShown ? markup : undefined} />
       <View style={styles.controls}>
         <SwitchRow label={LEARN_TEXT.rhythm.marks} isOn={areMarksShown} onChange={showMarks} />
         <NewExampleButton onPress={replaceStrip} />
@@ -66,6 +63,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginTop: SPACE.xs,
   },
   why: { marginTop: SPACE.xs, marginBottom: SPACE.md },
 });

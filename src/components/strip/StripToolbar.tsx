@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { STRIP_TEXT } from '@/constants/stripText';
@@ -41,6 +41,8 @@ interface StripToolbarProps {
   readonly zoom: number;
   readonly zoomLevel: number;
   readonly onChangeZoom: (zoom: number) => void;
+  /** A further tool, shown after the calipers. */
+  readonly children?: ReactNode;
 }
 
 export function StripToolbar(props: StripToolbarProps): ReactElement {
@@ -50,6 +52,7 @@ export function StripToolbar(props: StripToolbarProps): ReactElement {
   return (
     <View style={styles.row}>
       {calipers && <CaliperTools calipers={calipers} />}
+      {props.children && <View style={styles.tool}>{props.children}</View>}
       <OverviewSlot view={view} />
       <DescribeButton
         strip={view.strip}
@@ -69,5 +72,6 @@ export function StripToolbar(props: StripToolbarProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACE.lg - SPACE.xxs },
+  tool: { paddingHorizontal: SPACE.xxs },
   slot: { flex: 1, justifyContent: 'center' },
 });

@@ -10,6 +10,9 @@ import { CaliperControls } from './calipers/CaliperControls';
 import { CaliperShape } from './calipers/CaliperShape';
 import { getSpanFocusMs } from './calipers/caliperSpan';
 import { useCalipers, type CaliperTask } from './calipers/useCalipers';
+import { CursorControl, CursorShape } from './cursor/CursorControl';
+import { PlaybackButton } from './cursor/PlaybackButton';
+import { moveCursor, type StripCursor } from './cursor/stripCursor';
 import { PaperLegend } from './PaperLegend';
 import type { TapListener } from './scroll/tapGesture';
 import { getCenterMs } from './scroll/viewport';
@@ -31,6 +34,8 @@ export interface StripViewerProps {
   /** With the toolbar. The scale shrinks to fit it, down to the legible minimum. */
   readonly maxHeight?: number;
   readonly hasCalipers?: boolean;
+  /** Put away while the calipers are on. */
+  readonly cursor?: StripCursor;
   /** Keeps bpm out of the caliper reading and the description. */
   readonly isRateHidden?: boolean;
   /** Starts with the zoom on. */
@@ -75,16 +80,24 @@ export function StripViewer(props: StripViewerProps): ReactElement {
     task: caliperTask,
     initialCenterMs: markup?.focusMs ?? 0,
   });
+  const cursor = isOn ? undefined : props.cursor;
+  const moveCursorTo = cursor && ((timeMs: number) => moveCursor(cursor, viewport, timeMs));
 
   const changeZoom = (nextZoom: number): void => {
     const centerMs = isOn
       ? getSpanFocusMs(calipers.settledSpan, (viewport.visibleMs * zoom) / nextZoom)
-      : findZoomCenterMs(view, nextZoom / zoom);
+      : (cursor?.timeMs.get() ?? findZoomCenterMs(view, nextZoom / zoom));
     viewport.centerMs.set(centerMs);
     setZoom(nextZoom);
   };
 
   const legend = form === 'full' && <PaperLegend strip={strip} geometry={closeUp} />;
+  const scrollingContent = (
+    <>
+      {isOn ? <CaliperShape calipers={calipers} viewport={viewport} /> : legend}
+      {cursor && <CursorShape cursor={cursor} viewport={viewport} />}
+    </>
+  );
   return (
     <StripFrame view={view}>
       {overview && (
@@ -95,12 +108,9 @@ export function StripViewer(props: StripViewerProps): ReactElement {
           marks={markup?.marks}
         />
       )}
-      <StripPaper
-        onTap={onTap}
-        view={view}
-        scrollingContent={isOn ? <CaliperShape calipers={calipers} viewport={viewport} /> : legend}
-      >
+      <StripPaper view={view} scrollingContent={scrollingContent} onTap={onTap ?? moveCursorTo}>
         {isOn && <CaliperControls calipers={calipers} viewport={viewport} />}
+        {cursor && <CursorControl cursor={cursor} viewport={viewport} />}
       </StripPaper>
       <StripToolbar
         view={view}
@@ -110,7 +120,9 @@ export function StripViewer(props: StripViewerProps): ReactElement {
         zoom={zoom}
         zoomLevel={zoomLevel}
         onChangeZoom={changeZoom}
-      />
+      >
+        {cursor && <PlaybackButton cursor={cursor} viewport={viewport} />}
+      </StripToolbar>
     </StripFrame>
   );
 }

@@ -1,0 +1,3 @@
+import { HeartScreen } from '@/screens/HeartScreen';
+
+export default HeartScreen;
