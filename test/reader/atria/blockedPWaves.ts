@@ -26,7 +26,7 @@ const MIN_PEAK_DISTANCE_MS = 72;
 const MAX_FAINT_FRACTION = 0.15;
 const MIN_DROP_RATIO = 1.6;
 
-export interface ConductedBeat {
+interface ConductedBeat {
   readonly tipIndex: number;
   readonly prMs: number;
   readonly followsBlockedP: boolean;
