@@ -5,12 +5,12 @@ export const ABOUT_TEXT = {
     {
       icon: 'pulse-outline',
       heading: 'The strips',
-      body: 'Each strip is generated on this device from a rhythm model and a random seed, and drawn at 25 mm/s and 10 mm/mV. Every figure in an explanation comes from that strip.',
+      body: 'Each strip is generated on this device from one of 37 rhythms and a random seed, and drawn at 25 mm/s and 10 mm/mV. None is a patient’s recording, not even a Ward strip. Every figure in an explanation comes from that strip.',
     },
     {
       icon: 'water-outline',
       heading: 'The blood gases',
-      body: 'Each gas obeys the Henderson-Hasselbalch equation and has one right answer. Mixed and normal gases are left out.',
+      body: 'Each gas obeys the Henderson-Hasselbalch equation and has one right answer. Values on which courses differ are left out.',
     },
     {
       icon: 'phone-portrait-outline',
