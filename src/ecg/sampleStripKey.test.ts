@@ -34,6 +34,7 @@ test.each([
 
 test.each([
   ['sinusTachycardia', 2, 'has a QRS little taller than its T and P waves'],
+  ['normalSinus', 9, 'has a tremor that could be called artefact'],
   ['atrialFlutter', 6, 'shows one tooth in each cycle'],
 ])('Ward %s seed %d is replaced, because it %s', (rhythmId, seed) => {
   expect(findFairStripKey(createKey(rhythmId, seed, 'ward')).seed).not.toBe(seed);

@@ -2,7 +2,7 @@ import { getLengthMs, getPToQrsIntervals } from './findings/measurements';
 import { generateStrip } from './generateStrip';
 import { COUNTING_WINDOW_MS } from './paperScale';
 import type { RhythmId } from './rhythmIds';
-import type { Strip, StripKey, WaveSpan } from './strip';
+import type { Strip, StripKey, StripLevel, WaveSpan } from './strip';
 import { isWithinRange, type Range } from './timing/range';
 import { getMidpointMs, isWithinWave } from './waveSpan';
 import { SAMPLE_PERIOD_MS } from './waves/curve';
@@ -16,6 +16,8 @@ const RESET_PR_MS: Range = [110, 240];
 /** The size of a T wave over that of a P wave, where each is its height times its width. */
 const ALIKE_SIZE_RATIO: Range = [0.5, 2];
 const MIN_QRS_RATIO_TO_WAVES = 1.7;
+const BASELINE_MS = 110;
+const MAX_TREMOR_RATIO_TO_P = 0.6;
 const MIN_TOOTH_MV = 0.08;
 const FRAGMENT_FRACTION_OF_LARGEST = 0.3;
 /** Ten waves, which is one long spindle of torsades. */
@@ -113,13 +115,28 @@ function imitatesTorsades({ samples, fibrillation }: Strip): boolean {
   return false;
 }
 
-const AMBIGUITY_TESTS: Partial<Record<RhythmId, (strip: Strip) => boolean>> = {
+/** A baseline that shakes nearly as much as its P waves rise could be called artefact. */
+function hasHeavyTremor(strip: Strip): boolean {
+  const pWaves = strip.pWaves.slice(1, -1);
+  const baselines = pWaves.map(({ onsetMs }) => {
+    const tEndMs = strip.beats.findLast(({ peakMs }) => peakMs < onsetMs)?.tWave.endMs ?? 0;
+    return { onsetMs: Math.min(Math.max(tEndMs, onsetMs - BASELINE_MS), onsetMs), endMs: onsetMs };
+  });
+  return sumHeightsMv(strip, baselines) > MAX_TREMOR_RATIO_TO_P * sumHeightsMv(strip, pWaves);
+}
+
+type AmbiguityTests = Partial<Record<RhythmId, (strip: Strip) => boolean>>;
+
+const SHARED_TESTS: AmbiguityTests = {
   sinusTachycardia: (strip) => hasPLikeT(strip) || hasWaveLikeQrs(strip),
-  // The Textbook layout already keeps its QRS and T clear of the teeth.
-  atrialFlutter: (strip) => strip.level === 'ward' && hidesSawtooth(strip),
   junctional: countsAsAccelerated,
   ventricularFibrillation: imitatesTorsades,
   completeHeartBlock: imitatesWenckebach,
+};
+
+const AMBIGUITY_TESTS: Readonly<Record<StripLevel, AmbiguityTests>> = {
+  textbook: SHARED_TESTS,
+  ward: { ...SHARED_TESTS, normalSinus: hasHeavyTremor, atrialFlutter: hidesSawtooth },
 };
 
 /**
@@ -127,5 +144,5 @@ const AMBIGUITY_TESTS: Partial<Record<RhythmId, (strip: Strip) => boolean>> = {
  * are skipped and not redrawn. Only a rhythm with a test pays for generating the strip.
  */
 export function isAmbiguousStrip(key: StripKey): boolean {
-  return AMBIGUITY_TESTS[key.rhythmId]?.(generateStrip(key)) ?? false;
+  return AMBIGUITY_TESTS[key.level][key.rhythmId]?.(generateStrip(key)) ?? false;
 }
