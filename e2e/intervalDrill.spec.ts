@@ -12,7 +12,6 @@ import {
   dragTouch,
   findLargeBoxLineXs,
   getPaper,
-  readScrollMs,
 } from './support/stripActions';
 import {
   answerInterval,
@@ -37,11 +36,13 @@ async function readBeat(page: Page) {
   return { beat, interval: findBeatInterval(beat, intervalId) };
 }
 
-/** Takes the scale from the grid as drawn. */
+/** Takes the scale from the grid as drawn, and the origin from the middle of the calipers. */
 async function convertToXs(page: Page, timesMs: number[]) {
   const [firstX, secondX] = await findLargeBoxLineXs(page);
-  const scrollMs = await readScrollMs(page);
-  return timesMs.map((timeMs) => ((timeMs - scrollMs) * (secondX - firstX)) / LARGE_BOX_MS);
+  const bar = page.getByRole('slider', { name: 'Caliper bar' });
+  const { x, width } = await bar.boundingBox();
+  const barMs = Number(await bar.getAttribute('aria-valuenow'));
+  return timesMs.map((timeMs) => x + width / 2 + ((timeMs - barMs) * (secondX - firstX)) / LARGE_BOX_MS);
 }
 
 test('a whole drill is answered by dragging, with no scrolling', async ({ page }) => {

@@ -85,7 +85,7 @@ function describeMarkedBeat({ prMs, qrs, peakMs, tWave }: Beat): string {
 }
 
 export const INTERVAL_TEXT = {
-  markedBeat: 'this beat',
+  markedBeat: 'This beat',
   noPr: 'No PR to measure',
   none: 'None to measure',
   next: 'Next',
@@ -97,7 +97,7 @@ export const INTERVAL_TEXT = {
   formatBias,
   describeMarkedBeat,
   formatPrompt: (intervalId: IntervalId, unit: IntervalUnit): string =>
-    `Drag across the marked beat’s ${INTERVAL_NAMES[intervalId]}, or count small boxes of ${formatInterval(SMALL_BOX_MS, unit)} and type the time.`,
+    `Measure the marked beat’s ${INTERVAL_NAMES[intervalId]}: drag across it, or count small boxes of ${formatInterval(SMALL_BOX_MS, unit)} and type the time.`,
   formatIncomplete: (intervalId: IntervalId): string =>
     `Not an answer yet. ${formatInputAdvice(intervalId)}`,
   formatAnswer: ({ intervalId, expectedMs }: IntervalQuestion, unit: IntervalUnit): string =>

@@ -6,6 +6,7 @@ import type { DrawingContext } from './drawingContext';
 import type { MarkShape } from './markShapes';
 
 export function getMarkColorRole(mark: StripMark): ColorRole {
+  if (mark.kind === 'caption' && mark.isMarker) return 'text';
   return mark.kind === 'band' && mark.isAnswer ? 'correct' : 'measurement';
 }
 
@@ -21,15 +22,13 @@ export function drawMark(context: DrawingContext, { mark, rect }: MarkShape, col
       return context.strokePath({ ...line, dashLength: STRIP_SIZE.markDash }, (builder) =>
         builder.addOval(rect),
       );
-    case 'bracket': {
-      const top = mark.hasLegs ? STRIP_SIZE.textLane : rect.y;
+    case 'bracket':
       return context.strokePath(line, (builder) => {
-        builder.moveTo(rect.x, top);
+        builder.moveTo(rect.x, rect.y);
         builder.lineTo(rect.x, bottom);
         builder.lineTo(right, bottom);
-        builder.lineTo(right, top);
+        builder.lineTo(right, rect.y);
       });
-    }
     case 'caption':
       return;
   }

@@ -2,7 +2,7 @@ import type { SkRect, SkSize } from '@shopify/react-native-skia';
 
 import { SPACE } from '@/design/metrics';
 import { FIGURE_ADVANCE_EM, STRIP_SIZE } from '@/design/stripMetrics';
-import type { StripMark } from '@/ecg/stripMark';
+import { hasFilledLabel, type StripMark } from '@/ecg/stripMark';
 
 import { positionLabel, type LabelRequest } from './labelPlacement';
 import { createMarkShape, findBracketY, type MarkShape } from './markShapes';
@@ -20,10 +20,10 @@ export interface MarkLayout {
   readonly fontSize: number;
 }
 
-function measureLabel({ kind, text }: StripMark, fontSize: number): SkSize {
-  const padding = kind === 'caption' ? SPACE.xxs : SPACE.sm;
+function measureLabel(mark: StripMark, fontSize: number): SkSize {
+  const padding = hasFilledLabel(mark) ? SPACE.sm : SPACE.xxs;
   return {
-    width: Math.ceil(text.length * fontSize * FIGURE_ADVANCE_EM) + padding,
+    width: Math.ceil(mark.text.length * fontSize * FIGURE_ADVANCE_EM) + padding,
     height: Math.ceil(fontSize) + SPACE.xs,
   };
 }
@@ -59,8 +59,9 @@ export function layOutMarks(
 ): MarkLayout {
   const bracketY = findBracketY(signal, geometry);
   const shapes = marks.map((mark) => createMarkShape(mark, signal, geometry, bracketY));
+  // The label of a bracket with legs lies on its bar, at the paper's bottom edge.
   const occupiedRects = shapes
-    .filter(({ mark }) => mark.kind === 'bracket')
+    .filter(({ mark }) => mark.kind === 'bracket' && !mark.hasLegs)
     .map(({ rect }) => rect);
   const labels: MarkLabel[] = [];
   for (const shape of shapes) {

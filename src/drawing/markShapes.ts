@@ -3,7 +3,7 @@ import type { SkRect } from '@shopify/react-native-skia';
 import { SPACE } from '@/design/metrics';
 import { STRIP_SIZE } from '@/design/stripMetrics';
 import { SMALL_BOX_MS } from '@/ecg/paperScale';
-import { isCountMark, type StripMark } from '@/ecg/stripMark';
+import { isOverviewMark, type StripMark } from '@/ecg/stripMark';
 
 import type { PaperGeometry } from './paperGeometry';
 import { findVoltageRange, projectVoltage, sliceSamples, type Signal } from './projection';
@@ -58,12 +58,17 @@ export function createMarkShape(
 ): MarkShape {
   if (mark.kind === 'caption') {
     // Counts share one row above the whole trace.
-    const reachMs = isCountMark(mark) ? Infinity : SMALL_BOX_MS;
+    const reachMs = isOverviewMark(mark) ? Infinity : SMALL_BOX_MS;
     return { mark, rect: getCaptionAnchor(mark.atMs, reachMs, signal, geometry) };
   }
   if (mark.kind === 'circle') return { mark, rect: getCircleRect(mark.atMs, signal, geometry) };
   const x = Math.max(mark.fromMs * geometry.ptPerMs, 0);
   const width = Math.min(mark.toMs * geometry.ptPerMs, geometry.width) - x;
+  if (mark.kind === 'bracket' && mark.hasLegs) {
+    const { top, bottom } = geometry.insets;
+    const height = geometry.height - top - bottom - STRIP_SIZE.labelLane / 2;
+    return { mark, rect: { x, width, y: top, height } };
+  }
   return mark.kind === 'band'
     ? { mark, rect: { x, width, y: 0, height: geometry.height } }
     : { mark, rect: { x, width, y: bracketY, height: STRIP_SIZE.bracketHeight } };

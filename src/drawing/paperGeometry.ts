@@ -110,11 +110,11 @@ function findMaxPtPerMm(signal: Signal, { height, topMargin, bottomMargin }: Tra
 }
 
 /** Centers the trace between the margins. A taller one enters the bottom margin, then the top. */
-function findBaselineY(signal: Signal, frame: TraceFrame, ptPerMv: number): number {
+function findBaselineY(signal: Signal, frame: TraceFrame, ptPerMv: number, minLabelHeight: number): number {
   const { minMv, maxMv } = findVoltageRange(signal);
   const traceHeight = (maxMv - minMv) * ptPerMv;
   const spareHeight = frame.height - frame.topMargin - frame.bottomMargin - traceHeight;
-  const labelHeight = Math.min(spareHeight, STRIP_SIZE.labelLane);
+  const labelHeight = Math.max(Math.min(spareHeight, STRIP_SIZE.labelLane), minLabelHeight);
   const preferredTopY = frame.topMargin + Math.max(spareHeight / 2, labelHeight, TRACE_PADDING);
   return Math.min(preferredTopY, frame.height - TRACE_PADDING - traceHeight) + maxMv * ptPerMv;
 }
@@ -132,7 +132,8 @@ export function createPaperGeometry(signal: Signal, constraints: PaperConstraint
   const basePtPerMm = fitPtPerMm(constraints);
   const ptPerMm = basePtPerMm * zoom;
   const frame = createTraceFrame(signal, constraints, insets.top);
-  const topMargin = insets.top + (constraints.hasTopLabels ? STRIP_SIZE.labelLane : 0);
+  const minLabelHeight = constraints.hasTopLabels && zoom > 1 ? STRIP_SIZE.labelLane : 0;
+  const topMargin = insets.top + minLabelHeight;
   const fittingPtPerMm = findMaxPtPerMm(signal, { ...frame, topMargin });
   const maxPtPerMm = Math.max(floorToPixel(fittingPtPerMm, pixelRatio), basePtPerMm);
   const ptPerMv = Math.min(ptPerMm, maxPtPerMm) * PAPER_GAIN_MM_PER_MV;
@@ -144,7 +145,7 @@ export function createPaperGeometry(signal: Signal, constraints: PaperConstraint
     ptPerMs: ptPerMm / SMALL_BOX_MS,
     width: getLengthMm(signal) * ptPerMm,
     height: frame.height,
-    baselineY: findBaselineY(signal, frame, ptPerMv),
+    baselineY: findBaselineY(signal, frame, ptPerMv, minLabelHeight),
   };
 }
 

@@ -6,6 +6,8 @@ export type StripMark =
       readonly atMs: number;
       readonly text: string;
       readonly isCount?: boolean;
+      /** Points out the beat that a question is about. It is filled, and on the overview too. */
+      readonly isMarker?: boolean;
     }
   /** A dashed circle around a wave, with a label below the trace. */
   | { readonly kind: 'circle'; readonly atMs: number; readonly text: string }
@@ -34,6 +36,10 @@ export interface StripMarkup {
   readonly focusMs: number;
 }
 
-export function isCountMark(mark: StripMark): boolean {
-  return mark.kind === 'caption' && mark.isCount === true;
+export function isOverviewMark(mark: StripMark): boolean {
+  return mark.kind === 'caption' && Boolean(mark.isCount ?? mark.isMarker);
+}
+
+export function hasFilledLabel(mark: StripMark): boolean {
+  return mark.kind !== 'caption' || mark.isMarker === true;
 }

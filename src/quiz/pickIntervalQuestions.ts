@@ -49,7 +49,8 @@ const BEAT_CATEGORIES: Readonly<Record<string, BeatCategory>> = {
     intervalIds: ['pr', 'qt'],
   },
   noPr: {
-    rhythmIds: ['atrialFibrillation', 'junctional', 'acceleratedJunctional', 'completeHeartBlock'],
+    // Not complete heart block, in which one zoomed beat can look conducted.
+    rhythmIds: ['atrialFibrillation', 'junctional', 'acceleratedJunctional'],
     isMatch: ({ prMs }) => prMs === null,
     intervalIds: ['pr'],
   },

@@ -42,7 +42,7 @@ test('the tile opens the first of five strips, zoomed, marked and with calipers'
   await pressButton(/^Interval Drill/);
 
   expect(screen.getByText('1 / 5')).toBeVisible();
-  expect(queryMarks('this beat')).toHaveLength(1);
+  expect(queryMarks('This beat')).toHaveLength(1);
   expect(screen.getByRole('switch', { name: 'Zoom 2×' })).toBeChecked();
   expect(screen.getByRole('switch', { name: 'Calipers' })).toBeChecked();
 });

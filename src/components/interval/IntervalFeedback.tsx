@@ -36,7 +36,7 @@ export function IntervalFeedback({ strip, attempt }: IntervalFeedbackProps): Rea
         </Typography>
       )}
       {judgment && (
-        <Typography variant={proseVariant} color="muted">
+        <Typography variant="caption" color="muted">
           {judgment.reason}
         </Typography>
       )}

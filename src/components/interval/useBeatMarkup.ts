@@ -12,7 +12,7 @@ const PEAK_TO_FOCUS_MS = 40;
 /** Depends on the peak alone, so neither the mark nor the view hints at an answer. */
 function markAskedBeat({ peakMs }: Pick<Beat, 'peakMs'>): StripMarkup {
   return {
-    marks: [{ kind: 'caption', atMs: peakMs, text: INTERVAL_TEXT.markedBeat, isCount: true }],
+    marks: [{ kind: 'caption', atMs: peakMs, text: INTERVAL_TEXT.markedBeat, isMarker: true }],
     focusMs: peakMs + PEAK_TO_FOCUS_MS,
   };
 }

@@ -6,6 +6,7 @@ import { SPACE } from '@/design/metrics';
 import { FONT_FAMILY } from '@/design/typography';
 import { getMarkColorRole } from '@/drawing/drawMark';
 import type { MarkLayout } from '@/drawing/markLayout';
+import { hasFilledLabel } from '@/ecg/stripMark';
 
 interface MarkLabelsProps {
   readonly layout: MarkLayout;
@@ -19,7 +20,7 @@ export function MarkLabels({ layout: { labels, fontSize } }: MarkLabelsProps): R
       style={[
         styles.label,
         { left: x, top: y, width, height },
-        mark.kind !== 'caption' && { backgroundColor: colors[getMarkColorRole(mark)] },
+        hasFilledLabel(mark) && { backgroundColor: colors[getMarkColorRole(mark)] },
       ]}
     >
       <Text
@@ -32,7 +33,7 @@ export function MarkLabels({ layout: { labels, fontSize } }: MarkLabelsProps): R
           {
             fontSize,
             lineHeight: height,
-            color: mark.kind === 'caption' ? colors.measurement : colors.paper,
+            color: hasFilledLabel(mark) ? colors.paper : colors.measurement,
           },
         ]}
       >

@@ -12,7 +12,7 @@ import { drawOverview } from '@/drawing/drawPaper';
 import { layOutMarks } from '@/drawing/markLayout';
 import type { PaperGeometry } from '@/drawing/paperGeometry';
 import type { Strip } from '@/ecg/strip';
-import { isCountMark, type StripMark } from '@/ecg/stripMark';
+import { isOverviewMark, type StripMark } from '@/ecg/stripMark';
 
 import { TiledCanvas } from './canvas/TiledCanvas';
 import { MarkLabels } from './MarkLabels';
@@ -24,7 +24,7 @@ interface StripOverviewProps {
   readonly strip: Strip;
   readonly geometry: PaperGeometry;
   readonly viewport: Viewport;
-  /** Only the counts among them are shown. */
+  /** Only the counts and markers among them are shown. */
   readonly marks?: readonly StripMark[];
 }
 
@@ -40,14 +40,14 @@ export function StripOverview(props: StripOverviewProps): ReactElement {
   }));
   const windowShape = { width: viewport.visibleMs * ptPerMs, borderColor: colors.text };
   const draw: Drawing = (context) => drawOverview(context, strip, geometry, colors);
-  const counts = marks?.filter(isCountMark) ?? [];
+  const shownMarks = marks?.filter(isOverviewMark) ?? [];
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View {...sliderProps} style={[styles.target, { width }]}>
         <View aria-hidden style={[styles.paper, { height, backgroundColor: colors.paper }]}>
           <TiledCanvas draw={draw} geometry={geometry} />
           <Animated.View style={[styles.window, windowShape, windowPosition]} />
-          <MarkLabels layout={layOutMarks(counts, strip, geometry, STRIP_SIZE.legendFont)} />
+          <MarkLabels layout={layOutMarks(shownMarks, strip, geometry, STRIP_SIZE.legendFont)} />
         </View>
       </View>
     </GestureDetector>

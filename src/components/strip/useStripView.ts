@@ -7,7 +7,7 @@ import { findViewCenterX } from '@/drawing/markFocus';
 import { layOutMarks, type MarkLayout } from '@/drawing/markLayout';
 import type { PaperGeometry } from '@/drawing/paperGeometry';
 import { getStripId, type Strip } from '@/ecg/strip';
-import { isCountMark, type StripMarkup } from '@/ecg/stripMark';
+import { isOverviewMark, type StripMarkup } from '@/ecg/stripMark';
 
 import { animateToCenter, useViewport, type Viewport } from './scroll/viewport';
 import { useLayoutWidth } from './useLayoutWidth';
@@ -57,7 +57,7 @@ export function useStripView(
   const { width: windowWidth, scale: pixelRatio, fontScale } = useWindowDimensions();
   const { width, onLayout } = useLayoutWidth(Math.min(windowWidth, SIZE.stripMaxWidth));
   // Counts need the room above the trace instead. A cropped form keeps one height for all marks.
-  const hasMarks = markup !== undefined && (form !== 'full' || !markup.marks.every(isCountMark));
+  const hasMarks = markup !== undefined && (form !== 'full' || !markup.marks.every(isOverviewMark));
   const hasTopLabels = markup?.marks.some(({ kind }) => kind === 'caption' || kind === 'band');
   const constraints = { form, width, maxHeight, pixelRatio, zoom, isMeasuring, hasMarks };
   const { closeUp, overview, visibleWidth } = layOutViewer(strip, { ...constraints, hasTopLabels });

@@ -140,3 +140,11 @@ test.each([
     expect(markLayout.labels.some(isInView)).toBe(true);
   });
 });
+
+test('a zoomed trace leaves a row for the labels above it', () => {
+  const options = { form: 'full', zoom: 2, maxHeight: 319, isMeasuring: true, hasTopLabels: true };
+  checkEveryLayout(options, ({ strip, closeUp }) => {
+    const topY = projectVoltage(closeUp, findVoltageRange(strip).maxMv);
+    expect(Math.round(topY)).toBeGreaterThanOrEqual(STRIP_SIZE.textLane + STRIP_SIZE.labelLane);
+  });
+});

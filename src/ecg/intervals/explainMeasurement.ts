@@ -23,6 +23,7 @@ const ENDS = ['fromMs', 'toMs'] as const;
 
 /** Half a small box is as finely as a strip can be read. */
 const PLACEMENT_TOLERANCE_MS = SMALL_BOX_MS / 2;
+const LANDMARK_REACH_MS = 30;
 
 interface MeasuredInterval {
   readonly intervalId: IntervalId;
@@ -47,7 +48,7 @@ function locateEnd(
 ): Placement {
   const nearest = findMinimum(landmarks, (landmark) => Math.abs(landmark.atMs - atMs));
   const isMistaken =
-    Math.abs(nearest.atMs - atMs) <= PLACEMENT_TOLERANCE_MS &&
+    Math.abs(nearest.atMs - atMs) <= LANDMARK_REACH_MS &&
     Math.round(nearest.atMs - expected[end]) !== 0;
   return { end, offsetMs: atMs - expected[end], landmark: isMistaken ? nearest : undefined };
 }
@@ -81,11 +82,8 @@ function explainTypedValue(placements: readonly Placement[], intervalId: Interva
   );
 }
 
-function explainAbsentPr({ pWaves, fibrillation }: Strip, { origin }: Beat): string {
+function explainAbsentPr({ fibrillation }: Strip, { origin }: Beat): string {
   if (fibrillation) return 'The ripples before this QRS are fibrillatory waves, not P waves.';
-  if (pWaves.every(({ conduction }) => conduction === 'dissociated') && pWaves.length > 0) {
-    return 'The P waves keep their own time, and none of them causes a QRS. A gap from one to the other is chance, not a PR.';
-  }
   return origin === 'ventricular'
     ? 'This beat starts in the ventricles, so no P wave leads to it.'
     : 'No P wave comes before this QRS.';

@@ -27,6 +27,8 @@ test.each([
   ['qt', { qtMs: 460 }, 'borderline'],
   ['qt', { qtMs: 470 }, 'prolonged'],
   ['qt', { qtMs: 400, rrMs: [640, 640] }, 'prolonged'],
+  ['qt', { qtMs: 360, rrMs: [700, 1000] }, 'probably normal'],
+  ['qt', { qtMs: 460, rrMs: [700, 1000] }, 'possibly long'],
   ['qt', { qtMs: 480, qrsMs: 160 }, 'with a wide QRS'],
 ])('the %s of %j is %s', (intervalId, values, expectedSummary) => {
   expect(judge(intervalId, values).summary).toBe(expectedSummary);

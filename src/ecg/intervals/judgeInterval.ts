@@ -1,4 +1,4 @@
-import { findRrInterval, getLengthMs } from '@/ecg/findings/measurements';
+import { findMedian, findRrInterval, getLengthMs } from '@/ecg/findings/measurements';
 import { classifyRegularity } from '@/ecg/findings/readRegularity';
 import {
   formatExactInterval,
@@ -53,19 +53,19 @@ function judgeQtc(qtcMs: number, unit: IntervalUnit): Judgment {
   const { men, women } = MAX_NORMAL_QTC_MS;
   const cite = (...limitsMs: number[]): string => formatLimits(limitsMs, unit);
   if (qtcMs > HIGH_RISK_QTC_MS) {
-    const reason = `That is prolonged. Over ${cite(HIGH_RISK_QTC_MS)}, torsades is a risk.`;
+    const reason = `That QTc is prolonged. Over ${cite(HIGH_RISK_QTC_MS)}, torsades is a risk.`;
     return { summary: 'prolonged', reason };
   }
   if (qtcMs > women) {
-    return { summary: 'prolonged', reason: `That is prolonged: over ${cite(women)}.` };
+    return { summary: 'prolonged', reason: `That QTc is prolonged: over ${cite(women)}.` };
   }
   if (qtcMs > men) {
-    const reason = `That is borderline: the limit is ${formatInterval(men, unit)} in men and ${formatInterval(women, unit)} in women.`;
+    const reason = `That QTc is borderline: the limit is ${formatInterval(men, unit)} in men and ${formatInterval(women, unit)} in women.`;
     return { summary: 'borderline', reason };
   }
   return qtcMs < MIN_NORMAL_QTC_MS
-    ? { summary: 'short', reason: `That is short: under ${cite(MIN_NORMAL_QTC_MS)}.` }
-    : { summary: 'normal', reason: `That is within the normal ${cite(MIN_NORMAL_QTC_MS, men)}.` };
+    ? { summary: 'short', reason: `That QTc is short: under ${cite(MIN_NORMAL_QTC_MS)}.` }
+    : { summary: 'normal', reason: `That QTc is normal: ${cite(MIN_NORMAL_QTC_MS, men)}.` };
 }
 
 /** Bazett's formula. */
@@ -84,16 +84,19 @@ const WIDE_QRS_JUDGMENT: Judgment = {
   reason: 'A wide QRS lengthens the QT by itself, so the usual limits do not apply.',
 };
 
-const IRREGULAR_JUDGMENT: Judgment = {
-  summary: 'no QTc',
-  reason:
-    'A QT is judged after correcting for rate. This rhythm is irregular, so one beat cannot show whether it is normal.',
-};
+function judgeIrregularQt(qtMs: number, { rrMs }: Strip): Judgment {
+  const isLong = correctQtMs(qtMs, findMedian(rrMs)) > MAX_NORMAL_QTC_MS.women;
+  const summary = isLong ? 'possibly long' : 'probably normal';
+  return {
+    summary,
+    reason: `That is ${summary} for this strip’s typical R-R. The rhythm is irregular, so one beat gives no reliable QTc.`,
+  };
+}
 
 function judgeQt(qtMs: number, strip: Strip, beat: Beat, unit: IntervalUnit): Judgment {
   // The beats that lead into a run are regular.
   if (!['regular', 'run'].includes(classifyRegularity(strip))) {
-    return isNarrow(beat) ? IRREGULAR_JUDGMENT : WIDE_QRS_JUDGMENT;
+    return isNarrow(beat) ? judgeIrregularQt(qtMs, strip) : WIDE_QRS_JUDGMENT;
   }
   const rrMs = roundToHundredthMs(getLengthMs(findRrInterval(strip, beat)));
   const qtcMs = correctQtMs(qtMs, rrMs);
@@ -102,7 +105,7 @@ function judgeQt(qtMs: number, strip: Strip, beat: Beat, unit: IntervalUnit): Ju
     summary,
     reason: joinSentences(
       reason,
-      'Bazett’s formula divides the QT by the square root of the R-R in seconds.',
+      'Bazett’s formula is QT ÷ √(R-R in seconds).',
       isNarrow(beat) && describeBazettError(rrMs),
     ),
     working: `QTc = ${formatIntervalValue(qtMs, unit)} ÷ √${formatIntervalValue(rrMs, 's')} = ${formatExactInterval(qtcMs, unit)}`,
