@@ -1,18 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import { generateStrip } from '@/ecg/generateStrip';
-import { findBeatInterval } from '@/ecg/intervals/beatIntervals';
-import { LARGE_BOX_MS } from '@/ecg/paperScale';
-
 import { test } from './support/fixtures';
+import { convertToXs, measureByDragging, readBeat } from './support/intervalActions';
 import { emulatePhone, expectAllInView, PHONES } from './support/phones';
-import { readQuestion } from './support/savedState';
-import {
-  dragMouse,
-  dragTouch,
-  findLargeBoxLineXs,
-  getPaper,
-} from './support/stripActions';
+import { dragMouse, getPaper } from './support/stripActions';
 import {
   answerInterval,
   getButton,
@@ -30,32 +21,11 @@ async function startDrill(page: Page, settings = {}) {
   await getButton(page, 'Nudge left').click({ trial: true });
 }
 
-async function readBeat(page: Page) {
-  const { stripKey, beatIndex, intervalId } = await readQuestion(page);
-  const beat = generateStrip(stripKey).beats[beatIndex];
-  return { beat, interval: findBeatInterval(beat, intervalId) };
-}
-
-/** Takes the scale from the grid as drawn, and the origin from the middle of the calipers. */
-async function convertToXs(page: Page, timesMs: number[]) {
-  const [firstX, secondX] = await findLargeBoxLineXs(page);
-  const bar = page.getByRole('slider', { name: 'Caliper bar' });
-  const { x, width } = await bar.boundingBox();
-  const barMs = Number(await bar.getAttribute('aria-valuenow'));
-  return timesMs.map((timeMs) => x + width / 2 + ((timeMs - barMs) * (secondX - firstX)) / LARGE_BOX_MS);
-}
-
 test('a whole drill is answered by dragging, with no scrolling', async ({ page }) => {
   await startDrill(page);
 
   for (let index = 0; index < 15; index += 1) {
-    const { interval } = await readBeat(page);
-    if (interval) {
-      const [fromX, toX] = await convertToXs(page, [interval.fromMs, interval.toMs]);
-      await dragTouch(page, fromX, toX - fromX);
-    } else {
-      await page.getByRole('checkbox', { name: 'No PR to measure' }).click();
-    }
+    await measureByDragging(page);
     await pressButton(page, 'Check answer');
     await expect(page.getByRole('alert')).toContainText('Correct');
     await pressButton(page, /^(Measure the|Next strip|See results)/);

@@ -5,7 +5,7 @@ import { findBeatInterval } from '@/ecg/intervals/beatIntervals';
 import { LARGE_BOX_MS } from '@/ecg/paperScale';
 
 import { readQuestion } from './savedState';
-import { dragTouch, findLargeBoxLineXs, readScrollMs } from './stripActions';
+import { dragTouch, findLargeBoxLineXs } from './stripActions';
 
 export async function readBeat(page: Page) {
   const { stripKey, beatIndex, intervalId } = await readQuestion(page);
@@ -13,11 +13,15 @@ export async function readBeat(page: Page) {
   return { beat, interval: findBeatInterval(beat, intervalId) };
 }
 
-/** Takes the scale from the grid as drawn. */
+/** Takes the scale from the grid as drawn, and the origin from the middle of the calipers. */
 export async function convertToXs(page: Page, timesMs: number[]) {
   const [firstX, secondX] = await findLargeBoxLineXs(page);
-  const scrollMs = await readScrollMs(page);
-  return timesMs.map((timeMs) => ((timeMs - scrollMs) * (secondX - firstX)) / LARGE_BOX_MS);
+  const bar = page.getByRole('slider', { name: 'Caliper bar' });
+  const { x, width } = await bar.boundingBox();
+  const barMs = Number(await bar.getAttribute('aria-valuenow'));
+  return timesMs.map(
+    (timeMs) => x + width / 2 + ((timeMs - barMs) * (secondX - firstX)) / LARGE_BOX_MS,
+  );
 }
 
 /** Sets the calipers on the true interval by touch. */

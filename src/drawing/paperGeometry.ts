@@ -110,7 +110,12 @@ function findMaxPtPerMm(signal: Signal, { height, topMargin, bottomMargin }: Tra
 }
 
 /** Centers the trace between the margins. A taller one enters the bottom margin, then the top. */
-function findBaselineY(signal: Signal, frame: TraceFrame, ptPerMv: number, minLabelHeight: number): number {
+function findBaselineY(
+  signal: Signal,
+  frame: TraceFrame,
+  ptPerMv: number,
+  minLabelHeight: number,
+): number {
   const { minMv, maxMv } = findVoltageRange(signal);
   const traceHeight = (maxMv - minMv) * ptPerMv;
   const spareHeight = frame.height - frame.topMargin - frame.bottomMargin - traceHeight;

@@ -1,6 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { generateStrip } from '@/ecg/generateStrip';
+import { DEFAULT_PROFILE } from '@/progress/profile';
+import { createExamOptions } from '@/quiz/sessionConfig';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
 import { queryMarks } from '@test/support/queryMarks';
 import {
@@ -139,4 +141,42 @@ test('a missed interval is retried alone, and resolved', async () => {
   await app.relaunch({ url: '/misses' });
 
   expect(screen.getByText('0 to retry · 1 resolved')).toBeVisible();
+});
+
+describe('a measurement in an exam', () => {
+  const FIRST_MEASUREMENT_INDEX = 30;
+
+  async function openMeasurement() {
+    const driver = await launchStore();
+    const sessionId = driver.startSession(
+      createExamOptions({ ...DEFAULT_PROFILE, examId: 'telemetry' }),
+    );
+    driver.getState().jumpToQuestion(sessionId, FIRST_MEASUREMENT_INDEX);
+    await driver.getState().flushWrites();
+    return launchOnPhone({ ...driver.dependencies, url: `/session/${sessionId}` });
+  }
+
+  test('keeps its calipers after a relaunch', async () => {
+    const app = await openMeasurement();
+    await dragHorizontally('caliper-paper', 150, 190);
+
+    await app.relaunch({ url: app.getPathname() });
+
+    expect(getSlider('Caliper bar').props['aria-valuetext']).toMatch(/^160 ms/);
+  });
+
+  test('keeps its typed value after a visit to the next question', async () => {
+    await openMeasurement();
+    for (const name of ['1', '6', '0', 'Next', 'Previous question']) await pressButton(name);
+
+    expect(screen.getByLabelText(/^(PR|QRS|QT)$/)).toHaveDisplayValue('160');
+  });
+
+  test('is blank again once its text is not a time', async () => {
+    const app = await openMeasurement();
+    for (const name of ['1', '6', '0', 'Delete digit']) await pressButton(name);
+
+    expect(screen.getByText(/^Not an answer yet/)).toBeVisible();
+    expect((await app.readSession()).drafts[FIRST_MEASUREMENT_INDEX].answer).toBeNull();
+  });
 });

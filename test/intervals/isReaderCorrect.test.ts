@@ -6,7 +6,11 @@ import { createRandom } from '@/random/mulberry32';
 import { isReaderCorrect } from './isReaderCorrect';
 
 function pickQuestions(count, level) {
-  return pickIntervalDrill(count, { questionPool: RHYTHM_IDS, durationS: 6, level }, createRandom(1));
+  return pickIntervalDrill(
+    count,
+    { questionPool: RHYTHM_IDS, durationS: 6, level },
+    createRandom(1),
+  );
 }
 
 test.each(STRIP_LEVELS)('the blind reader passes 99%% of 300 %s questions', (level) => {

@@ -9,6 +9,9 @@ import { getPaper } from '@test/reader/paper';
 export function isReaderCorrect(question: IntervalQuestion): boolean {
   const strip = generateStrip(question.stripKey);
   const intervals = measureBeat(getPaper(strip), getBeat(strip, question.beatIndex).peakMs);
-  const measurement = intervals && { durationMs: intervals[`${question.intervalId}Ms`], fromMs: null };
+  const measurement = intervals && {
+    durationMs: intervals[`${question.intervalId}Ms`],
+    fromMs: null,
+  };
   return isMeasurementCorrect(question, measurement);
 }
