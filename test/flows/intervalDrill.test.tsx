@@ -162,7 +162,7 @@ describe('a measurement in an exam', () => {
 
     await app.relaunch({ url: app.getPathname() });
 
-    expect(getSlider('Caliper bar').props['aria-valuetext']).toMatch(/^160 ms/);
+    expect(getSlider('Caliper bar').props['aria-valuetext']).toMatch(/^160 milliseconds/);
   });
 
   test('keeps its typed value after a visit to the next question', async () => {
