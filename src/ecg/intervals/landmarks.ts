@@ -1,8 +1,8 @@
 import { findMinimum } from '@/ecg/findings/measurements';
-import type { Beat, Strip, WaveSpan } from '@/ecg/strip';
+import type { Beat, Strip } from '@/ecg/strip';
 import { getMidpointMs } from '@/ecg/waveSpan';
 
-import { getLevelMv, listSampleTimesMs } from './traceLevel';
+import { findTipMs, getLevelMv, listSampleTimesMs } from './traceLevel';
 
 /** A point of the trace on which a learner might set a caliper leg. */
 export interface Landmark {
@@ -12,15 +12,6 @@ export interface Landmark {
 
 /** A shallower dip beside the R wave would not be taken for a wave. */
 const MIN_DIP_MV = 0.05;
-
-/** The time at which the trace is furthest from its level at the end of `span`. */
-function findTipMs(strip: Strip, span: WaveSpan): number {
-  const endMv = getLevelMv(strip, span.endMs);
-  return findMinimum(
-    listSampleTimesMs(strip, span),
-    (timeMs) => -Math.abs(getLevelMv(strip, timeMs) - endMv),
-  );
-}
 
 function listPLandmarks(strip: Strip, { qrs, tWave, prMs }: Beat): Landmark[] {
   const pWave = strip.pWaves.findLast(({ onsetMs }) => onsetMs < qrs.onsetMs);

@@ -1,13 +1,14 @@
 import type { Beat, Strip, WaveSpan } from '@/ecg/strip';
 import { isNarrow } from '@/ecg/timing/complexes';
 
-import { getLevelMv, measureNoiseMv } from './traceLevel';
+import { findTipMs, getLevelMv, measureNoiseMv } from './traceLevel';
 
 /** Of baseline between the beat and any other wave. */
 const CLEARANCE_MS = 30;
 /** A beat without a PR needs this much paper before it, to show that it has no P wave. */
 const P_SEARCH_MS = 400;
 const EDGE_MARGIN_MS = 80;
+const MIN_T_MV = 0.15;
 
 /** How sharply the trace must turn at a landmark, within reachMs on each side of it. */
 interface CornerLimit {
@@ -65,11 +66,20 @@ function hasVisibleLandmarks(strip: Strip, beat: Beat): boolean {
   );
 }
 
+/** Noise alone can make a corner at the end of a flat T wave. */
+function hasTallTWave(strip: Strip, { qrs, tWave }: Beat): boolean {
+  const tipMv = getLevelMv(strip, findTipMs(strip, tWave));
+  return [qrs.onsetMs, tWave.endMs].every(
+    (baselineMs) => Math.abs(tipMv - getLevelMv(strip, baselineMs)) >= MIN_T_MV,
+  );
+}
+
 /** Whether both ends of the PR, the QRS and the QT of `beat` can be seen on the paper. */
 export function isMeasurableBeat(strip: Strip, beat: Beat): boolean {
   return (
     isClearOfEdges(strip, beat) &&
     isClearOfOtherWaves(strip, beat) &&
-    hasVisibleLandmarks(strip, beat)
+    hasVisibleLandmarks(strip, beat) &&
+    hasTallTWave(strip, beat)
   );
 }

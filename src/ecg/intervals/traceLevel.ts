@@ -1,3 +1,4 @@
+import { findMinimum } from '@/ecg/findings/measurements';
 import type { Strip, WaveSpan } from '@/ecg/strip';
 
 export function getLevelMv({ samples, sampleRateHz }: Strip, timeMs: number): number {
@@ -9,6 +10,15 @@ export function listSampleTimesMs({ sampleRateHz }: Strip, { onsetMs, endMs }: W
   const stepMs = 1000 / sampleRateHz;
   const length = Math.ceil((endMs - onsetMs) / stepMs);
   return Array.from({ length }, (_, index) => onsetMs + index * stepMs);
+}
+
+/** The time at which the trace is furthest from its level at the end of `span`. */
+export function findTipMs(strip: Strip, span: WaveSpan): number {
+  const endMv = getLevelMv(strip, span.endMs);
+  return findMinimum(
+    listSampleTimesMs(strip, span),
+    (timeMs) => -Math.abs(getLevelMv(strip, timeMs) - endMv),
+  );
 }
 
 const NOISE_REACH_MS = 8;
