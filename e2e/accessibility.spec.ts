@@ -20,6 +20,7 @@ import {
   selectRhythm,
   startAbgQuiz,
   startMockExam,
+  startMonitorWatch,
   startRateDrill,
   startSpeedRound,
 } from './support/userActions';
@@ -103,6 +104,13 @@ test.describe('axe finds nothing in either theme', () => {
     await startSpeedRound(page);
     await answerSpeedStrip(page, true);
     await expectNoViolations(page, 'question');
+  });
+
+  test('Monitor Watch', async ({ page }) => {
+    await openApp(page);
+    await startMonitorWatch(page);
+    await pressButton(page, 'Pause');
+    await expectNoViolations(page, 'paused patient');
   });
 
   test('Mock Exam', async ({ page }) => {

@@ -20,6 +20,7 @@ import {
   answerSpeedStrip,
   answerStepCorrectly,
   answerStrip,
+  getButton,
   getHeading,
   getText,
   openApp,
@@ -27,6 +28,7 @@ import {
   selectRhythm,
   startAbgQuiz,
   startMockExam,
+  startMonitorWatch,
   startRateDrill,
   startSpeedRound,
 } from './support/userActions';
@@ -67,6 +69,13 @@ const MODE_ACTIONS: Record<ModeId, ModeActions> = {
   review: createQuizActions(/^Review Misses/, 'Retry all'),
   dueReview: createQuizActions(/^Today’s review/),
   speed: { startSession: startSpeedRound, answerQuestion: (page) => answerSpeedStrip(page, true) },
+  monitor: {
+    async startSession(page) {
+      await startMonitorWatch(page);
+      await getButton(page, 'Check answer').waitFor();
+    },
+    answerQuestion: (page) => answerStrip(page, true),
+  },
   rate: {
     startSession: (page) => startRateDrill(page, 'Six-second'),
     answerQuestion: (page) => answerRate(page, 70),

@@ -60,6 +60,7 @@ export const ROUTES: readonly Route[] = [
   { file: 'start/abg', heading: 'ABG Quiz', startUrl: '/', buttons: [/^ABG Quiz/] },
   { file: 'start/daily', heading: 'Daily Challenge', startUrl: '/start/daily' },
   { file: 'start/mock', heading: 'Mock Exam', startUrl: '/', buttons: [/^Mock Exam/] },
+  { file: 'start/monitor', heading: 'Monitor Watch', startUrl: '/', buttons: [/^Monitor Watch/] },
   { file: 'start/rate', heading: 'Rate Drill', startUrl: '/', buttons: [/^Rate Drill/] },
   { file: 'start/speed', heading: 'Speed Round', startUrl: '/', buttons: [/^Speed Round/] },
 ];

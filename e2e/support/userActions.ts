@@ -72,6 +72,11 @@ export async function answerSpeedStrip(page: Page, isCorrect: boolean) {
   await pressButton(page, getAnswerLabel(await readQuestion(page), isCorrect));
 }
 
+export async function startMonitorWatch(page: Page) {
+  await pressButton(page, /^Monitor Watch/);
+  await pressButton(page, 'Start watching');
+}
+
 export async function startMockExam(page: Page) {
   await pressButton(page, /^Mock Exam/);
   await pressButton(page, 'Start exam');

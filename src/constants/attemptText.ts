@@ -9,6 +9,7 @@ import type { Attempt, GasAttempt } from '@/quiz/question';
 
 import { ABG_TEXT } from './abgText';
 import { INTERVAL_TEXT } from './intervalText';
+import { MONITOR_TEXT } from './monitorText';
 import { RATE_TEXT } from './rateText';
 import { formatStripVerdict, SESSION_TEXT } from './sessionText';
 
@@ -44,10 +45,11 @@ export function describeAttempt(attempt: Attempt, unit: IntervalUnit): AttemptWo
   const pronoun = attempt.missState === 'resolved' ? 'You first' : 'You';
   switch (attempt.kind) {
     case 'strip': {
-      const { stripKey, chosen } = attempt;
+      const { stripKey, chosen, watch } = attempt;
+      const watchLine = watch ? `\n${MONITOR_TEXT.describeWatch(stripKey.rhythmId, watch)}` : '';
       return {
         subject: getRhythm(stripKey.rhythmId).name,
-        verdict: formatStripVerdict(stripKey, chosen),
+        verdict: formatStripVerdict(stripKey, chosen) + watchLine,
         miss: chosen ? `${pronoun} chose ${getRhythm(chosen).nameInSentence}` : LEFT_BLANK,
       };
     }

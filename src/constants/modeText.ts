@@ -7,6 +7,7 @@ import { EXAM_NAMES } from './examStartText';
 export const MODE_NAMES: Readonly<Record<ModeId, string>> = {
   rhythm: 'Rhythm Quiz',
   speed: 'Speed Round',
+  monitor: 'Monitor Watch',
   rate: 'Rate Drill',
   interval: 'Interval Drill',
   abg: 'ABG Quiz',
@@ -20,6 +21,7 @@ export const MODE_NAMES: Readonly<Record<ModeId, string>> = {
 export const MODE_ICONS = {
   rhythm: 'pulse-outline',
   speed: 'flash-outline',
+  monitor: 'pulse-outline',
   rate: 'speedometer-outline',
   interval: 'resize-outline',
   abg: 'water-outline',

@@ -18,6 +18,7 @@ export const PRACTICE_TEXT = {
   resumeQuiz: 'Resume quiz',
   dailyNotStarted: 'Today’s five',
   dailyDone: 'Done for today',
+  monitorDetail: 'A live trace',
   rateDetail: 'Count boxes',
   intervalDetail: 'PR, QRS, QT',
   abgDetail: 'Ten gases',

@@ -35,6 +35,7 @@ export const SIZE = {
   modeTileMinWidth: 100,
   sideColumn: 360,
   sessionHeader: 52,
+  questionNote: 34,
   tallAnswerArea: 316,
   shortAnswerArea: 206,
   numberInputMinWidth: 86,

@@ -17,6 +17,7 @@ import { tallyDay, type DayStat } from './dayStats';
 import { addExamResult, type ExamStats } from './examStats';
 import { copyGasStats, EMPTY_GAS_STATS, tallyGas, type GasStats } from './gasStats';
 import { addIntervalResult, EMPTY_INTERVAL_STATS, type IntervalStats } from './intervalStats';
+import { addWatch, EMPTY_MONITOR_STATS, type MonitorStats } from './monitorStats';
 import { tallyReview, type ReviewCards } from './reviewSchedule';
 import { EMPTY_RHYTHM_STATS, tallyResult, type RhythmTally } from './rhythmStats';
 
@@ -37,6 +38,7 @@ interface Tally {
   rateAttemptCounts: Record<RateMethod, number>;
   correctRateCounts: Record<RateMethod, number>;
   intervalStats: IntervalStats;
+  monitorStats: MonitorStats;
   gasStats: GasStats;
   examStats: ExamStats;
   /** The most correct answers in an ended session of each mode. */
@@ -63,11 +65,13 @@ export const EMPTY_PROGRESS: Progress = {
   rateAttemptCounts: { largeBoxes: 0, sixSecond: 0 },
   correctRateCounts: { largeBoxes: 0, sixSecond: 0 },
   intervalStats: EMPTY_INTERVAL_STATS,
+  monitorStats: EMPTY_MONITOR_STATS,
   gasStats: EMPTY_GAS_STATS,
   examStats: {},
   bestScores: {
     rhythm: 0,
     speed: 0,
+    monitor: 0,
     rate: 0,
     interval: 0,
     abg: 0,
@@ -143,6 +147,7 @@ function tallyAttempt(tally: Tally, attempt: Attempt, mode: ModeId): void {
   switch (attempt.kind) {
     case 'strip':
       tallyNaming(tally, attempt);
+      tally.monitorStats = addWatch(tally.monitorStats, attempt);
       break;
     case 'rate':
       tally.rateAttemptCounts[attempt.method] += 1;

@@ -11,6 +11,7 @@ import { markAnswer } from './markAnswer';
 import { MODES } from './modes';
 import type { Answer, Attempt, PendingQuestion, Question } from './question';
 import type { Session } from './session';
+import { isWatching } from './watch';
 
 export interface AnswerResult {
   /** The session passed in, if the answer was ignored. */
@@ -80,7 +81,7 @@ function getAnswerFromSteps({ kind }: Question, stepChoices: StepChoices): Answe
 
 export function applyAnswer(session: Session, answer: Answer, time: EventTime): AnswerResult {
   const question = getUnansweredQuestion(session);
-  if (!question || time.nowMs < session.lockedUntilMs) return { session };
+  if (!question || time.nowMs < session.lockedUntilMs || isWatching(session)) return { session };
   if (!areStepsComplete(createSteps(session, question), session.stepChoices)) return { session };
   const markedAnswer = markAnswer(question, answer);
   if (!markedAnswer) return { session };

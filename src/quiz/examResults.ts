@@ -20,7 +20,7 @@ export function listGroupScores(attempts: readonly Attempt[]): GroupScore[] {
   }).filter(({ attemptCount }) => attemptCount > 0);
 }
 
-function isLethalQuestion(attempt: Attempt): attempt is StripAttempt {
+export function isLethalQuestion(attempt: Attempt): attempt is StripAttempt {
   return isNaming(attempt) && getRhythm(attempt.stripKey.rhythmId).isLethal;
 }
 

@@ -3,6 +3,7 @@ import { INTERVAL_IDS } from '@/ecg/intervals/beatIntervals';
 export const MODE_IDS = [
   'rhythm',
   'speed',
+  'monitor',
   'rate',
   'interval',
   'abg',
@@ -16,7 +17,16 @@ export const MODE_IDS = [
 export type ModeId = (typeof MODE_IDS)[number];
 
 export type PickerId =
-  'weighted' | 'weak' | 'exam' | 'daily' | 'misses' | 'due' | 'rate' | 'interval' | 'abg';
+  | 'weighted'
+  | 'monitor'
+  | 'weak'
+  | 'exam'
+  | 'daily'
+  | 'misses'
+  | 'due'
+  | 'rate'
+  | 'interval'
+  | 'abg';
 
 interface Mode {
   readonly picker: PickerId;
@@ -29,6 +39,8 @@ interface Mode {
   readonly timeLimitMs: number | null;
   /** `flash` advances on each answer; `deferred` holds answers as drafts until submission. */
   readonly feedback: 'explanation' | 'flash' | 'deferred';
+  /** Whether each strip first sweeps across a monitor. It is then a ten-second Ward strip. */
+  readonly hasSweep: boolean;
   /** How long input is ignored after a wrong answer. */
   readonly wrongAnswerLockMs: number;
   /** Whether attempts count toward progress and make misses. */
@@ -46,6 +58,7 @@ const QUIZ = {
   questionsPerStrip: 1,
   timeLimitMs: null,
   feedback: 'explanation',
+  hasSweep: false,
   wrongAnswerLockMs: 0,
   isTracked: true,
   isRepeatable: true,
@@ -61,6 +74,7 @@ export const MODES = {
     feedback: 'flash',
     wrongAnswerLockMs: 1000,
   },
+  monitor: { ...QUIZ, picker: 'monitor', questionLimit: 6, hasSweep: true },
   rate: { ...QUIZ, picker: 'rate', questionLimit: null, attemptsToComplete: 5 },
   interval: {
     ...QUIZ,

@@ -8,6 +8,7 @@ import { MODES, type PickerId } from './modes';
 import { pickExamRhythms } from './pickExamRhythms';
 import { pickGasQuestions, type GasSelection } from './pickGasQuestions';
 import { pickIntervalDrill, pickIntervalQuestions } from './pickIntervalQuestions';
+import { pickMonitorRhythms } from './pickMonitorRhythms';
 import { pickRateQuestion } from './pickRateQuestion';
 import { pickReviewRhythms } from './pickReviewRhythms';
 import { pickStageRhythms, pickWeightedRhythms, type RhythmSelection } from './pickRhythms';
@@ -73,6 +74,8 @@ function pickExamQuestions({ config }: Session, _count: number, context: PickCon
 const PICKERS: Record<PickerId, Picker> = {
   weighted: (session, count, context) =>
     createStripQuestions(pickQuizRhythms(session, count, context), session.config, context),
+  monitor: ({ config }, count, context) =>
+    createStripQuestions(pickMonitorRhythms(config.questionPool, count, context), config, context),
   weak: ({ config }, count, context) => {
     const pool = config.questionPool.filter((id) => context.weakRhythmIds.includes(id));
     return createStripQuestions(pickWeightedRhythms(pool, count, context), config, context);

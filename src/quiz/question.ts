@@ -20,9 +20,18 @@ export interface AttemptKey {
   readonly attemptIndex: number;
 }
 
+/** How a patient was watched on the monitor. */
+export interface Watch {
+  readonly falseAlarmCount: number;
+  /** The time from the change to the tap; null if the trace ran to its end. */
+  readonly noticeMs: number | null;
+}
+
 export interface StripQuestion {
   readonly kind: 'strip';
   readonly stripKey: StripKey;
+  /** Set in Monitor Watch, once the patient has left the monitor. */
+  readonly watch?: Watch;
 }
 
 interface StripAnswer {

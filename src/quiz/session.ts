@@ -17,6 +17,12 @@ export interface Draft {
   readonly answeredMs: number;
 }
 
+interface OpenWatch {
+  /** Where the sweep last started, stopped or had a false alarm. */
+  readonly positionMs: number;
+  readonly falseAlarmCount: number;
+}
+
 /** The fields that only a session in progress uses. Ending it resets them to IDLE_PLAY_STATE. */
 export interface PlayState {
   /** The question on screen. Its explanation is showing when `attempts[questionIndex]` exists. */
@@ -28,6 +34,8 @@ export interface PlayState {
   readonly stepChoices: StepChoices;
   /** One for each question of a Mock Exam; empty in other modes. */
   readonly drafts: readonly Draft[];
+  /** Set from the start of the current patient's sweep until the question takes its `watch`. */
+  readonly openWatch?: OpenWatch;
   /** Answers before this time are ignored; 0 when the last answer set no lock. */
   readonly lockedUntilMs: number;
   /** A time that the clock is known to have reached; 0 until the app first leaves the foreground. */
@@ -40,6 +48,7 @@ export const IDLE_PLAY_STATE: PlayState = {
   pendingQuestions: [],
   stepChoices: {},
   drafts: [],
+  openWatch: undefined,
   lockedUntilMs: 0,
   checkpointAtMs: 0,
 };
@@ -70,11 +79,14 @@ export function getQuestion(session: Session, questionIndex: number): Question |
 }
 
 /** Whether the learner has entered anything that ending the session would cut short. */
-export function hasInput({ attempts, drafts, stepChoices }: Session): boolean {
+export function hasInput(session: Session): boolean {
+  const { attempts, drafts, stepChoices, openWatch, pendingQuestions } = session;
   return (
     attempts.length > 0 ||
     drafts.some(({ answer }) => answer !== null) ||
-    Object.keys(stepChoices).length > 0
+    Object.keys(stepChoices).length > 0 ||
+    (openWatch?.falseAlarmCount ?? 0) > 0 ||
+    pendingQuestions.some((question) => 'watch' in question)
   );
 }
 

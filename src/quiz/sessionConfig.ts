@@ -68,7 +68,7 @@ export function resolveConfig(
   { mode, ...overrides }: SessionOptions,
   settings: StripSettings,
 ): SessionConfig {
-  const { followsStripChoice, questionLimit, timeLimitMs } = MODES[mode];
+  const { followsStripChoice, hasSweep, questionLimit, timeLimitMs } = MODES[mode];
   const offeredIds = followsStripChoice ? settings.offeredRhythmIds : CORE_RHYTHM_IDS;
   const questionPool = overrides.questionPool ?? offeredIds;
   const answerPool = overrides.answerPool ?? getAnswerPool([...offeredIds, ...questionPool]);
@@ -78,6 +78,7 @@ export function resolveConfig(
     level: followsStripChoice ? settings.stripLevel : 'textbook',
     durationS: settings.stripDurationS,
     ...overrides,
+    ...(hasSweep && { level: 'ward', durationS: 10 }),
     questionPool: sortRhythmIds(questionPool),
     answerPool: sortRhythmIds(answerPool),
   };

@@ -8,6 +8,7 @@ import type { Progress } from '@/progress/progress';
 import type { Answer, AttemptKey } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 import type { SessionOptions } from '@/quiz/sessionConfig';
+import type { WatchEvent } from '@/quiz/watch';
 import type { Backup, BackupFault } from '@/storage/backupFormat';
 import type { SavedData, SaveStatus } from '@/storage/savedData';
 
@@ -48,6 +49,7 @@ export interface SessionActions {
     stepId: string,
     optionId: string,
   ) => void;
+  readonly recordWatchEvent: (sessionId: string, questionIndex: number, event: WatchEvent) => void;
   /** Leaves the explanation of `questionIndex`. */
   readonly goToNextQuestion: (sessionId: string, questionIndex: number) => void;
   readonly toggleFlag: (sessionId: string, questionIndex: number) => void;

@@ -9,6 +9,7 @@ import { jumpToDraft, markLearnUsed, toggleDraftFlag } from '@/quiz/drafts';
 import { leaveSession, submitDrafts } from '@/quiz/endSession';
 import { refillQuestions } from '@/quiz/pickQuestions';
 import type { Session } from '@/quiz/session';
+import { applyWatchEvent } from '@/quiz/watch';
 
 import type { CommitUpdate } from './appData';
 import type { AppDependencies } from './appDependencies';
@@ -60,6 +61,10 @@ export function createSessionActions(
       updateQuestion(sessionId, questionIndex, (session, time) =>
         applyStepAnswer(session, stepId, optionId, time),
       ),
+    recordWatchEvent: (sessionId, questionIndex, event) =>
+      updateQuestion(sessionId, questionIndex, (session, { nowMs }) => ({
+        session: applyWatchEvent(session, event, nowMs),
+      })),
     goToNextQuestion: (sessionId, questionIndex) =>
       updateQuestion(sessionId, questionIndex, (session, { nowMs }) => ({
         session: advanceQuestion(session, nowMs),

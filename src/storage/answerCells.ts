@@ -2,7 +2,7 @@ import { PICTURE_IDS, type PictureId } from '@/abg/advanced/clinicalPictures';
 import type { Measurement } from '@/ecg/intervals/beatIntervals';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { STRIP_DURATIONS_S, type StripDurationS, type StripKey } from '@/ecg/strip';
-import type { Answer, Question, QuestionKind } from '@/quiz/question';
+import type { Answer, Question, Watch } from '@/quiz/question';
 import type { StepChoices } from '@/steps/gatedStep';
 
 import {
@@ -13,6 +13,7 @@ import {
   LEVEL_CODES,
   RATE_METHOD_CODES,
   RHYTHM_CODES,
+  type RowKind,
 } from './savedCodes';
 
 /** Returns the next cell of a row at each call. */
@@ -95,6 +96,7 @@ export function encodeAnswer(answer: Question & Answer): unknown[] {
       return [
         ...encodeStripKey(answer.stripKey),
         answer.chosen ? RHYTHM_CODES.encode(answer.chosen) : BLANK_ANSWER_CODE,
+        ...(answer.watch ? [answer.watch.falseAlarmCount, answer.watch.noticeMs] : []),
       ];
     case 'rate':
       return [
@@ -129,12 +131,26 @@ export function decodeChosenRhythm(cell: unknown): RhythmId | null {
   return cell === BLANK_ANSWER_CODE ? null : RHYTHM_CODES.decode(cell);
 }
 
+function decodeWatch(falseAlarmCell: unknown, noticeCell: unknown): Watch {
+  return {
+    falseAlarmCount: decodeNumber(falseAlarmCell),
+    noticeMs: noticeCell === null ? null : decodeNumber(noticeCell),
+  };
+}
+
 /** Reads the cells in the order of encodeAnswer. Throws if one is malformed. */
 export function decodeAnswer(
-  kind: Exclude<QuestionKind, 'strip'>,
+  kind: Exclude<RowKind, 'strip'>,
   readCell: ReadCell,
 ): Question & Answer {
   switch (kind) {
+    case 'watchedStrip':
+      return {
+        kind: 'strip',
+        stripKey: decodeStripKey(readCell(), readCell(), readCell()),
+        chosen: decodeChosenRhythm(readCell()),
+        watch: decodeWatch(readCell(), readCell()),
+      };
     case 'rate':
       return {
         kind,

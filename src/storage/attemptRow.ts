@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, type LocalDate } from '@/calendar/localDate';
-import type { Answer, Attempt, Question, QuestionKind, StripAttempt } from '@/quiz/question';
+import type { Answer, Attempt, Question, StripAttempt } from '@/quiz/question';
 
 import {
   decodeAnswer,
@@ -9,7 +9,7 @@ import {
   encodeAnswer,
 } from './answerCells';
 import { MAX_TIMESTAMP_MS } from './fieldSchemas';
-import { KIND_CODES, MISS_STATE_CODES, VERDICT_CODES } from './savedCodes';
+import { KIND_CODES, MISS_STATE_CODES, VERDICT_CODES, type RowKind } from './savedCodes';
 
 /** A row saves its sequence number, time and date as offsets from these values of its session. */
 export interface RowOrigin {
@@ -30,7 +30,7 @@ function omitTrailingZeros(cells: readonly number[]): number[] {
 
 export function encodeAttempt(attempt: Attempt, rowIndex: number, origin: RowOrigin): AttemptRow {
   return [
-    KIND_CODES.encode(attempt.kind),
+    KIND_CODES.encode(attempt.kind === 'strip' && attempt.watch ? 'watchedStrip' : attempt.kind),
     attempt.createdAtMs - origin.startedAtMs,
     attempt.answeredMs,
     ...encodeAnswer(attempt),
@@ -62,7 +62,7 @@ const DEFAULT_TRAILER = decodeTrailer([]);
 
 /** Returns the answer, and the index of the cell after it. */
 function readAnswer(
-  kind: Exclude<QuestionKind, 'strip'>,
+  kind: Exclude<RowKind, 'strip'>,
   row: AttemptRow,
 ): { answer: Question & Answer; endIndex: number } {
   let endIndex = ANSWER_START_INDEX;
@@ -98,5 +98,5 @@ export function decodeAttempt(row: unknown, rowIndex: number, origin: RowOrigin)
     answeredMs,
     isCorrect,
     missState,
-  } satisfies Required<StripAttempt>;
+  } satisfies Required<Omit<StripAttempt, 'watch'>>;
 }

@@ -45,7 +45,11 @@ const advancedCaseSchema = v.object({
 });
 
 const QUESTION_SCHEMAS: SchemasByKind<Question> = {
-  strip: v.object({ kind: v.literal('strip'), stripKey: stripKeySchema }),
+  strip: v.object({
+    kind: v.literal('strip'),
+    stripKey: stripKeySchema,
+    watch: v.optional(v.object({ falseAlarmCount: v.number(), noticeMs: v.nullable(v.number()) })),
+  }),
   rate: v.object({
     kind: v.literal('rate'),
     stripKey: stripKeySchema,
@@ -98,6 +102,7 @@ export const playStateSchema: v.GenericSchema<PlayState> = v.object({
       answeredMs: v.number(),
     }),
   ),
+  openWatch: v.optional(v.object({ positionMs: v.number(), falseAlarmCount: v.number() })),
   lockedUntilMs: timestampSchema,
   checkpointAtMs: timestampSchema,
 });
@@ -109,6 +114,7 @@ export function encodePlayState(session: Session): PlayState {
     pendingQuestions: session.pendingQuestions,
     stepChoices: session.stepChoices,
     drafts: session.drafts,
+    openWatch: session.openWatch,
     lockedUntilMs: session.lockedUntilMs,
     checkpointAtMs: session.checkpointAtMs,
   };

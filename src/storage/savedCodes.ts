@@ -69,13 +69,17 @@ export const RHYTHM_CODES = createCodeTable<RhythmId>({
 
 export const LEVEL_CODES = createCodeTable<StripLevel>({ textbook: 0, ward: 1 });
 
-export const KIND_CODES = createCodeTable<QuestionKind>({
+/** A strip with a `watch` has more cells, and so a kind of row of its own. */
+export type RowKind = QuestionKind | 'watchedStrip';
+
+export const KIND_CODES = createCodeTable<RowKind>({
   strip: 0,
   rate: 1,
   abg: 2,
   quickAbg: 3,
   advancedAbg: 4,
   interval: 5,
+  watchedStrip: 6,
 });
 
 export const MODE_CODES = createCodeTable<ModeId>({
@@ -88,6 +92,7 @@ export const MODE_CODES = createCodeTable<ModeId>({
   weak: 6,
   review: 7,
   interval: 8,
+  monitor: 9,
   dueReview: 10,
 });
 

@@ -1,7 +1,7 @@
 import { MS_PER_DAY } from '@/calendar/localDate';
 import { MODE_IDS } from '@/quiz/modes';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
-import { launchApp } from '@test/support/launchApp';
+import { advanceTimers, launchApp } from '@test/support/launchApp';
 import { answerStrip, pressButton, pressControl, selectRhythm } from '@test/support/userActions';
 
 const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
@@ -22,6 +22,11 @@ const MODE_SCENARIOS = {
   weak: (app) => answerOneStrip(app, /Weak Areas/),
   speed: () => pressButtons(/Speed Round/, 'Start the clock', 'Asystole'),
   rate: () => pressButtons(/Rate Drill/, /Six-second/, '7', '0', 'Check answer'),
+  async monitor(app) {
+    await pressButtons(/Monitor Watch/, 'Start watching');
+    await advanceTimers(22_000);
+    await answerStrip(app, true);
+  },
   async review(app) {
     await pressButton(/Review Misses/);
     await answerOneStrip(app, 'Retry all');

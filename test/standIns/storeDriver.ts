@@ -4,6 +4,7 @@ import { listLookAlikes } from '@/ecg/lookAlikes';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { createGasSteps } from '@/quiz/gasSteps';
 import { getQuestion } from '@/quiz/session';
+import { isWatching } from '@/quiz/watch';
 import type { StartOptions } from '@/state/appStoreState';
 import { createAppStore } from '@/state/createAppStore';
 import { selectSession } from '@/state/selectors';
@@ -76,7 +77,11 @@ export async function launchStore(overrides: Partial<StandInDependencies> = {}) 
           createReadingSteps(generateStrip(question.stripKey), 'ms', []),
           true,
         );
-      const { rhythmId } = question.stripKey;
+      const { stripKey } = question;
+      if (isWatching(session)) {
+        getState().recordWatchEvent(sessionId, session.questionIndex, { type: 'end', stripKey });
+      }
+      const { rhythmId } = stripKey;
       const chosen = isCorrect ? rhythmId : getWrongAnswer(rhythmId);
       getState().answerQuestion(sessionId, session.questionIndex, { kind: 'strip', chosen });
     }

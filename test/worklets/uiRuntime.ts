@@ -63,8 +63,10 @@ function connectExport(name, original) {
     };
   }
   if (!WORKLET_CONSUMER_PATTERN.test(name)) return original;
-  const copyArgument = (arg) =>
-    typeof arg === 'function' ? copyToUi(arg, `${name}'s callback`) : arg;
+  const copyArgument = (arg) => {
+    if (typeof arg === 'function') return copyToUi(arg, `${name}'s callback`);
+    return arg?.easing ? { ...arg, easing: copyToUi(arg.easing, `${name}'s easing`) } : arg;
+  };
   return (...args) => original(...args.map(copyArgument));
 }
 

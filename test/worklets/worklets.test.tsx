@@ -45,6 +45,11 @@ const SCENES = [
     await launchOnPhone({ url: '/basics/waves' });
     await pressControl('button', 'Try it');
   },
+  async function watchMonitorToEnd() {
+    await launchOnPhone({ url: '/start/monitor' });
+    await pressControl('button', 'Start watching');
+    await advanceTimers(22_000);
+  },
   async function measureStrip() {
     await launchOnPhone({ url: '/rhythm/mobitzI' });
     for (const toolName of ['Calipers', 'March', 'Zoom 2×']) await pressControl('switch', toolName);

@@ -6,6 +6,9 @@ import { SPACE } from '@/design/metrics';
 import { HeroPanel } from './HeroPanel';
 import { Typography } from './Typography';
 
+/** More figures than this form two columns. */
+const MAX_ROW_LENGTH = 3;
+
 interface HeroFigure {
   readonly value: string;
   readonly label: string;
@@ -21,7 +24,7 @@ export function HeroFigures({ figures, note }: HeroFiguresProps): ReactElement {
   return (
     <HeroPanel style={styles.row}>
       {figures.map(({ value, label }) => (
-        <View key={label} accessible>
+        <View key={label} accessible style={figures.length > MAX_ROW_LENGTH && styles.halfRow}>
           <Typography variant="figureHero" color="onFill">
             {value}
           </Typography>
@@ -40,6 +43,7 @@ export function HeroFigures({ figures, note }: HeroFiguresProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  halfRow: { flexBasis: '40%', flexGrow: 1 },
   note: { width: '100%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.md },
 });

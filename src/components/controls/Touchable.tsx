@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -14,6 +15,7 @@ import { acceptPress, recordPressStart } from './doubleTapFilter';
 import { getKeyboardActivationProps } from './keyboardActivation';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> {
+  readonly ref?: Ref<View>;
   readonly onPress: () => void;
   /** For a key that is meant to be tapped quickly in one place, such as a digit. */
   readonly isRepeatable?: boolean;

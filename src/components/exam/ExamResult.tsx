@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { StepUpRow } from '@/components/choice/StepUpRow';
 import { EmptyPanel } from '@/components/controls/EmptyPanel';
-import { Glyph } from '@/components/controls/Glyph';
 import { HeroFigures } from '@/components/controls/HeroFigures';
 import { Panel } from '@/components/controls/Panel';
 import { PillButton } from '@/components/controls/PillButton';
 import { PointList } from '@/components/controls/PointList';
 import { SectionTitle } from '@/components/controls/SectionTitle';
-import { Typography } from '@/components/controls/Typography';
 import { IntervalBreakdown } from '@/components/interval/IntervalBreakdown';
 import { AccuracyBar } from '@/components/progress/AccuracyBar';
 import { EarnedBadges } from '@/components/progress/EarnedBadges';
@@ -17,6 +15,7 @@ import { navigateBack } from '@/components/shell/navigateBack';
 import { StackPage } from '@/components/shell/StackPage';
 import { useStartSession } from '@/components/shell/useStartSession';
 import { AnswerList } from '@/components/summary/AnswerList';
+import { LethalTag } from '@/components/summary/LethalTag';
 import { SummaryActions } from '@/components/summary/SummaryActions';
 import { EXAM_RESULT_TEXT } from '@/constants/examResultText';
 import { getSessionTitle, MODE_ICONS } from '@/constants/modeText';
@@ -28,7 +27,6 @@ import { listSessionBadges } from '@/progress/badges';
 import { isReadyToStepUp } from '@/progress/stripChoice';
 import { hasAnswers } from '@/quiz/attempts';
 import { gradeExam, isLethalMiss, listGroupScores, listPracticeRhythms } from '@/quiz/examResults';
-import type { Attempt } from '@/quiz/question';
 import { getPercent } from '@/quiz/score';
 import type { Session } from '@/quiz/session';
 import { getExamRules, type SessionOptions } from '@/quiz/sessionConfig';
@@ -36,18 +34,6 @@ import { useAppStore } from '@/state/appStoreContext';
 
 interface ExamResultProps {
   readonly session: Session;
-}
-
-function renderLethalTag(attempt: Attempt): ReactElement | null {
-  if (!isLethalMiss(attempt)) return null;
-  return (
-    <View style={styles.tag}>
-      <Glyph name="warning" size="sm" color="incorrect" />
-      <Typography variant="label" color="incorrect">
-        {EXAM_RESULT_TEXT.lethal}
-      </Typography>
-    </View>
-  );
 }
 
 function MissedAnswers({ session }: ExamResultProps): ReactElement {
@@ -59,7 +45,7 @@ function MissedAnswers({ session }: ExamResultProps): ReactElement {
       session={session}
       title={EXAM_RESULT_TEXT.missed}
       attempts={misses}
-      renderTag={renderLethalTag}
+      renderTag={(attempt) => isLethalMiss(attempt) && <LethalTag />}
     />
   );
 }
@@ -178,7 +164,6 @@ export function ExamResult({ session }: ExamResultProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tag: { alignItems: 'center' },
   actions: { flexDirection: 'row', gap: SPACE.sm },
   action: { flex: 1 },
 });

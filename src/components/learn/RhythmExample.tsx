@@ -5,6 +5,7 @@ import { SwitchRow } from '@/components/controls/SwitchRow';
 import { Typography } from '@/components/controls/Typography';
 import { useAnnouncement } from '@/components/controls/useAnnouncement';
 import { HeartViewer } from '@/components/heart/HeartViewer';
+import { SweepButton } from '@/components/monitor/SweepButton';
 import { ScrollToTopContext } from '@/components/shell/PageScrollView';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SPACE } from '@/design/metrics';
@@ -44,6 +45,7 @@ export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
       <View style={styles.controls}>
         <SwitchRow label={LEARN_TEXT.rhythm.marks} isOn={areMarksShown} onChange={showMarks} />
         <NewExampleButton onPress={replaceStrip} />
+        <SweepButton strip={strip} />
       </View>
       <Typography {...liveRegionProps} style={styles.why}>
         {why}

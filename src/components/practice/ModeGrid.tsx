@@ -76,6 +76,7 @@ const MODE_TILES: Readonly<Record<ModeId, ReactElement | null>> = {
   review: <MissesTile key="review" />,
   mock: <ExamTile key="mock" />,
   speed: <SpeedTile key="speed" />,
+  monitor: <ResumableTile key="monitor" mode="monitor" detail={PRACTICE_TEXT.monitorDetail} />,
   rate: <ResumableTile key="rate" mode="rate" detail={PRACTICE_TEXT.rateDetail} />,
   interval: <ResumableTile key="interval" mode="interval" detail={PRACTICE_TEXT.intervalDetail} />,
   abg: <ResumableTile key="abg" mode="abg" detail={PRACTICE_TEXT.abgDetail} />,

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { GAS_STEP_IDS, GAS_STEP_TITLES } from '@/abg/gasWording';
 import { Typography } from '@/components/controls/Typography';
 import { IntervalScores } from '@/components/interval/IntervalBreakdown';
+import { MODE_NAMES } from '@/constants/modeText';
+import { MONITOR_TEXT } from '@/constants/monitorText';
 import { PROGRESS_TEXT } from '@/constants/progressText';
 import { RATE_TEXT } from '@/constants/rateText';
 import type { Progress } from '@/progress/progress';
@@ -45,6 +47,27 @@ function GasSkill({ progress }: SkillProps): ReactElement {
   );
 }
 
+function MonitorSkill({ progress: { monitorStats } }: SkillProps): ReactElement {
+  const { caughtCount, changeCount, correctNameCount, patientCount } = monitorStats;
+  return (
+    <SkillSection title={MODE_NAMES.monitor} mode="monitor">
+      <AccuracyBar
+        name={MONITOR_TEXT.changesCaught}
+        correctCount={caughtCount}
+        attemptCount={changeCount}
+      />
+      <AccuracyBar
+        name={MONITOR_TEXT.namesRight}
+        correctCount={correctNameCount}
+        attemptCount={patientCount}
+      />
+      {patientCount > 0 && (
+        <Typography color="muted">{MONITOR_TEXT.describeTotals(monitorStats)}</Typography>
+      )}
+    </SkillSection>
+  );
+}
+
 export function SkillsPart({ progress }: SkillProps): ReactElement {
   return (
     <>
@@ -53,6 +76,7 @@ export function SkillsPart({ progress }: SkillProps): ReactElement {
         <IntervalScores stats={progress.intervalStats} />
       </SkillSection>
       <GasSkill progress={progress} />
+      <MonitorSkill progress={progress} />
     </>
   );
 }

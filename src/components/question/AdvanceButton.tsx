@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { PillButton } from '@/components/controls/PillButton';
+import { MONITOR_TEXT } from '@/constants/monitorText';
 import { formatNextLabel, SESSION_TEXT } from '@/constants/sessionText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
+import { MODES } from '@/quiz/modes';
 import { getQuestion } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -16,7 +18,7 @@ interface AdvanceButtonProps extends PlayerProps {
 /** One button for each phase of a question, so that keyboard focus stays on it. */
 export function AdvanceButton({ session, onCheck, onFinish }: AdvanceButtonProps): ReactElement {
   const goToNextQuestion = useAppStore((state) => state.goToNextQuestion);
-  const { id, state, questionIndex, attempts } = session;
+  const { id, mode, state, questionIndex, attempts } = session;
   if (state !== 'inProgress') {
     const label = attempts.length > 1 ? SESSION_TEXT.seeResults : SUMMARY_TEXT.done;
     return <PillButton label={label} onPress={onFinish} />;
@@ -25,7 +27,7 @@ export function AdvanceButton({ session, onCheck, onFinish }: AdvanceButtonProps
   if (nextQuestion && questionIndex < attempts.length) {
     return (
       <PillButton
-        label={formatNextLabel(nextQuestion)}
+        label={MODES[mode].hasSweep ? MONITOR_TEXT.nextPatient : formatNextLabel(nextQuestion)}
         onPress={() => goToNextQuestion(id, questionIndex)}
       />
     );

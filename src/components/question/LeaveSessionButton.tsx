@@ -10,16 +10,29 @@ import { useAppStore } from '@/state/appStoreContext';
 
 import type { PlayerProps } from './playerProps';
 
+interface LeaveSessionButtonProps extends PlayerProps {
+  readonly onAsk?: () => void;
+}
+
 /** Asks whether to end the session or keep it for later, where there is something to keep. */
-export function LeaveSessionButton({ session, onFinish }: PlayerProps): ReactElement {
+export function LeaveSessionButton({
+  session,
+  onFinish,
+  onAsk,
+}: LeaveSessionButtonProps): ReactElement {
   const quitSession = useAppStore((state) => state.quitSession);
   const [isAsking, setIsAsking] = useState(false);
+
+  function openDialog(): void {
+    onAsk?.();
+    setIsAsking(true);
+  }
 
   function handlePress(): void {
     if (session.state !== 'inProgress') onFinish();
     // An ended Daily Challenge could be started again with its answers known.
     else if (session.dailyDate !== null) navigateBack();
-    else if (hasInput(session)) setIsAsking(true);
+    else if (hasInput(session)) openDialog();
     else quitSession(session.id);
   }
 

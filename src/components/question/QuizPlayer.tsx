@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StripExplanation } from '@/components/explanation/StripExplanation';
@@ -17,8 +17,12 @@ import { StripQuestionFrame } from './StripQuestionFrame';
 import { useKeyedState } from '@/components/controls/useKeyedState';
 import { useQuizQuestion } from './useQuizQuestion';
 
+interface QuizPlayerProps extends PlayerProps {
+  readonly note?: ReactNode;
+}
+
 /** Plays the modes that explain each strip as soon as it is named. */
-export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
+export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactElement {
   const answerQuestion = useAppStore((state) => state.answerQuestion);
   const answerStep = useAppStore((state) => state.answerStep);
   const questionIndex = getDisplayedIndex(session);
@@ -54,6 +58,7 @@ export function QuizPlayer({ session, onFinish }: PlayerProps): ReactElement {
       markup={markup}
       isRateHidden={isReading && stepCount === 0}
       learnGroup={group}
+      note={note}
       footer={
         !isReading && (
           <AdvanceButton

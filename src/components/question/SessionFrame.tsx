@@ -19,6 +19,7 @@ import { QuestionCounter } from './QuestionCounter';
 
 interface SessionFrameProps extends PlayerProps {
   readonly onOpenLearn: () => void;
+  readonly onAskToLeave?: () => void;
   /** What the question is about, which stays in view while `children` scroll. */
   readonly pinned?: ReactNode;
   /** The main action. It moves into the header on a landscape phone, to leave room for the strip. */
@@ -30,6 +31,7 @@ export function SessionFrame({
   session,
   onFinish,
   onOpenLearn,
+  onAskToLeave,
   pinned,
   footer,
   children,
@@ -49,7 +51,7 @@ export function SessionFrame({
   return (
     <PageSurface>
       <View style={[styles.header, { paddingLeft: margin - SPACE.md, paddingRight: margin }]}>
-        <LeaveSessionButton session={session} onFinish={onFinish} />
+        <LeaveSessionButton session={session} onFinish={onFinish} onAsk={onAskToLeave} />
         <QuestionCounter session={session} />
         {isLearnOpen(session.config) && (
           <PillButton

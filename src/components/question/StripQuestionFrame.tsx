@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { LearnSheet } from '@/components/learn/LearnSheet';
 import { StripViewer, type StripViewerProps } from '@/components/strip/StripViewer';
+import { SIZE } from '@/design/metrics';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
 
 import type { PlayerProps } from './playerProps';
@@ -14,6 +15,8 @@ interface StripQuestionFrameProps
   readonly learnGroup: RhythmGroup | null;
   /** The method of a drill, which the Learn sheet shows above the rhythms. */
   readonly learnContent?: ReactNode;
+  /** One line above `children`. The strip gives up the room for it. */
+  readonly note?: ReactNode;
   readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
@@ -24,12 +27,13 @@ export function StripQuestionFrame({
   onFinish,
   learnGroup,
   learnContent,
+  note,
   footer,
   children,
   ...viewerProps
 }: StripQuestionFrameProps): ReactElement {
   const [isLearnOpen, setIsLearnOpen] = useState(false);
-  const maxHeight = usePinnedStripHeight();
+  const maxHeight = usePinnedStripHeight() - (note ? SIZE.questionNote : 0);
   return (
     <SessionFrame
       onFinish={onFinish}
@@ -38,6 +42,7 @@ export function StripQuestionFrame({
       footer={footer}
       onOpenLearn={() => setIsLearnOpen(true)}
     >
+      {note}
       {children}
       {isLearnOpen && (
         <LearnSheet session={session} group={learnGroup} onClose={() => setIsLearnOpen(false)}>

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { AbgPlayer } from '@/components/abg/AbgPlayer';
 import { ExamPlayer } from '@/components/exam/ExamPlayer';
 import { IntervalPlayer } from '@/components/interval/IntervalPlayer';
+import { MonitorPlayer } from '@/components/monitor/MonitorPlayer';
 import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { QuizPlayer } from '@/components/question/QuizPlayer';
@@ -36,6 +37,7 @@ function ExplainedPlayer(props: PlayerProps): ReactElement {
 const PLAYERS: Readonly<Record<ModeId, ComponentType<PlayerProps>>> = {
   rhythm: ExplainedPlayer,
   speed: SpeedPlayer,
+  monitor: MonitorPlayer,
   rate: ExplainedPlayer,
   interval: ExplainedPlayer,
   abg: ExplainedPlayer,

@@ -24,6 +24,7 @@ export function useStartSession(
 const START_SCREENS: Readonly<Record<ModeId, Href | null>> = {
   rhythm: null,
   speed: '/start/speed',
+  monitor: '/start/monitor',
   rate: '/start/rate',
   interval: null,
   abg: '/start/abg',

@@ -6,6 +6,7 @@ import { markAnsweredStrip } from '@/components/explanation/markAnsweredStrip';
 import { StripExplanation } from '@/components/explanation/StripExplanation';
 import { IntervalFeedback } from '@/components/interval/IntervalFeedback';
 import { useBeatMarkup } from '@/components/interval/useBeatMarkup';
+import { WatchNote } from '@/components/monitor/WatchNote';
 import { usePinnedStripHeight } from '@/components/question/usePinnedStripHeight';
 import { markRateWorking } from '@/components/rate/markRateWorking';
 import { RateFeedback } from '@/components/rate/RateFeedback';
@@ -49,6 +50,7 @@ function StripAnswerDetail({ attempt }: { readonly attempt: StripAttempt }): Rea
       form="short"
       markup={markAnsweredStrip(strip, attempt.chosen, unit, selectedKind)}
     >
+      <WatchNote question={attempt} isNamed />
       <StripExplanation
         strip={strip}
         chosenId={attempt.chosen}

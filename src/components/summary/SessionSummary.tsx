@@ -5,6 +5,7 @@ import { StepUpRow } from '@/components/choice/StepUpRow';
 import { EmptyPanel } from '@/components/controls/EmptyPanel';
 import { ExamResult } from '@/components/exam/ExamResult';
 import { IntervalBreakdown } from '@/components/interval/IntervalBreakdown';
+import { MonitorFigures, PatientList } from '@/components/monitor/MonitorSummary';
 import { NextStepRow } from '@/components/practice/NextStepRow';
 import { ConfusedPairList } from '@/components/progress/ConfusedPairList';
 import { EarnedBadges } from '@/components/progress/EarnedBadges';
@@ -16,6 +17,7 @@ import { listSessionConfusions } from '@/progress/confusedPairs';
 import { isReadyToStepUp } from '@/progress/stripChoice';
 import type { ModeId } from '@/quiz/modes';
 import type { Session } from '@/quiz/session';
+import { hasWatchError } from '@/quiz/watch';
 import { useAppStore } from '@/state/appStoreContext';
 
 import { AnswerList } from './AnswerList';
@@ -35,6 +37,7 @@ interface SummaryParts {
   readonly Figures: ComponentType<SessionSummaryProps>;
   /** What follows the badges earned. */
   readonly Details?: ComponentType<SessionSummaryProps>;
+  readonly Answers?: ComponentType<SessionSummaryProps>;
 }
 
 interface OwnPage {
@@ -48,6 +51,7 @@ function NextStep(): ReactElement {
 const SUMMARY_PARTS: Readonly<Record<ModeId, SummaryParts | OwnPage>> = {
   rhythm: { Figures: ScoreFigures },
   speed: { Figures: SpeedFigures },
+  monitor: { Figures: MonitorFigures, Answers: PatientList },
   rate: { Figures: DrillFigures, Details: NextStep },
   interval: { Figures: ScoreFigures, Details: IntervalBreakdown },
   abg: { Figures: ScoreFigures, Details: AbgBreakdown },
@@ -62,11 +66,14 @@ function StandardSummary({
   session,
   Figures,
   Details,
+  Answers = AnswerList,
 }: SessionSummaryProps & SummaryParts): ReactElement {
   const { id, mode, config, state, attempts, dailyDate } = session;
   const badgeIds = useAppStore(({ badges }) => listSessionBadges(badges, id));
   const isTodaysDaily = useAppStore(({ today }) => today === dailyDate);
-  const isPerfect = state === 'completed' && attempts.every(({ isCorrect }) => isCorrect);
+  const isPerfect =
+    state === 'completed' &&
+    attempts.every((attempt) => attempt.isCorrect && !hasWatchError(attempt));
   const isStepUpDue = useAppStore(({ profile }) => isReadyToStepUp(session, profile));
   return (
     <StackPage
@@ -83,7 +90,7 @@ function StandardSummary({
       {Details && <Details session={session} />}
       <ConfusedPairList pairs={listSessionConfusions(attempts)} navigationMethod="replace" />
       {attempts.length > 0 ? (
-        <AnswerList session={session} />
+        <Answers session={session} />
       ) : (
         <EmptyPanel
           icon={MODE_ICONS[mode]}

@@ -1,14 +1,12 @@
 import { readStrip } from '@test/reader/readStrip';
 import { getSampleIndex } from '@test/strips/signalAnalysis';
 
-import { createMonitorTrace, findMonitorKey, MONITOR_RHYTHM_IDS } from './monitorTrace';
+import { findMonitorTrace, MONITOR_RHYTHM_IDS } from './monitorTrace';
 
 const TRACES_PER_RHYTHM = 4;
 
 function readLeadIn(rhythmId, seed) {
-  const trace = createMonitorTrace(
-    findMonitorKey({ rhythmId, seed, durationS: 10, level: 'ward' }),
-  );
+  const trace = findMonitorTrace({ rhythmId, seed, durationS: 10, level: 'ward' });
   const samples = trace.samples.slice(0, getSampleIndex(trace.changeMs ?? trace.durationMs));
   return readStrip({ samples, sampleRateHz: trace.sampleRateHz, spikeTimesMs: [] }).rhythmId;
 }

@@ -1,7 +1,7 @@
 import { getMonitorRateBpm } from './monitorRate';
 
-function createTrace(peaksMs, fibrillation = null) {
-  return { beats: peaksMs.map((peakMs) => ({ peakMs })), strip: { fibrillation } };
+function createTrace(peaksMs, rhythmId = 'asystole') {
+  return { beats: peaksMs.map((peakMs) => ({ peakMs })), rhythmId };
 }
 
 const SPEEDING_UP = createTrace([0, 1000, 2000, 3000, 4000, 4500, 5000, 5500, 6000]);
@@ -31,5 +31,5 @@ test('the rate is 0 after four seconds without a beat', () => {
 });
 
 test('there is no rate after four seconds of VF', () => {
-  expect(getMonitorRateBpm(createTrace([0, 1000], 'coarse'), 5001)).toBeNull();
+  expect(getMonitorRateBpm(createTrace([0, 1000], 'ventricularFibrillation'), 5001)).toBeNull();
 });

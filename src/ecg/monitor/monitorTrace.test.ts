@@ -6,7 +6,7 @@ import { getMean } from '@test/strips/statistics';
 import { expectWithin } from '@test/strips/stripAssertions';
 import { measureBeat, measureNoiseRmsMv } from '@test/strips/waveMeasures';
 
-import { createMonitorTrace, findMonitorKey, MONITOR_RHYTHM_IDS } from './monitorTrace';
+import { findMonitorTrace, MONITOR_RHYTHM_IDS } from './monitorTrace';
 
 const TRACES_PER_RHYTHM = 8;
 
@@ -19,7 +19,7 @@ function listTraces(rhythmId) {
     // A seed is a patient, so each rhythm takes its own seeds.
     const firstSeed = TRACES_PER_RHYTHM * MONITOR_RHYTHM_IDS.indexOf(rhythmId);
     const traces = Array.from({ length: TRACES_PER_RHYTHM }, (_, index) =>
-      createMonitorTrace(findMonitorKey(createKey(rhythmId, firstSeed + index))),
+      findMonitorTrace(createKey(rhythmId, firstSeed + index)),
     );
     tracesByRhythm.set(rhythmId, traces);
   }
@@ -54,18 +54,18 @@ test('measureStepMv finds a step of 1 mm', () => {
 
 describe.each(MONITOR_RHYTHM_IDS)('%s', (rhythmId) => {
   test('the trace ends with exactly the samples of the ordinary strip', () => {
-    for (const { samples, strip, stripStartMs } of listTraces(rhythmId)) {
-      const expected = generateStrip(createKey(rhythmId, strip.seed)).samples;
+    for (const { samples, stripKey, stripStartMs } of listTraces(rhythmId)) {
+      const expected = generateStrip(stripKey).samples;
       const actual = samples.slice(getSampleIndex(stripStartMs));
       expect(Buffer.from(actual.buffer).equals(Buffer.from(expected.buffer))).toBe(true);
     }
   });
 
   test('the trace has the beats of the strip, and no others after its left edge', () => {
-    for (const { beats, strip, stripStartMs } of listTraces(rhythmId)) {
+    for (const { beats, stripKey, stripStartMs } of listTraces(rhythmId)) {
       const peaksMs = beats.map(({ peakMs }) => Math.round(peakMs - stripStartMs));
       expect(peaksMs.filter((peakMs) => peakMs >= 0)).toEqual(
-        strip.beats.map(({ peakMs }) => Math.round(peakMs)),
+        generateStrip(stripKey).beats.map(({ peakMs }) => Math.round(peakMs)),
       );
     }
   });
@@ -113,7 +113,8 @@ describe('a trace that stays in normal sinus rhythm', () => {
   });
 
   test('has the same noise on both sides of the join', () => {
-    for (const { samples, beats, strip } of listTraces('normalSinus')) {
+    for (const { samples, beats, stripKey } of listTraces('normalSinus')) {
+      const strip = generateStrip(stripKey);
       const leadIn = { samples: samples.slice(0, getSampleIndex(4000)), beats, durationS: 4 };
       expectWithin(measureNoiseRmsMv(leadIn) / measureNoiseRmsMv(strip), 2 / 3, 3 / 2);
     }
@@ -151,27 +152,28 @@ describe('keys', () => {
     Array.from({ length: 100 }, (_, seed) => createKey(rhythmId, seed)).find(isMatch);
 
   test('a key that can follow sinus rhythm is kept', () => {
-    const key = findMonitorKey(createKey('svt', 1));
-    expect(findMonitorKey(key)).toBe(key);
+    const { stripKey } = findMonitorTrace(createKey('svt', 1));
+    expect(findMonitorTrace(stripKey).stripKey).toBe(stripKey);
   });
 
   test('an ambiguous strip is replaced', () => {
-    expect(isAmbiguousStrip(findMonitorKey(findKey('junctional', isAmbiguousStrip)))).toBe(false);
+    const { stripKey } = findMonitorTrace(findKey('junctional', isAmbiguousStrip));
+    expect(isAmbiguousStrip(stripKey)).toBe(false);
   });
 
-  test('a strip whose own sinus beats are not normal has no trace', () => {
+  test('a strip whose own sinus beats are not normal is replaced', () => {
     const key = findKey('mobitzII', (candidate) => generateStrip(candidate).prMs > 200);
-    expect(() => createMonitorTrace(key)).toThrow(/^key must come from findMonitorKey/);
+    expect(generateStrip(findMonitorTrace(key).stripKey).prMs).toBeLessThan(200);
   });
 
   test('a rhythm with no moment of onset is rejected', () => {
-    expect(() => findMonitorKey(createKey('firstDegreeBlock', 1))).toThrow(
+    expect(() => findMonitorTrace(createKey('firstDegreeBlock', 1))).toThrow(
       /^key must be a Ward strip/,
     );
   });
 
   test('a Textbook key is rejected', () => {
     const key = { ...createKey('svt', 1), level: 'textbook' };
-    expect(() => findMonitorKey(key)).toThrow(/^key must be a Ward strip/);
+    expect(() => findMonitorTrace(key)).toThrow(/^key must be a Ward strip/);
   });
 });

@@ -1,8 +1,8 @@
-import { generateStrip, layOutStrip } from '@/ecg/generateStrip';
+import { layOutStrip } from '@/ecg/generateStrip';
 import { TRACE_MAX_MV, TRACE_MIN_MV } from '@/ecg/paperScale';
 import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
 import { findFairStripKey, sampleStripKey } from '@/ecg/sampleStripKey';
-import { getStripId, type Beat, type PacingSpike, type Strip, type StripKey } from '@/ecg/strip';
+import { getStripId, type Beat, type Strip, type StripKey, type WaveSpan } from '@/ecg/strip';
 import { concatLayouts, layOutConductedBeats } from '@/ecg/timing/conductedBeats';
 import { sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
 import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
@@ -10,7 +10,7 @@ import { sampleRange } from '@/ecg/timing/range';
 import { applyFraming, getFraming } from '@/ecg/ward/framing';
 import { samplePatient } from '@/ecg/ward/patient';
 import { renderWardSamples, type Recording } from '@/ecg/ward/renderWardSamples';
-import { SAMPLE_PERIOD_MS } from '@/ecg/waves/curve';
+import { SAMPLE_PERIOD_MS, SAMPLE_RATE_HZ } from '@/ecg/waves/curve';
 import { getVoltageRange } from '@/ecg/waves/voltageRange';
 import { hashText } from '@/random/hash';
 import { createRandom, type Random } from '@/random/mulberry32';
@@ -20,18 +20,23 @@ import { isNormalSinus } from './leadInSinus';
 import { ONSETS, type Onset } from './onsets';
 import { trimLayout } from './trimLayout';
 
+/** What a monitor needs to show a trace and its rate. A strip is one. */
+export type MonitorSignal = Pick<
+  Strip,
+  'rhythmId' | 'beats' | 'pacingSpikes' | 'sampleRateHz' | 'samples'
+>;
+
 /** A patient in sinus rhythm, and then a strip. Times count from the trace's first sample. */
-export interface MonitorTrace {
-  /** Its samples are the last of `samples`, exactly. */
-  readonly strip: Strip;
+export interface MonitorTrace
+  extends MonitorSignal, Pick<Strip, 'pWaves' | 'flutterWaves' | 'artifacts'> {
+  /** The strip's samples are the last of `samples`, exactly. */
+  readonly stripKey: StripKey;
   readonly stripStartMs: number;
   readonly durationMs: number;
   /** The first event that differs from the sinus rhythm; null if the trace stays normal sinus. */
   readonly changeMs: number | null;
-  readonly beats: readonly Beat[];
-  readonly pacingSpikes: readonly PacingSpike[];
-  readonly sampleRateHz: number;
-  readonly samples: Float32Array;
+  /** Null unless the rhythm is AF or VF. */
+  readonly fibrillation: WaveSpan | null;
 }
 
 /** The rhythms that a trace can lead into. Normal sinus is the trace that does not change. */
@@ -84,29 +89,35 @@ function renderTrace(
   return minMv >= TRACE_MIN_MV && maxMv <= TRACE_MAX_MV ? samples : null;
 }
 
+function delaySpan<Span extends WaveSpan>(span: Span, delayMs: number): Span {
+  return { ...span, onsetMs: span.onsetMs + delayMs, endMs: span.endMs + delayMs };
+}
+
 function delayBeat(beat: Beat, delayMs: number): Beat {
-  const delaySpan = ({ onsetMs, endMs }: Beat['qrs']) => ({
-    onsetMs: onsetMs + delayMs,
-    endMs: endMs + delayMs,
-  });
   return {
     ...beat,
-    qrs: delaySpan(beat.qrs),
-    deltaWave: beat.deltaWave && delaySpan(beat.deltaWave),
+    qrs: delaySpan(beat.qrs, delayMs),
+    deltaWave: beat.deltaWave && delaySpan(beat.deltaWave, delayMs),
     peakMs: beat.peakMs + delayMs,
-    tWave: delaySpan(beat.tWave),
+    tWave: delaySpan(beat.tWave, delayMs),
   };
 }
 
-function getTraceEvents(
-  { complexes, pacingSpikes = [] }: RhythmLayout,
-  { startMs, endMs }: Recording,
-) {
+function getTraceEvents(layout: RhythmLayout, { startMs, endMs }: Recording) {
+  const { complexes, fibrillation, pacingSpikes = [] } = layout;
   const isOnTrace = (timeMs: number): boolean => timeMs >= startMs && timeMs < endMs;
+  const delaySpans = <Span extends WaveSpan>(spans: readonly Span[] = []): Span[] =>
+    spans.filter(({ onsetMs }) => isOnTrace(onsetMs)).map((span) => delaySpan(span, -startMs));
   return {
     beats: complexes
       .filter(({ beat }) => isOnTrace(beat.peakMs))
       .map(({ beat }) => delayBeat(beat, -startMs)),
+    pWaves: delaySpans(layout.pWaves),
+    flutterWaves: delaySpans(layout.flutterWaves),
+    artifacts: delaySpans(layout.artifacts),
+    fibrillation: fibrillation
+      ? delaySpan({ onsetMs: fibrillation.onsetMs ?? startMs, endMs }, -startMs)
+      : null,
     pacingSpikes: pacingSpikes
       .filter(({ timeMs }) => isOnTrace(timeMs))
       .map((spike) => ({ ...spike, timeMs: spike.timeMs - startMs })),
@@ -136,33 +147,25 @@ function tryCreateTrace(key: StripKey): MonitorTrace | null {
   };
   const samples = renderTrace(layout, traceLayout, recording);
   if (!samples) return null;
-  const strip = generateStrip(key);
   return {
-    strip,
+    rhythmId: key.rhythmId,
+    stripKey: key,
     stripStartMs: leadInMs,
     durationMs: leadInMs + endMs,
     changeMs: changeMs === null ? null : leadInMs + changeMs,
     ...getTraceEvents(traceLayout, recording),
-    sampleRateHz: strip.sampleRateHz,
+    sampleRateHz: SAMPLE_RATE_HZ,
     samples,
   };
 }
 
 /**
- * `key` itself if its strip is fair and can follow normal sinus rhythm, as PVCs in sinus
- * tachycardia cannot; otherwise such a key of the same rhythm, the same on every device.
+ * The trace of `key`, if its strip is fair and can follow normal sinus rhythm, as PVCs in sinus
+ * tachycardia cannot; otherwise that of another strip of the rhythm, the same on every device.
  */
-export function findMonitorKey(key: StripKey): StripKey {
+export function findMonitorTrace(key: StripKey): MonitorTrace {
   const random = createRandom(key.seed);
-  let monitorKey = findFairStripKey(key);
-  while (!tryCreateTrace(monitorKey)) monitorKey = sampleStripKey(random, key);
-  return monitorKey;
-}
-
-/** `key` must come from findMonitorKey. The same key always gives the same trace. */
-export function createMonitorTrace(key: StripKey): MonitorTrace {
-  const trace = tryCreateTrace(key);
-  if (!trace)
-    throw new RangeError(`key must come from findMonitorKey; received ${getStripId(key)}`);
+  let trace = tryCreateTrace(findFairStripKey(key));
+  while (!trace) trace = tryCreateTrace(sampleStripKey(random, key));
   return trace;
 }

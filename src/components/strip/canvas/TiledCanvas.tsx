@@ -11,11 +11,13 @@ const MAX_TILE_WIDTH = 500;
 
 interface TiledCanvasProps {
   readonly draw: Drawing;
-  readonly geometry: PaperGeometry;
+  readonly geometry: Pick<PaperGeometry, 'width' | 'height' | 'pixelRatio'>;
+  /** The x of the drawing that appears at the first tile's left edge. */
+  readonly originX?: number;
 }
 
 /** A zoomed strip is wider than the largest GPU texture, so it is drawn as a row of tiles. */
-export function TiledCanvas({ draw, geometry }: TiledCanvasProps): ReactElement {
+export function TiledCanvas({ draw, geometry, originX = 0 }: TiledCanvasProps): ReactElement {
   const tileCount = Math.ceil(geometry.width / MAX_TILE_WIDTH);
   const tileWidth = roundToPixel(geometry.width / tileCount, geometry.pixelRatio);
   return (
@@ -24,7 +26,7 @@ export function TiledCanvas({ draw, geometry }: TiledCanvasProps): ReactElement 
         <DrawingCanvas
           key={index}
           draw={draw}
-          originX={index * tileWidth}
+          originX={originX + index * tileWidth}
           width={tileWidth}
           height={geometry.height}
         />

@@ -1,0 +1,3 @@
+import { MonitorStartScreen } from '@/screens/MonitorStartScreen';
+
+export default MonitorStartScreen;

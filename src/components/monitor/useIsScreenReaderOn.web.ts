@@ -1,0 +1,4 @@
+/** A browser cannot tell, and react-native-web always answers true. */
+export function useIsScreenReaderOn(): boolean {
+  return false;
+}
