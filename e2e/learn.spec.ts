@@ -4,6 +4,11 @@ import { test } from './support/fixtures';
 import { dragTouch, getPaper, getPaperCenterY, readScrollMs } from './support/stripActions';
 import { getButton, getHeading, getText, openApp, pressButton } from './support/userActions';
 
+test.use({ hasTouch: true });
+
+/** 250 ms after the R peak, at twice the scale. */
+const T_WAVE_OFFSET = 62;
+
 async function openTask(page: Page, topicId: string, partLabel: string) {
   await openApp(page, `/basics/${topicId}`);
   await page.getByRole('radio', { name: partLabel, exact: true }).click();
@@ -45,7 +50,7 @@ test.describe('a lesson task', () => {
     const peakX = (await findPeakXs(page)).find((x) => x > 30);
     const y = await getPaperCenterY(page);
 
-    await page.touchscreen.tap(peakX + 62, y);
+    await page.touchscreen.tap(peakX + T_WAVE_OFFSET, y);
     await expect(page.getByRole('alert')).toContainText('That is a T wave');
     await page.touchscreen.tap(peakX, y);
 

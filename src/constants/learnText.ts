@@ -111,15 +111,14 @@ export const LEARN_TEXT = {
     formatLessonCount: (readCount: number, totalCount: number): string =>
       `Lessons: ${readCount} of ${totalCount} read`,
     formatDrillGoal: (correctCount: number, targetCount: number): string =>
-      correctCount < targetCount
-        ? `Basics: ${correctCount} of ${targetCount} right`
-        : `Basics: all ${targetCount} right. You can finish here.`,
+      `Basics: ${correctCount} of ${targetCount} right`,
+    moveOn: 'Move on',
     formatNextLesson: (title: string): string => `Next lesson: ${title}`,
   },
   task: {
     instructions: {
       tap: 'This is a new strip. Tap the paper, or drag it to see more.',
-      span: 'Drag across the paper from one end to the other. The arrows nudge the last leg that you moved.',
+      span: 'Drag on the paper from where it starts to where it ends. The arrows nudge the last leg that you moved.',
     },
     options: 'Answers',
     reveal: 'Show me',

@@ -6,6 +6,8 @@ export const STRIP_SIZE = {
   maxMillimeter: 8,
   smallBoxLine: 0.6,
   largeBoxLine: 1,
+  /** Beyond this size of small box, grid lines thicken in proportion, so that boxes can be counted. */
+  thinGridMillimeter: 10,
   traceLine: 1.6,
   overviewLine: 1.1,
   heroLine: 1.8,

@@ -40,7 +40,6 @@ export function RhythmCard({ rhythm, isBrief }: CardProps): ReactElement {
   );
   const footer = (
     <>
-      {' '}
       <Touchable
         aria-label={`${toggleLabel}: ${rhythm.name}`}
         aria-expanded={isExpanded}

@@ -178,5 +178,5 @@ const styles = StyleSheet.create({
   option: { flexGrow: 1 },
   outcome: { gap: SPACE.xs },
   actions: { flexDirection: 'row', gap: SPACE.sm },
-  action: { flex: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

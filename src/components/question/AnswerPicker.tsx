@@ -12,6 +12,8 @@ import { RhythmGrid } from './RhythmGrid';
 
 /** The most rhythms in one family of the core fifteen. */
 const WIDEST_ROW_COUNT = 4;
+/** The first stages of the path have so few families that a short window holds them all. */
+const SHORT_WINDOW_ROW_COUNT = 3;
 
 interface AnswerPickerProps {
   readonly answerPool: readonly RhythmId[];
@@ -33,8 +35,9 @@ export function AnswerPicker({
 }: AnswerPickerProps): ReactElement {
   const isTall = useIsTallWindow();
   const isWide = useColumnCount(SIZE.rowAnswerMinWidth, WIDEST_ROW_COUNT) === WIDEST_ROW_COUNT;
-  const canShowAll = isTall && isWide && answerPool.every((id) => CORE_RHYTHM_IDS.includes(id));
   const groups = listGroups(answerPool);
+  const hasHeight = isTall || groups.length <= SHORT_WINDOW_ROW_COUNT;
+  const canShowAll = hasHeight && isWide && answerPool.every((id) => CORE_RHYTHM_IDS.includes(id));
   const defaultGroup = selectedId ? getRhythm(selectedId).group : groups[0];
   const openGroup = group ?? (canShowAll ? null : (defaultGroup ?? null));
   return (

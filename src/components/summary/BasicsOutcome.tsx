@@ -4,7 +4,6 @@ import { PointList } from '@/components/controls/PointList';
 import { describeDrillProgress } from '@/components/learn/describeStageStep';
 import { getLessonDetails } from '@/components/learn/lessonDetails';
 import { usePathRecord } from '@/components/learn/usePathRecord';
-import { NextStepRow } from '@/components/practice/NextStepRow';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { getBasicsStage, isBasicsDrill } from '@/progress/guidedPath';
 import { RATE_LESSON_IDS } from '@/progress/lessons';
@@ -15,7 +14,7 @@ interface BasicsOutcomeProps {
   readonly session: Session;
 }
 
-/** How far a Rate Drill has taken Basics, and the next step of the path. */
+/** How far a Rate Drill has taken Basics. */
 export function BasicsOutcome({ session }: BasicsOutcomeProps): ReactElement | null {
   const record = usePathRecord();
   if (!isBasicsDrill(session, record)) return null;
@@ -26,14 +25,6 @@ export function BasicsOutcome({ session }: BasicsOutcomeProps): ReactElement | n
       `${getLessonDetails(RATE_LESSON_IDS[method]).title}: ${describeDrillProgress(record.progress.correctRateCounts[method])}`,
   );
   const body = [formatLessonCount(readCount, lessonIds.length), ...drillLines].join('\n');
-  return (
-    <>
-      <PointList
-        points={[
-          isComplete ? completion : { icon: 'star-outline', heading: progressHeading, body },
-        ]}
-      />
-      <NextStepRow navigationMethod="replace" />
-    </>
-  );
+  const point = isComplete ? completion : ({ icon: 'star-outline', heading: progressHeading, body } as const);
+  return <PointList points={[point]} />;
 }

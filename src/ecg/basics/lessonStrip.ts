@@ -11,6 +11,7 @@ import { sampleItem, sampleSeed } from '@/random/sampling';
 /** Magnifications that fit several beats, one R-R interval or one beat across a phone. */
 export const LESSON_ZOOM = { strip: 1, cycle: 2, beat: 3 } as const;
 
+const MIN_CLOSE_UP_RANGE_MV = 0.9;
 /** A taller trace would squash the boxes of a small phone at the largest zoom. */
 const MAX_CLOSE_UP_RANGE_MV = 1.4;
 /** Magnified, more noise than this looks like waves to a beginner. */
@@ -25,7 +26,7 @@ export interface StripRequest {
 export function isClearInCloseUp(strip: Strip): boolean {
   const rangeMv = Math.max(...strip.samples) - Math.min(...strip.samples);
   const noiseMv = measureNoiseMv(strip, findFocusBeat(strip).tWave);
-  return rangeMv <= MAX_CLOSE_UP_RANGE_MV && noiseMv <= MAX_CLOSE_UP_NOISE_MV;
+  return rangeMv >= MIN_CLOSE_UP_RANGE_MV && rangeMv <= MAX_CLOSE_UP_RANGE_MV && noiseMv <= MAX_CLOSE_UP_NOISE_MV;
 }
 
 export function isMeasurableInCloseUp(strip: Strip): boolean {
