@@ -21,7 +21,10 @@ export function drawPaper(
   const { smallBoxLine, largeBoxLine, timeTickHeight, traceLine } = STRIP_SIZE;
   context.fillRects({ color: paper }, [{ x: 0, y: 0, width, height }]);
   drawGrid(context, geometry, 1, { color: smallBox, width: smallBoxLine * lineScale });
-  drawGrid(context, geometry, SMALL_BOXES_PER_LARGE_BOX, { color: largeBox, width: largeBoxLine * lineScale });
+  drawGrid(context, geometry, SMALL_BOXES_PER_LARGE_BOX, {
+    color: largeBox,
+    width: largeBoxLine * lineScale,
+  });
   drawTimeTicks(context, signal, geometry, { color: muted, height: timeTickHeight });
   drawTrace(context, signal, geometry, { color: text, width: traceLine });
 }

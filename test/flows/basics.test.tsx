@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getScrollX } from '@/components/strip/scroll/viewport';
+import { HEART_TEXT } from '@/constants/heartText';
 import { BASICS_LESSONS } from '@/ecg/basics/basicsCatalog';
 import { generateStrip } from '@/ecg/generateStrip';
 import { getMidpointMs } from '@/ecg/waveSpan';
@@ -40,6 +41,12 @@ describe('a part of a lesson', () => {
     await launchApp({ url: '/basics/paper' });
     await pressControl('radio', 'Measure');
     expect(screen.getByText('Calipers')).toBeOnTheScreen();
+  });
+
+  test('shows the heart behind the waves', async () => {
+    await launchApp({ url: '/basics/waves' });
+    await pressControl('radio', 'Heart');
+    expect(screen.getByLabelText(HEART_TEXT.picture)).toBeOnTheScreen();
   });
 
   test('is reworked on a new strip by New example', async () => {

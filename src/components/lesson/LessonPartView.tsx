@@ -6,6 +6,8 @@ import { FocusTarget } from '@/components/controls/FocusTarget';
 import { PillButton } from '@/components/controls/PillButton';
 import { Typography } from '@/components/controls/Typography';
 import { useAnnouncement } from '@/components/controls/useAnnouncement';
+import { HeartViewer } from '@/components/heart/HeartViewer';
+import { HEART_TEXT } from '@/constants/heartText';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SPACE } from '@/design/metrics';
 import { resolveText } from '@/ecg/formatInterval';
@@ -32,17 +34,20 @@ export function LessonPartView({
   const proseVariant = useProseVariant(part.zoom);
   const heading = resolveText(part.heading, unit);
   const explanation = part.explain(strip, unit);
+  const markup = part.mark(strip, unit);
   const liveRegionProps = useAnnouncement(`${heading}. ${explanation}`);
   return (
     <LessonFrame
       {...frameProps}
       pinned={
-        <LessonStrip
-          strip={strip}
-          markup={part.mark(strip, unit)}
-          zoom={part.zoom}
-          hasCalipers={part.hasCalipers}
-        />
+        !part.hasHeart && (
+          <LessonStrip
+            strip={strip}
+            markup={markup}
+            zoom={part.zoom}
+            hasCalipers={part.hasCalipers}
+          />
+        )
       }
       action={<PillButton label={LEARN_TEXT.basics.tryIt} onPress={onStartTask} />}
     >
@@ -62,6 +67,12 @@ export function LessonPartView({
           <Typography variant={proseVariant}>{explanation}</Typography>
         </View>
       </View>
+      {part.hasHeart && (
+        <>
+          <HeartViewer strip={strip} markup={markup} />
+          <Typography color="muted">{HEART_TEXT.key}</Typography>
+        </>
+      )}
     </LessonFrame>
   );
 }

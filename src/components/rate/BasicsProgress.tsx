@@ -28,15 +28,29 @@ export function BasicsProgress({ session, method }: BasicsProgressProps): ReactE
       <Typography variant="caption" color="muted" style={styles.text}>
         {LEARN_TEXT.basics.formatDrillGoal(correctCount, BASICS_RATE_TARGET)}
       </Typography>
-      {correctCount === BASICS_RATE_TARGET && hasEnoughAttempts(session) ? (<PillButton isCompact tone="inverse" label={LEARN_TEXT.basics.moveOn} onPress={() => quitSession(session.id)} />) : (<View style={styles.meter}>
-        <Meter fraction={correctCount / BASICS_RATE_TARGET} />
-      </View>)}
+      {correctCount === BASICS_RATE_TARGET && hasEnoughAttempts(session) ? (
+        <PillButton
+          isCompact
+          tone="inverse"
+          label={LEARN_TEXT.basics.moveOn}
+          onPress={() => quitSession(session.id)}
+        />
+      ) : (
+        <View style={styles.meter}>
+          <Meter fraction={correctCount / BASICS_RATE_TARGET} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.md,
+  },
   text: { flexShrink: 1 },
   meter: { flex: 1 },
 });

@@ -25,6 +25,8 @@ export function BasicsOutcome({ session }: BasicsOutcomeProps): ReactElement | n
       `${getLessonDetails(RATE_LESSON_IDS[method]).title}: ${describeDrillProgress(record.progress.correctRateCounts[method])}`,
   );
   const body = [formatLessonCount(readCount, lessonIds.length), ...drillLines].join('\n');
-  const point = isComplete ? completion : ({ icon: 'star-outline', heading: progressHeading, body } as const);
+  const point = isComplete
+    ? completion
+    : ({ icon: 'star-outline', heading: progressHeading, body } as const);
   return <PointList points={[point]} />;
 }

@@ -13,6 +13,8 @@ export interface LessonPart {
   readonly mark: (strip: Strip, unit: IntervalUnit) => StripMarkup;
   readonly zoom: number;
   readonly hasCalipers?: boolean;
+  /** Shows the heart beside the strip. */
+  readonly hasHeart?: boolean;
   readonly task: TaskDef;
 }
 

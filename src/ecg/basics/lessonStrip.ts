@@ -26,7 +26,11 @@ export interface StripRequest {
 export function isClearInCloseUp(strip: Strip): boolean {
   const rangeMv = Math.max(...strip.samples) - Math.min(...strip.samples);
   const noiseMv = measureNoiseMv(strip, findFocusBeat(strip).tWave);
-  return rangeMv >= MIN_CLOSE_UP_RANGE_MV && rangeMv <= MAX_CLOSE_UP_RANGE_MV && noiseMv <= MAX_CLOSE_UP_NOISE_MV;
+  return (
+    rangeMv >= MIN_CLOSE_UP_RANGE_MV &&
+    rangeMv <= MAX_CLOSE_UP_RANGE_MV &&
+    noiseMv <= MAX_CLOSE_UP_NOISE_MV
+  );
 }
 
 export function isMeasurableInCloseUp(strip: Strip): boolean {

@@ -6,6 +6,8 @@ import { SMALL_BOX_MS } from '@/ecg/paperScale';
 import type { Beat, Strip, WaveSpan } from '@/ecg/strip';
 import type { StripMark } from '@/ecg/stripMark';
 import { getMidpointMs } from '@/ecg/waveSpan';
+import { createRandom } from '@/random/mulberry32';
+import { sampleItem } from '@/random/sampling';
 
 import { isClearInCloseUp, LESSON_ZOOM } from './lessonStrip';
 import type { ChoiceTask, TapTask, TaskDef, TaskFeedback } from './lessonTask';
@@ -25,6 +27,12 @@ const UNZOOMED_TAP_REACH_MS = 140;
 /** What reads as one small box or less. */
 const NEAR_HEAVY_LINE_MS = 1.25 * SMALL_BOX_MS;
 const CANDIDATE_LETTERS = 'ABC';
+
+const WAVE_TASK: Omit<TaskDef, 'createTask'> = {
+  rhythmIds: ['normalSinus'],
+  isSuitable: isClearInCloseUp,
+  zoom: LESSON_ZOOM.cycle,
+};
 
 function getDistanceMs(timeMs: number, { onsetMs, endMs }: WaveSpan): number {
   return Math.max(onsetMs - timeMs, timeMs - endMs, 0);
@@ -72,7 +80,7 @@ function describeWrongTap(
   };
 }
 
-export function createWaveTask(strip: Strip, waveId: WaveId, prompt: string): TapTask {
+function createWaveTask(strip: Strip, waveId: WaveId, prompt: string): TapTask {
   const { fromMs, toMs } = findRrInterval(strip, findFocusBeat(strip));
   // One wave of each kind, from a start that varies, so that a label's position gives no clue.
   const startIndex = strip.seed % 2;
@@ -101,17 +109,27 @@ export function createWaveTask(strip: Strip, waveId: WaveId, prompt: string): Ta
 
 export function defineWaveTask(waveId: WaveId): TaskDef {
   return {
-    rhythmIds: ['normalSinus'],
-    isSuitable: isClearInCloseUp,
-    zoom: LESSON_ZOOM.cycle,
+    ...WAVE_TASK,
     createTask: (strip) => createWaveTask(strip, waveId, `Tap ${PART_WORDING[waveId].name}`),
   };
 }
 
+const WAVE_EVENTS = [
+  ['p', 'the atria depolarise'],
+  ['qrs', 'the ventricles depolarise'],
+  ['t', 'the ventricles repolarise'],
+] as const;
+
+export const HEART_EVENT_TASK: TaskDef = {
+  ...WAVE_TASK,
+  createTask: (strip) => {
+    const [waveId, event] = sampleItem(createRandom(strip.seed), WAVE_EVENTS);
+    return createWaveTask(strip, waveId, `Tap where ${event}`);
+  },
+};
+
 export const RR_END_TASK: TaskDef = {
-  rhythmIds: ['normalSinus'],
-  isSuitable: isClearInCloseUp,
-  zoom: LESSON_ZOOM.cycle,
+  ...WAVE_TASK,
   createTask: (strip, unit) => {
     const interval = findRrInterval(strip, findFocusBeat(strip));
     const { fromMs, toMs } = interval;

@@ -1,5 +1,5 @@
 import { markInterval } from '@/ecg/findings/intervalMarks';
-import { findFocusBeat, markStrip } from '@/ecg/findings/markStrip';
+import { findFocusBeat, findFocusMs, markStrip } from '@/ecg/findings/markStrip';
 import { getLengthMs, getQtInterval, getTypicalPrMs } from '@/ecg/findings/measurements';
 import { formatInterval } from '@/ecg/formatInterval';
 import { citeNormalPr, citeWideQrs } from '@/ecg/limitText';
@@ -8,7 +8,7 @@ import type { BasicsLesson } from './basicsLesson';
 import { isMeasurableInCloseUp, LESSON_ZOOM } from './lessonStrip';
 import { markBeatFinding, markSpan } from './markSpan';
 import { defineIntervalTask } from './spanTasks';
-import { defineWaveTask, RR_END_TASK } from './tapTasks';
+import { defineWaveTask, HEART_EVENT_TASK, RR_END_TASK } from './tapTasks';
 
 export const waves: BasicsLesson = {
   title: 'The waves',
@@ -78,6 +78,15 @@ export const waves: BasicsLesson = {
       mark: (strip, unit) => markStrip(strip, unit, 'regularity'),
       zoom: LESSON_ZOOM.strip,
       task: RR_END_TASK,
+    },
+    {
+      label: 'Heart',
+      heading: 'Watch the heart draw it',
+      explain: () => 'Drag the cursor through one beat, or play it slowly.',
+      mark: (strip) => ({ marks: [], focusMs: findFocusMs(strip) }),
+      zoom: LESSON_ZOOM.strip,
+      hasHeart: true,
+      task: HEART_EVENT_TASK,
     },
   ],
 };
