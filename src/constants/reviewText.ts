@@ -40,6 +40,13 @@ export const REVIEW_TEXT = {
     detail: `See whether ${dueCount === 1 ? 'the rhythm that is due has' : `the ${dueCount} that are due have`} stayed with you`,
     actionLabel: 'Start today’s review',
   }),
+  formatLapseCount: (lapseCount: number): string => `${lapseCount} rhythms to firm up`,
+  lapseHero: {
+    overline: 'Path complete',
+    title: 'Some have slipped',
+    detail: 'Practise the rhythms that you missed when they last came up',
+    actionLabel: 'Practise these',
+  },
   formatRemainder: (dueCount: number): string =>
     dueCount === 0
       ? 'Nothing more is due today. The rhythms that you miss come back sooner.'

@@ -14,7 +14,7 @@ import {
 import type { LessonId } from './lessons';
 import { listWeakRhythms } from './rhythmStats';
 import { getStepUp } from './stripChoice';
-import { countDaysUntilReview, listDueRhythms } from './todaysReview';
+import { countDaysUntilReview, listDueRhythms, listLapsedRhythms } from './todaysReview';
 
 export type StageStep =
   | { readonly kind: 'lesson'; readonly lessonId: LessonId }
@@ -57,7 +57,8 @@ function getRevisionStep(record: LearnerRecord): NextStep {
   const { progress, profile, today } = record;
   const weakIds = listWeakRhythms(progress.rhythmStats, profile.offeredRhythmIds);
   if (weakIds.length > 0) return { kind: 'mode', mode: 'weak' };
-  if (getStepUp(profile) && listDueRhythms(record).length === 0) return { kind: 'stepUp' };
+  const isUpToDate = listDueRhythms(record).length + listLapsedRhythms(record).length === 0;
+  if (isUpToDate && getStepUp(profile)) return { kind: 'stepUp' };
   if (!profile.dailyDates.includes(today)) return { kind: 'mode', mode: 'daily' };
   if (progress.openMissCount > 0) return { kind: 'mode', mode: 'review' };
   return { kind: 'mock', examId: profile.examId };

@@ -67,6 +67,10 @@ export function tallyReview(cards: ReviewCards, { stripKey, date, isCorrect }: S
   };
 }
 
+export function isLapsed(card: ReviewCard): boolean {
+  return getGrade(card) === Rating.Again;
+}
+
 /** Returns 0 if `card` is due or overdue. */
 export function countDaysUntilDue(card: ReviewCard, today: LocalDate): number {
   const elapsedDays = countDaysBetween(card.date, today);

@@ -8,13 +8,15 @@ import { getMeanAnswerMs } from './dayStats';
 import { getExamPlan } from './examPlan';
 import { listPathStageIds } from './guidedPath';
 import type { Progress } from './progress';
-import { countDaysUntilDue, getRetrievability } from './reviewSchedule';
+import { countDaysUntilDue, getRetrievability, isLapsed } from './reviewSchedule';
 
-export interface ScheduledRhythm {
+interface ScheduledRhythm {
   readonly rhythmId: RhythmId;
   /** 0 if it is due or overdue. */
   readonly daysUntilDue: number;
   readonly retrievability: number;
+  /** Whether its latest study day was graded as forgotten. */
+  readonly isLapsed: boolean;
 }
 
 export interface ReviewPlan {
@@ -58,6 +60,7 @@ export function listScheduledRhythms(record: LearnerRecord): ScheduledRhythm[] {
       rhythmId,
       daysUntilDue: countDaysUntilDue(card, today),
       retrievability: getRetrievability(card, today),
+      isLapsed: isLapsed(card),
     };
   }).sort((first, second) => first.retrievability - second.retrievability);
 }
@@ -67,6 +70,12 @@ export function listDueRhythms(record: LearnerRecord): RhythmId[] {
   return listScheduledRhythms(record).flatMap(({ rhythmId, daysUntilDue }) =>
     daysUntilDue === 0 ? rhythmId : [],
   );
+}
+
+/** Empty unless several have lapsed, since one slip is no sign of forgetting. */
+export function listLapsedRhythms(record: LearnerRecord): RhythmId[] {
+  const lapsed = listScheduledRhythms(record).filter((rhythm) => rhythm.isLapsed);
+  return lapsed.length > 1 ? lapsed.map(({ rhythmId }) => rhythmId) : [];
 }
 
 /** Null if no rhythm is scheduled. After today's review, what is still due waits for tomorrow. */

@@ -19,11 +19,14 @@ import { SIZE, SPACE } from '@/design/metrics';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { LearnerRecord } from '@/progress/badges';
 import { isFurtherStage, listPathStageIds, listStages, type Stage } from '@/progress/guidedPath';
-import { listDueRhythms } from '@/progress/todaysReview';
+import { listDueRhythms, listLapsedRhythms } from '@/progress/todaysReview';
 import { listStageRhythms } from '@/quiz/stages';
 
-function describeMastery({ progress, profile }: LearnerRecord, dueCount: number): string {
+function describeMastery(record: LearnerRecord, dueCount: number): string {
   if (dueCount > 0) return REVIEW_TEXT.formatDueCount(dueCount);
+  const lapseCount = listLapsedRhythms(record).length;
+  if (lapseCount > 0) return REVIEW_TEXT.formatLapseCount(lapseCount);
+  const { progress, profile } = record;
   const rhythmIds = listStageRhythms(listPathStageIds(profile));
   const masteredIds = rhythmIds.filter((rhythmId) => progress.rhythmStats[rhythmId].isMastered);
   return LEARN_TEXT.formatOverline(masteredIds.length, rhythmIds.length);

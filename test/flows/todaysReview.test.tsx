@@ -63,6 +63,29 @@ describe('after 90 days away', () => {
   });
 });
 
+describe('after a review that went badly', () => {
+  beforeEach(() =>
+    launchAfterSessions('/', (driver) => {
+      for (const rhythmId of CORE_RHYTHM_IDS) nameRhythm(driver, rhythmId, repeatResult(true, 8));
+      driver.clock.advanceBy(90 * MS_PER_DAY);
+      driver.playSession({ mode: 'dueReview' }, [
+        ...repeatResult(false, 5),
+        ...repeatResult(true, 15),
+      ]);
+    }),
+  );
+
+  test('Practice offers revision in place of the step up', () => {
+    expect(screen.getByText('Next: Daily Challenge')).toBeVisible();
+  });
+
+  test('Learn says that some have slipped', async () => {
+    await openTab('Learn');
+
+    expect(screen.getByRole('heading', { name: 'Some have slipped' })).toBeVisible();
+  });
+});
+
 describe('an exam date', () => {
   async function planExam(examName: string) {
     const app = await launchAfterMastering(CORE_RHYTHM_IDS, 0, '/progress');

@@ -7,6 +7,7 @@ import { PillButton } from '@/components/controls/PillButton';
 import { Touchable } from '@/components/controls/Touchable';
 import { Typography } from '@/components/controls/Typography';
 import { useModeEntry } from '@/components/practice/useModeEntry';
+import { useStartSession } from '@/components/shell/useStartSession';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { REVIEW_TEXT } from '@/constants/reviewText';
 import { SPACE } from '@/design/metrics';
@@ -20,6 +21,7 @@ import {
 } from '@/progress/guidedPath';
 import { getStageStep } from '@/progress/nextStep';
 import type { LearnerSettings, Profile } from '@/progress/profile';
+import { listLapsedRhythms } from '@/progress/todaysReview';
 import { listStageRhythms } from '@/quiz/stages';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -71,11 +73,17 @@ export function PathHero({ record, dueCount }: PathHeroProps): ReactElement {
   );
 }
 
-/** Mastery is claimed only while no rhythm is due. */
+/** Mastery is claimed only while no rhythm is due or lapsed. */
 function CompletedPathPanel({ record, dueCount }: PathHeroProps): ReactElement {
   const { enterMode } = useModeEntry('dueReview');
+  const startSession = useStartSession();
   if (dueCount > 0) {
     return <StepPanel {...REVIEW_TEXT.describeHero(dueCount)} onPress={enterMode} />;
+  }
+  const lapsedIds = listLapsedRhythms(record);
+  if (lapsedIds.length > 0) {
+    const startQuiz = (): void => startSession({ mode: 'rhythm', questionPool: lapsedIds });
+    return <StepPanel {...REVIEW_TEXT.lapseHero} onPress={startQuiz} />;
   }
   const { profile } = record;
   const rhythmCount = listStageRhythms(listPathStageIds(profile)).length;
