@@ -6,7 +6,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { MS_PER_DAY } from '@/calendar/localDate';
 import { createGasSteps } from '@/quiz/gasSteps';
-import { MODE_IDS, type ModeId } from '@/quiz/modes';
+import type { ModeId } from '@/quiz/modes';
 
 import { test as baseTest } from './support/fixtures';
 import { failOneQuiz } from './support/routes';
@@ -63,11 +63,12 @@ function createQuizActions(...buttonNames: (string | RegExp)[]): ModeActions {
 }
 
 const MODE_ACTIONS: Record<ModeId, ModeActions> = {
+  // First, since an answer in another mode also reviews its rhythm.
+  dueReview: createQuizActions(/^Today’s review/),
   rhythm: createQuizActions('Start quiz'),
   daily: createQuizActions(/^Daily Challenge/),
   weak: createQuizActions(/^Weak Areas/),
   review: createQuizActions(/^Review Misses/, 'Retry all'),
-  dueReview: createQuizActions(/^Today’s review/),
   speed: { startSession: startSpeedRound, answerQuestion: (page) => answerSpeedStrip(page, true) },
   monitor: {
     async startSession(page) {
@@ -117,7 +118,7 @@ test.describe('Acceptance check 12: Offline', () => {
   });
 
   test('every mode launches, draws and saves an answer', async ({ page }) => {
-    for (const mode of MODE_IDS) {
+    for (const mode of Object.keys(MODE_ACTIONS)) {
       await test.step(mode, async () => {
         await page.goto('/');
         await MODE_ACTIONS[mode].startSession(page);

@@ -61,7 +61,7 @@ test('Acceptance check 10: Weak Areas unlock', async ({ page }) => {
   await missSinusBradycardia(page, 1);
 
   await page.goto('/progress');
-  await expect(getButton(page, /^Sinus bradycardia .*Weak/)).toBeVisible();
+  await expect(getButton(page, /^Sinus bradycardia\. Weak/)).toBeVisible();
   await openTab(page, 'Practice');
   await pressButton(page, /^Weak Areas/);
   expect((await readQuestion(page)).stripKey.rhythmId).toBe('sinusBradycardia');

@@ -34,8 +34,8 @@ test('Acceptance check 2: Rhythm Quiz summary', async ({ page }) => {
   for (const { id, name } of CORE_RHYTHM_IDS.map(getRhythm)) {
     const rhythmResults = results.filter((_, index) => questions[index].stripKey.rhythmId === id);
     const counts = `${rhythmResults.filter(Boolean).length} of ${rhythmResults.length}`;
-    const expectedText = rhythmResults.length === 0 ? 'Not tried' : counts;
-    await expect(getButton(page, new RegExp(`^${name} .*${expectedText}`))).toBeVisible();
+    const expectedText = rhythmResults.length === 0 ? 'Not tried' : `${counts} in all`;
+    await expect(getButton(page, new RegExp(`^${name}\\. .*${expectedText}`))).toBeVisible();
   }
 });
 

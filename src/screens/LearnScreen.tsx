@@ -12,9 +12,9 @@ import { SearchResults } from '@/components/learn/SearchResults';
 import { StageSection } from '@/components/learn/StageSection';
 import { useFocusedAppState } from '@/components/progress/useFocusedAppState';
 import { TabPage } from '@/components/shell/TabPage';
+import { DUE_REVIEW_TEXT } from '@/constants/dueReviewText';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { MODE_ICONS } from '@/constants/modeText';
-import { REVIEW_TEXT } from '@/constants/reviewText';
 import { SIZE, SPACE } from '@/design/metrics';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { LearnerRecord } from '@/progress/badges';
@@ -23,9 +23,9 @@ import { listDueRhythms, listLapsedRhythms } from '@/progress/todaysReview';
 import { listStageRhythms } from '@/quiz/stages';
 
 function describeMastery(record: LearnerRecord, dueCount: number): string {
-  if (dueCount > 0) return REVIEW_TEXT.formatDueCount(dueCount);
+  if (dueCount > 0) return DUE_REVIEW_TEXT.formatDueCount(dueCount);
   const lapseCount = listLapsedRhythms(record).length;
-  if (lapseCount > 0) return REVIEW_TEXT.formatLapseCount(lapseCount);
+  if (lapseCount > 0) return DUE_REVIEW_TEXT.formatLapseCount(lapseCount);
   const { progress, profile } = record;
   const rhythmIds = listStageRhythms(listPathStageIds(profile));
   const masteredIds = rhythmIds.filter((rhythmId) => progress.rhythmStats[rhythmId].isMastered);

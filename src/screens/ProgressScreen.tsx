@@ -13,7 +13,7 @@ import { useFocusedAppState } from '@/components/progress/useFocusedAppState';
 import { useTabContentPadding } from '@/components/shell/contentLayout';
 import { Headline } from '@/components/shell/Headline';
 import { PageSurface } from '@/components/shell/PageSurface';
-import { HISTORY_TEXT } from '@/constants/historyText';
+import { HISTORY_ROW_TEXT } from '@/constants/historyRowText';
 import { PROGRESS_TEXT } from '@/constants/progressText';
 import { SPACE } from '@/design/metrics';
 import { listSessionGroups } from '@/progress/history';
@@ -45,7 +45,7 @@ export function ProgressScreen(): ReactElement {
       {part === 'skills' && <SkillsPart progress={state.progress} />}
       {part === 'badges' && <BadgeGrid badges={state.badges} record={state} />}
       {part === 'history' && sessionGroups.length === 0 && (
-        <NoAttemptsPanel {...HISTORY_TEXT.empty} />
+        <NoAttemptsPanel {...HISTORY_ROW_TEXT.empty} />
       )}
     </View>
   );

@@ -8,8 +8,8 @@ import { Touchable } from '@/components/controls/Touchable';
 import { Typography } from '@/components/controls/Typography';
 import { useModeEntry } from '@/components/practice/useModeEntry';
 import { useStartSession } from '@/components/shell/useStartSession';
+import { DUE_REVIEW_TEXT } from '@/constants/dueReviewText';
 import { LEARN_TEXT } from '@/constants/learnText';
-import { REVIEW_TEXT } from '@/constants/reviewText';
 import { SPACE } from '@/design/metrics';
 import type { LearnerRecord } from '@/progress/badges';
 import {
@@ -78,12 +78,12 @@ function CompletedPathPanel({ record, dueCount }: PathHeroProps): ReactElement {
   const { enterMode } = useModeEntry('dueReview');
   const startSession = useStartSession();
   if (dueCount > 0) {
-    return <StepPanel {...REVIEW_TEXT.describeHero(dueCount)} onPress={enterMode} />;
+    return <StepPanel {...DUE_REVIEW_TEXT.describeHero(dueCount)} onPress={enterMode} />;
   }
   const lapsedIds = listLapsedRhythms(record);
   if (lapsedIds.length > 0) {
     const startQuiz = (): void => startSession({ mode: 'rhythm', questionPool: lapsedIds });
-    return <StepPanel {...REVIEW_TEXT.lapseHero} onPress={startQuiz} />;
+    return <StepPanel {...DUE_REVIEW_TEXT.lapseHero} onPress={startQuiz} />;
   }
   const { profile } = record;
   const rhythmCount = listStageRhythms(listPathStageIds(profile)).length;

@@ -4,8 +4,8 @@ import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'rea
 import { RowPanel } from '@/components/controls/RowPanel';
 import { SectionTitle } from '@/components/controls/SectionTitle';
 import { Typography } from '@/components/controls/Typography';
+import { DUE_REVIEW_TEXT } from '@/constants/dueReviewText';
 import { LEARN_TEXT } from '@/constants/learnText';
-import { REVIEW_TEXT } from '@/constants/reviewText';
 import { SPACE } from '@/design/metrics';
 import type { Stage } from '@/progress/guidedPath';
 import type { LessonId } from '@/progress/lessons';
@@ -49,7 +49,7 @@ export function StageSection({ stage, dueIds, scrollY }: StageSectionProps): Rea
       <View style={styles.header}>
         <SectionTitle>{LEARN_TEXT.stageNames[id]}</SectionTitle>
         <Typography variant="caption" color={isComplete && dueCount === 0 ? 'correct' : 'muted'}>
-          {dueCount > 0 ? REVIEW_TEXT.formatDueCount(dueCount) : describeStatus(stage)}
+          {dueCount > 0 ? DUE_REVIEW_TEXT.formatDueCount(dueCount) : describeStatus(stage)}
         </Typography>
       </View>
       <RowPanel>

@@ -7,9 +7,9 @@ import { describeStageStep } from '@/components/learn/describeStageStep';
 import { useOpenStageStep } from '@/components/learn/useOpenStageStep';
 import { useFocusedAppState } from '@/components/progress/useFocusedAppState';
 import { useOpenMode, type NavigationMethod } from '@/components/shell/useStartSession';
+import { DUE_REVIEW_TEXT } from '@/constants/dueReviewText';
 import { MODE_ICONS, MODE_NAMES } from '@/constants/modeText';
 import { PRACTICE_TEXT } from '@/constants/practiceText';
-import { REVIEW_TEXT } from '@/constants/reviewText';
 import { getNextStep, type NextStep } from '@/progress/nextStep';
 import { estimateStepMs } from '@/progress/stepDuration';
 import { countDaysUntilReview, planReview } from '@/progress/todaysReview';
@@ -41,7 +41,7 @@ function ReviewRow({ state, navigationMethod }: RowProps): ReactElement {
   return (
     <SuggestionRow
       {...heading}
-      detail={REVIEW_TEXT.formatPlan(planReview(state), durationMs)}
+      detail={DUE_REVIEW_TEXT.formatPlan(planReview(state), durationMs)}
       onPress={() => openMode('dueReview')}
     />
   );
@@ -75,7 +75,7 @@ function ActivityRow({ step, state, navigationMethod }: ActivityRowProps): React
     <SuggestionRow
       icon="trail-sign-outline"
       title={PRACTICE_TEXT.formatNextStep(getStepName(step))}
-      detail={REVIEW_TEXT.formatStepDetail(
+      detail={DUE_REVIEW_TEXT.formatStepDetail(
         estimateStepMs(step, state),
         countDaysUntilReview(state),
       )}
@@ -101,7 +101,7 @@ export function NextStepRow({ navigationMethod = 'navigate' }: NextStepRowProps)
       )}
       <StepUpRow
         isOffered={step.kind === 'stepUp'}
-        detail={REVIEW_TEXT.formatNothingDue(countDaysUntilReview(state))}
+        detail={DUE_REVIEW_TEXT.formatNothingDue(countDaysUntilReview(state))}
       />
     </>
   );

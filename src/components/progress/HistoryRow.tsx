@@ -9,7 +9,7 @@ import { RowPanel } from '@/components/controls/RowPanel';
 import { useKeyedState } from '@/components/controls/useKeyedState';
 import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
 import { describeAttempt } from '@/constants/attemptText';
-import { HISTORY_TEXT } from '@/constants/historyText';
+import { HISTORY_ROW_TEXT } from '@/constants/historyRowText';
 import { getSessionTitle, MODE_ICONS } from '@/constants/modeText';
 import type { SessionGroup } from '@/progress/history';
 import { useAppStore } from '@/state/appStoreContext';
@@ -39,16 +39,16 @@ export function HistoryRow({ sessions }: HistoryRowProps): ReactElement {
       <DeletableRow
         leading={<Glyph name={MODE_ICONS[session.mode]} color="accent" />}
         title={getSessionTitle(session)}
-        detail={HISTORY_TEXT.formatDetail(sessions, timeZone)}
+        detail={HISTORY_ROW_TEXT.formatDetail(sessions, timeZone)}
         onPress={openRow}
-        deleteLabel={HISTORY_TEXT.formatDeleteLabel(sessions, timeZone)}
+        deleteLabel={HISTORY_ROW_TEXT.formatDeleteLabel(sessions, timeZone)}
         onDelete={() => setModal('delete')}
       />
       {modal === 'retries' && <RetrySheet sessions={sessions} onClose={closeModal} />}
       {modal === 'delete' && (
         <ConfirmDialog
           isOpen
-          {...HISTORY_TEXT.describeDeletion(sessions, timeZone)}
+          {...HISTORY_ROW_TEXT.describeDeletion(sessions, timeZone)}
           onCancel={closeModal}
           onConfirm={() => {
             closeModal();
@@ -67,7 +67,7 @@ interface RetrySheetProps extends HistoryRowProps {
 function RetrySheet({ sessions, onClose }: RetrySheetProps): ReactElement {
   const unit = useIntervalUnit();
   return (
-    <ModalSheet isOpen title={HISTORY_TEXT.retries} onClose={onClose}>
+    <ModalSheet isOpen title={HISTORY_ROW_TEXT.retries} onClose={onClose}>
       <RowPanel>
         {sessions.flatMap(({ id, attempts }) =>
           attempts.map((attempt) => {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Glyph } from '@/components/controls/Glyph';
 import { Touchable } from '@/components/controls/Touchable';
 import { Typography } from '@/components/controls/Typography';
+import { DUE_REVIEW_TEXT } from '@/constants/dueReviewText';
 import { PROGRESS_TEXT } from '@/constants/progressText';
-import { REVIEW_TEXT } from '@/constants/reviewText';
 import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE, SPACE } from '@/design/metrics';
 import {
@@ -33,7 +33,7 @@ export function RhythmRow({
   onPress,
 }: RhythmRowProps): ReactElement {
   const isMet = stat.attemptCount > 0;
-  const dueText = REVIEW_TEXT.formatDue(daysUntilDue);
+  const dueText = DUE_REVIEW_TEXT.formatDue(daysUntilDue);
   return (
     <Touchable
       aria-label={PROGRESS_TEXT.describeRhythmRow(name, stat, dueText)}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { PointList } from '@/components/controls/PointList';
+import { DUE_REVIEW_TEXT } from '@/constants/dueReviewText';
 import { MODE_ICONS } from '@/constants/modeText';
-import { REVIEW_TEXT } from '@/constants/reviewText';
 import { countDaysUntilReview, listDueRhythms } from '@/progress/todaysReview';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -11,7 +11,7 @@ export function ReviewOutcome(): ReactElement | null {
   const daysUntilReview = useAppStore(countDaysUntilReview);
   const dueCount = useAppStore((state) => listDueRhythms(state).length);
   if (daysUntilReview === null) return null;
-  const heading = REVIEW_TEXT.formatNextReview(daysUntilReview);
-  const body = REVIEW_TEXT.formatRemainder(dueCount);
+  const heading = DUE_REVIEW_TEXT.formatNextReview(daysUntilReview);
+  const body = DUE_REVIEW_TEXT.formatRemainder(dueCount);
   return <PointList points={[{ icon: MODE_ICONS.dueReview, heading, body }]} />;
 }

@@ -20,7 +20,7 @@ function appendNextReview(text: string, daysUntilReview: number | null): string 
   return daysUntilReview === null ? text : `${text} · review ${formatDaysAhead(daysUntilReview)}`;
 }
 
-export const REVIEW_TEXT = {
+export const DUE_REVIEW_TEXT = {
   formatPlan: (plan: ReviewPlan, durationMs: number): string =>
     `${formatContents(plan)} · about ${formatMinutes(durationMs)}`,
   formatStepDetail: (durationMs: number, daysUntilReview: number | null): string =>

@@ -27,7 +27,7 @@ function describeSessions(sessions: SessionGroup, timeZone: TimeZone): string {
     : `${getSessionTitle(session)} session of ${time}`;
 }
 
-export const HISTORY_TEXT = {
+export const HISTORY_ROW_TEXT = {
   retries: 'Single retries',
   empty: {
     title: 'No sessions yet',
