@@ -23,7 +23,6 @@ function getCursor(page) {
 }
 
 async function getCursorX(page) {
-  await getCursor(page).hover({ trial: true });
   const { x, width } = await getCursor(page).boundingBox();
   return x + width / 2;
 }

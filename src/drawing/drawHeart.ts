@@ -12,7 +12,7 @@ import {
   SITE_POINTS,
   VENA_CAVA,
   type Point,
-  type Polyline,
+  type FlattenedPath,
 } from './heartAnatomy';
 
 const ATRIAL_PATHWAYS: readonly Pathway[] = ['internodal', 'interatrial'];
@@ -27,7 +27,7 @@ const ABNORMAL_PATHWAYS: readonly Pathway[] = [
 ];
 
 /** Counterclockwise, like the muscle. */
-const FRAME: Polyline = [
+const FRAME: FlattenedPath = [
   { x: 0, y: 0 },
   { x: 0, y: HEART_SIZE.height },
   { x: HEART_SIZE.width, y: HEART_SIZE.height },
@@ -39,7 +39,7 @@ const CHAMBER_HOLES = Object.values(CHAMBER_OUTLINES)
   .flat()
   .map((outline) => [...outline].reverse());
 
-function tracePolylines(polylines: readonly Polyline[]): BuildPath {
+function tracePolylines(polylines: readonly FlattenedPath[]): BuildPath {
   return (builder) => {
     for (const polyline of polylines) {
       polyline.forEach(({ x, y }, index) =>

@@ -12,14 +12,14 @@ export interface Point {
   readonly y: number;
 }
 
-export type Polyline = readonly Point[];
+export type FlattenedPath = readonly Point[];
 
 function createPoint(x: number, y: number): Point {
   return { x: (x - ORIGIN.x) * PT_PER_UNIT, y: (y - ORIGIN.y) * PT_PER_UNIT };
 }
 
 /** `progress` runs from 0 at the first point to 1 at the last. */
-export function getPointAlong(polyline: Polyline, progress: number): Point {
+export function getPointAlong(polyline: FlattenedPath, progress: number): Point {
   'worklet';
   const position = progress * (polyline.length - 1);
   const from = polyline[Math.floor(position)] as Point;
@@ -29,7 +29,7 @@ export function getPointAlong(polyline: Polyline, progress: number): Point {
 }
 
 /** De Casteljau's algorithm, for a Bézier curve of any degree. */
-function getBezierPoint(controls: Polyline, progress: number): Point {
+function getBezierPoint(controls: FlattenedPath, progress: number): Point {
   if (controls.length <= 2) return getPointAlong(controls, progress);
   const reducedControls = controls
     .slice(1)
@@ -38,7 +38,7 @@ function getBezierPoint(controls: Polyline, progress: number): Point {
 }
 
 /** Takes SVG path data with one absolute M, then absolute L, Q and C commands. */
-function flattenPath(pathData: string): Polyline {
+function flattenPath(pathData: string): FlattenedPath {
   const polyline: Point[] = [];
   for (const command of pathData.split(/[LQC]/)) {
     const points = [...command.matchAll(/(\d+) (\d+)/g)].map(([, x, y]) =>
@@ -54,7 +54,7 @@ function flattenPath(pathData: string): Polyline {
 }
 
 /** Starts at startTurn, counted clockwise from three o'clock. A direction of 1 is clockwise. */
-function createFlutterCircuit(startTurn: number, direction: 1 | -1): Polyline {
+function createFlutterCircuit(startTurn: number, direction: 1 | -1): FlattenedPath {
   return Array.from({ length: POINTS_PER_ELLIPSE + 1 }, (_, index) => {
     const angle = 2 * Math.PI * (startTurn + (direction * index) / POINTS_PER_ELLIPSE);
     return createPoint(64 + 21 * Math.cos(angle), 72 + 18 * Math.sin(angle));
@@ -68,7 +68,7 @@ export const MUSCLE = flattenPath(
 );
 
 /** The right chamber, then the left. Each outline runs counterclockwise, as the muscle's does. */
-export const CHAMBER_OUTLINES: Readonly<Record<Chambers, readonly Polyline[]>> = {
+export const CHAMBER_OUTLINES: Readonly<Record<Chambers, readonly FlattenedPath[]>> = {
   atria: [
     'M54 43C36 47 28 68 32 90C33 97 35 103 40 102C55 99 70 95 83 89C91 84 92 60 89 50C85 40 66 40 54 43',
     'M103 48C100 58 100 70 101 77Q102 83 109 82C122 79 138 78 150 78Q157 78 158 70C159 54 150 40 132 37C120 35 106 39 103 48',
@@ -123,7 +123,7 @@ export const SITE_POINTS: Readonly<Record<Site, Point>> = {
   ventricularLead: createPoint(102, 165),
 };
 
-export const PATHWAY_LINES: Readonly<Record<Pathway, readonly Polyline[]>> = {
+export const PATHWAY_LINES: Readonly<Record<Pathway, readonly FlattenedPath[]>> = {
   internodal: ['M48 52C50 76 68 90 93 91', 'M48 52C68 56 86 70 93 91'].map(flattenPath),
   interatrial: [flattenPath('M48 52C74 42 108 48 136 56')],
   avNode: [flattenPath('M93 91')],
@@ -146,18 +146,18 @@ export const PATHWAY_LINES: Readonly<Record<Pathway, readonly Polyline[]>> = {
 };
 
 /** Each runs down the superior vena cava to the site that it paces. */
-export const PACING_LEADS: Readonly<Partial<Record<Site, Polyline>>> = {
+export const PACING_LEADS: Readonly<Partial<Record<Site, FlattenedPath>>> = {
   paced: flattenPath('M55 7C55 30 56 48 62 62Q72 78 80 58'),
   ventricularLead: flattenPath('M50 7C50 30 57 44 57 66C57 112 76 146 102 165'),
 };
 
 /** The points around which the wavelets of fibrillation wander. */
-export const WAVELET_CENTERS: Readonly<Record<Chambers, Polyline>> = {
+export const WAVELET_CENTERS: Readonly<Record<Chambers, FlattenedPath>> = {
   atria: flattenPath('M44 86L58 56L78 74L114 68L126 46L146 64'),
   ventricles: flattenPath('M60 124L82 120L92 154L126 108L150 116L142 154'),
 };
 
-export const BLOCK_LINES: Readonly<Record<BlockSite, Polyline>> = {
+export const BLOCK_LINES: Readonly<Record<BlockSite, FlattenedPath>> = {
   avNode: flattenPath('M83 102L108 92'),
   belowNode: flattenPath('M91 124L116 114'),
   eitherLevel: flattenPath('M89 79C66 86 82 133 105 126C128 119 112 72 89 79'),

@@ -8,7 +8,12 @@ import { useColors } from '@/design/colorScheme';
 import { HEART_SIZE } from '@/design/heartMetrics';
 import { drawBlock, drawHeart } from '@/drawing/drawHeart';
 import type { Drawing } from '@/drawing/drawingContext';
-import { getPointAlong, PATHWAY_LINES, SITE_POINTS, type Polyline } from '@/drawing/heartAnatomy';
+import {
+  getPointAlong,
+  PATHWAY_LINES,
+  SITE_POINTS,
+  type FlattenedPath,
+} from '@/drawing/heartAnatomy';
 import type { BlockSite, Pathway, Site } from '@/ecg/heart/heartEvents';
 import type { HeartState } from '@/ecg/heart/heartState';
 import type { HeartTimeline } from '@/ecg/heart/heartTimeline';
@@ -40,7 +45,7 @@ function FiringMarker({ state, site }: MarkerProps & { readonly site: Site }): R
 
 interface ImpulseMarkerProps extends MarkerProps {
   readonly pathway: Pathway;
-  readonly line: Polyline;
+  readonly line: FlattenedPath;
 }
 
 function ImpulseMarker({ state, pathway, line }: ImpulseMarkerProps): ReactElement {
