@@ -6,20 +6,20 @@ import { createRandom } from '@/random/mulberry32';
 import { pickRateQuestion } from './pickRateQuestion';
 import { isRateCorrect } from './rateMarking';
 
-function pickStrips(method, count) {
+function pickStrips(method, count, level = 'textbook') {
   const random = createRandom(1);
   return Array.from({ length: count }, (_, index) => {
     const config = {
       questionPool: CORE_RHYTHM_IDS,
       durationS: index % 2 ? 6 : 10,
-      level: 'textbook',
+      level,
     };
     return generateStrip(pickRateQuestion(method, config, random).stripKey);
   });
 }
 
-describe('large boxes', () => {
-  const strips = pickStrips('largeBoxes', 400);
+describe.each(['textbook', 'ward'])('large boxes on %s strips', (level) => {
+  const strips = pickStrips('largeBoxes', 400, level);
 
   test('rates lie between 40 and 150 bpm', () => {
     const rates = strips.map(({ rateBpm }) => rateBpm);

@@ -1,3 +1,4 @@
+import { getCountedRateBpm } from '@/ecg/findings/rateMethods';
 import { generateStrip } from '@/ecg/generateStrip';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { sampleStripKey } from '@/ecg/sampleStripKey';
@@ -7,6 +8,7 @@ import { sampleItem } from '@/random/sampling';
 
 import { omitRepeats } from './pickRhythms';
 import type { RateMethod, RateQuestion } from './question';
+import { isWithinTolerance } from './rateMarking';
 import type { SessionConfig } from './sessionConfig';
 
 const LARGE_BOX_MIN_BPM = 40;
@@ -22,8 +24,13 @@ const LARGE_BOX_RHYTHM_IDS: readonly RhythmId[] = [
   'firstDegreeBlock',
 ];
 
-function suitsLargeBoxes({ rateBpm }: Strip): boolean {
-  return rateBpm >= LARGE_BOX_MIN_BPM && rateBpm <= LARGE_BOX_MAX_BPM;
+/** The learner can count any R-R, so each must pass. Ward flutter can have a variable block. */
+function suitsLargeBoxes(strip: Strip): boolean {
+  return (
+    strip.rateBpm >= LARGE_BOX_MIN_BPM &&
+    strip.rateBpm <= LARGE_BOX_MAX_BPM &&
+    strip.rrMs.every((rrMs) => isWithinTolerance(strip, getCountedRateBpm(rrMs)))
+  );
 }
 
 /** Goes outside `questionPool` only if none of it suits `method`. */

@@ -35,8 +35,13 @@ export function countLargeBoxes(strip: Strip): LargeBoxCount {
     ...interval,
     smallBoxCount,
     largeBoxCount: smallBoxCount / SMALL_BOXES_PER_LARGE_BOX,
-    rateBpm: Math.round(MS_PER_MINUTE / (smallBoxCount * SMALL_BOX_MS)),
+    rateBpm: getCountedRateBpm(getLengthMs(interval)),
   };
+}
+
+/** The rate that `rrMs` gives when it is counted to the nearest small box. */
+export function getCountedRateBpm(rrMs: number): number {
+  return Math.round(MS_PER_MINUTE / (Math.round(rrMs / SMALL_BOX_MS) * SMALL_BOX_MS));
 }
 
 export function countSixSeconds(strip: Strip): SixSecondCount {
