@@ -35,9 +35,9 @@ function addSession(data: AppData, session: Session): AppData {
   };
 }
 
-/** Ending an exam would discard its drafts, and today's Daily Challenge cannot be drawn again. */
+/** Ending an exam would discard its answers, and today's Daily Challenge cannot be drawn again. */
 function mustResume({ drafts, dailyDate }: Session, { today }: AppData): boolean {
-  return drafts.length > 0 || dailyDate === today;
+  return drafts.some(({ answer }) => answer !== null) || dailyDate === today;
 }
 
 /** A miss can be of a rhythm that the learner no longer has on offer. */

@@ -162,6 +162,13 @@ describe('Mock Exam', () => {
     expect(session.drafts[2].isFlagged).toBe(true);
   });
 
+  test('starting an exam replaces an open one that has no answers', () => {
+    refreshAt(3 * MINUTE_MS);
+    const session = app.getSession(app.startSession({ mode: 'mock' }));
+    expect(session.deadlineAtMs - app.clock.getNowMs()).toBe(15 * MINUTE_MS);
+    expect(app.getState().openSessions).toEqual([session]);
+  });
+
   test('reopened at minute 20, it is already marked', async () => {
     app.answerQuestions(sessionId, repeatResult(true, 5));
     app.clock.setNowMs(startMs + 20 * MINUTE_MS);
