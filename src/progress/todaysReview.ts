@@ -87,7 +87,7 @@ export function countDaysUntilReview(record: LearnerRecord): number | null {
 }
 
 export function planReview(record: LearnerRecord): ReviewPlan {
-  const maxStripCount = Math.floor(MAX_REVIEW_MS / estimateStripMs(record.progress));
+  const maxStripCount = Math.max(Math.floor(MAX_REVIEW_MS / estimateStripMs(record.progress)), 1);
   const maxTargetCount = Math.ceil(maxStripCount * MAX_TARGET_FRACTION);
   const newIds = (getExamPlan(record)?.newIds ?? [])
     .filter((rhythmId) => record.profile.lessonsRead.includes(rhythmId))

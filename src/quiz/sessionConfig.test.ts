@@ -1,4 +1,4 @@
-import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { CORE_RHYTHM_IDS, RHYTHM_IDS } from '@/ecg/rhythmIds';
 
 import { resolveConfig } from './sessionConfig';
 
@@ -23,6 +23,11 @@ test.each(['daily', 'mock'])('%s keeps to the core rhythms on Textbook strips', 
 
 test('a pool of core rhythms is answered from all fifteen', () => {
   expect(resolveConfig({ mode: 'rhythm' }, SETTINGS).answerPool).toEqual(CORE_RHYTHM_IDS);
+});
+
+test('an answer pool that lacks a rhythm of the question pool is replaced', () => {
+  const options = { mode: 'rhythm', questionPool: ['pvc', 'pac'], answerPool: CORE_RHYTHM_IDS };
+  expect(resolveConfig(options, SETTINGS).answerPool).toEqual(RHYTHM_IDS);
 });
 
 test('a resolved config resolves to itself under other settings', () => {

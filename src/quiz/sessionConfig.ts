@@ -71,7 +71,11 @@ export function resolveConfig(
   const { followsStripChoice, hasSweep, questionLimit, timeLimitMs } = MODES[mode];
   const offeredIds = followsStripChoice ? settings.offeredRhythmIds : CORE_RHYTHM_IDS;
   const questionPool = overrides.questionPool ?? offeredIds;
-  const answerPool = overrides.answerPool ?? getAnswerPool([...offeredIds, ...questionPool]);
+  const requestedIds = overrides.answerPool ?? [];
+  // An answer pool from an earlier session can lack a rhythm that this one asks.
+  const answerPool = questionPool.every((rhythmId) => requestedIds.includes(rhythmId))
+    ? requestedIds
+    : getAnswerPool([...offeredIds, ...questionPool]);
   return {
     questionLimit,
     timeLimitMs,

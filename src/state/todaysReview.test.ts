@@ -52,6 +52,32 @@ test("a wider rhythm is due only while it is in the learner's set", () => {
   expect(listDueRhythms(app.getState())).toEqual(['svt']);
 });
 
+test('repeating an earlier review offers every rhythm that is due now', () => {
+  meetRhythms(['svt', 'pvc']);
+  advanceDays(5);
+  const { config } = app.getSession(app.playSession({ mode: 'dueReview' }, repeatResult(true, 4)));
+  meetRhythms(['pac', 'svt']);
+  advanceDays(5);
+
+  const session = app.getSession(app.startSession({ mode: 'dueReview', ...config }));
+
+  expect(listRhythmIds(session.pendingQuestions)).toContain('pac');
+  expect(session.config.answerPool).toContain('pac');
+});
+
+test('starts when the mean answer time exceeds the length of a review', () => {
+  const sessionId = app.startSession({ mode: 'mock' });
+  for (let visitIndex = 0; visitIndex < 3; visitIndex += 1) {
+    app.clock.advanceBy(180_000);
+    app.getState().jumpToQuestion(sessionId, 0);
+  }
+  app.answerQuestions(sessionId, [true]);
+  app.getState().submitExam(sessionId);
+  advanceDays(5);
+
+  expect(playReview()).toHaveLength(1);
+});
+
 test('deleting a review makes its rhythms due again', () => {
   meetRhythms(['svt', 'pvc']);
   advanceDays(5);
