@@ -9,8 +9,8 @@ export const BADGE_TEXT = {
     icon: 'footsteps',
     requirement: 'Name 25 strips in a row',
   },
-  allRhythms: { name: 'Full set', icon: 'albums', requirement: 'Name all 15 rhythms' },
-  allBlocks: { name: 'Block buster', icon: 'cube', requirement: 'Name each AV block 5 times' },
+  allRhythms: { name: 'Full set', icon: 'albums', requirement: 'Name every Core 15 rhythm' },
+  allBlocks: { name: 'Block buster', icon: 'cube', requirement: 'Name each Core 15 block 5 times' },
   arrestRhythms: {
     name: 'Crash call',
     icon: 'medkit',

@@ -9,7 +9,7 @@ export const EXAM_NAMES: Readonly<Record<ExamId, string>> = {
 export const EXAM_OPTIONS = EXAM_IDS.map((value) => ({ value, label: EXAM_NAMES[value] }));
 
 export const EXAM_CONTENTS: Readonly<Record<ExamId, string>> = {
-  standard: '20 Textbook strips of the core fifteen rhythms.',
+  standard: '20 Textbook strips of the Core 15 rhythms.',
   resuscitation:
     'For ACLS revision: 20 Ward strips of arrest, slow and fast rhythms, torsades included.',
   telemetry:
