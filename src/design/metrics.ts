@@ -26,7 +26,6 @@ export const SIZE = {
   tabBarMaxWidth: 460,
   shortWindowHeight: 480,
   tallSafeHeight: 730,
-  tabletWindowHeight: 960,
   wideWindowWidth: 620,
   contentMaxWidth: 720,
   stripMaxWidth: 1050,

@@ -84,10 +84,6 @@ export function getRhythm(rhythmId: RhythmId): RhythmDef {
 
 export const RHYTHMS: readonly RhythmDef[] = RHYTHM_IDS.map(getRhythm);
 
-export function getRhythmsInGroup(group: RhythmGroup): RhythmDef[] {
-  return RHYTHMS.filter((rhythm) => rhythm.group === group);
-}
-
 /** The members of `rhythmIds` that belong to `group`. */
 export function filterByGroup(rhythmIds: readonly RhythmId[], group: RhythmGroup): RhythmId[] {
   return rhythmIds.filter((rhythmId) => getRhythm(rhythmId).group === group);

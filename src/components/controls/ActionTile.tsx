@@ -2,53 +2,31 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useColors } from '@/design/colorScheme';
-import { CORNER, SIZE, SPACE } from '@/design/metrics';
+import { CORNER, SPACE } from '@/design/metrics';
 
 import { Glyph, type GlyphName } from './Glyph';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-export interface ActionTileProps {
+interface ActionTileProps {
   readonly icon: GlyphName;
   readonly title: string;
   readonly detail: string;
-  readonly isDone?: boolean;
-  readonly isDisabled?: boolean;
   readonly style?: StyleProp<ViewStyle>;
   readonly onPress: () => void;
 }
 
-export function ActionTile({
-  icon,
-  title,
-  detail,
-  isDone,
-  isDisabled,
-  style,
-  onPress,
-}: ActionTileProps): ReactElement {
+export function ActionTile({ icon, title, detail, style, onPress }: ActionTileProps): ReactElement {
   const colors = useColors();
-  const color = isDisabled ? 'muted' : 'onFill';
   return (
-    <Touchable
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[
-        styles.tile,
-        isDisabled
-          ? [styles.disabled, { borderColor: colors.muted }]
-          : { backgroundColor: colors.tile },
-        style,
-      ]}
-    >
-      <View style={styles.icons}>
-        <Glyph name={icon} size="lg" color={color} />
-        {isDone && <Glyph name="checkmark-circle" size="lg" color={color} />}
+    <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: colors.tile }, style]}>
+      <View style={styles.icon}>
+        <Glyph name={icon} size="lg" color="onFill" />
       </View>
-      <Typography variant="bodyStrong" color={color}>
+      <Typography variant="bodyStrong" color="onFill">
         {title}
       </Typography>
-      <Typography variant="caption" color={isDisabled ? 'muted' : 'onFillMuted'}>
+      <Typography variant="caption" color="onFillMuted">
         {detail}
       </Typography>
     </Touchable>
@@ -62,6 +40,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     borderRadius: CORNER.tile,
   },
-  disabled: { borderWidth: SIZE.border, borderStyle: 'dashed' },
-  icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACE.sm },
+  icon: { flexDirection: 'row', marginBottom: SPACE.sm },
 });

@@ -20,7 +20,6 @@ export interface StripView {
   readonly overview: PaperGeometry | null;
   readonly markLayout?: MarkLayout;
   readonly viewport: Viewport;
-  readonly parentWidth: number;
   /** For a view that fills the parent's width. */
   readonly onLayout: (event: LayoutChangeEvent) => void;
 }
@@ -67,5 +66,5 @@ export function useStripView(
   const focusX = (markup?.focusMs ?? 0) * closeUp.ptPerMs;
   const centerX = findViewCenterX(markLayout?.labels ?? [], focusX, visibleWidth, closeUp.width);
   useScrollToFocus(viewport, viewKey, markup, centerX / closeUp.ptPerMs);
-  return { strip, closeUp, overview, markLayout, viewport, parentWidth: width, onLayout };
+  return { strip, closeUp, overview, markLayout, viewport, onLayout };
 }
