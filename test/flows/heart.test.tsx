@@ -139,6 +139,13 @@ describe('Play slowly', () => {
       },
     ],
     [
+      'a sheet covers it',
+      async () => {
+        await pressButton('Monitor');
+        await pressButton('Close');
+      },
+    ],
+    [
       'another screen covers it',
       async () => {
         await pressButton(/^Sinus bradycardia/);

@@ -20,16 +20,18 @@ import { useHeart } from './useHeart';
 interface HeartViewerProps {
   readonly strip: Strip;
   readonly markup?: StripMarkup;
+  /** Pauses playback under a sheet, which leaves the screen focused. */
+  readonly isCovered?: boolean;
 }
 
 /** A strip with a cursor, and what the heart is doing there. It belongs in a page's content column. */
-export function HeartViewer({ strip, markup }: HeartViewerProps): ReactElement {
+export function HeartViewer({ strip, markup, isCovered = false }: HeartViewerProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const isSideBySide = useIsLandscapePhone();
   const maxHeight = useIsTallWindow() ? undefined : HEART_SIZE.shortWindowStripHeight;
   const fullBleedStyle = useFullBleedStyle();
   const timeline = createHeartTimeline(strip);
-  const { cursor, state, heading, sentence } = useHeart(strip, timeline);
+  const { cursor, state, heading, sentence } = useHeart(strip, timeline, isCovered);
   // Scrolls an unmarked strip to where the cursor opens.
   const emptyMarkup = { marks: [], focusMs: findFocusMs(strip) };
   const caveat = listHeartCaveats(timeline).join(' ');

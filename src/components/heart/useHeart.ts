@@ -32,12 +32,12 @@ function getPhase({ phases }: HeartTimeline, index: number): Phase {
 }
 
 /** Joins a cursor to the heart. React renders only when the cursor enters another phase. */
-export function useHeart(strip: Strip, timeline: HeartTimeline): Heart {
+export function useHeart(strip: Strip, timeline: HeartTimeline, isCovered: boolean): Heart {
   const stripId = getStripId(strip);
   const openingMs = findOpeningTimeMs(timeline.phases, findFocusMs(strip));
   const openingIndex = getHeartState(timeline, openingMs).phaseIndex;
   const [phaseIndex, setPhaseIndex] = useKeyedState(stripId, openingIndex);
-  const [isPlaying, setIsPlaying] = useKeyedState(stripId, false);
+  const [isPlaying, setIsPlaying] = useKeyedState(`${stripId}/${isCovered}`, false);
   const timeMs = useSharedValue(openingMs);
   const state = useDerivedValue(() => getHeartState(timeline, timeMs.get()));
   useLayoutEffect(() => timeMs.set(openingMs), [timeMs, openingMs, stripId]);

@@ -28,6 +28,7 @@ export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
   const { strip, replaceStrip } = useExampleStrip(rhythmId);
   const [areMarksShown, setAreMarksShown] = useState(true);
   const [selectedKind, setSelectedKind] = useState<FindingKind>();
+  const [isSweepOpen, setIsSweepOpen] = useState(false);
   const unit = useIntervalUnit();
   const markup = markStrip(strip, unit, selectedKind);
   const why = explainStrip(strip, unit);
@@ -41,11 +42,15 @@ export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
 
   return (
     <View>
-      <HeartViewer strip={strip} markup={areMarksShown ? markup : undefined} />
+      <HeartViewer
+        strip={strip}
+        markup={areMarksShown ? markup : undefined}
+        isCovered={isSweepOpen}
+      />
       <View style={styles.controls}>
         <SwitchRow label={LEARN_TEXT.rhythm.marks} isOn={areMarksShown} onChange={showMarks} />
         <NewExampleButton onPress={replaceStrip} />
-        <SweepButton strip={strip} />
+        <SweepButton strip={strip} isOpen={isSweepOpen} setIsOpen={setIsSweepOpen} />
       </View>
       <Typography {...liveRegionProps} style={styles.why}>
         {why}

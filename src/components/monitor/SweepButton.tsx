@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ModalSheet } from '@/components/controls/ModalSheet';
@@ -15,9 +15,11 @@ import { useSweep } from './useSweep';
 
 interface SweepButtonProps {
   readonly strip: Strip;
+  readonly isOpen: boolean;
+  readonly setIsOpen: (isOpen: boolean) => void;
 }
 
-function StripSweep({ strip }: SweepButtonProps): ReactElement {
+function StripSweep({ strip }: Pick<SweepButtonProps, 'strip'>): ReactElement {
   const sweep = useSweep({ durationMs: getDurationMs(strip), maxHeight: Infinity });
   return (
     <View style={styles.content}>
@@ -29,8 +31,7 @@ function StripSweep({ strip }: SweepButtonProps): ReactElement {
 }
 
 /** Opens a sheet that plays `strip` as a monitor would. */
-export function SweepButton({ strip }: SweepButtonProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+export function SweepButton({ strip, isOpen, setIsOpen }: SweepButtonProps): ReactElement {
   return (
     <>
       <PillButton
