@@ -14,6 +14,13 @@ export function listLookAlikes(
   return lookAlikes.filter((lookAlike) => knownIds.includes(lookAlike.rhythmId));
 }
 
+/** A quiz needs two rhythms, so a lone one gains a look-alike. A core rhythm gains a core one. */
+export function padWithLookAlike(rhythmIds: readonly RhythmId[]): readonly RhythmId[] {
+  if (rhythmIds.length > 1) return rhythmIds;
+  const [lookAlike] = rhythmIds.flatMap((rhythmId) => listLookAlikes(rhythmId, []));
+  return lookAlike ? [...rhythmIds, lookAlike.rhythmId] : rhythmIds;
+}
+
 /** The rhythm that `strip` is most often mistaken for. */
 export function pickLookAlike(strip: Strip, offeredRhythmIds: readonly RhythmId[]): LookAlike {
   return (

@@ -1,3 +1,5 @@
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
+
 import { gradeExam, isLethalMiss, listGroupScores, listPracticeRhythms } from './examResults';
 import { DEFAULT_EXAM_RULES } from './exams';
 
@@ -64,4 +66,9 @@ test('practice holds each missed rhythm once', () => {
 
 test('practice pairs a lone missed rhythm with the answer given', () => {
   expect(listPracticeRhythms(createPaper(MINOR_MISS))).toEqual(['mobitzII', 'mobitzI']);
+});
+
+test.each(CORE_RHYTHM_IDS)('practice pairs a lone blank %s with a core rhythm', (rhythmId) => {
+  const [, lookAlikeId] = listPracticeRhythms([createAttempt(rhythmId, null)]);
+  expect(CORE_RHYTHM_IDS).toContain(lookAlikeId);
 });

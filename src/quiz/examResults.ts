@@ -1,4 +1,5 @@
 import { isBroaderAnswer } from '@/ecg/broaderAnswers';
+import { padWithLookAlike } from '@/ecg/lookAlikes';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
 
@@ -57,10 +58,11 @@ export function gradeExam(attempts: readonly Attempt[], rules: ExamRules): ExamG
 }
 
 /** The missed rhythms. A lone one comes with what it was taken for, since a quiz needs two. */
-export function listPracticeRhythms(attempts: readonly Attempt[]): RhythmId[] {
+export function listPracticeRhythms(attempts: readonly Attempt[]): readonly RhythmId[] {
   const misses = attempts.filter(isNaming).filter(({ isCorrect }) => !isCorrect);
   const missedIds = [...new Set(listRhythmIds(misses))];
-  const [miss] = misses;
-  if (!miss || missedIds.length > 1) return missedIds;
-  return [...missedIds, miss.chosen ?? getRhythm(miss.stripKey.rhythmId).lookAlikes[0].rhythmId];
+  const chosenId = misses[0]?.chosen;
+  return missedIds.length === 1 && chosenId
+    ? [...missedIds, chosenId]
+    : padWithLookAlike(missedIds);
 }

@@ -15,18 +15,10 @@ import { useStartSession } from '@/components/shell/useStartSession';
 import { EXAM_PLAN_TEXT } from '@/constants/examPlanText';
 import { EXAM_CONTENTS, EXAM_OPTIONS } from '@/constants/examStartText';
 import { MODE_ICONS } from '@/constants/modeText';
-import { getRhythm } from '@/ecg/rhythmCatalog';
-import type { RhythmId } from '@/ecg/rhythmIds';
+import { padWithLookAlike } from '@/ecg/lookAlikes';
 import { getChosenExamId, getExamPlan, type ExamPlan } from '@/progress/examPlan';
-import { listRhythmGaps, type RhythmGap } from '@/progress/examReadiness';
+import { listRhythmGaps } from '@/progress/examReadiness';
 import { EXAMS, type ExamId } from '@/quiz/exams';
-
-/** A quiz needs two rhythms, so a lone one comes with its look-alike. */
-function getPracticePool(gaps: readonly RhythmGap[]): RhythmId[] {
-  return gaps.flatMap(({ rhythmId }) =>
-    gaps.length > 1 ? rhythmId : [rhythmId, getRhythm(rhythmId).lookAlikes[0].rhythmId],
-  );
-}
 
 function PlanSummary({ plan }: { readonly plan: ExamPlan }): ReactElement {
   const newRhythms = { icon: 'book-outline', ...EXAM_PLAN_TEXT.describeNewRhythms(plan) } as const;
@@ -49,7 +41,8 @@ export function ExamPlanScreen(): ReactElement {
   }
 
   function practiceGaps(): void {
-    startSession({ mode: 'rhythm', level, questionPool: getPracticePool(gaps) });
+    const questionPool = padWithLookAlike(gaps.map(({ rhythmId }) => rhythmId));
+    startSession({ mode: 'rhythm', level, questionPool });
   }
 
   return (
