@@ -7,6 +7,7 @@ import { RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { BADGE_IDS, NO_BADGES, type EarnedBadges } from '@/progress/badges';
 import { BASICS_TOPIC_IDS } from '@/progress/lessons';
 import { DEFAULT_PROFILE, THEME_SETTINGS, type Profile } from '@/progress/profile';
+import { MIN_POOL_SIZE } from '@/quiz/pickQuestions';
 
 import {
   examRuleEntries,
@@ -26,7 +27,7 @@ const PROFILE_SCHEMAS: ProfileSchemas = {
   ...examRuleEntries,
   hasExtraTime: v.boolean(),
   plannedExam: v.nullable(v.object({ examId: examRuleEntries.examId, date: localDateSchema })),
-  offeredRhythmIds: v.pipe(v.array(rhythmIdSchema), v.nonEmpty()),
+  offeredRhythmIds: v.pipe(v.array(rhythmIdSchema), v.minLength(MIN_POOL_SIZE)),
   stripLevel: stripLevelSchema,
   stripDurationS: stripDurationSchema,
   intervalUnit: v.picklist(INTERVAL_UNITS),
