@@ -89,7 +89,7 @@ export const LEARN_TEXT = {
   },
   abg: {
     heading: 'Blood gases',
-    title: 'The ABG method',
+    title: 'ABG method',
     detail: 'Four steps, with a worked example',
   },
   newExample: 'New example',

@@ -37,7 +37,7 @@ export const MONITOR_TEXT = {
     ],
     coreFallback: {
       icon: 'information-circle-outline',
-      heading: 'This round uses the core rhythms',
+      heading: 'This round uses the Core 15 rhythms',
       body: 'None of the rhythms that you picked begins at a moment that you could catch.',
     },
   },

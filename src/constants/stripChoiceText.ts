@@ -40,7 +40,7 @@ export const STRIP_CHOICE_TEXT = {
   title: 'Choose your strips',
   rhythms: 'Rhythms',
   level: 'Level',
-  scope: 'Used by the Rhythm Quiz, Speed Round, Weak Areas and drills.',
+  scope: 'The Daily Challenge and exams keep their own. Monitor Watch always uses Ward strips.',
   done: 'Done',
   tooFew: 'Pick two or more',
   setNames: SET_NAMES,

@@ -98,7 +98,7 @@ function appendQuestions(session: Session, count: number, context: PickContext):
   return { ...session, pendingQuestions: [...session.pendingQuestions, ...questions] };
 }
 
-/** Adds none if the config of `session` leave nothing to ask. */
+/** Adds none if the config of `session` leaves nothing to ask. */
 export function addFirstQuestions(session: Session, context: PickContext): Session {
   return appendQuestions(session, session.config.questionLimit ?? LOOKAHEAD_COUNT, context);
 }

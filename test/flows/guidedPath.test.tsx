@@ -45,7 +45,7 @@ describe('the Learn tab', () => {
 
   test.each([
     [/^Complete heart block/, '/rhythm/completeHeartBlock'],
-    [/The ABG method/, '/abg-method'],
+    [/ABG method/, '/abg-method'],
     ['Decision chart', '/decision-chart'],
   ])('lets a beginner open %s', async (name, expectedPathname) => {
     const app = await launchLearn();

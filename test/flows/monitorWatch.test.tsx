@@ -179,7 +179,7 @@ test('a pick with no rhythm that can begin on a monitor falls back to the core',
   const app = await launchOnPhone();
   await chooseRhythms('Normal sinus', /^First-degree/);
   await pressButton(/^Monitor Watch/);
-  expect(screen.getByText('This round uses the core rhythms')).toBeVisible();
+  expect(screen.getByText('This round uses the Core 15 rhythms')).toBeVisible();
   await pressButton('Start watching');
   expect((await app.readSession()).config.questionPool).toHaveLength(15);
 });

@@ -77,7 +77,7 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
             onChoose={(stepId, optionId) => answerStep(id, questionIndex, stepId, optionId)}
           />
         )}
-        {/* Hidden rather than unmounted, so that the next strip does not wait for 21 controls. */}
+        {/* Hidden rather than unmounted, so that the next strip does not wait for its buttons. */}
         <View style={(isReading || attempt) && styles.hidden}>
           <AnswerPicker
             answerPool={session.config.answerPool}
