@@ -4,6 +4,7 @@ import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { createRandom } from '@/random/mulberry32';
 
 import { pickRateQuestion } from './pickRateQuestion';
+import { listRhythmIds } from './question';
 import { isRateCorrect } from './rateMarking';
 
 function pickStrips(method, count, level = 'textbook') {
@@ -43,6 +44,15 @@ describe.each(['textbook', 'ward'])('large boxes on %s strips', (level) => {
 
 describe('six seconds', () => {
   const strips = pickStrips('sixSecond', 150);
+
+  test('torsades is left out of a pool', () => {
+    const config = { questionPool: ['svt', 'torsades'], durationS: 6, level: 'textbook' };
+    const random = createRandom(1);
+    const questions = Array.from({ length: 20 }, () =>
+      pickRateQuestion('sixSecond', config, random),
+    );
+    expect(new Set(listRhythmIds(questions))).toEqual(new Set(['svt']));
+  });
 
   test('every rhythm appears', () => {
     expect(new Set(strips.map(({ rhythmId }) => rhythmId))).toEqual(new Set(CORE_RHYTHM_IDS));

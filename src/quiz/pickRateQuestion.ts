@@ -35,8 +35,10 @@ function suitsLargeBoxes(strip: Strip): boolean {
 
 /** Goes outside `questionPool` only if none of it suits `method`. */
 function getMethodPool(method: RateMethod, questionPool: readonly RhythmId[]): readonly RhythmId[] {
-  if (method === 'sixSecond') return questionPool;
-  const pool = LARGE_BOX_RHYTHM_IDS.filter((rhythmId) => questionPool.includes(rhythmId));
+  const isSuitable = (rhythmId: RhythmId): boolean =>
+    // The complexes at each waist of torsades are too small to count.
+    method === 'sixSecond' ? rhythmId !== 'torsades' : LARGE_BOX_RHYTHM_IDS.includes(rhythmId);
+  const pool = questionPool.filter(isSuitable);
   return pool.length > 0 ? pool : LARGE_BOX_RHYTHM_IDS;
 }
 

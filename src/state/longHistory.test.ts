@@ -3,6 +3,9 @@ import { createHistory } from '@test/standIns/createHistory';
 import { createMemoryStorage } from '@test/standIns/memoryStorage';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
 
+// Screening would generate 30,000 strips, and changes only which seeds are saved.
+jest.mock('@/ecg/screenStrip', () => ({ isAmbiguousStrip: () => false }));
+
 const SETUP_TIMEOUT_MS = 300_000;
 
 let longItems;
