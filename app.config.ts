@@ -22,7 +22,7 @@ const DEVELOPMENT_PERMISSIONS = [
 ];
 
 /** Both stores require a higher number for every upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 const config: ExpoConfig = {
   name: isDevelopment ? 'Marchout Dev' : 'Marchout',
