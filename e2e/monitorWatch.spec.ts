@@ -119,7 +119,7 @@ test('a reload keeps a false alarm, and pauses the patient', async ({ page }) =>
 
   await page.reload();
 
-  await expect(getText(page, 'False alarm')).toBeVisible();
+  await expect(getText(page, '1 false alarm')).toBeVisible();
   await expect(getHeading(page, 'Paused')).toBeVisible();
 });
 

@@ -65,8 +65,7 @@ export const MONITOR_TEXT = {
   formatRate: (rateBpm: number | null): string => (rateBpm === null ? '--' : String(rateBpm)),
   formatPage: (pageNumber: number, description: string): string =>
     `Page ${pageNumber}: ${description}.`,
-  formatFalseAlarm: (count: number): string =>
-    count > 1 ? `${count} false alarms` : 'False alarm',
+  formatFalseAlarm: (count: number): string => formatQuantity(count, 'false alarm'),
   describeWatch: (rhythmId: RhythmId, watch: Watch): string =>
     watch.falseAlarmCount === 0
       ? formatOutcome(rhythmId, watch)

@@ -37,8 +37,10 @@ export const PRACTICE_TEXT = {
     lastPercent === undefined ? 'Timed' : `Last ${lastPercent}%`,
   formatSpeedDetail: (bestCount: number): string =>
     bestCount > 0 ? `Best ${bestCount}` : '60 seconds',
-  formatWeakDetail: (weakCount: number): string =>
-    weakCount > 0 ? `${weakCount} to work on` : 'Practise first',
+  formatWeakDetail: (weakCount: number, hasMastery: boolean): string => {
+    if (weakCount > 0) return `${weakCount} to work on`;
+    return hasMastery ? 'None just now' : 'Practise first';
+  },
   formatMissesDetail: (openCount: number, resolvedCount: number): string => {
     if (openCount > 0) return `${openCount} to retry`;
     return resolvedCount > 0 ? 'All resolved' : 'None yet';

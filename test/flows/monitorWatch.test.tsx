@@ -116,7 +116,7 @@ describe('"It changed"', () => {
   test('before the change is a false alarm, and the trace goes on', async () => {
     await watchPatient();
     await pressButton('It changed');
-    expect(screen.getByText('False alarm')).toBeVisible();
+    expect(screen.getByText('1 false alarm')).toBeVisible();
     expect(await measureSpeedPtPerS()).toBeCloseTo(100, -1);
   });
 
@@ -170,7 +170,7 @@ test('after a kill the patient is paused at the false alarm', async () => {
 
   await launchApp({ storage, url });
 
-  expect(screen.getByText('False alarm')).toBeVisible();
+  expect(screen.getByText('1 false alarm')).toBeVisible();
   expect(await measureSpeedPtPerS()).toBe(0);
   expect(390 + listMaskOffsets()[0]).toBeCloseTo(210, -1);
 });

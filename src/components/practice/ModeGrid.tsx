@@ -40,6 +40,9 @@ function ExamTile(): ReactElement {
 }
 
 function WeakTile(): ReactElement {
+  const hasMastery = useAppStore(({ progress }) =>
+    Object.values(progress.rhythmStats).some(({ isMastered }) => isMastered),
+  );
   const weakCount = useAppStore(
     ({ progress, profile }) =>
       listWeakRhythms(progress.rhythmStats, profile.offeredRhythmIds).length,
@@ -48,7 +51,7 @@ function WeakTile(): ReactElement {
     <ResumableTile
       mode="weak"
       isDisabled={weakCount === 0}
-      detail={PRACTICE_TEXT.formatWeakDetail(weakCount)}
+      detail={PRACTICE_TEXT.formatWeakDetail(weakCount, hasMastery)}
     />
   );
 }
