@@ -37,7 +37,9 @@ test.describe('a double tap is one action on the way to a route and on its last 
       for (const name of buttons) await doubleTap(getButton(page, name), gapMs);
 
       await expect(page.getByRole('heading', { level: 1 })).toHaveText([heading]);
-      await doubleTap(page.getByRole('button', { disabled: false }).last(), gapMs);
+      // A strip's description is for screen readers, and takes no touch.
+      const touchButtons = page.getByRole('button', { disabled: false, name: /^(?!Describe)/ });
+      await doubleTap(touchButtons.last(), gapMs);
     });
   });
 });
