@@ -121,6 +121,16 @@ describe('picking', () => {
     expect(getRhythmIds(sessionId)).toEqual(Array(10).fill(expect.stringMatching(/sinus/i)));
   });
 
+  test("a stage takes half its strips from the learner's one unmastered rhythm", () => {
+    const questionPool = ['firstDegreeBlock', 'mobitzI', 'completeHeartBlock'];
+    app.playSession({ mode: 'rhythm', questionPool, questionLimit: 40 }, repeatResult(true, 40));
+    const counts = Array.from({ length: 10 }, () => {
+      const rhythmIds = getRhythmIds(app.startSession({ mode: 'rhythm', stage: 'blocks' }));
+      return rhythmIds.filter((rhythmId) => rhythmId === 'mobitzII').length;
+    });
+    expect(Math.min(...counts)).toBeGreaterThanOrEqual(5);
+  });
+
   test('a missed rhythm is asked about four times as often as a known one', () => {
     app.playSession({ mode: 'rhythm', questionPool: PAIR }, repeatResult(false, 10));
     app.playSession({ mode: 'rhythm', questionPool: ['svt', 'pvc'] }, repeatResult(true, 10));
