@@ -37,8 +37,11 @@ test.describe('a double tap is one action on the way to a route and on its last 
       for (const name of buttons) await doubleTap(getButton(page, name), gapMs);
 
       await expect(page.getByRole('heading', { level: 1 })).toHaveText([heading]);
-      // A strip's description is for screen readers, and takes no touch.
-      const touchButtons = page.getByRole('button', { disabled: false, name: /^(?!Describe)/ });
+      // "Describe this strip" takes no touch, and "Step forward" is meant to repeat.
+      const touchButtons = page.getByRole('button', {
+        disabled: false,
+        name: /^(?!Describe|Step)/,
+      });
       await doubleTap(touchButtons.last(), gapMs);
     });
   });
