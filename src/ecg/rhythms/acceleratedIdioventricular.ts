@@ -1,6 +1,7 @@
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { IDIOVENTRICULAR_CRITERIA } from '@/ecg/sharedCriteria';
+
+import { IDIOVENTRICULAR_CRITERIA } from './shared/criteria';
 
 export const acceleratedIdioventricular: RhythmDef = {
   id: 'acceleratedIdioventricular',

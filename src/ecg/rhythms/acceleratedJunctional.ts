@@ -1,7 +1,8 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { JUNCTIONAL_CRITERIA, NORMAL_RATE } from '@/ecg/sharedCriteria';
-import { explainJunctionalOrigin } from '@/ecg/sharedExplanations';
-import { JUNCTIONAL_SOURCE } from '@/ecg/sharedSources';
+
+import { JUNCTIONAL_CRITERIA, NORMAL_RATE } from './shared/criteria';
+import { explainJunctionalOrigin } from './shared/explanations';
+import { JUNCTIONAL_SOURCE } from './shared/sources';
 
 export const acceleratedJunctional: RhythmDef = {
   id: 'acceleratedJunctional',

@@ -1,7 +1,8 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { spellCount } from '@/ecg/sentences';
-import { NO_PACING, NO_PR, NO_QRS, NO_RATE } from '@/ecg/sharedCriteria';
-import { ASYSTOLE_SOURCE } from '@/ecg/sharedSources';
+
+import { NO_PACING, NO_PR, NO_QRS, NO_RATE } from './shared/criteria';
+import { ASYSTOLE_SOURCE } from './shared/sources';
 
 export const asystole: RhythmDef = {
   id: 'asystole',

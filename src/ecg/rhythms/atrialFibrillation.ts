@@ -4,8 +4,9 @@ import type { IntervalUnit } from '@/ecg/formatInterval';
 import { MAX_NORMAL_BPM, MIN_NORMAL_BPM } from '@/ecg/normalLimits';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { joinSentences } from '@/ecg/sentences';
-import { NO_PACING, NO_PR, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
 import type { Strip } from '@/ecg/strip';
+
+import { NO_PACING, NO_PR, UNDERLYING_RATE, USUALLY_NARROW_QRS } from './shared/criteria';
 
 function describeResponse(rateBpm: number): string {
   if (rateBpm > MAX_NORMAL_BPM) return 'a rapid ventricular response (RVR)';

@@ -1,9 +1,10 @@
 import { listFlutterRatios } from '@/ecg/findings/atrialActivity';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { joinSentences, spellCount } from '@/ecg/sentences';
-import { OVERLAPPING_RATES_CAVEAT } from '@/ecg/sharedCaveats';
-import { NO_PACING, NO_PR, UNDERLYING_RATE, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
 import type { Strip } from '@/ecg/strip';
+
+import { OVERLAPPING_RATES_CAVEAT } from './shared/caveats';
+import { NO_PACING, NO_PR, UNDERLYING_RATE, USUALLY_NARROW_QRS } from './shared/criteria';
 
 function isTwoToOne(strip: Strip): boolean {
   return listFlutterRatios(strip).every((ratio) => ratio === 2);

@@ -1,9 +1,10 @@
 import { getTypicalPrMs } from '@/ecg/findings/measurements';
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { SMALL_SPIKES_CAVEAT } from '@/ecg/sharedCaveats';
-import { CONSTANT_PR, PACED_P_WAVES, PACED_RATE, SINUS_CRITERIA } from '@/ecg/sharedCriteria';
-import { PACING_SOURCE } from '@/ecg/sharedSources';
+
+import { SMALL_SPIKES_CAVEAT } from './shared/caveats';
+import { CONSTANT_PR, PACED_P_WAVES, PACED_RATE, SINUS_CRITERIA } from './shared/criteria';
+import { PACING_SOURCE } from './shared/sources';
 
 export const atrialPaced: RhythmDef = {
   id: 'atrialPaced',

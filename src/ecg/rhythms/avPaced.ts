@@ -1,14 +1,15 @@
 import { getTypicalPrMs } from '@/ecg/findings/measurements';
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { SMALL_SPIKES_CAVEAT } from '@/ecg/sharedCaveats';
+
+import { SMALL_SPIKES_CAVEAT } from './shared/caveats';
 import {
   CONSTANT_PR,
   PACED_P_WAVES,
   REGULAR_RHYTHM,
   VENTRICULAR_PACING_CRITERIA,
-} from '@/ecg/sharedCriteria';
-import { PACING_SOURCE } from '@/ecg/sharedSources';
+} from './shared/criteria';
+import { PACING_SOURCE } from './shared/sources';
 
 export const avPaced: RhythmDef = {
   id: 'avPaced',

@@ -1,7 +1,8 @@
 import { getTypicalPrMs } from '@/ecg/findings/measurements';
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { CONSTANT_PR, SINUS_CRITERIA, UNDERLYING_RATE, WIDE_QRS } from '@/ecg/sharedCriteria';
+
+import { CONSTANT_PR, SINUS_CRITERIA, UNDERLYING_RATE, WIDE_QRS } from './shared/criteria';
 
 export const bundleBranchBlock: RhythmDef = {
   id: 'bundleBranchBlock',

@@ -1,7 +1,8 @@
 import { classifyQrs } from '@/ecg/findings/readQrs';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { NO_PACING, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
-import { AV_BLOCK_SOURCE } from '@/ecg/sharedSources';
+
+import { NO_PACING, REGULAR_RHYTHM } from './shared/criteria';
+import { AV_BLOCK_SOURCE } from './shared/sources';
 
 export const completeHeartBlock: RhythmDef = {
   id: 'completeHeartBlock',

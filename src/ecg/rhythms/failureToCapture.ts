@@ -3,9 +3,10 @@ import { countSpikes, getSpikeRateBpm } from '@/ecg/findings/readPacing';
 import { formatInterval, type IntervalUnit } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { spellCount } from '@/ecg/sentences';
-import { PACED_RATE, VENTRICULAR_PACING_CRITERIA } from '@/ecg/sharedCriteria';
-import { PACING_FAULT_SOURCE } from '@/ecg/sharedSources';
 import type { Strip } from '@/ecg/strip';
+
+import { PACED_RATE, VENTRICULAR_PACING_CRITERIA } from './shared/criteria';
+import { PACING_FAULT_SOURCE } from './shared/sources';
 
 function explainFailureToCapture(strip: Strip, unit: IntervalUnit): string {
   const count = countSpikes(strip, 'failed');

@@ -1,9 +1,10 @@
 import { countSpikes, getSpikeRateBpm } from '@/ecg/findings/readPacing';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { capitalize, spellCount } from '@/ecg/sentences';
-import { CONSTANT_PR, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
-import { PACING_FAULT_SOURCE } from '@/ecg/sharedSources';
 import type { Strip } from '@/ecg/strip';
+
+import { CONSTANT_PR, UNDERLYING_RATE } from './shared/criteria';
+import { PACING_FAULT_SOURCE } from './shared/sources';
 
 function explainFailureToSense(strip: Strip): string {
   const count = countSpikes(strip, 'refractory');

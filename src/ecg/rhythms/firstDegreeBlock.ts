@@ -4,8 +4,9 @@ import { citeMaxPr } from '@/ecg/limitText';
 import { MAX_NORMAL_PR_MS } from '@/ecg/normalLimits';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { joinSentences } from '@/ecg/sentences';
-import { SINUS_CRITERIA, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
-import { createUnderlyingRhythmAnswers, describeUnderlyingRate } from '@/ecg/sharedExplanations';
+
+import { SINUS_CRITERIA, UNDERLYING_RATE } from './shared/criteria';
+import { createUnderlyingRhythmAnswers, describeUnderlyingRate } from './shared/explanations';
 
 export const firstDegreeBlock: RhythmDef = {
   id: 'firstDegreeBlock',

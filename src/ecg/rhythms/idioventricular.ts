@@ -1,7 +1,8 @@
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { PULSE_CAVEAT } from '@/ecg/sharedCaveats';
-import { IDIOVENTRICULAR_CRITERIA } from '@/ecg/sharedCriteria';
+
+import { PULSE_CAVEAT } from './shared/caveats';
+import { IDIOVENTRICULAR_CRITERIA } from './shared/criteria';
 
 export const idioventricular: RhythmDef = {
   id: 'idioventricular',

@@ -1,6 +1,7 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { JUNCTIONAL_CRITERIA } from '@/ecg/sharedCriteria';
-import { explainJunctionalOrigin } from '@/ecg/sharedExplanations';
+
+import { JUNCTIONAL_CRITERIA } from './shared/criteria';
+import { explainJunctionalOrigin } from './shared/explanations';
 
 export const junctional: RhythmDef = {
   id: 'junctional',

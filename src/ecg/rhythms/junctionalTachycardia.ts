@@ -1,7 +1,8 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { FAST_RATE, JUNCTIONAL_CRITERIA } from '@/ecg/sharedCriteria';
-import { explainJunctionalOrigin } from '@/ecg/sharedExplanations';
-import { JUNCTIONAL_SOURCE } from '@/ecg/sharedSources';
+
+import { FAST_RATE, JUNCTIONAL_CRITERIA } from './shared/criteria';
+import { explainJunctionalOrigin } from './shared/explanations';
+import { JUNCTIONAL_SOURCE } from './shared/sources';
 
 export const junctionalTachycardia: RhythmDef = {
   id: 'junctionalTachycardia',

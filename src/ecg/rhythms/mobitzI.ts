@@ -1,9 +1,10 @@
 import { findWholeGroup, formatGroupRatios } from '@/ecg/findings/atrialActivity';
 import { formatIntervals } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { TWO_TO_ONE_BLOCK_CAVEAT } from '@/ecg/sharedCaveats';
-import { MOBITZ_CRITERIA, USUALLY_NARROW_QRS } from '@/ecg/sharedCriteria';
-import { AV_BLOCK_SOURCE } from '@/ecg/sharedSources';
+
+import { TWO_TO_ONE_BLOCK_CAVEAT } from './shared/caveats';
+import { MOBITZ_CRITERIA, USUALLY_NARROW_QRS } from './shared/criteria';
+import { AV_BLOCK_SOURCE } from './shared/sources';
 
 export const mobitzI: RhythmDef = {
   id: 'mobitzI',

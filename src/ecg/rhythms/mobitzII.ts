@@ -3,8 +3,9 @@ import { classifyQrs } from '@/ecg/findings/readQrs';
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { joinSentences } from '@/ecg/sentences';
-import { TWO_TO_ONE_BLOCK_CAVEAT } from '@/ecg/sharedCaveats';
-import { CONSTANT_PR, MOBITZ_CRITERIA } from '@/ecg/sharedCriteria';
+
+import { TWO_TO_ONE_BLOCK_CAVEAT } from './shared/caveats';
+import { CONSTANT_PR, MOBITZ_CRITERIA } from './shared/criteria';
 
 export const mobitzII: RhythmDef = {
   id: 'mobitzII',

@@ -1,6 +1,7 @@
 import { formatPWaveShapes } from '@/ecg/findings/readPWaves';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { FAST_RATE, MULTIFOCAL_CRITERIA } from '@/ecg/sharedCriteria';
+
+import { FAST_RATE, MULTIFOCAL_CRITERIA } from './shared/criteria';
 
 export const multifocalAtrialTachycardia: RhythmDef = {
   id: 'multifocalAtrialTachycardia',

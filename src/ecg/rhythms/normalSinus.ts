@@ -1,8 +1,9 @@
 import { getTypicalPrMs } from '@/ecg/findings/measurements';
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { PULSE_CAVEAT } from '@/ecg/sharedCaveats';
-import { NARROW_QRS, SINUS_CRITERIA } from '@/ecg/sharedCriteria';
+
+import { PULSE_CAVEAT } from './shared/caveats';
+import { NARROW_QRS, SINUS_CRITERIA } from './shared/criteria';
 
 export const normalSinus: RhythmDef = {
   id: 'normalSinus',

@@ -3,16 +3,17 @@ import { getEarlyPrMs, getEarlyShapeName } from '@/ecg/findings/readPWaves';
 import { formatInterval, type IntervalUnit } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { capitalize, joinSentences, spellCount } from '@/ecg/sentences';
+import type { Strip } from '@/ecg/strip';
+
 import {
   EARLY_BEATS,
   NARROW_EARLY_QRS,
   NORMAL_PR,
   SINUS_CRITERIA,
   UNDERLYING_RATE,
-} from '@/ecg/sharedCriteria';
-import { describeEarlyBeatPattern } from '@/ecg/sharedExplanations';
-import { ATRIAL_ECTOPY_SOURCE } from '@/ecg/sharedSources';
-import type { Strip } from '@/ecg/strip';
+} from './shared/criteria';
+import { describeEarlyBeatPattern } from './shared/explanations';
+import { ATRIAL_ECTOPY_SOURCE } from './shared/sources';
 
 function explainPac(strip: Strip, unit: IntervalUnit): string {
   const count = getPrematureBeats(strip).length;

@@ -3,15 +3,16 @@ import { classifyPWaves, getEarlyPrMs } from '@/ecg/findings/readPWaves';
 import { formatInterval, type IntervalUnit } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { capitalize, joinSentences, spellCount } from '@/ecg/sentences';
+import type { Strip } from '@/ecg/strip';
+
 import {
   EARLY_BEATS,
   NARROW_EARLY_QRS,
   NORMAL_PR,
   SINUS_CRITERIA,
   UNDERLYING_RATE,
-} from '@/ecg/sharedCriteria';
-import { describeEarlyBeatPattern } from '@/ecg/sharedExplanations';
-import type { Strip } from '@/ecg/strip';
+} from './shared/criteria';
+import { describeEarlyBeatPattern } from './shared/explanations';
 
 function describePWave(strip: Strip, unit: IntervalUnit): string {
   if (classifyPWaves(strip) === 'sinusBeatsOnly') return 'no P wave to be seen';

@@ -2,7 +2,8 @@ import { getTypicalPrMs } from '@/ecg/findings/measurements';
 import { formatInterval } from '@/ecg/formatInterval';
 import { citeMinPr } from '@/ecg/limitText';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { SINUS_CRITERIA, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
+
+import { SINUS_CRITERIA, UNDERLYING_RATE } from './shared/criteria';
 
 export const preExcitation: RhythmDef = {
   id: 'preExcitation',

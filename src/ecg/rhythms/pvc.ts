@@ -8,13 +8,14 @@ import { formatInterval, type IntervalUnit } from '@/ecg/formatInterval';
 import { SMALL_BOX_MS } from '@/ecg/paperScale';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { capitalize, joinSentences, spellCount } from '@/ecg/sentences';
-import { EARLY_BEATS, NO_PACING, SINUS_BEATS_PR, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
+import type { Strip } from '@/ecg/strip';
+
+import { EARLY_BEATS, NO_PACING, SINUS_BEATS_PR, UNDERLYING_RATE } from './shared/criteria';
 import {
   createUnderlyingRhythmAnswers,
   describeEarlyBeatPattern,
   describeUnderlyingRate,
-} from '@/ecg/sharedExplanations';
-import type { Strip } from '@/ecg/strip';
+} from './shared/explanations';
 
 const COMPENSATORY_TOLERANCE_CYCLES = 0.1;
 

@@ -1,6 +1,7 @@
 import { formatRrRange } from '@/ecg/findings/readRegularity';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { SINUS_CRITERIA, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
+
+import { SINUS_CRITERIA, UNDERLYING_RATE } from './shared/criteria';
 
 export const sinusArrhythmia: RhythmDef = {
   id: 'sinusArrhythmia',

@@ -1,6 +1,7 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { REGULAR_RHYTHM, SINUS_CRITERIA, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
 import type { Strip } from '@/ecg/strip';
+
+import { REGULAR_RHYTHM, SINUS_CRITERIA, UNDERLYING_RATE } from './shared/criteria';
 
 function imitatesVf({ artifacts }: Strip): boolean {
   return artifacts.some(({ mimics }) => mimics === 'ventricularFibrillation');

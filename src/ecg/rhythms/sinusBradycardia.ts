@@ -2,7 +2,8 @@ import { getTypicalPrMs } from '@/ecg/findings/measurements';
 import { formatInterval } from '@/ecg/formatInterval';
 import { MIN_NORMAL_BPM } from '@/ecg/normalLimits';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { SINUS_CRITERIA } from '@/ecg/sharedCriteria';
+
+import { SINUS_CRITERIA } from './shared/criteria';
 
 export const sinusBradycardia: RhythmDef = {
   id: 'sinusBradycardia',

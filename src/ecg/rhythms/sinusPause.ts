@@ -2,7 +2,8 @@ import { getUnderlyingCycleMs } from '@/ecg/findings/earlyBeats';
 import { getRrRangeMs } from '@/ecg/findings/measurements';
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { SINUS_CRITERIA, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
+
+import { SINUS_CRITERIA, UNDERLYING_RATE } from './shared/criteria';
 
 export const sinusPause: RhythmDef = {
   id: 'sinusPause',

@@ -1,8 +1,9 @@
 import { getTypicalPrMs } from '@/ecg/findings/measurements';
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { OVERLAPPING_RATES_CAVEAT } from '@/ecg/sharedCaveats';
-import { FAST_RATE, SINUS_CRITERIA, SINUS_P_WAVES } from '@/ecg/sharedCriteria';
+
+import { OVERLAPPING_RATES_CAVEAT } from './shared/caveats';
+import { FAST_RATE, SINUS_CRITERIA, SINUS_P_WAVES } from './shared/criteria';
 
 export const sinusTachycardia: RhythmDef = {
   id: 'sinusTachycardia',

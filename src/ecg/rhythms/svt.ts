@@ -2,9 +2,10 @@ import { hasVisiblePWaves } from '@/ecg/findings/atrialActivity';
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { joinSentences } from '@/ecg/sentences';
-import { OVERLAPPING_RATES_CAVEAT } from '@/ecg/sharedCaveats';
-import { NO_PACING, REGULAR_RHYTHM } from '@/ecg/sharedCriteria';
 import type { Strip } from '@/ecg/strip';
+
+import { OVERLAPPING_RATES_CAVEAT } from './shared/caveats';
+import { NO_PACING, REGULAR_RHYTHM } from './shared/criteria';
 
 function describePWaves(strip: Strip): string {
   if (hasVisiblePWaves(strip)) return 'An inverted P wave follows each QRS, and none leads it.';

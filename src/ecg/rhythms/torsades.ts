@@ -3,8 +3,9 @@ import { getLengthMs, getQtInterval } from '@/ecg/findings/measurements';
 import { formatInterval, type IntervalUnit } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { joinSentences } from '@/ecg/sentences';
-import { NO_PACING, SINUS_BEATS_PR, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
 import type { Strip } from '@/ecg/strip';
+
+import { NO_PACING, SINUS_BEATS_PR, UNDERLYING_RATE } from './shared/criteria';
 
 function explainTorsades(strip: Strip, unit: IntervalUnit): string {
   const leadInBeat = findLeadInBeat(strip);

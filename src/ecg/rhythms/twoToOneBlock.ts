@@ -1,13 +1,14 @@
 import { getTypicalPrMs } from '@/ecg/findings/measurements';
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
+
 import {
   CONSTANT_PR,
   NO_PACING,
   REGULAR_RHYTHM,
   UNDERLYING_RATE,
   USUALLY_NARROW_QRS,
-} from '@/ecg/sharedCriteria';
+} from './shared/criteria';
 
 export const twoToOneBlock: RhythmDef = {
   id: 'twoToOneBlock',

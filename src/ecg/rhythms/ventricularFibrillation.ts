@@ -1,7 +1,8 @@
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { joinSentences } from '@/ecg/sentences';
-import { NO_PACING, NO_PR, NO_QRS, NO_RATE } from '@/ecg/sharedCriteria';
 import type { Strip } from '@/ecg/strip';
+
+import { NO_PACING, NO_PR, NO_QRS, NO_RATE } from './shared/criteria';
 
 const SIZE_SENTENCES: Readonly<Record<NonNullable<Strip['fibrillation']>, string>> = {
   fine: 'None is over 3 mm, so this is fine VF.',

@@ -1,8 +1,9 @@
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { SMALL_SPIKES_CAVEAT } from '@/ecg/sharedCaveats';
-import { REGULAR_RHYTHM, VENTRICULAR_PACING_CRITERIA } from '@/ecg/sharedCriteria';
-import { PACING_SOURCE } from '@/ecg/sharedSources';
+
+import { SMALL_SPIKES_CAVEAT } from './shared/caveats';
+import { REGULAR_RHYTHM, VENTRICULAR_PACING_CRITERIA } from './shared/criteria';
+import { PACING_SOURCE } from './shared/sources';
 
 export const ventricularPaced: RhythmDef = {
   id: 'ventricularPaced',

@@ -1,5 +1,6 @@
 import { formatInterval } from '@/ecg/formatInterval';
 import type { RhythmDef } from '@/ecg/rhythmDef';
+
 import {
   FAST_RATE,
   NO_LEADING_P_WAVES,
@@ -7,8 +8,8 @@ import {
   NO_PR,
   REGULAR_RHYTHM,
   WIDE_QRS,
-} from '@/ecg/sharedCriteria';
-import { VT_SOURCE } from '@/ecg/sharedSources';
+} from './shared/criteria';
+import { VT_SOURCE } from './shared/sources';
 
 export const ventricularTachycardia: RhythmDef = {
   id: 'ventricularTachycardia',

@@ -1,8 +1,9 @@
 import { findRun, getRunRateBpm } from '@/ecg/findings/earlyBeats';
 import type { RhythmDef } from '@/ecg/rhythmDef';
 import { capitalize, spellCount } from '@/ecg/sentences';
-import { NO_PACING, SINUS_BEATS_PR, UNDERLYING_RATE } from '@/ecg/sharedCriteria';
-import { VT_SOURCE } from '@/ecg/sharedSources';
+
+import { NO_PACING, SINUS_BEATS_PR, UNDERLYING_RATE } from './shared/criteria';
+import { VT_SOURCE } from './shared/sources';
 
 export const vtRun: RhythmDef = {
   id: 'vtRun',

@@ -1,7 +1,8 @@
 import { formatPWaveShapes } from '@/ecg/findings/readPWaves';
 import type { RhythmDef } from '@/ecg/rhythmDef';
-import { MULTIFOCAL_CRITERIA, NORMAL_RATE } from '@/ecg/sharedCriteria';
-import { ATRIAL_ECTOPY_SOURCE } from '@/ecg/sharedSources';
+
+import { MULTIFOCAL_CRITERIA, NORMAL_RATE } from './shared/criteria';
+import { ATRIAL_ECTOPY_SOURCE } from './shared/sources';
 
 export const wanderingPacemaker: RhythmDef = {
   id: 'wanderingPacemaker',

@@ -1,6 +1,6 @@
-import { citeMinPr, citeNormalPr, citeWideQrs } from './limitText';
-import { MAX_NORMAL_BPM, MIN_NORMAL_BPM } from './normalLimits';
-import type { Criteria, Criterion, RateCriterion } from './rhythmDef';
+import { citeMinPr, citeNormalPr, citeWideQrs } from '@/ecg/limitText';
+import { MAX_NORMAL_BPM, MIN_NORMAL_BPM } from '@/ecg/normalLimits';
+import type { Criteria, Criterion, RateCriterion } from '@/ecg/rhythmDef';
 
 export const NORMAL_RATE: RateCriterion = {
   minBpm: MIN_NORMAL_BPM,

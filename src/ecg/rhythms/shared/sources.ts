@@ -1,4 +1,4 @@
-import type { RhythmDef } from './rhythmDef';
+import type { RhythmDef } from '@/ecg/rhythmDef';
 
 type Source = RhythmDef['source'];
 

@@ -1,15 +1,15 @@
-import { hasVisiblePWaves } from './findings/atrialActivity';
+import { hasVisiblePWaves } from '@/ecg/findings/atrialActivity';
 import {
   findEarlyBeatPeriod,
   getPrematureBeats,
   getUnderlyingCycleMs,
-} from './findings/earlyBeats';
-import { getTypicalPrMs } from './findings/measurements';
-import { formatInterval, type IntervalUnit } from './formatInterval';
-import { MAX_NORMAL_BPM, MIN_NORMAL_BPM } from './normalLimits';
-import { MS_PER_MINUTE } from './paperScale';
-import type { BroaderAnswers } from './rhythmDef';
-import type { Strip } from './strip';
+} from '@/ecg/findings/earlyBeats';
+import { getTypicalPrMs } from '@/ecg/findings/measurements';
+import { formatInterval, type IntervalUnit } from '@/ecg/formatInterval';
+import { MAX_NORMAL_BPM, MIN_NORMAL_BPM } from '@/ecg/normalLimits';
+import { MS_PER_MINUTE } from '@/ecg/paperScale';
+import type { BroaderAnswers } from '@/ecg/rhythmDef';
+import type { Strip } from '@/ecg/strip';
 
 const PATTERNS_BY_PERIOD: Readonly<Record<number, { ordinal: string; name: string }>> = {
   2: { ordinal: 'second', name: 'bigeminy' },
