@@ -23,7 +23,7 @@ export interface ChartBranch {
   readonly rhythmIds: readonly RhythmId[];
 }
 
-export interface ChartQuestion {
+interface ChartQuestion {
   readonly kind: FindingKind;
   readonly branches: readonly ChartBranch[];
 }
@@ -85,7 +85,7 @@ const ANSWERS: readonly ChartAnswer[] = [
     earlyEctopic: 'An odd P leads each early beat',
     earlyInverted: 'Inverted and close to each early QRS',
     someBlocked: 'Now and then, one has no QRS',
-    alternateBlocked: 'Every other one has no QRS',
+    alternateBlocked: 'Every second one has no QRS',
     allBlocked: 'None has a QRS',
     dissociated: 'Regular, but unrelated to the QRS',
     obscured: 'Upright, except where noise hides them',
@@ -114,7 +114,7 @@ const ANSWERS: readonly ChartAnswer[] = [
     ventricular: 'A spike before each QRS',
     dual: 'A spike before each P and each QRS',
     lostCapture: 'Some spikes start no beat',
-    undersensed: 'Spikes ignore the heart’s own beats',
+    undersensed: 'Spikes ignore the patient’s own beats',
   }),
 ];
 

@@ -6,7 +6,7 @@ import type { Strip } from './strip';
 interface CriterionWording {
   /** A cell of the criteria table in Learn. */
   readonly summary: UnitText;
-  /** Completes "In <nameInSentence> ...". It must be false of every strip that fails the criterion. */
+  /** Completes "In <nameInSentence>, ...". It must be false of every strip that fails the criterion. */
   readonly clause: UnitText;
 }
 
@@ -52,7 +52,7 @@ export interface RhythmDef {
   /** For search only: other spellings, and terms that its page explains. */
   readonly searchTerms?: readonly string[];
   readonly group: RhythmGroup;
-  /** Needs an emergency response whenever it is seen, so an exam's lethal rule covers it. */
+  /** An exam's lethal rule covers it. docs/teaching.md gives the reason for each. */
   readonly isLethal: boolean;
   /** One line by which to recognise it. */
   readonly hallmark: string;

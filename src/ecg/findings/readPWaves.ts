@@ -77,7 +77,7 @@ export function formatPWaveShapes(strip: Strip): string {
 function describeSinusBeatsOnly(strip: Strip): FindingWording {
   const hasRun = findRun(strip).length > 0;
   return {
-    summary: hasRun ? 'None leads the fast beats' : 'None leads an early beat',
+    summary: hasRun ? 'None before the fast beats' : 'None before an early beat',
     evidence: `An upright P wave leads every beat that comes on time here. None leads ${hasRun ? 'the beats of the fast run' : 'an early beat'}.`,
   };
 }
@@ -115,12 +115,17 @@ function describeInverted(strip: Strip): FindingWording {
   };
 }
 
+/** "two, three or four". */
+function joinAlternatives(words: readonly string[]): string {
+  return [words.slice(0, -1).join(', '), ...words.slice(-1)].filter(Boolean).join(' or ');
+}
+
 function describeFlutter(strip: Strip): FindingWording {
   const ratios = listFlutterRatios(strip);
   const isFixed = ratios.length === 1;
   return {
     summary: `Sawtooth, ${isFixed ? `${ratios[0]}:1` : 'variable'} conduction`,
-    evidence: `In place of P waves, identical sawtooth waves repeat here at ${strip.atrialRateBpm} a minute. There are ${ratios.map(spellCount).join(' or ')} for each QRS.`,
+    evidence: `In place of P waves, identical sawtooth waves repeat here at ${strip.atrialRateBpm} a minute. There are ${joinAlternatives(ratios.map(spellCount))} for each QRS.`,
   };
 }
 
@@ -184,6 +189,6 @@ export function readPWaves(strip: Strip, unit: IntervalUnit): Finding<'pWaves'> 
   const { summary, evidence } = WORDING[value](strip, unit);
   const edgeNote =
     findPWaveOfCutOffQrs(strip) &&
-    'Leave out the last P wave: the paper ends before its QRS is due.';
+    'Ignore the last P wave: the paper ends before its QRS is due.';
   return { value, summary, evidence: joinSentences(evidence, edgeNote) };
 }

@@ -45,7 +45,7 @@ const WORDING: WordingTable<'pacing'> = {
   ventricular: () => ({
     summary: 'A spike before each QRS',
     evidence:
-      'Each beat here has one pacing spike, which starts its QRS. No spike stands alone, and the heart makes no beats of its own.',
+      'Each beat here has one pacing spike, which starts its QRS. No spike stands alone, and the patient has no beats of their own.',
   }),
   dual: (strip, unit) => ({
     summary: 'Spikes before P and QRS',
@@ -53,8 +53,8 @@ const WORDING: WordingTable<'pacing'> = {
   }),
   lostCapture: describeLostCapture,
   undersensed: (strip) => ({
-    summary: 'Spikes ignore native beats',
-    evidence: `Pacing spikes keep coming here at ${getSpikeRateBpm(strip)} a minute, whatever the heart’s own beats do. Those that land in a beat find the muscle refractory, and the others capture.`,
+    summary: 'Ignores the patient’s own beats',
+    evidence: `Pacing spikes keep coming here at ${getSpikeRateBpm(strip)} a minute, whatever the patient’s own beats do. Those that land in a beat find the muscle refractory, and the others capture.`,
   }),
 };
 

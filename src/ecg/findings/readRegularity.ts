@@ -100,7 +100,7 @@ function describeRun(strip: Strip): FindingWording {
   const run = findRun(strip);
   const hasEnded = run.at(-1) !== strip.beats.at(-1);
   return {
-    summary: hasEnded ? `Broken by a ${run.length}-beat run` : 'Steady, then a fast run',
+    summary: hasEnded ? `Broken by a run of ${spellCount(run.length)}` : 'Steady, then a fast run',
     evidence: `A run of ${spellCount(run.length)} fast beats breaks in suddenly here. ${hasEnded ? 'It stops by itself, and the slower rhythm returns' : 'It is still going when the strip ends'}.`,
   };
 }

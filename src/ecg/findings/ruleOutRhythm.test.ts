@@ -88,12 +88,12 @@ test('a rate just under 100 is not the reason against sinus tachycardia', () => 
 
 test('the heading states the criterion of the chosen rhythm', () => {
   const { heading } = ruleOutRhythm(generateExample('mobitzI'), 'mobitzII', 'ms');
-  expect(heading).toBe('In Mobitz II the PR never changes');
+  expect(heading).toBe('In Mobitz II, the PR never changes');
 });
 
 test('a limit in the heading leads with the chosen unit', () => {
   const { heading } = ruleOutRhythm(generateExample('normalSinus'), 'firstDegreeBlock', 's');
-  expect(heading).toBe('In first-degree AV block the PR is constant and over 0.20 s (200 ms)');
+  expect(heading).toBe('In first-degree AV block, the PR is constant and over 0.20 s (200 ms)');
 });
 
 test('a strip that fails no criterion gets the case for its own rhythm', () => {

@@ -72,7 +72,7 @@ export function ruleOutRhythm(strip: Strip, chosenId: RhythmId, unit: IntervalUn
   const clause = isQrsAbsent ? QRS_PRESENT_CLAUSE : chosen.criteria[kind].clause;
   return {
     kind,
-    heading: `In ${chosen.nameInSentence} ${resolveText(clause, unit)}`,
+    heading: `In ${chosen.nameInSentence}, ${resolveText(clause, unit)}`,
     reason: findings[kind].evidence,
   };
 }

@@ -24,7 +24,7 @@ export function listHeartCaveats(timeline: HeartTimeline): string[] {
     getFocusCaveat(timeline),
     hasPathway('accessory') && 'One lead cannot place the pathway, so its position is an example.',
     hasPathway('slowPathway') &&
-      'This is the commonest loop, AVNRT. In AVRT it returns by an accessory pathway.',
+      'One lead cannot prove the loop. This is AVNRT, the commonest; AVRT returns by an accessory pathway.',
     Number.isFinite(atriaUnknownFromMs) && 'Grey atria mean that the strip does not show them.',
   ].filter((caveat) => caveat !== false);
 }

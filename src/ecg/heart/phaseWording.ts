@@ -29,7 +29,7 @@ export const PHASE_WORDING = {
   },
   rOnT: {
     heading: 'An early beat on the T wave',
-    sentence: 'A spot in a ventricle fires before all of the muscle has recovered: R-on-T.',
+    sentence: 'A focus in a ventricle fires before all of the muscle has recovered: R-on-T.',
   },
   torsades: {
     heading: 'The direction keeps turning',
@@ -38,19 +38,19 @@ export const PHASE_WORDING = {
   ventricularTachycardia: {
     heading: 'A ventricle races',
     sentence:
-      'A circuit or focus fires again and again, outside the fast fibres, so each QRS is wide.',
+      'A focus or loop fires again and again, outside the fast fibres, so each QRS is wide.',
   },
   prematureVentricular: {
     heading: 'A ventricle fires early',
     sentence: 'The impulse spreads slowly from cell to cell, so the QRS is early and wide.',
   },
   secondVentricularFocus: {
-    heading: 'A different spot fires early',
+    heading: 'A different focus fires early',
     sentence: 'It crosses the ventricles by another route, so this PVC has its own shape.',
   },
   ventricularEscape: {
     heading: 'A ventricular escape beat',
-    sentence: 'A spot below the block fires by itself and spreads slowly, so the QRS is wide.',
+    sentence: 'A ventricle fires below the block, and the impulse spreads slowly, so the QRS is wide.',
   },
   ventricularFocus: {
     heading: 'A ventricle sets the pace',
@@ -70,7 +70,7 @@ export const PHASE_WORDING = {
   hiddenRetrograde: {
     heading: 'Up and down together',
     sentence:
-      'From the AV junction it reaches atria and ventricles at once, so the QRS covers the P wave.',
+      'The impulse reaches the atria and ventricles at once, so the QRS covers the P wave.',
   },
   junctionalBeat: {
     heading: 'A junctional beat',
@@ -101,10 +101,10 @@ export const PHASE_WORDING = {
   prematureAtrial: {
     heading: 'An atrium fires early',
     sentence:
-      'The atria depolarise from a new spot, so this P wave is early and has its own shape.',
+      'The atria depolarise from a new focus, so this P wave is early and has its own shape.',
   },
   ectopicAtrial: {
-    heading: 'An atrial spot fires',
+    heading: 'An atrial focus fires',
     sentence:
       'This impulse starts outside the sinus node, and its route gives the P wave its shape.',
   },
@@ -185,7 +185,7 @@ export const PHASE_WORDING = {
   nodalBlock: {
     heading: 'Blocked at the AV node',
     sentence:
-      'The atria have drawn their P wave, but the impulse goes no further, so there is no QRS.',
+      'The atria have depolarised, but the impulse goes no further, so there is no QRS.',
   },
   infranodalBlock: {
     heading: 'Blocked below the AV node',

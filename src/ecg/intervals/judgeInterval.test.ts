@@ -48,3 +48,10 @@ test('an irregular strip gets no QTc', () => {
 test('a QTc over 500 ms warns of torsades', () => {
   expect(judge('qt', { qtMs: 510 }).reason).toContain('torsades');
 });
+
+test.each([
+  [500, 'probably shorter'],
+  [1500, 'probably longer'],
+])('at an R-R of %d ms the true QTc is %s', (rrMs, expectedText) => {
+  expect(judge('qt', { rrMs: [rrMs, rrMs] }).reason).toContain(expectedText);
+});

@@ -27,7 +27,7 @@ import { isNarrow } from '@/ecg/timing/complexes';
 import { getExpectedMs, type IntervalId } from './beatIntervals';
 
 /** Whether a value is normal. */
-export interface Judgment {
+interface Judgment {
   /** A word or two, such as "prolonged". */
   readonly summary: string;
   readonly reason: string;
@@ -45,7 +45,7 @@ function judgePr(prMs: number, unit: IntervalUnit): Judgment {
 
 function judgeQrs(qrsMs: number, unit: IntervalUnit): Judgment {
   return qrsMs < MIN_WIDE_QRS_MS
-    ? { summary: 'narrow', reason: `That is narrow, and so normal: under ${citeWideQrs(unit)}.` }
+    ? { summary: 'narrow', reason: `That is narrow: normal is under ${citeWideQrs(unit)}.` }
     : { summary: 'wide', reason: `That is wide: normal is under ${citeWideQrs(unit)}.` };
 }
 
@@ -53,7 +53,7 @@ function judgeQtc(qtcMs: number, unit: IntervalUnit): Judgment {
   const { men, women } = MAX_NORMAL_QTC_MS;
   const cite = (...limitsMs: number[]): string => formatLimits(limitsMs, unit);
   if (qtcMs > HIGH_RISK_QTC_MS) {
-    const reason = `That QTc is prolonged. Over ${cite(HIGH_RISK_QTC_MS)}, torsades is a risk.`;
+    const reason = `That QTc is prolonged. The risk of torsades climbs above ${cite(HIGH_RISK_QTC_MS)}.`;
     return { summary: 'prolonged', reason };
   }
   if (qtcMs > women) {
@@ -75,8 +75,8 @@ function correctQtMs(qtMs: number, rrMs: number): number {
 
 function describeBazettError(rrMs: number): string | undefined {
   const rateBpm = Math.round(MS_PER_MINUTE / rrMs);
-  if (rateBpm > MAX_NORMAL_BPM) return 'It reads high at fast rates.';
-  return rateBpm < MIN_NORMAL_BPM ? 'It reads low at slow rates.' : undefined;
+  if (rateBpm > MAX_NORMAL_BPM) return 'It reads high at a rate this fast, so the true QTc is probably shorter.';
+  return rateBpm < MIN_NORMAL_BPM ? 'It reads low at a rate this slow, so the true QTc is probably longer.' : undefined;
 }
 
 const WIDE_QRS_JUDGMENT: Judgment = {

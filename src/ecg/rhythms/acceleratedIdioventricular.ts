@@ -14,7 +14,7 @@ export const acceleratedIdioventricular: RhythmDef = {
   isLethal: false,
   hallmark: 'Wide, no P waves, at 40 to 100',
   mechanism:
-    'A spot in a ventricle fires faster than its own 20 to 40 a minute, and overtakes the sinus node. Depolarisation spreads from cell to cell, so the QRS is wide.',
+    'An ectopic focus in a ventricle fires faster than the usual 20 to 40 a minute, and overtakes the sinus node. Depolarisation spreads from cell to cell, so the QRS is wide.',
   criteria: {
     ...IDIOVENTRICULAR_CRITERIA,
     rate: { minBpm: 40, maxBpm: 100, summary: '40–100 bpm', clause: 'the rate is 40 to 100' },
@@ -45,7 +45,7 @@ export const acceleratedIdioventricular: RhythmDef = {
   caveats: [
     'Books differ on its limits: some start at 50, and some go up to 110 or 120.',
     'A junctional rhythm with a bundle branch block can look the same. An earlier trace shows whether the QRS was already wide.',
-    'It usually comes and goes as the sinus rate dips and recovers, with fusion beats, half sinus and half ventricular, at each change.',
+    'It usually comes and goes as the sinus rate dips and recovers, with fusion beats, part sinus and part ventricular, where the two meet.',
   ],
   significance:
     'It is usually brief and well tolerated, although the atrial kick is lost. It is typical of reperfusion, when a blocked coronary artery has just reopened.',

@@ -2,7 +2,6 @@ import type { RhythmDef } from '@/ecg/rhythmDef';
 import { spellCount } from '@/ecg/sentences';
 
 import { NO_PACING, NO_PR, NO_QRS, NO_RATE } from './shared/criteria';
-import { ASYSTOLE_SOURCE } from './shared/sources';
 
 export const asystole: RhythmDef = {
   id: 'asystole',
@@ -44,7 +43,7 @@ export const asystole: RhythmDef = {
     },
   ],
   mistakes: [
-    'Forgetting the patient, the leads and the gain. A lead that has come off also draws a flat line, often a perfectly straight one.',
+    'Forgetting the patient, the leads and the gain. A lead that has come off also draws a flat line, often a perfectly straight one, so asystole is confirmed in a second lead.',
     'Calling lone P waves complete heart block. Complete block has escape beats; with no QRS at all, the ventricles are in asystole.',
   ],
   caveats: [
@@ -57,5 +56,8 @@ export const asystole: RhythmDef = {
     'The Hs: hypoxia, hypovolaemia, hydrogen ions (acidosis), high or low potassium and hypothermia',
     'The Ts: tension pneumothorax, tamponade, toxins and thrombosis, coronary or pulmonary',
   ],
-  source: ASYSTOLE_SOURCE,
+  source: {
+    title: 'StatPearls: Asystole',
+    url: 'https://statpearls.com/point-of-care/17935',
+  },
 };

@@ -89,6 +89,7 @@ export const atrialFibrillation: RhythmDef = {
     'Over 100 bpm it is called AF with a rapid ventricular response. The faster it runs, the more regular it looks, so use calipers.',
     'Fibrillatory waves are called fine or coarse, with the boundary at 0.5 or 1 mm. They can be too fine to see.',
     'Tremor can make the baseline quiver in sinus rhythm too. The R-R then stays regular.',
+    'In AF, a slow and perfectly regular QRS with no pacing spikes means complete heart block with an escape rhythm, classically from digoxin toxicity.',
   ],
   significance:
     'It is the most common sustained arrhythmia. Blood pools in the quivering atria and can clot, which raises the risk of stroke about fivefold. The atrial kick is lost, which lowers cardiac output, and a rate that stays fast can lead to heart failure.',

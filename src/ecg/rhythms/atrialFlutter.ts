@@ -14,11 +14,11 @@ function explainAtrialFlutter(strip: Strip): string {
   const ratios = listFlutterRatios(strip);
   const notation = ratios.map((ratio) => `${ratio}:1`).join(', ');
   return joinSentences(
-    `Identical sawtooth waves run without a break at ${strip.atrialRateBpm} a minute.`,
+    `Identical flutter (F) waves make an unbroken sawtooth at ${strip.atrialRateBpm} a minute.`,
     ratios.length === 1
       ? `There are ${ratios.map(spellCount).join()} for each QRS, which is ${notation} conduction and gives ${strip.rateBpm} bpm.`
       : `The number for each QRS keeps changing (${notation}). That is variable conduction, and it makes the beats irregular.`,
-    isTwoToOne(strip) && 'The QRS hides part of every second wave, so march out the dips.',
+    isTwoToOne(strip) && 'The QRS hides part of every second wave, so march them out.',
   );
 }
 
@@ -33,7 +33,7 @@ export const atrialFlutter: RhythmDef = {
   isLethal: false,
   hallmark: 'A sawtooth at about 300 a minute',
   mechanism:
-    'In typical flutter, one impulse circles the right atrium about five times a second. The AV node cannot keep up, and usually passes on every second, third or fourth lap: 2:1, 3:1 or 4:1 conduction.',
+    'In typical flutter, one impulse circles the right atrium about five times a second. Each lap draws a flutter (F) wave, and together they make a sawtooth. The AV node cannot keep up, and usually passes on every second, third or fourth lap: 2:1, 3:1 or 4:1 conduction.',
   criteria: {
     rate: { ...UNDERLYING_RATE, summary: 'Atrial 250–350 a minute' },
     regularity: {
@@ -58,7 +58,7 @@ export const atrialFlutter: RhythmDef = {
       rhythmId: 'svt',
       appliesTo: isTwoToOne,
       decidingFeature:
-        'Look between the complexes. Only flutter has a sawtooth, with about one tooth to each large box.',
+        'Look between the complexes. Only flutter has a sawtooth, with about one wave to each large box.',
     },
     {
       rhythmId: 'atrialFibrillation',
@@ -68,7 +68,7 @@ export const atrialFlutter: RhythmDef = {
   ],
   mistakes: [
     'Missing 2:1 flutter. When a narrow, regular rhythm runs close to 150, hunt for the sawtooth before you name it.',
-    'Overlooking the tooth buried in the QRS or T wave. March the teeth out with calipers, and count the hidden one in the ratio.',
+    'Overlooking the flutter wave buried in the QRS or T wave. March the waves out with calipers, and count the hidden one in the ratio.',
   ],
   caveats: [
     OVERLAPPING_RATES_CAVEAT,

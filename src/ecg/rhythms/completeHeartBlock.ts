@@ -20,7 +20,7 @@ export const completeHeartBlock: RhythmDef = {
     rate: {
       minBpm: 20,
       maxBpm: 60,
-      summary: '40–60 if narrow, 20–40 if wide',
+      summary: 'Usually 40–60 if narrow, 20–40 if wide',
       clause: 'the ventricles escape at 20 to 60',
     },
     regularity: REGULAR_RHYTHM,
@@ -54,12 +54,12 @@ export const completeHeartBlock: RhythmDef = {
     {
       rhythmId: 'mobitzI',
       decidingFeature:
-        'A changing PR with a regular QRS is complete block. With pauses, it is Mobitz I.',
+        'The PR seems to change in both. In complete block the QRS is regular; Mobitz I has pauses.',
     },
     {
       rhythmId: 'twoToOneBlock',
       decidingFeature:
-        'Both are slow and regular, with spare P waves. In 2:1 block the PR is the same on every beat.',
+        'Both are slow and regular, with more P waves than complexes. In 2:1 block the PR is the same on every beat.',
     },
   ],
   mistakes: [

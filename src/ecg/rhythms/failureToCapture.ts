@@ -10,7 +10,7 @@ import { PACING_FAULT_SOURCE } from './shared/sources';
 
 function explainFailureToCapture(strip: Strip, unit: IntervalUnit): string {
   const count = countSpikes(strip, 'failed');
-  return `The spikes keep time at ${getSpikeRateBpm(strip)} a minute, but ${spellCount(count)} of them ${count === 1 ? 'is' : 'are'} followed by no QRS. The pacemaker fires and the ventricles do not respond, which leaves a gap of ${formatInterval(getRrRangeMs(strip).longestMs, unit)}.`;
+  return `The spikes keep time at ${getSpikeRateBpm(strip)} a minute, but ${spellCount(count)} of them ${count === 1 ? 'is' : 'are'} followed by no QRS. The pacemaker fires and the ventricles do not respond, which leaves a pause of ${formatInterval(getRrRangeMs(strip).longestMs, unit)}.`;
 }
 
 export const failureToCapture: RhythmDef = {
@@ -42,7 +42,7 @@ export const failureToCapture: RhythmDef = {
     pacing: {
       allowed: ['lostCapture'],
       summary: 'On time; some with no QRS',
-      clause: 'a spike that is clear of the last T wave is followed by nothing',
+      clause: 'some spikes start no beat, although the last T wave is over',
     },
   },
   decidingFindings: ['pacing'],
@@ -60,16 +60,16 @@ export const failureToCapture: RhythmDef = {
     },
     {
       rhythmId: 'ventricularPaced',
-      decidingFeature: 'In normal pacing a QRS follows every spike, so there are no gaps.',
+      decidingFeature: 'In normal pacing a QRS follows every spike, so there are no pauses.',
     },
   ],
   mistakes: [
     'Counting spikes as beats, as a monitor sometimes does. Only a spike with a QRS and a T wave has captured.',
-    'Confusing it with failure to pace. There the gap is empty, because no spike was sent.',
+    'Confusing it with failure to pace. There the pause is empty, because no spike was sent.',
   ],
   caveats: [
     'In failure to pace, also called failure to fire, a spike is missing when one is due. The usual causes are oversensing, a broken lead and a flat battery.',
-    'The patient’s own escape beats may appear in the gaps. An atrial lead can lose capture too, leaving a spike with no P wave.',
+    'The patient’s own escape beats may appear in the pauses. An atrial lead can lose capture too, leaving a spike with no P wave.',
   ],
   significance:
     'It needs urgent attention. The patient is left with whatever rhythm the pacemaker was fitted for, which may be a severe bradycardia or asystole.',

@@ -8,7 +8,7 @@ import { PACING_FAULT_SOURCE } from './shared/sources';
 
 function explainFailureToSense(strip: Strip): string {
   const count = countSpikes(strip, 'refractory');
-  return `The heart is making its own beats, yet spikes keep coming at ${getSpikeRateBpm(strip)} a minute. ${capitalize(spellCount(count))} ${count === 1 ? 'spike lands' : 'spikes land'} after the QRS of such a beat, while the muscle is still refractory. A pacemaker that sensed those beats would have waited.`;
+  return `The patient has beats of their own, yet spikes keep coming at ${getSpikeRateBpm(strip)} a minute. ${capitalize(spellCount(count))} ${count === 1 ? 'spike lands' : 'spikes land'} just after a QRS, while the muscle is still refractory. A pacemaker that sensed those beats would have waited.`;
 }
 
 export const failureToSense: RhythmDef = {
@@ -20,9 +20,9 @@ export const failureToSense: RhythmDef = {
   searchTerms: ['pacemaker malfunction', 'oversensing', 'asynchronous pacing', 'FTS'],
   group: 'paced',
   isLethal: false,
-  hallmark: 'Spikes that ignore the heart’s own beats',
+  hallmark: 'Spikes that ignore the patient’s own beats',
   mechanism:
-    'A demand pacemaker should detect each native beat and restart its timer. When it misses them, it fires on its own schedule, and its spikes land anywhere in the cycle.',
+    'A demand pacemaker should sense each of the patient’s own (intrinsic) beats and restart its timer. When it misses them, it fires on its own schedule, and its spikes land anywhere in the cycle.',
   criteria: {
     rate: { ...UNDERLYING_RATE, summary: 'That of the patient’s own rhythm' },
     regularity: {
@@ -35,15 +35,15 @@ export const failureToSense: RhythmDef = {
       summary: 'The patient’s own',
       clause: 'the patient’s own P waves carry on',
     },
-    pr: { ...CONSTANT_PR, summary: 'On the native beats only' },
+    pr: { ...CONSTANT_PR, summary: 'On unpaced beats only' },
     qrs: {
       allowed: ['narrow', 'mixed'],
-      summary: 'Native, and wide when paced',
+      summary: 'Wide when paced',
       clause: 'the patient has complexes of their own',
     },
     pacing: {
       allowed: ['undersensed'],
-      summary: 'Too soon after native beats',
+      summary: 'Too soon after the patient’s own beats',
       clause: 'the spikes come too soon after the patient’s own beats',
     },
   },
@@ -77,7 +77,7 @@ export const failureToSense: RhythmDef = {
   significance:
     'The pacemaker competes with the heart. A spike that lands on a T wave, while the ventricles are repolarising, can set off VT or VF.',
   causes: [
-    'A pacemaker that is not set to be sensitive enough',
+    'A sensing threshold set too high',
     'A displaced lead, or damaged insulation',
     'Fibrosis or infarction at the lead’s tip',
     'Electrolyte disturbances and some antiarrhythmics',

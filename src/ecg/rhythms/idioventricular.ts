@@ -15,7 +15,7 @@ export const idioventricular: RhythmDef = {
   isLethal: true,
   hallmark: 'Very slow and wide, no P waves',
   mechanism:
-    'The sinus node and the AV junction have both failed, and a spot in a ventricle takes over at its own slow rate. Depolarisation creeps from cell to cell, so the QRS is wide and its T wave points the other way.',
+    'The sinus node and the AV junction have both failed, and an escape pacemaker in a ventricle takes over at its own slow rate. Depolarisation spreads slowly from cell to cell, so the QRS is wide and its T wave points the other way.',
   criteria: {
     ...IDIOVENTRICULAR_CRITERIA,
     rate: { minBpm: 20, maxBpm: 40, summary: '20–40 bpm', clause: 'the rate is 20 to 40' },
@@ -23,7 +23,7 @@ export const idioventricular: RhythmDef = {
   decidingFindings: ['rate', 'qrs'],
   ruleOutOrder: ['qrs', 'regularity', 'pWaves', 'rate'],
   explain: ({ rateBpm, qrsMs }, unit) =>
-    `The complexes are ${formatInterval(qrsMs, unit)} wide, with no P waves, which points to a pacemaker in a ventricle. They come at ${rateBpm} bpm, within the ventricles’ own rate of 20 to 40.`,
+    `The complexes are ${formatInterval(qrsMs, unit)} wide, with no P waves, so they probably start in a ventricle. They come at ${rateBpm} bpm, within the ventricles’ own rate of 20 to 40.`,
   lookAlikes: [
     {
       rhythmId: 'completeHeartBlock',
@@ -43,14 +43,14 @@ export const idioventricular: RhythmDef = {
   ],
   mistakes: [
     'Calling the wide beats PVCs. They are not early: they are escape beats, and all that keeps the heart going.',
-    'Not searching the long gaps for P waves, which would make it complete heart block.',
+    'Not searching between the beats for P waves, which would make it complete heart block.',
   ],
   caveats: [
     'Under 20 a minute, with very wide, low complexes that change shape, it is called an agonal rhythm. Asystole usually follows.',
     PULSE_CAVEAT,
   ],
   significance:
-    'It is life-threatening. This is the heart’s last back-up pacemaker, often too slow to keep up the circulation and liable to stop.',
+    'It is life-threatening if it goes on. This is the heart’s last back-up pacemaker, often too slow to keep up the circulation and liable to stop.',
   causes: [
     'A large myocardial infarction',
     'Severe hyperkalaemia or hypoxia',

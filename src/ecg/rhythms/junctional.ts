@@ -14,7 +14,7 @@ export const junctional: RhythmDef = {
   isLethal: false,
   hallmark: 'Slow and narrow, P inverted or hidden',
   mechanism:
-    'The sinus node has slowed or stopped, and the AV junction takes over. The atria depolarise backwards (retrograde), so the P wave is inverted and falls before, inside or after the QRS.',
+    'The sinus node has slowed or stopped, and the AV junction, around the AV node, takes over. The atria depolarise backwards (retrograde), so the P wave is inverted and falls before, inside or after the QRS.',
   criteria: {
     ...JUNCTIONAL_CRITERIA,
     rate: { minBpm: 40, maxBpm: 60, summary: '40–60 bpm', clause: 'the rate is 40 to 60' },
@@ -27,7 +27,7 @@ export const junctional: RhythmDef = {
     {
       rhythmId: 'sinusBradycardia',
       decidingFeature:
-        'Look just before the QRS. A sinus P wave is upright; a junctional one is inverted or missing.',
+        'Look just before the QRS. A sinus P wave is upright; a junctional one is inverted or hidden.',
     },
     {
       rhythmId: 'completeHeartBlock',
@@ -53,7 +53,7 @@ export const junctional: RhythmDef = {
     'Faster junctional rhythms have their own names: accelerated junctional rhythm from 60 to 100 bpm, and junctional tachycardia above 100. Under 40 it is junctional bradycardia.',
   ],
   significance:
-    'It is a back-up rhythm that keeps the ventricles beating, so the real problem is whatever silenced the sinus node. The slow rate and the lost atrial kick can lower cardiac output.',
+    'It is a back-up rhythm that keeps the ventricles beating, so the real problem is whatever slowed the sinus node. The slow rate and the lost atrial kick can lower cardiac output.',
   causes: [
     'Sinus node disease',
     'Ischaemia, above all inferior myocardial infarction',
@@ -62,7 +62,7 @@ export const junctional: RhythmDef = {
     'High vagal tone',
   ],
   source: {
-    title: 'ACLS Certification Association: Junctional rhythms',
-    url: 'https://aclscertification.org/ecg-course-advanced-junctional-rhythms/',
+    title: 'Life in the Fast Lane: Junctional escape rhythm',
+    url: 'https://litfl.com/junctional-escape-rhythm-ecg-library/',
   },
 };

@@ -12,9 +12,9 @@ export const junctionalTachycardia: RhythmDef = {
   otherNames: ['JT', 'junctional ectopic tachycardia', 'JET', 'nodal tachycardia'],
   group: 'junctional',
   isLethal: false,
-  hallmark: 'Over 100, with an inverted P at the QRS',
+  hallmark: 'Over 100, an inverted P close to the QRS',
   mechanism:
-    'An irritable spot in the AV junction fires more than 100 times a minute and takes over. The atria depolarise backwards, so the P wave is inverted and lies close to the QRS.',
+    'An ectopic focus in the AV junction fires more than 100 times a minute and takes over. The atria depolarise backwards, so the P wave is inverted and lies close to the QRS.',
   criteria: {
     ...JUNCTIONAL_CRITERIA,
     // From 150, one strip cannot tell it from the other kinds of SVT.
@@ -41,7 +41,7 @@ export const junctionalTachycardia: RhythmDef = {
     {
       rhythmId: 'svt',
       decidingFeature:
-        'Junctional tachycardia is usually under 150. Any faster, and one strip can only call it SVT.',
+        'Junctional tachycardia is usually under 150. At 150 or more, one strip cannot separate them, so call it SVT.',
     },
     {
       rhythmId: 'acceleratedJunctional',

@@ -55,7 +55,7 @@ export const mobitzI: RhythmDef = {
     'Calling the uneven beats atrial fibrillation. Here the P waves are clear and the groups repeat.',
   ],
   caveats: [
-    'Most real groups depart from the classic pattern. In a long one the PR may hardly change for several beats, but it is still shorter after the pause.',
+    'Many real groups depart from the classic pattern. In a long one the PR may hardly change for several beats, but it is still shorter after the pause.',
     TWO_TO_ONE_BLOCK_CAVEAT,
   ],
   significance:

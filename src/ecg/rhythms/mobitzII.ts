@@ -26,10 +26,7 @@ export const mobitzII: RhythmDef = {
       summary: 'Regular, with pauses',
       clause: 'a dropped QRS leaves a pause',
     },
-    pr: {
-      ...CONSTANT_PR,
-      clause: 'the PR never changes',
-    },
+    pr: { ...CONSTANT_PR, clause: 'the PR never changes' },
     qrs: {
       allowed: ['narrow', 'wide'],
       summary: 'Often wide',
@@ -40,7 +37,7 @@ export const mobitzII: RhythmDef = {
   ruleOutOrder: ['pWaves', 'pr'],
   explain: (strip, unit) =>
     joinSentences(
-      `A P wave arrives on time and no QRS follows: second-degree AV block. The PR gives no warning, at ${formatInterval(getTypicalPrMs(strip), unit)} before the pause and after it.`,
+      `A P wave arrives on time and no QRS follows, which is second-degree AV block. The PR gives no warning: it is ${formatInterval(getTypicalPrMs(strip), unit)} before the pause and after it.`,
       classifyQrs(strip) === 'wide' && 'The wide QRS also points to a fault below the AV node.',
     ),
   lookAlikes: [
@@ -52,17 +49,17 @@ export const mobitzII: RhythmDef = {
     {
       rhythmId: 'completeHeartBlock',
       decidingFeature:
-        'Both have spare P waves. In Mobitz II every QRS still follows a P wave at the same PR.',
+        'Both have more P waves than complexes. In Mobitz II every QRS still follows a P wave at the same PR.',
     },
     {
       rhythmId: 'twoToOneBlock',
       decidingFeature:
-        'Mobitz II needs two conducted beats in a row with the same PR. At 2:1 there never are two.',
+        'Mobitz II needs two conducted beats in a row with the same PR. A 2:1 block never has two.',
     },
     {
       rhythmId: 'sinusPause',
       decidingFeature:
-        'Search the gap. In Mobitz II it holds an on-time P wave; a sinus pause is empty.',
+        'Search the pause. In Mobitz II it holds an on-time P wave; a sinus pause is empty.',
     },
   ],
   mistakes: [
@@ -74,7 +71,7 @@ export const mobitzII: RhythmDef = {
     'A blocked P wave that is early and oddly shaped is a non-conducted PAC, which is common and usually harmless. In Mobitz II it is on time and like the others.',
   ],
   significance:
-    'This is the dangerous second-degree block. It shows that the conduction system is damaged, and it can turn into complete heart block suddenly.',
+    'This is the more dangerous second-degree block. It usually means that the conduction system is damaged, and it can turn into complete heart block suddenly.',
   causes: [
     'Anterior myocardial infarction',
     'Fibrosis of the conduction system with age',

@@ -11,12 +11,12 @@ export const multifocalAtrialTachycardia: RhythmDef = {
   otherNames: ['multifocal atrial tachycardia', 'chaotic atrial tachycardia'],
   group: 'atrial',
   isLethal: false,
-  hallmark: 'Three P shapes, over 100 a minute',
+  hallmark: 'Three or more P shapes, over 100',
   mechanism:
-    'Several irritable spots in the atria fire in no set order, faster than the sinus node. Each draws its own P wave, and the baseline rests between them.',
+    'Several ectopic foci in the atria fire quickly, in no set order. Each draws its own P wave, and the baseline rests between them.',
   criteria: {
     ...MULTIFOCAL_CRITERIA,
-    rate: { ...FAST_RATE, summary: 'Over 100 bpm, usually to 150' },
+    rate: { ...FAST_RATE, summary: 'Over 100 bpm, usually under 150' },
   },
   decidingFindings: ['pWaves'],
   ruleOutOrder: ['pWaves', 'rate'],
@@ -51,7 +51,7 @@ export const multifocalAtrialTachycardia: RhythmDef = {
   significance:
     'It is typically seen in an older patient who is acutely ill with lung disease. The rhythm is seldom dangerous in itself, but it shows how ill the patient is.',
   causes: [
-    'A flare-up of COPD, and other causes of hypoxia',
+    'A COPD flare, and other causes of hypoxia',
     'Heart failure',
     'Low potassium or magnesium',
     'Theophylline and beta agonists',

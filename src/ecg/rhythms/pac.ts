@@ -51,7 +51,7 @@ export const pac: RhythmDef = {
   isLethal: false,
   hallmark: 'An early, narrow beat with an odd P',
   mechanism:
-    'A spot in an atrium fires before the sinus node is due. The atria depolarise from a new direction, so the P wave changes shape. Below the AV node the path is the usual one, so the QRS does not.',
+    'A spot in an atrium, called an ectopic focus, fires before the sinus node is due. The atria depolarise from a new direction, so the P wave changes shape. Below the AV node the path is the usual one, so the QRS stays the same.',
   criteria: {
     ...SINUS_CRITERIA,
     rate: UNDERLYING_RATE,
@@ -90,7 +90,7 @@ export const pac: RhythmDef = {
   ],
   caveats: [
     'A very early PAC can find the AV node still refractory and get no QRS. This non-conducted PAC is a common cause of a pause. Its P wave is early and odd, whereas the blocked P wave of Mobitz II is on time and normal.',
-    'An early PAC can also conduct aberrantly, with a wide QRS. The early P wave in front tells it from a PVC, which at most has an on-time one.',
+    'An early PAC can also conduct aberrantly, with a wide QRS. An early P wave in front tells it from a PVC. Any P wave before a PVC is on time.',
   ],
   significance:
     'Nearly everyone has some, and a few are harmless. Frequent PACs can come before atrial fibrillation, and one can set off SVT.',

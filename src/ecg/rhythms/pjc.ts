@@ -48,7 +48,7 @@ export const pjc: RhythmDef = {
   isLethal: false,
   hallmark: 'An early, narrow beat, P inverted or hidden',
   mechanism:
-    'A spot in the AV junction fires before the next sinus beat is due. The ventricles depolarise in the usual way and the atria backwards, so the P wave is inverted and falls before, inside or after the QRS.',
+    'An ectopic focus in the AV junction fires before the next sinus beat is due. The ventricles depolarise in the usual way and the atria backwards, so the P wave is inverted and falls before, inside or after the QRS.',
   criteria: {
     ...SINUS_CRITERIA,
     rate: UNDERLYING_RATE,
@@ -69,7 +69,7 @@ export const pjc: RhythmDef = {
     {
       rhythmId: 'pac',
       decidingFeature:
-        'Measure the early beat’s PR. Three small boxes or more makes it a PAC, even if its P wave is inverted.',
+        'Measure the early beat’s PR. Three small boxes or more points to a PAC, even if its P wave is inverted.',
     },
     {
       rhythmId: 'pvc',

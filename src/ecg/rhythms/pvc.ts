@@ -91,7 +91,7 @@ export const pvc: RhythmDef = {
   isLethal: false,
   hallmark: 'An early, wide beat, then a pause',
   mechanism:
-    'A spot in a ventricle fires before the next sinus beat is due. Depolarisation spreads slowly from cell to cell, so the complex is wide. The sinus node usually keeps its own time, which leaves a pause.',
+    'A spot in a ventricle, called an ectopic focus, fires before the next sinus beat is due. Depolarisation spreads slowly from cell to cell, so the complex is wide. The sinus node usually keeps its own time, which leaves a pause.',
   criteria: {
     rate: UNDERLYING_RATE,
     regularity: EARLY_BEATS,
@@ -126,7 +126,7 @@ export const pvc: RhythmDef = {
     {
       rhythmId: 'mobitzII',
       decidingFeature:
-        'See what starts the pause: an early, wide beat with a PVC, but a lone P wave in a block.',
+        'A PVC’s pause follows an early, wide beat. In Mobitz II the pause holds a P wave with no QRS.',
     },
     {
       rhythmId: 'vtRun',
@@ -143,7 +143,7 @@ export const pvc: RhythmDef = {
     'At slow rates a PVC can fit between two sinus beats with no pause, and is called interpolated. One that lands on the T wave before it is called R-on-T.',
   ],
   significance:
-    'Occasional PVCs are common in healthy people. They matter more in a damaged heart, and when they are frequent, multifocal, in runs or landing on a T wave, where they can set off VT or VF.',
+    'Occasional PVCs are common in healthy people. They matter more in a damaged heart, and when they are frequent, multifocal, in pairs or R-on-T. They can then set off VT or VF.',
   causes: [
     'Often none is found',
     'Stress, caffeine, alcohol and stimulants',

@@ -65,7 +65,7 @@ export const sinusArtefact: RhythmDef = {
     'Artefact often spares one lead, so compare a second.',
   ],
   significance:
-    'The rhythm is harmless, but a misreading is not. Patients have been given drugs, and even implanted defibrillators, for artefact, and frequent false alarms make real ones easier to miss.',
+    'The rhythm is harmless, but a misreading is not. Patients have been given drugs, and even an implanted defibrillator, for artefact. Frequent false alarms also make real ones easier to miss.',
   causes: [
     'Movement, such as brushing teeth or scratching',
     'Tremor and shivering',

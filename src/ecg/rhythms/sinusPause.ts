@@ -20,16 +20,16 @@ export const sinusPause: RhythmDef = {
   ],
   group: 'sinus',
   isLethal: false,
-  hallmark: 'A long gap with nothing in it',
+  hallmark: 'A long pause with nothing in it',
   mechanism:
-    'The sinus node fails to fire. Nothing depolarises the atria or the ventricles, so P, QRS and T are all missing. When the node starts again, it has lost its old timing.',
+    'The sinus node fails to fire. Nothing depolarises the atria or the ventricles, so P, QRS and T are all missing. When the node starts again, it is out of step with the beats before.',
   criteria: {
     ...SINUS_CRITERIA,
     rate: UNDERLYING_RATE,
     regularity: {
       allowed: ['pauses'],
       summary: 'Regular, but for the pause',
-      clause: 'a long gap comes suddenly, with no early beat before it',
+      clause: 'a long pause comes suddenly, with no early beat before it',
     },
     pWaves: {
       allowed: ['upright'],
@@ -40,12 +40,12 @@ export const sinusPause: RhythmDef = {
   decidingFindings: ['regularity', 'pWaves'],
   ruleOutOrder: ['regularity', 'pWaves'],
   explain: (strip, unit) =>
-    `The sinus rhythm stops for ${formatInterval(getRrRangeMs(strip).longestMs, unit)}, with no P wave in the gap. That is not a multiple of the usual ${formatInterval(getUnderlyingCycleMs(strip), unit)} cycle, so the beats after it do not march out.`,
+    `The sinus rhythm stops for ${formatInterval(getRrRangeMs(strip).longestMs, unit)}, with no P wave in the pause. That is not a multiple of the usual ${formatInterval(getUnderlyingCycleMs(strip), unit)} cycle, so the beats after it do not march out.`,
   lookAlikes: [
     {
       rhythmId: 'mobitzII',
       decidingFeature:
-        'Search the gap. In Mobitz II a P wave arrives on time with no QRS; a sinus pause is empty.',
+        'Search the pause. In Mobitz II a P wave arrives on time with no QRS; a sinus pause is empty.',
     },
     {
       rhythmId: 'sinusArrhythmia',
@@ -55,15 +55,15 @@ export const sinusPause: RhythmDef = {
   ],
   mistakes: [
     'Calling it an AV block. AV block leaves a P wave without its QRS, and here the P wave is missing too.',
-    'Not checking the T wave before the gap. If it is taller or more notched than the others, it hides a non-conducted PAC.',
+    'Not checking the T wave before the pause. If it is taller or more notched than the others, it probably hides a non-conducted PAC.',
   ],
   caveats: [
-    'If the gap is exactly two or three cycles long, the beats march out across it. That is sinus exit block (SA block): the node fired on time, but its impulse never reached the atria.',
-    'Courses divide pause from arrest at different lengths, often three seconds, so report how long the gap was.',
-    'A junctional or ventricular escape beat often ends the gap.',
+    'If the pause is exactly two or three cycles long, the beats march out across it. That is sinus exit block (SA block): the node fired on time, but its impulse never reached the atria.',
+    'Courses divide pause from arrest at different lengths, often three seconds, so report how long it lasted.',
+    'A junctional or ventricular escape beat often ends the pause.',
   ],
   significance:
-    'No blood is pumped during the gap. Short pauses are common in sleep, but those over about three seconds can cause dizziness or fainting.',
+    'No blood is pumped during a pause. Short ones are common in sleep, but those over about three seconds can cause dizziness or fainting.',
   causes: [
     'Sinus node disease (sick sinus syndrome)',
     'High vagal tone and sleep apnoea',

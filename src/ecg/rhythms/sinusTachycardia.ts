@@ -29,12 +29,12 @@ export const sinusTachycardia: RhythmDef = {
     {
       rhythmId: 'svt',
       decidingFeature:
-        'Look just after each T wave. Sinus tachycardia has an upright P wave there; SVT has none.',
+        'Look at the end of each T wave. Sinus tachycardia has an upright P wave there; SVT has none.',
     },
     {
       rhythmId: 'atrialFlutter',
       decidingFeature:
-        'Sinus tachycardia has one upright P wave for each QRS. Flutter has two or more sawtooth waves.',
+        'Sinus tachycardia has one upright P wave for each QRS. Flutter has a sawtooth, with two or more waves for each.',
     },
     {
       rhythmId: 'junctionalTachycardia',

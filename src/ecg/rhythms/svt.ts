@@ -27,7 +27,7 @@ export const svt: RhythmDef = {
   isLethal: false,
   hallmark: 'Very fast and narrow, no upright P',
   mechanism:
-    'An impulse is caught in a loop that runs through the AV node. If the loop stays at the node (AVNRT), the atria and ventricles depolarise almost together, so the P wave is lost in the QRS or makes a dip at its end (a pseudo-S wave). If it returns by an accessory pathway (AVRT), an inverted P wave follows the QRS.',
+    'Usually an impulse is caught in a loop through the AV node, which is called re-entry. If the loop stays at the node (AVNRT), the atria and ventricles depolarise almost together, so the P wave is lost in the QRS or makes a dip at its end (a pseudo-S wave). If it returns by an accessory pathway (AVRT), an inverted P wave follows the QRS.',
   criteria: {
     rate: {
       minBpm: 150,
@@ -66,7 +66,7 @@ export const svt: RhythmDef = {
     {
       rhythmId: 'atrialFlutter',
       decidingFeature:
-        'Near 150, look for two evenly spaced dips for each QRS, one of them just after it. SVT has one at most.',
+        'Near 150, look for two evenly spaced flutter waves for each QRS, one of them partly hidden by it. SVT has no sawtooth.',
     },
     {
       rhythmId: 'ventricularTachycardia',
@@ -84,8 +84,9 @@ export const svt: RhythmDef = {
   ],
   caveats: [
     OVERLAPPING_RATES_CAVEAT,
+    'A bundle branch block can widen the QRS, which is called aberrant conduction. It then looks like VT, and is read as VT until shown not to be.',
     'Strictly, SVT covers every tachycardia that starts above the ventricles. On a rhythm exam it means a fast, regular, narrow rhythm with no clear P wave in front, which is most often AVNRT or AVRT.',
-    'In atrial tachycardia, one spot in an atrium fires at about 150 to 250 a minute, and a P wave of one odd shape leads each QRS. When those P waves hide in the T waves, one strip can only call it SVT.',
+    'In atrial tachycardia, one ectopic focus in an atrium fires at about 150 to 250 a minute, and a P wave of one odd shape leads each QRS. When those P waves hide in the T waves, call it SVT.',
   ],
   significance:
     'It is paroxysmal, starting and stopping abruptly, often in a healthy heart. The ventricles have little time to fill, so it can cause palpitations, dizziness, chest pain or hypotension.',
@@ -95,7 +96,7 @@ export const svt: RhythmDef = {
     'Triggers such as exertion, caffeine, alcohol and stimulants',
   ],
   source: {
-    title: 'Healio, Learn the Heart: Supraventricular tachycardia',
-    url: 'https://www.healio.com/cardiology/learn-the-heart/cardiology-review/topic-reviews/supraventricular-tachycardia',
+    title: 'Life in the Fast Lane: Supraventricular tachycardia',
+    url: 'https://litfl.com/supraventricular-tachycardia-svt-ecg-library/',
   },
 };

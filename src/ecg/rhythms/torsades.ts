@@ -81,7 +81,7 @@ export const torsades: RhythmDef = {
     'The twist does not show in every lead, or in a very short run.',
   ],
   significance:
-    'It is life-threatening. Output falls at once, and although it often stops by itself, it can degenerate into VF. The risk climbs once the corrected QT (QTc) passes half a second.',
+    'It is life-threatening. Output falls at once, and although it often stops by itself, it can degenerate into VF. Without a pulse it is a shockable cardiac arrest. The risk climbs once the corrected QT (QTc) passes half a second.',
   causes: [
     'Drugs that prolong the QT, such as some antiarrhythmics, antipsychotics, antibiotics and antiemetics',
     'Low potassium or magnesium',

@@ -35,10 +35,7 @@ export const twoToOneBlock: RhythmDef = {
       clause: 'there are upright P waves, and exactly every second one conducts',
     },
     pr: CONSTANT_PR,
-    qrs: {
-      ...USUALLY_NARROW_QRS,
-      summary: 'Narrow or wide',
-    },
+    qrs: { ...USUALLY_NARROW_QRS, summary: 'Narrow or wide' },
     pacing: NO_PACING,
   },
   decidingFindings: ['pr'],
@@ -60,12 +57,12 @@ export const twoToOneBlock: RhythmDef = {
     {
       rhythmId: 'completeHeartBlock',
       decidingFeature:
-        'Both are slow and regular, with spare P waves. In 2:1 block the PR is the same on every beat.',
+        'Both are slow and regular, with more P waves than complexes. In 2:1 block the PR is the same on every beat.',
     },
     {
       rhythmId: 'mobitzII',
       decidingFeature:
-        'Mobitz II needs two conducted beats in a row with the same PR. At 2:1 there never are two.',
+        'Mobitz II needs two conducted beats in a row with the same PR. A 2:1 block never has two.',
     },
   ],
   mistakes: [
@@ -75,7 +72,7 @@ export const twoToOneBlock: RhythmDef = {
   caveats: [
     'A narrow QRS favours Mobitz I and a wide one Mobitz II, but neither is proof. A longer strip may catch two conducted beats in a row and settle it.',
     'When two or more P waves in a row are blocked, as at 3:1, it is called high-grade AV block.',
-    'If each blocked P wave is early and oddly shaped, they are non-conducted PACs, not AV block.',
+    'If the blocked P waves are early and oddly shaped, they are non-conducted PACs, not AV block.',
   ],
   significance:
     'The heart rate is halved, which often causes dizziness or breathlessness. If the fault is below the AV node, it can turn into complete heart block suddenly.',

@@ -73,7 +73,7 @@ export const ventricularFibrillation: RhythmDef = {
     'Movement or a loose lead can imitate it. A patient who stays awake and talking is not in VF, unless a pump such as a ventricular assist device keeps the blood moving.',
   ],
   significance:
-    'It is a cardiac arrest: no blood is pumped, and it is fatal within minutes unless it is stopped. It is one of the two shockable rhythms.',
+    'It is a cardiac arrest: no blood is pumped, and it is fatal within minutes unless it is stopped. It is a shockable rhythm, as is pulseless VT.',
   causes: [
     'Myocardial infarction and ischaemia',
     'VT that has degenerated',

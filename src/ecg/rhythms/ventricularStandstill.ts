@@ -2,7 +2,6 @@ import type { RhythmDef } from '@/ecg/rhythmDef';
 import { spellCount } from '@/ecg/sentences';
 
 import { NO_PACING, NO_PR, NO_QRS, NO_RATE } from './shared/criteria';
-import { ASYSTOLE_SOURCE } from './shared/sources';
 
 export const ventricularStandstill: RhythmDef = {
   id: 'ventricularStandstill',
@@ -20,7 +19,7 @@ export const ventricularStandstill: RhythmDef = {
     rate: { ...NO_RATE, summary: 'Ventricular 0 bpm' },
     regularity: {
       allowed: ['atrialOnly'],
-      summary: 'Atrial regular',
+      summary: 'Only the P waves keep time',
       clause: 'only small, regular waves break the line',
     },
     pWaves: {
@@ -61,16 +60,19 @@ export const ventricularStandstill: RhythmDef = {
     'Trusting the monitor’s rate. It can count P waves as beats.',
   ],
   caveats: [
-    'It can come in bursts of a few seconds, each causing a sudden faint, called a Stokes-Adams attack.',
+    'It can come and go, lasting a few seconds at a time. A sudden faint from this is called a Stokes-Adams attack.',
     'Some courses use “ventricular standstill” for any asystole, with P waves or without.',
   ],
   significance:
     'There is no output and no pulse while it lasts. If it goes on, it is a cardiac arrest, and a non-shockable one.',
   causes: [
-    'Mobitz II or complete heart block whose escape rhythm fails',
+    'Mobitz II or complete heart block, when no escape rhythm takes over',
     'Myocardial infarction',
     'Hyperkalaemia and hypoxia',
     'Toxicity from beta blockers, calcium channel blockers or digoxin',
   ],
-  source: ASYSTOLE_SOURCE,
+  source: {
+    title: 'PubMed Central: Paroxysmal ventricular standstill',
+    url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC8559582',
+  },
 };

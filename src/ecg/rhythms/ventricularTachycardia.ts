@@ -30,9 +30,9 @@ export const ventricularTachycardia: RhythmDef = {
   isLethal: true,
   hallmark: 'Fast, wide and regular',
   mechanism:
-    'A circuit or focus in a ventricle, often beside a scar, takes over at speed. It bypasses the fast conduction fibres, so every complex is wide.',
+    'An ectopic focus or a re-entry loop in a ventricle, often beside a scar, takes over at speed. It bypasses the fast conduction fibres, so every complex is wide.',
   criteria: {
-    rate: { ...FAST_RATE, summary: 'Over 100 bpm, usually to 250' },
+    rate: { ...FAST_RATE, summary: 'Over 100 bpm, up to about 250' },
     regularity: REGULAR_RHYTHM,
     pWaves: NO_LEADING_P_WAVES,
     pr: NO_PR,
@@ -71,10 +71,10 @@ export const ventricularTachycardia: RhythmDef = {
   caveats: [
     'These strips show monomorphic VT. In polymorphic VT, which includes torsades de pointes, the shape changes from beat to beat.',
     'VT is called sustained once it lasts 30 seconds, or sooner if the circulation fails.',
-    'A sinus impulse sometimes gets through, and makes one narrow capture beat or a half-wide fusion beat. Either is strong evidence of VT.',
+    'A sinus impulse sometimes gets through, and makes one narrow capture beat, or a fusion beat that is part sinus and part ventricular. Either is strong evidence of VT.',
   ],
   significance:
-    'It is life-threatening. With little time to fill and no atrial kick, output can fall sharply, and it can degenerate into VF. Without a pulse it is a cardiac arrest, and one of the two shockable rhythms.',
+    'It is life-threatening. With little time to fill and no atrial kick, output can fall sharply, and it can degenerate into VF. Without a pulse it is a cardiac arrest, and a shockable one.',
   causes: [
     'Scar from an old myocardial infarction',
     'Acute ischaemia',

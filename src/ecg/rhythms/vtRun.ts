@@ -16,7 +16,7 @@ export const vtRun: RhythmDef = {
   isLethal: false,
   hallmark: 'Three or more fast, wide beats, then sinus',
   mechanism:
-    'A focus or circuit in a ventricle fires several times in quick succession and then stops by itself. The sinus node takes over again, often after a pause.',
+    'An ectopic focus or a re-entry loop in a ventricle fires several times in quick succession and then stops by itself. The sinus node takes over again, often after a pause.',
   criteria: {
     rate: { ...UNDERLYING_RATE, summary: 'Over 100 bpm in the run' },
     regularity: {
@@ -26,7 +26,7 @@ export const vtRun: RhythmDef = {
     },
     pWaves: {
       allowed: ['sinusBeatsOnly'],
-      summary: 'None leads the run',
+      summary: 'None before the fast beats',
       clause: 'only the fast beats lack a P wave',
     },
     pr: SINUS_BEATS_PR,
@@ -40,7 +40,7 @@ export const vtRun: RhythmDef = {
   decidingFindings: ['qrs'],
   ruleOutOrder: ['qrs'],
   explain: (strip) =>
-    `${capitalize(spellCount(findRun(strip).length))} wide beats come in a row at ${getRunRateBpm(strip)} bpm, and three at over 100 are enough to make VT. It stops by itself and sinus rhythm returns, so it is non-sustained.`,
+    `${capitalize(spellCount(findRun(strip).length))} wide beats come in a row at ${getRunRateBpm(strip)} bpm. Three or more, at over 100, make VT. This run stops by itself and sinus rhythm returns, so it is non-sustained.`,
   broaderAnswers: {
     ventricularTachycardia:
       'Those wide beats are VT. But it stops by itself within seconds, so the full reading is sinus rhythm with a run of non-sustained VT.',

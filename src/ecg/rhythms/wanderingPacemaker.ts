@@ -12,9 +12,9 @@ export const wanderingPacemaker: RhythmDef = {
   otherNames: ['wandering atrial pacemaker', 'WAP', 'multifocal atrial rhythm'],
   group: 'atrial',
   isLethal: false,
-  hallmark: 'Three P shapes, at 100 or less',
+  hallmark: 'Three or more P shapes, at 100 or less',
   mechanism:
-    'The job of setting the pace passes between the sinus node and other sites in the atria or the AV junction. Each site depolarises the atria from its own direction, and so has its own P wave and PR.',
+    'The job of setting the pace passes between the sinus node and ectopic foci in the atria or the AV junction. Each depolarises the atria from its own direction, and so has its own P wave and PR.',
   criteria: {
     ...MULTIFOCAL_CRITERIA,
     rate: {
@@ -41,7 +41,7 @@ export const wanderingPacemaker: RhythmDef = {
     {
       rhythmId: 'pac',
       decidingFeature:
-        'With PACs, a steady sinus rhythm runs between the odd beats. Here no one P wave is in charge.',
+        'With PACs, a steady sinus rhythm runs between the odd beats. With a wandering pacemaker, no one shape dominates.',
     },
   ],
   mistakes: [

@@ -2,18 +2,13 @@ import type { RhythmDef } from '@/ecg/rhythmDef';
 
 type Source = RhythmDef['source'];
 
-export const ASYSTOLE_SOURCE: Source = {
-  title: 'ProACLS: Asystole',
-  url: 'https://www.proacls.com/wiki/ekg-rhythms/asystole-ecg/',
-};
-
 export const ATRIAL_ECTOPY_SOURCE: Source = {
   title: 'Merck Manual: Ectopic supraventricular arrhythmias',
   url: 'https://www.merckmanuals.com/professional/cardiovascular-disorders/specific-cardiac-arrhythmias/ectopic-supraventricular-arrhythmias',
 };
 
 export const AV_BLOCK_SOURCE: Source = {
-  title: 'MSD Manual: Atrioventricular block',
+  title: 'Merck (MSD) Manual: Atrioventricular block',
   url: 'https://www.msdmanuals.com/professional/cardiovascular-disorders/specific-cardiac-arrhythmias/atrioventricular-block',
 };
 
