@@ -25,7 +25,7 @@ export function createMethodSections(unit: GasUnit): readonly LessonSection[] {
       title: 'Read the pH',
       normalRange: formatRange('pH'),
       introduction:
-        'An “-aemia” is the state of the blood, and an “-osis” is a process that pushes it there. So an acidosis can be present at a normal pH, but acidaemia cannot.',
+        'An “-aemia” is the state of the blood, and an “-osis” is a process that pushes it there. Acidaemia always means a low pH, but an acidosis can be present at a normal one.',
       rules: [
         { term: 'Low', meaning: 'Acidaemia, so there is an acidosis' },
         { term: 'High', meaning: 'Alkalaemia, so there is an alkalosis' },
@@ -79,7 +79,7 @@ export function createMethodSections(unit: GasUnit): readonly LessonSection[] {
 
 export const LESSON_CAVEATS: readonly string[] = [
   'Exams ask about full compensation, but in patients compensation rarely brings the pH all the way back to normal.',
-  'An acute respiratory disorder is uncompensated because the kidneys need days. Otherwise, too little or too much compensation suggests a second disorder.',
+  '“Uncompensated” means only that the other value is still in range. That is expected in an acute respiratory disorder, because the kidneys need days, and in a mild metabolic one. Otherwise, too little or too much compensation suggests a second disorder.',
   'When PaCO₂ and HCO₃⁻ push the pH the same way (one high, the other low), the disorder is mixed. Only Advanced ABG has mixed and normal gases.',
   'PaO₂ plays no part in naming the disorder, but a low one can be the most urgent finding on the page.',
   'Normal ranges vary a little between courses and laboratories. A PaCO₂ of 35 to 45 mmHg is 4.7 to 6.0 kPa.',

@@ -27,7 +27,7 @@ describe('createAbgSteps', () => {
 
   test('explains full compensation by the side of 7.40', () => {
     expect(createAbgSteps({ pH: 7.36, paco2: 33, hco3: 18 }, 'mmHg')[3].reason).toBe(
-      'The pH of 7.36 is normal, but on the acidic side of 7.40. ' +
+      'The pH of 7.36 is normal, but on the acid side of 7.40. ' +
         'The low HCO₃⁻ of 18 pushes it that way, so this is metabolic acidosis. ' +
         'The low PaCO₂ of 33 shows the lungs pushing back, and the pH is back in range, ' +
         'so compensation is full.',

@@ -47,7 +47,7 @@ export const DISORDER_PROFILES: Readonly<Record<PrimaryDisorder, DisorderProfile
   metabolicAlkalosis: {
     pattern: 'pH up, HCO₃⁻ up',
     mechanism:
-      'Acid is lost, or bicarbonate builds up. The lungs compensate with slower breaths, which hold on to CO₂.',
+      'Acid is lost, or bicarbonate builds up. The lungs compensate with slower, shallower breaths, which hold on to CO₂.',
     causes: [
       'Vomiting or nasogastric suction',
       'Loop and thiazide diuretics',

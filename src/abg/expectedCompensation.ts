@@ -28,6 +28,11 @@ export function isMetabolic(disorder: PrimaryDisorder): disorder is MetabolicDis
   return disorder in METABOLIC_RULES;
 }
 
+/** The value that responds to `disorder`. */
+export function getCompensator(disorder: PrimaryDisorder): ExpectedBand['analyte'] {
+  return isMetabolic(disorder) ? 'paco2' : 'hco3';
+}
+
 export function getExpectedPaco2(disorder: MetabolicDisorder, hco3: number): number {
   const { slope, intercept } = METABOLIC_RULES[disorder];
   return roundToDecimals(slope * hco3 + intercept, 2);

@@ -1,5 +1,6 @@
 import type { GasValues, LabeledGas, PrimaryDisorder } from './abgCase';
 import {
+  getCompensator,
   getDistanceOutsideBand,
   getExpectedBand,
   getExpectedPaco2,
@@ -9,29 +10,6 @@ import {
 import { formatPressureWithUnit, type GasUnit } from './gasUnits';
 import { DISORDER_NAMES, formatNormalRange, LEVEL_PREPOSITIONS, quoteValue } from './gasWording';
 import { getLevel, MIDPOINT_PH, NORMAL_RANGES, type Analyte, type Level } from './normalRanges';
-
-interface DisorderRoles {
-  readonly cause: Analyte;
-  readonly compensator: Analyte;
-  readonly compensatingOrgans: string;
-}
-
-const RESPIRATORY: DisorderRoles = {
-  cause: 'paco2',
-  compensator: 'hco3',
-  compensatingOrgans: 'kidneys',
-};
-const METABOLIC: DisorderRoles = {
-  cause: 'hco3',
-  compensator: 'paco2',
-  compensatingOrgans: 'lungs',
-};
-const DISORDER_ROLES: Readonly<Record<PrimaryDisorder, DisorderRoles>> = {
-  respiratoryAcidosis: RESPIRATORY,
-  respiratoryAlkalosis: RESPIRATORY,
-  metabolicAcidosis: METABOLIC,
-  metabolicAlkalosis: METABOLIC,
-};
 
 const LEVEL_MEANINGS: Readonly<Record<Analyte, Readonly<Record<Level, string>>>> = {
   pH: {
@@ -74,12 +52,14 @@ export function explainOutcome(gas: LabeledGas, unit: GasUnit): string {
 }
 
 export function explainPrimary(gas: GasValues, primary: PrimaryDisorder, unit: GasUnit): string {
-  const { cause } = DISORDER_ROLES[primary];
-  const side = gas.pH < MIDPOINT_PH ? 'acidic' : 'alkaline';
-  const phState =
-    getLevel(gas, 'pH') === 'normal' ? `normal, but on the ${side} side of 7.40` : side;
+  const cause = isMetabolic(primary) ? 'hco3' : 'paco2';
+  const phStates: Record<Level, string> = {
+    low: 'shows acidaemia',
+    normal: `is normal, but on the ${gas.pH < MIDPOINT_PH ? 'acid' : 'alkaline'} side of 7.40`,
+    high: 'shows alkalaemia',
+  };
   return (
-    `The ${quoteValue(gas, 'pH', unit)} is ${phState}. ` +
+    `The ${quoteValue(gas, 'pH', unit)} ${phStates[getLevel(gas, 'pH')]}. ` +
     `The ${getLevel(gas, cause)} ${quoteValue(gas, cause, unit)} pushes it that way, ` +
     `so this is ${DISORDER_NAMES[primary].toLowerCase()}.`
   );
@@ -87,12 +67,13 @@ export function explainPrimary(gas: GasValues, primary: PrimaryDisorder, unit: G
 
 function explainCompensation(gas: LabeledGas, unit: GasUnit): string {
   const { primary, compensation } = gas;
-  const { compensator, compensatingOrgans } = DISORDER_ROLES[primary];
+  const compensator = getCompensator(primary);
   const value = quoteValue(gas, compensator, unit);
-  if (compensation === 'none')
-    return `The ${value} is still normal, so the disorder is uncompensated.`;
+  if (compensation === 'none') {
+    return `The ${value} is still normal, so the disorder is called uncompensated.`;
+  }
 
-  const response = `The ${getLevel(gas, compensator)} ${value} shows the ${compensatingOrgans} pushing back`;
+  const response = `The ${getLevel(gas, compensator)} ${value} shows the ${isMetabolic(primary) ? 'lungs' : 'kidneys'} pushing back`;
   return compensation === 'partial'
     ? `${response}, but the pH is still abnormal, so compensation is partial.`
     : `${response}, and the pH is back in range, so compensation is full.`;

@@ -25,6 +25,11 @@ describe('generateCase', () => {
     expect(new Set(cases.map(toKey))).toEqual(new Set(GAS_POOL.map(toKey)));
   });
 
+  test('gives a PaO2 under 60 only in respiratory acidosis', () => {
+    const primaries = cases.filter((gas) => gas.pao2 < 60).map((gas) => gas.primary);
+    expect(new Set(primaries)).toEqual(new Set(['respiratoryAcidosis']));
+  });
+
   test.each([
     [40, 75, 95],
     [55, 56, 76],

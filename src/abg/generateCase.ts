@@ -1,10 +1,11 @@
 import { createRandom, type Random } from '@/random/mulberry32';
 import { sampleInteger, sampleItem, sampleWeightedItem } from '@/random/sampling';
 
-import type { AbgCase, GasOutcome, GasValues } from './abgCase';
+import type { AbgCase, GasOutcome, GasValues, LabeledGas } from './abgCase';
 import { calculateAlveolarOxygenMmHg, ROOM_AIR_PERCENT } from './gasEquations';
 import { GAS_OUTCOMES, isSameOutcome } from './gasOutcomes';
 import { GAS_POOL } from './gasPool';
+import { FAILURE_PAO2 } from './oxygenation';
 
 const MIN_GRADIENT_MMHG = 5;
 const MAX_GRADIENT_MMHG = 25;
@@ -30,12 +31,14 @@ export function generateCase(
   const outcome = sampleWeightedItem(random, outcomes, getWeight);
   const candidates = gases.filter((gas) => isSameOutcome(gas, outcome));
   const gas = sampleItem(random, candidates);
-  return { ...gas, pao2: samplePao2(random, gas.paco2) };
+  return { ...gas, pao2: samplePao2(random, gas) };
 }
 
 /** The alveolar oxygen, less an alveolar-arterial gradient. */
-function samplePao2(random: Random, paco2: number): number {
+function samplePao2(random: Random, { paco2, primary }: LabeledGas): number {
   const alveolarMmHg = calculateAlveolarOxygenMmHg(paco2, ROOM_AIR_PERCENT);
-  const minMmHg = Math.max(MIN_PAO2_MMHG, alveolarMmHg - MAX_GRADIENT_MMHG);
+  // Otherwise the high PaCO2 that compensates for an alkalosis would be explained as type 2 failure.
+  const floorMmHg = primary === 'respiratoryAcidosis' ? MIN_PAO2_MMHG : FAILURE_PAO2;
+  const minMmHg = Math.max(floorMmHg, alveolarMmHg - MAX_GRADIENT_MMHG);
   return sampleInteger(random, minMmHg, alveolarMmHg - MIN_GRADIENT_MMHG);
 }

@@ -1,9 +1,9 @@
 import type { Duration, GasValues, PrimaryDisorder } from './abgCase';
 import {
+  getCompensator,
   getDistanceOutsideBand,
   getExpectedBand,
   getExpectedHco3,
-  isMetabolic,
 } from './expectedCompensation';
 import { roundToDecimals } from './gasEquations';
 import { BASELINE_HCO3, BASELINE_PACO2, getLevel, MIDPOINT_PH, type Level } from './normalRanges';
@@ -90,7 +90,7 @@ export function getSecondDisorder(
   primary: PrimaryDisorder,
   compensationLevel: Level,
 ): PrimaryDisorder | null {
-  return DISORDERS_BY_LEVEL[isMetabolic(primary) ? 'paco2' : 'hco3'][compensationLevel];
+  return DISORDERS_BY_LEVEL[getCompensator(primary)][compensationLevel];
 }
 
 function findPrimaryDisorder(gas: AcidBaseValues): PrimaryDisorder | null {

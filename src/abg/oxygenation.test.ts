@@ -32,7 +32,7 @@ describe('explainOxygenation', () => {
 
   test('works the P/F ratio in kPa', () => {
     expect(explainOxygenation({ pao2: 90, paco2: 30, oxygenPercent: 40 }, 'kPa')).toContain(
-      '12.0 ÷ 0.4 = 30. Under 40 kPa is respiratory failure.',
+      '12.0 ÷ 0.4 = 30. That is under 40 kPa, which is respiratory failure.',
     );
   });
 });

@@ -70,9 +70,9 @@ function explainFailureType(values: OxygenValues, unit: GasUnit): string {
 function explainPfRatio(values: OxygenValues, unit: GasUnit): string {
   const pao2 = formatPressure(values.pao2, unit);
   const fio2 = values.oxygenPercent / 100;
-  const working = `On oxygen, divide the PaO₂ by the fraction given: ${pao2} ÷ ${fio2} = ${Math.round(Number(pao2) / fio2)}.`;
+  const working = `On oxygen, use the P/F ratio, PaO₂ ÷ the fraction given: ${pao2} ÷ ${fio2} = ${Math.round(Number(pao2) / fio2)}.`;
   const limit = formatFailurePfRatio(unit);
   return assessOxygenation(values) === 'normal'
-    ? `${working} That is over ${limit}, so the lungs are passing the oxygen on.`
-    : `${working} Under ${limit} is respiratory failure. ${explainFailureType(values, unit)}`;
+    ? `${working} That is well over the ${limit} that marks respiratory failure.`
+    : `${working} That is under ${limit}, which is respiratory failure. ${explainFailureType(values, unit)}`;
 }

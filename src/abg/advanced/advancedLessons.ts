@@ -55,7 +55,7 @@ const LESSON_FACTORIES: Readonly<Record<AdvancedLessonId, (unit: GasUnit) => Les
       },
       {
         term: 'On oxygen',
-        meaning: `Divide the PaO₂ by the fraction given (40% is 0.4). This P/F ratio shows failure under ${formatFailurePfRatio(unit)}, even if the PaO₂ looks normal`,
+        meaning: `Divide the PaO₂ by the fraction given, the FiO₂ (40% is 0.4). This P/F ratio shows failure under ${formatFailurePfRatio(unit)}, even if the PaO₂ looks normal`,
       },
     ],
     notes: [
@@ -69,7 +69,7 @@ const LESSON_FACTORIES: Readonly<Record<AdvancedLessonId, (unit: GasUnit) => Les
     hasMap: false,
   }),
   primary: (unit) => ({
-    summary: 'Acidaemia, acidosis, and which process leads',
+    summary: 'Acidaemia, acidosis, and which to name first',
     introduction:
       'The pH shows acidaemia, alkalaemia or neither. Several processes can lie behind it, and the primary one pushes the way the pH has gone.',
     rules: [
@@ -100,9 +100,10 @@ const LESSON_FACTORIES: Readonly<Record<AdvancedLessonId, (unit: GasUnit) => Les
       createRespiratoryRule('respiratoryAlkalosis', unit),
     ],
     notes: [
-      'The first of these is Winters’ formula.',
+      'The formula for metabolic acidosis is Winters’. The one for alkalosis is rougher, and courses differ on it.',
+      'The lungs start within minutes, but can take half a day to reach the expected PaCO₂.',
       'The kidneys need days, so the history decides: hours are acute, and weeks are chronic. If it could be either, anything between the two fits.',
-      `For each ${formatPressureWithUnit(10, unit)} of PaCO₂, the HCO₃⁻ rises by 1 (acute) or 4 (chronic), and falls by 2 or 5. Some courses use 3.5 and 4 for chronic.`,
+      `For each ${formatPressureWithUnit(10, unit)} that the PaCO₂ rises, the HCO₃⁻ rises by 1 (acute) or 4 (chronic). For the same fall, it falls by 2 or 5. Some courses use 3.5 and 4 as the chronic figures.`,
       'A normal PaCO₂ in a marked metabolic acidosis is not reassuring. It should be low.',
     ],
     pictureIds: [
@@ -137,7 +138,7 @@ const LESSON_FACTORIES: Readonly<Record<AdvancedLessonId, (unit: GasUnit) => Les
       },
     ],
     notes: [
-      'For a raised gap, think of lactate, ketones, kidney failure and poisons.',
+      'For a raised (high) gap, think of lactate, ketones, kidney failure and poisons.',
       'For an acidosis with a normal gap, think of diarrhoea, saline and renal tubular acidosis.',
       'A low albumin narrows the gap, by about 2.5 for each 10 g/L. These cases have a normal albumin.',
       'An alkalosis alone can widen the gap a little, so many courses want 20 before they name a hidden acidosis.',
@@ -151,8 +152,14 @@ const LESSON_FACTORIES: Readonly<Record<AdvancedLessonId, (unit: GasUnit) => Les
     summary: 'Mixed gases and the delta ratio',
     introduction: `Unexpected compensation is one clue to a further disorder, and a raised gap is another. With a raised gap, also compare its rise with the fall in HCO₃⁻. That is the delta ratio: (gap − ${MAX_NORMAL_GAP}) ÷ (${BASELINE_HCO3} − HCO₃⁻).`,
     rules: [
-      { term: 'PaCO₂', meaning: 'Too high adds a respiratory acidosis, too low an alkalosis' },
-      { term: 'HCO₃⁻', meaning: 'Too low adds a metabolic acidosis, too high an alkalosis' },
+      {
+        term: 'PaCO₂',
+        meaning: 'Higher than expected adds a respiratory acidosis, and lower an alkalosis',
+      },
+      {
+        term: 'HCO₃⁻',
+        meaning: 'Lower than expected adds a metabolic acidosis, and higher an alkalosis',
+      },
       {
         term: `Ratio under ${DELTA_RATIO_LIMITS.min}`,
         meaning: 'The HCO₃⁻ has fallen too far: add a normal-gap acidosis',

@@ -1,7 +1,7 @@
 import type { GatedStep, StepOption } from '@/steps/gatedStep';
 
-import { PRIMARY_DISORDERS, type PrimaryDisorder } from '../abgCase';
-import { isMetabolic } from '../expectedCompensation';
+import { PRIMARY_DISORDERS } from '../abgCase';
+import { getCompensator } from '../expectedCompensation';
 import type { GasUnit } from '../gasUnits';
 import { ANALYTE_NAMES, DISORDER_NAMES, GAS_STEP_TITLES } from '../gasWording';
 import {
@@ -111,7 +111,7 @@ function createStepContent(gas: AdvancedCase, stepId: AdvancedStepId, unit: GasU
       };
     case 'compensation':
       return {
-        prompt: `Is the ${getCompensatorName(primary)} as expected?`,
+        prompt: `Is the ${ANALYTE_NAMES[primary ? getCompensator(primary) : 'paco2']} as expected?`,
         options: COMPENSATION_OPTIONS,
         reason: explainExpectedCompensation(gas, unit),
       };
@@ -128,10 +128,6 @@ function createStepContent(gas: AdvancedCase, stepId: AdvancedStepId, unit: GasU
         reason: explainFurtherDisorders(gas),
       };
   }
-}
-
-function getCompensatorName(primary: PrimaryDisorder | null): string {
-  return ANALYTE_NAMES[primary === null || isMetabolic(primary) ? 'paco2' : 'hco3'];
 }
 
 function createOptions(labelsById: Readonly<Record<string, string>>): StepOption[] {

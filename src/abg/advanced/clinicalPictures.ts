@@ -38,7 +38,7 @@ const BREATHLESS: Presentation = {
   oxygenPercents: [21, 28, 35],
 };
 const FEVERISH: Presentation = {
-  history: 'Feverish and breathing fast since this morning. Well yesterday.',
+  history: 'Feverish and unwell. Breathing was normal until this morning, and is now fast.',
   duration: 'acute',
   oxygenPercents: [21, 35, 40],
 };
@@ -72,7 +72,8 @@ const ACUTE_HYPERVENTILATION = { paco2: [23, 31], hco3: [20, 23], gap: NORMAL_GA
 const CHRONIC_HYPERVENTILATION = { paco2: [25, 30], hco3: [17, 20], gap: NORMAL_GAP } as const;
 const CHRONIC_HYPOVENTILATION = { paco2: [58, 64], hco3: [30, 32], gap: NORMAL_GAP } as const;
 const BICARBONATE_LOSS = { paco2: [24, 34], hco3: [11, 17], gap: NORMAL_GAP } as const;
-const ACID_LOSS = { paco2: [44, 45], hco3: [31, 34], gap: NORMAL_GAP } as const;
+/** This also fits 40 + 0.7 × (HCO3 − 24) ± 2, which some courses teach. */
+const ACID_LOSS = { paco2: [44, 45], hco3: [31, 33], gap: NORMAL_GAP } as const;
 
 /** The keys are saved with learners' answers, so they must not be renamed or removed. */
 const PICTURES = {
@@ -93,7 +94,7 @@ const PICTURES = {
     limits: { paco2: [16, 26], hco3: [6, 11], gap: [26, 35] },
   },
   salicylates: {
-    name: 'Salicylate poisoning',
+    name: 'Aspirin (salicylate) poisoning',
     mechanism:
       'Aspirin drives the breathing directly, and also makes lactate and ketones build up.',
     presentation: DROWSY,
@@ -102,9 +103,9 @@ const PICTURES = {
     limits: { paco2: [18, 23], hco3: [13, 16], gap: [21, 26] },
   },
   lateSalicylates: {
-    name: 'Severe salicylate poisoning',
+    name: 'Severe aspirin (salicylate) poisoning',
     mechanism:
-      'Acid now has the upper hand, but aspirin still drives the breathing beyond compensation.',
+      'The acidosis now dominates, but aspirin still drives the breathing beyond compensation.',
     presentation: DROWSY,
     components: ['raisedGapAcidosis', 'respiratoryAlkalosis'],
     oxygenation: 'normal',
@@ -121,7 +122,7 @@ const PICTURES = {
   hypoglycemia: {
     name: 'Low blood glucose',
     mechanism:
-      'It clouds the mind and leaves the gas alone. A normal gas does not mean all is well.',
+      'It causes confusion without changing the gas. A normal gas does not mean all is well.',
     presentation: DROWSY,
     components: [],
     oxygenation: 'normal',
@@ -176,7 +177,7 @@ const PICTURES = {
   pneumonia: {
     name: 'Pneumonia',
     mechanism:
-      'Blood passes airless lung. Fast breathing clears CO₂, but cannot make up the oxygen.',
+      'Blood flows through lung that holds no air. Fast breathing clears CO₂, but cannot make up the oxygen.',
     presentation: FEVERISH,
     components: ['respiratoryAlkalosis'],
     oxygenation: 'type1Failure',
@@ -296,7 +297,7 @@ const PICTURES = {
   },
   kidneyInjury: {
     name: 'Acute kidney injury',
-    mechanism: 'Failing kidneys retain acids, with sulphate and phosphate that widen the gap.',
+    mechanism: 'Failing kidneys retain acids, with sulfate and phosphate that widen the gap.',
     presentation: WEAK,
     components: ['raisedGapAcidosis'],
     oxygenation: 'normal',
@@ -305,7 +306,7 @@ const PICTURES = {
   vomitingWithShock: {
     name: 'Prolonged vomiting with shock',
     mechanism:
-      'Lost stomach acid raises the bicarbonate, which hides the lactate of poor perfusion.',
+      'Losing stomach acid raises the bicarbonate, which hides the lactic acidosis of poor perfusion.',
     presentation: WEAK,
     components: ['metabolicAlkalosis', 'raisedGapAcidosis'],
     oxygenation: 'normal',

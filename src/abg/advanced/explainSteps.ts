@@ -1,5 +1,6 @@
 import type { Duration, PrimaryDisorder } from '../abgCase';
 import {
+  getCompensator,
   getExpectedBand,
   getExpectedHco3,
   getExpectedPaco2,
@@ -34,22 +35,22 @@ export function explainPrimaryDisorder(gas: AdvancedCase, unit: GasUnit): string
   const hco3 = quoteValue(gas, 'hco3', unit);
   if (!primary) return `The pH, the ${paco2} and the ${hco3} are all normal.`;
   const levels = [getLevel(gas, 'paco2'), getLevel(gas, 'hco3')];
-  const doBothPush = levels.includes('low') && levels.includes('high');
-  if (!doBothPush) return explainPrimary(gas, primary, unit);
+  const areBothCauses = levels.includes('low') && levels.includes('high');
+  if (!areBothCauses) return explainPrimary(gas, primary, unit);
   return (
     `The ${paco2} and the ${hco3} both push the pH the way it has gone. ` +
     `They have moved ${formatChange(gas.paco2, BASELINE_PACO2)} and ` +
-    `${formatChange(gas.hco3, BASELINE_HCO3)} from normal, so ${nameDisorder(primary)} leads.`
+    `${formatChange(gas.hco3, BASELINE_HCO3)} from normal, so name the ${nameDisorder(primary)} first.`
   );
 }
 
 export function explainExpectedCompensation(gas: AdvancedCase, unit: GasUnit): string {
   const { primary, compensationLevel } = interpretCase(gas);
   if (!primary) return 'A normal HCO₃⁻ needs no compensation, so a normal PaCO₂ is as expected.';
-  const [working, analyte] = isMetabolic(primary)
-    ? ([formatPaco2Working(gas, primary, unit), 'paco2'] as const)
-    : ([formatHco3Working(gas, primary, unit), 'hco3'] as const);
-  return `${working} The ${quoteValue(gas, analyte, unit)} is ${LEVEL_PREPOSITIONS[compensationLevel]} that.`;
+  const working = isMetabolic(primary)
+    ? formatPaco2Working(gas, primary, unit)
+    : formatHco3Working(gas, primary, unit);
+  return `${working} The ${quoteValue(gas, getCompensator(primary), unit)} is ${LEVEL_PREPOSITIONS[compensationLevel]} that range.`;
 }
 
 export function explainAnionGap(gas: AdvancedCase, unit: GasUnit): string {
@@ -75,7 +76,7 @@ export function explainFurtherDisorders(gas: AdvancedCase): string {
 }
 
 function explainSecondDisorder(primary: PrimaryDisorder, compensationLevel: Level): string {
-  const name = ANALYTE_NAMES[isMetabolic(primary) ? 'paco2' : 'hco3'];
+  const name = ANALYTE_NAMES[getCompensator(primary)];
   const second = getSecondDisorder(primary, compensationLevel);
   if (!second) return `Compensation explains the ${name}.`;
   return `The ${name} is too ${compensationLevel} for compensation, which adds a ${nameDisorder(second)}.`;
@@ -84,17 +85,17 @@ function explainSecondDisorder(primary: PrimaryDisorder, compensationLevel: Leve
 function explainDeltaRatio(gas: AdvancedCase): string {
   const { anionGap, deltaRatio, deltaComponent } = interpretCase(gas);
   if (deltaRatio === null) {
-    return `It should have lowered the HCO₃⁻ by about ${anionGap - MAX_NORMAL_GAP}, yet that is ${gas.hco3}, so a metabolic alkalosis is holding it up.`;
+    return `That acidosis should have lowered the HCO₃⁻ to about ${BASELINE_HCO3 - (anionGap - MAX_NORMAL_GAP)}, so metabolic alkalosis must be holding it up at ${gas.hco3}.`;
   }
   const { min, max } = DELTA_RATIO_LIMITS;
   const working = `The delta ratio is (${anionGap} − ${MAX_NORMAL_GAP}) ÷ (${BASELINE_HCO3} − ${gas.hco3}) = ${deltaRatio.toFixed(1)}.`;
   switch (deltaComponent) {
     case 'normalGapAcidosis':
-      return `${working} Under ${min} adds a second acidosis, with a normal gap.`;
+      return `${working} That is under ${min}, which adds a normal-gap metabolic acidosis.`;
     case 'metabolicAlkalosis':
-      return `${working} Over ${max} adds a metabolic alkalosis.`;
+      return `${working} That is over ${max}, which adds a metabolic alkalosis.`;
     case null:
-      return `${working} Between ${min} and ${max} adds nothing more.`;
+      return `${working} That is between ${min} and ${max}, which adds nothing more.`;
   }
 }
 
@@ -112,7 +113,7 @@ function formatHco3Working(gas: AdvancedCase, primary: RespiratoryDisorder, unit
   const duration = getCaseDuration(gas);
   const { min, max } = getExpectedBand(primary, gas, duration);
   const working = duration
-    ? `The history is ${duration}: ${formatSum(duration)}`
+    ? `The history makes it ${duration}: ${formatSum(duration)}`
     : `The history fits anything from acute, ${formatSum('acute')}, to chronic, ${formatSum('chronic')}`;
   return `${working}, so expect ${Math.round(min)} to ${Math.round(max)} ${CONCENTRATION_UNITS[unit]}.`;
 }

@@ -123,6 +123,29 @@ describe('10,000 advanced cases', () => {
         readPrimary({ ...gas, paco2, hco3 }).startsWith('respiratory') &&
         Math.abs(hco3 - 24 - (paco2 > 40 ? 0.35 : 0.4) * (paco2 - 40)) > 2,
     ],
+    [
+      'a compensated metabolic alkalosis that the other published formula rejects',
+      (gas) =>
+        readPrimary(gas) === 'metabolicAlkalosis' &&
+        measureCompensation(gas).paco2Excess === 0 &&
+        Math.abs(gas.paco2 - Math.round(40 + 0.7 * (gas.hco3 - 24))) > 2,
+    ],
+    [
+      'a metabolic alkalosis without a low chloride',
+      (gas) => readComponents(gas).includes('metabolicAlkalosis') && gas.chloride >= 98,
+    ],
+    [
+      'a high chloride without a normal-gap acidosis',
+      (gas) => gas.chloride > 107 && !readComponents(gas).includes('normalGapAcidosis'),
+    ],
+    [
+      'a normal-gap acidosis without a high chloride',
+      (gas) => readComponents(gas).includes('normalGapAcidosis') && gas.chloride <= 107,
+    ],
+    [
+      'a delta ratio that reads 0.4 or less',
+      (gas) => getGap(gas) > 12 && getDeltaRatio(gas) < 0.45,
+    ],
     ['a gap of 13 to 17', (gas) => isBetween(getGap(gas), 13, 17)],
     [
       'a delta ratio of 0.7 to 1.0',

@@ -2,6 +2,7 @@ import { createRandom, type Random } from '@/random/mulberry32';
 import { sampleInteger, sampleItem } from '@/random/sampling';
 
 import { calculateAlveolarOxygenMmHg, createGas } from '../gasEquations';
+import type { Component } from '../interpretGas';
 import { isInRange, type ValueRange } from '../normalRanges';
 import { assessOxygenation } from '../oxygenation';
 import { interpretCase, type AdvancedCase } from './advancedCase';
@@ -11,6 +12,7 @@ import { isDisputed } from './isDisputed';
 const PH_RANGE: ValueRange = { min: 7.03, max: 7.64 };
 const MIN_PAO2_MMHG = 42;
 const NORMAL_SODIUM: Limits = [136, 144];
+const NORMAL_CHLORIDE: ValueRange = { min: 98, max: 107 };
 /** The PaO2 as a percentage of alveolar oxygen, which changes little with the oxygen given. */
 const HEALTHY_TRANSFER_PERCENT: Limits = [84, 93];
 const DISEASED_TRANSFER_PERCENT: Limits = [28, 74];
@@ -49,6 +51,14 @@ function matchesPicture(candidate: AdvancedCase): boolean {
   const { components, oxygenation } = getPicture(candidate.pictureId);
   return (
     assessOxygenation(candidate) === oxygenation &&
-    interpretCase(candidate).components.join() === components.join()
+    interpretCase(candidate).components.join() === components.join() &&
+    isChloridePlausible(candidate.chloride, components)
   );
+}
+
+/** Every picture's alkalosis comes from losing chloride, and every normal-gap acidosis gains it. */
+function isChloridePlausible(chloride: number, components: readonly Component[]): boolean {
+  if (components.includes('metabolicAlkalosis')) return chloride < NORMAL_CHLORIDE.min;
+  const isHigh = chloride > NORMAL_CHLORIDE.max;
+  return isHigh === components.includes('normalGapAcidosis');
 }

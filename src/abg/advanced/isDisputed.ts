@@ -26,6 +26,8 @@ const DISPUTED_BAND_DISTANCES = {
   hco3: { min: -0.49, max: 2 },
 };
 const DISPUTED_DELTA_RATIOS = [
+  // Some courses read 0.4 or less as a normal-gap acidosis alone.
+  { min: 0, max: 0.45 },
   { min: 0.7, max: 1 },
   { min: 1.8, max: 2.3 },
 ];
