@@ -2,8 +2,9 @@ import { generateStrip } from '@/ecg/generateStrip';
 import { sampleStrips } from '@test/findings/sampleStrips';
 
 import { BASICS_LESSONS } from './basicsCatalog';
+import { createLessonStrip } from './lessonStrip';
 
-const { paper, largeBoxRate, sixSecondRate } = BASICS_LESSONS;
+const { paper, largeBoxRate, sixSecondRate, measuring } = BASICS_LESSONS;
 
 const findPart = ({ parts }, label) => parts.find((part) => part.label === label);
 const matchFigures = (text, pattern) => text.match(pattern).slice(1).map(Number);
@@ -67,4 +68,15 @@ test('the 1500 working gives the same rate as the 300 working', () => {
     expect(rateBpm).toBe(Math.round(1500 / boxCount));
     expect(findPart(largeBoxRate, 'Divide').explain(strip)).toContain(`= ${rateBpm} `);
   }
+});
+
+test('the QTc of the measuring example is normal in men and women', () => {
+  const qtcsMs = Array.from({ length: 15 }, (_, seed) => {
+    const text = findPart(measuring, 'QTc').explain(
+      createLessonStrip(measuring.example, seed),
+      'ms',
+    );
+    return matchFigures(text, /= (\d+) ms/)[0];
+  });
+  expect(Math.max(...qtcsMs)).toBeLessThanOrEqual(440);
 });

@@ -28,10 +28,11 @@ const COUNT_TASK: TaskDef = {
   ...COUNTING_TASK,
   createTask: (strip) => {
     const { smallBoxCount, largeBoxCount } = countLargeBoxes(strip);
+    const remainder = smallBoxCount % SMALL_BOXES_PER_LARGE_BOX;
     return createChoiceTask({
       prompt: 'How many large boxes is the tinted R-R?',
       markup: tintInterval(strip),
-      working: `It is ${Math.floor(largeBoxCount)} large boxes and ${smallBoxCount % SMALL_BOXES_PER_LARGE_BOX} small, at 0.2 each.`,
+      working: `It is ${Math.floor(largeBoxCount)} large boxes, with ${remainder === 0 ? 'no small ones left over' : `${remainder} small left over at 0.2 each`}.`,
       solutionMarks: markLargeBoxes(strip).marks,
       choices: listNumericChoices(strip, {
         value: smallBoxCount,
@@ -145,7 +146,7 @@ export const largeBoxRate: BasicsLesson = {
       label: 'Shortcut',
       heading: 'Learn six numbers',
       explain: () =>
-        'One to six large boxes give 300, 150, 100, 75, 60 and 50. Say them as you step from box to box, and you have the rate with no arithmetic. Fewer than three boxes is fast; more than five is slow.',
+        'One to six large boxes give 300, 150, 100, 75, 60 and 50. Say them as you step from box to box, and you have the rate with no arithmetic. Under three large boxes is fast, and over five is slow.',
       mark: markLargeBoxes,
       zoom: LESSON_ZOOM.cycle,
       task: SHORTCUT_TASK,

@@ -37,7 +37,7 @@ export interface ChoiceTask extends TaskBase {
   readonly options: readonly TaskOption[];
 }
 
-export interface SpanTask extends TaskBase {
+interface SpanTask extends TaskBase {
   readonly kind: 'span';
   readonly judgeSpan: (span: Interval) => TaskFeedback;
 }

@@ -105,10 +105,18 @@ const QTC_TASK: TaskDef = {
   },
 };
 
+/** The example's QTc is shown beside the limits with no verdict, so it has to be a normal one. */
+function isNormalExample(strip: Strip): boolean {
+  return (
+    isMeasurableInCloseUp(strip) &&
+    judgeInterval(strip, findFocusBeat(strip), 'qt', 'ms')?.summary === 'normal'
+  );
+}
+
 export const measuring: BasicsLesson = {
   title: 'Measuring intervals',
   summary: 'Where PR, QRS and QT start and stop',
-  example: { rhythmIds: ['normalSinus'], isSuitable: isMeasurableInCloseUp },
+  example: { rhythmIds: ['normalSinus'], isSuitable: isNormalExample },
   parts: [
     createIntervalPart(
       'pr',
@@ -132,7 +140,7 @@ export const measuring: BasicsLesson = {
       label: 'QTc',
       heading: 'Correct the QT for rate',
       explain: (strip, unit) =>
-        `The QT shortens as the rate rises. Bazett’s formula divides it by the square root of the R-R in seconds: ${judgeInterval(strip, findFocusBeat(strip), 'qt', unit)?.working}. Limits vary by source; common ones are ${formatInterval(MAX_NORMAL_QTC_MS.men, unit)} in men and ${formatInterval(MAX_NORMAL_QTC_MS.women, unit)} in women. Over ${formatLimits([HIGH_RISK_QTC_MS], unit)}, torsades is a risk. The formula needs a regular rhythm, and reads high at fast rates and low at slow ones.`,
+        `The QT shortens as the rate rises. Bazett’s formula divides it by the square root of the R-R in seconds: ${judgeInterval(strip, findFocusBeat(strip), 'qt', unit)?.working}. Limits vary by source; common upper ones are ${formatInterval(MAX_NORMAL_QTC_MS.men, unit)} in men and ${formatInterval(MAX_NORMAL_QTC_MS.women, unit)} in women. Above ${formatLimits([HIGH_RISK_QTC_MS], unit)}, a lethal rhythm called torsades de pointes becomes more likely. The formula needs a regular rhythm, and reads high at fast rates and low at slow ones.`,
       mark: markQtAndRr,
       zoom: LESSON_ZOOM.cycle,
       task: QTC_TASK,

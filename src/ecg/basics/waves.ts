@@ -1,14 +1,22 @@
+import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { markInterval } from '@/ecg/findings/intervalMarks';
 import { findFocusBeat, findFocusMs, markStrip } from '@/ecg/findings/markStrip';
 import { getLengthMs, getQtInterval, getTypicalPrMs } from '@/ecg/findings/measurements';
-import { formatInterval } from '@/ecg/formatInterval';
+import { formatInterval, type IntervalUnit } from '@/ecg/formatInterval';
 import { citeNormalPr, citeWideQrs } from '@/ecg/limitText';
+import type { Strip } from '@/ecg/strip';
+import type { StripMarkup } from '@/ecg/stripMark';
 
 import type { BasicsLesson } from './basicsLesson';
 import { isMeasurableInCloseUp, LESSON_ZOOM } from './lessonStrip';
-import { markBeatFinding, markSpan } from './markSpan';
+import { markSpan } from './markSpan';
 import { defineIntervalTask } from './spanTasks';
 import { defineWaveTask, HEART_EVENT_TASK, RR_END_TASK } from './tapTasks';
+
+/** Marks one finding, with one whole beat in the middle of the view. */
+function markBeatFinding(strip: Strip, unit: IntervalUnit, kind: FindingKind): StripMarkup {
+  return { marks: markStrip(strip, unit, kind).marks, focusMs: findFocusBeat(strip).qrs.endMs };
+}
 
 export const waves: BasicsLesson = {
   title: 'The waves',
@@ -28,7 +36,7 @@ export const waves: BasicsLesson = {
       label: 'PR',
       heading: 'PR: a wait at the AV node',
       explain: (strip, unit) =>
-        `The AV node is the gate to the lower chambers, the ventricles. It holds each impulse while the atria top them up, which is the atrial kick. The PR interval runs from the start of the P to the start of the tall complex. Normal is ${citeNormalPr(unit)}; here it is ${formatInterval(getTypicalPrMs(strip), unit)}.`,
+        `The AV node is the gate to the lower chambers, the ventricles. It holds each impulse briefly, so that the atria have time to top them up: the atrial kick. The PR interval runs from the start of the P to the start of the tall complex, the QRS. Normal is ${citeNormalPr(unit)}; here it is ${formatInterval(getTypicalPrMs(strip), unit)}.`,
       mark: (strip, unit) => markBeatFinding(strip, unit, 'pr'),
       zoom: LESSON_ZOOM.beat,
       task: defineIntervalTask('pr'),
@@ -37,7 +45,7 @@ export const waves: BasicsLesson = {
       label: 'QRS',
       heading: 'QRS: the ventricles depolarise',
       explain: ({ qrsMs }, unit) =>
-        `The tall, sharp complex is the QRS. R is its peak, and Q and S are any dips before and after. Fast fibres spread the impulse through the ventricles in under ${citeWideQrs(unit)}, so it is narrow: here ${formatInterval(qrsMs, unit)}.`,
+        `The tall, sharp complex is the QRS. R is its peak, and Q and S are any dips before and after. Fast fibres, the bundle of His and its branches, spread the impulse through the ventricles in under ${citeWideQrs(unit)}, so it is narrow: here ${formatInterval(qrsMs, unit)}.`,
       mark: (strip, unit) => markBeatFinding(strip, unit, 'qrs'),
       zoom: LESSON_ZOOM.beat,
       task: defineWaveTask('qrs'),

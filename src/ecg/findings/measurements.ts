@@ -71,6 +71,11 @@ export function findMedian(values: readonly number[]): number {
   );
 }
 
+/** From the start of any QRS to the end of its T wave. */
+export function isDuringComplex(timeMs: number, beats: readonly Beat[]): boolean {
+  return beats.some(({ qrs, tWave }) => timeMs >= qrs.onsetMs && timeMs <= tWave.endMs);
+}
+
 export function isInArtifact({ artifacts }: Strip, { onsetMs, endMs }: WaveSpan): boolean {
   return artifacts.some((artifact) => endMs > artifact.onsetMs && onsetMs < artifact.endMs);
 }

@@ -17,6 +17,7 @@ import {
   findRrInterval,
   getLengthMs,
   getRrIntervals,
+  isDuringComplex,
   isInArtifact,
 } from './measurements';
 import { classifyPWaves } from './readPWaves';
@@ -46,12 +47,8 @@ function getPWaveNote(strip: Strip, pWave: PWave): string | null {
       return 'inverted P';
     case 'conducted':
       return pWave.isPremature ? 'early P' : null;
-    case 'dissociated': {
-      const isBuried = strip.beats.some(({ qrs, tWave }) =>
-        isWithinWave(getMidpointMs(pWave), { onsetMs: qrs.onsetMs, endMs: tWave.endMs }),
-      );
-      return isBuried ? 'buried' : null;
-    }
+    case 'dissociated':
+      return isDuringComplex(getMidpointMs(pWave), strip.beats) ? 'buried' : null;
   }
 }
 

@@ -188,7 +188,6 @@ export function readPWaves(strip: Strip, unit: IntervalUnit): Finding<'pWaves'> 
   const value = classifyPWaves(strip);
   const { summary, evidence } = WORDING[value](strip, unit);
   const edgeNote =
-    findPWaveOfCutOffQrs(strip) &&
-    'Ignore the last P wave: the paper ends before its QRS is due.';
+    findPWaveOfCutOffQrs(strip) && 'Ignore the last P wave: the paper ends before its QRS is due.';
   return { value, summary, evidence: joinSentences(evidence, edgeNote) };
 }

@@ -1,3 +1,4 @@
+import { isDuringComplex } from '@/ecg/findings/measurements';
 import { MAX_NORMAL_PR_MS } from '@/ecg/normalLimits';
 import type { Beat, PWave } from '@/ecg/strip';
 import { getMidpointMs } from '@/ecg/waveSpan';
@@ -36,10 +37,6 @@ const BLOCK_SITES = {
 } as const satisfies Partial<Record<PhaseId, BlockSite>>;
 
 type AvBlock = keyof typeof BLOCK_SITES;
-
-export function isDuringComplex(timeMs: number, beats: readonly Beat[]): boolean {
-  return beats.some(({ qrs, tWave }) => timeMs >= qrs.onsetMs && timeMs <= tWave.endMs);
-}
 
 /** Takes an impulse that enters the AV node at entryMs as far as the bundle branches. */
 export function listNodalImpulses(entryMs: number, { qrs, deltaWave }: Beat): HeartEvent[] {

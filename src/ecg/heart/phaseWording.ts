@@ -50,7 +50,8 @@ export const PHASE_WORDING = {
   },
   ventricularEscape: {
     heading: 'A ventricular escape beat',
-    sentence: 'A ventricle fires below the block, and the impulse spreads slowly, so the QRS is wide.',
+    sentence:
+      'A ventricle fires below the block, and the impulse spreads slowly, so the QRS is wide.',
   },
   ventricularFocus: {
     heading: 'A ventricle sets the pace',
@@ -69,8 +70,7 @@ export const PHASE_WORDING = {
   },
   hiddenRetrograde: {
     heading: 'Up and down together',
-    sentence:
-      'The impulse reaches the atria and ventricles at once, so the QRS covers the P wave.',
+    sentence: 'The impulse reaches the atria and ventricles at once, so the QRS covers the P wave.',
   },
   junctionalBeat: {
     heading: 'A junctional beat',
@@ -184,8 +184,7 @@ export const PHASE_WORDING = {
   },
   nodalBlock: {
     heading: 'Blocked at the AV node',
-    sentence:
-      'The atria have depolarised, but the impulse goes no further, so there is no QRS.',
+    sentence: 'The atria have depolarised, but the impulse goes no further, so there is no QRS.',
   },
   infranodalBlock: {
     heading: 'Blocked below the AV node',

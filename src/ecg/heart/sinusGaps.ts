@@ -1,9 +1,9 @@
-import { findMedian } from '@/ecg/findings/measurements';
+import { findMedian, isDuringComplex } from '@/ecg/findings/measurements';
 import type { Beat, PWave } from '@/ecg/strip';
 import { getMidpointMs } from '@/ecg/waveSpan';
 
 import { listAtrialFiringEvents } from './atrialEvents';
-import { isDuringComplex, PA_INTERVAL_MS } from './avConduction';
+import { PA_INTERVAL_MS } from './avConduction';
 import { createImpulse, createPhase, type AtrialWave, type HeartEvent } from './heartEvents';
 
 /** From the end of a hidden P wave until its impulse has died out in the AV node. */

@@ -1,3 +1,4 @@
+import { getLevelMv } from '@/ecg/intervals/traceLevel';
 import type { Beat, Morphology, PacingSpike, Strip } from '@/ecg/strip';
 import { isNarrow } from '@/ecg/timing/complexes';
 import type { VentricularEvent } from '@/ecg/timing/layout';
@@ -57,12 +58,10 @@ function listConductedEvents(beat: Beat): HeartEvent[] {
   ];
 }
 
-function isUpright({ beats, samples, sampleRateHz }: Strip, morphology: Morphology): boolean {
-  const getVoltageMv = (timeMs: number): number =>
-    samples[Math.floor((timeMs * sampleRateHz) / 1000)] ?? 0;
-  const heightsMv = beats
+function isUpright(strip: Strip, morphology: Morphology): boolean {
+  const heightsMv = strip.beats
     .filter((beat) => beat.morphology === morphology)
-    .map(({ peakMs, qrs }) => getVoltageMv(peakMs) - getVoltageMv(qrs.onsetMs));
+    .map(({ peakMs, qrs }) => getLevelMv(strip, peakMs) - getLevelMv(strip, qrs.onsetMs));
   return heightsMv.reduce((sum, heightMv) => sum + heightMv, 0) > 0;
 }
 

@@ -75,8 +75,11 @@ function correctQtMs(qtMs: number, rrMs: number): number {
 
 function describeBazettError(rrMs: number): string | undefined {
   const rateBpm = Math.round(MS_PER_MINUTE / rrMs);
-  if (rateBpm > MAX_NORMAL_BPM) return 'It reads high at a rate this fast, so the true QTc is probably shorter.';
-  return rateBpm < MIN_NORMAL_BPM ? 'It reads low at a rate this slow, so the true QTc is probably longer.' : undefined;
+  if (rateBpm > MAX_NORMAL_BPM)
+    return 'It reads high at a rate this fast, so the true QTc is probably shorter.';
+  return rateBpm < MIN_NORMAL_BPM
+    ? 'It reads low at a rate this slow, so the true QTc is probably longer.'
+    : undefined;
 }
 
 const WIDE_QRS_JUDGMENT: Judgment = {

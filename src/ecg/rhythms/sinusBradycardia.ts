@@ -50,7 +50,9 @@ export const sinusBradycardia: RhythmDef = {
     'Calling it a heart block because it is slow. AV block needs a long PR, or an on-time P wave with no QRS.',
     'Trusting the six-second count near 60. It moves in steps of ten, so a true 55 can count as 60. Use the large boxes.',
   ],
-  caveats: ['Exams draw the line at 60, but it seldom causes symptoms until the rate is under 50, which is the figure that ACLS uses.'],
+  caveats: [
+    'Exams draw the line at 60, but it seldom causes symptoms until the rate is under 50, which is the figure that ACLS uses.',
+  ],
   significance:
     'It is often normal. It matters when the rate is too low for the patient, who may then be dizzy, faint, breathless or hypotensive.',
   causes: [
