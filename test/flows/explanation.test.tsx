@@ -51,7 +51,7 @@ test('a wrong answer is ruled out beside an example of the chosen rhythm', async
   await pressControl('radio', 'Atrial flutter');
   await pressButton('Check answer');
 
-  expect(screen.getByText(/^In atrial flutter /)).toBeVisible();
+  expect(screen.getByText(/^In atrial flutter, /)).toBeVisible();
   expect(screen.getAllByLabelText(/^ECG strip/)).toHaveLength(2);
   expect(screen.UNSAFE_getByType(ComparisonStrip).props.strip.rhythmId).toBe('atrialFlutter');
 });

@@ -64,7 +64,7 @@ export const bundleBranchBlock: RhythmDef = {
     'Pulmonary embolism',
   ],
   source: {
-    title: 'Merck Manual: Bundle branch and fascicular block',
-    url: 'https://www.merckmanuals.com/professional/cardiovascular-disorders/arrhythmias-and-conduction-disorders/bundle-branch-and-fascicular-block',
+    title: 'Merck Manual: Bundle branch block',
+    url: 'https://www.merckmanuals.com/en-ca/professional/cardiovascular-disorders/specific-cardiac-arrhythmias/bundle-branch-block-and-fascicular-block',
   },
 };

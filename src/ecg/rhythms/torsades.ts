@@ -84,7 +84,7 @@ export const torsades: RhythmDef = {
     'It is life-threatening. Output falls at once, and although it often stops by itself, it can degenerate into VF. Without a pulse it is a shockable cardiac arrest. The risk climbs once the corrected QT (QTc) passes half a second.',
   causes: [
     'Drugs that prolong the QT, such as some antiarrhythmics, antipsychotics, antibiotics and antiemetics',
-    'Low potassium or magnesium',
+    'Low potassium, magnesium or calcium',
     'Bradycardia and complete heart block',
     'Congenital long QT syndrome',
   ],
