@@ -10,6 +10,7 @@ import {
   type StripKey,
   type StripLevel,
 } from './strip';
+import { renderTextbookSamples } from './textbook/renderTextbookSamples';
 import { sampleBreathing } from './timing/breathing';
 import type { LayoutContext, RhythmLayout } from './timing/layout';
 import { sampleLayout } from './timing/sampleLayout';
@@ -18,7 +19,6 @@ import { applyFraming, getFraming } from './ward/framing';
 import { samplePatient } from './ward/patient';
 import { renderWardSamples } from './ward/renderWardSamples';
 import { SAMPLE_RATE_HZ } from './waves/curve';
-import { renderSamples } from './waves/renderSamples';
 import { classifyFibrillation } from './waves/swings';
 
 function validateKey({ rhythmId, seed, durationS, level }: StripKey): void {
@@ -44,7 +44,7 @@ type RenderSamples = (layout: RhythmLayout, context: LayoutContext, key: StripKe
 const RENDERERS: Record<StripLevel, RenderSamples> = {
   textbook: (layout, context, { rhythmId, seed }) => {
     const random = createRandom(hashText(`shape:${rhythmId}:${seed}`));
-    return renderSamples(layout, { ...context, random });
+    return renderTextbookSamples(layout, { ...context, random });
   },
   ward: (layout, { breathing, durationMs }, { seed }) => {
     const patient = samplePatient(seed, layout);

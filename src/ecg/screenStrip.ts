@@ -4,10 +4,10 @@ import { COUNTING_WINDOW_MS } from './paperScale';
 import type { RhythmId } from './rhythmIds';
 import type { Strip, StripKey, StripLevel, WaveSpan } from './strip';
 import { isWithinRange, type Range } from './timing/range';
-import { getMidpointMs, isWithinWave } from './waveSpan';
 import { SAMPLE_PERIOD_MS } from './waves/curve';
 import { measureSwingsMv } from './waves/swings';
 import { getVoltageRange } from './waves/voltageRange';
+import { getMidpointMs, isWithinWave } from './waveSpan';
 
 /** Six complexes in six seconds count as 60, where accelerated junctional rhythm starts. */
 const MAX_ESCAPE_BEAT_COUNT = 5;

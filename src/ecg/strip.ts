@@ -44,6 +44,10 @@ export interface PWave extends WaveSpan {
   readonly isPremature: boolean;
 }
 
+export function isUnconducted({ conduction }: PWave): boolean {
+  return conduction === 'blocked' || conduction === 'dissociated';
+}
+
 /**
  * Selects a QRS-T shape. Complexes of one morphology look alike throughout a strip, except
  * polymorphic ones, whose height and polarity change from beat to beat.

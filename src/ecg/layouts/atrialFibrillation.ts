@@ -1,19 +1,9 @@
 import { MS_PER_MINUTE } from '@/ecg/paperScale';
-import type { Beat } from '@/ecg/strip';
-import {
-  createComplex,
-  getBeatsUntil,
-  getCountedBeats,
-  sampleComplexTiming,
-} from '@/ecg/timing/complexes';
+import { createComplex, sampleComplexTiming } from '@/ecg/timing/complexes';
+import { getCountedBeats, getStripRateBpm } from '@/ecg/timing/countedBeats';
 import { sampleFibrillation, type FibrillationRanges } from '@/ecg/timing/fibrillation';
 import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
-import {
-  getDifferences,
-  getMeanRateBpm,
-  getRrIntervalsMs,
-  getSpread,
-} from '@/ecg/timing/intervals';
+import { getDifferences, getRrIntervalsMs, getSpread } from '@/ecg/timing/intervals';
 import type {
   LayoutContext,
   LayoutsByLevel,
@@ -44,11 +34,11 @@ const WAVE_RANGES: FibrillationRanges = {
 };
 
 function isPlainlyIrregular(
-  beats: readonly Beat[],
+  complexes: readonly VentricularEvent[],
   minSpreadMs: number,
   visibleChangeMs: number,
 ): boolean {
-  const rrMs = getRrIntervalsMs(beats);
+  const rrMs = getRrIntervalsMs(getCountedBeats(complexes));
   const changesMs = getDifferences(rrMs);
   const visibleChanges = changesMs.filter((changeMs) => Math.abs(changeMs) >= visibleChangeMs);
   return getSpread(rrMs) >= minSpreadMs && visibleChanges.length * 2 >= changesMs.length;
@@ -70,10 +60,8 @@ function layOutTextbook(context: LayoutContext): RhythmLayout | null {
     complexes.push(createComplex(timing, onsetMs));
     onsetMs += getRrMs(sampleQuantiles(random, RR_FRACTION_OF_MEAN));
   }
-  const rateBpm = getMeanRateBpm(getRrIntervalsMs(getBeatsUntil(complexes, durationMs)));
-  if (rateBpm < MEAN_RATE_BPM[0] || rateBpm > MEAN_RATE_BPM[1]) return null;
-  if (!isPlainlyIrregular(getCountedBeats(complexes), MIN_RR_SPREAD_MS, VISIBLE_RR_CHANGE_MS))
-    return null;
+  if (!isWithinRange(getStripRateBpm(complexes, durationMs), MEAN_RATE_BPM)) return null;
+  if (!isPlainlyIrregular(complexes, MIN_RR_SPREAD_MS, VISIBLE_RR_CHANGE_MS)) return null;
   const fibrillation = sampleFibrillation(random, WAVE_RANGES);
   return { complexes, pWaves: [], fibrillation, tWaveGain: T_WAVE_GAIN };
 }
@@ -128,10 +116,10 @@ function layOutWard(context: LayoutContext): RhythmLayout | null {
     context,
     MS_PER_MINUTE / sampleQuantiles(random, WARD_RATE_BPM),
   );
-  const rateBpm = getMeanRateBpm(getRrIntervalsMs(getBeatsUntil(complexes, durationMs)));
+  const rateBpm = getStripRateBpm(complexes, durationMs);
   const cycleMs = MS_PER_MINUTE / rateBpm;
   const isIrregular = isPlainlyIrregular(
-    getCountedBeats(complexes),
+    complexes,
     Math.max(WARD_MIN_RR_SPREAD.ms, WARD_MIN_RR_SPREAD.fractionOfCycle * cycleMs),
     WARD_VISIBLE_CHANGE_FRACTION * cycleMs,
   );

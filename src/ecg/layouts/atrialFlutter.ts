@@ -1,6 +1,6 @@
-import { createComplex, getCountedBeats, sampleComplexTiming } from '@/ecg/timing/complexes';
+import { createComplex, sampleComplexTiming } from '@/ecg/timing/complexes';
+import { getCountedSpreadMs } from '@/ecg/timing/countedBeats';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
-import { getRrIntervalsMs, getSpread } from '@/ecg/timing/intervals';
 import type {
   LayoutContext,
   LayoutsByLevel,
@@ -117,7 +117,7 @@ function layOutWard(context: LayoutContext): RhythmLayout | null {
   const onsetsMs = sampleImpulseTimes(context, { cycleMs: waveMs, spreadMs: 0, startMs });
   const complexes = conductWardWaves(context, { waveMs, onsetsMs }, ratios, limits);
   if (!complexes) return null;
-  const isSeenToVary = getSpread(getRrIntervalsMs(getCountedBeats(complexes))) > waveMs / 2;
+  const isSeenToVary = getCountedSpreadMs(complexes) > waveMs / 2;
   if (ratios.length > 1 && !isSeenToVary) return null;
   return {
     complexes,

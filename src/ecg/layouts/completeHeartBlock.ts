@@ -1,11 +1,11 @@
 import { getPToQrsIntervals } from '@/ecg/findings/measurements';
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
 import type { Beat, WaveSpan } from '@/ecg/strip';
-import { createComplex, getCountedBeats, sampleComplexTiming } from '@/ecg/timing/complexes';
+import { createComplex, sampleComplexTiming } from '@/ecg/timing/complexes';
+import { getCountedBeats } from '@/ecg/timing/countedBeats';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
 import { getDifferences } from '@/ecg/timing/intervals';
-import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import type { Range } from '@/ecg/timing/range';
 import { sampleSinusPWaves, STEADY_SPREAD_MS } from '@/ecg/timing/sinusRhythm';
 import { sampleItem } from '@/random/sampling';
@@ -84,7 +84,7 @@ function layOut(
   return isUnambiguous ? layout : null;
 }
 
-export const completeHeartBlockLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const completeHeartBlockLayouts = bindRanges(layOut, {
   textbook: {
     atrialRateBpm: [70, 100],
     spreadMs: STEADY_SPREAD_MS,

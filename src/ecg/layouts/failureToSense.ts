@@ -4,8 +4,7 @@ import { createComplex, type ComplexTiming } from '@/ecg/timing/complexes';
 import { layOutConductedBeats, sampleSinusConduction } from '@/ecg/timing/conductedBeats';
 import { formatCountedBeats } from '@/ecg/timing/countedBeats';
 import { sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import {
   PACING_RANGES,
   samplePacedTiming,
@@ -90,7 +89,7 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
   return layout && formatCountedBeats(layout).startsWith('N') ? layout : null;
 }
 
-export const failureToSenseLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const failureToSenseLayouts = bindRanges(layOut, {
   textbook: { ...PACING_RANGES.textbook, ratesBpm: [50, 55, 60], sinusSpreadMs: STEADY_SPREAD_MS },
   ward: { ...PACING_RANGES.ward, ratesBpm: [45, 50, 55, 60], sinusSpreadMs: 30 },
 });

@@ -1,43 +1,52 @@
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { LayoutsByLevel } from '@/ecg/timing/layout';
 
-import { acceleratedIdioventricularLayouts } from './acceleratedIdioventricular';
-import { acceleratedJunctionalLayouts } from './acceleratedJunctional';
-import { asystoleLayouts } from './asystole';
+import {
+  asystoleLayouts,
+  ventricularFibrillationLayouts,
+  ventricularStandstillLayouts,
+} from './arrestRhythms';
 import { atrialFibrillationLayouts } from './atrialFibrillation';
 import { atrialFlutterLayouts } from './atrialFlutter';
-import { atrialPacedLayouts } from './atrialPaced';
-import { avPacedLayouts } from './avPaced';
-import { bundleBranchBlockLayouts } from './bundleBranchBlock';
 import { completeHeartBlockLayouts } from './completeHeartBlock';
-import { failureToCaptureLayouts } from './failureToCapture';
 import { failureToSenseLayouts } from './failureToSense';
-import { firstDegreeBlockLayouts } from './firstDegreeBlock';
-import { idioventricularLayouts } from './idioventricular';
-import { junctionalLayouts } from './junctional';
-import { junctionalTachycardiaLayouts } from './junctionalTachycardia';
+import {
+  acceleratedIdioventricularLayouts,
+  idioventricularLayouts,
+} from './idioventricularRhythms';
+import {
+  acceleratedJunctionalLayouts,
+  junctionalLayouts,
+  junctionalTachycardiaLayouts,
+} from './junctionalRhythms';
 import { mobitzILayouts } from './mobitzI';
 import { mobitzIILayouts } from './mobitzII';
 import { multifocalAtrialTachycardiaLayouts } from './multifocalAtrialTachycardia';
-import { normalSinusLayouts } from './normalSinus';
 import { pacLayouts } from './pac';
+import {
+  atrialPacedLayouts,
+  avPacedLayouts,
+  failureToCaptureLayouts,
+  ventricularPacedLayouts,
+} from './pacedRhythms';
 import { pjcLayouts } from './pjc';
-import { preExcitationLayouts } from './preExcitation';
 import { pvcLayouts } from './pvc';
+import {
+  firstDegreeBlockLayouts,
+  normalSinusLayouts,
+  sinusBradycardiaLayouts,
+  sinusTachycardiaLayouts,
+} from './regularSinusRhythms';
 import { sinusArrhythmiaLayouts } from './sinusArrhythmia';
 import { sinusArtefactLayouts } from './sinusArtefact';
-import { sinusBradycardiaLayouts } from './sinusBradycardia';
 import { sinusPauseLayouts } from './sinusPause';
-import { sinusTachycardiaLayouts } from './sinusTachycardia';
 import { svtLayouts } from './svt';
 import { torsadesLayouts } from './torsades';
 import { twoToOneBlockLayouts } from './twoToOneBlock';
-import { ventricularFibrillationLayouts } from './ventricularFibrillation';
-import { ventricularPacedLayouts } from './ventricularPaced';
-import { ventricularStandstillLayouts } from './ventricularStandstill';
 import { ventricularTachycardiaLayouts } from './ventricularTachycardia';
 import { vtRunLayouts } from './vtRun';
 import { wanderingPacemakerLayouts } from './wanderingPacemaker';
+import { bundleBranchBlockLayouts, preExcitationLayouts } from './wideSinusRhythms';
 
 export const LAYOUTS_BY_RHYTHM: Readonly<Record<RhythmId, LayoutsByLevel>> = {
   normalSinus: normalSinusLayouts,

@@ -1,10 +1,7 @@
-import { getBeatsUntil, getCountedBeats } from '@/ecg/timing/complexes';
 import { sampleSinusConduction, type Conduction } from '@/ecg/timing/conductedBeats';
-import { requireBeatCount } from '@/ecg/timing/countedBeats';
+import { getCountedSpreadMs, getStripRateBpm, requireBeatCount } from '@/ecg/timing/countedBeats';
 import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
-import { getMeanRateBpm, getRrIntervalsMs, getSpread } from '@/ecg/timing/intervals';
-import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import { layOutMultifocalRhythm, sampleFoci } from '@/ecg/timing/multifocalRhythm';
 import { isWithinRange, sampleQuantiles, type Quantiles, type Range } from '@/ecg/timing/range';
 import { shuffleItems } from '@/random/sampling';
@@ -37,13 +34,13 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
     return { conduction, rrMs: qtMs + tpMs + conduction.prMs };
   });
   if (!layout) return null;
-  const rateBpm = getMeanRateBpm(getRrIntervalsMs(getBeatsUntil(layout.complexes, durationMs)));
-  const spreadMs = getSpread(getRrIntervalsMs(getCountedBeats(layout.complexes)));
+  const rateBpm = getStripRateBpm(layout.complexes, durationMs);
+  const spreadMs = getCountedSpreadMs(layout.complexes);
   if (!isWithinRange(rateBpm, ranges.rateBpm) || spreadMs < ranges.minSpreadMs) return null;
   return requireBeatCount({ ...layout, tWaveGain: T_WAVE_GAIN }, BEAT_COUNT);
 }
 
-export const multifocalAtrialTachycardiaLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const multifocalAtrialTachycardiaLayouts = bindRanges(layOut, {
   textbook: { rateBpm: [110, 125], minSpreadMs: 200 },
   ward: { rateBpm: [105, 132], minSpreadMs: 170 },
 });

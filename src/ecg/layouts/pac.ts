@@ -5,8 +5,7 @@ import {
   sampleSinusConduction,
 } from '@/ecg/timing/conductedBeats';
 import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import { sampleRange, type Range } from '@/ecg/timing/range';
 import { layOutSinusResets } from '@/ecg/timing/sinusReset';
 import { STEADY_SPREAD_MS } from '@/ecg/timing/sinusRhythm';
@@ -55,7 +54,7 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
   });
 }
 
-export const pacLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const pacLayouts = bindRanges(layOut, {
   textbook: {
     rateBpm: [64, 80],
     spreadMs: STEADY_SPREAD_MS,

@@ -6,9 +6,8 @@ import {
   sampleJunctionalPDelayMs,
   sampleJunctionalPrMs,
   type PPosition,
-} from '@/ecg/timing/junctionalRhythm';
-import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+} from '@/ecg/timing/junctionalBeats';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import { sampleRange, type Range } from '@/ecg/timing/range';
 import { layOutSinusResets } from '@/ecg/timing/sinusReset';
 import { STEADY_SPREAD_MS } from '@/ecg/timing/sinusRhythm';
@@ -49,7 +48,7 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
   });
 }
 
-export const pjcLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const pjcLayouts = bindRanges(layOut, {
   textbook: {
     rateBpm: [64, 80],
     spreadMs: STEADY_SPREAD_MS,

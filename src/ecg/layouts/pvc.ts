@@ -1,7 +1,7 @@
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
 import type { Beat, Morphology } from '@/ecg/strip';
-import { createComplex, getBeatsUntil, sampleComplexTiming } from '@/ecg/timing/complexes';
-import { formatCountedBeats } from '@/ecg/timing/countedBeats';
+import { createComplex, sampleComplexTiming } from '@/ecg/timing/complexes';
+import { formatCountedBeats, getBeatsUntil } from '@/ecg/timing/countedBeats';
 import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
 import type {
   LayoutContext,
@@ -90,7 +90,12 @@ const T_CLEARANCE_MS: Range = [20, 50];
 const R_ON_T_MS: Range = [50, 75];
 const COUPLET_RR_MS: Range = [380, 460];
 
-function sampleCouplingMs(random: Random, { variant }: WardPattern, beat: Beat, cycleMs: number) {
+function sampleCouplingMs(
+  random: Random,
+  { variant }: WardPattern,
+  beat: Beat,
+  cycleMs: number,
+): number {
   const qtMs = beat.tWave.endMs - beat.qrs.onsetMs;
   if (variant === 'rOnT') return qtMs - sampleRange(random, R_ON_T_MS);
   const earliestMs = qtMs + sampleRange(random, T_CLEARANCE_MS);
@@ -127,7 +132,11 @@ function sampleFocus(
 }
 
 /** A PVC is only seen to be early, and its pause measured, with a sinus beat on each side. */
-function isEveryPvcReadable(layout: RhythmLayout, pattern: WardPattern, durationMs: number) {
+function isEveryPvcReadable(
+  layout: RhythmLayout,
+  pattern: WardPattern,
+  durationMs: number,
+): boolean {
   const beats = getBeatsUntil(layout.complexes, durationMs);
   const isEveryPClear = beats.every(
     ({ isPremature, tWave }, index) =>

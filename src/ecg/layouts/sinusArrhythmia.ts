@@ -1,10 +1,9 @@
 import { sampleBreathing } from '@/ecg/timing/breathing';
-import { getCountedBeats } from '@/ecg/timing/complexes';
 import { layOutConductedBeats, sampleSinusConduction } from '@/ecg/timing/conductedBeats';
+import { getCountedSpreadMs } from '@/ecg/timing/countedBeats';
 import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
-import { getDifferences, getRrIntervalsMs, getSpread } from '@/ecg/timing/intervals';
-import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+import { getDifferences } from '@/ecg/timing/intervals';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import { isWithinRange, sampleJitter, sampleRange, type Range } from '@/ecg/timing/range';
 
 interface Ranges {
@@ -43,11 +42,11 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
   if (!isGradual(getDifferences(onsetsMs))) return null;
   const sinus = sampleSinusConduction(context, { cycleMs, shortestCycleMs });
   const layout = layOutConductedBeats(sinus, onsetsMs);
-  const spreadMs = getSpread(getRrIntervalsMs(getCountedBeats(layout.complexes)));
+  const spreadMs = getCountedSpreadMs(layout.complexes);
   return isWithinRange(spreadMs, ranges.spreadMs) ? layout : null;
 }
 
-export const sinusArrhythmiaLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const sinusArrhythmiaLayouts = bindRanges(layOut, {
   textbook: { rateBpm: [70, 82], spreadMs: [220, 300], breathPeriodMs: [4500, 5500] },
   ward: { rateBpm: [64, 84], spreadMs: [180, 340], breathPeriodMs: [4000, 6000] },
 });

@@ -1,9 +1,8 @@
 import type { Artifact } from '@/ecg/strip';
-import { getCountedBeats } from '@/ecg/timing/complexes';
 import { layOutConductedBeats, sampleSinusConduction } from '@/ecg/timing/conductedBeats';
+import { getCountedBeats } from '@/ecg/timing/countedBeats';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import { isWithinRange, type Range } from '@/ecg/timing/range';
 import { STEADY_SPREAD_MS } from '@/ecg/timing/sinusRhythm';
 import { sampleInteger, sampleItem } from '@/random/sampling';
@@ -37,7 +36,7 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
   return { ...layout, artifacts: [{ onsetMs, endMs, mimics: sampleItem(random, MIMICS) }] };
 }
 
-export const sinusArtefactLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const sinusArtefactLayouts = bindRanges(layOut, {
   textbook: { rateBpm: [66, 90], spreadMs: STEADY_SPREAD_MS, burstMs: [2000, 3000] },
   ward: { rateBpm: [63, 97], spreadMs: 36, burstMs: [1500, 3400] },
 });

@@ -1,8 +1,7 @@
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
 import { layOutConductedBeats, sampleSinusConduction } from '@/ecg/timing/conductedBeats';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import { isWithinRange, sampleRange, type Range } from '@/ecg/timing/range';
 import { STEADY_SPREAD_MS } from '@/ecg/timing/sinusRhythm';
 import { sampleItem } from '@/random/sampling';
@@ -42,7 +41,7 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
   ]);
 }
 
-export const sinusPauseLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const sinusPauseLayouts = bindRanges(layOut, {
   textbook: {
     rateBpm: [70, 90],
     spreadMs: STEADY_SPREAD_MS,

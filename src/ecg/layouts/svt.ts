@@ -1,9 +1,9 @@
 import { MS_PER_MINUTE } from '@/ecg/paperScale';
 import { createComplex, sampleComplexTiming } from '@/ecg/timing/complexes';
 import { sampleCycleMs, sampleImpulseTimes, type Pacemaker } from '@/ecg/timing/impulseTrain';
+import { createRetrogradePWaves } from '@/ecg/timing/junctionalBeats';
 import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
 import { sampleQuantiles, sampleRange, type Quantiles, type Range } from '@/ecg/timing/range';
-import { createRetrogradePWaves } from '@/ecg/timing/retrogradePWave';
 import { sampleItem } from '@/random/sampling';
 
 interface RetrogradeP {

@@ -1,23 +1,15 @@
-import { createComplex } from '@/ecg/timing/complexes';
+import { getLastTEndMs } from '@/ecg/timing/complexes';
 import { layOutConductedBeats, sampleSinusConduction } from '@/ecg/timing/conductedBeats';
-import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
-import type {
-  LayoutContext,
-  LayoutsByLevel,
-  RhythmLayout,
-  VentricularEvent,
-} from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import { sampleJitter, sampleRange, type Range } from '@/ecg/timing/range';
-import { getLastTEndMs, sampleRunTiming } from '@/ecg/timing/ventricularRhythm';
+import { layOutRun, type RunRanges } from '@/ecg/timing/ventricularRun';
 import type { Random } from '@/random/mulberry32';
 import { sampleInteger, sampleItem } from '@/random/sampling';
 
-interface Ranges {
+interface Ranges extends RunRanges {
   readonly sinusRateBpm: Range;
   readonly qtMs: Range;
-  readonly runRateBpm: Range;
-  readonly runSpreadFraction: number;
   /** Beats from one waist to the next. */
   readonly spindleBeatCount: Range;
   readonly spindleGain: Range;
@@ -52,18 +44,6 @@ function sampleAxisGains(random: Random, ranges: Ranges, beatCount: number): num
   return gains.slice(1);
 }
 
-function layOutRun(context: LayoutContext, ranges: Ranges, startMs: number): VentricularEvent[] {
-  const cycleMs = sampleCycleMs(context.random, ranges.runRateBpm);
-  const timing = sampleRunTiming(context, 'polymorphic', cycleMs);
-  const spreadMs = ranges.runSpreadFraction * cycleMs;
-  const onsetsMs = sampleImpulseTimes(context, { cycleMs, spreadMs, startMs });
-  const gains = sampleAxisGains(context.random, ranges, onsetsMs.length);
-  return onsetsMs.map((onsetMs, index) => ({
-    beat: createComplex(timing, onsetMs).beat,
-    axisGain: gains[index] as number,
-  }));
-}
-
 /** Without the two sinus beats and their long QT, the run could only be called polymorphic VT. */
 function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout {
   const { random } = context;
@@ -74,11 +54,13 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout {
   const onsetsMs = [firstMs - cycleMs, firstMs, firstMs + cycleMs];
   const { complexes, pWaves } = layOutConductedBeats({ ...sinus, timing }, onsetsMs);
   const startMs = getLastTEndMs(complexes) - sampleRange(random, R_ON_T_MS);
-  const run = layOutRun(context, ranges, startMs);
-  return { complexes: [...complexes, ...run], pWaves, tWaveGain: ranges.tWaveGain };
+  const run = layOutRun(context, 'polymorphic', ranges, startMs);
+  const gains = sampleAxisGains(random, ranges, run.length);
+  const twistingRun = run.map(({ beat }, index) => ({ beat, axisGain: gains[index] }));
+  return { complexes: [...complexes, ...twistingRun], pWaves, tWaveGain: ranges.tWaveGain };
 }
 
-export const torsadesLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const torsadesLayouts = bindRanges(layOut, {
   textbook: {
     sinusRateBpm: [56, 64],
     qtMs: [560, 620],

@@ -6,8 +6,7 @@ import {
 } from '@/ecg/timing/conductedBeats';
 import { requireBeatCount } from '@/ecg/timing/countedBeats';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import { sampleRange, type Range } from '@/ecg/timing/range';
 import { STEADY_SPREAD_MS } from '@/ecg/timing/sinusRhythm';
 import { sampleItem } from '@/random/sampling';
@@ -54,7 +53,7 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
   return requireBeatCount({ complexes, pWaves }, BEAT_COUNT);
 }
 
-export const twoToOneBlockLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const twoToOneBlockLayouts = bindRanges(layOut, {
   textbook: { atrialRateBpm: [66, 84], prRangesMs: [[140, 180]], blockedPAdvanceMs: [0, 0] },
   ward: {
     atrialRateBpm: [62, 98],

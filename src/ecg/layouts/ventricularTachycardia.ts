@@ -1,9 +1,8 @@
 import { createComplex } from '@/ecg/timing/complexes';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
-import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import { sampleRange, type Range } from '@/ecg/timing/range';
-import { sampleRunTiming } from '@/ecg/timing/ventricularRhythm';
+import { sampleRunTiming } from '@/ecg/timing/ventricularRun';
 
 interface Ranges {
   readonly rateBpm: Range;
@@ -14,12 +13,12 @@ function layOut(context: LayoutContext, { rateBpm, spreadFraction }: Ranges): Rh
   const { random } = context;
   const cycleMs = sampleCycleMs(random, rateBpm);
   const spreadMs = cycleMs * sampleRange(random, spreadFraction);
-  const timing = { ...sampleRunTiming(context, 'sustained', cycleMs), isPremature: false };
+  const timing = sampleRunTiming(context, 'sustained', cycleMs);
   const onsetsMs = sampleImpulseTimes(context, { cycleMs, spreadMs });
   return { complexes: onsetsMs.map((onsetMs) => createComplex(timing, onsetMs)), pWaves: [] };
 }
 
-export const ventricularTachycardiaLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const ventricularTachycardiaLayouts = bindRanges(layOut, {
   textbook: { rateBpm: [140, 200], spreadFraction: [0.04, 0.06] },
   ward: { rateBpm: [126, 245], spreadFraction: [0.025, 0.1] },
 });

@@ -1,4 +1,4 @@
-import { createComplex } from '@/ecg/timing/complexes';
+import { getLastTEndMs } from '@/ecg/timing/complexes';
 import {
   concatLayouts,
   layOutConductedBeats,
@@ -6,23 +6,15 @@ import {
 } from '@/ecg/timing/conductedBeats';
 import { formatCountedBeats } from '@/ecg/timing/countedBeats';
 import { sampleCycleMs, sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
-import type {
-  LayoutContext,
-  LayoutsByLevel,
-  RhythmLayout,
-  VentricularEvent,
-} from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import { sampleRange, type Range } from '@/ecg/timing/range';
 import { STEADY_SPREAD_MS } from '@/ecg/timing/sinusRhythm';
-import { getLastTEndMs, sampleRunTiming } from '@/ecg/timing/ventricularRhythm';
+import { layOutRun, type RunRanges } from '@/ecg/timing/ventricularRun';
 import { sampleInteger, sampleItem } from '@/random/sampling';
 
-interface Ranges {
+interface Ranges extends RunRanges {
   readonly sinusRateBpm: Range;
   readonly sinusSpreadMs: number;
-  readonly runRateBpm: Range;
-  readonly runSpreadFraction: number;
   readonly runBeatCount: Range;
 }
 
@@ -31,16 +23,6 @@ const SINUS_BEATS_BEFORE = [2, 3, 4];
 const TQ_SEGMENT_MS: Range = [30, 130];
 /** From the end of the run to the first sinus P wave that can conduct. */
 const MIN_RECOVERY_MS = 200;
-
-function layOutRun(context: LayoutContext, ranges: Ranges, startMs: number): VentricularEvent[] {
-  const { random } = context;
-  const cycleMs = sampleCycleMs(random, ranges.runRateBpm);
-  const timing = sampleRunTiming(context, 'sustained', cycleMs);
-  const spreadMs = ranges.runSpreadFraction * cycleMs;
-  return sampleImpulseTimes(context, { cycleMs, spreadMs, startMs })
-    .slice(0, sampleInteger(random, ...ranges.runBeatCount))
-    .map((onsetMs) => createComplex(timing, onsetMs));
-}
 
 /** The sinus node keeps time, and its P waves are lost in the run. */
 function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
@@ -52,7 +34,10 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
     onsetsMs.findIndex((onsetMs) => onsetMs >= 0) + sampleItem(random, SINUS_BEATS_BEFORE);
   const before = layOutConductedBeats(sinus, onsetsMs.slice(0, beforeCount));
   const startMs = getLastTEndMs(before.complexes) + sampleRange(random, TQ_SEGMENT_MS);
-  const run = layOutRun(context, ranges, startMs);
+  const run = layOutRun(context, 'sustained', ranges, startMs).slice(
+    0,
+    sampleInteger(random, ...ranges.runBeatCount),
+  );
   const resumeMs = getLastTEndMs(run) + MIN_RECOVERY_MS;
   const after = layOutConductedBeats(
     sinus,
@@ -62,7 +47,7 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
   return formatCountedBeats(layout).endsWith('NN') ? layout : null;
 }
 
-export const vtRunLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const vtRunLayouts = bindRanges(layOut, {
   textbook: {
     sinusRateBpm: [66, 90],
     sinusSpreadMs: STEADY_SPREAD_MS,

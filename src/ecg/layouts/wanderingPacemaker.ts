@@ -1,9 +1,7 @@
-import { getCountedBeats } from '@/ecg/timing/complexes';
 import { sampleSinusConduction, type Conduction } from '@/ecg/timing/conductedBeats';
+import { getCountedSpreadMs } from '@/ecg/timing/countedBeats';
 import { sampleCycleMs } from '@/ecg/timing/impulseTrain';
-import { getRrIntervalsMs, getSpread } from '@/ecg/timing/intervals';
-import type { LayoutContext, LayoutsByLevel, RhythmLayout } from '@/ecg/timing/layout';
-import { bindRanges } from '@/ecg/timing/levelRanges';
+import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import { layOutMultifocalRhythm, sampleFoci } from '@/ecg/timing/multifocalRhythm';
 import { isWithinRange, sampleJitter, sampleRange, type Range } from '@/ecg/timing/range';
 import type { Random } from '@/random/mulberry32';
@@ -19,13 +17,13 @@ const CYCLE_JITTER_MS = 25;
 /** A shorter cycle would be a rate over 100. */
 const MIN_CYCLE_MS = 610;
 /** The pacemaker stays at one focus for a beat or two. */
-const BEATS_PER_VISIT = [1, 2, 2];
+const BEATS_PER_FOCUS = [1, 2, 2];
 
 /** Indexes into the foci, down the atrium and back up. */
-function sampleRoundTrip(random: Random, focusCount: number): number[] {
+function sampleFocusIndexes(random: Random, focusCount: number): number[] {
   const downward = [...Array(focusCount).keys()];
   return [...downward, ...downward.slice(1, -1).reverse()].flatMap((index) =>
-    new Array<number>(sampleItem(random, BEATS_PER_VISIT)).fill(index),
+    new Array<number>(sampleItem(random, BEATS_PER_FOCUS)).fill(index),
   );
 }
 
@@ -37,20 +35,20 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
   const shortestCycleMs = cycleMs - slowingMs / 2 - CYCLE_JITTER_MS;
   if (shortestCycleMs < MIN_CYCLE_MS) return null;
   const foci = sampleFoci(context, sampleSinusConduction(context, { cycleMs, shortestCycleMs }));
-  const queue = sampleRoundTrip(random, foci.length).slice(sampleInteger(random, 0, 5));
+  const queue = sampleFocusIndexes(random, foci.length).slice(sampleInteger(random, 0, 5));
   const layout = layOutMultifocalRhythm(context, () => {
-    if (queue.length === 0) queue.push(...sampleRoundTrip(random, foci.length));
+    if (queue.length === 0) queue.push(...sampleFocusIndexes(random, foci.length));
     const index = queue.shift() as number;
     const focusCycleMs = cycleMs + slowingMs * (index / (foci.length - 1) - 0.5);
     const rrMs = focusCycleMs + sampleJitter(random, CYCLE_JITTER_MS);
     return { conduction: foci[index] as Conduction, rrMs };
   });
   if (!layout) return null;
-  const spreadMs = getSpread(getRrIntervalsMs(getCountedBeats(layout.complexes)));
+  const spreadMs = getCountedSpreadMs(layout.complexes);
   return isWithinRange(spreadMs, ranges.spreadMs) ? layout : null;
 }
 
-export const wanderingPacemakerLayouts: LayoutsByLevel = bindRanges(layOut, {
+export const wanderingPacemakerLayouts = bindRanges(layOut, {
   textbook: { rateBpm: [68, 88], spreadMs: [120, 240] },
   ward: { rateBpm: [63, 90], spreadMs: [110, 260] },
 });

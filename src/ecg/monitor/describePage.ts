@@ -1,6 +1,6 @@
 import { formatIntervalValue, type IntervalUnit } from '@/ecg/formatInterval';
 import { MAX_NORMAL_PR_MS, MIN_WIDE_QRS_MS } from '@/ecg/normalLimits';
-import type { Beat, WaveSpan } from '@/ecg/strip';
+import { isUnconducted, type Beat, type WaveSpan } from '@/ecg/strip';
 import { getMeanRateBpm, getRrIntervalsMs, getSpread } from '@/ecg/timing/intervals';
 
 import type { MonitorTrace } from './monitorTrace';
@@ -58,9 +58,7 @@ function listOtherFindings(trace: MonitorTrace, page: WaveSpan) {
   const { pWaves, pacingSpikes, flutterWaves, fibrillation, artifacts, rhythmId } = trace;
   // A P wave is known to be alone only once its QRS is overdue.
   const lonePWaves = pWaves.filter(
-    ({ conduction, onsetMs }) =>
-      (conduction === 'blocked' || conduction === 'dissociated') &&
-      isOnPage(onsetMs + MAX_NORMAL_PR_MS, page),
+    (pWave) => isUnconducted(pWave) && isOnPage(pWave.onsetMs + MAX_NORMAL_PR_MS, page),
   );
   const ectopicPWaves = pWaves.filter(
     ({ focus, onsetMs }) => focus !== 'sinus' && isOnPage(onsetMs, page),

@@ -41,6 +41,7 @@ function getNarrowTiming(
   const qtMs = tWave.endMs - qrs.onsetMs;
   return {
     origin: 'sinus',
+    isPremature: false,
     morphology,
     qrsMs: qrs.endMs - qrs.onsetMs,
     onsetToPeakMs: peakMs - qrs.onsetMs,

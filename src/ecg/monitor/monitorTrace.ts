@@ -63,13 +63,13 @@ function prependSinusBeats(
   { sinus, lastPMs, layout }: Onset,
 ): RhythmLayout {
   const { cycleMs, spreadMs, conduction } = sinus;
-  const breathing = (agoMs: number): number => context.breathing(lastPMs - agoMs - cycleMs);
-  const agesMs = sampleImpulseTimes(
+  const breathing = (offsetMs: number): number => context.breathing(lastPMs - offsetMs - cycleMs);
+  const offsetsMs = sampleImpulseTimes(
     { ...context, durationMs: MAX_LEAD_IN_MS, breathing },
     { cycleMs, spreadMs, startMs: 0 },
   );
-  const onsetsMs = agesMs.map((agoMs) => lastPMs - agoMs).reverse();
-  return { ...layout, ...concatLayouts([layOutConductedBeats(conduction, onsetsMs), layout]) };
+  const onsetsMs = offsetsMs.map((offsetMs) => lastPMs - offsetMs).reverse();
+  return concatLayouts([layOutConductedBeats(conduction, onsetsMs), layout]);
 }
 
 /** Returns null where the lead-in cannot share the strip's position and scale on the paper. */
@@ -80,8 +80,9 @@ function renderTrace(
 ): Float32Array | null {
   const stripSamples = renderWardSamples(stripLayout, { ...recording, startMs: 0 });
   const framing = getFraming(stripSamples);
-  if (Math.abs(framing.offsetMv) > MAX_FRAMING_OFFSET_MV || framing.gain < MIN_FRAMING_GAIN)
+  if (Math.abs(framing.offsetMv) > MAX_FRAMING_OFFSET_MV || framing.gain < MIN_FRAMING_GAIN) {
     return null;
+  }
   const unframed = renderWardSamples(traceLayout, recording);
   unframed.set(stripSamples, unframed.length - stripSamples.length);
   const samples = applyFraming(unframed, framing);

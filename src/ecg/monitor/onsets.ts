@@ -42,10 +42,6 @@ const R_ON_T = { onsetMs: -800, cycleMs: 300, overlapMs: 60 };
 /** A pacemaker is inhibited only by a sinus rate above its own. */
 const INHIBITING_EXCESS_BPM: Range = [4, 14];
 
-function prependEvents(events: RhythmLayout, layout: RhythmLayout): RhythmLayout {
-  return { ...layout, ...concatLayouts([events, layout]) };
-}
-
 /** A resting sinus rhythm whose last T wave ends at `tEndMs`. */
 function endSinusAt(context: LayoutContext, layout: RhythmLayout, tEndMs: number): Onset {
   const sinus = sampleSinus(context, layout, RESTING_RATE_BPM);
@@ -75,7 +71,7 @@ const beginWenckebach: SampleOnset = (context, layout) => {
   const beats = prsMs.map((prMs, index) =>
     layOutConductedBeats({ ...sinus.conduction, prMs }, [startMs + (index + 1) * sinus.cycleMs]),
   );
-  return { sinus, lastPMs: startMs, layout: prependEvents(concatLayouts(beats), layout) };
+  return { sinus, lastPMs: startMs, layout: concatLayouts([...beats, layout]) };
 };
 
 /** P waves stop conducting at least one escape cycle before the first escape beat. */
@@ -91,7 +87,7 @@ const beginCompleteBlock: SampleOnset = (context, layout) => {
   return {
     sinus,
     lastPMs: lastPMs - count * sinus.cycleMs,
-    layout: prependEvents({ pWaves, complexes: [] }, layout),
+    layout: concatLayouts([{ pWaves, complexes: [] }, layout]),
   };
 };
 
@@ -107,7 +103,7 @@ const beginWithPac: SampleOnset = (context, layout) => {
   const pWave = { ...createPWave(pac, getFirstEventMs(layout) - pac.prMs), isPremature: true };
   return endSinusAt(
     context,
-    prependEvents({ pWaves: [pWave], complexes: [] }, layout),
+    concatLayouts([{ pWaves: [pWave], complexes: [] }, layout]),
     pWave.onsetMs,
   );
 };
@@ -175,7 +171,10 @@ function beginGradually(fromBpm: Range, toBpm: Range, beatCount: number): Sample
       const qtMs = rescaleQtMs(conduction.timing.qtMs, sinus.cycleMs, cycleMs);
       onsetMs -= cycleMs;
       const timing = { ...conduction.timing, qtMs };
-      started = prependEvents(layOutConductedBeats({ ...conduction, timing }, [onsetMs]), started);
+      started = concatLayouts([
+        layOutConductedBeats({ ...conduction, timing }, [onsetMs]),
+        started,
+      ]);
     }
     const lastPMs = onsetMs - sinus.cycleMs + stepMs;
     return {

@@ -1,8 +1,7 @@
-import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
 import type { Beat, Morphology, StripLevel } from '@/ecg/strip';
 
 import type { LayoutContext, VentricularEvent } from './layout';
-import { sampleRange, type Range } from './range';
+import { clampToRange, sampleRange, type Range } from './range';
 
 const TEXTBOOK_QRS_MS: Record<Morphology, Range> = {
   narrow: [70, 95],
@@ -41,10 +40,7 @@ const TYPICAL_QRS_MS = 90;
 const ST_FRACTION = 0.3;
 
 /** What all complexes from one source on a strip have in common. */
-export interface ComplexTiming {
-  readonly origin: Beat['origin'];
-  readonly isPremature?: boolean;
-  readonly morphology: Morphology;
+export interface ComplexTiming extends Pick<Beat, 'origin' | 'isPremature' | 'morphology'> {
   readonly qrsMs: number;
   readonly onsetToPeakMs: number;
   readonly qtMs: number;
@@ -71,8 +67,7 @@ function getQtScale(cycleMs: number): number {
 
 /** The QT that the same heart has at another cycle length, kept within the normal range. */
 export function rescaleQtMs(qtMs: number, fromCycleMs: number, toCycleMs: number): number {
-  const [minMs, maxMs] = QT_AT_60_BPM_MS;
-  return Math.max(minMs, Math.min(maxMs, qtMs / getQtScale(fromCycleMs))) * getQtScale(toCycleMs);
+  return clampToRange(qtMs / getQtScale(fromCycleMs), QT_AT_60_BPM_MS) * getQtScale(toCycleMs);
 }
 
 export function sampleComplexTiming(
@@ -101,7 +96,7 @@ export function createComplex(
   onsetMs: number,
   prMs: number | null = null,
 ): VentricularEvent {
-  const { origin, isPremature = false, morphology, qrsMs, qtMs, deltaWaveMs } = timing;
+  const { origin, isPremature, morphology, qrsMs, qtMs, deltaWaveMs } = timing;
   const qrs = { onsetMs, endMs: onsetMs + qrsMs };
   const tWave = { onsetMs: qrs.endMs + ST_FRACTION * (qtMs - qrsMs), endMs: onsetMs + qtMs };
   const deltaWave = deltaWaveMs ? { onsetMs, endMs: onsetMs + deltaWaveMs } : null;
@@ -113,12 +108,6 @@ export function isNarrow({ morphology }: Beat): boolean {
   return morphology === 'narrow' || morphology === 'tallNarrow';
 }
 
-/** The beats whose peak lies between the left edge and `endMs`. */
-export function getBeatsUntil(complexes: readonly VentricularEvent[], endMs: number): Beat[] {
-  return complexes.map(({ beat }) => beat).filter(({ peakMs }) => peakMs >= 0 && peakMs < endMs);
-}
-
-/** The beats within the marked six seconds. */
-export function getCountedBeats(complexes: readonly VentricularEvent[]): Beat[] {
-  return getBeatsUntil(complexes, COUNTING_WINDOW_MS);
+export function getLastTEndMs(complexes: readonly VentricularEvent[]): number {
+  return Math.max(...complexes.map(({ beat }) => beat.tWave.endMs));
 }

@@ -75,7 +75,7 @@ export function createPWave({ focus, pDurationMs, timing }: Conduction, onsetMs:
     polarity: P_WAVES_BY_FOCUS[focus].polarity,
     conduction: 'conducted',
     focus,
-    isPremature: timing.isPremature ?? false,
+    isPremature: timing.isPremature,
   };
 }
 
@@ -90,7 +90,7 @@ export function layOutConductedBeats(
   };
 }
 
-/** Joins the P waves and complexes of layouts that follow one another in time. */
+/** Joins the P waves and complexes of consecutive layouts. Other fields come from the last. */
 export function concatLayouts(layouts: readonly RhythmLayout[]): RhythmLayout {
   const pWaves: PWave[] = [];
   const complexes: VentricularEvent[] = [];
@@ -98,5 +98,5 @@ export function concatLayouts(layouts: readonly RhythmLayout[]): RhythmLayout {
     pWaves.push(...layout.pWaves);
     complexes.push(...layout.complexes);
   }
-  return { pWaves, complexes };
+  return { ...layouts.at(-1), pWaves, complexes };
 }

@@ -2,7 +2,7 @@ import { MS_PER_MINUTE } from '@/ecg/paperScale';
 import type { Random } from '@/random/mulberry32';
 
 import type { LayoutContext } from './layout';
-import { sampleJitter, sampleRange, type Range } from './range';
+import { clampToRange, sampleJitter, sampleRange, type Range } from './range';
 
 /** Beat-to-beat variation in the cycle, relative to the variation from breathing. */
 const RANDOM_DRIFT = 0.5;
@@ -28,7 +28,7 @@ export function sampleImpulseTimes(context: LayoutContext, pacemaker: Pacemaker)
   while (timeMs < durationMs + 2 * cycleMs) {
     timesMs.push(timeMs);
     const drift = breathing(timeMs) + sampleJitter(random, RANDOM_DRIFT);
-    timeMs += cycleMs + (Math.max(-1, Math.min(1, drift)) * spreadMs) / 2;
+    timeMs += cycleMs + (clampToRange(drift, [-1, 1]) * spreadMs) / 2;
   }
   return timesMs;
 }

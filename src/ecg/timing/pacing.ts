@@ -1,10 +1,7 @@
-import { MS_PER_MINUTE } from '@/ecg/paperScale';
 import type { PacingSpike, StripLevel } from '@/ecg/strip';
 import type { Random } from '@/random/mulberry32';
-import { sampleItem } from '@/random/sampling';
 
 import { sampleComplexTiming, type ComplexTiming } from './complexes';
-import { sampleImpulseTimes } from './impulseTrain';
 import type { LayoutContext } from './layout';
 import { sampleJitter, sampleRange, type Range } from './range';
 
@@ -32,15 +29,6 @@ export const PACING_RANGES: Record<StripLevel, PacingRanges> = {
     spikeJitter: 0.2,
   },
 };
-
-/** A device keeps exact time, whatever the breathing. */
-export function samplePacingTimes(
-  context: LayoutContext,
-  { ratesBpm }: PacingRanges,
-): { cycleMs: number; timesMs: number[] } {
-  const cycleMs = MS_PER_MINUTE / sampleItem(context.random, ratesBpm);
-  return { cycleMs, timesMs: sampleImpulseTimes(context, { cycleMs, spreadMs: 0 }) };
-}
 
 export function samplePacedTiming(context: LayoutContext, cycleMs: number): ComplexTiming {
   return sampleComplexTiming(context, { origin: 'paced', morphology: 'paced', cycleMs });

@@ -24,3 +24,7 @@ export function sampleJitter(random: Random, limit: number): number {
 export function isWithinRange(value: number, [min, max]: Range): boolean {
   return value >= min && value <= max;
 }
+
+export function clampToRange(value: number, range: Range): number {
+  return Math.max(range[0], Math.min(range[1], value));
+}

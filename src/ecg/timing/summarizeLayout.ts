@@ -1,9 +1,16 @@
-import type { Beat, PWave, Strip, StripKey, WaveSpan } from '@/ecg/strip';
+import {
+  isUnconducted,
+  type Beat,
+  type PWave,
+  type Strip,
+  type StripKey,
+  type WaveSpan,
+} from '@/ecg/strip';
+import { getMidpointMs, getWidthMs } from '@/ecg/waveSpan';
 
-import { getBeatsUntil } from './complexes';
+import { getBeatsUntil } from './countedBeats';
 import { getDifferences, getMeanRateBpm, getRrIntervalsMs } from './intervals';
 import type { RhythmLayout } from './layout';
-import { getMidpointMs, getWidthMs } from '@/ecg/waveSpan';
 
 type LayoutSummary = Omit<Strip, keyof StripKey | 'fibrillation' | 'sampleRateHz' | 'samples'>;
 
@@ -42,9 +49,7 @@ export function summarizeLayout(layout: RhythmLayout, durationMs: number): Layou
   const underlyingBeats = beats.filter(({ isPremature }) => !isPremature);
   const prsMs = underlyingBeats.map(({ prMs }) => prMs).filter((prMs) => prMs !== null);
   const qrs = underlyingBeats[0]?.qrs;
-  const hasOwnAtrialRate =
-    flutterWaves.length > 0 ||
-    pWaves.some(({ conduction }) => conduction === 'blocked' || conduction === 'dissociated');
+  const hasOwnAtrialRate = flutterWaves.length > 0 || pWaves.some(isUnconducted);
   const atrialOnsetsMs = [...pWaves, ...flutterWaves].map(({ onsetMs }) => onsetMs);
   return {
     rateBpm: getMeanRateBpm(getWholeGroupIntervalsMs(beats, pWaves)),

@@ -1,9 +1,9 @@
+import { MAX_NORMAL_PR_MS } from '@/ecg/normalLimits';
 import { MS_PER_MINUTE } from '@/ecg/paperScale';
 
-import { getBeatsUntil } from './complexes';
 import { layOutConductedBeats, sampleSinusConduction } from './conductedBeats';
+import { getStripRateBpm } from './countedBeats';
 import { sampleImpulseTimes } from './impulseTrain';
-import { getMeanRateBpm, getRrIntervalsMs } from './intervals';
 import type { LayoutContext, RhythmLayout } from './layout';
 import { isWithinRange, sampleQuantiles, sampleRange, type Quantiles, type Range } from './range';
 import { MIN_TP_SEGMENT_MS, WARD_NORMAL_PR_MS } from './sinusRhythm';
@@ -23,9 +23,8 @@ const MIN_PR_SEGMENT_MS = 28;
 const WARD_MIN_TP_SEGMENT_MS = 10;
 /** The drive that speeds the sinus node up also shortens the PR. */
 const MAX_PR_FRACTION_OF_CYCLE = { normal: 0.33, long: 0.4 };
-const MAX_NORMAL_PR_MS = 200;
-/** With almost no ST segment, a small QRS would be lost among the P and T waves. */
-const CROWDED_CYCLE_MS = 470;
+/** A shorter cycle has almost no ST segment, so a small QRS would be lost among its P and T waves. */
+const TALL_QRS_CYCLE_MS = 470;
 /** Calipers cannot say on which side of 60 or 100 these rates fall. */
 const BORDERLINE_RATES_BPM: readonly Range[] = [
   [58, 61],
@@ -57,12 +56,12 @@ export function layOutWardSinusRhythm(
     cycleMs,
     shortestCycleMs: cycleMs - spreadMs / 2 + MIN_TP_SEGMENT_MS - WARD_MIN_TP_SEGMENT_MS,
     prRangeMs: [prMs, prMs],
-    morphology: cycleMs < CROWDED_CYCLE_MS ? 'tallNarrow' : 'narrow',
+    morphology: cycleMs < TALL_QRS_CYCLE_MS ? 'tallNarrow' : 'narrow',
   });
   const pDurationMs = Math.min(sampleRange(random, P_DURATION_MS), prMs - MIN_PR_SEGMENT_MS);
   const onsetsMs = sampleImpulseTimes(context, { cycleMs, spreadMs });
   const layout = layOutConductedBeats({ ...sinus, pDurationMs }, onsetsMs);
-  const rateBpm = getMeanRateBpm(getRrIntervalsMs(getBeatsUntil(layout.complexes, durationMs)));
+  const rateBpm = getStripRateBpm(layout.complexes, durationMs);
   if (BORDERLINE_RATES_BPM.some((range) => isWithinRange(rateBpm, range))) return null;
   // A faster sinus node fires from higher in the atrium, which gives a taller P wave in lead II.
   return { ...layout, pWaveGain: Math.min(MAX_P_WAVE_GAIN, Math.sqrt(RESTING_CYCLE_MS / cycleMs)) };

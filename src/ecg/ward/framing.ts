@@ -1,7 +1,7 @@
 import { TRACE_MAX_MV, TRACE_MIN_MV } from '@/ecg/paperScale';
 import { getVoltageRange } from '@/ecg/waves/voltageRange';
 
-export interface Framing {
+interface Framing {
   readonly gain: number;
   readonly offsetMv: number;
 }

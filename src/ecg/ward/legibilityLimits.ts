@@ -1,4 +1,4 @@
-import type { Morphology } from '@/ecg/strip';
+import { isUnconducted, type Morphology } from '@/ecg/strip';
 import { getRrIntervalsMs } from '@/ecg/timing/intervals';
 import type { RhythmLayout } from '@/ecg/timing/layout';
 
@@ -43,9 +43,7 @@ function hasMorphology({ complexes }: RhythmLayout, morphology: Morphology): boo
 function getMinQrsMv(layout: RhythmLayout): number {
   const { pWaves, flutterWaves, artifacts } = layout;
   if (artifacts) return MIN_QRS_MV.underArtifact;
-  if (pWaves.some(({ conduction }) => conduction === 'blocked' || conduction === 'dissociated')) {
-    return MIN_QRS_MV.amongLonePWaves;
-  }
+  if (pWaves.some(isUnconducted)) return MIN_QRS_MV.amongLonePWaves;
   const isFast = hasMorphology(layout, 'tallNarrow');
   if (pWaves.some(({ focus }) => isFast || focus !== 'sinus')) return MIN_QRS_MV.besidePWave;
   const hasRun = hasMorphology(layout, 'sustained') || hasMorphology(layout, 'polymorphic');

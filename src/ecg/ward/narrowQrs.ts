@@ -1,5 +1,6 @@
 import { sampleQuantiles, sampleRange, type Quantiles, type Range } from '@/ecg/timing/range';
-import type { ComplexShape, WaveShape } from '@/ecg/waves/waveShape';
+import type { ComplexShape } from '@/ecg/waves/complexCurves';
+import { scaleWaveShape, type WaveShape } from '@/ecg/waves/waveShape';
 import type { Random } from '@/random/mulberry32';
 import { sampleUniform, sampleWeightedItem } from '@/random/sampling';
 
@@ -87,11 +88,9 @@ export function sampleNarrowQrs(random: Random, { minQrsMv }: LegibilityLimits):
   const sign = Math.sign(drawnMv);
   const sizeMv = Math.max(minQrsMv, Math.abs(drawnMv));
   const peak = { sizeMv, bluntness: sampleQuantiles(random, BLUNTNESS) };
-  const orientShape = (shape: WaveShape): WaveShape =>
-    shape.map(([fraction, mv]) => [fraction, sign * mv]);
   return {
     peakMv: sign * sizeMv,
-    initial: orientShape(sampleInitial(random, peak, pattern.firstWave)),
-    terminal: orientShape(sampleTerminal(random, peak, pattern.lastWave)),
+    initial: scaleWaveShape(sampleInitial(random, peak, pattern.firstWave), sign),
+    terminal: scaleWaveShape(sampleTerminal(random, peak, pattern.lastWave), sign),
   };
 }

@@ -1,4 +1,4 @@
-import { sampleJitter } from '@/ecg/timing/range';
+import { clampToRange, sampleJitter } from '@/ecg/timing/range';
 import { addCurve, SAMPLE_PERIOD_MS, type Knot } from '@/ecg/waves/curve';
 import { createRandom } from '@/random/mulberry32';
 
@@ -6,7 +6,7 @@ import type { Interference, MuscleNoise, NoiseBand } from './interference';
 
 type GetLevel = (uniform: number, index: number) => number;
 
-const BUILD_UP_MS = 500;
+const FADE_IN_MS = 500;
 /** Each maps a uniform value from -1 to 1 to a knot's level in that range. */
 const PROFILES: Record<NoiseBand['profile'], GetLevel> = {
   even: (uniform) => uniform,
@@ -29,9 +29,9 @@ function addBand(samples: Float32Array, band: NoiseBand, startMs: number): void 
   const knots: Knot[] = [];
   for (let index = firstIndex; index <= lastIndex; index += 1) {
     const timeMs = (index + 0.6 * random()) * spacingMs;
-    const buildUp = Math.max(0, Math.min(1, (index * spacingMs) / BUILD_UP_MS));
+    const gain = startsAtLeftEdge ? clampToRange((index * spacingMs) / FADE_IN_MS, [0, 1]) : 1;
     const level = getLevel(sampleJitter(random, 1), index + seed);
-    knots.push({ timeMs, mv: limit * level * (startsAtLeftEdge ? buildUp : 1) });
+    knots.push({ timeMs, mv: limit * level * gain });
   }
   addCurve(samples, knots, startMs);
 }

@@ -21,20 +21,17 @@ export interface Recording {
 /** Turns any rhythm's events into one patient's millivolts. */
 export function renderWardSamples(layout: RhythmLayout, recording: Recording): Float32Array {
   const { patient, breathing, startMs, endMs } = recording;
-  const samples = renderInterference(patient.interference, startMs, endMs);
+  const { atria, ventricles, interference } = patient;
+  const { artifacts = [], fibrillation } = layout;
+  const samples = renderInterference(interference, startMs, endMs);
   const curves = [
-    ...getAtrialCurves(patient.atria, layout),
-    ...getVentricularCurves(patient.ventricles, layout, breathing),
-    ...(layout.artifacts ?? []).flatMap((artifact) =>
-      sampleArtifactCurves(
-        createRandom(patient.atria.seed),
-        artifact,
-        Math.abs(patient.ventricles.qrs.peakMv),
-      ),
+    ...getAtrialCurves(atria, layout),
+    ...getVentricularCurves(ventricles, layout, breathing),
+    ...artifacts.flatMap((artifact) =>
+      sampleArtifactCurves(createRandom(atria.seed), artifact, Math.abs(ventricles.qrs.peakMv)),
     ),
   ];
   for (const curve of curves) addCurve(samples, curve, startMs);
-  if (layout.fibrillation)
-    addFibrillation(samples, patient.atria.seed, layout.fibrillation, startMs);
+  if (fibrillation) addFibrillation(samples, atria.seed, fibrillation, startMs);
   return samples;
 }

@@ -1,4 +1,10 @@
-import { sampleQuantiles, sampleRange, type Quantiles, type Range } from '@/ecg/timing/range';
+import {
+  clampToRange,
+  sampleQuantiles,
+  sampleRange,
+  type Quantiles,
+  type Range,
+} from '@/ecg/timing/range';
 import type { WaveShape } from '@/ecg/waves/waveShape';
 import type { Random } from '@/random/mulberry32';
 import { sampleUniform, sampleWeightedItem } from '@/random/sampling';
@@ -77,13 +83,13 @@ export function sampleStTSegment(
 }
 
 /** From 0 at rest to 1 at the fastest rates. `jtMs` runs from QRS end to T end. */
-export function getStrain(jtMs: number): number {
-  return Math.max(0, Math.min(1, (RESTING_JT_MS - jtMs) / (RESTING_JT_MS - SHORTEST_JT_MS)));
+export function getJtShortening(jtMs: number): number {
+  return clampToRange((RESTING_JT_MS - jtMs) / (RESTING_JT_MS - SHORTEST_JT_MS), [0, 1]);
 }
 
 export function getJPointMv({ jMv, rateDepressionMv }: StTSegment, jtMs: number): number {
-  const strain = getStrain(jtMs);
-  return jMv - rateDepressionMv * strain * strain;
+  const shortening = getJtShortening(jtMs);
+  return jMv - rateDepressionMv * shortening * shortening;
 }
 
 /** From the J point on. At a fast rate the T wave flattens, and absorbs the ST segment. */
@@ -95,7 +101,7 @@ export function getStTShape(segment: StTSegment, jtMs: number, tWaveGain: number
   const rise = Math.min(riseFraction * widening, peak - 0.18);
   const jMv = getJPointMv(segment, jtMs);
   const stMv = jMv + tWaveGain * segment.stRiseMv;
-  const heightMv = segment.tMv + (segment.fastTMv - segment.tMv) * getStrain(jtMs);
+  const heightMv = segment.tMv + (segment.fastTMv - segment.tMv) * getJtShortening(jtMs);
   // An inverted T wave hangs from a depressed ST segment.
   const tMv = tWaveGain * heightMv + (heightMv < 0 ? Math.min(0, jMv) : 0);
   const uMv = tWaveGain * segment.uMv;

@@ -3,9 +3,8 @@ import type { Breathing } from '@/ecg/timing/breathing';
 import { isNarrow } from '@/ecg/timing/complexes';
 import type { RhythmLayout } from '@/ecg/timing/layout';
 import { sampleJitter, sampleQuantiles, type Quantiles } from '@/ecg/timing/range';
+import { joinRuns, sampleComplexCurve, type ComplexShape } from '@/ecg/waves/complexCurves';
 import type { Curve } from '@/ecg/waves/curve';
-import { joinRuns } from '@/ecg/waves/ventricularCurves';
-import { sampleWave, type ComplexShape } from '@/ecg/waves/waveShape';
 import type { Random } from '@/random/mulberry32';
 import { sampleSeed } from '@/random/sampling';
 
@@ -14,7 +13,7 @@ import type { LegibilityLimits } from './legibilityLimits';
 import { sampleNarrowQrs, type NarrowQrs } from './narrowQrs';
 import {
   getJPointMv,
-  getStrain,
+  getJtShortening,
   getStTShape,
   sampleStTSegment,
   type StTSegment,
@@ -71,15 +70,12 @@ export function getVentricularCurves(
       : (wideShapes[morphology] ??= sampleWideComplex(seed, beat, Math.abs(ventricles.qrs.peakMv)));
     const random = createEventRandom(seed, qrs.onsetMs);
     const variation = respiratoryGain * breathing(peakMs) + sampleJitter(random, gainJitter);
-    const qrsGain = axisGain * (1 + variation * (1 + getStrain(tWave.endMs - qrs.endMs)));
+    const qrsGain = axisGain * (1 + variation * (1 + getJtShortening(tWave.endMs - qrs.endMs)));
     const tGain =
       (isNarrow(beat) || beat.isPremature ? 1 : tWaveGain) *
       qrsGain *
       (1 + sampleJitter(random, T_GAIN_JITTER));
-    return sampleWave(random, shape.initial, qrs.onsetMs, peakMs, qrsGain).concat(
-      sampleWave(random, shape.terminal, peakMs, qrs.endMs, qrsGain),
-      sampleWave(random, shape.repolarization, qrs.endMs, tWave.endMs, tGain),
-    );
+    return sampleComplexCurve(random, shape, beat, qrsGain, tGain);
   });
   return joinRuns(complexes, curves);
 }

@@ -1,7 +1,14 @@
 import type { Beat } from '@/ecg/strip';
-import { sampleQuantiles, sampleRange, type Quantiles, type Range } from '@/ecg/timing/range';
-import { sampleComplexShape } from '@/ecg/waves/complexShapes';
-import type { ComplexShape, WaveShape } from '@/ecg/waves/waveShape';
+import { sampleComplexShape } from '@/ecg/textbook/complexShapes';
+import {
+  clampToRange,
+  sampleQuantiles,
+  sampleRange,
+  type Quantiles,
+  type Range,
+} from '@/ecg/timing/range';
+import type { ComplexShape } from '@/ecg/waves/complexCurves';
+import { scaleWaveShape, type WaveShape } from '@/ecg/waves/waveShape';
 import { hashText } from '@/random/hash';
 import { createRandom, type Random } from '@/random/mulberry32';
 import { sampleItem, sampleWeightedItem } from '@/random/sampling';
@@ -115,12 +122,10 @@ function sampleWaveShape(random: Random, points: WaveRanges): WaveShape {
 }
 
 function scaleShape(shape: ComplexShape, qrsGain: number, tGain = qrsGain): ComplexShape {
-  const scaleWave = (wave: WaveShape, gain: number): WaveShape =>
-    wave.map(([fraction, level]) => [fraction, gain * level]);
   return {
-    initial: scaleWave(shape.initial, qrsGain),
-    terminal: scaleWave(shape.terminal, qrsGain),
-    repolarization: scaleWave(shape.repolarization, tGain),
+    initial: scaleWaveShape(shape.initial, qrsGain),
+    terminal: scaleWaveShape(shape.terminal, qrsGain),
+    repolarization: scaleWaveShape(shape.repolarization, tGain),
   };
 }
 
@@ -152,6 +157,6 @@ export function sampleWideComplex(seed: number, beat: Beat, narrowSizeMv: number
   const isPositive = isFocusPositive !== (morphology === 'secondEctopic');
   const drawnMv =
     voltageGain * sampleQuantiles(random, PEAK_MV[isPositive ? 'positive' : 'negative']);
-  const peakMv = Math.max(PEAK_LIMITS_MV[0], Math.min(PEAK_LIMITS_MV[1], drawnMv));
+  const peakMv = clampToRange(drawnMv, PEAK_LIMITS_MV);
   return sampleFamilyShape(random, morphology === 'sustained' ? SUSTAINED : ECTOPIC, peakMv);
 }

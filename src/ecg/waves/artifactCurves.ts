@@ -2,9 +2,8 @@ import type { Artifact } from '@/ecg/strip';
 import { sampleRange, type Range } from '@/ecg/timing/range';
 import type { Random } from '@/random/mulberry32';
 
-import { sampleNoiseCurve } from './baselineCurves';
 import type { Curve } from './curve';
-import { sampleOscillation } from './oscillation';
+import { sampleNoiseCurve, sampleOscillation } from './randomCurves';
 
 /** Sizes are fractions of the QRS height, so that the true complexes always stand out. */
 interface Interference {

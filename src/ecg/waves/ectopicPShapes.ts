@@ -2,7 +2,7 @@ import type { AtrialFocus } from '@/ecg/strip';
 import { sampleRange, type Range } from '@/ecg/timing/range';
 import type { Random } from '@/random/mulberry32';
 
-import type { WaveShape } from './waveShape';
+import { scaleWaveShape, type WaveShape } from './waveShape';
 
 type EctopicFocus = Exclude<AtrialFocus, 'sinus'>;
 
@@ -27,5 +27,5 @@ export function sampleEctopicPShape(
   const template = P_TEMPLATES[focus];
   const minHeightMv = focus === 'highAtrial' ? sinusHeightMv + PEAKED_EXCESS_MV : 0;
   const heightMv = Math.max(sampleRange(random, template.heightMv), minHeightMv);
-  return template.shape.map(([fraction, level]) => [fraction, level * heightMv]);
+  return scaleWaveShape(template.shape, heightMv);
 }

@@ -2,9 +2,8 @@ import type { Fibrillation } from '@/ecg/timing/layout';
 import { sampleRange, type Range } from '@/ecg/timing/range';
 import type { Random } from '@/random/mulberry32';
 
-import { sampleNoiseCurve } from './baselineCurves';
 import { addCurve, SAMPLE_PERIOD_MS, SAMPLE_RATE_HZ } from './curve';
-import { sampleOscillation } from './oscillation';
+import { sampleNoiseCurve, sampleOscillation } from './randomCurves';
 import { getVoltageRange } from './voltageRange';
 
 export interface Wavefront {

@@ -8,17 +8,11 @@ type ShapePoint = readonly [fraction: number, level: number];
 
 export type WaveShape = readonly ShapePoint[];
 
-/** Each part is stretched over its own span, so the drawn landmarks are the beat's stated ones. */
-export interface ComplexShape {
-  /** From QRS onset to the peak. */
-  readonly initial: WaveShape;
-  /** From the peak to QRS end. */
-  readonly terminal: WaveShape;
-  /** From QRS end to T end. Points beyond 1 are the U wave. */
-  readonly repolarization: WaveShape;
-}
-
 const BEAT_TO_BEAT_JITTER = 0.03;
+
+export function scaleWaveShape(shape: WaveShape, gain: number): WaveShape {
+  return shape.map(([fraction, level]) => [fraction, gain * level]);
+}
 
 /** One occurrence of a shape. Each point varies slightly, since no two real beats are the same. */
 export function sampleWave(

@@ -1,12 +1,9 @@
+import type { PWave } from '@/ecg/strip';
 import type { Random } from '@/random/mulberry32';
-import { sampleItem } from '@/random/sampling';
 
-import { createComplex, sampleComplexTiming, type ComplexTiming } from './complexes';
-import { requireBeatCount } from './countedBeats';
-import { sampleCycleMs, sampleImpulseTimes } from './impulseTrain';
-import type { LayoutContext, RhythmLayout } from './layout';
+import { createComplex, type ComplexTiming } from './complexes';
+import type { RhythmLayout } from './layout';
 import { sampleRange, type Range } from './range';
-import { createRetrogradePWaves } from './retrogradePWave';
 
 /** Where the inverted P wave lies, relative to the QRS. */
 export type PPosition = 'before' | 'after' | 'hidden';
@@ -16,15 +13,21 @@ const P_DURATION_MS = 66;
 /** Leaves a flat PR segment, without which the P wave reads as a wide Q wave. */
 const PR_MS: Range = [88, 98];
 const QRS_END_TO_P_MS: Range = [28, 48];
-/** From the end of a T wave to the next QRS, which leaves room for a P wave. */
-const MIN_TQ_SEGMENT_MS = 135;
 
-interface JunctionalRanges {
-  readonly rateBpm: Range;
-  readonly spreadMs: number;
-  readonly pPositions: readonly PPosition[];
-  readonly beatCount: Range;
-  readonly morphology?: 'narrow' | 'tallNarrow';
+/** One inverted P wave for each QRS onset, starting delayMs after it. */
+export function createRetrogradePWaves(
+  qrsOnsetsMs: readonly number[],
+  delayMs: number,
+  durationMs: number,
+): PWave[] {
+  return qrsOnsetsMs.map((qrsOnsetMs) => ({
+    onsetMs: qrsOnsetMs + delayMs,
+    endMs: qrsOnsetMs + delayMs + durationMs,
+    polarity: 'inverted',
+    conduction: 'retrograde',
+    focus: 'junctional',
+    isPremature: false,
+  }));
 }
 
 export function sampleJunctionalPrMs(random: Random, pPosition: PPosition): number | null {
@@ -53,23 +56,4 @@ export function layOutJunctionalBeats(
     complexes: onsetsMs.map((onsetMs) => createComplex(timing, onsetMs, prMs)),
     pWaves: timing.isPremature ? pWaves.map((pWave) => ({ ...pWave, isPremature: true })) : pWaves,
   };
-}
-
-export function layOutJunctionalRhythm(
-  context: LayoutContext,
-  { rateBpm, spreadMs, pPositions, beatCount, morphology = 'narrow' }: JunctionalRanges,
-): RhythmLayout | null {
-  const { random } = context;
-  const cycleMs = sampleCycleMs(random, rateBpm);
-  const timing = sampleComplexTiming(context, {
-    origin: 'junctional',
-    morphology,
-    cycleMs,
-    maxQtMs: cycleMs - MIN_TQ_SEGMENT_MS,
-  });
-  const pPosition = sampleItem(random, pPositions);
-  const prMs = sampleJunctionalPrMs(random, pPosition);
-  const onsetsMs = sampleImpulseTimes(context, { cycleMs, spreadMs });
-  const pDelayMs = sampleJunctionalPDelayMs(random, pPosition, prMs, timing.qrsMs);
-  return requireBeatCount(layOutJunctionalBeats(timing, onsetsMs, pDelayMs), beatCount);
 }

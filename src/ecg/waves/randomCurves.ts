@@ -9,6 +9,22 @@ const HEIGHT_DRIFT = 0.3;
 const HEIGHT_JITTER = 0.45;
 const DRIFT_STEP = 0.7;
 
+/** A smooth random curve between -limitMv and limitMv, with knots about `spacingMs` apart. */
+export function sampleNoiseCurve(
+  random: Random,
+  spacingMs: number,
+  limitMv: number,
+  durationMs: number,
+): Curve {
+  const knots: Knot[] = [];
+  let timeMs = -spacingMs * random();
+  while (timeMs < durationMs + 1.5 * spacingMs) {
+    knots.push({ timeMs, mv: sampleJitter(random, limitMv) });
+    timeMs += spacingMs * (0.5 + random());
+  }
+  return knots;
+}
+
 /** One step of a random walk that is reflected at -1 and 1. */
 function stepDrift(random: Random, drift: number): number {
   const next = drift + sampleJitter(random, DRIFT_STEP);

@@ -1,13 +1,12 @@
 import type { LayoutContext, RhythmLayout } from '@/ecg/timing/layout';
+import { sampleArtifactCurves } from '@/ecg/waves/artifactCurves';
+import { addCurve, joinCurves, SAMPLE_PERIOD_MS, type Curve } from '@/ecg/waves/curve';
+import { renderFibrillation } from '@/ecg/waves/fibrillatoryWaves';
+import { scaleToTraceLimits } from '@/ecg/waves/voltageRange';
 
-import { sampleArtifactCurves } from './artifactCurves';
 import { sampleFlutterCurve, samplePHeightMv, samplePWaveCurves } from './atrialCurves';
-import { sampleBaselineCurves, sampleFlatLineCurve } from './baselineCurves';
-import { addCurve, joinCurves, SAMPLE_PERIOD_MS, type Curve } from './curve';
-import { renderFibrillation } from './fibrillatoryWaves';
-import { addMuscleNoise } from './muscleNoise';
+import { addMuscleNoise, sampleBaselineCurves, sampleFlatLineCurve } from './interference';
 import { sampleVentricularCurves } from './ventricularCurves';
-import { scaleToTraceLimits } from './voltageRange';
 
 const FLAT_LINE_NOISE_LIMIT_MV = 0.009;
 /** A patient with small P waves gets a cleaner trace, so that noise never hides one. */
@@ -32,7 +31,7 @@ function sampleCurves(layout: RhythmLayout, context: LayoutContext, pHeightMv: n
 }
 
 /** Turns any rhythm's events into millivolts. Every wave's shape is drawn from `context.random`. */
-export function renderSamples(layout: RhythmLayout, context: LayoutContext): Float32Array {
+export function renderTextbookSamples(layout: RhythmLayout, context: LayoutContext): Float32Array {
   const { random, durationMs } = context;
   const samples = layout.fibrillation
     ? renderFibrillation(random, layout.fibrillation, durationMs)

@@ -1,8 +1,8 @@
+import type { Beat, WaveSpan } from '@/ecg/strip';
 import { sampleRange, type Range } from '@/ecg/timing/range';
+import type { ComplexShape } from '@/ecg/waves/complexCurves';
 import type { Random } from '@/random/mulberry32';
 import { sampleUniform } from '@/random/sampling';
-
-import type { ComplexShape } from './waveShape';
 
 const R_MV: Range = [1.05, 1.7];
 const DELTA_MV: Range = [0.28, 0.4];
@@ -11,8 +11,9 @@ const S_MV: Range = [-0.25, -0.1];
 const INVERTED_T_PROBABILITY = 0.6;
 const T_MV: Range = [0.16, 0.3];
 
-/** `deltaFraction` is the share of the time from QRS onset to the peak that the delta wave takes. */
-export function samplePreExcitedShape(random: Random, deltaFraction: number): ComplexShape {
+export function samplePreExcitedShape(random: Random, { deltaWave, peakMs }: Beat): ComplexShape {
+  const { onsetMs, endMs } = deltaWave as WaveSpan;
+  const deltaFraction = (endMs - onsetMs) / (peakMs - onsetMs);
   const rMv = sampleRange(random, R_MV);
   const deltaMv = sampleRange(random, DELTA_MV);
   const tMv = sampleRange(random, T_MV) * (random() < INVERTED_T_PROBABILITY ? -1 : 1);

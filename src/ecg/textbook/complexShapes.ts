@@ -1,11 +1,12 @@
 import type { Beat } from '@/ecg/strip';
 import { sampleJitter, sampleRange, type Range } from '@/ecg/timing/range';
+import type { ComplexShape } from '@/ecg/waves/complexCurves';
+import type { WaveShape } from '@/ecg/waves/waveShape';
 import type { Random } from '@/random/mulberry32';
 import { sampleItem } from '@/random/sampling';
 
 import { sampleNarrowShape } from './narrowShape';
 import { samplePreExcitedShape } from './preExcitedShape';
-import type { ComplexShape, WaveShape } from './waveShape';
 import {
   BUNDLE_BRANCH_TEMPLATES,
   ECTOPIC_TEMPLATES,
@@ -51,23 +52,28 @@ function sampleWideShape(
 /** A second ectopic focus points the opposite way to the first, so that the two plainly differ. */
 export function sampleComplexShape(
   random: Random,
-  { morphology, qrs, deltaWave, peakMs, tWave }: Beat,
+  beat: Beat,
   isFocusPositive: boolean,
 ): ComplexShape {
-  if (morphology === 'narrow' || morphology === 'tallNarrow') {
-    return sampleNarrowShape(random, morphology, tWave.endMs - qrs.endMs);
+  const { morphology, qrs, tWave } = beat;
+  const isPositive = isFocusPositive !== (morphology === 'secondEctopic');
+  const focusPeakMv = isPositive ? POSITIVE_PEAK_MV : NEGATIVE_PEAK_MV;
+  switch (morphology) {
+    case 'narrow':
+    case 'tallNarrow':
+      return sampleNarrowShape(random, morphology, tWave.endMs - qrs.endMs);
+    case 'preExcited':
+      return samplePreExcitedShape(random, beat);
+    case 'bundleBranchBlock':
+      return sampleWideShape(random, BUNDLE_BRANCH_TEMPLATES, BUNDLE_BRANCH_PEAK_MV);
+    case 'paced':
+      return sampleWideShape(random, PACED_TEMPLATES, NEGATIVE_PEAK_MV);
+    case 'polymorphic':
+      return sampleWideShape(random, POLYMORPHIC_TEMPLATES, POLYMORPHIC_PEAK_MV);
+    case 'sustained':
+      return sampleWideShape(random, SUSTAINED_TEMPLATES, focusPeakMv);
+    case 'ectopic':
+    case 'secondEctopic':
+      return sampleWideShape(random, ECTOPIC_TEMPLATES, focusPeakMv);
   }
-  if (morphology === 'bundleBranchBlock') {
-    return sampleWideShape(random, BUNDLE_BRANCH_TEMPLATES, BUNDLE_BRANCH_PEAK_MV);
-  }
-  if (deltaWave) {
-    return samplePreExcitedShape(random, (deltaWave.endMs - qrs.onsetMs) / (peakMs - qrs.onsetMs));
-  }
-  if (morphology === 'paced') return sampleWideShape(random, PACED_TEMPLATES, NEGATIVE_PEAK_MV);
-  if (morphology === 'polymorphic') {
-    return sampleWideShape(random, POLYMORPHIC_TEMPLATES, POLYMORPHIC_PEAK_MV);
-  }
-  const templates = morphology === 'sustained' ? SUSTAINED_TEMPLATES : ECTOPIC_TEMPLATES;
-  const isPositive = morphology === 'secondEctopic' ? !isFocusPositive : isFocusPositive;
-  return sampleWideShape(random, templates, isPositive ? POSITIVE_PEAK_MV : NEGATIVE_PEAK_MV);
 }

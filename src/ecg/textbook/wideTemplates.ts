@@ -1,4 +1,4 @@
-import type { ComplexShape } from './waveShape';
+import type { ComplexShape } from '@/ecg/waves/complexCurves';
 
 // Voltages are fractions of the main deflection. The T wave opposes the end of the QRS.
 

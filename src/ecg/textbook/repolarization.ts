@@ -1,8 +1,7 @@
 import { sampleQuantiles, type Quantiles } from '@/ecg/timing/range';
+import type { WaveShape } from '@/ecg/waves/waveShape';
 import type { Random } from '@/random/mulberry32';
 import { sampleUniform } from '@/random/sampling';
-
-import type { WaveShape } from './waveShape';
 
 /** At rest. A briefer T wave must be taller, or it could be read as a P wave. */
 const MIN_T_MV = 0.105;

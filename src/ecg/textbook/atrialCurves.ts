@@ -6,12 +6,11 @@ import {
   type Quantiles,
   type Range,
 } from '@/ecg/timing/range';
+import { joinCurves, type Curve } from '@/ecg/waves/curve';
+import { sampleEctopicPShape } from '@/ecg/waves/ectopicPShapes';
+import { sampleWave, type WaveShape } from '@/ecg/waves/waveShape';
 import type { Random } from '@/random/mulberry32';
 import { sampleUniform } from '@/random/sampling';
-
-import { joinCurves, type Curve } from './curve';
-import { sampleEctopicPShape } from './ectopicPShapes';
-import { sampleWave, type WaveShape } from './waveShape';
 
 const UPRIGHT_P_MV: Quantiles = [0.095, 0.103, 0.116, 0.138, 0.175];
 /** For a P wave that has no QRS after it to show where to look, or whose shape must be compared. */

@@ -1,9 +1,10 @@
 import { sampleQuantiles, type Quantiles } from '@/ecg/timing/range';
+import type { ComplexShape } from '@/ecg/waves/complexCurves';
+import type { WaveShape } from '@/ecg/waves/waveShape';
 import type { Random } from '@/random/mulberry32';
 import { sampleItem, sampleUniform } from '@/random/sampling';
 
 import { sampleRepolarization } from './repolarization';
-import type { ComplexShape, WaveShape } from './waveShape';
 
 const QRS_RANGES = {
   narrow: { patterns: ['qRs', 'qRs', 'qR', 'Rs'], rHeightMv: [0.5, 0.84, 1.08, 1.36, 1.84] },
