@@ -20,6 +20,7 @@ const LAYERS = [
   'calendar',
 ];
 const PURE_LAYERS = LAYERS.slice(LAYERS.indexOf('storage'));
+const EXACT_MATH_MEMBERS = ['abs', 'ceil', 'floor', 'imul', 'max', 'min', 'round', 'sign', 'sqrt'];
 
 const upwardImportZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,
@@ -56,6 +57,20 @@ module.exports = defineConfig([
               message: 'Use Touchable, which ignores the second tap of a double tap.',
             },
           ],
+        },
+      ],
+    },
+  },
+  {
+    // A seed must give the same strip on every engine.
+    files: ['src/ecg/**', 'src/random/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `MemberExpression[object.name='Math'][property.name!=/^(${EXACT_MATH_MEMBERS.join('|')})$/], [operator='**'], [operator='**=']`,
+          message: 'This result differs between JavaScript engines. Use arithmetic and Math.sqrt.',
         },
       ],
     },

@@ -1,7 +1,7 @@
 /** Returns the next value of a seeded stream, uniform in [0, 1). */
 export type Random = () => number;
 
-export const UINT32_RANGE = 2 ** 32;
+export const UINT32_RANGE = 0x1_0000_0000;
 
 const STATE_INCREMENT = 0x6d2b79f5;
 

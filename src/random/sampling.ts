@@ -1,5 +1,7 @@
 import { UINT32_RANGE, type Random } from './mulberry32';
 
+const MAX_DRAW_COUNT = 1000;
+
 export function sampleUniform(random: Random, min: number, max: number): number {
   return min + random() * (max - min);
 }
@@ -46,4 +48,13 @@ export function sampleItems<Item>(random: Random, items: readonly Item[], count:
 
 export function shuffleItems<Item>(random: Random, items: readonly Item[]): Item[] {
   return sampleItems(random, items, items.length);
+}
+
+/** Rejection sampling: calls `sample` until it returns a value other than null. */
+export function sampleUntilAccepted<Value>(sample: () => Value | null): Value {
+  for (let drawCount = 0; drawCount < MAX_DRAW_COUNT; drawCount += 1) {
+    const value = sample();
+    if (value !== null) return value;
+  }
+  throw new Error(`sampleUntilAccepted: sample returned null ${MAX_DRAW_COUNT} times`);
 }

@@ -14,6 +14,7 @@ import { SAMPLE_PERIOD_MS, SAMPLE_RATE_HZ } from '@/ecg/waves/curve';
 import { getVoltageRange } from '@/ecg/waves/voltageRange';
 import { hashText } from '@/random/hash';
 import { createRandom, type Random } from '@/random/mulberry32';
+import { sampleUntilAccepted } from '@/random/sampling';
 
 import { findChangeMs } from './findChange';
 import { isNormalSinus } from './leadInSinus';
@@ -166,7 +167,8 @@ function tryCreateTrace(key: StripKey): MonitorTrace | null {
  */
 export function findMonitorTrace(key: StripKey): MonitorTrace {
   const random = createRandom(key.seed);
-  let trace = tryCreateTrace(findFairStripKey(key));
-  while (!trace) trace = tryCreateTrace(sampleStripKey(random, key));
-  return trace;
+  return (
+    tryCreateTrace(findFairStripKey(key)) ??
+    sampleUntilAccepted(() => tryCreateTrace(sampleStripKey(random, key)))
+  );
 }

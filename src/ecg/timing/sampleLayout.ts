@@ -1,5 +1,6 @@
 import { COUNTING_WINDOW_MS } from '@/ecg/paperScale';
 import type { Beat, PacingSpike } from '@/ecg/strip';
+import { sampleUntilAccepted } from '@/random/sampling';
 
 import type { LayoutContext, LayOutRhythm, RhythmLayout } from './layout';
 
@@ -7,7 +8,6 @@ import type { LayoutContext, LayOutRhythm, RhythmLayout } from './layout';
 const PEAK_CLEARANCE_MS = 60;
 /** A spike nearer than this to the right edge has no QRS after it, as if it had failed. */
 const SPIKE_CLEARANCE_MS = { atrial: 280, ventricular: 160 };
-const MAX_DRAW_COUNT = 1000;
 
 function isAmbiguousBeat({ peakMs, qrs, prMs }: Beat, durationMs: number): boolean {
   const isPWaveCutOff = peakMs > 0 && qrs.onsetMs - (prMs ?? 0) < 0;
@@ -35,9 +35,8 @@ function hasClearEdges(
 
 /** Draws from the context's stream until a layout has its required features and clear edges. */
 export function sampleLayout(layOut: LayOutRhythm, context: LayoutContext): RhythmLayout {
-  for (let drawCount = 0; drawCount < MAX_DRAW_COUNT; drawCount += 1) {
+  return sampleUntilAccepted(() => {
     const layout = layOut(context);
-    if (layout && hasClearEdges(layout, context.durationMs)) return layout;
-  }
-  throw new Error(`sampleLayout: layOut gave no acceptable layout in ${MAX_DRAW_COUNT} draws`);
+    return layout && hasClearEdges(layout, context.durationMs) ? layout : null;
+  });
 }
