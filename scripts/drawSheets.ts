@@ -1,5 +1,6 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { parseArgs } from 'node:util';
 
 import type { SkCanvas, SkFont } from '@shopify/react-native-skia';
 import {
@@ -81,9 +82,14 @@ function generateFairStrip(rhythmId: RhythmId, level: StripLevel, seed: number):
   return generateStrip(findFairStripKey({ rhythmId, seed, durationS: 6, level }));
 }
 
-function writeRhythmSheet(font: SkFont, rhythmId: RhythmId, level: StripLevel): void {
-  const cells = Array.from({ length: STRIPS_PER_RHYTHM }, (_, seed) => {
-    const strip = generateFairStrip(rhythmId, level, seed);
+function writeRhythmSheet(
+  font: SkFont,
+  rhythmId: RhythmId,
+  level: StripLevel,
+  firstSeed: number,
+): void {
+  const cells = Array.from({ length: STRIPS_PER_RHYTHM }, (_, index) => {
+    const strip = generateFairStrip(rhythmId, level, firstSeed + index);
     return { caption: `${getRhythm(rhythmId).name}, seed ${strip.seed}`, strip };
   });
   writeSheet(`sheets/${level}/${rhythmId}.png`, font, cells);
@@ -108,7 +114,7 @@ function parseRhythmId(argument: string): RhythmId {
 }
 
 /** With no `rhythmIds`, draws every rhythm and the two overviews. */
-async function drawSheets(rhythmIds: readonly RhythmId[]): Promise<void> {
+async function drawSheets(rhythmIds: readonly RhythmId[], firstSeed: number): Promise<void> {
   await LoadSkiaWeb();
   const { Skia: skia } = getSkiaExports();
   const typeface = skia.Typeface.MakeFreeTypeFaceFromData(
@@ -118,9 +124,14 @@ async function drawSheets(rhythmIds: readonly RhythmId[]): Promise<void> {
   const font = skia.Font(typeface, SIZE_PX.font);
 
   for (const rhythmId of rhythmIds.length > 0 ? rhythmIds : RHYTHM_IDS) {
-    for (const level of STRIP_LEVELS) writeRhythmSheet(font, rhythmId, level);
+    for (const level of STRIP_LEVELS) writeRhythmSheet(font, rhythmId, level, firstSeed);
   }
   if (rhythmIds.length === 0) writeOverviews(font);
 }
 
-void drawSheets(process.argv.slice(2).map(parseRhythmId));
+const { positionals, values } = parseArgs({
+  allowPositionals: true,
+  options: { seed: { type: 'string', default: '0' } },
+});
+
+void drawSheets(positionals.map(parseRhythmId), Number(values.seed));

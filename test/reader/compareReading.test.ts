@@ -1,5 +1,5 @@
-import { generateStrip } from '@/ecg/generateStrip';
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { getCachedStrip } from '@test/strips/stripCache';
 
 import { listFailedChecks } from './compareReading';
 import { stretchTime } from './distortStrip';
@@ -14,7 +14,7 @@ function checkStrip(strip) {
 
 describe('a mislabeled strip', () => {
   test.each(RHYTHM_IDS)('of %s fails under each of the other names', (rhythmId) => {
-    const strip = generateStrip({ rhythmId, seed: SEED, durationS: 6, level: 'textbook' });
+    const strip = getCachedStrip(rhythmId, SEED, 6);
     const reading = readStrip(getPaper(strip));
 
     const passingLabels = RHYTHM_IDS.filter(
@@ -34,44 +34,26 @@ describe('a misstated figure', () => {
     ['qrs', 'qrsMs', 40],
     ['qrs', 'qrsMs', -40],
   ])('fails the %s check when %s is off by %d', (check, field, error) => {
-    const strip = generateStrip({
-      rhythmId: 'normalSinus',
-      seed: SEED,
-      durationS: 6,
-      level: 'textbook',
-    });
+    const strip = getCachedStrip('normalSinus', SEED, 6);
 
     expect(checkStrip({ ...strip, [field]: strip[field] + error })).toEqual([check]);
   });
 
   test('fails when it is a PR that the trace lacks', () => {
-    const strip = generateStrip({
-      rhythmId: 'atrialFibrillation',
-      seed: SEED,
-      durationS: 6,
-      level: 'textbook',
-    });
+    const strip = getCachedStrip('atrialFibrillation', SEED, 6);
 
     expect(checkStrip({ ...strip, prMs: 160 })).toEqual(['pr']);
   });
 
   test('fails when it omits a PR that the trace has', () => {
-    const strip = generateStrip({
-      rhythmId: 'normalSinus',
-      seed: SEED,
-      durationS: 6,
-      level: 'textbook',
-    });
+    const strip = getCachedStrip('normalSinus', SEED, 6);
 
     expect(checkStrip({ ...strip, prMs: null })).toEqual(['pr']);
   });
 });
 
 test('a trace at the wrong time scale fails every check', () => {
-  const strip = stretchTime(
-    generateStrip({ rhythmId: 'normalSinus', seed: SEED, durationS: 6, level: 'textbook' }),
-    1.6,
-  );
+  const strip = stretchTime(getCachedStrip('normalSinus', SEED, 6), 1.6);
 
   expect(checkStrip(strip)).toEqual(['name', 'rate', 'pr', 'qrs']);
 });

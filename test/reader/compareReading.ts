@@ -1,8 +1,8 @@
 import type { Strip } from '@/ecg/strip';
+import { getMean } from '@test/strips/statistics';
 import { sliceWholeGroups } from '@test/strips/wholeGroups';
 
 import type { Reading } from './readStrip';
-import { getMean } from './signal/statistics';
 
 export const CHECKS = ['name', 'rate', 'pr', 'qrs'] as const;
 

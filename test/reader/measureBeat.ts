@@ -1,13 +1,14 @@
+import { getMedian } from '@test/strips/statistics';
+
 import { readAtria } from './atria/readAtria';
 import { getRecording, type Paper } from './paper';
 import { SAMPLE_MS } from './signal/signal';
-import { getMedian } from './signal/statistics';
 import { getQrsMs, getQtMs, measureShape } from './ventricles/beatShape';
 import { readVentricles } from './ventricles/readVentricles';
 
 const MAX_DISTANCE_TO_TIP_MS = 120;
 
-export interface BeatIntervals {
+interface BeatIntervals {
   /** Null where no related P wave leads the beat. */
   readonly prMs: number | null;
   readonly qrsMs: number;

@@ -1,8 +1,16 @@
+import {
+  getDifferences,
+  getMax,
+  getMean,
+  getMedian,
+  getMin,
+  getRange,
+} from '@test/strips/statistics';
+
 import type { SinglePWave } from './atria/pWaveShapes';
 import type { AtrialReading } from './atria/readAtria';
 import { classifyPr, type Findings } from './findings';
 import { SAMPLE_MS, getWindow, listIndices, toRateBpm, type Signal } from './signal/signal';
-import { getDifferences, getMax, getMean, getMedian, getMin, getRange } from './signal/statistics';
 import { getQtMs } from './ventricles/beatShape';
 import type { Ventricles } from './ventricles/readVentricles';
 

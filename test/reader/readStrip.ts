@@ -1,4 +1,5 @@
 import type { RhythmId } from '@/ecg/rhythmIds';
+import { getDifferences, getMean, getMedian } from '@test/strips/statistics';
 
 import { doPWavesMarchOut } from './atria/marchOutPWaves';
 import { readAtria } from './atria/readAtria';
@@ -9,7 +10,6 @@ import { readInterruption } from './readInterruption';
 import { readPacing } from './readPacing';
 import { detrendSignal, rectifySignal, smoothSignal } from './signal/filters';
 import { SAMPLE_MS, decimateSignal, toRateBpm, type Signal } from './signal/signal';
-import { getDifferences, getMean, getMedian } from './signal/statistics';
 import { getQrsMs } from './ventricles/beatShape';
 import { readRegularity } from './ventricles/readRegularity';
 import { readVentricles } from './ventricles/readVentricles';

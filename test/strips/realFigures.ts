@@ -13,14 +13,15 @@ import {
   getAutocorrelations,
   getCvPercent,
   getMean,
-  getPercentile,
+  getMedian,
+  getQuantile,
   getRms,
   subtractMean,
 } from './statistics';
 import { getCachedStrip } from './stripCache';
 import {
   listClearFlutterWaves,
-  measureBeat,
+  measureBeatShape,
   measureHeightMv,
   measureNoiseRmsMv,
   measurePvc,
@@ -29,11 +30,10 @@ import {
 
 type Percentiles = readonly [fifth: number, median: number, ninetyFifth: number];
 type Row = readonly [name: string, real: Percentiles, measure: (strip: Strip) => number];
-type BeatMeasure = keyof ReturnType<typeof measureBeat>;
+type BeatMeasure = keyof ReturnType<typeof measureBeatShape>;
 
-const getMedian = (values: number[]) => getPercentile(values, 50);
 const measureBeats = (strip: Strip, key: BeatMeasure) =>
-  strip.beats.slice(0, -1).map((beat) => measureBeat(strip, beat)[key]);
+  strip.beats.slice(0, -1).map((beat) => measureBeatShape(strip, beat)[key]);
 const createBeatMedian = (key: BeatMeasure) => (strip: Strip) =>
   getMedian(measureBeats(strip, key));
 const createCorrectedQt = (exponent: number) => (strip: Strip) =>
@@ -106,5 +106,5 @@ export function measureFigure(
   const values = Array.from({ length: seedCount }, (_, seed) =>
     measure(getCachedStrip(rhythmId, seed, 6)),
   );
-  return [getPercentile(values, 5), getMedian(values), getPercentile(values, 95)];
+  return [getQuantile(values, 0.05), getMedian(values), getQuantile(values, 0.95)];
 }

@@ -18,7 +18,7 @@ export function measureHeightMv(strip: Strip, span: WaveSpan): number {
 }
 
 /** Voltages are relative to the level just before the QRS. */
-export function measureBeat(strip: Strip, { qrs, peakMs, tWave }: Beat) {
+export function measureBeatShape(strip: Strip, { qrs, peakMs, tWave }: Beat) {
   const baselineMv = getMean(sliceSamples(strip, qrs.onsetMs - 16, qrs.onsetMs - 4));
   const smoothT = applyLowPass(sliceWave(strip, tWave), 20);
   const tPeakIndex = smoothT.indexOf(Math.max(...smoothT));

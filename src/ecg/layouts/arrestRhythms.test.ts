@@ -5,7 +5,7 @@ import {
   getPeakToPeakBySecond,
   getPeriodicity,
 } from '@test/strips/signalAnalysis';
-import { getMean, getPercentile } from '@test/strips/statistics';
+import { getMean, getMedian } from '@test/strips/statistics';
 import { assertForBothLevels, assertForStrips, expectWithin } from '@test/strips/stripAssertions';
 import { getCachedStrip } from '@test/strips/stripCache';
 import { measureHeightMv } from '@test/strips/waveMeasures';
@@ -25,7 +25,7 @@ describe('VF', () => {
 
   test('it is called coarse when a typical second spans 6 mm', () => {
     assertForStrips('ventricularFibrillation', (strip) => {
-      const typicalMv = getPercentile(getPeakToPeakBySecond(strip), 50);
+      const typicalMv = getMedian(getPeakToPeakBySecond(strip));
       expect(typicalMv < 0.6 || strip.fibrillation === 'coarse').toBe(true);
     });
   });

@@ -4,7 +4,7 @@ import { getDifferences, getRrIntervalsMs, getSpread } from '@/ecg/timing/interv
 import { getSampleIndex } from '@test/strips/signalAnalysis';
 import { getMean } from '@test/strips/statistics';
 import { expectWithin } from '@test/strips/stripAssertions';
-import { measureBeat, measureNoiseRmsMv } from '@test/strips/waveMeasures';
+import { measureBeatShape, measureNoiseRmsMv } from '@test/strips/waveMeasures';
 
 import { findMonitorTrace, MONITOR_RHYTHM_IDS } from './monitorTrace';
 
@@ -103,7 +103,7 @@ describe('a trace that stays in normal sinus rhythm', () => {
 
   test('has the same R wave on both sides of the join', () => {
     for (const trace of listTraces('normalSinus')) {
-      const measureRMv = (beats) => getMean(beats.map((beat) => measureBeat(trace, beat).rMv));
+      const measureRMv = (beats) => getMean(beats.map((beat) => measureBeatShape(trace, beat).rMv));
       expectWithin(
         measureRMv(trace.beats.slice(1, 5)) / measureRMv(trace.beats.slice(-9, -1)),
         0.9,

@@ -1,13 +1,14 @@
-import { getCvPercent, getMean, getPercentile } from '@test/strips/statistics';
+import { getCvPercent, getMean, getMedian, getQuantile } from '@test/strips/statistics';
 import { assertForStrips, expectWithin } from '@test/strips/stripAssertions';
 import { getCachedStrip } from '@test/strips/stripCache';
-import { measureBeat, measureHeightMv, measureNoiseRmsMv } from '@test/strips/waveMeasures';
+import { measureBeatShape, measureHeightMv, measureNoiseRmsMv } from '@test/strips/waveMeasures';
 
 const averageInnerWaves = (waves, measure) => getMean(waves.slice(1, -1).map(measure));
-const getRsMv = (strip) => strip.beats.slice(1, -1).map((beat) => measureBeat(strip, beat).rMv);
+const getRsMv = (strip) =>
+  strip.beats.slice(1, -1).map((beat) => measureBeatShape(strip, beat).rMv);
 const MEASURES = {
   rMv: (strip) => getMean(getRsMv(strip)),
-  sMv: (strip) => averageInnerWaves(strip.beats, (beat) => measureBeat(strip, beat).sMv),
+  sMv: (strip) => averageInnerWaves(strip.beats, (beat) => measureBeatShape(strip, beat).sMv),
   pMv: (strip) => averageInnerWaves(strip.pWaves, (pWave) => measureHeightMv(strip, pWave)),
   tMv: (strip) => averageInnerWaves(strip.beats, ({ tWave }) => measureHeightMv(strip, tWave)),
   rCvPercent: (strip) => getCvPercent(getRsMv(strip)),
@@ -29,12 +30,12 @@ describe.each([
     );
 
   test('has its median within the real range', () => {
-    expectWithin(getPercentile(measurePatients(), 50), realLow, realHigh);
+    expectWithin(getMedian(measurePatients()), realLow, realHigh);
   });
 
   test('spreads over at least two thirds of the real range', () => {
     const values = measurePatients();
-    const spread = getPercentile(values, 95) - getPercentile(values, 5);
+    const spread = getQuantile(values, 0.95) - getQuantile(values, 0.05);
     expect(spread).toBeGreaterThan(((realHigh - realLow) * 2) / 3);
   });
 });

@@ -1,3 +1,5 @@
+import { getMean, getMedian, getMin } from '@test/strips/statistics';
+
 import { subtractChord } from '../signal/filters';
 import {
   SAMPLE_MS,
@@ -7,7 +9,6 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
-import { getMean, getMedian, getMin } from '../signal/statistics';
 import { areRegular } from '../ventricles/readRegularity';
 import type { Ventricles } from '../ventricles/readVentricles';
 

@@ -1,3 +1,5 @@
+import { getDifferences, getMax, getMedian, getMin, getQuantile } from '@test/strips/statistics';
+
 import { smoothSignal } from '../signal/filters';
 import { findPeaks } from '../signal/search';
 import {
@@ -8,7 +10,6 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
-import { getDifferences, getMax, getMedian, getMin, getQuantile } from '../signal/statistics';
 import type { LocatedBeat } from '../ventricles/beatShape';
 import { areRegular } from '../ventricles/readRegularity';
 import type { LeadingPWave } from './findLeadingPWave';

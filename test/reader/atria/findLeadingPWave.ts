@@ -1,3 +1,5 @@
+import { getMax, getMean, getRange } from '@test/strips/statistics';
+
 import { scaleSignal, smoothSignal, subtractChord, subtractSignal } from '../signal/filters';
 import { findBestIndex } from '../signal/search';
 import {
@@ -10,7 +12,6 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
-import { getMax, getMean, getRange } from '../signal/statistics';
 import {
   MAX_RISE_MS,
   MIN_P_HEIGHT_MV,

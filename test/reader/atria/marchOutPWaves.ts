@@ -1,3 +1,5 @@
+import { getMax, getMean, getQuantile } from '@test/strips/statistics';
+
 import { findPeaks } from '../signal/search';
 import {
   createSignal,
@@ -8,7 +10,6 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
-import { getMax, getMean, getQuantile } from '../signal/statistics';
 import type { LocatedBeat } from '../ventricles/beatShape';
 import { getPHeights } from './pWaveHeights';
 

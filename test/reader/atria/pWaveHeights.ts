@@ -1,3 +1,5 @@
+import { getMin, getRange } from '@test/strips/statistics';
+
 import { getWaveHeights, smoothSignal } from '../signal/filters';
 import { findBestIndex } from '../signal/search';
 import {
@@ -8,7 +10,6 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
-import { getMin, getRange } from '../signal/statistics';
 
 export const MIN_P_HEIGHT_MV = 0.04;
 /** From the peak of a conducted P wave to the onset of its QRS. */

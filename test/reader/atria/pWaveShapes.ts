@@ -1,3 +1,5 @@
+import { getMax, getMean, getMedian, getMin, getQuantile, getRange } from '@test/strips/statistics';
+
 import { scaleSignal, smoothSignal, subtractChord, subtractSignal } from '../signal/filters';
 import { findPeaks } from '../signal/search';
 import {
@@ -8,7 +10,6 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
-import { getMax, getMean, getMedian, getMin, getQuantile, getRange } from '../signal/statistics';
 import type { LocatedBeat } from '../ventricles/beatShape';
 import { measureRise } from './pWaveHeights';
 

@@ -1,7 +1,8 @@
+import { getMean, getMedian, getMin } from '@test/strips/statistics';
+
 import { classifyPr, type Findings } from '../findings';
 import type { Recording } from '../paper';
 import { SAMPLE_MS, toRateBpm, toSampleCount, type Signal } from '../signal/signal';
-import { getMean, getMedian, getMin } from '../signal/statistics';
 import { locateBeat, type LocatedBeat } from '../ventricles/beatShape';
 import { areRegular } from '../ventricles/readRegularity';
 import { isPartlyCovered, type Ventricles } from '../ventricles/readVentricles';

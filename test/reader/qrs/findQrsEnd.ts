@@ -1,5 +1,6 @@
+import { getMin } from '@test/strips/statistics';
+
 import { getSample, getSegment, listIndices, toSampleCount } from '../signal/signal';
-import { getMin } from '../signal/statistics';
 import { findNarrowStepEnd, findStepEnd, findUpstrokeEnd, type StrokeSearch } from './strokes';
 
 const S_WAVE = { delayMs: 8, durationMs: 32 };

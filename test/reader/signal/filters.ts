@@ -1,3 +1,5 @@
+import { getMean } from '@test/strips/statistics';
+
 import {
   SAMPLE_MS,
   createSignal,
@@ -6,7 +8,6 @@ import {
   toSampleCount,
   type Signal,
 } from './signal';
-import { getMean } from './statistics';
 
 /** One cycle of 50 Hz. */
 const HUM_PERIOD_MS = 20;

@@ -1,5 +1,6 @@
+import { getConcordance } from '@test/strips/statistics';
+
 import { getSample, getSegment, toSampleCount, type Signal } from './signal';
-import { getConcordance } from './statistics';
 
 /** Indices of the local maxima of at least minValue, with no higher one within minDistanceMs. */
 export function findPeaks(signal: Signal, minValue: number, minDistanceMs: number): number[] {

@@ -1,4 +1,4 @@
-import { getMean, getMedian, getTrimmedMean } from './statistics';
+import { getMean, getMedian, getTrimmedMean } from '@test/strips/statistics';
 
 /** Values at intervals of SAMPLE_MS. */
 export type Signal = Float64Array;

@@ -1,8 +1,9 @@
+import { getRange } from '@test/strips/statistics';
+
 import type { QrsBounds } from '../qrs/limbs';
 import { measureMergedQrs } from '../qrs/measureMergedQrs';
 import { measureQrs } from '../qrs/measureQrs';
 import { SAMPLE_MS, averageWindows, toSampleCount, type Signal } from '../signal/signal';
-import { getRange } from '../signal/statistics';
 import { getBriefWaves } from './findSharpComplexes';
 import { measureTWave, type TWave } from './measureTWave';
 

@@ -1,3 +1,12 @@
+import {
+  getDifferences,
+  getMax,
+  getMedian,
+  getMin,
+  getQuantile,
+  getRange,
+} from '@test/strips/statistics';
+
 import { detrendSignal, rectifySignal, subtractSignal } from '../signal/filters';
 import { findBestIndex, findMatch } from '../signal/search';
 import {
@@ -9,14 +18,6 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
-import {
-  getDifferences,
-  getMax,
-  getMedian,
-  getMin,
-  getQuantile,
-  getRange,
-} from '../signal/statistics';
 import { getBriefWaves } from './findSharpComplexes';
 import { areRegular } from './readRegularity';
 

@@ -1,8 +1,9 @@
+import { getMedian, getMin, getRange } from '@test/strips/statistics';
+
 import { WIDE_QRS_MS } from '../findings';
 import { differentiateSignal, getWaveHeights, scaleSignal, smoothSignal } from '../signal/filters';
 import { findBestIndex, findPeaks } from '../signal/search';
 import { getSample, getWindow, isInSignal, toSampleCount, type Signal } from '../signal/signal';
-import { getMedian, getMin, getRange } from '../signal/statistics';
 
 const WIDE_QRS_RADIUS_MS = 88;
 const MIN_HEIGHT_MV = 0.35;

@@ -1,3 +1,5 @@
+import { getMax, getMedian, getQuantile, getRange } from '@test/strips/statistics';
+
 import { detrendSignal, differentiateSignal, rectifySignal, smoothSignal } from '../signal/filters';
 import { findBestIndex, findMatch, findPeaks } from '../signal/search';
 import {
@@ -9,7 +11,6 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
-import { getMax, getMedian, getQuantile, getRange } from '../signal/statistics';
 
 const REFRACTORY_MS = 200;
 const QRS_RADIUS_MS = 80;

@@ -1,3 +1,11 @@
+import {
+  getConcordance,
+  getDifferences,
+  getMean,
+  getMedian,
+  getRms,
+} from '@test/strips/statistics';
+
 import { detrendSignal, scaleSignal, smoothSignal } from '../signal/filters';
 import { findBestIndex, findMatch, findPeaks } from '../signal/search';
 import {
@@ -8,13 +16,6 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
-import {
-  getConcordance,
-  getDifferences,
-  getMean,
-  getMedian,
-  getRootMeanSquare,
-} from '../signal/statistics';
 import { findSharpComplexes } from './findSharpComplexes';
 import { areRegular } from './readRegularity';
 
@@ -45,7 +46,7 @@ function findRepeatCycle(waves: Signal): number | null {
 /** The tips of a large, continuous wave; none unless its shape repeats. */
 function findRepeatingComplexes(trace: Signal): number[] {
   const waves = detrendSignal(smoothSignal(trace, 8), 200);
-  const rmsMv = getRootMeanSquare(waves);
+  const rmsMv = getRms(waves);
   const cycle = rmsMv < MIN_REPEATING_RMS_MV ? null : findRepeatCycle(waves);
   if (cycle === null) return [];
 

@@ -1,3 +1,12 @@
+import {
+  getConcordance,
+  getDifferences,
+  getMax,
+  getMean,
+  getMin,
+  getQuantile,
+} from '@test/strips/statistics';
+
 import { differentiateSignal, getWaveHeights, smoothSignal } from '../signal/filters';
 import {
   averageWindows,
@@ -8,14 +17,6 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
-import {
-  getConcordance,
-  getDifferences,
-  getMax,
-  getMean,
-  getMin,
-  getQuantile,
-} from '../signal/statistics';
 import { areRegular } from './readRegularity';
 
 const CYCLE_MS = { min: 60_000 / 350, max: 60_000 / 245 };

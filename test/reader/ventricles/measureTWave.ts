@@ -1,9 +1,10 @@
+import { getRange } from '@test/strips/statistics';
+
 import { WIDE_QRS_MS } from '../findings';
 import type { QrsBounds } from '../qrs/limbs';
 import { differentiateSignal, getWaveHeights, scaleSignal, smoothSignal } from '../signal/filters';
 import { findBestIndex } from '../signal/search';
 import { getSample, getSegment, listIndices, toSampleCount, type Signal } from '../signal/signal';
-import { getRange } from '../signal/statistics';
 
 const NORMAL_QRS_MS = 90;
 // These are at 60 bpm, and scale with the square root of the cycle, as Bazett's formula does.

@@ -1,6 +1,7 @@
+import { getMean, getMedian, getRange } from '@test/strips/statistics';
+
 import type { Findings } from '../findings';
 import { toSampleCount } from '../signal/signal';
-import { getMean, getMedian, getRange } from '../signal/statistics';
 
 /** Three small boxes, from which a sinus rhythm is called sinus arrhythmia. */
 const MAX_REGULAR_RANGE_MS = 120;

@@ -1,5 +1,6 @@
+import { getDifferences, getMedian, getMin } from '@test/strips/statistics';
+
 import { SAMPLE_MS, type Signal } from '../signal/signal';
-import { getDifferences, getMedian, getMin } from '../signal/statistics';
 import { measureMergedShape, measureShape, type BeatShape } from './beatShape';
 import { findArtifact } from './findArtifact';
 import { findEctopicRuns } from './findEctopicRuns';
