@@ -70,7 +70,7 @@ function explainCompensation(gas: LabeledGas, unit: GasUnit): string {
   const compensator = getCompensator(primary);
   const value = quoteValue(gas, compensator, unit);
   if (compensation === 'none') {
-    return `The ${value} is still normal, so the disorder is called uncompensated.`;
+    return `The ${value} is still normal, so the disorder is uncompensated.`;
   }
 
   const response = `The ${getLevel(gas, compensator)} ${value} shows the ${isMetabolic(primary) ? 'lungs' : 'kidneys'} pushing back`;

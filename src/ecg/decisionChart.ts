@@ -91,9 +91,9 @@ const ANSWERS: readonly ChartAnswer[] = [
     obscured: 'Upright, except where noise hides them',
   }),
   ...createAnswers('pr', {
+    short: (unit) => `Under ${citeMinPr(unit)}`,
     normal: (unit) => `Constant, ${citeNormalPr(unit)}`,
     long: (unit) => `Constant, over ${citeMaxPr(unit)}`,
-    short: (unit) => `Under ${citeMinPr(unit)}`,
     lengthening: 'Grows, then resets',
     varying: 'Changes with the P wave’s shape',
     unrelated: 'None to measure',

@@ -72,6 +72,7 @@ export interface RhythmDef {
   /** Where real strips go beyond the generated ones. */
   readonly caveats: readonly string[];
   readonly significance: string;
-  readonly causes: readonly string[];
+  /** Normal sinus rhythm has none. */
+  readonly causes?: readonly string[];
   readonly source: { readonly title: string; readonly url: string };
 }

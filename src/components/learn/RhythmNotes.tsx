@@ -39,7 +39,7 @@ export function RhythmNotes({ rhythm }: RhythmNotesProps): ReactElement {
       <NoteSection title={titles.mistakes} notes={rhythm.mistakes} />
       <NoteSection title={titles.caveats} notes={rhythm.caveats} />
       <NoteSection title={titles.significance} notes={[rhythm.significance]} />
-      <NoteSection title={titles.causes} notes={rhythm.causes} />
+      {rhythm.causes && <NoteSection title={titles.causes} notes={rhythm.causes} />}
       <SourceLink {...rhythm.source} />
     </>
   );

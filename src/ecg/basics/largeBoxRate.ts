@@ -84,7 +84,7 @@ const SHORTCUT_TASK: TaskDef = {
       getShortcutBpm(index + 1),
     );
     return createChoiceTask({
-      prompt: 'Say the numbers across the tinted R-R. Between which two is the rate?',
+      prompt: 'Count 300, 150, 100… across the tinted boxes. Between which two is the rate?',
       markup: tintInterval(strip),
       working: `${passedBpm.join(', ')}, and the next R wave comes before ${getShortcutBpm(wholeBoxCount + 1)}.`,
       solutionMarks: markLargeBoxes(strip).marks,

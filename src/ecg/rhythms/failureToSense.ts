@@ -43,7 +43,7 @@ export const failureToSense: RhythmDef = {
     },
     pacing: {
       allowed: ['undersensed'],
-      summary: 'Too soon after the patient’s own beats',
+      summary: 'Ignores the patient’s own beats',
       clause: 'the spikes come too soon after the patient’s own beats',
     },
   },

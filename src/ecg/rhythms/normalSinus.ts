@@ -49,7 +49,6 @@ export const normalSinus: RhythmDef = {
   ],
   significance:
     'This is the yardstick. Every other rhythm is named by how it differs from this one in rate, regularity, P waves, PR or QRS.',
-  causes: ['A working sinus node and conduction system, at rest'],
   source: {
     title: 'Life in the Fast Lane: Normal sinus rhythm',
     url: 'https://lifeinthefastlane.com/ecg-library/normal-sinus-rhythm/',
