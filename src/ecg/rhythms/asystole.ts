@@ -58,6 +58,6 @@ export const asystole: RhythmDef = {
   ],
   source: {
     title: 'StatPearls: Asystole',
-    url: 'https://statpearls.com/point-of-care/17935',
+    url: 'https://statpearls.com/articlelibrary/viewarticle/17935',
   },
 };
