@@ -1,27 +1,13 @@
 import type { LocalDate } from '@/calendar/localDate';
 import { INTERVAL_NAMES, type IntervalId } from '@/ecg/intervals/beatIntervals';
 import type { ExamPlan } from '@/progress/examPlan';
-import { SOLID_ATTEMPT_COUNT, type GapReason } from '@/progress/examReadiness';
-import type { RhythmStat } from '@/progress/rhythmStats';
-import type { ExamId } from '@/quiz/exams';
-import type { Score } from '@/quiz/score';
+import { SOLID_ATTEMPT_COUNT } from '@/progress/examReadiness';
+import type { RecentTally } from '@/progress/rhythmStats';
 
-import { formatDayAndMonth, formatExactDaysAhead } from './dateText';
+import { formatDay, formatExactDaysAhead } from './dateText';
 import { EXAM_NAMES } from './examStartText';
 import { formatQuantity } from './formatQuantity';
 import { formatRecentScore, PROGRESS_TEXT } from './progressText';
-
-const GAP_FORMATTERS: Readonly<Record<GapReason, (stat: RhythmStat) => string>> = {
-  lowAccuracy: formatRecentScore,
-  lethalMiss: () => `Lethal, and missed in your last ${SOLID_ATTEMPT_COUNT}`,
-  unmet: () => PROGRESS_TEXT.notTried,
-  fewAttempts: ({ attemptCount }) => `Only ${formatQuantity(attemptCount, 'answer')} so far`,
-  due: () => 'Due for review',
-};
-
-function formatCountdown(daysLeft: number): string {
-  return `Exam ${formatExactDaysAhead(daysLeft)}`;
-}
 
 export const EXAM_PLAN_TEXT = {
   title: 'Your exam',
@@ -36,16 +22,31 @@ export const EXAM_PLAN_TEXT = {
   practice: 'Practise these',
   allSolid: 'Everything in this exam is solid. Keep up your reviews.',
   wardGap: 'This exam uses Ward strips',
-  formatCountdown,
-  formatRowTitle: (plan: ExamPlan | null): string =>
-    plan ? formatCountdown(plan.daysLeft) : 'Your exam',
-  formatRowDetail: (examId: ExamId, gapCount: number): string =>
-    `${EXAM_NAMES[examId]} · ${gapCount === 0 ? 'every rhythm solid' : `${gapCount} not yet solid`}`,
-  formatGap: (reason: GapReason, stat: RhythmStat): string => GAP_FORMATTERS[reason](stat),
-  describeIntervalGap: (intervalId: IntervalId, { correctCount, attemptCount }: Score) => ({
+  lethalMiss: `Lethal, and missed in your last ${SOLID_ATTEMPT_COUNT}`,
+  gapGroups: {
+    unmet: 'not tried',
+    fewAttempts: `with under ${SOLID_ATTEMPT_COUNT} answers`,
+    due: 'due for review',
+  },
+  undatedRow: { title: 'Your exam', detail: 'Add its date, and see what to work on' },
+  basicsFirst: {
+    heading: 'Basics comes first',
+    body: 'If you already read strips, skip it in Learn and the plan starts today.',
+  },
+  intervalDrills: {
+    heading: 'An Interval Drill a day',
+    body: 'Until your PR, QRS and QT are solid.',
+  },
+  formatCountdown: (daysLeft: number): string => `Exam ${formatExactDaysAhead(daysLeft)}`,
+  describeRow: ({ examId, daysLeft }: ExamPlan, gapCount: number) => ({
+    title: `Your exam ${formatExactDaysAhead(daysLeft)}`,
+    detail: `${EXAM_NAMES[examId]} · ${gapCount === 0 ? 'everything solid' : `${gapCount} not yet solid`}`,
+  }),
+  formatGapGroup: (rhythmCount: number, description: string): string =>
+    `${formatQuantity(rhythmCount, 'rhythm')} ${description}`,
+  describeIntervalGap: (intervalId: IntervalId, stat: RecentTally) => ({
     title: `Measuring the ${INTERVAL_NAMES[intervalId]}`,
-    detail:
-      attemptCount === 0 ? PROGRESS_TEXT.notTried : `${correctCount} of ${attemptCount} right`,
+    detail: stat.attemptCount === 0 ? PROGRESS_TEXT.notTried : formatRecentScore(stat),
   }),
   formatRule: (passPercent: number): string =>
     `Solid means at least ${SOLID_ATTEMPT_COUNT} answers, ${passPercent}% of the last 10 right, and not due for review. This describes your practice, and does not predict your result.`,
@@ -58,6 +59,6 @@ export const EXAM_PLAN_TEXT = {
         },
   describeMocks: (mockDates: readonly LocalDate[]) => ({
     heading: formatQuantity(mockDates.length, 'Mock Exam'),
-    body: mockDates.map(formatDayAndMonth).join(', '),
+    body: mockDates.map(formatDay).join(', '),
   }),
 } as const;

@@ -1,7 +1,7 @@
 import type { TimeZone } from '@/calendar/wallClock';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
-import { getRecentScore, isWeak, type RhythmStat } from '@/progress/rhythmStats';
+import { getRecentScore, isWeak, type RecentTally, type RhythmStat } from '@/progress/rhythmStats';
 import { getPercent, type Score } from '@/quiz/score';
 
 import { formatDate } from './dateText';
@@ -23,7 +23,7 @@ function formatTimes(count: number): string {
   return count === 1 ? 'once' : `${count} times`;
 }
 
-export function formatRecentScore(stat: RhythmStat): string {
+export function formatRecentScore(stat: RecentTally): string {
   const { correctCount, attemptCount } = getRecentScore(stat);
   return `${correctCount} of the last ${attemptCount} right`;
 }

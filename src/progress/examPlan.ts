@@ -3,7 +3,7 @@ import { CORE_RHYTHM_IDS, RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
 import { EXAMS, type ExamId } from '@/quiz/exams';
 
 import type { LearnerRecord } from './badges';
-import type { PlannedExam, Profile } from './profile';
+import type { PlannedExam } from './profile';
 
 export interface ExamPlan extends PlannedExam {
   /** 0 on the day of the exam. */
@@ -19,15 +19,22 @@ export interface ExamPlan extends PlannedExam {
 const TEACHING_ORDER = [...new Set([...CORE_RHYTHM_IDS, ...RHYTHM_IDS])];
 const MOCK_DAYS_BEFORE_EXAM = [56, 42, 28, 21, 14, 7, 3, 1];
 const REVISION_DAY_COUNT = 3;
+const HEAVY_NEW_COUNT = 6;
 
-export function getChosenExamId({ plannedExam, examId }: Profile): ExamId {
-  return plannedExam?.examId ?? examId;
+function findComingExam({ profile: { plannedExam }, today }: LearnerRecord): PlannedExam | null {
+  return plannedExam && plannedExam.date >= today ? plannedExam : null;
 }
 
-/** New rhythms leave the last days for revision, or the last half if that is less. */
+export function getChosenExamId(record: LearnerRecord): ExamId {
+  return findComingExam(record)?.examId ?? record.profile.examId;
+}
+
+/** New rhythms leave the last days for revision. A heavy load can take up to half the days left. */
 function getNewCountPerDay(unmetCount: number, daysLeft: number): number {
   if (daysLeft === 0) return 0;
-  return Math.ceil(unmetCount / Math.max(daysLeft - REVISION_DAY_COUNT, Math.ceil(daysLeft / 2)));
+  const evenCount = Math.ceil(unmetCount / Math.max(daysLeft - REVISION_DAY_COUNT, 1));
+  const halfTimeCount = Math.ceil(unmetCount / Math.ceil(daysLeft / 2));
+  return Math.min(evenCount, Math.max(halfTimeCount, HEAVY_NEW_COUNT));
 }
 
 /** The days left when the last of `unmetCount` rhythms is met, if the learner keeps to the plan. */
@@ -37,7 +44,7 @@ function getDaysLeftWhenAllMet(unmetCount: number, daysLeft: number): number {
   return getDaysLeftWhenAllMet(remainingCount, daysLeft - 1);
 }
 
-/** A Mock Exam that was due before `firstDate`, and was not sat, moves to `firstDate`. */
+/** An overdue Mock Exam moves to `firstDate`, unless the next one is on the following day. */
 function listMockDates(
   examDate: LocalDate,
   firstDate: LocalDate,
@@ -46,13 +53,15 @@ function listMockDates(
   const dates = MOCK_DAYS_BEFORE_EXAM.map((dayCount) => addDays(examDate, -dayCount))
     .filter((date) => lastSittingDate === undefined || date > lastSittingDate)
     .map((date) => (date < firstDate ? firstDate : date));
-  return [...new Set(dates)].filter((date) => date < examDate);
+  return [...new Set(dates)].filter((date) => date < examDate && !dates.includes(addDays(date, 1)));
 }
 
 /** Derived afresh each day, so a missed day is spread over the rest. Null with no coming exam. */
-export function getExamPlan({ progress, profile, today }: LearnerRecord): ExamPlan | null {
-  if (!profile.plannedExam || profile.plannedExam.date < today) return null;
-  const { examId, date } = profile.plannedExam;
+export function getExamPlan(record: LearnerRecord): ExamPlan | null {
+  const exam = findComingExam(record);
+  if (!exam) return null;
+  const { examId, date } = exam;
+  const { progress, today } = record;
   const { reviewCards, examStats } = progress;
   const daysLeft = countDaysBetween(today, date);
   const rhythmIds = TEACHING_ORDER.filter((id) => EXAMS[examId].questionPool.includes(id));
@@ -71,7 +80,7 @@ export function getExamPlan({ progress, profile, today }: LearnerRecord): ExamPl
     date,
     daysLeft,
     unmetCount: unmetIds.length,
-    newCountPerDay,
+    newCountPerDay: Math.min(newCountPerDay, unmetIds.length),
     newIds,
     mockDates: listMockDates(date, allMetDate, examStats[examId]?.recentSittings.at(-1)?.date),
   };

@@ -9,12 +9,10 @@ import { getChosenExamId } from './examPlan';
 import { countDaysUntilDue } from './reviewSchedule';
 import { getRecentScore, listRecentResults } from './rhythmStats';
 
-/** Why a rhythm is not yet solid, in display order. */
-const GAP_REASONS = ['lowAccuracy', 'lethalMiss', 'unmet', 'fewAttempts', 'due'] as const;
+/** Why a rhythm is not yet solid. */
+export type GapReason = 'lowAccuracy' | 'lethalMiss' | 'unmet' | 'fewAttempts' | 'due';
 
-export type GapReason = (typeof GAP_REASONS)[number];
-
-export interface RhythmGap {
+interface RhythmGap {
   readonly rhythmId: RhythmId;
   readonly reason: GapReason;
 }
@@ -37,22 +35,22 @@ function findGapReason(
 
 /** The rhythms of the chosen exam that are not yet solid. */
 export function listRhythmGaps(record: LearnerRecord): RhythmGap[] {
-  const { questionPool } = EXAMS[getChosenExamId(record.profile)];
-  return RHYTHM_IDS.filter((rhythmId) => questionPool.includes(rhythmId))
-    .flatMap((rhythmId) => {
-      const reason = findGapReason(rhythmId, record);
-      return reason ? { rhythmId, reason } : [];
-    })
-    .sort(
-      (first, second) => GAP_REASONS.indexOf(first.reason) - GAP_REASONS.indexOf(second.reason),
-    );
+  const { questionPool } = EXAMS[getChosenExamId(record)];
+  return RHYTHM_IDS.filter((rhythmId) => questionPool.includes(rhythmId)).flatMap((rhythmId) => {
+    const reason = findGapReason(rhythmId, record);
+    return reason ? { rhythmId, reason } : [];
+  });
 }
 
 /** Empty unless the chosen exam has measurements. */
-export function listIntervalGaps({ progress, profile }: LearnerRecord): IntervalId[] {
-  if (EXAMS[getChosenExamId(profile)].measurementCount === 0) return [];
+export function listIntervalGaps(record: LearnerRecord): IntervalId[] {
+  if (EXAMS[getChosenExamId(record)].measurementCount === 0) return [];
+  const { progress, profile } = record;
   return INTERVAL_IDS.filter((intervalId) => {
     const stat = progress.intervalStats[intervalId];
-    return stat.attemptCount < SOLID_ATTEMPT_COUNT || getPercent(stat) < profile.passPercent;
+    return (
+      stat.attemptCount < SOLID_ATTEMPT_COUNT ||
+      getPercent(getRecentScore(stat)) < profile.passPercent
+    );
   });
 }

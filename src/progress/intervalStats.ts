@@ -1,10 +1,14 @@
+import type { LocalDate } from '@/calendar/localDate';
 import type { IntervalId } from '@/ecg/intervals/beatIntervals';
 import { LARGE_BOX_MS } from '@/ecg/paperScale';
 import { getErrorMs } from '@/quiz/intervalMarking';
 import type { IntervalAttempt } from '@/quiz/question';
 import type { Score } from '@/quiz/score';
 
-export interface IntervalStat extends Score {
+import { addRecentResult, type RecentTally } from './rhythmStats';
+
+export interface IntervalStat extends Score, RecentTally {
+  readonly lastDate?: LocalDate;
   /** The sum of the signed errors, and how many it holds. */
   readonly errorSumMs: number;
   readonly errorCount: number;
@@ -12,7 +16,13 @@ export interface IntervalStat extends Score {
 
 export type IntervalStats = Readonly<Record<IntervalId, IntervalStat>>;
 
-const EMPTY_STAT: IntervalStat = { correctCount: 0, attemptCount: 0, errorSumMs: 0, errorCount: 0 };
+const EMPTY_STAT: IntervalStat = {
+  correctCount: 0,
+  attemptCount: 0,
+  recentMask: 0,
+  errorSumMs: 0,
+  errorCount: 0,
+};
 
 export const EMPTY_INTERVAL_STATS: IntervalStats = {
   pr: EMPTY_STAT,
@@ -33,6 +43,8 @@ export function addIntervalResult(stats: IntervalStats, attempt: IntervalAttempt
     [attempt.intervalId]: {
       correctCount: stat.correctCount + Number(attempt.isCorrect),
       attemptCount: stat.attemptCount + 1,
+      recentMask: addRecentResult(stat.recentMask, attempt.isCorrect),
+      lastDate: attempt.date,
       errorSumMs: stat.errorSumMs + (isInBias ? errorMs : 0),
       errorCount: stat.errorCount + Number(isInBias),
     },

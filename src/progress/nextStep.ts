@@ -1,9 +1,10 @@
-import type { ExamId } from '@/quiz/exams';
+import { EXAMS, type ExamId } from '@/quiz/exams';
 import type { RateMethod } from '@/quiz/question';
 import type { RhythmStageId } from '@/quiz/stages';
 
 import type { LearnerRecord } from './badges';
-import { getExamPlan } from './examPlan';
+import { getExamPlan, type ExamPlan } from './examPlan';
+import { listIntervalGaps } from './examReadiness';
 import {
   findCurrentStage,
   findUnpracticedRateMethod,
@@ -26,7 +27,10 @@ export type NextStep =
   | { readonly kind: 'dueReview' }
   | { readonly kind: 'stepUp' }
   | { readonly kind: 'mock'; readonly examId: ExamId }
-  | { readonly kind: 'mode'; readonly mode: 'weak' | 'daily' | 'review' };
+  | { readonly kind: 'mode'; readonly mode: 'weak' | 'daily' | 'review' | 'interval' };
+
+/** From this many days before an exam on Ward strips, the plan asks for them. */
+const WARD_DAY_COUNT = 7;
 
 /** Study comes before practice, except for rhythms that are already mastered. */
 export function getStageStep(stage: Stage, { progress, profile }: PathRecord): StageStep {
@@ -38,19 +42,26 @@ export function getStageStep(stage: Stage, { progress, profile }: PathRecord): S
   return { kind: 'rateDrill', rateMethod: findUnpracticedRateMethod(progress) ?? 'largeBoxes' };
 }
 
-function findExamPlanStep(record: LearnerRecord): NextStep | null {
-  const plan = getExamPlan(record);
-  if (!plan) return null;
-  const lessonId = plan.newIds.find((id) => !record.profile.lessonsRead.includes(id));
+function findExamPlanStep(plan: ExamPlan, record: LearnerRecord): NextStep | null {
+  const { progress, profile, today } = record;
+  const { examId, newIds, mockDates, daysLeft } = plan;
+  if (daysLeft === 0) return null;
+  const lessonId = newIds.find((id) => !profile.lessonsRead.includes(id));
   if (lessonId) return { kind: 'lesson', lessonId };
-  if (plan.newIds.length > 0) return { kind: 'dueReview' };
-  return plan.mockDates.includes(record.today) ? { kind: 'mock', examId: plan.examId } : null;
+  if (newIds.length > 0) return { kind: 'dueReview' };
+  if (mockDates.includes(today)) return { kind: 'mock', examId };
+  if (listIntervalGaps(record).some((id) => progress.intervalStats[id].lastDate !== today)) {
+    return { kind: 'mode', mode: 'interval' };
+  }
+  const isBelowExamLevel = EXAMS[examId].level === 'ward' && profile.stripLevel === 'textbook';
+  return isBelowExamLevel && daysLeft <= WARD_DAY_COUNT ? { kind: 'stepUp' } : null;
 }
 
 /** A learner who names strips without having opened Basics is taken to be revising. */
-function isBeginner(stage: Stage, { progress }: PathRecord): boolean {
-  const hasMetRhythms = Object.keys(progress.reviewCards).length > 0;
-  return stage.id === 'basics' && (stage.readCount > 0 || !hasMetRhythms);
+export function isBeginner(record: PathRecord): boolean {
+  const stage = findCurrentStage(listStages(record));
+  const hasMetRhythms = Object.keys(record.progress.reviewCards).length > 0;
+  return stage?.id === 'basics' && (stage.readCount > 0 || !hasMetRhythms);
 }
 
 function getRevisionStep(record: LearnerRecord): NextStep {
@@ -68,6 +79,9 @@ function getRevisionStep(record: LearnerRecord): NextStep {
 export function getNextStep(record: LearnerRecord): NextStep {
   if (countDaysUntilReview(record) === 0) return { kind: 'dueReview' };
   const stage = findCurrentStage(listStages(record));
-  const planStep = stage && isBeginner(stage, record) ? null : findExamPlanStep(record);
-  return planStep ?? (stage ? getStageStep(stage, record) : getRevisionStep(record));
+  const pathStep = stage && getStageStep(stage, record);
+  const plan = getExamPlan(record);
+  if (!plan || isBeginner(record)) return pathStep ?? getRevisionStep(record);
+  const rhythmStep = stage?.id === 'basics' ? null : pathStep;
+  return findExamPlanStep(plan, record) ?? rhythmStep ?? getRevisionStep(record);
 }

@@ -12,6 +12,8 @@ export interface RhythmTally {
 
 export type RhythmStat = Readonly<RhythmTally>;
 
+export type RecentTally = Pick<RhythmStat, 'attemptCount' | 'recentMask'>;
+
 export type RhythmStats = Readonly<Record<RhythmId, RhythmStat>>;
 
 export const RECENT_WINDOW = 10;
@@ -42,21 +44,24 @@ function showsMastery(recentResults: readonly boolean[]): boolean {
 }
 
 /** Whether each of the last ten attempts was correct, oldest first. */
-export function listRecentResults({ attemptCount, recentMask }: RhythmStat): boolean[] {
+export function listRecentResults({ attemptCount, recentMask }: RecentTally): boolean[] {
   const length = Math.min(attemptCount, RECENT_WINDOW);
   return Array.from({ length }, (_, age) => (recentMask & (1 << age)) !== 0).reverse();
 }
 
+export function addRecentResult(recentMask: number, isCorrect: boolean): number {
+  return ((recentMask << 1) | (isCorrect ? 1 : 0)) & RECENT_WINDOW_MASK;
+}
+
 /** Mutates `stat`. */
 export function tallyResult(stat: RhythmTally, isCorrect: boolean): void {
-  const result = isCorrect ? 1 : 0;
   stat.attemptCount += 1;
-  stat.correctCount += result;
-  stat.recentMask = ((stat.recentMask << 1) | result) & RECENT_WINDOW_MASK;
+  stat.correctCount += isCorrect ? 1 : 0;
+  stat.recentMask = addRecentResult(stat.recentMask, isCorrect);
   stat.isMastered ||= showsMastery(listRecentResults(stat));
 }
 
-export function getRecentScore(stat: RhythmStat): Score {
+export function getRecentScore(stat: RecentTally): Score {
   const results = listRecentResults(stat);
   return { correctCount: countCorrect(results), attemptCount: results.length };
 }

@@ -16,21 +16,33 @@ import { EXAM_PLAN_TEXT } from '@/constants/examPlanText';
 import { EXAM_CONTENTS, EXAM_OPTIONS } from '@/constants/examStartText';
 import { MODE_ICONS } from '@/constants/modeText';
 import { padWithLookAlike } from '@/ecg/lookAlikes';
+import type { LearnerRecord } from '@/progress/badges';
 import { getChosenExamId, getExamPlan, type ExamPlan } from '@/progress/examPlan';
-import { listRhythmGaps } from '@/progress/examReadiness';
+import { listIntervalGaps, listRhythmGaps } from '@/progress/examReadiness';
+import { isBeginner } from '@/progress/nextStep';
 import { EXAMS, type ExamId } from '@/quiz/exams';
 
-function PlanSummary({ plan }: { readonly plan: ExamPlan }): ReactElement {
-  const newRhythms = { icon: 'book-outline', ...EXAM_PLAN_TEXT.describeNewRhythms(plan) } as const;
-  const mocks = { icon: MODE_ICONS.mock, ...EXAM_PLAN_TEXT.describeMocks(plan.mockDates) };
-  return <PointList points={plan.mockDates.length > 0 ? [newRhythms, mocks] : [newRhythms]} />;
+interface PlanSummaryProps {
+  readonly plan: ExamPlan;
+  readonly record: LearnerRecord;
+}
+
+function PlanSummary({ plan, record }: PlanSummaryProps): ReactElement {
+  const text = EXAM_PLAN_TEXT;
+  const points = [
+    isBeginner(record) && { icon: 'trail-sign-outline' as const, ...text.basicsFirst },
+    { icon: 'book-outline', ...text.describeNewRhythms(plan) },
+    listIntervalGaps(record).length > 0 && { icon: MODE_ICONS.interval, ...text.intervalDrills },
+    plan.mockDates.length > 0 && { icon: MODE_ICONS.mock, ...text.describeMocks(plan.mockDates) },
+  ] as const;
+  return <PointList points={points.filter((point) => point !== false)} />;
 }
 
 export function ExamPlanScreen(): ReactElement {
   const state = useFocusedAppState();
   const startSession = useStartSession();
   const { profile, today, updateSettings } = state;
-  const chosenId = getChosenExamId(profile);
+  const chosenId = getChosenExamId(state);
   const { level } = EXAMS[chosenId];
   const plan = getExamPlan(state);
   const gaps = listRhythmGaps(state);
@@ -59,7 +71,7 @@ export function ExamPlanScreen(): ReactElement {
       />
       <Typography color="muted">{EXAM_CONTENTS[chosenId]}</Typography>
       <ExamDateRow date={plan?.date} today={today} onChange={(date) => saveExam(chosenId, date)} />
-      {plan && plan.daysLeft > 0 && <PlanSummary plan={plan} />}
+      {plan && plan.daysLeft > 0 && <PlanSummary plan={plan} record={state} />}
       <SectionTitle>{text.notSolid}</SectionTitle>
       <StepUpRow
         isOffered={level === 'ward' && profile.stripLevel === 'textbook'}

@@ -1,7 +1,7 @@
 import { addDays, MS_PER_DAY } from '@/calendar/localDate';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
-import { getExamPlan } from '@/progress/examPlan';
-import { listRhythmGaps } from '@/progress/examReadiness';
+import { getChosenExamId, getExamPlan } from '@/progress/examPlan';
+import { listIntervalGaps, listRhythmGaps } from '@/progress/examReadiness';
 import { getNextStep } from '@/progress/nextStep';
 import { getQuestionCount } from '@/quiz/session';
 import { createExamOptions } from '@/quiz/sessionConfig';
@@ -46,7 +46,7 @@ function followPlan() {
   }
 }
 
-test('spreads 22 new rhythms over nine days, and then the Mock Exams that it announced', () => {
+test('meets 22 new rhythms with three of nine days to spare, for the Mock Exams that it announced', () => {
   masterCore();
   advanceDays(1);
   planExam('telemetry', 9);
@@ -58,9 +58,9 @@ test('spreads 22 new rhythms over nine days, and then the Mock Exams that it ann
   });
   const { recentSittings } = app.getState().progress.examStats.telemetry;
 
-  expect(unmetCounts).toEqual([18, 14, 10, 6, 4, 2, 1, 0, 0]);
+  expect(unmetCounts).toEqual([18, 14, 10, 6, 3, 0, 0, 0, 0]);
   expect(recentSittings.map(({ date }) => date)).toEqual(mockDates);
-  expect(mockDates).toEqual(['2027-01-15', '2027-01-16']);
+  expect(mockDates).toEqual(['2027-01-14', '2027-01-16']);
 });
 
 test('with every rhythm met, Mock Exams come closer together toward the exam', () => {
@@ -95,6 +95,57 @@ test('the plan ends after the day of the exam', () => {
   planExam('standard', 0);
   advanceDays(1);
   expect(getExamPlan(app.getState())).toBeNull();
+});
+
+test('a past exam no longer decides the chosen kind', () => {
+  planExam('telemetry', 0);
+  advanceDays(1);
+  expect(getChosenExamId(app.getState())).toBe('standard');
+});
+
+test('the daily share is no more than the rhythms still unmet', () => {
+  planExam('resuscitation', 1);
+  masterCore();
+  expect(getExamPlan(app.getState())).toMatchObject({ unmetCount: 3, newCountPerDay: 3 });
+});
+
+test("a learner who is revising is not sent to Basics after the day's share", () => {
+  planExam('standard', 30);
+  nameRhythm(app, 'svt', [true]);
+  expect(getNextStep(app.getState()).kind).not.toBe('lesson');
+});
+
+describe('before a Telemetry exam', () => {
+  const INTERVAL_STEP = { kind: 'mode', mode: 'interval' };
+  const playDrill = (isCorrect) =>
+    app.playSession({ mode: 'interval' }, repeatResult(isCorrect, 15));
+
+  beforeEach(() => {
+    masterCore();
+    planExam('telemetry', 8);
+  });
+
+  test('the plan has one Interval Drill a day while an interval is not solid', () => {
+    expect(getNextStep(app.getState())).toEqual(INTERVAL_STEP);
+    playDrill(false);
+    expect(getNextStep(app.getState())).not.toEqual(INTERVAL_STEP);
+    advanceDays(1);
+    followPlan();
+    expect(getNextStep(app.getState())).toEqual(INTERVAL_STEP);
+  });
+
+  test('an interval is solid on its last ten measurements', () => {
+    [false, true, true].forEach(playDrill);
+    expect(listIntervalGaps(app.getState())).toEqual([]);
+  });
+
+  test('the last week asks for Ward strips ahead of revision', () => {
+    nameRhythm(app, 'svt', repeatResult(false, 10));
+    playDrill(true);
+    expect(getNextStep(app.getState())).toEqual({ kind: 'mode', mode: 'weak' });
+    planExam('telemetry', 7);
+    expect(getNextStep(app.getState())).toEqual({ kind: 'stepUp' });
+  });
 });
 
 test('the exam date and kind survive a relaunch', async () => {

@@ -131,9 +131,9 @@ describe('an exam date', () => {
 test('"Practise these" quizzes what is not yet solid, at the level of the chosen exam', async () => {
   const app = await launchAfterMastering(CORE_RHYTHM_IDS, 0);
   await openTab('Progress');
-  await pressButton(/Standard · every rhythm solid/);
+  await pressButton('Your exam');
   await pressControl('radio', 'Resuscitation');
-  expect(screen.getAllByText('Not tried')).toHaveLength(3);
+  expect(screen.getByText('3 rhythms not tried')).toBeVisible();
 
   await pressButton('Practise these');
 
@@ -150,4 +150,13 @@ test('the Telemetry exam also lists the intervals that are not yet solid', async
   await pressButton('Measuring the QT');
 
   expect((await app.readSession()).mode).toBe('interval');
+});
+
+test("a beginner's exam plan says that it waits for Basics", async () => {
+  await launchAfterMastering([], 0, '/exam-plan');
+
+  await pressButton('Exam date');
+  await pressButton('Sun 17 Jan');
+
+  expect(screen.getByText('Basics comes first')).toBeVisible();
 });
