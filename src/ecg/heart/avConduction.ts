@@ -1,6 +1,6 @@
 import { isDuringComplex } from '@/ecg/findings/measurements';
 import { MAX_NORMAL_PR_MS } from '@/ecg/normalLimits';
-import type { Beat, PWave } from '@/ecg/strip';
+import { isUnconducted, type Beat, type PWave } from '@/ecg/strip';
 import { getMidpointMs } from '@/ecg/waveSpan';
 
 import {
@@ -51,12 +51,8 @@ function isConducted(pWave: PWave | undefined): boolean {
   return pWave?.conduction === 'conducted';
 }
 
-function isBlocked({ conduction }: PWave): boolean {
-  return conduction === 'blocked' || conduction === 'dissociated';
-}
-
 function classifyAvBlock(beats: readonly Beat[], pWaves: readonly PWave[]): AvBlock | null {
-  if (!pWaves.some(isBlocked)) return null;
+  if (!pWaves.some(isUnconducted)) return null;
   const [firstBeat] = beats;
   if (!firstBeat) return 'standstill';
   if (!pWaves.some(isConducted)) {
@@ -90,7 +86,7 @@ function listBlockEvents(
   pWaves: readonly PWave[],
 ): HeartEvent[] {
   const site = BLOCK_SITES[block];
-  const blockedPWaves = pWaves.filter(isBlocked);
+  const blockedPWaves = pWaves.filter(isUnconducted);
   const blocks = pWaves.some(isConducted)
     ? blockedPWaves.map(({ endMs }) => createBlock(site, endMs, endMs + BLOCK_MS))
     : [createBlock(site)];
