@@ -166,6 +166,14 @@ describe('keys', () => {
     expect(generateStrip(findMonitorTrace(key).stripKey).prMs).toBeLessThan(200);
   });
 
+  test.each(['atrialFibrillation', 'mobitzII', 'twoToOneBlock'])(
+    '%s with a wide QRS, which would be a second change, is replaced',
+    (rhythmId) => {
+      const key = findKey(rhythmId, (candidate) => generateStrip(candidate).qrsMs >= 120);
+      expect(generateStrip(findMonitorTrace(key).stripKey).qrsMs).toBeLessThan(120);
+    },
+  );
+
   test('a rhythm with no moment of onset is rejected', () => {
     expect(() => findMonitorTrace(createKey('firstDegreeBlock', 1))).toThrow(
       /^key must be a Ward strip/,

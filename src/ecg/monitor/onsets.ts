@@ -56,8 +56,10 @@ function beginInSinus(context: LayoutContext, layout: RhythmLayout): Onset {
 }
 
 /** A QRS that widened at the join would be a second change. */
-const beginDroppedBeats: SampleOnset = (context, layout) =>
-  layout.complexes.every(({ beat }) => isNarrow(beat)) ? beginInSinus(context, layout) : null;
+function requireNarrowQrs(sampleOnset: SampleOnset): SampleOnset {
+  return (context, layout) =>
+    layout.complexes.every(({ beat }) => isNarrow(beat)) ? sampleOnset(context, layout) : null;
+}
 
 /** Completes the first group, whose drop would otherwise come with no warning. */
 const beginWenckebach: SampleOnset = (context, layout) => {
@@ -198,7 +200,7 @@ export const ONSETS: Partial<Record<RhythmId, SampleOnset>> = {
   sinusArtefact: beginInSinus,
   pac: beginInSinus,
   multifocalAtrialTachycardia: beginEarly,
-  atrialFibrillation: beginAtrialWaves,
+  atrialFibrillation: requireNarrowQrs(beginAtrialWaves),
   atrialFlutter: beginAtrialWaves,
   svt: beginWithPac,
   pjc: beginInSinus,
@@ -215,8 +217,8 @@ export const ONSETS: Partial<Record<RhythmId, SampleOnset>> = {
   ventricularStandstill: beginInSinus,
   asystole: (context, layout) => endSinusAt(context, layout, LATEST_T_END_MS),
   mobitzI: beginWenckebach,
-  mobitzII: beginDroppedBeats,
-  twoToOneBlock: beginDroppedBeats,
+  mobitzII: requireNarrowQrs(beginInSinus),
+  twoToOneBlock: requireNarrowQrs(beginInSinus),
   completeHeartBlock: beginCompleteBlock,
   bundleBranchBlock: beginInSinus,
   preExcitation: beginInSinus,
