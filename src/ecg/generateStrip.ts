@@ -18,8 +18,8 @@ import { summarizeLayout } from './timing/summarizeLayout';
 import { applyFraming, getFraming } from './ward/framing';
 import { samplePatient } from './ward/patient';
 import { renderWardSamples } from './ward/renderWardSamples';
+import { classifyFibrillation } from './waves/classifyFibrillation';
 import { SAMPLE_RATE_HZ } from './waves/curve';
-import { classifyFibrillation } from './waves/swings';
 
 function validateKey({ rhythmId, seed, durationS, level }: StripKey): void {
   if (!isRhythmId(rhythmId)) {

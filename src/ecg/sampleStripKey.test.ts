@@ -24,6 +24,8 @@ test.each([
 test.each([
   ['sinusTachycardia', 2, 'has a QRS little taller than its T and P waves'],
   ['normalSinus', 9, 'has a tremor that could be called artefact'],
+  ['sinusBradycardia', 73_000_108, 'has a tremor that could be called artefact'],
+  ['firstDegreeBlock', 73_002_515, 'has a tremor that hides the onset of its P waves'],
   ['atrialFlutter', 6, 'shows one tooth in each cycle'],
 ])('Ward %s seed %d is replaced, because it %s', (rhythmId, seed) => {
   expect(findFairStripKey(createKey(rhythmId, seed, 'ward')).seed).not.toBe(seed);

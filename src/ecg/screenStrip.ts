@@ -5,7 +5,6 @@ import type { RhythmId } from './rhythmIds';
 import type { Strip, StripKey, StripLevel, WaveSpan } from './strip';
 import { isWithinRange, type Range } from './timing/range';
 import { SAMPLE_PERIOD_MS } from './waves/curve';
-import { measureSwingsMv } from './waves/swings';
 import { getVoltageRange } from './waves/voltageRange';
 import { getMidpointMs, isWithinWave } from './waveSpan';
 
@@ -19,6 +18,8 @@ const MIN_QRS_RATIO_TO_WAVES = 1.7;
 const BASELINE_MS = 110;
 const MAX_TREMOR_RATIO_TO_P = 0.6;
 const MIN_TOOTH_MV = 0.08;
+/** A smaller reversal is a notch, and does not end a stroke. */
+const MIN_SWING_MV = 0.1;
 const FRAGMENT_FRACTION_OF_LARGEST = 0.3;
 /** Ten waves, which is one long spindle of torsades. */
 const ORDERLY_SWING_COUNT = 20;
@@ -79,6 +80,10 @@ function hasWaveLikeQrs(strip: Strip): boolean {
   );
 }
 
+function imitatesFlutter(strip: Strip): boolean {
+  return hasPLikeT(strip) || hasWaveLikeQrs(strip);
+}
+
 /** The smaller of the fall into a flutter wave's tip and the rise out of it, within `gap`. */
 function measureToothMv(strip: Strip, wave: WaveSpan, gap: WaveSpan): number {
   const tipMs = getMidpointMs(wave);
@@ -102,6 +107,26 @@ function hidesSawtooth(strip: Strip): boolean {
   return 2 * gaps.filter((gap) => countTeeth(gap) >= 2).length < gaps.length;
 }
 
+/** The height of each stroke from a crest to the next trough, or a trough to the next crest. */
+function measureSwingsMv(samples: Float32Array): number[] {
+  const swingsMv: number[] = [];
+  let direction = 1;
+  let startMv = samples[0] ?? 0;
+  let extremeMv = startMv;
+  for (let index = 1; index < samples.length; index += 1) {
+    const mv = samples[index] as number;
+    const advanceMv = direction * (mv - extremeMv);
+    if (advanceMv > 0) extremeMv = mv;
+    if (advanceMv > -MIN_SWING_MV) continue;
+    swingsMv.push(Math.abs(extremeMv - startMv));
+    direction = -direction;
+    startMv = extremeMv;
+    extremeMv = mv;
+  }
+  // The left edge cuts the first stroke.
+  return swingsMv.slice(1);
+}
+
 /** Tall waves swell and shrink in an orderly run, with none of the fragments that mark VF. */
 function imitatesTorsades({ samples, fibrillation }: Strip): boolean {
   if (fibrillation !== 'coarse') return false;
@@ -115,7 +140,7 @@ function imitatesTorsades({ samples, fibrillation }: Strip): boolean {
   return false;
 }
 
-/** A baseline that shakes nearly as much as its P waves rise could be called artefact. */
+/** Tremor nearly as large as the P waves hides their onset, and could be called artifact. */
 function hasHeavyTremor(strip: Strip): boolean {
   const pWaves = strip.pWaves.slice(1, -1);
   const baselines = pWaves.map(({ onsetMs }) => {
@@ -128,7 +153,7 @@ function hasHeavyTremor(strip: Strip): boolean {
 type AmbiguityTests = Partial<Record<RhythmId, (strip: Strip) => boolean>>;
 
 const SHARED_TESTS: AmbiguityTests = {
-  sinusTachycardia: (strip) => hasPLikeT(strip) || hasWaveLikeQrs(strip),
+  sinusTachycardia: imitatesFlutter,
   junctional: countsAsAccelerated,
   ventricularFibrillation: imitatesTorsades,
   completeHeartBlock: imitatesWenckebach,
@@ -136,7 +161,14 @@ const SHARED_TESTS: AmbiguityTests = {
 
 const AMBIGUITY_TESTS: Readonly<Record<StripLevel, AmbiguityTests>> = {
   textbook: SHARED_TESTS,
-  ward: { ...SHARED_TESTS, normalSinus: hasHeavyTremor, atrialFlutter: hidesSawtooth },
+  ward: {
+    ...SHARED_TESTS,
+    normalSinus: hasHeavyTremor,
+    sinusBradycardia: hasHeavyTremor,
+    sinusTachycardia: (strip) => imitatesFlutter(strip) || hasHeavyTremor(strip),
+    firstDegreeBlock: hasHeavyTremor,
+    atrialFlutter: hidesSawtooth,
+  },
 };
 
 /**

@@ -46,7 +46,6 @@ interface WardLimits {
   readonly jitterMs: Range;
   /** From QRS end to the tip of the next tooth. */
   readonly toothClearanceMs: number;
-  readonly tWaveGain: number;
 }
 
 const WARD_ATRIAL_RATE_BPM: Range = [252, 335];
@@ -59,21 +58,21 @@ const WARD_CONDUCTION = [
   { weight: 1, ratios: [2, 2, 3] },
   { weight: 2, ratios: [2, 3, 4] },
 ];
-/** At 2:1 there are only two teeth to be seen, so neither the QRS nor the T wave may hide one. */
+/** At 2:1 there are only two teeth to be seen, so the QRS must not hide one. */
 const TWO_TO_ONE_LIMITS: WardLimits = {
   qrsOnsetFractionOfWave: [0.86, 0.98],
   jitterMs: [1, 5],
   toothClearanceMs: 40,
-  tWaveGain: 0.25,
 };
 const HIGHER_RATIO_LIMITS: WardLimits = {
   qrsOnsetFractionOfWave: [0.82, 1],
   jitterMs: [2, 12],
   toothClearanceMs: 0,
-  tWaveGain: 0.5,
 };
 /** The QRS starts after the crest, since it would merge with the rise and measure wide. */
 const UPRIGHT_LIMITS: WardLimits = { ...HIGHER_RATIO_LIMITS, qrsOnsetFractionOfWave: [1.02, 1.1] };
+/** At 2:1 a larger T wave hides a tooth, and where the ratio varies it imitates coarse AF. */
+const WARD_T_WAVE_GAIN = { withTwoToOne: 0.25, other: 0.5 };
 const MIN_QRS_MS = 72;
 const UPRIGHT_PROBABILITY = 0.22;
 
@@ -124,7 +123,7 @@ function layOutWard(context: LayoutContext): RhythmLayout | null {
     pWaves: [],
     flutterWaves: onsetsMs.map((onsetMs) => ({ onsetMs, endMs: onsetMs + waveMs })),
     areFlutterWavesUpright,
-    tWaveGain: limits.tWaveGain,
+    tWaveGain: WARD_T_WAVE_GAIN[ratios.includes(2) ? 'withTwoToOne' : 'other'],
   };
 }
 

@@ -2,7 +2,7 @@ import { MS_PER_MINUTE } from '@/ecg/paperScale';
 import type { Beat, PacingSpike, PWave } from '@/ecg/strip';
 import { createComplex, type ComplexTiming } from '@/ecg/timing/complexes';
 import { layOutConductedBeats, sampleSinusConduction } from '@/ecg/timing/conductedBeats';
-import { formatCountedBeats } from '@/ecg/timing/countedBeats';
+import { getCountedBeats } from '@/ecg/timing/countedBeats';
 import { sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
 import { bindRanges, type LayoutContext, type RhythmLayout } from '@/ecg/timing/layout';
 import {
@@ -64,6 +64,15 @@ function addUndersensedSpikes(
   return { complexes, pWaves, pacingSpikes };
 }
 
+/** Without the beat before it, a spike reads as failure to capture, or as ordinary pacing. */
+function startsWithSinusBeat({ complexes, pacingSpikes = [] }: RhythmLayout): boolean {
+  const [first] = getCountedBeats(complexes);
+  return (
+    first?.origin === 'sinus' &&
+    !pacingSpikes.some(({ timeMs }) => isWithinRange(timeMs, [0, first.peakMs]))
+  );
+}
+
 function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
   const { random } = context;
   const intervalMs = MS_PER_MINUTE / sampleItem(random, ranges.ratesBpm);
@@ -85,8 +94,7 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
     sampleSpikes(random, 'ventricular', timesMs, ranges),
     { ...samplePacedTiming(context, cycleMs), isPremature: true },
   );
-  // A paced beat is only seen to be early with the beat before it on the strip.
-  return layout && formatCountedBeats(layout).startsWith('N') ? layout : null;
+  return layout && startsWithSinusBeat(layout) ? layout : null;
 }
 
 export const failureToSenseLayouts = bindRanges(layOut, {

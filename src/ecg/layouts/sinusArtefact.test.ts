@@ -17,12 +17,12 @@ test('the beats march through the burst', () => {
   assertForBothLevels('sinusArtefact', ({ rrMs }) => expectWithin(getSpread(rrMs), 0, 40));
 });
 
-test('the burst swings by at least 3 mm between its complexes', () => {
+test('the burst swings by at least 4 mm between its complexes', () => {
   assertForBothLevels('sinusArtefact', (strip) => {
     const beats = strip.beats.filter(({ peakMs }) => isWithinWave(peakMs, strip.artifacts[0]));
     const swingsMv = beats
       .slice(1)
       .map(({ qrs }, index) => getSpread(sliceSamples(strip, beats[index].qrs.endMs, qrs.onsetMs)));
-    expect(Math.max(...swingsMv)).toBeGreaterThan(0.3);
+    expect(Math.max(...swingsMv)).toBeGreaterThan(0.4);
   });
 });

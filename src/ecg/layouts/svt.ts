@@ -21,8 +21,12 @@ const PSEUDO_S: RetrogradeP = { qrsEndToOnsetMs: -36, durationMs: 36 };
 
 const WARD_RATE_BPM: Quantiles = [153, 157, 163, 172, 188, 230];
 const WARD_SPREAD_MS: Range = [3, 20];
-/** Null for a hidden P wave. It comes later where the circuit includes an accessory pathway. */
-const WARD_P_WAVES = [null, null, PSEUDO_S, { qrsEndToOnsetMs: 32, durationMs: 54 }];
+/** Null for a hidden P wave. */
+const BURIED_P_WAVES = [null, null, PSEUDO_S];
+/** It comes later where the circuit includes an accessory pathway. */
+const LATE_P_WAVE: RetrogradeP = { qrsEndToOnsetMs: 32, durationMs: 54 };
+/** Up to 180, some courses would name a strip with a plain inverted P junctional tachycardia. */
+const MIN_LATE_P_RATE_BPM = 185;
 
 function layOutCircuit(
   context: LayoutContext,
@@ -53,9 +57,13 @@ function layOutTextbook(context: LayoutContext): RhythmLayout {
 
 function layOutWard(context: LayoutContext): RhythmLayout {
   const { random } = context;
-  const cycleMs = MS_PER_MINUTE / sampleQuantiles(random, WARD_RATE_BPM);
-  const circuit = { cycleMs, spreadMs: sampleRange(random, WARD_SPREAD_MS) };
-  return layOutCircuit(context, circuit, () => sampleItem(random, WARD_P_WAVES));
+  const rateBpm = sampleQuantiles(random, WARD_RATE_BPM);
+  const pWaves = rateBpm < MIN_LATE_P_RATE_BPM ? BURIED_P_WAVES : [null, PSEUDO_S, LATE_P_WAVE];
+  const circuit = {
+    cycleMs: MS_PER_MINUTE / rateBpm,
+    spreadMs: sampleRange(random, WARD_SPREAD_MS),
+  };
+  return layOutCircuit(context, circuit, () => sampleItem(random, pWaves));
 }
 
 export const svtLayouts: LayoutsByLevel = { textbook: layOutTextbook, ward: layOutWard };

@@ -9,6 +9,7 @@ import {
 import { getMean } from '@test/strips/statistics';
 import { expectWithin } from '@test/strips/stripAssertions';
 import { getCachedStrip } from '@test/strips/stripCache';
+import { listClearFlutterWaves, sliceWave } from '@test/strips/waveMeasures';
 
 /** The same sample of Ward strips in every test: 80 of six seconds and 40 of ten. */
 function listStrips(rhythmId, count = 120) {
@@ -32,6 +33,11 @@ const countRatios = (strip) => new Set(getRatios(strip).map(Math.round)).size;
 const hasChangingGroups = (strip) => new Set(formatPWaves(strip).split('B').slice(1, -1)).size > 1;
 const hasROnT = ({ beats }) =>
   beats.some(({ qrs }, index) => qrs.onsetMs < beats[index - 1]?.tWave.endMs - 30);
+const hasLatePWaves = ({ pWaves, beats }) =>
+  pWaves.length > 0 &&
+  beats.every(({ qrs }) =>
+    pWaves.every((pWave) => Math.abs(getMidpointMs(pWave) - getMidpointMs(qrs)) > 60),
+  );
 
 function hasInterpolatedPvc(strip) {
   const ppMs = getDifferences(strip.pWaves.map(({ onsetMs }) => onsetMs));
@@ -49,15 +55,7 @@ test.each([
   ['atrialFlutter', 'variable conduction', (strip) => countRatios(strip) > 1],
   ['atrialFlutter', 'an atrial rate under 280', ({ atrialRateBpm }) => atrialRateBpm < 280],
   ['svt', 'a rate of 155 or less', ({ rateBpm }) => rateBpm <= 155],
-  [
-    'svt',
-    'a P wave after the QRS',
-    ({ pWaves, beats }) =>
-      pWaves.length > 0 &&
-      beats.every(({ qrs }) =>
-        pWaves.every((pWave) => Math.abs(getMidpointMs(pWave) - getMidpointMs(qrs)) > 60),
-      ),
-  ],
+  ['svt', 'a P wave after the QRS', hasLatePWaves],
   ['pvc', 'continuous bigeminy', (strip) => /^(NV)+N$/.test(formatBeats(strip))],
   ['pvc', 'trigeminy', (strip) => /VNNVNNV/.test(formatBeats(strip))],
   ['pvc', 'quadrigeminy', (strip) => /VNNNVNNNV/.test(formatBeats(strip))],
@@ -139,6 +137,22 @@ test('at 2:1, each QRS ends a small box before the tip of the next flutter wave'
   expectWithin(gapsMs.map(Math.round), 40, Infinity);
 });
 
+test('variable flutter has waves over 2 mm, which is larger than coarse AF', () => {
+  const sizesMv = listStrips('atrialFlutter')
+    .filter((strip) => countRatios(strip) > 1)
+    .map((strip) =>
+      getMean(listClearFlutterWaves(strip).map((wave) => getSpread(sliceWave(strip, wave)))),
+    );
+  expectWithin(sizesMv, 0.2, Infinity);
+});
+
+test('SVT with a P wave after the QRS is too fast to be called junctional tachycardia', () => {
+  const ratesBpm = listStrips('svt')
+    .filter(hasLatePWaves)
+    .map(({ rateBpm }) => rateBpm);
+  expectWithin(ratesBpm, 181, Infinity);
+});
+
 test('PVCs come singly or in pairs, between sinus beats', () => {
   for (const strip of listStrips('pvc')) expect(formatBeats(strip)).toMatch(/^(N+VV?)+N+$/);
 });
@@ -179,6 +193,10 @@ test('every second of VF shows over 1 mm from peak to trough', () => {
     0.12,
     Infinity,
   );
+});
+
+test('regression: baseline drift does not make VF with waves of 2 mm borderline', () => {
+  expect(getCachedStrip('ventricularFibrillation', 1378, 6, 'ward').fibrillation).toBe('fine');
 });
 
 test('no shape repeats in VF', () => {

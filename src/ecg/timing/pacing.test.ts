@@ -83,3 +83,9 @@ test('an undersensed spike that captures comes after the T wave', () => {
     expectWithin(getRecoveryTimesMs(strip, 'captured'), 20, Infinity),
   );
 });
+
+test('every undersensed spike has the beat that it ignores on the strip', () => {
+  assertForBothLevels('failureToSense', ({ pacingSpikes, beats }) =>
+    expect(pacingSpikes[0].timeMs).toBeGreaterThan(beats[0].peakMs),
+  );
+});

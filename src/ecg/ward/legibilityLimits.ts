@@ -1,6 +1,8 @@
 import { isUnconducted, type Morphology } from '@/ecg/strip';
+import { getCountedSpreadMs } from '@/ecg/timing/countedBeats';
 import { getRrIntervalsMs } from '@/ecg/timing/intervals';
 import type { RhythmLayout } from '@/ecg/timing/layout';
+import { getWidthMs } from '@/ecg/waveSpan';
 
 /** Where realism and a fair question conflict, these limits settle it for fairness. */
 export interface LegibilityLimits {
@@ -11,7 +13,7 @@ export interface LegibilityLimits {
   readonly minQrsMv: number;
   /** Null where the T wave may be flat or inverted. */
   readonly minTMv: number | null;
-  /** Set where noise as slow as an atrial wave could be read as one. */
+  /** Set where noise could be read as an atrial wave, or blur the edges of a burst of artifact. */
   readonly needsQuietBaseline: boolean;
   /** How much the strip can show of the movement of a patient who has collapsed. */
   readonly collapse: 'none' | 'driftOnly' | 'full';
@@ -24,9 +26,10 @@ const MIN_QRS_MV = {
   amongLargeWaves: 0.52,
   besidePWave: 0.57,
   amongLonePWaves: 0.68,
-  underArtifact: 0.9,
+  underArtifact: 1.25,
 };
-const MIN_TWO_TO_ONE_FLUTTER_MV = 0.2;
+/** With an irregular R-R, the waves must be plainly larger than those of coarse AF. */
+const MIN_FLUTTER_MV = { twoToOne: 0.2, variable: 0.24 };
 /**
  * At speed, an inverted T wave imitates flutter, and so does one no taller than the P wave beside
  * it. A flat one hides the long QT before torsades.
@@ -51,8 +54,10 @@ function getMinQrsMv(layout: RhythmLayout): number {
 }
 
 function getMinFlutterMv({ flutterWaves = [], complexes }: RhythmLayout): number {
-  const isMostlyTwoToOne = Math.round(flutterWaves.length / complexes.length) === 2;
-  return isMostlyTwoToOne ? MIN_TWO_TO_ONE_FLUTTER_MV : 0;
+  const [wave] = flutterWaves;
+  if (!wave) return 0;
+  if (getCountedSpreadMs(complexes) > getWidthMs(wave) / 2) return MIN_FLUTTER_MV.variable;
+  return Math.round(flutterWaves.length / complexes.length) === 2 ? MIN_FLUTTER_MV.twoToOne : 0;
 }
 
 function getMinTMv(layout: RhythmLayout): number | null {
@@ -67,7 +72,7 @@ function getCollapse({ complexes, fibrillation }: RhythmLayout): LegibilityLimit
 }
 
 export function getLegibilityLimits(layout: RhythmLayout): LegibilityLimits {
-  const { complexes, pWaves, fibrillation } = layout;
+  const { complexes, pWaves, fibrillation, artifacts } = layout;
   const isConductedSinus =
     pWaves.length > 0 &&
     pWaves.every(({ focus, conduction }) => focus === 'sinus' && conduction === 'conducted');
@@ -84,7 +89,9 @@ export function getLegibilityLimits(layout: RhythmLayout): LegibilityLimits {
     minQrsMv: getMinQrsMv(layout),
     minTMv: getMinTMv(layout),
     needsQuietBaseline:
-      hasPause || !(isConductedSinus || isAtrialFibrillation || collapse === 'full'),
+      hasPause ||
+      artifacts !== undefined ||
+      !(isConductedSinus || isAtrialFibrillation || collapse === 'full'),
     collapse,
   };
 }
