@@ -13,10 +13,10 @@ const GOLDEN_HASHES = {
   sinusTachycardia: { textbook: '34fed66784b3b6ab', ward: 'd451e43ccf0a6a47' },
   sinusArrhythmia: { textbook: '6f231cd2e9337b7c', ward: '87c5e44064f40219' },
   sinusPause: { textbook: '51687f0042c5017a', ward: 'a5d56852ae0d7727' },
-  sinusArtefact: { textbook: 'e70f8e001dbf609c', ward: '4dc8aa0b29bba3d9' },
+  sinusArtefact: { textbook: 'e70f8e001dbf609c', ward: 'd01e719e114cffb2' },
   atrialFibrillation: { textbook: 'bade946eebb098b4', ward: '7f013547a154b3fd' },
-  atrialFlutter: { textbook: '6b692776410fa232', ward: '56294db71c1e0277' },
-  svt: { textbook: '3ea0b40f41221864', ward: '7d9cbc62c5350115' },
+  atrialFlutter: { textbook: '6b692776410fa232', ward: '60d9c0daed801ed3' },
+  svt: { textbook: '3ea0b40f41221864', ward: '0a30c49bb5d93a6e' },
   pac: { textbook: 'b7926f0120619626', ward: 'efbe77e767f346f0' },
   wanderingPacemaker: { textbook: 'bd66d86f0bad11f5', ward: '7feff1cbe2e5929f' },
   multifocalAtrialTachycardia: { textbook: '4644adc0e29ac8d6', ward: 'c37e94af1d781b2b' },
@@ -44,7 +44,7 @@ const GOLDEN_HASHES = {
   ventricularPaced: { textbook: 'b93e267bb310bc70', ward: '2bcfa72fd0083693' },
   avPaced: { textbook: '9e518889087ca654', ward: '557c2f7cb4888b55' },
   failureToCapture: { textbook: '8f864401e83f6594', ward: 'bcba2744760b6565' },
-  failureToSense: { textbook: '83b34488cf77ca9a', ward: '3a38e219a1b0b586' },
+  failureToSense: { textbook: '34636a6e9e8c9851', ward: '114b90a2e38f83b4' },
 };
 
 // The pinned fields are listed, so that an event can gain a field without changing a hash.
