@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/components/controls/ChipGroup';
 import { FocusTarget } from '@/components/controls/FocusTarget';
+import { PillButton } from '@/components/controls/PillButton';
 import { filterMisses } from '@/components/misses/filterMisses';
 import { MissList } from '@/components/misses/MissList';
-import { RetryAllButton } from '@/components/misses/RetryAllButton';
 import { RhythmFilter } from '@/components/misses/RhythmFilter';
 import { useFocusedAppState } from '@/components/progress/useFocusedAppState';
 import { BackBar } from '@/components/shell/BackBar';
 import { Headline } from '@/components/shell/Headline';
 import { PageFooter } from '@/components/shell/PageFooter';
 import { PageSurface } from '@/components/shell/PageSurface';
+import { useStartSession } from '@/components/shell/useStartSession';
 import { MISS_TEXT } from '@/constants/missText';
 import { MODE_NAMES } from '@/constants/modeText';
 import { SPACE } from '@/design/metrics';
@@ -25,6 +26,7 @@ const STATE_OPTIONS = [
 
 export function MissesScreen(): ReactElement {
   const { history, progress } = useFocusedAppState();
+  const startSession = useStartSession();
   const [missState, setMissState] = useState<'open' | 'resolved'>('open');
   const [rhythmId, setRhythmId] = useState<RhythmId | null>(null);
   const misses = useMemo(() => listMisses(history, missState), [history, missState]);
@@ -61,7 +63,10 @@ export function MissesScreen(): ReactElement {
       <MissList misses={filteredMisses} missState={missState} header={header} />
       {missState === 'open' && openMissCount > 0 && (
         <PageFooter>
-          <RetryAllButton misses={filteredMisses} isFiltered={rhythmId !== null} />
+          <PillButton
+            label={MISS_TEXT.formatRetryLabel(filteredMisses.length, rhythmId !== null)}
+            onPress={() => startSession({ mode: 'review', misses: filteredMisses })}
+          />
         </PageFooter>
       )}
     </PageSurface>

@@ -1,16 +1,17 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ColumnGrid } from '@/components/controls/ColumnGrid';
 import { useColumnCount } from '@/components/shell/contentLayout';
+import { useStartSession } from '@/components/shell/useStartSession';
 import { PRACTICE_TEXT } from '@/constants/practiceText';
 import { SIZE, SPACE } from '@/design/metrics';
 import { listWeakRhythms } from '@/progress/rhythmStats';
-import type { ModeId } from '@/quiz/modes';
+import { MODES, type ModeId } from '@/quiz/modes';
 import { useAppStore } from '@/state/appStoreContext';
+import { selectDailyStatus } from '@/state/selectors';
 
-import { DailyTile } from './DailyTile';
 import { ModeTile } from './ModeTile';
 import { useModeEntry } from './useModeEntry';
 
@@ -25,6 +26,27 @@ function ResumableTile({ mode, detail, isDisabled }: ResumableTileProps): ReactE
   if (isResumable)
     return <ModeTile mode={mode} detail={PRACTICE_TEXT.resume} onPress={enterMode} />;
   return <ModeTile mode={mode} detail={detail} isDisabled={isDisabled} onPress={enterMode} />;
+}
+
+function DailyTile(): ReactElement {
+  const status = useAppStore(selectDailyStatus);
+  const startSession = useStartSession();
+  if (status.state === 'done') {
+    const resultHref: Href = status.session ? `/session/${status.session.id}` : '/start/daily';
+    return (
+      <ModeTile
+        isDone
+        mode="daily"
+        detail={PRACTICE_TEXT.dailyDone}
+        onPress={() => router.navigate(resultHref)}
+      />
+    );
+  }
+  const detail =
+    status.state === 'inProgress'
+      ? PRACTICE_TEXT.formatDoneCount(status.session.attempts.length, MODES.daily.questionLimit)
+      : PRACTICE_TEXT.dailyNotStarted;
+  return <ModeTile mode="daily" detail={detail} onPress={() => startSession({ mode: 'daily' })} />;
 }
 
 function SpeedTile(): ReactElement {
