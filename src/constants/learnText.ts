@@ -1,3 +1,5 @@
+import { MODE_NAMES } from './modeText';
+
 export const LEARN_TEXT = {
   title: 'Learn to read',
   formatOverline: (masteredCount: number, totalCount: number): string =>
@@ -54,7 +56,7 @@ export const LEARN_TEXT = {
     formatMasteredCount: (count: number, totalCount: number): string =>
       `${count} of ${totalCount} mastered`,
     formatPractice: (stageName: string): string => `Practise ${stageName.toLowerCase()}`,
-    formatDrill: (methodName: string): string => `Drill the ${methodName.toLowerCase()}`,
+    formatDrill: (methodName: string): string => `${MODE_NAMES.rate} · ${methodName}`,
     formatDrillDetail: (targetCount: number): string =>
       `${targetCount} right by each method completes Basics`,
     formatDrillProgress: (correctCount: number, targetCount: number): string =>
@@ -112,7 +114,6 @@ export const LEARN_TEXT = {
       `Lessons: ${readCount} of ${totalCount} read`,
     formatDrillGoal: (correctCount: number, targetCount: number): string =>
       `Basics: ${correctCount} of ${targetCount} right`,
-    moveOn: 'Move on',
     formatNextLesson: (title: string): string => `Next lesson: ${title}`,
   },
   task: {

@@ -58,9 +58,5 @@ export const START_TEXT = {
     overline: 'Two methods',
     prompt: 'Choose a method. New strips keep coming until you stop.',
     lessonsTitle: 'See how it is done',
-    lessons: {
-      largeBoxes: 'Lesson: counting large boxes',
-      sixSecond: 'Lesson: the six-second count',
-    },
   },
 } as const;

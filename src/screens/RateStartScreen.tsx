@@ -1,12 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Glyph } from '@/components/controls/Glyph';
-import { NavigationRow } from '@/components/controls/NavigationRow';
+import { ActionTile } from '@/components/controls/ActionTile';
 import { RowPanel } from '@/components/controls/RowPanel';
 import { SectionTitle } from '@/components/controls/SectionTitle';
 import { Typography } from '@/components/controls/Typography';
-import { ActionTile } from '@/components/controls/ActionTile';
+import { LessonRow } from '@/components/learn/LessonRow';
 import { StackPage } from '@/components/shell/StackPage';
 import { useStartSession } from '@/components/shell/useStartSession';
 import { MODE_NAMES } from '@/constants/modeText';
@@ -17,7 +15,7 @@ import { RATE_METHODS } from '@/quiz/question';
 
 export function RateStartScreen(): ReactElement {
   const startSession = useStartSession('replace');
-  const { overline, prompt, lessonsTitle, lessons } = START_TEXT.rate;
+  const { overline, prompt, lessonsTitle } = START_TEXT.rate;
   return (
     <StackPage overline={overline} title={MODE_NAMES.rate}>
       <Typography color="muted">{prompt}</Typography>
@@ -33,12 +31,7 @@ export function RateStartScreen(): ReactElement {
       <SectionTitle>{lessonsTitle}</SectionTitle>
       <RowPanel>
         {RATE_METHODS.map((rateMethod) => (
-          <NavigationRow
-            key={rateMethod}
-            leading={<Glyph name="book-outline" />}
-            title={lessons[rateMethod]}
-            onPress={() => router.navigate(`/basics/${RATE_LESSON_IDS[rateMethod]}`)}
-          />
+          <LessonRow key={rateMethod} lessonId={RATE_LESSON_IDS[rateMethod]} />
         ))}
       </RowPanel>
     </StackPage>

@@ -159,7 +159,7 @@ test('the lessons follow one another and end in the Rate Drill', async () => {
   for (const topicId of BASICS_TOPIC_IDS) {
     expect(app.getPathname()).toBe(`/basics/${topicId}`);
     await finishLesson(topicId);
-    await pressButton(/^(Next lesson|Drill)/);
+    await pressButton(/^(Next lesson|Rate Drill)/);
   }
   expect(await app.readSession()).toMatchObject({
     mode: 'rate',

@@ -65,20 +65,20 @@ describe('for a learner who has read Basics', () => {
     expect(screen.getByText('Basics: 2 of 5 right')).toBeVisible();
   });
 
-  test('the Rate Drill offers to move on at its target', async () => {
+  test('the Rate Drill leads on to the other method at its target', async () => {
     const driver = await launchAfterLessons();
     const sessionId = driver.startSession({ mode: 'rate', rateMethod: 'largeBoxes' });
     driver.answerQuestions(sessionId, repeatResult(true, 4));
     driver.answerQuestion(sessionId, true);
     await openSession(driver, sessionId);
 
-    await pressButton('Move on');
+    await pressButton('Finish drill');
 
-    expect(screen.getByText('Next: Drill the six-second rate')).toBeVisible();
+    expect(screen.getByText('Next: Rate Drill · Six-second')).toBeVisible();
   });
 
   test.each([
-    [['largeBoxes'], /Six-second rate: 0 of 5 right/],
+    [['largeBoxes'], /Six-second: 0 of 5 right/],
     [['largeBoxes', 'sixSecond'], 'Basics complete'],
   ])('the summary after drilling %j says %s', async (rateMethods, expectedText) => {
     const driver = await launchAfterLessons();

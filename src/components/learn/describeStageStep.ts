@@ -1,8 +1,8 @@
 import { LEARN_TEXT } from '@/constants/learnText';
+import { RATE_TEXT } from '@/constants/rateText';
 import { BASICS_LESSONS } from '@/ecg/basics/basicsCatalog';
 import { isRhythmId } from '@/ecg/rhythmIds';
 import { BASICS_RATE_TARGET, type PathRecord } from '@/progress/guidedPath';
-import { RATE_LESSON_IDS } from '@/progress/lessons';
 import type { StageStep } from '@/progress/nextStep';
 
 import { getLessonDetails } from './lessonDetails';
@@ -29,7 +29,7 @@ export function describeStageStep(step: StageStep): StepDescription {
     }
     case 'rateDrill':
       return {
-        title: path.formatDrill(getLessonDetails(RATE_LESSON_IDS[step.rateMethod]).title),
+        title: path.formatDrill(RATE_TEXT.methods[step.rateMethod].name),
         detail: path.formatDrillDetail(BASICS_RATE_TARGET),
         actionLabel: path.startDrill,
       };

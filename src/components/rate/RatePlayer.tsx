@@ -1,20 +1,23 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { PillButton } from '@/components/controls/PillButton';
 import { PointList } from '@/components/controls/PointList';
+import { useKeyedState } from '@/components/controls/useKeyedState';
 import { AdvanceButton } from '@/components/question/AdvanceButton';
 import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
 import { NumberEntry } from '@/components/question/NumberEntry';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
-import { useKeyedState } from '@/components/controls/useKeyedState';
 import { useQuestionStrip } from '@/components/question/useQuestionStrip';
 import { RATE_TEXT } from '@/constants/rateText';
+import { SPACE } from '@/design/metrics';
+import { hasEnoughAttempts } from '@/quiz/endSession';
 import { MAX_RATE_BPM, parseRate, type RateInputError } from '@/quiz/parseRate';
 import type { RateMethod } from '@/quiz/question';
 import { useAppStore } from '@/state/appStoreContext';
 
 import { BasicsProgress } from './BasicsProgress';
-import { FinishDrillButton } from './FinishDrillButton';
 import { markRateWorking } from './markRateWorking';
 import { RateFeedback } from './RateFeedback';
 
@@ -24,12 +27,13 @@ interface RatePlayerProps extends PlayerProps {
 
 export function RatePlayer({ session, method, onFinish }: RatePlayerProps): ReactElement {
   const answerQuestion = useAppStore((state) => state.answerQuestion);
+  const quitSession = useAppStore((state) => state.quitSession);
   const questionIndex = getDisplayedIndex(session);
   const strip = useQuestionStrip(session);
   const [text, setText] = useKeyedState(questionIndex, '');
   const [error, setError] = useKeyedState<RateInputError | null>(questionIndex, null);
   const attempt = session.attempts[questionIndex];
-  const markup = useMemo(() => attempt && markRateWorking(strip, method), [attempt, strip, method]);
+  const markup = attempt && markRateWorking(strip, method);
 
   function changeText(newText: string): void {
     setText(newText);
@@ -45,6 +49,22 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
     }
   }
 
+  const actions = (
+    <View style={styles.actions}>
+      {attempt && hasEnoughAttempts(session) && (
+        <PillButton
+          tone="outline"
+          label={RATE_TEXT.finish}
+          onPress={() => quitSession(session.id)}
+          style={styles.action}
+        />
+      )}
+      <View style={styles.action}>
+        <AdvanceButton session={session} onCheck={submitRate} onFinish={onFinish} />
+      </View>
+    </View>
+  );
+
   return (
     <StripQuestionFrame
       session={session}
@@ -54,13 +74,12 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
       isRateHidden={!attempt}
       learnGroup={null}
       learnContent={<PointList points={RATE_TEXT.methods[method].steps} />}
-      footer={<AdvanceButton session={session} onCheck={submitRate} onFinish={onFinish} />}
+      footer={actions}
     >
       {attempt?.kind === 'rate' ? (
         <>
           <BasicsProgress session={session} method={method} />
           <RateFeedback strip={strip} attempt={attempt} />
-          <FinishDrillButton session={session} />
         </>
       ) : (
         <NumberEntry
@@ -77,3 +96,8 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
     </StripQuestionFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACE.sm },
+  action: { flex: 1 },
+});

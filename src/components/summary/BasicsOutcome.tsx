@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import { PointList } from '@/components/controls/PointList';
 import { describeDrillProgress } from '@/components/learn/describeStageStep';
-import { getLessonDetails } from '@/components/learn/lessonDetails';
 import { usePathRecord } from '@/components/learn/usePathRecord';
 import { LEARN_TEXT } from '@/constants/learnText';
+import { RATE_TEXT } from '@/constants/rateText';
 import { getBasicsStage, isBasicsDrill } from '@/progress/guidedPath';
-import { RATE_LESSON_IDS } from '@/progress/lessons';
 import { RATE_METHODS } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 
@@ -22,7 +21,7 @@ export function BasicsOutcome({ session }: BasicsOutcomeProps): ReactElement | n
   const { completion, progressHeading, formatLessonCount } = LEARN_TEXT.basics;
   const drillLines = RATE_METHODS.map(
     (method) =>
-      `${getLessonDetails(RATE_LESSON_IDS[method]).title}: ${describeDrillProgress(record.progress.correctRateCounts[method])}`,
+      `${RATE_TEXT.methods[method].name}: ${describeDrillProgress(record.progress.correctRateCounts[method])}`,
   );
   const body = [formatLessonCount(readCount, lessonIds.length), ...drillLines].join('\n');
   const point = isComplete
