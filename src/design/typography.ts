@@ -41,7 +41,10 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.25,
   title: 1.5,
+  heading: 1.7,
   figureHero: 1.25,
   figureLarge: 1.5,
   tab: 1.2,
 };
+
+export const BAR_MAX_FONT_SCALE = 1.25;

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE, SPACE } from '@/design/metrics';
@@ -30,6 +36,7 @@ export function ChipGroup<Value>({
   style,
 }: ChipGroupProps<Value>): ReactElement {
   const colors = useColors();
+  const padding = { paddingHorizontal: SPACE.xs * useWindowDimensions().fontScale };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {options.map((option) => {
@@ -42,7 +49,7 @@ export function ChipGroup<Value>({
             onPress={() => onSelect(option.value)}
             style={styles.target}
           >
-            <View style={[styles.chip, isSelected && { backgroundColor: colors.text }]}>
+            <View style={[styles.chip, padding, isSelected && { backgroundColor: colors.text }]}>
               <Typography variant="label" color={isSelected ? 'page' : 'muted'}>
                 {option.label}
               </Typography>
@@ -61,7 +68,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: SIZE.chip,
-    paddingHorizontal: SPACE.xs,
     borderRadius: CORNER.pill,
     // Android drops the radius when a transparent view gains a background, unless it clips.
     overflow: 'hidden',

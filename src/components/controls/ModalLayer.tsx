@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '@/design/colorScheme';
 
 import { acceptPress, recordPressStart } from './doubleTapFilter';
+import { BarContext } from './Typography';
 
 interface ModalLayerProps {
   readonly label: string;
@@ -46,7 +47,7 @@ export function ModalLayer({ label, onClose, style, children }: ModalLayerProps)
           }}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
-        {children}
+        <BarContext value={false}>{children}</BarContext>
       </GestureHandlerRootView>
     </Modal>
   );

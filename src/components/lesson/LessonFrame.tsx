@@ -4,12 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { Meter } from '@/components/controls/Meter';
 import { Typography } from '@/components/controls/Typography';
-import { BackBar } from '@/components/shell/BackBar';
-import { useIsLandscapePhone, useIsTallWindow } from '@/components/shell/contentLayout';
-import { PageFooter } from '@/components/shell/PageFooter';
-import { PageScrollView } from '@/components/shell/PageScrollView';
-import { PageSurface } from '@/components/shell/PageSurface';
-import { PinnedLayout } from '@/components/shell/PinnedLayout';
+import { BackButton } from '@/components/shell/BackBar';
+import { useIsTallWindow } from '@/components/shell/contentLayout';
+import { PinnedPage } from '@/components/shell/PinnedPage';
 import { LEARN_TEXT } from '@/constants/learnText';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
@@ -29,46 +26,41 @@ export function useProseVariant(zoom: number): 'body' | 'caption' {
 interface LessonFrameProps extends LessonViewProps {
   readonly onReread?: () => void;
   readonly pinned: ReactNode;
-  /** It moves into the header on a landscape phone, to leave room for the strip. */
   readonly action: ReactNode;
   readonly children: ReactNode;
 }
 
 export function LessonFrame(props: LessonFrameProps): ReactElement {
   const { lesson, part, onNewStrip, onReread, pinned, action, children } = props;
-  const isActionInHeader = useIsLandscapePhone();
   const partNumber = lesson.parts.indexOf(part) + 1;
-  return (
-    <PageSurface>
-      <BackBar action={isActionInHeader && <View style={styles.headerAction}>{action}</View>}>
-        <View style={styles.status}>
-          <View style={styles.titleRow}>
-            <Typography variant="bodyStrong" headingLevel={1}>
-              {lesson.title}
-            </Typography>
-            <Typography variant="figure">
-              {SESSION_TEXT.formatPosition(partNumber, lesson.parts.length)}
-            </Typography>
-          </View>
-          <Meter fraction={partNumber / lesson.parts.length} />
+  const header = (
+    <>
+      <BackButton />
+      <View style={styles.status}>
+        <View style={styles.titleRow}>
+          <Typography variant="bodyStrong" headingLevel={1}>
+            {lesson.title}
+          </Typography>
+          <Typography variant="figure">
+            {SESSION_TEXT.formatPosition(partNumber, lesson.parts.length)}
+          </Typography>
         </View>
-        {onReread && (
-          <GlyphButton icon="book-outline" label={LEARN_TEXT.basics.reread} onPress={onReread} />
-        )}
-        <GlyphButton icon="shuffle-outline" label={LEARN_TEXT.newExample} onPress={onNewStrip} />
-      </BackBar>
-      <PinnedLayout pinned={pinned}>
-        <PageScrollView resetKey={part.label} hasFooter={!isActionInHeader}>
-          {children}
-        </PageScrollView>
-      </PinnedLayout>
-      {!isActionInHeader && <PageFooter>{action}</PageFooter>}
-    </PageSurface>
+        <Meter fraction={partNumber / lesson.parts.length} />
+      </View>
+      {onReread && (
+        <GlyphButton icon="book-outline" label={LEARN_TEXT.basics.reread} onPress={onReread} />
+      )}
+      <GlyphButton icon="shuffle-outline" label={LEARN_TEXT.newExample} onPress={onNewStrip} />
+    </>
+  );
+  return (
+    <PinnedPage header={header} pinned={pinned} action={action} resetKey={part.label}>
+      {children}
+    </PinnedPage>
   );
 }
 
 const styles = StyleSheet.create({
   status: { flex: 1, gap: SPACE.xxs, marginRight: SPACE.md },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  headerAction: { flex: 1, marginLeft: SPACE.md },
 });

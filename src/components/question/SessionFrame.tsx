@@ -1,12 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PillButton } from '@/components/controls/PillButton';
-import { useContentMargin, useIsLandscapePhone } from '@/components/shell/contentLayout';
-import { PageFooter } from '@/components/shell/PageFooter';
-import { PageScrollView } from '@/components/shell/PageScrollView';
-import { PageSurface } from '@/components/shell/PageSurface';
-import { PinnedLayout } from '@/components/shell/PinnedLayout';
+import { PinnedPage } from '@/components/shell/PinnedPage';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
 import { isLearnOpen } from '@/quiz/sessionConfig';
@@ -22,7 +18,7 @@ interface SessionFrameProps extends PlayerProps {
   readonly onAskToLeave?: () => void;
   /** What the question is about, which stays in view while `children` scroll. */
   readonly pinned?: ReactNode;
-  /** The main action. It moves into the header on a landscape phone, to leave room for the strip. */
+  /** The main action. */
   readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
@@ -36,11 +32,7 @@ export function SessionFrame({
   footer,
   children,
 }: SessionFrameProps): ReactElement {
-  const margin = useContentMargin();
-  const isActionInHeader = useIsLandscapePhone();
   const phaseKey = `${getDisplayedIndex(session)}/${session.attempts.length}`;
-  const action = footer && <View style={isActionInHeader && styles.headerAction}>{footer}</View>;
-  const hasFooter = Boolean(footer) && !isActionInHeader;
   const recordLearnUse = useAppStore((state) => state.recordLearnUse);
 
   function openLearn(): void {
@@ -48,35 +40,29 @@ export function SessionFrame({
     onOpenLearn();
   }
 
+  const header = (
+    <>
+      <LeaveSessionButton session={session} onFinish={onFinish} onAsk={onAskToLeave} />
+      <QuestionCounter session={session} />
+      {isLearnOpen(session.config) && (
+        <PillButton
+          isCompact
+          tone="outline"
+          icon="book-outline"
+          label={SESSION_TEXT.learn}
+          onPress={openLearn}
+          style={styles.learnButton}
+        />
+      )}
+    </>
+  );
   return (
-    <PageSurface>
-      <View style={[styles.header, { paddingLeft: margin - SPACE.md, paddingRight: margin }]}>
-        <LeaveSessionButton session={session} onFinish={onFinish} onAsk={onAskToLeave} />
-        <QuestionCounter session={session} />
-        {isLearnOpen(session.config) && (
-          <PillButton
-            isCompact
-            tone="outline"
-            icon="book-outline"
-            label={SESSION_TEXT.learn}
-            onPress={openLearn}
-            style={styles.learnButton}
-          />
-        )}
-        {isActionInHeader && action}
-      </View>
-      <PinnedLayout pinned={pinned}>
-        <PageScrollView resetKey={phaseKey} hasFooter={hasFooter}>
-          {children}
-        </PageScrollView>
-      </PinnedLayout>
-      {hasFooter && <PageFooter>{action}</PageFooter>}
-    </PageSurface>
+    <PinnedPage header={header} pinned={pinned} action={footer} resetKey={phaseKey}>
+      {children}
+    </PinnedPage>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.xs },
   learnButton: { marginLeft: SPACE.md },
-  headerAction: { flex: 1, marginLeft: SPACE.md },
 });

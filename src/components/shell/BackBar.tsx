@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { SHELL_TEXT } from '@/constants/shellText';
-import { SPACE } from '@/design/metrics';
 
-import { useContentMargin } from './contentLayout';
 import { navigateBack } from './navigateBack';
+import { TopBar } from './TopBar';
+
+export function BackButton(): ReactElement {
+  return <GlyphButton icon="arrow-back" label={SHELL_TEXT.back} onPress={navigateBack} />;
+}
 
 interface BackBarProps {
   readonly action?: ReactNode;
@@ -15,21 +17,11 @@ interface BackBarProps {
 }
 
 export function BackBar({ action, children }: BackBarProps): ReactElement {
-  const margin = useContentMargin();
   return (
-    <View style={[styles.bar, { paddingLeft: margin - SPACE.md, paddingRight: margin }]}>
-      <GlyphButton icon="arrow-back" label={SHELL_TEXT.back} onPress={navigateBack} />
+    <TopBar>
+      <BackButton />
       {children}
       {action}
-    </View>
+    </TopBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingVertical: SPACE.xs,
-  },
-});

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BarContext } from '@/components/controls/Typography';
 import { STRIP_TEXT } from '@/constants/stripText';
 import { SIZE, SPACE } from '@/design/metrics';
 import { STRIP_SIZE } from '@/design/stripMetrics';
@@ -51,21 +52,23 @@ export function StripToolbar(props: StripToolbarProps): ReactElement {
   const isRowFull = calipers?.isOn && view.viewport.width < STRIP_SIZE.allToolsMinWidth;
   return (
     <View style={styles.row}>
-      {calipers && <CaliperTools calipers={calipers} />}
-      {props.children && <View style={styles.tool}>{props.children}</View>}
-      <OverviewSlot view={view} />
-      <DescribeButton
-        strip={view.strip}
-        isRateHidden={isRateHidden}
-        description={description}
-        hasRoom={!isRowFull}
-      />
-      <ToolToggle
-        text={STRIP_TEXT.formatZoomLevel(zoomLevel)}
-        label={STRIP_TEXT.formatZoomLabel(zoomLevel)}
-        isOn={isZoomed}
-        onToggle={() => onChangeZoom(isZoomed ? 1 : zoomLevel)}
-      />
+      <BarContext value>
+        {calipers && <CaliperTools calipers={calipers} />}
+        {props.children && <View style={styles.tool}>{props.children}</View>}
+        <OverviewSlot view={view} />
+        <DescribeButton
+          strip={view.strip}
+          isRateHidden={isRateHidden}
+          description={description}
+          hasRoom={!isRowFull}
+        />
+        <ToolToggle
+          text={STRIP_TEXT.formatZoomLevel(zoomLevel)}
+          label={STRIP_TEXT.formatZoomLabel(zoomLevel)}
+          isOn={isZoomed}
+          onToggle={() => onChangeZoom(isZoomed ? 1 : zoomLevel)}
+        />
+      </BarContext>
     </View>
   );
 }
