@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getScrollX } from '@/components/strip/scroll/viewport';
 import { HEART_TEXT } from '@/constants/heartText';
@@ -95,8 +95,32 @@ describe('a task', () => {
     await launchApp({ url: '/basics/waves' });
     await startTask('R-R');
     await pressButton('Give me choices');
-    await pressButton('C');
+    await pressButton(/^C:/);
     expect(screen.getByRole('alert')).toHaveTextContent(/Correct/);
+  });
+
+  test('tells a screen reader what each lettered wave looks like', async () => {
+    await launchApp({ url: '/basics/waves' });
+    await pressButton('Try it');
+    await pressButton('Give me choices');
+    await pressButton(/^[ABC]: a small, round wave/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Correct/);
+  });
+
+  test('still takes a tap once it is lettered, and keeps the letters', async () => {
+    await launchOnPhone({ url: '/basics/waves' });
+    await pressButton('Try it');
+    await pressButton('Give me choices');
+    await tapPaper(getPaperX(getMidpointMs(getDisplayedStrip().pWaves[1])));
+    expect(screen.getByRole('alert')).toHaveTextContent(/Correct/);
+    expect(queryMarks(/^[ABC]$/)).toHaveLength(3);
+  });
+
+  test('describes its tinted boxes to a screen reader', async () => {
+    await launchApp({ url: '/basics/paper' });
+    await pressButton('Try it');
+    fireEvent(screen.getByLabelText('Describe this strip'), 'accessibilityTap');
+    expect(screen.getByText(/^The tint covers \d small boxes/)).toBeOnTheScreen();
   });
 
   test('accepts calipers set on a PR', async () => {

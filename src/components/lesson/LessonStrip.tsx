@@ -5,7 +5,7 @@ import { StripViewer, type StripViewerProps } from '@/components/strip/StripView
 
 interface LessonStripProps extends Pick<
   StripViewerProps,
-  'strip' | 'markup' | 'hasCalipers' | 'caliperTask' | 'onTap'
+  'strip' | 'markup' | 'hasCalipers' | 'caliperTask' | 'onTap' | 'description'
 > {
   readonly zoom: number;
 }

@@ -42,7 +42,9 @@ function TaskOptions({
       {options.map((option) => (
         <OptionButton
           key={option.label}
+          isCompact
           label={option.label}
+          aria-label={option.appearance && `${option.label}: ${option.appearance}`}
           isSelected={option.label === attempt.outcome?.optionLabel}
           onPress={() => attempt.chooseOption(option)}
           style={styles.option}
@@ -80,7 +82,7 @@ function OutcomeView({ outcome, zoom }: OutcomeViewProps): ReactElement {
 }
 
 function UnsolvedActions({ attempt }: AttemptProps): ReactElement {
-  const { task, checkSpan, showChoices, revealSolution } = attempt;
+  const { task, checkSpan, revealSolution } = attempt;
   return (
     <View style={styles.actions}>
       <PillButton
@@ -89,14 +91,6 @@ function UnsolvedActions({ attempt }: AttemptProps): ReactElement {
         onPress={revealSolution}
         style={styles.action}
       />
-      {task.kind === 'tap' && (
-        <PillButton
-          tone="outline"
-          label={TASK_TEXT.showChoices}
-          onPress={showChoices}
-          style={styles.action}
-        />
-      )}
       {task.kind === 'span' && (
         <PillButton
           label={TASK_TEXT.check}
@@ -150,6 +144,15 @@ function TaskPlayer({
       {!outcome && task.kind !== 'choice' && (
         <Typography color="muted">{TASK_TEXT.instructions[task.kind]}</Typography>
       )}
+      {task.kind === 'tap' && !isSolved && (
+        <PillButton
+          isCompact
+          tone="outline"
+          label={TASK_TEXT.showChoices}
+          onPress={attempt.showChoices}
+          style={styles.choicesButton}
+        />
+      )}
       {isSolved && children}
     </LessonFrame>
   );
@@ -176,6 +179,7 @@ export function LessonTaskView({
 const styles = StyleSheet.create({
   prompt: { marginTop: SPACE.xs },
   option: { flexGrow: 1 },
+  choicesButton: { alignSelf: 'flex-start' },
   outcome: { gap: SPACE.xs },
   actions: { flexDirection: 'row', gap: SPACE.sm },
   action: { flexGrow: 1, flexShrink: 1 },

@@ -19,7 +19,7 @@ export interface TaskAttempt {
   /** Of the latest try. */
   readonly outcome: TaskOutcome | null;
   readonly isSolved: boolean;
-  readonly stripProps: Pick<StripViewerProps, 'markup' | 'caliperTask' | 'onTap'>;
+  readonly stripProps: Pick<StripViewerProps, 'markup' | 'caliperTask' | 'onTap' | 'description'>;
   readonly chooseOption: (option: TaskOption) => void;
   /** Undefined until the calipers have been set. */
   readonly checkSpan: (() => void) | undefined;
@@ -35,6 +35,7 @@ export function useTaskAttempt(givenTask: LessonTask, onSolve: () => void): Task
   const task = hasChoices && givenTask.kind === 'tap' ? convertToChoice(givenTask) : givenTask;
   const isSolved = outcome?.feedback.isCorrect ?? false;
   const { focusMs } = task.markup;
+  const judgeTap = task.kind === 'span' ? undefined : task.judgeTap;
 
   function recordOutcome(nextOutcome: TaskOutcome): void {
     if (isSolved) return;
@@ -55,10 +56,9 @@ export function useTaskAttempt(givenTask: LessonTask, onSolve: () => void): Task
       caliperTask: task.kind === 'span' ? { key: task.prompt, onMeasure: recordSpan } : undefined,
       // Focusing on the view's center keeps the paper still under the finger.
       onTap:
-        task.kind === 'tap'
-          ? (timeMs, centerMs) =>
-              recordOutcome({ feedback: task.judgeTap(timeMs), focusMs: centerMs })
-          : undefined,
+        judgeTap &&
+        ((timeMs, centerMs) => recordOutcome({ feedback: judgeTap(timeMs), focusMs: centerMs })),
+      description: task.description,
     },
     chooseOption: ({ label, feedback }) => recordOutcome({ feedback, focusMs, optionLabel: label }),
     checkSpan:

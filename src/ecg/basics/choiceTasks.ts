@@ -3,7 +3,7 @@ import { markStrip } from '@/ecg/findings/markStrip';
 import { readFindings } from '@/ecg/findings/readFindings';
 import type { IntervalUnit } from '@/ecg/formatInterval';
 import type { Strip } from '@/ecg/strip';
-import type { StripMark, StripMarkup } from '@/ecg/stripMark';
+import type { StripMark } from '@/ecg/stripMark';
 
 import type { ChoiceTask } from './lessonTask';
 
@@ -15,9 +15,7 @@ interface Choice {
   readonly mistake: string | null;
 }
 
-interface ChoiceQuestion {
-  readonly prompt: string;
-  readonly markup: StripMarkup;
+interface ChoiceQuestion extends Pick<ChoiceTask, 'prompt' | 'markup' | 'description'> {
   readonly working: string;
   /** They default to those of `markup`. */
   readonly solutionMarks?: readonly StripMark[];
@@ -25,7 +23,7 @@ interface ChoiceQuestion {
 }
 
 export function createChoiceTask(question: ChoiceQuestion): ChoiceTask {
-  const { prompt, markup, working, solutionMarks = markup.marks, choices } = question;
+  const { prompt, markup, description, working, solutionMarks = markup.marks, choices } = question;
   const answer = choices.find(({ mistake }) => mistake === null);
   if (!answer) throw new RangeError(`No choice is correct for prompt "${prompt}"`);
   const solution = {
@@ -41,7 +39,7 @@ export function createChoiceTask(question: ChoiceQuestion): ChoiceTask {
         ? solution
         : { isCorrect: false, heading: 'Not quite', detail: mistake, marks: markup.marks },
   }));
-  return { kind: 'choice', prompt, markup, solution, options };
+  return { kind: 'choice', prompt, markup, description, solution, options };
 }
 
 interface NumericAnswer {

@@ -107,3 +107,19 @@ test('the position of a numeric answer varies', () => {
   );
   expect(new Set(indexes).size).toBeGreaterThan(2);
 });
+
+test('a lettered R wave is described as near a heavy line only if it is right', () => {
+  const options = createTasks('largeBoxRate', 'Start').flatMap(
+    (task) => convertToChoice(task).options,
+  );
+  expect(options.map(({ appearance }) => appearance.includes('a small box or less'))).toEqual(
+    options.map(({ feedback }) => feedback.isCorrect),
+  );
+});
+
+test('the times in the description of a PR task solve it', () => {
+  for (const { description, judgeSpan } of createTasks('waves', 'PR')) {
+    const [, fromS, toS] = description.match(/^P wave: (\S+) .*? QRS: (\S+) /);
+    expect(judgeSpan({ fromMs: 1000 * fromS, toMs: 1000 * toS }).isCorrect).toBe(true);
+  }
+});

@@ -15,6 +15,8 @@ export interface TaskFeedback {
 
 export interface TaskOption {
   readonly label: string;
+  /** What a lettered point looks like, for a screen reader. */
+  readonly appearance?: string;
   readonly feedback: TaskFeedback;
 }
 
@@ -23,18 +25,27 @@ interface TaskBase {
   /** What the strip shows until there is feedback. */
   readonly markup: StripMarkup;
   readonly solution: TaskFeedback;
+  /** The strip in words, where its findings would not be enough to solve the task. */
+  readonly description?: string;
+}
+
+export interface TapCandidate {
+  readonly atMs: number;
+  readonly appearance: string;
 }
 
 export interface TapTask extends TaskBase {
   readonly kind: 'tap';
   readonly judgeTap: (timeMs: number) => TaskFeedback;
   /** Points to choose from in place of a tap, in time order. At least one is correct. */
-  readonly candidatesMs: readonly number[];
+  readonly candidates: readonly TapCandidate[];
 }
 
 export interface ChoiceTask extends TaskBase {
   readonly kind: 'choice';
   readonly options: readonly TaskOption[];
+  /** Set where the options are points on the strip, which can still be tapped. */
+  readonly judgeTap?: TapTask['judgeTap'];
 }
 
 interface SpanTask extends TaskBase {

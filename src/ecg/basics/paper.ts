@@ -50,6 +50,7 @@ function defineBoxTask(size: 'small' | 'large', boxMs: number, zoom: number): Ta
       return createChoiceTask({
         prompt: `Count the tinted ${size} boxes. How long do they last?`,
         markup: markSpan('band', HEAVY_LINE_MS, HEAVY_LINE_MS + boxCount * boxMs, 'how long?'),
+        description: `The tint covers ${formatBoxes(boxCount)}.`,
         working: `${formatBoxes(boxCount)} × ${formatTime(1)} = ${formatTime(boxCount)}.`,
         solutionMarks: markBoxes(boxCount * boxMs, formatBoxes(boxCount), unit).marks,
         choices: listNumericChoices(strip, {
@@ -77,6 +78,7 @@ const HEIGHT_TASK: TaskDef = {
     return createChoiceTask({
       prompt: 'How far does the tinted peak rise?',
       markup: markRWave(strip, 'how tall?'),
+      description: `The tinted peak is about ${heightMm} small boxes above the flat line.`,
       working: `It rises about ${heightMm} small boxes from the flat line, and each is 0.1 mV.`,
       solutionMarks: markRWave(strip).marks,
       choices: listNumericChoices(strip, {

@@ -21,7 +21,7 @@ import { getStripId, type Beat, type Strip } from '@/ecg/strip';
 
 import { isMeasurableInCloseUp, LESSON_ZOOM } from './lessonStrip';
 import type { TaskDef, TaskFeedback } from './lessonTask';
-import { findTracePart, PART_WORDING } from './traceParts';
+import { findTracePart, listWaves, PART_WORDING } from './traceParts';
 
 /** How far a leg may stand from its landmark. */
 const LEG_REACH_MS = 1.5 * SMALL_BOX_MS;
@@ -70,6 +70,20 @@ function judgeIntervalSpan(
   };
 }
 
+/** The times of the waves from `beat` to the next, as a screen reader hears the caliper legs. */
+function describeWaveTimes(strip: Strip, beat: Beat): string {
+  const { toMs } = findRrInterval(strip, beat);
+  const fromMs = beat.qrs.onsetMs - (beat.prMs ?? 0);
+  const formatTime = (timeMs: number): string => (timeMs / 1000).toFixed(2);
+  return listWaves(strip)
+    .filter(({ onsetMs, endMs }) => endMs > fromMs && onsetMs < toMs)
+    .map(
+      ({ id, onsetMs, endMs }) =>
+        `${PART_WORDING[id].label}: ${formatTime(onsetMs)} to ${formatTime(endMs)} seconds.`,
+    )
+    .join(' ');
+}
+
 export function defineIntervalTask(
   intervalId: IntervalId,
   rhythmIds: readonly RhythmId[] = ['normalSinus'],
@@ -89,6 +103,7 @@ export function defineIntervalTask(
         kind: 'span',
         prompt: `Set the calipers on a ${INTERVAL_NAMES[intervalId]}`,
         markup: { marks: [], focusMs: beat.qrs.endMs },
+        description: describeWaveTimes(strip, beat),
         solution: judgeSpan(expected),
         judgeSpan,
       };
@@ -132,12 +147,14 @@ export const RR_SPAN_TASK: TaskDef = {
   zoom: LESSON_ZOOM.strip,
   hasCalipers: true,
   createTask: (strip, unit) => {
-    const interval = findRrInterval(strip, findFocusBeat(strip));
+    const beat = findFocusBeat(strip);
+    const interval = findRrInterval(strip, beat);
     return {
       kind: 'span',
       prompt: 'Set the calipers from one tall peak to the next',
       // The calipers open around the focus, which must not set them on the answer.
       markup: { marks: [], focusMs: interval.toMs },
+      description: describeWaveTimes(strip, beat),
       solution: judgeRrSpan(strip, interval, unit),
       judgeSpan: (span) => judgeRrSpan(strip, span, unit),
     };

@@ -10,7 +10,7 @@ import { createRandom } from '@/random/mulberry32';
 import { sampleItem } from '@/random/sampling';
 
 import { isClearInCloseUp, LESSON_ZOOM } from './lessonStrip';
-import type { ChoiceTask, TapTask, TaskDef, TaskFeedback } from './lessonTask';
+import type { ChoiceTask, TapCandidate, TapTask, TaskDef, TaskFeedback } from './lessonTask';
 import {
   findTracePart,
   listWaves,
@@ -27,6 +27,13 @@ const UNZOOMED_TAP_REACH_MS = 140;
 /** What reads as one small box or less. */
 const NEAR_HEAVY_LINE_MS = 1.25 * SMALL_BOX_MS;
 const CANDIDATE_LETTERS = 'ABC';
+
+/** These must not name the wave, which is what a task asks. */
+const WAVE_APPEARANCES: Readonly<Record<WaveId, string>> = {
+  p: 'a small, round wave, just before a tall one',
+  qrs: 'a tall, sharp wave',
+  t: 'a broad wave, after a tall one',
+};
 
 const WAVE_TASK: Omit<TaskDef, 'createTask'> = {
   rhythmIds: ['normalSinus'],
@@ -80,6 +87,10 @@ function describeWrongTap(
   };
 }
 
+function createWaveCandidate(wave: WaveSpan & { readonly id: WaveId }): TapCandidate {
+  return { atMs: getMidpointMs(wave), appearance: WAVE_APPEARANCES[wave.id] };
+}
+
 function createWaveTask(strip: Strip, waveId: WaveId, prompt: string): TapTask {
   const { fromMs, toMs } = findRrInterval(strip, findFocusBeat(strip));
   // One wave of each kind, from a start that varies, so that a label's position gives no clue.
@@ -99,7 +110,7 @@ function createWaveTask(strip: Strip, waveId: WaveId, prompt: string): TapTask {
     prompt,
     markup: { marks: [], focusMs: (fromMs + toMs) / 2 },
     solution: acceptWave(findMinimum(candidates, ({ id }) => Number(id !== waveId))),
-    candidatesMs: candidates.map(getMidpointMs),
+    candidates: candidates.map(createWaveCandidate),
     judgeTap: (timeMs) => {
       const wave = findTappedWave(strip, timeMs, waveId);
       return wave ? acceptWave(wave) : describeWrongTap(strip, timeMs);
@@ -145,9 +156,9 @@ export const RR_END_TASK: TaskDef = {
       prompt: 'An R-R interval starts at the mark. Tap where it ends.',
       markup: { marks, focusMs: (fromMs + toMs) / 2 },
       solution,
-      candidatesMs: listWaves(strip)
+      candidates: listWaves(strip)
         .filter(({ onsetMs }) => onsetMs > fromMs && onsetMs < toMs)
-        .map(getMidpointMs),
+        .map(createWaveCandidate),
       judgeTap: (timeMs) => {
         const beat = findTappedBeat(strip, timeMs);
         if (!beat) return describeWrongTap(strip, timeMs, marks);
@@ -171,6 +182,11 @@ function judgeStartingBeat({ peakMs, qrs }: Beat): TaskFeedback {
       : `It is ${formatSmallBoxes(distanceMs)} from the nearest. Try another.`,
     marks: [{ kind: 'band', fromMs: qrs.onsetMs, toMs: qrs.endMs, text: 'R', isAnswer: isCorrect }],
   };
+}
+
+function formatHeavyLineDistance(timeMs: number): string {
+  const distanceMs = getDistanceToHeavyLineMs(timeMs);
+  return distanceMs < NEAR_HEAVY_LINE_MS ? 'a small box or less' : formatSmallBoxes(distanceMs);
 }
 
 function listFirstPeaksMs({ beats }: Strip): number[] {
@@ -199,32 +215,37 @@ export const HEAVY_LINE_TASK: TaskDef = {
       prompt: 'Tap an R wave that stands on a heavy line, or nearly',
       markup: { marks: [], focusMs: 0 },
       solution: judgeTap(countLargeBoxes(strip).fromMs),
-      candidatesMs: listFirstPeaksMs(strip),
+      candidates: listFirstPeaksMs(strip).map((atMs) => ({
+        atMs,
+        appearance: `an R wave ${formatHeavyLineDistance(atMs)} from a heavy line`,
+      })),
       judgeTap,
     };
   },
 };
 
-/** The same task for a keyboard or a switch: its candidates are lettered on the strip. */
-export function convertToChoice({
-  prompt,
-  markup,
-  solution,
-  candidatesMs,
-  judgeTap,
-}: TapTask): ChoiceTask {
-  const letters = candidatesMs.map(
-    (atMs, index) => ({ kind: 'caption', atMs, text: CANDIDATE_LETTERS.charAt(index) }) as const,
-  );
-  const options = letters.map(({ atMs, text }) => {
-    const feedback = judgeTap(atMs);
-    return { label: text, feedback: { ...feedback, marks: [...feedback.marks, ...letters] } };
+/** The same task for a keyboard or a screen reader: its candidates are lettered on the strip. */
+export function convertToChoice(task: TapTask): ChoiceTask {
+  const candidates = task.candidates.map((candidate, index) => ({
+    ...candidate,
+    label: CANDIDATE_LETTERS.charAt(index),
+  }));
+  const letters = candidates.map(({ atMs, label }): StripMark => ({
+    kind: 'caption',
+    atMs,
+    text: label,
+  }));
+  const addLetters = (feedback: TaskFeedback): TaskFeedback => ({
+    ...feedback,
+    marks: [...feedback.marks, ...letters],
   });
+  const judgeTap = (timeMs: number): TaskFeedback => addLetters(task.judgeTap(timeMs));
   return {
     kind: 'choice',
-    prompt,
-    solution,
-    options,
-    markup: { ...markup, marks: [...markup.marks, ...letters] },
+    prompt: task.prompt,
+    markup: { ...task.markup, marks: [...task.markup.marks, ...letters] },
+    solution: addLetters(task.solution),
+    options: candidates.map(({ atMs, ...option }) => ({ ...option, feedback: judgeTap(atMs) })),
+    judgeTap,
   };
 }
