@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { test } from './support/fixtures';
+import { emulatePhone, expectAllInView, PHONES } from './support/phones';
 import { dragTouch, getPaper, getPaperCenterY, readScrollMs } from './support/stripActions';
 import { getButton, getHeading, getText, openApp, pressButton } from './support/userActions';
 
@@ -76,6 +77,28 @@ test.describe('a lesson task', () => {
 
     await expect(page.getByRole('alert')).toContainText('Correct. That beat lasts');
   });
+});
+
+test('the lesson on the heart shows all of it under the strip on a small phone', async ({
+  page,
+}) => {
+  await emulatePhone(page, PHONES.small);
+  await openApp(page, '/basics/waves');
+
+  await page.getByRole('radio', { name: 'Heart' }).click();
+
+  await expectAllInView(page.getByRole('img', { name: 'The heart at the cursor' }));
+});
+
+test('New example brings the strip back into view from the end of a rhythm page', async ({
+  page,
+}) => {
+  await openApp(page, '/rhythm/svt');
+  await getText(page, 'Source').scrollIntoViewIfNeeded();
+
+  await pressButton(page, 'New example');
+
+  await expectAllInView(getHeading(page, 'SVT'));
 });
 
 test.describe('the Learn tab', () => {

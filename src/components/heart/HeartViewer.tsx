@@ -5,27 +5,28 @@ import { Panel } from '@/components/controls/Panel';
 import { Typography } from '@/components/controls/Typography';
 import { useIsLandscapePhone, useIsTallWindow } from '@/components/shell/contentLayout';
 import { useFullBleedStyle } from '@/components/shell/FullBleed';
-import { StripViewer } from '@/components/strip/StripViewer';
+import { StripViewer, type StripViewerProps } from '@/components/strip/StripViewer';
 import { HEART_SIZE } from '@/design/heartMetrics';
 import { SPACE } from '@/design/metrics';
 import { findFocusMs } from '@/ecg/findings/markStrip';
 import { listHeartCaveats } from '@/ecg/heart/heartCaveats';
 import { createHeartTimeline } from '@/ecg/heart/heartTimeline';
-import type { Strip } from '@/ecg/strip';
-import type { StripMarkup } from '@/ecg/stripMark';
 
 import { HeartPicture } from './HeartPicture';
 import { useHeart } from './useHeart';
 
-interface HeartViewerProps {
-  readonly strip: Strip;
-  readonly markup?: StripMarkup;
+interface HeartViewerProps extends Pick<StripViewerProps, 'strip' | 'markup' | 'form'> {
   /** Pauses playback under a sheet, which leaves the screen focused. */
   readonly isCovered?: boolean;
 }
 
 /** A strip with a cursor, and what the heart is doing there. It belongs in a page's content column. */
-export function HeartViewer({ strip, markup, isCovered = false }: HeartViewerProps): ReactElement {
+export function HeartViewer({
+  strip,
+  markup,
+  form,
+  isCovered = false,
+}: HeartViewerProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const isSideBySide = useIsLandscapePhone();
   const maxHeight = useIsTallWindow() ? undefined : HEART_SIZE.shortWindowStripHeight;
@@ -41,6 +42,7 @@ export function HeartViewer({ strip, markup, isCovered = false }: HeartViewerPro
         <StripViewer
           strip={strip}
           markup={markup ?? emptyMarkup}
+          form={form}
           cursor={cursor}
           maxHeight={maxHeight}
           hasCalipers

@@ -12,20 +12,17 @@ import { SPACE } from '@/design/metrics';
 import { explainStrip } from '@/ecg/findings/explainStrip';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { markStrip } from '@/ecg/findings/markStrip';
-import type { RhythmId } from '@/ecg/rhythmIds';
+import type { Strip } from '@/ecg/strip';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 import { FindingsTable } from './FindingsTable';
-import { NewExampleButton } from './NewExampleButton';
-import { useExampleStrip } from './useExampleStrip';
 
 interface RhythmExampleProps {
-  readonly rhythmId: RhythmId;
+  readonly strip: Strip;
 }
 
-export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
+export function RhythmExample({ strip }: RhythmExampleProps): ReactElement {
   const scrollToTop = useContext(ScrollToTopContext);
-  const { strip, replaceStrip } = useExampleStrip(rhythmId);
   const [areMarksShown, setAreMarksShown] = useState(true);
   const [selectedKind, setSelectedKind] = useState<FindingKind>();
   const [isSweepOpen, setIsSweepOpen] = useState(false);
@@ -49,7 +46,6 @@ export function RhythmExample({ rhythmId }: RhythmExampleProps): ReactElement {
       />
       <View style={styles.controls}>
         <SwitchRow label={LEARN_TEXT.rhythm.marks} isOn={areMarksShown} onChange={showMarks} />
-        <NewExampleButton onPress={replaceStrip} />
         <SweepButton strip={strip} isOpen={isSweepOpen} setIsOpen={setIsSweepOpen} />
       </View>
       <Typography {...liveRegionProps} style={styles.why}>

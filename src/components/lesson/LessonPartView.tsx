@@ -57,6 +57,7 @@ export function LessonPartView({
           options={lesson.parts.map(({ label }, value) => ({ value, label }))}
           selectedValue={lesson.parts.indexOf(part)}
           onSelect={onSelectPart}
+          style={styles.chips}
         />
         <View {...liveRegionProps} style={styles.content}>
           <FocusTarget focusKey={lesson.title}>
@@ -69,7 +70,7 @@ export function LessonPartView({
       </View>
       {part.hasHeart && (
         <>
-          <HeartViewer strip={strip} markup={markup} />
+          <HeartViewer form="short" strip={strip} markup={markup} />
           <Typography color="muted">{HEART_TEXT.key}</Typography>
         </>
       )}
@@ -79,4 +80,6 @@ export function LessonPartView({
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.xs },
+  // Seven parts fit a 360 pt phone only by using its margins.
+  chips: { marginHorizontal: -SPACE.sm },
 });
