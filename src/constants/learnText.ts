@@ -10,7 +10,7 @@ export const LEARN_TEXT = {
     atrial: 'Atrial rhythms',
     junctional: 'Junctional rhythm',
     ventricular: 'Ventricular rhythms',
-    blocks: 'Blocks and conduction',
+    blocks: 'Blocks',
     moreSinus: 'More sinus rhythms',
     moreAtrial: 'More atrial rhythms',
     moreJunctional: 'More junctional rhythms',
@@ -31,9 +31,10 @@ export const LEARN_TEXT = {
     introduction:
       'Say what a practice strip shows, and see which rhythms are left. Before the five steps, rule out a pacemaker, which draws thin vertical lines called spikes.',
     restart: 'Start again',
+    findings: 'Your findings',
     prompts: {
       rate: 'What is the QRS rate?',
-      regularity: 'What is the rhythm like?',
+      regularity: 'How are the beats spaced?',
       pWaves: 'What do the P waves show?',
       pr: 'Early beats aside, what is the PR?',
       qrs: 'How wide is the QRS?',

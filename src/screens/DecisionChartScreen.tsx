@@ -4,6 +4,7 @@ import { FocusTarget } from '@/components/controls/FocusTarget';
 import { NavigationRow } from '@/components/controls/NavigationRow';
 import { PillButton } from '@/components/controls/PillButton';
 import { RowPanel } from '@/components/controls/RowPanel';
+import { SectionTitle } from '@/components/controls/SectionTitle';
 import { Touchable } from '@/components/controls/Touchable';
 import { Typography } from '@/components/controls/Typography';
 import { CriteriaTable } from '@/components/learn/CriteriaTable';
@@ -33,17 +34,20 @@ interface AnswerTrailProps {
 function AnswerTrail({ answers, onChange }: AnswerTrailProps): ReactElement {
   const unit = useIntervalUnit();
   return (
-    <RowPanel>
-      {answers.map(({ kind, label }, index) => (
-        <Touchable
-          key={kind}
-          aria-label={CHART_TEXT.formatChange(FINDING_NAMES[kind], resolveText(label, unit))}
-          onPress={() => onChange(answers.slice(0, index))}
-        >
-          <FindingRow kind={kind} text={resolveText(label, unit)} icon="arrow-undo-outline" />
-        </Touchable>
-      ))}
-    </RowPanel>
+    <>
+      <SectionTitle>{CHART_TEXT.findings}</SectionTitle>
+      <RowPanel>
+        {answers.map(({ kind, label }, index) => (
+          <Touchable
+            key={kind}
+            aria-label={CHART_TEXT.formatChange(FINDING_NAMES[kind], resolveText(label, unit))}
+            onPress={() => onChange(answers.slice(0, index))}
+          >
+            <FindingRow kind={kind} text={resolveText(label, unit)} icon="arrow-undo-outline" />
+          </Touchable>
+        ))}
+      </RowPanel>
+    </>
   );
 }
 
@@ -87,7 +91,6 @@ export function DecisionChartScreen(): ReactElement {
   const [answers, setAnswers] = useState<readonly ChartAnswer[]>([]);
   const rhythmIds = listFittingRhythms(answers);
   const question = findNextQuestion(answers);
-  const trail = answers.length > 0 && <AnswerTrail answers={answers} onChange={setAnswers} />;
   const restartButton = answers.length > 0 && (
     <PillButton
       isCompact
@@ -104,7 +107,6 @@ export function DecisionChartScreen(): ReactElement {
       resetKey={String(answers.length)}
     >
       {answers.length === 0 && <Typography color="muted">{CHART_TEXT.introduction}</Typography>}
-      {question && trail}
       <FocusTarget focusKey={answers.length}>
         <Typography variant="heading" headingLevel={2}>
           {question ? CHART_TEXT.prompts[question.kind] : CHART_TEXT.formatResult(rhythmIds.length)}
@@ -118,7 +120,7 @@ export function DecisionChartScreen(): ReactElement {
       ) : (
         <ChartResult rhythmIds={rhythmIds} />
       )}
-      {!question && trail}
+      {answers.length > 0 && <AnswerTrail answers={answers} onChange={setAnswers} />}
     </StackPage>
   );
 }

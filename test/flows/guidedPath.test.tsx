@@ -55,7 +55,7 @@ describe('the Learn tab', () => {
 
   test('starts step-by-step reading from a stage', async () => {
     const app = await launchLearn();
-    await pressButton('Step by step: Blocks and conduction');
+    await pressButton('Step by step: Blocks');
     expect((await app.readSession()).config).toMatchObject({ stage: 'blocks', isStepByStep: true });
     expect(screen.getByText('What is the average QRS rate?')).toBeOnTheScreen();
   });

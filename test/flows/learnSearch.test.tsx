@@ -39,7 +39,7 @@ describe('the decision chart', () => {
   test('reopens an answered step, and forgets the later ones', async () => {
     await launchApp({ url: '/decision-chart' });
     await answerSteps(/^40 to 59/, /^Regular/, /^Upright, one/, /^Change Rhythm/);
-    expect(screen.getByText('What is the rhythm like?')).toBeOnTheScreen();
+    expect(screen.getByText('How are the beats spaced?')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Change P waves/)).toBeNull();
   });
 });

@@ -47,7 +47,7 @@ describe('starting a mode that is open', () => {
     ['End it and start new', ['rhythm abandoned', 'rhythm inProgress']],
   ])('"%s" leaves %j', async (label, expected) => {
     const app = await launchWithOpenSession('/learn', 'rhythm', [true]);
-    await pressButton('Step by step: Blocks and conduction');
+    await pressButton('Step by step: Blocks');
 
     await pressButton(label);
 
