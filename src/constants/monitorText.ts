@@ -55,7 +55,7 @@ export const MONITOR_TEXT = {
   exampleTitle: 'On a monitor',
   exampleNote: 'The same example in real time. A monitor has no grid, so measure on paper.',
   nextPatient: 'Next patient',
-  endedWithoutAlarm: 'The trace ended. Name it anyway.',
+  endedWithoutAlarm: 'The trace ended. Name the rhythm.',
   changesCaught: 'Changes caught',
   timeToNotice: 'Average time to notice',
   falseAlarms: 'False alarms',

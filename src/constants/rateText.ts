@@ -24,7 +24,7 @@ export const RATE_TEXT = {
     sixSecond: {
       name: 'Six-second',
       icon: 'stopwatch-outline',
-      summary: 'For any rhythm: the complexes in six seconds × 10',
+      summary: 'For any rhythm: 10 × the complexes in six seconds',
       prompt: 'Count the QRS complexes from the left edge to the 6 s mark, then multiply by 10.',
       steps: [
         {

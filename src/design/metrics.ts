@@ -26,6 +26,7 @@ export const SIZE = {
   tabBarMaxWidth: 460,
   shortWindowHeight: 480,
   tallSafeHeight: 730,
+  largeTileWindowHeight: 950,
   wideWindowWidth: 620,
   contentMaxWidth: 720,
   stripMaxWidth: 1050,

@@ -18,6 +18,7 @@ import { MODE_NAMES } from '@/constants/modeText';
 import { SPACE } from '@/design/metrics';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { listMisses } from '@/progress/misses';
+import { getStripKey } from '@/quiz/question';
 
 const STATE_OPTIONS = [
   { value: 'open', label: MISS_TEXT.states.open },
@@ -51,7 +52,7 @@ export function MissesScreen(): ReactElement {
           onSelect={setMissState}
           style={styles.stateFilter}
         />
-        {misses.length > 0 && (
+        {misses.some(({ attempt }) => getStripKey(attempt)) && (
           <RhythmFilter misses={misses} rhythmId={rhythmId} onSelect={setRhythmId} />
         )}
       </View>

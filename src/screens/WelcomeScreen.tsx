@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { HeroPanel } from '@/components/controls/HeroPanel';
 import { PillButton } from '@/components/controls/PillButton';
 import { Typography } from '@/components/controls/Typography';
+import { useIsTallWindow } from '@/components/shell/contentLayout';
 import { DisclaimerPoints } from '@/components/shell/DisclaimerPoints';
 import { navigateToPractice } from '@/components/shell/navigateToPractice';
 import { PageFooter } from '@/components/shell/PageFooter';
@@ -19,6 +20,7 @@ import { useAppStore } from '@/state/appStoreContext';
 export function WelcomeScreen(): ReactElement {
   const acceptDisclaimer = useAppStore((state) => state.acceptDisclaimer);
   const pathname = usePathname();
+  const isTall = useIsTallWindow();
 
   function acceptAndOpenPractice(): void {
     if (pathname !== '/') navigateToPractice();
@@ -33,9 +35,11 @@ export function WelcomeScreen(): ReactElement {
             {SHELL_TEXT.appName}
           </Typography>
           <Typography color="onFillMuted">{SHELL_TEXT.subtitle}</Typography>
-          <View style={styles.trace}>
-            <HeroTrace />
-          </View>
+          {isTall && (
+            <View style={styles.trace}>
+              <HeroTrace />
+            </View>
+          )}
         </HeroPanel>
         <Typography variant="title" headingLevel={2} style={styles.title}>
           {DISCLAIMER_TEXT.title}

@@ -144,7 +144,7 @@ test.each([
 ])('%s with no tap is named first, and only then shown as "%s"', async (rhythmId, outcome) => {
   const { app, trace } = await watchPatient(rhythmId);
   await advanceTimers(trace.durationMs + 100);
-  expect(screen.getByText('The trace ended. Name it anyway.')).toBeVisible();
+  expect(screen.getByText('The trace ended. Name the rhythm.')).toBeVisible();
   await answerStrip(app, true);
   expect(screen.getByText(outcome)).toBeVisible();
 });

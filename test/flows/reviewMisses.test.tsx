@@ -180,6 +180,13 @@ describe('Review Misses', () => {
     expect(screen.getByLabelText('Number pad')).toBeVisible();
   });
 
+  test('has no rhythm filter while it holds only gases', async () => {
+    await launchAfterSessions('/misses', (driver) => driver.playSession({ mode: 'abg' }, [false]));
+
+    expect(screen.getByText('Retry all')).toBeVisible();
+    expect(screen.queryByText('All rhythms')).toBeNull();
+  });
+
   test('does not scan the history while a retry covers it', async () => {
     const { app } = await launchWithFiveMisses();
     await pressButton('Retry all');

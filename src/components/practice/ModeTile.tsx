@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Glyph } from '@/components/controls/Glyph';
 import { Touchable } from '@/components/controls/Touchable';
@@ -8,6 +8,11 @@ import { MODE_ICONS, MODE_NAMES } from '@/constants/modeText';
 import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE, SPACE } from '@/design/metrics';
 import type { ModeId } from '@/quiz/modes';
+
+const CONTENT_SIZES = {
+  regular: { icon: 'md', name: 'tile', detail: 'caption' },
+  large: { icon: 'xl', name: 'heading', detail: 'body' },
+} as const;
 
 interface ModeTileProps {
   readonly mode: ModeId;
@@ -25,6 +30,9 @@ export function ModeTile({
   onPress,
 }: ModeTileProps): ReactElement {
   const colors = useColors();
+  const { width, height } = useWindowDimensions();
+  const isLarge = width > SIZE.wideWindowWidth && height > SIZE.largeTileWindowHeight;
+  const sizes = CONTENT_SIZES[isLarge ? 'large' : 'regular'];
   const color = isDisabled ? 'muted' : 'onFill';
   return (
     <Touchable
@@ -37,12 +45,16 @@ export function ModeTile({
           : { backgroundColor: colors.tile },
       ]}
     >
-      <Glyph name={isDone ? 'checkmark-circle' : MODE_ICONS[mode]} color={color} />
-      <Typography variant="tile" color={color} style={styles.text}>
+      <Glyph
+        name={isDone ? 'checkmark-circle' : MODE_ICONS[mode]}
+        size={sizes.icon}
+        color={color}
+      />
+      <Typography variant={sizes.name} color={color} style={styles.text}>
         {MODE_NAMES[mode]}
       </Typography>
       <Typography
-        variant="caption"
+        variant={sizes.detail}
         color={isDisabled ? 'muted' : 'onFillMuted'}
         style={styles.text}
       >

@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
   action: { flexGrow: 1 },
   trace: { marginHorizontal: -SPACE.xl, marginVertical: SPACE.xs },
-  link: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  link: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
   linkText: { flexShrink: 1 },
 });

@@ -37,6 +37,7 @@ export function VerdictFlash({ isCorrect }: VerdictFlashProps): ReactElement | n
 
 const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  tint: { opacity: OPACITY.flash, borderRadius: CORNER.control },
+  // It extends over the page's margins, as the family chips do.
+  tint: { marginHorizontal: -SPACE.lg, marginBottom: -SPACE.xs, opacity: OPACITY.flash },
   disc: { padding: SPACE.md, borderRadius: CORNER.pill },
 });
