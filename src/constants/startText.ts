@@ -58,5 +58,6 @@ export const START_TEXT = {
     overline: 'Two methods',
     prompt: 'Choose a method. New strips keep coming until you stop.',
     lessonsTitle: 'See how it is done',
+    formatLesson: (title: string): string => `Lesson: ${title}`,
   },
 } as const;

@@ -43,7 +43,7 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.5,
   heading: 1.7,
   figureHero: 1.25,
-  figureLarge: 1.5,
+  figureLarge: 1.25,
   tab: 1.2,
 };
 

@@ -1,10 +1,13 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ActionTile } from '@/components/controls/ActionTile';
+import { Glyph } from '@/components/controls/Glyph';
+import { NavigationRow } from '@/components/controls/NavigationRow';
 import { RowPanel } from '@/components/controls/RowPanel';
 import { SectionTitle } from '@/components/controls/SectionTitle';
 import { Typography } from '@/components/controls/Typography';
-import { LessonRow } from '@/components/learn/LessonRow';
+import { getLessonDetails } from '@/components/learn/lessonDetails';
 import { StackPage } from '@/components/shell/StackPage';
 import { useStartSession } from '@/components/shell/useStartSession';
 import { MODE_NAMES } from '@/constants/modeText';
@@ -15,7 +18,8 @@ import { RATE_METHODS } from '@/quiz/question';
 
 export function RateStartScreen(): ReactElement {
   const startSession = useStartSession('replace');
-  const { overline, prompt, lessonsTitle } = START_TEXT.rate;
+  const { overline, prompt, lessonsTitle, formatLesson } = START_TEXT.rate;
+  const lessons = RATE_METHODS.map((rateMethod) => getLessonDetails(RATE_LESSON_IDS[rateMethod]));
   return (
     <StackPage overline={overline} title={MODE_NAMES.rate}>
       <Typography color="muted">{prompt}</Typography>
@@ -30,8 +34,13 @@ export function RateStartScreen(): ReactElement {
       ))}
       <SectionTitle>{lessonsTitle}</SectionTitle>
       <RowPanel>
-        {RATE_METHODS.map((rateMethod) => (
-          <LessonRow key={rateMethod} lessonId={RATE_LESSON_IDS[rateMethod]} />
+        {lessons.map(({ title, href }) => (
+          <NavigationRow
+            key={title}
+            leading={<Glyph name="book-outline" />}
+            title={formatLesson(title)}
+            onPress={() => router.navigate(href)}
+          />
         ))}
       </RowPanel>
     </StackPage>

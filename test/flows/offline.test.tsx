@@ -21,7 +21,7 @@ const MODE_SCENARIOS = {
   daily: (app) => answerOneStrip(app, /Daily Challenge/),
   weak: (app) => answerOneStrip(app, /Weak Areas/),
   speed: () => pressButtons(/Speed Round/, 'Start the clock', 'Asystole'),
-  rate: () => pressButtons(/Rate Drill/, /Six-second/, '7', '0', 'Check answer'),
+  rate: () => pressButtons(/Rate Drill/, /^Six-second/, '7', '0', 'Check answer'),
   interval: () => pressButtons(/Interval Drill/, '1', '6', '0', 'Check answer'),
   async monitor(app) {
     await pressButtons(/Monitor Watch/, 'Start watching');

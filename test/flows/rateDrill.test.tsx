@@ -9,7 +9,7 @@ import { createSuppliedQuestionSource } from '@test/standIns/questionSources';
 import { launchApp } from '@test/support/launchApp';
 import { pressButton } from '@test/support/userActions';
 
-const METHOD_BUTTONS = { largeBoxes: /Large boxes/, sixSecond: /Six-second/ };
+const METHOD_BUTTONS = { largeBoxes: /Large boxes/, sixSecond: /^Six-second/ };
 
 /** Starts a drill from the first seed whose opening strip satisfies `isMatch`. */
 async function startDrill(method, isMatch) {

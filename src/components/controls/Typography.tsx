@@ -3,7 +3,12 @@ import { Text, type TextProps } from 'react-native';
 
 import type { ColorRole } from '@/design/colors';
 import { useColors } from '@/design/colorScheme';
-import { BAR_MAX_FONT_SCALE, MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '@/design/typography';
+import {
+  BAR_MAX_FONT_SCALE,
+  MAX_FONT_SCALES,
+  TEXT_STYLES,
+  type TextVariant,
+} from '@/design/typography';
 
 interface TypographyProps extends Omit<TextProps, 'onPress'> {
   readonly variant?: TextVariant;

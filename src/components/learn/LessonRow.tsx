@@ -36,7 +36,7 @@ interface LessonRowProps {
   readonly lessonId: LessonId;
   readonly isDue?: boolean;
   /** A rhythm's row keeps the room for its trace either way. */
-  readonly isTraceDrawn?: boolean;
+  readonly isTraceDrawn: boolean;
 }
 
 export function LessonRow({ lessonId, isDue, isTraceDrawn }: LessonRowProps): ReactElement {

@@ -56,10 +56,9 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
           tone="outline"
           label={RATE_TEXT.finish}
           onPress={() => quitSession(session.id)}
-          style={styles.action}
         />
       )}
-      <View style={styles.action}>
+      <View style={styles.advance}>
         <AdvanceButton session={session} onCheck={submitRate} onFinish={onFinish} />
       </View>
     </View>
@@ -98,6 +97,7 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACE.sm },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  // It keeps the middle of the footer, where the last tap checked the answer.
+  advance: { flex: 1 },
 });
