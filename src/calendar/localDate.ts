@@ -28,7 +28,19 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return formatUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
 }
 
+/** A replay compares each date many times, and parsing one is slow. */
+const dayNumbersByDate = new Map<LocalDate, number>();
+
+function getDayNumber(date: LocalDate): number {
+  let dayNumber = dayNumbersByDate.get(date);
+  if (dayNumber === undefined) {
+    dayNumber = Date.parse(date) / MS_PER_DAY;
+    dayNumbersByDate.set(date, dayNumber);
+  }
+  return dayNumber;
+}
+
 /** Negative if `toDate` is the earlier. */
 export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {
-  return (Date.parse(toDate) - Date.parse(fromDate)) / MS_PER_DAY;
+  return getDayNumber(toDate) - getDayNumber(fromDate);
 }

@@ -16,8 +16,8 @@ interface Confusion {
   readonly correctCountAtMiss: number;
 }
 
-/** Keyed by getConfusionKey. */
-export type Confusions = Map<number, Confusion>;
+/** By the rhythm shown, then the rhythm chosen. */
+export type Confusions = Partial<Record<RhythmId, Partial<Record<RhythmId, Confusion>>>>;
 
 /** A confusion is resolved by this many correct answers since it last occurred. */
 const RESOLVING_CORRECT_COUNT = 3;
@@ -26,33 +26,28 @@ const RHYTHM_PAIRS = RHYTHM_IDS.flatMap((first, index) =>
   RHYTHM_IDS.slice(index + 1).map((second) => [first, second] as const),
 );
 
-function getConfusionKey(rhythmId: RhythmId, chosenId: RhythmId): number {
-  return RHYTHM_IDS.indexOf(rhythmId) * RHYTHM_IDS.length + RHYTHM_IDS.indexOf(chosenId);
-}
-
-/** Mutates `confusions` if `attempt` named the wrong rhythm. */
+/** Mutates `confusions` if the attempt named the wrong rhythm. */
 export function tallyConfusion(
   confusions: Confusions,
-  attempt: StripAttempt,
+  { stripKey: { rhythmId }, chosen }: StripAttempt,
   stats: RhythmStats,
 ): void {
-  if (attempt.isCorrect || attempt.chosen === null) return;
-  const { rhythmId } = attempt.stripKey;
-  const key = getConfusionKey(rhythmId, attempt.chosen);
-  confusions.set(key, {
-    count: (confusions.get(key)?.count ?? 0) + 1,
+  if (chosen === null || chosen === rhythmId) return;
+  const byChosenId = (confusions[rhythmId] ??= {});
+  byChosenId[chosen] = {
+    count: (byChosenId[chosen]?.count ?? 0) + 1,
     correctCountAtMiss: stats[rhythmId].correctCount,
-  });
+  };
 }
 
 /** The pairs with an unresolved confusion in either direction, most confused first. */
 export function listConfusedPairs(confusions: Confusions, stats: RhythmStats): ConfusedPair[] {
   function getCount(rhythmId: RhythmId, chosenId: RhythmId): number {
-    return confusions.get(getConfusionKey(rhythmId, chosenId))?.count ?? 0;
+    return confusions[rhythmId]?.[chosenId]?.count ?? 0;
   }
 
   function isUnresolved(rhythmId: RhythmId, chosenId: RhythmId): boolean {
-    const confusion = confusions.get(getConfusionKey(rhythmId, chosenId));
+    const confusion = confusions[rhythmId]?.[chosenId];
     if (!confusion) return false;
     return stats[rhythmId].correctCount - confusion.correctCountAtMiss < RESOLVING_CORRECT_COUNT;
   }
@@ -69,7 +64,7 @@ export function listConfusedPairs(confusions: Confusions, stats: RhythmStats): C
 
 /** The pairs confused within one session's `attempts`, most confused first. */
 export function listSessionConfusions(attempts: readonly Attempt[]): ConfusedPair[] {
-  const confusions: Confusions = new Map();
+  const confusions: Confusions = {};
   for (const attempt of attempts.filter(isNaming)) {
     tallyConfusion(confusions, attempt, EMPTY_RHYTHM_STATS);
   }

@@ -1,21 +1,14 @@
 import type { LocalDate } from '@/calendar/localDate';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import { MODES, type ModeId } from '@/quiz/modes';
-import {
-  isAnswered,
-  isNaming,
-  type Attempt,
-  type MissState,
-  type RateMethod,
-  type StripAttempt,
-} from '@/quiz/question';
+import type { Attempt, MissState, RateMethod, StripAttempt } from '@/quiz/question';
 import { getScore } from '@/quiz/score';
 import type { Session } from '@/quiz/session';
 
 import { tallyConfusion, type Confusions } from './confusedPairs';
-import { tallyDay, type DayStat } from './dayStats';
+import { findOrAddDay, type DayStat } from './dayStats';
 import { addExamResult, type ExamStats } from './examStats';
-import { copyGasStats, EMPTY_GAS_STATS, tallyGas, type GasStats } from './gasStats';
+import { EMPTY_GAS_STATS, tallyGas, type GasStats } from './gasStats';
 import { addIntervalResult, EMPTY_INTERVAL_STATS, type IntervalStats } from './intervalStats';
 import { addWatch, EMPTY_MONITOR_STATS, type MonitorStats } from './monitorStats';
 import { tallyReview, type ReviewCards } from './reviewSchedule';
@@ -51,12 +44,28 @@ interface Tally {
 /** A pure function of history, whose size does not grow with it. */
 export type Progress = Readonly<Tally>;
 
+/** Consecutive attempts of `session`, from `sequence` on. None if it has only ended. */
+interface AttemptRun {
+  readonly sequence: number;
+  readonly session: Session;
+  readonly attempts: readonly Attempt[];
+}
+
+/** Ends the answer streak in place of a deleted attempt, whose sequence number is never reused. */
+interface StreakBreak {
+  readonly sequence: number;
+  readonly session?: undefined;
+  readonly attempts?: undefined;
+}
+
+export type ProgressEvent = AttemptRun | StreakBreak;
+
 export const EMPTY_PROGRESS: Progress = {
   rhythmStats: EMPTY_RHYTHM_STATS,
   reviewCards: {},
   lastReviewDate: undefined,
   dayStats: [],
-  confusions: new Map(),
+  confusions: {},
   currentStreak: 0,
   bestStreak: 0,
   openMissCount: 0,
@@ -97,10 +106,13 @@ function createTally(progress: Progress): Tally {
     rhythmStats: copyRecord(progress.rhythmStats),
     reviewCards: copyRecord(progress.reviewCards),
     dayStats: progress.dayStats.map((day) => ({ ...day })),
-    confusions: new Map(progress.confusions),
+    confusions: copyRecord(progress.confusions),
     rateAttemptCounts: { ...progress.rateAttemptCounts },
     correctRateCounts: { ...progress.correctRateCounts },
-    gasStats: copyGasStats(progress.gasStats),
+    gasStats: {
+      stepScores: copyRecord(progress.gasStats.stepScores),
+      missRates: new Map(progress.gasStats.missRates),
+    },
     bestScores: { ...progress.bestScores },
     bestSessionIds: { ...progress.bestSessionIds },
   };
@@ -114,11 +126,16 @@ function tallyMiss(tally: Tally, missState: MissState, change: 1 | -1): void {
   }
 }
 
-function tallyNaming(tally: Tally, attempt: StripAttempt): void {
-  tallyResult(tally.rhythmStats[attempt.stripKey.rhythmId], attempt.isCorrect);
-  tallyReview(tally.reviewCards, attempt);
-  tallyDay(tally.dayStats, attempt);
-  if (attempt.isCorrect) {
+function tallyNaming(tally: Tally, day: DayStat, attempt: StripAttempt): void {
+  const { isCorrect } = attempt;
+  const { rhythmId } = attempt.stripKey;
+  tallyResult(tally.rhythmStats[rhythmId], isCorrect);
+  tallyReview(tally.reviewCards, rhythmId, attempt.date, isCorrect);
+  if (attempt.watch) tally.monitorStats = addWatch(tally.monitorStats, attempt);
+  day.attemptCount += 1;
+  day.totalAnswerMs += attempt.answeredMs;
+  if (isCorrect) {
+    day.correctCount += 1;
     tally.currentStreak += 1;
     if (tally.currentStreak > tally.bestStreak) tally.bestStreak = tally.currentStreak;
   } else {
@@ -127,70 +144,68 @@ function tallyNaming(tally: Tally, attempt: StripAttempt): void {
   }
 }
 
-/** Removes the breaks up to `sequence` from the end of `pendingBreaks`, which is in descending order. */
-function tallyStreakBreaks(tally: Tally, pendingBreaks: number[], sequence: number): void {
-  while (pendingBreaks.length > 0 && pendingBreaks.at(-1)! <= sequence) {
-    tally.nextSequence = pendingBreaks.pop()!;
-    tally.currentStreak = 0;
+/** A blank exam question makes only a miss, since it may never have been seen. */
+function tallyAttempts(tally: Tally, attempts: readonly Attempt[]): void {
+  let day: DayStat | undefined;
+  // Hermes has no JIT, and an iterator would cost as much as the tallies.
+  for (let index = 0; index < attempts.length; index += 1) {
+    const attempt = attempts[index]!;
+    if (attempt.missState !== 'none') tallyMiss(tally, attempt.missState, 1);
+    switch (attempt.kind) {
+      case 'strip':
+        if (attempt.chosen === null) break;
+        if (day?.date !== attempt.date) day = findOrAddDay(tally.dayStats, attempt.date);
+        tallyNaming(tally, day, attempt);
+        break;
+      case 'rate':
+        tally.rateAttemptCounts[attempt.method] += 1;
+        tally.correctRateCounts[attempt.method] += Number(attempt.isCorrect);
+        break;
+      case 'interval':
+        if (attempt.measurement)
+          tally.intervalStats = addIntervalResult(tally.intervalStats, attempt);
+        break;
+      case 'abg':
+      case 'quickAbg':
+      case 'advancedAbg':
+        tallyGas(tally.gasStats, attempt);
+        break;
+      default:
+        attempt satisfies never;
+    }
   }
 }
 
-/** A blank exam question may never have been seen. */
-function isCounted(attempt: Attempt, mode: ModeId): boolean {
-  return MODES[mode].isTracked && isAnswered(attempt);
-}
-
-function tallyAttempt(tally: Tally, attempt: Attempt, mode: ModeId): void {
-  tally.nextSequence = attempt.sequence + 1;
-  if (attempt.missState !== 'none') tallyMiss(tally, attempt.missState, 1);
-  if (!isCounted(attempt, mode)) return;
-  switch (attempt.kind) {
-    case 'strip':
-      tallyNaming(tally, attempt);
-      tally.monitorStats = addWatch(tally.monitorStats, attempt);
-      break;
-    case 'rate':
-      tally.rateAttemptCounts[attempt.method] += 1;
-      tally.correctRateCounts[attempt.method] += Number(attempt.isCorrect);
-      break;
-    case 'interval':
-      tally.intervalStats = addIntervalResult(tally.intervalStats, attempt);
-      break;
-    case 'abg':
-    case 'quickAbg':
-    case 'advancedAbg':
-      tallyGas(tally.gasStats, attempt);
-      break;
-    default:
-      attempt satisfies never;
-  }
+function hasEndedBy({ state, attempts }: Session, sequence: number): boolean {
+  return state !== 'inProgress' && attempts[attempts.length - 1]!.sequence < sequence;
 }
 
 function tallyScore(tally: Tally, session: Session): void {
-  if (session.state === 'inProgress') return;
-  if (MODES[session.mode].picker === 'exam') {
-    tally.examStats = addExamResult(tally.examStats, session);
-  }
-  if (MODES[session.mode].picker === 'due' && session.state === 'completed') {
-    tally.lastReviewDate = session.attempts[0]?.date;
-  }
+  const { state, mode, attempts } = session;
+  const { picker } = MODES[mode];
+  if (picker === 'exam') tally.examStats = addExamResult(tally.examStats, session);
+  if (picker === 'due' && state === 'completed') tally.lastReviewDate = attempts[0]?.date;
   // Only the four-step quiz sets the ABG best, which earns a badge.
-  if (session.config.gasKind) return;
-  const { correctCount } = getScore(session.attempts);
-  if (correctCount <= tally.bestScores[session.mode]) return;
-  tally.bestScores[session.mode] = correctCount;
-  tally.bestSessionIds[session.mode] = session.id;
+  if (attempts.length <= tally.bestScores[mode] || session.config.gasKind) return;
+  const { correctCount } = getScore(attempts);
+  if (correctCount <= tally.bestScores[mode]) return;
+  tally.bestScores[mode] = correctCount;
+  tally.bestSessionIds[mode] = session.id;
 }
 
-/** Adds the `newAttempts` of `session`, and its score if it has ended. */
-export function advanceProgress(
-  progress: Progress,
-  session: Session,
-  newAttempts: readonly Attempt[],
-): Progress {
+/** The one reducer. It takes an answer as it is given, and all of history in a replay. */
+export function reduceProgress(progress: Progress, events: readonly ProgressEvent[]): Progress {
   const tally = createTally(progress);
-  for (const attempt of newAttempts) tallyAttempt(tally, attempt, session.mode);
-  tallyScore(tally, session);
+  for (const { sequence, session, attempts } of events) {
+    if (session) {
+      if (MODES[session.mode].isTracked) tallyAttempts(tally, attempts);
+      tally.nextSequence = sequence + attempts.length;
+      if (hasEndedBy(session, tally.nextSequence)) tallyScore(tally, session);
+    } else {
+      tally.currentStreak = 0;
+      tally.nextSequence = Math.max(tally.nextSequence, sequence + 1);
+    }
+  }
   return tally;
 }
 
@@ -198,64 +213,5 @@ export function changeMissState(progress: Progress, from: MissState, to: MissSta
   const tally = { ...progress };
   tallyMiss(tally, from, -1);
   tallyMiss(tally, to, 1);
-  return tally;
-}
-
-/**
- * The sequence numbers before which the answer streak must restart once `session` is deleted: the
- * first of each uninterrupted series of its attempts that holds a wrong naming.
- */
-export function listStreakBreaks({ mode, attempts }: Session): number[] {
-  const sequences = new Set(attempts.map(({ sequence }) => sequence));
-  const findSeriesStart = (sequence: number): number =>
-    sequences.has(sequence - 1) ? findSeriesStart(sequence - 1) : sequence;
-  const wrongNamings = attempts.filter(
-    (attempt) => isCounted(attempt, mode) && isNaming(attempt) && !attempt.isCorrect,
-  );
-  return [...new Set(wrongNamings.map(({ sequence }) => findSeriesStart(sequence)))];
-}
-
-/** Attempts of `session` with consecutive sequence numbers. */
-interface AttemptRun {
-  readonly session: Session;
-  readonly attempts: readonly Attempt[];
-  readonly firstSequence: number;
-}
-
-/** In sequence order. Most sessions are one run, so far fewer items are sorted than attempts. */
-function listAttemptRuns(sessions: readonly Session[]): AttemptRun[] {
-  const runs: AttemptRun[] = [];
-  for (const session of sessions) {
-    const { attempts } = session;
-    const firstSequence = attempts[0]?.sequence ?? 0;
-    if (attempts.at(-1)?.sequence === firstSequence + attempts.length - 1) {
-      runs.push({ session, attempts, firstSequence });
-      continue;
-    }
-    for (const attempt of attempts) {
-      runs.push({ session, attempts: [attempt], firstSequence: attempt.sequence });
-    }
-  }
-  return runs.sort((first, second) => first.firstSequence - second.firstSequence);
-}
-
-function tallyRun(tally: Tally, run: AttemptRun, pendingBreaks: number[]): void {
-  const { session, attempts, firstSequence } = run;
-  const hasBreak = (pendingBreaks.at(-1) ?? Infinity) < firstSequence + attempts.length;
-  attempts.forEach((attempt) => {
-    if (hasBreak) tallyStreakBreaks(tally, pendingBreaks, attempt.sequence);
-    tallyAttempt(tally, attempt, session.mode);
-  });
-  if (attempts[0] === session.attempts[0]) tallyScore(tally, session);
-}
-
-export function replayProgress(
-  sessions: readonly Session[],
-  streakBreaks: readonly number[] = [],
-): Progress {
-  const tally = createTally(EMPTY_PROGRESS);
-  const pendingBreaks = [...streakBreaks].sort((first, second) => second - first);
-  for (const run of listAttemptRuns(sessions)) tallyRun(tally, run, pendingBreaks);
-  tallyStreakBreaks(tally, pendingBreaks, Infinity);
   return tally;
 }

@@ -6,7 +6,7 @@ const START_DATE = '2027-01-07';
 
 function createCard(answers) {
   const cards = {};
-  for (const answer of answers) tallyReview(cards, { stripKey: { rhythmId: 'svt' }, ...answer });
+  for (const { date, isCorrect } of answers) tallyReview(cards, 'svt', date, isCorrect);
   return cards.svt;
 }
 

@@ -2,7 +2,6 @@ import { fsrs, Rating, type FSRSState, type Grade } from 'ts-fsrs';
 
 import { countDaysBetween, type LocalDate } from '@/calendar/localDate';
 import type { RhythmId } from '@/ecg/rhythmIds';
-import type { StripAttempt } from '@/quiz/question';
 
 /** A rhythm's latest study day. FSRS takes it as one review, whose grade later answers can change. */
 export interface ReviewCard {
@@ -42,22 +41,23 @@ function getMemoryState(card: ReviewCard): FSRSState {
   return scheduler.next_state(card.priorState, card.elapsedDays, getGrade(card));
 }
 
-/** Mutates `card`. A wrong first answer settles the grade. */
-function tallyLaterAnswer(card: ReviewCard, isCorrect: boolean): void {
-  if (card.gradedCount === MAX_GRADED_COUNT || card.correctCount === 0) return;
-  card.gradedCount += 1;
-  if (isCorrect) card.correctCount += 1;
-}
-
 /** Mutates `cards`, or the card in it. */
-export function tallyReview(cards: ReviewCards, { stripKey, date, isCorrect }: StripAttempt): void {
-  const card = cards[stripKey.rhythmId];
+export function tallyReview(
+  cards: ReviewCards,
+  rhythmId: RhythmId,
+  date: LocalDate,
+  isCorrect: boolean,
+): void {
+  const card = cards[rhythmId];
   const elapsedDays = card && card.date !== date ? countDaysBetween(card.date, date) : 0;
   if (card && (elapsedDays === 0 || elapsedDays === MIN_ELAPSED_DAYS)) {
-    tallyLaterAnswer(card, isCorrect);
+    // A wrong first answer settles the grade.
+    if (card.gradedCount === MAX_GRADED_COUNT || card.correctCount === 0) return;
+    card.gradedCount += 1;
+    if (isCorrect) card.correctCount += 1;
     return;
   }
-  cards[stripKey.rhythmId] = {
+  cards[rhythmId] = {
     firstDate: card?.firstDate ?? date,
     date,
     priorState: card ? getMemoryState(card) : null,

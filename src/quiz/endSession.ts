@@ -43,9 +43,11 @@ export function listStudyDays(session: Session): LocalDate[] {
   const { state, attempts } = session;
   if (state !== 'completed' && state !== 'timedOut' && !hasEnoughAttempts(session)) return [];
   const dates: LocalDate[] = [];
-  for (const attempt of attempts) {
-    if (!dates.includes(attempt.date) && isAnswered(attempt)) dates.push(attempt.date);
-  }
+  attempts.forEach((attempt) => {
+    const { date } = attempt;
+    // Launch passes every answer in history, and few sessions have a second date to search for.
+    if (date !== dates[0] && !dates.includes(date) && isAnswered(attempt)) dates.push(date);
+  });
   return dates;
 }
 

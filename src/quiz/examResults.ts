@@ -27,7 +27,7 @@ export function isLethalQuestion(attempt: Attempt): attempt is StripAttempt {
 
 /** A true but broader answer that is itself lethal has recognised the danger. */
 export function isLethalMiss(attempt: Attempt): boolean {
-  if (!isLethalQuestion(attempt) || attempt.isCorrect) return false;
+  if (attempt.isCorrect || !isLethalQuestion(attempt)) return false;
   const { stripKey, chosen } = attempt;
   return chosen === null || !getRhythm(chosen).isLethal || !isBroaderAnswer(stripKey, chosen);
 }
@@ -42,12 +42,14 @@ export interface ExamGrade {
 
 export function gradeExam(attempts: readonly Attempt[], rules: ExamRules): ExamGrade {
   const score = getScore(attempts);
-  const lethalScore = getScore(
-    attempts.filter(isLethalQuestion).map((attempt) => ({ isCorrect: !isLethalMiss(attempt) })),
-  );
+  const lethalAttempts = attempts.filter(isLethalQuestion);
+  const lethalMissCount = lethalAttempts.filter(isLethalMiss).length;
+  const lethalScore = {
+    correctCount: lethalAttempts.length - lethalMissCount,
+    attemptCount: lethalAttempts.length,
+  };
   const isAtPassMark = 100 * score.correctCount >= rules.passPercent * score.attemptCount;
-  const breaksLethalRule =
-    rules.hasLethalRule && lethalScore.correctCount < lethalScore.attemptCount;
+  const breaksLethalRule = rules.hasLethalRule && lethalMissCount > 0;
   return {
     score,
     lethalScore,

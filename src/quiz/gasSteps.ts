@@ -27,22 +27,23 @@ export function createGasSteps(
   }
 }
 
-function getGasKeys(question: GasQuestion): Partial<Record<GasStepId, string>> {
-  switch (question.kind) {
+/** By step id. Launch calls it for every gas in history, so only a wrong one is marked again. */
+export function getCorrectOptionIds(attempt: GasAttempt): Partial<Record<GasStepId, string>> {
+  if (attempt.isCorrect) return attempt.stepChoices;
+  switch (attempt.kind) {
     case 'abg':
-      return getAbgKeys(question.abgCase);
+      return getAbgKeys(attempt.abgCase);
     case 'quickAbg':
-      return { outcome: getOutcomeId(question.abgCase) };
+      return { outcome: getOutcomeId(attempt.abgCase) };
     case 'advancedAbg':
-      return getAdvancedKeys(question.advancedCase);
+      return getAdvancedKeys(attempt.advancedCase);
   }
 }
 
-/** In step order. Launch calls it for every gas in history, so only a wrong one is marked again. */
+/** In step order. */
 export function listStepResults(attempt: GasAttempt): StepResult[] {
-  const keys = attempt.isCorrect ? attempt.stepChoices : getGasKeys(attempt);
-  return (Object.keys(keys) as GasStepId[]).map((stepId) => ({
-    stepId,
-    isCorrect: attempt.stepChoices[stepId] === keys[stepId],
+  return Object.entries(getCorrectOptionIds(attempt)).map(([stepId, correctId]) => ({
+    stepId: stepId as GasStepId,
+    isCorrect: attempt.stepChoices[stepId] === correctId,
   }));
 }

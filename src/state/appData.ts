@@ -1,7 +1,8 @@
 import { getLocalDate } from '@/calendar/localDate';
 import { NO_BADGES } from '@/progress/badges';
 import { addEarnedDates, DEFAULT_PROFILE, type Profile } from '@/progress/profile';
-import { EMPTY_PROGRESS, replayProgress } from '@/progress/progress';
+import { EMPTY_PROGRESS } from '@/progress/progress';
+import { replayProgress } from '@/progress/replay';
 import type { SavedData } from '@/storage/savedData';
 
 import type { AppData } from './appStoreState';
@@ -27,6 +28,7 @@ export function createInitialData({ nowMs, timeZone }: ClockReading): AppData {
     timeZone,
     today: getLocalDate(nowMs, timeZone),
     progress: EMPTY_PROGRESS,
+    replayCache: [],
     openSessions: [],
     unseenResultIds: [],
     discardedSessions: [],
@@ -38,7 +40,7 @@ export function replayHistory(data: AppData): AppData {
   const sessions = data.history.flat();
   return {
     ...data,
-    progress: replayProgress(sessions, Object.values(data.streakBreaks).flat()),
+    ...replayProgress(sessions, Object.values(data.streakBreaks).flat(), data.replayCache),
     openSessions: sessions.filter(({ state }) => state === 'inProgress'),
     unseenResultIds: sessions.filter(({ isResultUnseen }) => isResultUnseen).map(({ id }) => id),
     discardedSessions: [],

@@ -4,7 +4,7 @@ import type { LocalDate } from '@/calendar/localDate';
 import type { TimeZone } from '@/calendar/wallClock';
 import type { BasicsTopicId, LessonId } from '@/progress/lessons';
 import type { LearnerSettings } from '@/progress/profile';
-import type { Progress } from '@/progress/progress';
+import type { Replay } from '@/progress/replay';
 import type { Answer, AttemptKey } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 import type { SessionOptions } from '@/quiz/sessionConfig';
@@ -12,7 +12,7 @@ import type { WatchEvent } from '@/quiz/watch';
 import type { Backup, BackupFault } from '@/storage/backupFormat';
 import type { SavedData, SaveStatus } from '@/storage/savedData';
 
-export interface AppData extends SavedData {
+export interface AppData extends SavedData, Replay {
   readonly isLoaded: boolean;
   readonly saveStatus: SaveStatus;
   /** Whether this launch found data malformed or missing, and the learner has yet to dismiss the notice. */
@@ -22,7 +22,6 @@ export interface AppData extends SavedData {
   readonly timeZone: TimeZone;
   /** The learner's date, which changes at `profile.dayStartHour`. */
   readonly today: LocalDate;
-  readonly progress: Progress;
   /** The sessions of `history` that are in progress, oldest first; at most one for each mode. */
   readonly openSessions: readonly Session[];
   /** The ids of the sessions of `history` whose result is unseen, oldest first. */

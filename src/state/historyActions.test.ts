@@ -29,7 +29,9 @@ test('deleting a session restores the progress from before it', () => {
   const progressBefore = app.getState().progress;
   const sessionId = app.playSession({ mode: 'speed' }, [...repeatResult(true, 10), false]);
   app.getState().deleteSession(sessionId);
-  expect(app.getState().progress).toEqual(progressBefore);
+  // Its streak break keeps one sequence number.
+  const nextSequence = progressBefore.nextSequence + 1;
+  expect(app.getState().progress).toEqual({ ...progressBefore, nextSequence });
 });
 
 describe('deleting a session between two runs of six', () => {
@@ -60,6 +62,14 @@ describe('deleting a session between two runs of six', () => {
     app.getState().deleteSession(playBadQuiz());
     app = await relaunchStore(app);
     playRun();
+    expect((await relaunchStore(app)).getState().progress.bestStreak).toBe(6);
+  });
+
+  test('does not join them if both are in one session', async () => {
+    const roundId = app.startSession({ mode: 'speed' });
+    app.answerQuestions(roundId, repeatResult(true, 6));
+    app.getState().deleteSession(playBadQuiz());
+    app.answerQuestions(roundId, repeatResult(true, 6));
     expect((await relaunchStore(app)).getState().progress.bestStreak).toBe(6);
   });
 

@@ -1,5 +1,5 @@
 import { findPageIndex, findSession, removeSession, replaceSession } from '@/progress/history';
-import { listStreakBreaks } from '@/progress/progress';
+import { listStreakBreaks } from '@/progress/replay';
 
 import { replayHistory, type CommitUpdate } from './appData';
 import type { AppData, HistoryActions } from './appStoreState';

@@ -2,7 +2,7 @@ import { getLocalDate } from '@/calendar/localDate';
 import { awardBadges } from '@/progress/badges';
 import { removeSession, replaceSession } from '@/progress/history';
 import { addEarnedDates } from '@/progress/profile';
-import { advanceProgress } from '@/progress/progress';
+import { reduceProgress } from '@/progress/progress';
 import { hasAnswers, type EventTime } from '@/quiz/attempts';
 import { followClockRollback } from '@/quiz/clockRollback';
 import { enforceDeadline, listStudyDays } from '@/quiz/endSession';
@@ -27,7 +27,9 @@ function recordResults(data: AppData, previous: Session, session: Session, nowMs
   const newAttempts = session.attempts.slice(previous.attempts.length);
   if (newAttempts.length === 0 && session.state === 'inProgress') return data;
   const resolved = resolveReviewedMiss(data, previous, session);
-  const progress = advanceProgress(resolved.progress, session, newAttempts);
+  const progress = reduceProgress(resolved.progress, [
+    { sequence: data.progress.nextSequence, session, attempts: newAttempts },
+  ]);
   const profile = addEarnedDates(data.profile, [session]);
   const badges = awardBadges(
     data.badges,

@@ -1,10 +1,11 @@
 import { PICTURE_IDS, type PictureId } from '@/abg/advanced/clinicalPictures';
 import type { Measurement } from '@/ecg/intervals/beatIntervals';
 import type { RhythmId } from '@/ecg/rhythmIds';
-import { STRIP_DURATIONS_S, type StripDurationS, type StripKey } from '@/ecg/strip';
-import type { Answer, Question, Watch } from '@/quiz/question';
+import { STRIP_DURATIONS_S, STRIP_LEVELS, type StripKey } from '@/ecg/strip';
+import type { Answer, Question } from '@/quiz/question';
 import type { StepChoices } from '@/steps/gatedStep';
 
+import { MAX_TIMESTAMP_MS } from './fieldSchemas';
 import {
   CODED_STEP_IDS,
   COMPENSATION_CODES,
@@ -17,12 +18,9 @@ import {
 } from './savedCodes';
 
 /** Returns the next cell of a row at each call. */
-export type ReadCell = () => unknown;
+type ReadCell = () => unknown;
 
 const BLANK_ANSWER_CODE = -1;
-
-/** One cell holds a strip's level code in its hundreds, and its duration in seconds below them. */
-const LEVEL_PLACE_VALUE = 100;
 
 // Cells are checked by hand: a schema for each one triples the time to load history.
 export function decodeNumber(cell: unknown): number {
@@ -30,25 +28,42 @@ export function decodeNumber(cell: unknown): number {
   return cell;
 }
 
-function encodeStripKey({ rhythmId, seed, durationS, level }: StripKey): number[] {
-  const levelAndDuration = LEVEL_CODES.encode(level) * LEVEL_PLACE_VALUE + durationS;
-  return [RHYTHM_CODES.encode(rhythmId), seed, levelAndDuration];
+export function decodeTimestamp(cell: unknown, originMs: number): number {
+  const timestampMs = typeof cell === 'number' ? originMs + cell : NaN;
+  if (Math.abs(timestampMs) <= MAX_TIMESTAMP_MS) return timestampMs;
+  throw new RangeError(`Expected a time offset from ${originMs}; received ${cell}`);
 }
 
-export function decodeStripKey(
-  rhythmCell: unknown,
-  seedCell: unknown,
-  levelCell: unknown,
-): StripKey {
-  const rhythmId = RHYTHM_CODES.decode(rhythmCell);
-  const seed = decodeNumber(seedCell);
-  if (seed >>> 0 !== seed) throw new RangeError(`Expected a uint32 seed; received ${seed}`);
-  const levelAndDuration = decodeNumber(levelCell);
-  const durationS = (levelAndDuration % LEVEL_PLACE_VALUE) as StripDurationS;
-  if (!STRIP_DURATIONS_S.includes(durationS))
-    throw new RangeError(`Unknown durationS ${durationS}`);
-  const level = LEVEL_CODES.decode(Math.floor(levelAndDuration / LEVEL_PLACE_VALUE));
-  return { rhythmId, seed, durationS, level };
+export function decodeArray(cell: unknown): readonly unknown[] {
+  if (!Array.isArray(cell)) throw new TypeError(`Expected an array cell; received ${cell}`);
+  return cell;
+}
+
+type StripFormat = Pick<StripKey, 'level' | 'durationS'>;
+
+/** One cell holds the level code in its hundreds, and the duration below them. */
+function encodeStripFormat({ level, durationS }: StripFormat): number {
+  return 100 * LEVEL_CODES.encode(level) + durationS;
+}
+
+const STRIP_FORMATS_BY_CELL = new Map<unknown, StripFormat>(
+  STRIP_LEVELS.flatMap((level) => STRIP_DURATIONS_S.map((durationS) => ({ level, durationS }))).map(
+    (format) => [encodeStripFormat(format), format],
+  ),
+);
+
+function encodeStripKey(stripKey: StripKey): number[] {
+  return [RHYTHM_CODES.encode(stripKey.rhythmId), stripKey.seed, encodeStripFormat(stripKey)];
+}
+
+export function decodeStripKey(rhythmCell: unknown, seed: unknown, formatCell: unknown): StripKey {
+  if (typeof seed !== 'number' || seed >>> 0 !== seed) {
+    throw new RangeError(`Expected a uint32 seed; received ${seed}`);
+  }
+  const format = STRIP_FORMATS_BY_CELL.get(formatCell);
+  if (!format) throw new RangeError(`Unknown level and duration ${formatCell}`);
+  const { durationS, level } = format;
+  return { rhythmId: RHYTHM_CODES.decode(rhythmCell), seed, durationS, level };
 }
 
 function decodeNullableNumber(cell: unknown): number | null {
@@ -57,8 +72,8 @@ function decodeNullableNumber(cell: unknown): number | null {
 
 function decodeMeasurement(cell: unknown): Measurement | null {
   if (cell === null) return null;
-  if (!Array.isArray(cell)) throw new TypeError(`Expected an array cell; received ${cell}`);
-  return { durationMs: decodeNullableNumber(cell[0]), fromMs: decodeNullableNumber(cell[1]) };
+  const [durationCell, fromCell] = decodeArray(cell);
+  return { durationMs: decodeNullableNumber(durationCell), fromMs: decodeNullableNumber(fromCell) };
 }
 
 /** Alternates step ids and option ids. */
@@ -75,10 +90,10 @@ function decodeStepId(cell: unknown): string {
 }
 
 function decodeStepChoices(cell: unknown): StepChoices {
-  if (!Array.isArray(cell)) throw new TypeError(`Expected an array cell; received ${cell}`);
+  const idCells = decodeArray(cell);
   const stepChoices: Record<string, string> = {};
-  for (let index = 0; index < cell.length; index += 2) {
-    stepChoices[decodeStepId(cell[index])] = decodeStepId(cell[index + 1]);
+  for (let index = 0; index < idCells.length; index += 2) {
+    stepChoices[decodeStepId(idCells[index])] = decodeStepId(idCells[index + 1]);
   }
   return stepChoices;
 }
@@ -131,25 +146,21 @@ export function decodeChosenRhythm(cell: unknown): RhythmId | null {
   return cell === BLANK_ANSWER_CODE ? null : RHYTHM_CODES.decode(cell);
 }
 
-function decodeWatch(falseAlarmCell: unknown, noticeCell: unknown): Watch {
-  return {
-    falseAlarmCount: decodeNumber(falseAlarmCell),
-    noticeMs: noticeCell === null ? null : decodeNumber(noticeCell),
-  };
-}
-
 /** Reads the cells in the order of encodeAnswer. Throws if one is malformed. */
-export function decodeAnswer(
-  kind: Exclude<RowKind, 'strip'>,
-  readCell: ReadCell,
-): Question & Answer {
+export function decodeAnswer(kind: RowKind, readCell: ReadCell): Question & Answer {
   switch (kind) {
+    case 'strip':
     case 'watchedStrip':
       return {
         kind: 'strip',
         stripKey: decodeStripKey(readCell(), readCell(), readCell()),
         chosen: decodeChosenRhythm(readCell()),
-        watch: decodeWatch(readCell(), readCell()),
+        ...(kind === 'watchedStrip' && {
+          watch: {
+            falseAlarmCount: decodeNumber(readCell()),
+            noticeMs: decodeNullableNumber(readCell()),
+          },
+        }),
       };
     case 'rate':
       return {

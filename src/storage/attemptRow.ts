@@ -1,15 +1,15 @@
 import { addDays, countDaysBetween, type LocalDate } from '@/calendar/localDate';
-import type { Answer, Attempt, Question, StripAttempt } from '@/quiz/question';
+import type { Answer, Attempt, Question } from '@/quiz/question';
 
 import {
   decodeAnswer,
   decodeChosenRhythm,
   decodeNumber,
   decodeStripKey,
+  decodeTimestamp,
   encodeAnswer,
 } from './answerCells';
-import { MAX_TIMESTAMP_MS } from './fieldSchemas';
-import { KIND_CODES, MISS_STATE_CODES, VERDICT_CODES, type RowKind } from './savedCodes';
+import { KIND_CODES, MISS_STATE_CODES, VERDICT_CODES } from './savedCodes';
 
 /** A row saves its sequence number, time and date as offsets from these values of its session. */
 export interface RowOrigin {
@@ -23,6 +23,7 @@ export type AttemptRow = readonly unknown[];
 
 const ANSWER_START_INDEX = 3;
 const STRIP_END_INDEX = 7;
+const STRIP_KIND_CODE = KIND_CODES.encode('strip');
 
 function omitTrailingZeros(cells: readonly number[]): number[] {
   return cells.slice(0, cells.findLastIndex((cell) => cell !== 0) + 1);
@@ -43,60 +44,58 @@ export function encodeAttempt(attempt: Attempt, rowIndex: number, origin: RowOri
   ];
 }
 
-interface RowTrailer extends Pick<Attempt, 'isCorrect' | 'missState'> {
-  readonly dayOffset: number;
-  readonly sequenceOffset: number;
-}
+type Trailer = {
+  -readonly [Field in 'isCorrect' | 'missState' | 'date' | 'sequence']: Attempt[Field];
+};
 
-function decodeTrailer(cells: readonly unknown[]): RowTrailer {
-  const [verdictCode = 0, missCode = 0, dayOffset = 0, sequenceOffset = 0] = cells;
-  return {
-    isCorrect: VERDICT_CODES.decode(verdictCode) === 'correct',
-    missState: MISS_STATE_CODES.decode(missCode),
-    dayOffset: decodeNumber(dayOffset),
-    sequenceOffset: decodeNumber(sequenceOffset),
-  };
+/** Mutates `attempt`, which holds the values that four zeros stand for. */
+function applyTrailer(attempt: Trailer, cells: readonly unknown[]): void {
+  const { 0: verdictCode, 1: missCode = 0, 2: dayOffset = 0, 3: sequenceOffset = 0 } = cells;
+  attempt.isCorrect = VERDICT_CODES.decode(verdictCode) === 'correct';
+  attempt.missState = MISS_STATE_CODES.decode(missCode);
+  if (dayOffset !== 0) attempt.date = addDays(attempt.date, decodeNumber(dayOffset));
+  attempt.sequence += decodeNumber(sequenceOffset);
 }
-
-const DEFAULT_TRAILER = decodeTrailer([]);
 
 /** Returns the answer, and the index of the cell after it. */
-function readAnswer(
-  kind: Exclude<RowKind, 'strip'>,
-  row: AttemptRow,
-): { answer: Question & Answer; endIndex: number } {
+function readAnswer(row: AttemptRow): { answer: Question & Answer; endIndex: number } {
   let endIndex = ANSWER_START_INDEX;
-  const answer = decodeAnswer(kind, () => row[endIndex++]);
+  const answer = decodeAnswer(KIND_CODES.decode(row[0]), () => row[endIndex++]);
   return { answer, endIndex };
 }
 
 /** Throws if a cell of `row` is malformed or holds an unknown code. */
 export function decodeAttempt(row: unknown, rowIndex: number, origin: RowOrigin): Attempt {
   if (!Array.isArray(row)) throw new TypeError(`Expected an array for row; received ${row}`);
-  const kind = KIND_CODES.decode(row[0]);
-  const createdAtMs = origin.startedAtMs + decodeNumber(row[1]);
-  if (Math.abs(createdAtMs) > MAX_TIMESTAMP_MS) {
-    throw new RangeError(`createdAtMs ${createdAtMs} is out of range`);
-  }
-  const answeredMs = decodeNumber(row[2]);
-  const other = kind === 'strip' ? null : readAnswer(kind, row);
-  const endIndex = other?.endIndex ?? STRIP_END_INDEX;
-  const { isCorrect, missState, dayOffset, sequenceOffset } =
-    endIndex === row.length ? DEFAULT_TRAILER : decodeTrailer(row.slice(endIndex));
-  const date = dayOffset === 0 ? origin.firstDate : addDays(origin.firstDate, dayOffset);
-  const sequence = origin.firstSequence + rowIndex + sequenceOffset;
-  if (other)
-    return { sequence, createdAtMs, date, answeredMs, isCorrect, missState, ...other.answer };
+  const createdAtMs = decodeTimestamp(row[1], origin.startedAtMs);
+  // V8 holds the cells of a row with a large seed as floats, and would box this one in every attempt.
+  const answeredMs = Math.round(decodeNumber(row[2]));
+  const sequence = origin.firstSequence + rowIndex;
+  const date = origin.firstDate;
+  const other = row[0] === STRIP_KIND_CODE ? null : readAnswer(row);
   // Most rows are strips, and a cell reader and a spread for each would slow the load of history.
-  return {
-    kind: 'strip',
-    stripKey: decodeStripKey(row[3], row[4], row[5]),
-    chosen: decodeChosenRhythm(row[6]),
-    sequence,
-    createdAtMs,
-    date,
-    answeredMs,
-    isCorrect,
-    missState,
-  } satisfies Required<Omit<StripAttempt, 'watch'>>;
+  const attempt: Attempt = other
+    ? {
+        sequence,
+        createdAtMs,
+        date,
+        answeredMs,
+        isCorrect: true,
+        missState: 'none',
+        ...other.answer,
+      }
+    : {
+        kind: 'strip',
+        stripKey: decodeStripKey(row[3], row[4], row[5]),
+        chosen: decodeChosenRhythm(row[6]),
+        sequence,
+        createdAtMs,
+        date,
+        answeredMs,
+        isCorrect: true,
+        missState: 'none',
+      };
+  const endIndex = other ? other.endIndex : STRIP_END_INDEX;
+  if (row.length > endIndex) applyTrailer(attempt, row.slice(endIndex));
+  return attempt;
 }

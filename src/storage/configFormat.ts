@@ -17,8 +17,8 @@ const optionsSchema = v.object({
   gasKind: v.optional(v.picklist(['quickAbg', 'advancedAbg'])),
 });
 
-/** decodeConfig names the columns. */
-export const configRowSchema = v.tuple([
+/** parseConfig names the columns. */
+const configRowSchema = v.tuple([
   v.number(),
   v.number(),
   v.nullable(v.number()),
@@ -28,7 +28,7 @@ export const configRowSchema = v.tuple([
   optionsSchema,
 ]);
 
-export type ConfigRow = v.InferOutput<typeof configRowSchema>;
+type ConfigRow = v.InferOutput<typeof configRowSchema>;
 
 // Masks use arithmetic, since bitwise operators stop at 32 bits.
 function getBitValue(rhythmId: RhythmId): number {
@@ -40,15 +40,9 @@ export function encodePool(rhythmIds: readonly RhythmId[]): number {
   return rhythmIds.reduce((mask, rhythmId) => mask + getBitValue(rhythmId), 0);
 }
 
-/** A long history repeats a few pools thousands of times. */
-const poolsByMask = new Map<number, readonly RhythmId[]>();
-
 function decodePool(mask: number): readonly RhythmId[] {
-  const pool =
-    poolsByMask.get(mask) ??
-    RHYTHM_IDS.filter((rhythmId) => Math.floor(mask / getBitValue(rhythmId)) % 2 === 1);
+  const pool = RHYTHM_IDS.filter((rhythmId) => Math.floor(mask / getBitValue(rhythmId)) % 2 === 1);
   if (pool.length === 0) throw new RangeError(`Pool mask ${mask} holds no known rhythm`);
-  poolsByMask.set(mask, pool);
   return pool;
 }
 
@@ -66,8 +60,9 @@ export function encodeConfig(config: SessionConfig): ConfigRow {
   ];
 }
 
-export function decodeConfig(row: ConfigRow): SessionConfig {
-  const [questionMask, answerMask, questionLimit, timeLimitMs, levelCode, durationS, options] = row;
+function parseConfig(row: unknown): SessionConfig {
+  const [questionMask, answerMask, questionLimit, timeLimitMs, levelCode, durationS, options] =
+    v.parse(configRowSchema, row);
   return {
     questionPool: decodePool(questionMask),
     answerPool: decodePool(answerMask),
@@ -77,4 +72,15 @@ export function decodeConfig(row: ConfigRow): SessionConfig {
     durationS,
     ...options,
   };
+}
+
+/** A long history repeats a few configs thousands of times. */
+const configsByRowText = new Map<string, SessionConfig>();
+
+/** Throws if `row` is malformed. */
+export function decodeConfig(row: unknown): SessionConfig {
+  const rowText = JSON.stringify(row);
+  const config = configsByRowText.get(rowText) ?? parseConfig(row);
+  configsByRowText.set(rowText, config);
+  return config;
 }

@@ -5,12 +5,20 @@ import { DEFAULT_PROFILE } from '@/progress/profile';
 import { getQuestion, IDLE_PLAY_STATE, type Session } from '@/quiz/session';
 import { resolveConfig, type SessionConfig } from '@/quiz/sessionConfig';
 
+import { decodeArray, decodeNumber, decodeTimestamp } from './answerCells';
 import { decodeAttempt, encodeAttempt, type RowOrigin } from './attemptRow';
-import { configRowSchema, decodeConfig, encodeConfig } from './configFormat';
+import { decodeConfig, encodeConfig } from './configFormat';
 import { localDateSchema, rowSchema, timestampSchema } from './fieldSchemas';
 import { migrateVersion1Page } from './migrateVersion1';
 import { encodePlayState, playStateSchema } from './playStateFormat';
-import { salvageRows, salvageValue, tryDecode, type ReportMalformed } from './salvage';
+import {
+  salvageFields,
+  salvageRows,
+  salvageValue,
+  tryDecode,
+  type ReportMalformed,
+  type SalvagedFields,
+} from './salvage';
 import { MODE_CODES, SESSION_STATE_CODES } from './savedCodes';
 import type { SavedData } from './savedData';
 
@@ -18,28 +26,14 @@ import type { SavedData } from './savedData';
 const EPOCH_DATE = '1970-01-01';
 
 /** The fields that most sessions lack. */
-const extrasSchema = v.object({
-  deadlineAtMs: v.optional(timestampSchema),
-  dailyDate: v.optional(localDateSchema),
-  isLearnUsed: v.optional(v.boolean()),
-  flaggedIndexes: v.optional(v.array(v.number())),
-  isResultUnseen: v.optional(v.boolean()),
-  playState: v.optional(playStateSchema),
-});
-
-/** decodeSession names the columns. */
-const sessionRowSchema = v.tuple([
-  v.string(),
-  v.number(),
-  v.number(),
-  timestampSchema,
-  v.nullable(v.number()),
-  localDateSchema,
-  v.number(),
-  v.number(),
-  v.unknown(),
-  rowSchema,
-]);
+const EXTRA_SCHEMAS = {
+  deadlineAtMs: timestampSchema,
+  dailyDate: localDateSchema,
+  isLearnUsed: v.boolean(),
+  flaggedIndexes: v.array(v.number()),
+  isResultUnseen: v.boolean(),
+  playState: playStateSchema,
+};
 
 /** Sessions repeat a few configs, so a session row holds an index into `configs`. */
 const pageSchema = v.object({
@@ -57,7 +51,7 @@ export interface SavedPage {
 
 type PagedData = Pick<SavedData, 'history' | 'streakBreaks'>;
 
-function encodeExtras(session: Session): v.InferInput<typeof extrasSchema> {
+function encodeExtras(session: Session): SalvagedFields<typeof EXTRA_SCHEMAS> {
   return {
     deadlineAtMs: session.deadlineAtMs ?? undefined,
     dailyDate: session.dailyDate ?? undefined,
@@ -68,10 +62,7 @@ function encodeExtras(session: Session): v.InferInput<typeof extrasSchema> {
   };
 }
 
-function encodeSession(
-  session: Session,
-  configIndex: number,
-): v.InferInput<typeof sessionRowSchema> {
+function encodeSession(session: Session, configIndex: number): unknown[] {
   const { startedAtMs, endedAtMs, attempts } = session;
   const origin: RowOrigin = {
     startedAtMs,
@@ -110,34 +101,31 @@ function skipToPendingQuestion(session: Session): Session {
 
 /** A null item of `configs` is malformed: its sessions take the default config of their mode. */
 function decodeSession(
-  row: v.InferOutput<typeof sessionRowSchema>,
+  row: unknown,
   configs: readonly (SessionConfig | null)[],
   reportMalformed: ReportMalformed,
 ): Session {
-  const [
-    id,
-    modeCode,
-    stateCode,
-    startedAtMs,
-    durationMs,
-    firstDate,
-    firstSequence,
-    configIndex,
-    extrasCell,
-    attemptRows,
-  ] = row;
-  const origin = { startedAtMs, firstDate, firstSequence };
+  const cells = decodeArray(row);
+  const { 0: id, 1: modeCode, 2: stateCode, 3: startCell, 4: durationCell } = cells;
+  const { 5: firstDate, 6: sequenceCell, 7: configCell, 8: extrasCell, 9: attemptsCell } = cells;
+  if (typeof id !== 'string') throw new TypeError(`Expected a string for id; received ${id}`);
+  if (typeof firstDate !== 'string' || !v.ISO_DATE_REGEX.test(firstDate)) {
+    throw new TypeError(`Expected YYYY-MM-DD for firstDate; received ${firstDate}`);
+  }
+  const startedAtMs = decodeTimestamp(startCell, 0);
+  const origin = { startedAtMs, firstDate, firstSequence: decodeNumber(sequenceCell) };
+  const attemptRows = decodeArray(attemptsCell);
   const mode = MODE_CODES.decode(modeCode);
-  const config = configs[configIndex];
+  const config = configs[decodeNumber(configCell)];
   if (!config) reportMalformed();
-  const extras = salvageValue(extrasSchema, extrasCell, {}, reportMalformed);
+  const extras = salvageFields(EXTRA_SCHEMAS, extrasCell, reportMalformed);
   const session: Session = {
     id,
     mode,
     config: config ?? resolveConfig({ mode }, DEFAULT_PROFILE),
     state: SESSION_STATE_CODES.decode(stateCode),
     startedAtMs,
-    endedAtMs: durationMs === null ? null : startedAtMs + durationMs,
+    endedAtMs: durationCell === null ? null : decodeTimestamp(durationCell, startedAtMs),
     deadlineAtMs: extras.deadlineAtMs ?? null,
     dailyDate: extras.dailyDate ?? null,
     isLearnUsed: extras.isLearnUsed,
@@ -165,15 +153,13 @@ export function decodePage(
   version: number,
 ): SavedPage {
   const page = v.parse(pageSchema, version === 1 ? migrateVersion1Page(data) : data);
-  const configs = page.configs.map((row) =>
-    tryDecode(() => decodeConfig(v.parse(configRowSchema, row))),
-  );
+  const configs = page.configs.map((row) => tryDecode(() => decodeConfig(row)));
   const sessions = salvageRows(
     page.sessions,
-    (row) => decodeSession(v.parse(sessionRowSchema, row), configs, reportMalformed),
+    (row) => decodeSession(row, configs, reportMalformed),
     reportMalformed,
   ).filter(({ state, attempts }) => state === 'inProgress' || attempts.length > 0);
-  const streakBreaks = salvageValue(streakBreaksSchema, page.streakBreaks, [], reportMalformed);
+  const streakBreaks = salvageValue(streakBreaksSchema, page.streakBreaks, reportMalformed) ?? [];
   return { sessions, streakBreaks };
 }
 

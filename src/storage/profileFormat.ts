@@ -17,7 +17,7 @@ import {
   stripLevelSchema,
   timestampSchema,
 } from './fieldSchemas';
-import { salvageValue, type ReportMalformed } from './salvage';
+import { salvageFields, salvageValue, type ReportMalformed } from './salvage';
 
 type ProfileSchemas = {
   readonly [Field in keyof Profile]: v.GenericSchema<unknown, Profile[Field]>;
@@ -49,23 +49,16 @@ const PROFILE_SCHEMAS: ProfileSchemas = {
   ),
 };
 
-const PROFILE_FIELDS = Object.keys(PROFILE_SCHEMAS) as (keyof Profile)[];
-
 const badgesSchema: v.GenericSchema<unknown, EarnedBadges> = v.record(
   v.picklist(BADGE_IDS),
   v.object({ earnedAtMs: timestampSchema, sessionId: v.string() }),
 );
 
-/** A field that an earlier release did not save takes its default. Throws unless `data` is an object. */
+/** A field that is malformed, or that an earlier release did not save, takes its default. */
 export function decodeProfile(data: unknown, reportMalformed: ReportMalformed): Profile {
-  const saved = v.parse(v.looseObject({}), data);
-  const entries = PROFILE_FIELDS.filter((field) => field in saved).map((field) => {
-    const schema: v.GenericSchema = PROFILE_SCHEMAS[field];
-    return [field, salvageValue(schema, saved[field], DEFAULT_PROFILE[field], reportMalformed)];
-  });
-  return { ...DEFAULT_PROFILE, ...Object.fromEntries(entries) };
+  return { ...DEFAULT_PROFILE, ...salvageFields(PROFILE_SCHEMAS, data, reportMalformed) };
 }
 
 export function decodeBadges(data: unknown, reportMalformed: ReportMalformed): EarnedBadges {
-  return salvageValue(badgesSchema, data, NO_BADGES, reportMalformed);
+  return salvageValue(badgesSchema, data, reportMalformed) ?? NO_BADGES;
 }

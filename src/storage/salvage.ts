@@ -18,34 +18,59 @@ export function salvageRows<Value>(
   decodeRow: (row: unknown, rowIndex: number) => Value,
   reportMalformed: ReportMalformed,
 ): Value[] {
-  const values: Value[] = [];
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
-    try {
-      values.push(decodeRow(rows[rowIndex], rowIndex));
-    } catch {
-      reportMalformed();
-    }
-  }
-  return values;
+  const salvageRow = (row: unknown, rowIndex: number): Value[] => {
+    const values = tryDecode(() => [decodeRow(row, rowIndex)]);
+    if (!values) reportMalformed();
+    return values ?? [];
+  };
+  return tryDecode(() => rows.map(decodeRow)) ?? rows.flatMap(salvageRow);
+}
+
+function isRecord(value: unknown): value is Readonly<Record<string, unknown>> {
+  return typeof value === 'object' && value !== null;
 }
 
 function omitInvalidItems(value: unknown, issues: readonly v.BaseIssue<unknown>[]): unknown {
   const invalidKeys = new Set(issues.map(({ path }) => path?.[0].key));
   if (Array.isArray(value)) return value.filter((_, index) => !invalidKeys.has(index));
-  if (typeof value !== 'object' || value === null) return value;
+  if (!isRecord(value)) return value;
   return Object.fromEntries(Object.entries(value).filter(([key]) => !invalidKeys.has(key)));
 }
 
-/** An array or a record loses only its invalid items. Any other invalid value becomes `fallback`. */
+/** An array or a record loses only its invalid items. Any other invalid value becomes undefined. */
 export function salvageValue<Value>(
   schema: v.GenericSchema<unknown, Value>,
   value: unknown,
-  fallback: Value,
   reportMalformed: ReportMalformed,
-): Value {
+): Value | undefined {
   const result = v.safeParse(schema, value);
   if (result.success) return result.output;
   reportMalformed();
   const remainder = v.safeParse(schema, omitInvalidItems(value, result.issues));
-  return remainder.success ? remainder.output : fallback;
+  return remainder.success ? remainder.output : undefined;
+}
+
+type FieldSchemas = Readonly<Record<string, v.GenericSchema>>;
+
+export type SalvagedFields<Schemas extends FieldSchemas> = {
+  readonly [Field in keyof Schemas]?: v.InferOutput<Schemas[Field]>;
+};
+
+/** Omits each field of `data` that has no schema, or of which nothing can be salvaged. */
+export function salvageFields<Schemas extends FieldSchemas>(
+  schemas: Schemas,
+  data: unknown,
+  reportMalformed: ReportMalformed,
+): SalvagedFields<Schemas> {
+  const fields: Record<string, unknown> = {};
+  if (!isRecord(data)) {
+    reportMalformed();
+    return fields;
+  }
+  for (const field in data) {
+    if (data[field] === undefined || !Object.hasOwn(schemas, field)) continue;
+    const value = salvageValue(schemas[field]!, data[field], reportMalformed);
+    if (value !== undefined) fields[field] = value;
+  }
+  return fields;
 }

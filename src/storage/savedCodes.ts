@@ -13,12 +13,12 @@ interface CodeTable<Value extends string> {
 }
 
 function createCodeTable<Value extends string>(codes: Record<Value, number>): CodeTable<Value> {
-  const values = new Map<unknown, Value>();
-  for (const value in codes) values.set(codes[value], value);
+  const values: Value[] = [];
+  for (const value in codes) values[codes[value]] = value;
   return {
     encode: (value) => codes[value],
     decode: (code) => {
-      const value = values.get(code);
+      const value = typeof code === 'number' ? values[code] : undefined;
       if (value === undefined) throw new RangeError(`Unknown saved code ${code}`);
       return value;
     },
