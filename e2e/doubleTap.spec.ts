@@ -50,7 +50,7 @@ test.describe('a double tap is one action on the way to a route and on its last 
 test.describe('the second tap', () => {
   test('on the question grid does not answer the question that it opens', async ({ page }) => {
     await openSession(page, { mode: 'mock' }, 20);
-    await doubleTap(getButton(page, 'Review'), LONGEST_GAP_MS);
+    await doubleTap(getButton(page, 'Finish'), LONGEST_GAP_MS);
 
     await doubleTap(getButton(page, /^Question 13,/), LONGEST_GAP_MS);
 
@@ -60,7 +60,7 @@ test.describe('the second tap', () => {
   test('on Review does not submit the exam', async ({ page }) => {
     await openSession(page, { mode: 'mock' }, 20);
 
-    await doubleTap(getButton(page, 'Review'), LONGEST_GAP_MS);
+    await doubleTap(getButton(page, 'Finish'), LONGEST_GAP_MS);
 
     await expect(getButton(page, /^Question 13,/)).toBeVisible();
   });

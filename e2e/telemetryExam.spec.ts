@@ -31,7 +31,7 @@ test('the Telemetry exam is passed with its measurements dragged', async ({ page
     await getButton(page, 'Nudge left').click({ trial: true });
     await measureByDragging(page);
   }
-  for (const name of ['Review', 'Submit exam', 'Submit and mark']) await pressButton(page, name);
+  for (const name of ['Finish', 'Submit exam', 'Submit and mark']) await pressButton(page, name);
 
   await expect(getHeading(page, 'Passed')).toBeVisible();
   await expect(getText(page, 'What you missed')).toHaveCount(0);

@@ -1,5 +1,7 @@
 import type { ExamGrade } from '@/quiz/examResults';
 
+import { formatQuantity } from './formatQuantity';
+
 function describeLethalMisses({ lethalScore }: ExamGrade): string {
   const missCount = lethalScore.attemptCount - lethalScore.correctCount;
   return missCount === 1 ? 'a lethal rhythm' : `${missCount} lethal rhythms`;
@@ -27,7 +29,6 @@ export const EXAM_RESULT_TEXT = {
   flagged: 'What you flagged',
   correct: 'What you got right',
   byFamily: 'By family',
-  practice: 'Practise these',
   timeUsed: 'Time used',
   learnUsed: {
     heading: 'Learn was used',
@@ -35,9 +36,11 @@ export const EXAM_RESULT_TEXT = {
   },
   blank: {
     title: 'This exam was not saved',
-    message: 'Every question was left blank, so it does not count toward your progress.',
+    message: 'Every question was left blank, so it does not count towards your progress.',
   },
   describeGrade,
+  formatTimeout: (blankCount: number): string =>
+    `Time ran out with ${formatQuantity(blankCount, 'question')} blank.`,
   formatOverline: (title: string, questionCount: number): string =>
     `${title} · ${questionCount} questions`,
   formatTimeUsed: (usedClock: string, limitClock: string): string =>

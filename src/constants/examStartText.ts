@@ -22,7 +22,7 @@ export const EXAM_START_TEXT = {
   action: 'Start exam',
   best: 'Best',
   last: 'Last',
-  noScore: '–',
+  questions: 'Questions',
   rules: 'Exam rules',
   passMark: 'Pass mark',
   lethalRule: { label: 'Lethal rule', detail: 'One missed lethal rhythm fails the exam.' },

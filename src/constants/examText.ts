@@ -4,7 +4,7 @@ export const EXAM_TEXT = {
   previous: 'Previous question',
   next: 'Next',
   skip: 'Skip',
-  review: 'Review',
+  finish: 'Finish',
   flag: 'Flag question',
   grid: 'All questions',
   submit: 'Submit exam',

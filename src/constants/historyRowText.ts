@@ -1,7 +1,10 @@
 import type { TimeZone } from '@/calendar/wallClock';
 import type { SessionGroup } from '@/progress/history';
+import { gradeExam } from '@/quiz/examResults';
+import { MODES } from '@/quiz/modes';
 import { getScore } from '@/quiz/score';
-import type { SessionState } from '@/quiz/session';
+import type { Session, SessionState } from '@/quiz/session';
+import { getExamRules } from '@/quiz/sessionConfig';
 
 import { formatDateTime } from './dateText';
 import { getSessionTitle } from './modeText';
@@ -15,9 +18,14 @@ interface DeletionWording {
 const STATE_SUFFIXES: Readonly<Record<SessionState, string>> = {
   inProgress: ', unfinished',
   completed: '',
-  abandoned: ', left early',
+  abandoned: ', ended early',
   timedOut: '',
 };
+
+function formatSuffix({ mode, state, attempts, config }: Session): string {
+  if (MODES[mode].picker !== 'exam') return STATE_SUFFIXES[state];
+  return gradeExam(attempts, getExamRules(config)).isPassed ? ', passed' : ', not passed';
+}
 
 function describeSessions(sessions: SessionGroup, timeZone: TimeZone): string {
   const [session] = sessions;
@@ -34,16 +42,16 @@ export const HISTORY_ROW_TEXT = {
     message: 'Each session will be listed here, so that you can reopen its answers.',
   },
   formatDetail: (sessions: SessionGroup, timeZone: TimeZone): string => {
-    const [{ state, startedAtMs }] = sessions;
+    const [session] = sessions;
     const { correctCount, attemptCount } = getScore(sessions.flatMap(({ attempts }) => attempts));
-    const suffix = sessions.length > 1 ? ', single retries' : STATE_SUFFIXES[state];
-    return `${correctCount} of ${attemptCount} right${suffix}\n${formatDateTime(startedAtMs, timeZone)}`;
+    const suffix = sessions.length > 1 ? ', single retries' : formatSuffix(session);
+    return `${correctCount} of ${attemptCount} right${suffix}\n${formatDateTime(session.startedAtMs, timeZone)}`;
   },
   formatDeleteLabel: (sessions: SessionGroup, timeZone: TimeZone): string =>
     `Delete ${describeSessions(sessions, timeZone)}`,
   describeDeletion: (sessions: SessionGroup, timeZone: TimeZone): DeletionWording => ({
     title: sessions.length > 1 ? 'Delete these retries?' : 'Delete this session?',
-    message: `The ${describeSessions(sessions, timeZone)} will be removed${sessions.length > 1 ? '' : ' with its answers and misses, and your stats worked out again'}. Badges and study days stay.`,
+    message: `The ${describeSessions(sessions, timeZone)} will be removed${sessions.length > 1 ? '' : ' with its answers and misses, and your progress worked out again'}. Badges and study days stay.`,
     confirmLabel: sessions.length > 1 ? 'Delete retries' : 'Delete session',
   }),
 } as const;

@@ -1,3 +1,4 @@
+import type { ExamId } from '@/quiz/exams';
 import type { ModeId } from '@/quiz/modes';
 import type { GasKind } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
@@ -44,10 +45,12 @@ export const GAS_KIND_ICONS = {
   advancedAbg: 'flask-outline',
 } as const satisfies Record<GasKind, string>;
 
+export function getExamTitle(examId: ExamId): string {
+  return examId === 'standard' ? MODE_NAMES.mock : `${EXAM_NAMES[examId]} Exam`;
+}
+
 export function getSessionTitle({ mode, config }: Session): string {
   if (config.gasKind) return GAS_KIND_NAMES[config.gasKind];
-  if (config.exam && config.exam.examId !== 'standard') {
-    return `${EXAM_NAMES[config.exam.examId]} Exam`;
-  }
+  if (config.exam) return getExamTitle(config.exam.examId);
   return config.isStepByStep ? 'Step by step' : MODE_NAMES[mode];
 }

@@ -20,7 +20,7 @@ function formatCount(count: number, total: number): string {
 }
 
 function formatTimes(count: number): string {
-  return count === 1 ? 'once' : `${count} times`;
+  return ['once', 'twice'][count - 1] ?? `${count} times`;
 }
 
 export function formatRecentScore(stat: RecentTally): string {
@@ -44,13 +44,18 @@ export const PROGRESS_TEXT = {
   notTried: NOT_TRIED,
   skills: { rates: 'Rates', intervals: 'Intervals', gases: 'Blood gases' },
   practice: 'Practise',
-  noGases: 'Read a few gases to see how you do at each step.',
   startQuiz: 'Start quiz',
   noRhythms: {
     title: 'No attempts yet',
     message: 'Name a few strips and your accuracy, streaks and weak rhythms will appear here.',
   },
-  formatOverline: (stripCount: number): string => `${formatQuantity(stripCount, 'strip')} read`,
+  paused: 'Today’s review leaves it out, since it is not among your chosen rhythms.',
+  formatOverline: (stripCount: number, gasCount: number): string => {
+    const strips = formatQuantity(stripCount, 'strip');
+    const gases = formatQuantity(gasCount, 'ABG');
+    if (gasCount === 0) return `${strips} read`;
+    return stripCount === 0 ? `${gases} read` : `${strips} and ${gases} read`;
+  },
   formatCount,
   formatAccuracy: (score: Score): string =>
     score.attemptCount === 0 ? '–' : `${getPercent(score)}%`,
@@ -66,11 +71,12 @@ export const PROGRESS_TEXT = {
     const phrases = confusions.map(
       ({ rhythmId, count }) => `${getRhythm(rhythmId).nameInSentence} (${formatTimes(count)})`,
     );
-    return `You mixed it up with ${phrases.join(', ')}.`;
+    return `Mixed up, either way round, with ${phrases.join(', ')}.`;
   },
   formatLookAlikeDrill: (rhythmIds: readonly RhythmId[]): string =>
     `No mix-ups to mend. The drill sets it against ${rhythmIds.map((id) => getRhythm(id).nameInSentence).join(' and ')}.`,
-  formatPair: (firstName: string, secondName: string): string => `${firstName} or ${secondName}`,
+  formatPair: (firstId: RhythmId, secondId: RhythmId): string =>
+    `${getRhythm(firstId).name} or ${getRhythm(secondId).nameInSentence}`,
   formatConfusionCount: (count: number): string => `You mixed these up ${formatTimes(count)}`,
   formatNewBadges: (badgeCount: number): string => (badgeCount === 1 ? 'New badge' : 'New badges'),
   formatEarned: (earnedAtMs: number, timeZone: TimeZone): string =>

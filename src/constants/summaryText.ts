@@ -7,7 +7,7 @@ export const SUMMARY_TEXT = {
     inProgress: 'In progress',
     completed: 'Your results',
     timedOut: 'Time is up',
-    abandoned: 'Stopped early',
+    abandoned: 'Ended early',
   },
   perfectTitle: 'All correct',
   correct: 'Correct',
@@ -21,12 +21,14 @@ export const SUMMARY_TEXT = {
   nextAnswer: 'Next answer',
   done: 'Done',
   playAgain: 'Go again',
+  practice: 'Practise these',
   dailyDoneTitle: 'Come back tomorrow',
   formatDailyDone: (dayStartHour: DayStartHour): string =>
     `Today’s five are done. A new set arrives at ${formatDayStart(dayStartHour)}.`,
   noAnswersTitle: 'No answers',
   noAnswersMessage: 'This round was not saved. Go again when you are ready.',
   stillWeak: 'Still weak',
+  weakRule: 'A rhythm recovers at 70%.',
   recovered: {
     heading: 'Your weak rhythms have recovered',
     body: 'Each is back to at least 70% over its last ten strips.',

@@ -3,7 +3,7 @@ import type { ExamSitting } from '@/progress/examStats';
 import type { ExamId } from '@/quiz/exams';
 
 import { formatDayAndMonth } from './dateText';
-import { EXAM_NAMES } from './examStartText';
+import { getExamTitle } from './modeText';
 
 export interface DatedValue {
   readonly date: LocalDate;
@@ -19,7 +19,9 @@ function formatDatedValues(values: readonly DatedValue[], today: LocalDate): str
 
 function formatOutcome({ percent, passPercent, isPassed }: ExamSitting): string {
   if (isPassed) return 'passed';
-  return percent < passPercent ? `under the ${passPercent}% pass mark` : 'not passed';
+  return percent < passPercent
+    ? `under the ${passPercent}% pass mark`
+    : 'not passed: a lethal miss';
 }
 
 export const TREND_TEXT = {
@@ -28,7 +30,7 @@ export const TREND_TEXT = {
   accuracyTitle: 'Accuracy by study day',
   timeTitle: 'Time per strip by study day',
   noExams: 'Sit a Mock Exam, and its score will appear here against the pass mark.',
-  formatExamTitle: (examId: ExamId): string => `${EXAM_NAMES[examId]} Exam scores`,
+  formatExamTitle: (examId: ExamId): string => `${getExamTitle(examId)} scores`,
   formatPassMark: (passPercents: readonly number[]): string =>
     new Set(passPercents).size === 1 ? `Pass mark ${passPercents[0]}%` : 'Pass mark of each',
   formatPercent: (percent: number): string => `${percent}%`,

@@ -28,9 +28,11 @@ export function projectPlotValue(value: number, { minValue, maxValue }: Plot): n
 }
 
 export function drawPlot(context: DrawingContext, plot: Plot, width: number, colors: Colors): void {
-  const columnWidth = (width - axisLeft - axisRight) / plot.points.length;
+  const lastIndex = plot.points.length - 1;
+  const projectIndex = (index: number): number =>
+    axisLeft + (lastIndex === 0 ? 0.5 : index / lastIndex) * (width - axisLeft - axisRight);
   const centers = plot.points.map(({ value }, index) => ({
-    x: axisLeft + (index + 0.5) * columnWidth,
+    x: projectIndex(index),
     y: projectPlotValue(value, plot),
   }));
 
@@ -47,8 +49,8 @@ export function drawPlot(context: DrawingContext, plot: Plot, width: number, col
         if (threshold === undefined) return;
         const y = projectPlotValue(threshold, plot);
         if (index === 0) builder.moveTo(axisLeft, y);
-        else builder.lineTo(axisLeft + index * columnWidth, y);
-        builder.lineTo(axisLeft + (index + 1) * columnWidth, y);
+        else builder.lineTo(projectIndex(index - 0.5), y);
+        builder.lineTo(index === lastIndex ? width - axisRight : projectIndex(index + 0.5), y);
       }),
   );
   context.strokePath({ color: colors.accent, width: PLOT.lineWidth }, (builder) =>

@@ -6,7 +6,7 @@ import { listStepResults } from './gasSteps';
 import type { GasAttempt } from './question';
 import { getScore, type Score } from './score';
 
-export interface NamedScore extends Score {
+interface NamedScore extends Score {
   readonly name: string;
 }
 

@@ -17,23 +17,24 @@ import { getExamTimeLimitMs } from '@/quiz/exams';
 import { createExamOptions } from '@/quiz/sessionConfig';
 import { useAppStore } from '@/state/appStoreContext';
 
-function formatPercent(percent: number | undefined): string {
-  return percent === undefined ? EXAM_START_TEXT.noScore : `${percent}%`;
-}
-
 export function ExamStartScreen(): ReactElement {
   const startSession = useStartSession('replace');
   const profile = useAppStore((state) => state.profile);
   const stat = useAppStore(({ progress }) => progress.examStats[profile.examId]);
   const updateSettings = useAppStore((state) => state.updateSettings);
   const text = EXAM_START_TEXT;
+  const options = createExamOptions(profile);
+  const otherFigures = stat
+    ? [
+        { value: `${stat.bestPercent}%`, label: text.best },
+        { value: `${stat.lastPercent}%`, label: text.last },
+      ]
+    : [{ value: String(options.questionLimit), label: text.questions }];
   return (
     <StackPage
       overline={text.overline}
       title={MODE_NAMES.mock}
-      footer={
-        <PillButton label={text.action} onPress={() => startSession(createExamOptions(profile))} />
-      }
+      footer={<PillButton label={text.action} onPress={() => startSession(options)} />}
     >
       <ChipGroup
         label={text.examChoice}
@@ -47,8 +48,7 @@ export function ExamStartScreen(): ReactElement {
             value: SESSION_TEXT.formatClock(getExamTimeLimitMs(profile) / 1000),
             label: START_TEXT.timeLimit,
           },
-          { value: formatPercent(stat?.bestPercent), label: text.best },
-          { value: formatPercent(stat?.lastPercent), label: text.last },
+          ...otherFigures,
         ]}
         note={text.formatContents(profile.examId)}
       />

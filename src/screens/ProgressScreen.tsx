@@ -8,7 +8,7 @@ import { HistoryRow } from '@/components/progress/HistoryRow';
 import { NoAttemptsPanel } from '@/components/progress/NoAttemptsPanel';
 import { PagedList } from '@/components/progress/PagedList';
 import { RhythmsPart } from '@/components/progress/RhythmsPart';
-import { SkillsPart } from '@/components/progress/SkillsPart';
+import { isSkillTried, listSkills, SkillsPart } from '@/components/progress/SkillsPart';
 import { useFocusedAppState } from '@/components/progress/useFocusedAppState';
 import { useTabContentPadding } from '@/components/shell/contentLayout';
 import { Headline } from '@/components/shell/Headline';
@@ -16,24 +16,37 @@ import { PageSurface } from '@/components/shell/PageSurface';
 import { HISTORY_ROW_TEXT } from '@/constants/historyRowText';
 import { PROGRESS_TEXT } from '@/constants/progressText';
 import { SPACE } from '@/design/metrics';
+import type { GasStats } from '@/progress/gasStats';
 import { listSessionGroups } from '@/progress/history';
 import { sumRhythmStats } from '@/progress/rhythmStats';
 
 const PARTS = ['rhythms', 'skills', 'badges', 'history'] as const;
 const PART_OPTIONS = PARTS.map((value) => ({ value, label: PROGRESS_TEXT.parts[value] }));
 
+/** Every kind of case ends with one of these two steps. */
+function countGases({ stepScores: { outcome, further } }: GasStats): number {
+  return (outcome?.attemptCount ?? 0) + (further?.attemptCount ?? 0);
+}
+
 export function ProgressScreen(): ReactElement {
   const state = useFocusedAppState();
   const contentPadding = useTabContentPadding();
   const params = useLocalSearchParams<{ part?: string }>();
-  const part = PARTS.find((value) => value === params.part) ?? 'rhythms';
+  const { progress, profile } = state;
+  const stripCount = sumRhythmStats(progress.rhythmStats).attemptCount;
+  const hasOnlySkills =
+    stripCount === 0 && listSkills(progress, profile.intervalUnit).some(isSkillTried);
+  const defaultPart = hasOnlySkills ? 'skills' : 'rhythms';
+  const part = PARTS.find((value) => value === params.part) ?? defaultPart;
   const sessionGroups = part === 'history' ? listSessionGroups(state.history) : [];
-  const stripCount = sumRhythmStats(state.progress.rhythmStats).attemptCount;
   // Every part is in the one list, so that the chips keep their focus when the part changes.
   const header = (
     <View style={styles.header}>
       <View style={styles.heading}>
-        <Headline overline={PROGRESS_TEXT.formatOverline(stripCount)} title={PROGRESS_TEXT.title} />
+        <Headline
+          overline={PROGRESS_TEXT.formatOverline(stripCount, countGases(progress.gasStats))}
+          title={PROGRESS_TEXT.title}
+        />
         <ChipGroup
           label={PROGRESS_TEXT.partChoice}
           options={PART_OPTIONS}
@@ -42,7 +55,7 @@ export function ProgressScreen(): ReactElement {
         />
       </View>
       {part === 'rhythms' && <RhythmsPart record={state} />}
-      {part === 'skills' && <SkillsPart progress={state.progress} />}
+      {part === 'skills' && <SkillsPart progress={progress} />}
       {part === 'badges' && <BadgeGrid badges={state.badges} record={state} />}
       {part === 'history' && sessionGroups.length === 0 && (
         <NoAttemptsPanel {...HISTORY_ROW_TEXT.empty} />

@@ -80,7 +80,7 @@ test('submitting with blanks warns first, and offers the first blank', async () 
 test('submitting a full paper asks first', async () => {
   await draftAnswers(Array(19).fill(true));
   await selectRhythm(app, true);
-  await pressButton('Review');
+  await pressButton('Finish');
 
   await pressButton('Submit exam');
   expect((await app.readSession()).state).toBe('inProgress');

@@ -8,6 +8,8 @@ import { Typography } from './Typography';
 
 /** More figures than this form two columns. */
 const MAX_ROW_LENGTH = 3;
+/** The characters that one row holds at full size on a narrow phone. */
+const MAX_ROW_CHARACTER_COUNT = 11;
 
 interface HeroFigure {
   readonly value: string;
@@ -21,11 +23,14 @@ interface HeroFiguresProps {
 }
 
 export function HeroFigures({ figures, note }: HeroFiguresProps): ReactElement {
+  const isOneRow = figures.length <= MAX_ROW_LENGTH;
+  const characterCount = figures.reduce((count, { value }) => count + value.length, 0);
+  const isCrowded = isOneRow && characterCount > MAX_ROW_CHARACTER_COUNT;
   return (
     <HeroPanel style={styles.row}>
       {figures.map(({ value, label }) => (
-        <View key={label} accessible style={figures.length > MAX_ROW_LENGTH && styles.halfRow}>
-          <Typography variant="figureHero" color="onFill">
+        <View key={label} accessible style={!isOneRow && styles.halfRow}>
+          <Typography variant={isCrowded ? 'figureLarge' : 'figureHero'} color="onFill">
             {value}
           </Typography>
           <Typography variant="caption" color="onFill">

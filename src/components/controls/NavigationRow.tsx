@@ -11,7 +11,6 @@ interface NavigationRowProps extends Omit<TouchableProps, 'children'> {
   readonly title: string;
   readonly detail?: string;
   readonly leading?: ReactNode;
-  readonly trailing?: ReactNode;
   /** Shown under the text, such as a small trace. */
   readonly children?: ReactNode;
 }
@@ -21,7 +20,6 @@ export function NavigationRow({
   title,
   detail,
   leading,
-  trailing,
   children,
   style,
   ...touchableProps
@@ -38,7 +36,6 @@ export function NavigationRow({
         )}
         {children}
       </View>
-      {trailing}
       <Glyph name="chevron-forward" color="muted" />
     </Touchable>
   );

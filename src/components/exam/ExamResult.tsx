@@ -1,32 +1,31 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { StepUpRow } from '@/components/choice/StepUpRow';
 import { EmptyPanel } from '@/components/controls/EmptyPanel';
 import { HeroFigures } from '@/components/controls/HeroFigures';
-import { Panel } from '@/components/controls/Panel';
-import { PillButton } from '@/components/controls/PillButton';
 import { PointList } from '@/components/controls/PointList';
-import { SectionTitle } from '@/components/controls/SectionTitle';
 import { IntervalBreakdown } from '@/components/interval/IntervalBreakdown';
-import { AccuracyBar } from '@/components/progress/AccuracyBar';
 import { EarnedBadges } from '@/components/progress/EarnedBadges';
-import { navigateBack } from '@/components/shell/navigateBack';
+import { ScorePanel } from '@/components/progress/ScorePanel';
 import { StackPage } from '@/components/shell/StackPage';
-import { useStartSession } from '@/components/shell/useStartSession';
 import { AnswerList } from '@/components/summary/AnswerList';
-import { LethalTag } from '@/components/summary/LethalTag';
 import { SummaryActions } from '@/components/summary/SummaryActions';
 import { EXAM_RESULT_TEXT } from '@/constants/examResultText';
 import { getSessionTitle, MODE_ICONS } from '@/constants/modeText';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
-import { SPACE } from '@/design/metrics';
 import { GROUP_NAMES } from '@/ecg/rhythmGroups';
 import { listSessionBadges } from '@/progress/badges';
 import { isReadyToStepUp } from '@/progress/stripChoice';
 import { hasAnswers } from '@/quiz/attempts';
-import { gradeExam, isLethalMiss, listGroupScores, listPracticeRhythms } from '@/quiz/examResults';
+import {
+  gradeExam,
+  isLethalMiss,
+  listGroupScores,
+  listPracticeRhythms,
+  type ExamGrade,
+} from '@/quiz/examResults';
+import { isAnswered } from '@/quiz/question';
 import { getPercent } from '@/quiz/score';
 import type { Session } from '@/quiz/session';
 import { getExamRules, type SessionOptions } from '@/quiz/sessionConfig';
@@ -36,40 +35,13 @@ interface ExamResultProps {
   readonly session: Session;
 }
 
-function MissedAnswers({ session }: ExamResultProps): ReactElement {
-  const misses = session.attempts
-    .filter(({ isCorrect }) => !isCorrect)
-    .sort((first, second) => Number(isLethalMiss(second)) - Number(isLethalMiss(first)));
-  return (
-    <AnswerList
-      session={session}
-      title={EXAM_RESULT_TEXT.missed}
-      attempts={misses}
-      renderTag={(attempt) => isLethalMiss(attempt) && <LethalTag />}
-    />
-  );
-}
-
-function FamilyScores({ session: { attempts } }: ExamResultProps): ReactElement {
-  return (
-    <>
-      <SectionTitle>{EXAM_RESULT_TEXT.byFamily}</SectionTitle>
-      <Panel>
-        {listGroupScores(attempts).map((score) => (
-          <AccuracyBar key={score.group} name={GROUP_NAMES[score.group]} {...score} />
-        ))}
-      </Panel>
-    </>
-  );
-}
-
 function ExamConditions({ session }: ExamResultProps): ReactElement {
-  const { state, startedAtMs, endedAtMs, config, isLearnUsed } = session;
+  const { startedAtMs, endedAtMs, config, isLearnUsed } = session;
   const formatClock = (durationMs: number): string =>
     SESSION_TEXT.formatClock(Math.round(durationMs / 1000));
   const timePoint = {
     icon: 'time-outline',
-    heading: state === 'timedOut' ? SUMMARY_TEXT.titles.timedOut : EXAM_RESULT_TEXT.timeUsed,
+    heading: EXAM_RESULT_TEXT.timeUsed,
     body: EXAM_RESULT_TEXT.formatTimeUsed(
       formatClock((endedAtMs ?? startedAtMs) - startedAtMs),
       formatClock(config.timeLimitMs ?? 0),
@@ -79,33 +51,21 @@ function ExamConditions({ session }: ExamResultProps): ReactElement {
   return <PointList points={isLearnUsed ? [timePoint, learnPoint] : [timePoint]} />;
 }
 
-/** The practice opens over the result, so that its "Done" returns here. */
-function ResultActions({ session }: ExamResultProps): ReactElement {
-  const startSession = useStartSession();
-  const { level, answerPool } = session.config;
-  const questionPool = listPracticeRhythms(session.attempts);
-  if (session.attempts.every(({ isCorrect }) => isCorrect)) {
-    return <SummaryActions session={session} />;
-  }
-  const options: SessionOptions =
-    questionPool.length > 0
-      ? { mode: 'rhythm', questionPool, answerPool, level }
-      : { mode: 'interval', level };
-  return (
-    <View style={styles.actions}>
-      <PillButton
-        label={SUMMARY_TEXT.done}
-        tone="outline"
-        onPress={navigateBack}
-        style={styles.action}
-      />
-      <PillButton
-        label={EXAM_RESULT_TEXT.practice}
-        onPress={() => startSession(options)}
-        style={styles.action}
-      />
-    </View>
-  );
+/** Undefined if nothing was missed. */
+function getPracticeOptions({ config, attempts }: Session): SessionOptions | undefined {
+  if (attempts.every(({ isCorrect }) => isCorrect)) return undefined;
+  const { level, answerPool } = config;
+  const questionPool = listPracticeRhythms(attempts);
+  return questionPool.length > 0
+    ? { mode: 'rhythm', questionPool, answerPool, level }
+    : { mode: 'interval', level };
+}
+
+function describeResult({ state, attempts }: Session, grade: ExamGrade): string {
+  const reason = EXAM_RESULT_TEXT.describeGrade(grade);
+  const blankCount = attempts.length - attempts.filter(isAnswered).length;
+  if (state !== 'timedOut' || blankCount === 0) return reason;
+  return `${EXAM_RESULT_TEXT.formatTimeout(blankCount)} ${reason}`;
 }
 
 function GradedResult({ session }: ExamResultProps): ReactElement {
@@ -120,7 +80,7 @@ function GradedResult({ session }: ExamResultProps): ReactElement {
     <StackPage
       overline={text.formatOverline(getSessionTitle(session), attempts.length)}
       title={grade.isPassed ? text.passed : text.notPassed}
-      footer={<ResultActions session={session} />}
+      footer={<SummaryActions session={session} practiceOptions={getPracticeOptions(session)} />}
     >
       <HeroFigures
         figures={[
@@ -128,9 +88,14 @@ function GradedResult({ session }: ExamResultProps): ReactElement {
           { value: `${rules.passPercent}%`, label: text.passMark },
           { value: `${correctCount}/${attemptCount}`, label: text.lethal },
         ]}
-        note={text.describeGrade(grade)}
+        note={describeResult(session, grade)}
       />
-      <MissedAnswers session={session} />
+      <AnswerList
+        session={session}
+        title={text.missed}
+        attempts={attempts.filter(({ isCorrect }) => !isCorrect)}
+        isLethal={isLethalMiss}
+      />
       <EarnedBadges badgeIds={badgeIds} />
       <StepUpRow isOffered={grade.isPassed && isStepUpDue} />
       <AnswerList
@@ -138,7 +103,13 @@ function GradedResult({ session }: ExamResultProps): ReactElement {
         title={text.flagged}
         attempts={attempts.filter((_, index) => flaggedIndexes?.includes(index))}
       />
-      <FamilyScores session={session} />
+      <ScorePanel
+        title={text.byFamily}
+        scores={listGroupScores(attempts).map((score) => ({
+          ...score,
+          name: GROUP_NAMES[score.group],
+        }))}
+      />
       <IntervalBreakdown session={session} />
       <ExamConditions session={session} />
       <AnswerList
@@ -162,8 +133,3 @@ export function ExamResult({ session }: ExamResultProps): ReactElement {
     </StackPage>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACE.sm },
-  action: { flex: 1 },
-});

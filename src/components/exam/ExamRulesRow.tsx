@@ -22,7 +22,7 @@ export function ExamRulesRow(): ReactElement {
   const text = EXAM_START_TEXT;
   const lethalNames = EXAMS[profile.examId].questionPool
     .map(getRhythm)
-    .flatMap(({ isLethal, name }) => (isLethal ? name : []));
+    .flatMap(({ isLethal, nameInSentence }) => (isLethal ? nameInSentence : []));
   return (
     <>
       <SuggestionRow

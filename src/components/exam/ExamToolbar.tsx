@@ -45,7 +45,7 @@ export function ExamToolbar({ session, onOpenGrid }: ExamToolbarProps): ReactEle
         onPress={onOpenGrid}
       />
       {questionIndex === drafts.length - 1 ? (
-        <PillButton label={EXAM_TEXT.review} onPress={onOpenGrid} style={styles.mainAction} />
+        <PillButton label={EXAM_TEXT.finish} onPress={onOpenGrid} style={styles.mainAction} />
       ) : (
         <PillButton
           label={isAnswered ? EXAM_TEXT.next : EXAM_TEXT.skip}

@@ -1,15 +1,57 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { ColumnGrid } from '@/components/controls/ColumnGrid';
 import { FocusTarget } from '@/components/controls/FocusTarget';
+import { Glyph } from '@/components/controls/Glyph';
 import { ModalSheet } from '@/components/controls/ModalSheet';
+import { OptionButton } from '@/components/controls/OptionButton';
 import { PillButton } from '@/components/controls/PillButton';
 import { Typography } from '@/components/controls/Typography';
 import { TimeLeft } from '@/components/question/Countdown';
+import { useColumnCount } from '@/components/shell/contentLayout';
 import { EXAM_TEXT } from '@/constants/examText';
-import type { Session } from '@/quiz/session';
+import { SIZE, SPACE } from '@/design/metrics';
+import type { Draft, Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
-import { QuestionGrid } from './QuestionGrid';
+const MAX_COLUMN_COUNT = 10;
+
+interface QuestionGridProps {
+  readonly drafts: readonly Draft[];
+  readonly onOpenQuestion: (questionIndex: number) => void;
+}
+
+export function QuestionGrid({ drafts, onOpenQuestion }: QuestionGridProps): ReactElement {
+  const columnCount = useColumnCount(SIZE.touchTarget + SPACE.sm, MAX_COLUMN_COUNT);
+  const answeredCount = drafts.filter(({ answer }) => answer !== null).length;
+  const flagCount = drafts.filter(({ isFlagged }) => isFlagged).length;
+  return (
+    <>
+      <Typography color="muted">
+        {EXAM_TEXT.formatGridSummary(answeredCount, drafts.length, flagCount)}
+      </Typography>
+      <ColumnGrid columnCount={columnCount} gap={SPACE.sm}>
+        {drafts.map((draft, index) => (
+          <View key={index}>
+            <OptionButton
+              label={String(index + 1)}
+              aria-label={EXAM_TEXT.formatGridCell(index + 1, draft)}
+              isSelected={draft.answer !== null}
+              onPress={() => onOpenQuestion(index)}
+              style={styles.cell}
+            />
+            {draft.isFlagged && (
+              <View style={styles.flag}>
+                <Glyph name="flag" size="xs" color={draft.answer === null ? 'text' : 'page'} />
+              </View>
+            )}
+          </View>
+        ))}
+      </ColumnGrid>
+    </>
+  );
+}
 
 interface QuestionGridSheetProps {
   readonly session: Session;
@@ -65,3 +107,8 @@ export function QuestionGridSheet({ session, onClose }: QuestionGridSheetProps):
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { minHeight: SIZE.touchTarget },
+  flag: { position: 'absolute', top: SPACE.xs, right: SPACE.sm, pointerEvents: 'none' },
+});

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Panel } from '@/components/controls/Panel';
-import { Typography } from '@/components/controls/Typography';
-import { AccuracyBar } from '@/components/progress/AccuracyBar';
+import { ScorePanel, type ScoreRow } from '@/components/progress/ScorePanel';
 import { INTERVAL_TEXT } from '@/constants/intervalText';
-import { SPACE } from '@/design/metrics';
+import type { IntervalUnit } from '@/ecg/formatInterval';
 import { INTERVAL_IDS, INTERVAL_NAMES } from '@/ecg/intervals/beatIntervals';
 import {
   addIntervalResult,
@@ -17,48 +14,20 @@ import { isIntervalAttempt } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
 
-interface IntervalScoresProps {
-  readonly stats: IntervalStats;
-}
-
 /** The score for each interval, and whether the learner measures it long or short. */
-export function IntervalScores({ stats }: IntervalScoresProps): ReactElement {
-  const unit = useIntervalUnit();
-  return (
-    <>
-      {INTERVAL_IDS.map((intervalId) => {
-        const biasMs = getBiasMs(stats[intervalId]);
-        return (
-          <View key={intervalId} style={styles.interval}>
-            <AccuracyBar name={INTERVAL_NAMES[intervalId]} {...stats[intervalId]} />
-            {biasMs !== null && (
-              <Typography variant="caption" color="muted">
-                {INTERVAL_TEXT.formatBias(intervalId, biasMs, unit)}
-              </Typography>
-            )}
-          </View>
-        );
-      })}
-    </>
-  );
+export function listIntervalScores(stats: IntervalStats, unit: IntervalUnit): ScoreRow[] {
+  return INTERVAL_IDS.map((intervalId) => {
+    const biasMs = getBiasMs(stats[intervalId]);
+    const note = biasMs === null ? undefined : INTERVAL_TEXT.formatBias(intervalId, biasMs, unit);
+    return { ...stats[intervalId], name: INTERVAL_NAMES[intervalId], note };
+  });
 }
 
 /** Renders nothing for a session that asked no interval. */
 export function IntervalBreakdown({ session }: { readonly session: Session }): ReactElement | null {
+  const unit = useIntervalUnit();
   const attempts = session.attempts.filter(isIntervalAttempt);
   if (attempts.length === 0) return null;
   const stats = attempts.reduce(addIntervalResult, EMPTY_INTERVAL_STATS);
-  return (
-    <Panel style={styles.panel}>
-      <Typography variant="heading" headingLevel={2}>
-        {INTERVAL_TEXT.byInterval}
-      </Typography>
-      <IntervalScores stats={stats} />
-    </Panel>
-  );
+  return <ScorePanel title={INTERVAL_TEXT.byInterval} scores={listIntervalScores(stats, unit)} />;
 }
-
-const styles = StyleSheet.create({
-  panel: { gap: SPACE.md },
-  interval: { gap: SPACE.xs },
-});

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { HeroFigures } from '@/components/controls/HeroFigures';
 import { AnswerList } from '@/components/summary/AnswerList';
-import { LethalTag } from '@/components/summary/LethalTag';
 import { MONITOR_TEXT } from '@/constants/monitorText';
 import { sumWatches } from '@/progress/monitorStats';
 import { isLethalQuestion } from '@/quiz/examResults';
@@ -30,16 +29,6 @@ export function MonitorFigures({ session: { attempts } }: MonitorSummaryProps): 
   );
 }
 
-/** Lethal rhythms come first. */
 export function PatientList({ session }: MonitorSummaryProps): ReactElement {
-  const attempts = [...session.attempts].sort(
-    (first, second) => Number(isLethalQuestion(second)) - Number(isLethalQuestion(first)),
-  );
-  return (
-    <AnswerList
-      session={session}
-      attempts={attempts}
-      renderTag={(attempt) => isLethalQuestion(attempt) && <LethalTag />}
-    />
-  );
+  return <AnswerList session={session} isLethal={isLethalQuestion} />;
 }

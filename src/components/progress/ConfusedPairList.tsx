@@ -1,11 +1,42 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Panel } from '@/components/controls/Panel';
+import { PillButton } from '@/components/controls/PillButton';
+import { Typography } from '@/components/controls/Typography';
 import { useStartSession, type NavigationMethod } from '@/components/shell/useStartSession';
+import { PROGRESS_TEXT } from '@/constants/progressText';
+import { SPACE } from '@/design/metrics';
+import type { RhythmId } from '@/ecg/rhythmIds';
 import type { ConfusedPair } from '@/progress/confusedPairs';
 
-import { ConfusedPairCard } from './ConfusedPairCard';
-
 const MAX_PAIR_COUNT = 2;
+
+interface ConfusedPairCardProps {
+  readonly pair: ConfusedPair;
+  readonly onDrill: (questionPool: readonly RhythmId[]) => void;
+}
+
+function ConfusedPairCard({ pair, onDrill }: ConfusedPairCardProps): ReactElement {
+  const title = PROGRESS_TEXT.formatPair(...pair.rhythmIds);
+  return (
+    <Panel style={styles.card}>
+      <View accessible style={styles.text}>
+        <Typography variant="bodyStrong">{title}</Typography>
+        <Typography variant="caption" color="muted">
+          {PROGRESS_TEXT.formatConfusionCount(pair.count)}
+        </Typography>
+      </View>
+      <PillButton
+        isCompact
+        tone="inverse"
+        label={PROGRESS_TEXT.drillPair}
+        aria-label={`${PROGRESS_TEXT.drillPair}: ${title}`}
+        onPress={() => onDrill(pair.rhythmIds)}
+      />
+    </Panel>
+  );
+}
 
 interface ConfusedPairListProps {
   /** Most confused first. */
@@ -28,3 +59,8 @@ export function ConfusedPairList({
       />
     ));
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: SPACE.md },
+  text: { flexGrow: 1, flexBasis: '45%' },
+});

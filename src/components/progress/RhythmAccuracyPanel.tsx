@@ -21,7 +21,9 @@ interface RhythmAccuracyPanelProps {
 export function RhythmAccuracyPanel({ record }: RhythmAccuracyPanelProps): ReactElement {
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const stats = record.progress.rhythmStats;
-  const schedule = listScheduledRhythms(record);
+  const dueDayCounts = new Map(
+    listScheduledRhythms(record).map(({ rhythmId, daysUntilDue }) => [rhythmId, daysUntilDue]),
+  );
   const attempted = RHYTHMS.filter(({ id }) => stats[id].attemptCount > 0).sort((first, second) =>
     compareWeakestFirst(stats[first.id], stats[second.id]),
   );
@@ -35,11 +37,17 @@ export function RhythmAccuracyPanel({ record }: RhythmAccuracyPanelProps): React
           <RhythmRow
             name={name}
             stat={stats[id]}
-            daysUntilDue={schedule.find(({ rhythmId }) => rhythmId === id)?.daysUntilDue}
+            daysUntilDue={dueDayCounts.get(id)}
             isExpanded={id === expandedId}
             onPress={() => setExpandedId(id === expandedId ? null : id)}
           />
-          {id === expandedId && <RhythmDetail rhythmId={id} record={record} />}
+          {id === expandedId && (
+            <RhythmDetail
+              rhythmId={id}
+              record={record}
+              isPaused={stats[id].attemptCount > 0 && !dueDayCounts.has(id)}
+            />
+          )}
         </Fragment>
       ))}
       <Typography variant="caption" color="muted" style={styles.legend}>

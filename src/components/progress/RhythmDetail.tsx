@@ -18,10 +18,12 @@ const MAX_DRILL_PARTNER_COUNT = 2;
 interface RhythmDetailProps {
   readonly rhythmId: RhythmId;
   readonly record: LearnerRecord;
+  /** True if the rhythm has been met but is outside the review schedule. */
+  readonly isPaused: boolean;
 }
 
 /** What the rhythm is confused with, and a drill against those or else against its look-alikes. */
-export function RhythmDetail({ rhythmId, record }: RhythmDetailProps): ReactElement {
+export function RhythmDetail({ rhythmId, record, isPaused }: RhythmDetailProps): ReactElement {
   const startSession = useStartSession();
   const { progress, profile } = record;
   const confusions = listConfusedPairs(progress.confusions, progress.rhythmStats)
@@ -40,6 +42,7 @@ export function RhythmDetail({ rhythmId, record }: RhythmDetailProps): ReactElem
           ? PROGRESS_TEXT.formatConfusedWith(confusions)
           : PROGRESS_TEXT.formatLookAlikeDrill(partnerIds)}
       </Typography>
+      {isPaused && <Typography variant="caption">{PROGRESS_TEXT.paused}</Typography>}
       <View style={styles.actions}>
         <PillButton
           isCompact

@@ -1,13 +1,19 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { NavigationRow } from '@/components/controls/NavigationRow';
+import { Glyph } from '@/components/controls/Glyph';
 import { RowPanel } from '@/components/controls/RowPanel';
 import { SectionTitle } from '@/components/controls/SectionTitle';
+import { Touchable } from '@/components/controls/Touchable';
+import { Typography } from '@/components/controls/Typography';
 import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
 import { describeAttempt } from '@/constants/attemptText';
+import { EXAM_RESULT_TEXT } from '@/constants/examResultText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
+import { SPACE } from '@/design/metrics';
 import { isCloseAttempt } from '@/quiz/attempts';
+import { MODES } from '@/quiz/modes';
 import type { Attempt } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
@@ -17,46 +23,90 @@ import { AttemptTrace } from './AttemptTrace';
 /** The list is not virtualized, and a review can hold 200 answers. */
 const MAX_TRACE_COUNT = 40;
 
+function LethalTag(): ReactElement {
+  return (
+    <View style={styles.tag}>
+      <Glyph name="warning" size="sm" color="incorrect" />
+      <Typography variant="label" color="incorrect">
+        {EXAM_RESULT_TEXT.lethal}
+      </Typography>
+    </View>
+  );
+}
+
+interface AnswerRowProps {
+  readonly session: Session;
+  readonly attempt: Attempt;
+  readonly isLethal: boolean;
+  readonly isTraceAllowed: boolean;
+}
+
+function AnswerRow({ session, attempt, isLethal, isTraceAllowed }: AnswerRowProps): ReactElement {
+  const { subject, verdict } = describeAttempt(attempt, useIntervalUnit());
+  const attemptIndex = session.attempts.indexOf(attempt);
+  const isFirstOnStrip = attemptIndex % MODES[session.mode].questionsPerStrip === 0;
+  return (
+    <Touchable
+      onPress={() => router.navigate(`/session/${session.id}/${attemptIndex + 1}`)}
+      style={styles.row}
+    >
+      <View style={styles.summary}>
+        <VerdictGlyph isCorrect={attempt.isCorrect} isClose={isCloseAttempt(attempt)} />
+        <View style={styles.text}>
+          <View style={styles.heading}>
+            <Typography variant="bodyStrong" style={styles.subject}>
+              {`${attemptIndex + 1}. ${subject}`}
+            </Typography>
+            {isLethal && <LethalTag />}
+          </View>
+          <Typography variant="caption" color="muted">
+            {verdict}
+          </Typography>
+        </View>
+        <Glyph name="chevron-forward" color="muted" />
+      </View>
+      {isTraceAllowed && isFirstOnStrip && <AttemptTrace attempt={attempt} />}
+    </Touchable>
+  );
+}
+
 interface AnswerListProps {
   readonly session: Session;
   readonly title?: string;
-  /** The attempts to list, in display order. Defaults to all of them. */
+  /** Defaults to all the attempts of `session`. */
   readonly attempts?: readonly Attempt[];
-  readonly renderTag?: (attempt: Attempt) => ReactNode;
+  /** Selects the attempts that come first, tagged as lethal. */
+  readonly isLethal?: (attempt: Attempt) => boolean;
 }
 
-export function AnswerList({
-  session,
-  title = SUMMARY_TEXT.answers,
-  attempts,
-  renderTag,
-}: AnswerListProps): ReactElement | null {
-  const unit = useIntervalUnit();
-  const shownAttempts = attempts ?? session.attempts;
-  if (shownAttempts.length === 0) return null;
+export function AnswerList(props: AnswerListProps): ReactElement | null {
+  const { session, title = SUMMARY_TEXT.answers, isLethal } = props;
+  const attempts = props.attempts ?? session.attempts;
+  if (attempts.length === 0) return null;
+  const lethalAttempts = isLethal ? attempts.filter(isLethal) : [];
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
       <RowPanel>
-        {shownAttempts.map((attempt, rowIndex) => {
-          const answerNumber = session.attempts.indexOf(attempt) + 1;
-          const { subject, verdict } = describeAttempt(attempt, unit);
-          return (
-            <NavigationRow
-              key={answerNumber}
-              leading={
-                <VerdictGlyph isCorrect={attempt.isCorrect} isClose={isCloseAttempt(attempt)} />
-              }
-              title={`${answerNumber}. ${subject}`}
-              detail={verdict}
-              trailing={renderTag?.(attempt)}
-              onPress={() => router.navigate(`/session/${session.id}/${answerNumber}`)}
-            >
-              {rowIndex < MAX_TRACE_COUNT && <AttemptTrace attempt={attempt} />}
-            </NavigationRow>
-          );
-        })}
+        {[...new Set([...lethalAttempts, ...attempts])].map((attempt, rowIndex) => (
+          <AnswerRow
+            key={attempt.sequence}
+            session={session}
+            attempt={attempt}
+            isLethal={rowIndex < lethalAttempts.length}
+            isTraceAllowed={rowIndex < MAX_TRACE_COUNT}
+          />
+        ))}
       </RowPanel>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: SPACE.xs, paddingVertical: SPACE.md },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  text: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  subject: { flexGrow: 1, flexShrink: 1 },
+  tag: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
+});

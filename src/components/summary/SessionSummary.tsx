@@ -22,12 +22,10 @@ import { useAppStore } from '@/state/appStoreContext';
 
 import { AnswerList } from './AnswerList';
 import { BasicsOutcome } from './BasicsOutcome';
-import { DailyDonePanel } from './DailyDonePanel';
 import { PathOutcome } from './PathOutcome';
-import { ReviewOutcome } from './ReviewOutcome';
 import { SummaryActions } from './SummaryActions';
 import { DrillFigures, ScoreFigures, SpeedFigures } from './SummaryFigures';
-import { WeakOutcome } from './WeakOutcome';
+import { DailyOutcome, ReviewOutcome, WeakOutcome } from './SummaryOutcomes';
 
 interface SessionSummaryProps {
   readonly session: Session;
@@ -56,7 +54,7 @@ const SUMMARY_PARTS: Readonly<Record<ModeId, SummaryParts | OwnPage>> = {
   interval: { Figures: ScoreFigures, Details: IntervalBreakdown },
   abg: { Figures: ScoreFigures, Details: AbgBreakdown },
   mock: { Page: ExamResult },
-  daily: { Figures: ScoreFigures },
+  daily: { Figures: ScoreFigures, Details: DailyOutcome },
   weak: { Figures: ScoreFigures, Details: WeakOutcome },
   review: { Figures: ScoreFigures },
   dueReview: { Figures: ScoreFigures, Details: ReviewOutcome },
@@ -68,9 +66,8 @@ function StandardSummary({
   Details,
   Answers = AnswerList,
 }: SessionSummaryProps & SummaryParts): ReactElement {
-  const { id, mode, config, state, attempts, dailyDate } = session;
+  const { id, mode, config, state, attempts } = session;
   const badgeIds = useAppStore(({ badges }) => listSessionBadges(badges, id));
-  const isTodaysDaily = useAppStore(({ today }) => today === dailyDate);
   const isPerfect =
     state === 'completed' &&
     attempts.every((attempt) => attempt.isCorrect && !hasWatchError(attempt));
@@ -82,7 +79,6 @@ function StandardSummary({
       footer={<SummaryActions session={session} />}
     >
       <Figures session={session} />
-      {isTodaysDaily && state === 'completed' && <DailyDonePanel />}
       {config.stage && <PathOutcome stage={config.stage} />}
       <BasicsOutcome session={session} />
       <EarnedBadges badgeIds={badgeIds} />

@@ -1,18 +1,19 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Meter } from '@/components/controls/Meter';
+import { Panel } from '@/components/controls/Panel';
 import { Typography } from '@/components/controls/Typography';
 import { PROGRESS_TEXT } from '@/constants/progressText';
 import { SIZE, SPACE } from '@/design/metrics';
+import type { Score } from '@/quiz/score';
 
-interface AccuracyBarProps {
+export interface ScoreRow extends Score {
   readonly name: string;
-  readonly correctCount: number;
-  readonly attemptCount: number;
+  readonly note?: string;
 }
 
-export function AccuracyBar({ name, correctCount, attemptCount }: AccuracyBarProps): ReactElement {
+function AccuracyBar({ name, note, correctCount, attemptCount }: ScoreRow): ReactElement {
   const hasAttempts = attemptCount > 0;
   return (
     <View style={styles.bar}>
@@ -32,11 +33,43 @@ export function AccuracyBar({ name, correctCount, attemptCount }: AccuracyBarPro
         </View>
       </View>
       <Meter fraction={hasAttempts ? correctCount / attemptCount : 0} />
+      {note !== undefined && (
+        <Typography variant="caption" color="muted">
+          {note}
+        </Typography>
+      )}
     </View>
   );
 }
 
+interface ScorePanelProps extends PropsWithChildren {
+  readonly title: string;
+  readonly scores: readonly ScoreRow[];
+  /** Shown beside the title. */
+  readonly action?: ReactNode;
+}
+
+/** A titled card with a bar for each score. */
+export function ScorePanel({ title, scores, action, children }: ScorePanelProps): ReactElement {
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.labels}>
+        <Typography variant="heading" headingLevel={2} style={styles.title}>
+          {title}
+        </Typography>
+        {action}
+      </View>
+      {scores.map((score) => (
+        <AccuracyBar key={score.name} {...score} />
+      ))}
+      {children}
+    </Panel>
+  );
+}
+
 const styles = StyleSheet.create({
+  panel: { gap: SPACE.md },
+  title: { flexGrow: 1, flexShrink: 1 },
   bar: { gap: SPACE.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
   name: { flexShrink: 1 },
