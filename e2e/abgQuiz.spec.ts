@@ -5,6 +5,7 @@ import { formatOutcome } from '@/abg/gasWording';
 import { createGasSteps } from '@/quiz/gasSteps';
 
 import { test } from './support/fixtures';
+import { emulatePhone, expectAllInView, PHONES } from './support/phones';
 import { readQuestion } from './support/savedState';
 import {
   answerStepCorrectly,
@@ -52,4 +53,14 @@ test('an advanced set keeps its values and every option in view on a small phone
   }
 
   await expect(getHeading(page, 'By step')).toBeVisible();
+});
+
+test('a quick case shows all twelve answers on every phone', async ({ page }) => {
+  await openApp(page);
+  await startAbgQuiz(page, /^Quick ABG/);
+
+  for (const phone of Object.values(PHONES)) {
+    await emulatePhone(page, phone);
+    await expectAllInView(getButton(page, /^(Respiratory acidosis|Metabolic alkalosis): Full$/));
+  }
 });

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { generateStrip } from '@/ecg/generateStrip';
+
 import { test } from './support/fixtures';
 import { convertToXs, measureByDragging, readBeat } from './support/intervalActions';
 import { emulatePhone, expectAllInView, PHONES } from './support/phones';
@@ -59,3 +61,21 @@ for (const [phoneName, phone] of Object.entries(PHONES)) {
     await expectAllInView(getText(page, /first movement of the QRS|leaves the baseline/));
   });
 }
+
+test("a beat near the strip's end opens in view on a landscape phone", async ({ page }) => {
+  await emulatePhone(page, PHONES.landscape);
+  await openApp(page, '/', (driver) => {
+    let peakMs = 0;
+    while (peakMs < 5200) {
+      const [{ stripKey, beatIndex }] = driver.getSession(
+        driver.startSession({ mode: 'interval' }),
+      ).pendingQuestions;
+      ({ peakMs } = generateStrip(stripKey).beats[beatIndex]);
+    }
+  });
+
+  await pressButton(page, /^Interval Drill/);
+  await getButton(page, 'Nudge left').click({ trial: true });
+
+  await expectAllInView(getText(page, 'This beat'));
+});

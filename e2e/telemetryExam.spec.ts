@@ -6,6 +6,7 @@ import { repeatResult } from '@test/standIns/storeDriver';
 
 import { test } from './support/fixtures';
 import { measureByDragging } from './support/intervalActions';
+import { emulatePhone, PHONES } from './support/phones';
 import {
   getButton,
   getHeading,
@@ -35,4 +36,16 @@ test('the Telemetry exam is passed with its measurements dragged', async ({ page
 
   await expect(getHeading(page, 'Passed')).toBeVisible();
   await expect(getText(page, 'What you missed')).toHaveCount(0);
+});
+
+test('the start page keeps two perfect scores on one line of a narrow phone', async ({ page }) => {
+  await emulatePhone(page, PHONES.narrow);
+  await openApp(page, '/start/mock', (driver) =>
+    driver.playSession({ mode: 'mock' }, repeatResult(true, 20)),
+  );
+
+  const firstBox = await getText(page, 'Time limit').boundingBox();
+  const lastBox = await getText(page, 'Last').boundingBox();
+
+  expect(lastBox.y).toBe(firstBox.y);
 });

@@ -76,7 +76,9 @@ export function describeAttempt(attempt: Attempt, unit: IntervalUnit): AttemptWo
     case 'quickAbg':
       return {
         subject: formatOutcome(attempt.abgCase),
-        verdict: attempt.isCorrect ? SESSION_TEXT.correct : `You ${describeGasError(attempt)}`,
+        verdict: attempt.isCorrect
+          ? SESSION_TEXT.correct
+          : `${SESSION_TEXT.incorrect}. You ${describeGasError(attempt)}`,
         miss: `${pronoun} ${describeGasError(attempt)}`,
       };
     case 'advancedAbg':

@@ -89,7 +89,6 @@ export const INTERVAL_TEXT = {
   noPr: 'No PR to measure',
   none: 'None to measure',
   next: 'Next',
-  locked: 'Locked',
   byInterval: 'By interval',
   formatInputError,
   describeAnswer,

@@ -3,7 +3,7 @@ export const SETTINGS_TAB_TEXT = {
   title: 'Settings',
   groups: { practice: 'Practice', units: 'Units', device: 'Display and feedback', about: 'About' },
   dayStart: {
-    label: 'My day starts at',
+    label: 'Day starts at',
     detail: 'Keeps a night shift on one study day.',
   },
   stripLength: {

@@ -1,6 +1,4 @@
 export const STEP_TEXT = {
-  correct: 'Correct',
-  wrong: 'Wrong',
   now: 'Now',
   locked: 'locked',
   formatPosition: (stepNumber: number, stepCount: number): string =>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { AbgCase, GasValues } from '@/abg/abgCase';
 import type { AdvancedCase } from '@/abg/advanced/advancedCase';
@@ -17,6 +17,8 @@ import type { GasQuestion } from '@/quiz/question';
 import { useGasUnit } from '@/state/useGasUnit';
 
 import { RangeGauge } from './RangeGauge';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 interface GasPanelProps {
   readonly question: GasQuestion;
@@ -102,6 +104,8 @@ interface ReadingProps {
 }
 
 function Reading({ name, value, unit, children }: ReadingProps): ReactElement {
+  // In large text only some labels would wrap, which would misalign the values.
+  const isUnitBelow = useWindowDimensions().fontScale > 1;
   return (
     <View
       accessible
@@ -112,8 +116,8 @@ function Reading({ name, value, unit, children }: ReadingProps): ReactElement {
       <Typography variant="caption" color="muted">
         <Typography variant="caption" style={styles.strong}>
           {name}
-        </Typography>{' '}
-        {unit}
+        </Typography>
+        {isUnitBelow ? `\n${unit || NO_BREAK_SPACE}` : ` ${unit}`}
       </Typography>
       <Typography variant="figureLarge">{value}</Typography>
       {children}

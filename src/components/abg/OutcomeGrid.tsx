@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COMPENSATIONS, PRIMARY_DISORDERS } from '@/abg/abgCase';
@@ -8,6 +8,7 @@ import { COMPENSATION_NAMES, DISORDER_NAMES } from '@/abg/gasWording';
 import { ColumnGrid } from '@/components/controls/ColumnGrid';
 import { OptionButton } from '@/components/controls/OptionButton';
 import { Typography } from '@/components/controls/Typography';
+import { SideColumnContext } from '@/components/shell/contentLayout';
 import { ABG_TEXT } from '@/constants/abgText';
 import { SPACE } from '@/design/metrics';
 
@@ -17,6 +18,8 @@ interface OutcomeGridProps {
 
 /** All twelve outcomes, so that one tap answers. */
 export function OutcomeGrid({ onChoose }: OutcomeGridProps): ReactElement {
+  // Beside the values, a name above each row would push the last row off the screen.
+  const isNameInline = useContext(SideColumnContext);
   return (
     <>
       <View>
@@ -26,9 +29,18 @@ export function OutcomeGrid({ onChoose }: OutcomeGridProps): ReactElement {
         <Typography color="muted">{ABG_TEXT.quickHint}</Typography>
       </View>
       {PRIMARY_DISORDERS.map((primary) => (
-        <View key={primary} style={styles.disorder}>
-          <Typography variant="bodyStrong">{DISORDER_NAMES[primary]}</Typography>
-          <ColumnGrid columnCount={COMPENSATIONS.length} gap={SPACE.sm}>
+        <View key={primary} style={[styles.disorder, isNameInline && styles.inlineDisorder]}>
+          <Typography
+            variant={isNameInline ? 'label' : 'bodyStrong'}
+            style={isNameInline && styles.inlineName}
+          >
+            {DISORDER_NAMES[primary]}
+          </Typography>
+          <ColumnGrid
+            columnCount={COMPENSATIONS.length}
+            gap={SPACE.sm}
+            style={isNameInline && styles.inlineOptions}
+          >
             {COMPENSATIONS.map((compensation) => (
               <OptionButton
                 key={compensation}
@@ -50,4 +62,7 @@ export function OutcomeGrid({ onChoose }: OutcomeGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   disorder: { gap: SPACE.xs },
+  inlineDisorder: { flexDirection: 'row', alignItems: 'center' },
+  inlineName: { width: '30%' },
+  inlineOptions: { flex: 1 },
 });

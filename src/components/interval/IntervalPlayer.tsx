@@ -6,12 +6,18 @@ import { getDisplayedIndex } from '@/components/question/getDisplayedIndex';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { useQuestionStrip } from '@/components/question/useQuestionStrip';
 import { useIsTallWindow } from '@/components/shell/contentLayout';
+import { StepTable } from '@/components/steps/StepTable';
+import { INTERVAL_TEXT } from '@/constants/intervalText';
+import { formatInterval, type IntervalUnit } from '@/ecg/formatInterval';
+import { getBeat, INTERVAL_IDS, INTERVAL_NAMES } from '@/ecg/intervals/beatIntervals';
+import { judgeInterval } from '@/ecg/intervals/judgeInterval';
+import type { Strip } from '@/ecg/strip';
 import { MODES } from '@/quiz/modes';
 import { isIntervalAttempt, type IntervalAttempt, type IntervalQuestion } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
+import { useIntervalUnit } from '@/state/useIntervalUnit';
 
-import { BeatResults } from './BeatResults';
 import { IntervalEntry } from './IntervalEntry';
 import { IntervalFeedback } from './IntervalFeedback';
 import { IntervalQuestionFrame } from './IntervalQuestionFrame';
@@ -24,6 +30,34 @@ function listBeatAttempts(session: Session): IntervalAttempt[] {
   const questionIndex = getDisplayedIndex(session);
   const firstIndex = questionIndex - (questionIndex % questionsPerStrip);
   return session.attempts.slice(firstIndex).filter(isIntervalAttempt);
+}
+
+function formatResult(strip: Strip, attempt: IntervalAttempt, unit: IntervalUnit): string {
+  const { beatIndex, intervalId, expectedMs } = attempt;
+  const judgment = judgeInterval(strip, getBeat(strip, beatIndex), intervalId, unit);
+  if (expectedMs === null || !judgment) return INTERVAL_TEXT.none;
+  return `${formatInterval(expectedMs, unit)}, ${judgment.summary}`;
+}
+
+interface BeatResultsProps {
+  readonly strip: Strip;
+  /** Those made so far on this beat, in the order of INTERVAL_IDS. */
+  readonly attempts: readonly IntervalAttempt[];
+}
+
+function BeatResults({ strip, attempts }: BeatResultsProps): ReactElement {
+  const unit = useIntervalUnit();
+  return (
+    <StepTable
+      results={attempts.map((attempt) => ({
+        title: INTERVAL_NAMES[attempt.intervalId],
+        answer: formatResult(strip, attempt, unit),
+        isCorrect: attempt.isCorrect,
+      }))}
+      pendingTitles={INTERVAL_IDS.slice(attempts.length).map((id) => INTERVAL_NAMES[id])}
+      pendingLabel={INTERVAL_TEXT.next}
+    />
+  );
 }
 
 interface IntervalPlayerProps extends PlayerProps {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/controls/Typography';
 import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
+import { SESSION_TEXT } from '@/constants/sessionText';
 import { STEP_TEXT } from '@/constants/stepText';
 import { SPACE } from '@/design/metrics';
 import type { AnsweredStep } from '@/quiz/gatedSteps';
@@ -32,7 +33,7 @@ export function AnsweredStepRow({
             </Typography>
           </View>
           <Typography variant="bodyStrong" color={isCorrect ? 'correct' : 'incorrect'}>
-            {isCorrect ? STEP_TEXT.correct : STEP_TEXT.wrong}
+            {isCorrect ? SESSION_TEXT.correct : SESSION_TEXT.incorrect}
           </Typography>
         </View>
         {!isCorrect && (

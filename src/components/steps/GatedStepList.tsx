@@ -1,19 +1,16 @@
-import { useContext, type PropsWithChildren, type ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FocusTarget } from '@/components/controls/FocusTarget';
-import { Glyph } from '@/components/controls/Glyph';
-import { RowPanel } from '@/components/controls/RowPanel';
-import { Typography } from '@/components/controls/Typography';
-import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
 import { ScrollToTopContext } from '@/components/shell/PageScrollView';
 import { STEP_TEXT } from '@/constants/stepText';
 import { SPACE } from '@/design/metrics';
-import { partitionSteps, type AnsweredStep } from '@/quiz/gatedSteps';
+import { partitionSteps } from '@/quiz/gatedSteps';
 import { getOptionLabel, type GatedStep, type StepChoices } from '@/steps/gatedStep';
 
 import { AnsweredStepRow } from './AnsweredStepRow';
 import { CurrentStep } from './CurrentStep';
+import { StepTable } from './StepTable';
 
 interface GatedStepListProps {
   readonly steps: readonly GatedStep[];
@@ -27,7 +24,7 @@ interface GatedStepListProps {
 export function GatedStepList(props: GatedStepListProps): ReactElement {
   const { steps, choices, hasEveryReason, onChoose } = props;
   const scrollToTop = useContext(ScrollToTopContext);
-  const { answered, current, locked } = partitionSteps(steps, choices);
+  const { answered, current } = partitionSteps(steps, choices);
   const latest = answered.at(-1);
 
   function chooseOption(stepId: string, optionId: string): void {
@@ -52,52 +49,16 @@ export function GatedStepList(props: GatedStepListProps): ReactElement {
         />
       )}
       <View style={styles.table}>
-        <RowPanel>
-          {answered.map((answer) => (
-            <KeyRow key={answer.step.id} {...answer} />
-          ))}
-          {current && (
-            <StepRow title={current.title} status={STEP_TEXT.now}>
-              <Typography variant="label">{STEP_TEXT.now}</Typography>
-            </StepRow>
-          )}
-          {locked.map(({ id, title }) => (
-            <StepRow key={id} title={title} status={STEP_TEXT.locked}>
-              <Glyph name="lock-closed-outline" color="muted" />
-            </StepRow>
-          ))}
-        </RowPanel>
+        <StepTable
+          results={answered.map(({ step, isCorrect }) => ({
+            title: step.title,
+            answer: getOptionLabel(step, step.correctId),
+            isCorrect,
+          }))}
+          pendingTitles={steps.slice(answered.length).map(({ title }) => title)}
+          pendingLabel={STEP_TEXT.now}
+        />
       </View>
-    </View>
-  );
-}
-
-/** Shows the right answer, which the later steps build on, whatever was chosen. */
-function KeyRow({ step, isCorrect }: AnsweredStep): ReactElement {
-  const label = getOptionLabel(step, step.correctId);
-  return (
-    <StepRow title={step.title} status={STEP_TEXT.formatKeyStatus(label, isCorrect)}>
-      <Typography variant="caption" style={styles.key}>
-        {isCorrect ? label : STEP_TEXT.formatCorrection(label)}
-      </Typography>
-      <VerdictGlyph isCorrect={isCorrect} />
-    </StepRow>
-  );
-}
-
-interface StepRowProps extends PropsWithChildren {
-  readonly title: string;
-  /** What `children` show, for screen readers. */
-  readonly status: string;
-}
-
-function StepRow({ title, status, children }: StepRowProps): ReactElement {
-  return (
-    <View accessible role="group" aria-label={`${title}, ${status}`} style={styles.row}>
-      <Typography variant="caption" color="muted" style={styles.title}>
-        {title}
-      </Typography>
-      {children}
     </View>
   );
 }
@@ -105,7 +66,4 @@ function StepRow({ title, status, children }: StepRowProps): ReactElement {
 const styles = StyleSheet.create({
   list: { gap: SPACE.xs },
   table: { marginTop: SPACE.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
-  key: { flexShrink: 1, textAlign: 'right' },
 });

@@ -32,19 +32,21 @@ interface ViewOptions extends Pick<
   readonly viewKey?: string;
 }
 
-/** Jumps to focusMs when viewKey changes, and scrolls there when the markup alone does. */
+/** Jumps to focusMs when viewKey or a marked strip's width changes, and scrolls there for new markup. */
 function useScrollToFocus(
   viewport: Viewport,
   viewKey: string,
   markup: StripMarkup | undefined,
   focusMs: number,
 ): void {
-  const previousRef = useRef<{ viewKey?: string; markup?: StripMarkup }>({});
+  const previousRef = useRef<{ viewKey?: string; markup?: StripMarkup; width?: number }>({});
   useLayoutEffect(() => {
     const previous = previousRef.current;
-    if (viewKey !== previous.viewKey) viewport.centerMs.set(focusMs);
+    const { width } = viewport;
+    const isResized = markup !== undefined && width !== previous.width;
+    if (viewKey !== previous.viewKey || isResized) viewport.centerMs.set(focusMs);
     else if (markup && markup !== previous.markup) animateToCenter(viewport, focusMs);
-    previousRef.current = { viewKey, markup };
+    previousRef.current = { viewKey, markup, width };
   }, [viewport, viewKey, markup, focusMs]);
 }
 
