@@ -28,7 +28,7 @@ test('Acceptance check 6: Mock Exam time-out', async () => {
   app.clock.advanceBy(15 * MINUTE_MS);
   await changeAppState('active');
 
-  expect(screen.getByText('Time is up')).toBeVisible();
+  expect(screen.getByText(/^Time ran out with 15 questions blank\./)).toBeVisible();
   expect(getFigure('Score')).toBe('25%');
   expect(screen.getAllByText('Not answered')).toHaveLength(15);
 });
