@@ -23,6 +23,8 @@ test.each([
 
 test.each([
   ['sinusTachycardia', 2, 'has a QRS little taller than its T and P waves'],
+  ['sinusTachycardia', 2_273_232_419, 'has an inverted T that joins its P wave'],
+  ['sinusTachycardia', 1_757_011_913, 'has an ST segment that dips like a flutter wave'],
   ['normalSinus', 9, 'has a tremor that could be called artefact'],
   ['sinusBradycardia', 73_000_108, 'has a tremor that could be called artefact'],
   ['firstDegreeBlock', 73_002_515, 'has a tremor that hides the onset of its P waves'],

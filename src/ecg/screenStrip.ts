@@ -24,6 +24,10 @@ const FRAGMENT_FRACTION_OF_LARGEST = 0.3;
 /** Ten waves, which is one long spindle of torsades. */
 const ORDERLY_SWING_COUNT = 20;
 
+function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
 function countsAsAccelerated({ beats }: Strip): boolean {
   return beats.filter(({ peakMs }) => peakMs < COUNTING_WINDOW_MS).length > MAX_ESCAPE_BEAT_COUNT;
 }
@@ -44,7 +48,7 @@ function measureUprightSize({ samples }: Strip, waves: readonly WaveSpan[]): num
     const baseMv = Math.min(wave[0] as number, wave[wave.length - 1] as number);
     return (Math.max(...wave) - baseMv) * (endMs - onsetMs);
   });
-  return sizes.reduce((sum, size) => sum + size, 0) / sizes.length;
+  return sumValues(sizes) / sizes.length;
 }
 
 /** Two like waves between each pair of complexes read as atrial waves conducted 2:1. */
@@ -52,6 +56,10 @@ function hasPLikeT(strip: Strip): boolean {
   const tWaves = strip.beats.map(({ tWave }) => tWave);
   const ratio = measureUprightSize(strip, tWaves) / measureUprightSize(strip, strip.pWaves);
   return isWithinRange(ratio, ALIKE_SIZE_RATIO);
+}
+
+function getSampleMv({ samples }: Strip, timeMs: number): number {
+  return samples[Math.round(timeMs / SAMPLE_PERIOD_MS)] as number;
 }
 
 function getSpanRangeMv({ samples }: Strip, fromMs: number, toMs: number): Range {
@@ -80,21 +88,21 @@ function hasWaveLikeQrs(strip: Strip): boolean {
   );
 }
 
-function imitatesFlutter(strip: Strip): boolean {
-  return hasPLikeT(strip) || hasWaveLikeQrs(strip);
+/** An ST-T that dips further than it rises makes a sawtooth with the P wave after it. */
+function hasDepressedStT(strip: Strip): boolean {
+  const netHeightsMv = strip.beats.slice(0, -1).map(({ qrs, tWave }) => {
+    const [minMv, maxMv] = getSpanRangeMv(strip, qrs.endMs, tWave.endMs);
+    return minMv + maxMv - 2 * getSampleMv(strip, tWave.endMs);
+  });
+  return sumValues(netHeightsMv) < 0;
 }
 
 /** The smaller of the fall into a flutter wave's tip and the rise out of it, within `gap`. */
 function measureToothMv(strip: Strip, wave: WaveSpan, gap: WaveSpan): number {
   const tipMs = getMidpointMs(wave);
-  const fall = { onsetMs: Math.max(wave.onsetMs, gap.onsetMs), endMs: tipMs };
-  const rise = { onsetMs: tipMs, endMs: Math.min(wave.endMs, gap.endMs) };
-  const tipMv = strip.samples[Math.round(tipMs / SAMPLE_PERIOD_MS)] as number;
-  return (
-    Math.min(
-      ...[fall, rise].map(({ onsetMs, endMs }) => getSpanRangeMv(strip, onsetMs, endMs)[1]),
-    ) - tipMv
-  );
+  const [, crestBeforeMv] = getSpanRangeMv(strip, Math.max(wave.onsetMs, gap.onsetMs), tipMs);
+  const [, crestAfterMv] = getSpanRangeMv(strip, tipMs, Math.min(wave.endMs, gap.endMs));
+  return Math.min(crestBeforeMv, crestAfterMv) - getSampleMv(strip, tipMs);
 }
 
 /** Where the QRS and T hide all but one tooth in most cycles, it reads as an inverted P wave. */
@@ -150,24 +158,28 @@ function hasHeavyTremor(strip: Strip): boolean {
   return sumHeightsMv(strip, baselines) > MAX_TREMOR_RATIO_TO_P * sumHeightsMv(strip, pWaves);
 }
 
-type AmbiguityTests = Partial<Record<RhythmId, (strip: Strip) => boolean>>;
+type AmbiguityTests = Partial<Record<RhythmId, readonly ((strip: Strip) => boolean)[]>>;
 
-const SHARED_TESTS: AmbiguityTests = {
-  sinusTachycardia: imitatesFlutter,
-  junctional: countsAsAccelerated,
-  ventricularFibrillation: imitatesTorsades,
-  completeHeartBlock: imitatesWenckebach,
+const TEXTBOOK_TESTS: AmbiguityTests = {
+  sinusTachycardia: [hasPLikeT, hasWaveLikeQrs],
+  junctional: [countsAsAccelerated],
+  ventricularFibrillation: [imitatesTorsades],
+  completeHeartBlock: [imitatesWenckebach],
 };
 
 const AMBIGUITY_TESTS: Readonly<Record<StripLevel, AmbiguityTests>> = {
-  textbook: SHARED_TESTS,
+  textbook: TEXTBOOK_TESTS,
   ward: {
-    ...SHARED_TESTS,
-    normalSinus: hasHeavyTremor,
-    sinusBradycardia: hasHeavyTremor,
-    sinusTachycardia: (strip) => imitatesFlutter(strip) || hasHeavyTremor(strip),
-    firstDegreeBlock: hasHeavyTremor,
-    atrialFlutter: hidesSawtooth,
+    ...TEXTBOOK_TESTS,
+    normalSinus: [hasHeavyTremor],
+    sinusBradycardia: [hasHeavyTremor],
+    sinusTachycardia: [hasPLikeT, hasWaveLikeQrs, hasDepressedStT, hasHeavyTremor],
+    sinusArrhythmia: [hasHeavyTremor],
+    atrialFlutter: [hidesSawtooth],
+    pvc: [hasHeavyTremor],
+    firstDegreeBlock: [hasHeavyTremor],
+    bundleBranchBlock: [hasHeavyTremor],
+    preExcitation: [hasHeavyTremor],
   },
 };
 
@@ -176,5 +188,8 @@ const AMBIGUITY_TESTS: Readonly<Record<StripLevel, AmbiguityTests>> = {
  * are skipped and not redrawn. Only a rhythm with a test pays for generating the strip.
  */
 export function isAmbiguousStrip(key: StripKey): boolean {
-  return AMBIGUITY_TESTS[key.level][key.rhythmId]?.(generateStrip(key)) ?? false;
+  const tests = AMBIGUITY_TESTS[key.level][key.rhythmId];
+  if (!tests) return false;
+  const strip = generateStrip(key);
+  return tests.some((isAmbiguous) => isAmbiguous(strip));
 }

@@ -72,7 +72,7 @@ const HIGHER_RATIO_LIMITS: WardLimits = {
 /** The QRS starts after the crest, since it would merge with the rise and measure wide. */
 const UPRIGHT_LIMITS: WardLimits = { ...HIGHER_RATIO_LIMITS, qrsOnsetFractionOfWave: [1.02, 1.1] };
 /** At 2:1 a larger T wave hides a tooth, and where the ratio varies it imitates coarse AF. */
-const WARD_T_WAVE_GAIN = { withTwoToOne: 0.25, other: 0.5 };
+const WARD_T_WAVE_GAIN = { withTwoToOne: 0.25, other: 0.4 };
 const MIN_QRS_MS = 72;
 const UPRIGHT_PROBABILITY = 0.22;
 

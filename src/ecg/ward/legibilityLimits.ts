@@ -29,7 +29,7 @@ const MIN_QRS_MV = {
   underArtifact: 1.25,
 };
 /** With an irregular R-R, the waves must be plainly larger than those of coarse AF. */
-const MIN_FLUTTER_MV = { twoToOne: 0.2, variable: 0.24 };
+const MIN_FLUTTER_MV = { fixed: 0.2, variable: 0.24 };
 /**
  * At speed, an inverted T wave imitates flutter, and so does one no taller than the P wave beside
  * it. A flat one hides the long QT before torsades.
@@ -55,9 +55,8 @@ function getMinQrsMv(layout: RhythmLayout): number {
 
 function getMinFlutterMv({ flutterWaves = [], complexes }: RhythmLayout): number {
   const [wave] = flutterWaves;
-  if (!wave) return 0;
-  if (getCountedSpreadMs(complexes) > getWidthMs(wave) / 2) return MIN_FLUTTER_MV.variable;
-  return Math.round(flutterWaves.length / complexes.length) === 2 ? MIN_FLUTTER_MV.twoToOne : 0;
+  const isVariable = wave && getCountedSpreadMs(complexes) > getWidthMs(wave) / 2;
+  return MIN_FLUTTER_MV[isVariable ? 'variable' : 'fixed'];
 }
 
 function getMinTMv(layout: RhythmLayout): number | null {
