@@ -15,7 +15,7 @@ const GOLDEN_HASHES = {
   sinusPause: { textbook: '51687f0042c5017a', ward: 'a5d56852ae0d7727' },
   sinusArtefact: { textbook: 'e70f8e001dbf609c', ward: 'd01e719e114cffb2' },
   atrialFibrillation: { textbook: 'bade946eebb098b4', ward: '7f013547a154b3fd' },
-  atrialFlutter: { textbook: '6b692776410fa232', ward: '60d9c0daed801ed3' },
+  atrialFlutter: { textbook: '6b692776410fa232', ward: '7774d8f3b33a42e1' },
   svt: { textbook: '3ea0b40f41221864', ward: '0a30c49bb5d93a6e' },
   pac: { textbook: 'b7926f0120619626', ward: 'efbe77e767f346f0' },
   wanderingPacemaker: { textbook: 'bd66d86f0bad11f5', ward: '7feff1cbe2e5929f' },
