@@ -1,7 +1,7 @@
 import { layOutStrip } from '@/ecg/generateStrip';
 import { TRACE_MAX_MV, TRACE_MIN_MV } from '@/ecg/paperScale';
 import { RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
-import { findFairStripKey, sampleStripKey } from '@/ecg/sampleStripKey';
+import { isAmbiguousStrip } from '@/ecg/screenStrip';
 import { getStripId, type Beat, type Strip, type StripKey, type WaveSpan } from '@/ecg/strip';
 import { concatLayouts, layOutConductedBeats } from '@/ecg/timing/conductedBeats';
 import { sampleImpulseTimes } from '@/ecg/timing/impulseTrain';
@@ -14,7 +14,7 @@ import { SAMPLE_PERIOD_MS, SAMPLE_RATE_HZ } from '@/ecg/waves/curve';
 import { getVoltageRange } from '@/ecg/waves/voltageRange';
 import { hashText } from '@/random/hash';
 import { createRandom, type Random } from '@/random/mulberry32';
-import { sampleUntilAccepted } from '@/random/sampling';
+import { sampleSeed, sampleUntilAccepted } from '@/random/sampling';
 
 import { findChangeMs } from './findChange';
 import { isNormalSinus } from './leadInSinus';
@@ -137,7 +137,7 @@ function tryCreateTrace(key: StripKey): MonitorTrace | null {
   const { breathing, durationMs: endMs } = stripContext;
   const context = { ...stripContext, random: createRandom(hashText(`leadIn:${key.seed}`)) };
   const onset = sampleOnset(context, trimLayout(layout));
-  if (!onset || !isNormalSinus(onset.sinus)) return null;
+  if (!onset || !isNormalSinus(onset.sinus) || isAmbiguousStrip(key)) return null;
   const changeMs = findChangeMs(onset, endMs);
   const leadInMs = sampleLeadInMs(context.random, changeMs ?? 0);
   const traceLayout = prependSinusBeats(context, onset);
@@ -168,7 +168,7 @@ function tryCreateTrace(key: StripKey): MonitorTrace | null {
 export function findMonitorTrace(key: StripKey): MonitorTrace {
   const random = createRandom(key.seed);
   return (
-    tryCreateTrace(findFairStripKey(key)) ??
-    sampleUntilAccepted(() => tryCreateTrace(sampleStripKey(random, key)))
+    tryCreateTrace(key) ??
+    sampleUntilAccepted(() => tryCreateTrace({ ...key, seed: sampleSeed(random) }))
   );
 }
