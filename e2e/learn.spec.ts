@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getRhythm } from '@/ecg/rhythmCatalog';
+
 import { test } from './support/fixtures';
 import { emulatePhone, expectAllInView, PHONES } from './support/phones';
 import { dragTouch, getPaper, getPaperCenterY, readScrollMs } from './support/stripActions';
@@ -99,6 +101,27 @@ test('New example brings the strip back into view from the end of a rhythm page'
   await pressButton(page, 'New example');
 
   await expectAllInView(getHeading(page, 'SVT'));
+});
+
+test.describe('the Enter key', () => {
+  test('selects a part of a lesson', async ({ page }) => {
+    await openApp(page, '/basics/paper');
+    await expect(page.locator(':focus')).toHaveText(/^A small box/);
+
+    await page.getByRole('radio', { name: 'Height' }).press('Enter');
+
+    await expect(getHeading(page, 'Height is voltage')).toBeVisible();
+  });
+
+  test('opens the source of a rhythm page', async ({ page }) => {
+    await page.addInitScript('window.open = (url) => (window.openedUrl = url)');
+    await openApp(page, '/rhythm/svt');
+    await expect(page.locator(':focus')).toHaveText(/SVT$/);
+
+    await page.getByRole('link').press('Enter');
+
+    expect(await page.evaluate('window.openedUrl')).toBe(getRhythm('svt').source.url);
+  });
 });
 
 test.describe('the Learn tab', () => {

@@ -1,10 +1,11 @@
 import type { DOMAttributes } from 'react';
 
-/** react-native-web handles Space on buttons only; radios, checkboxes and switches need it too. */
+/** react-native-web handles Space on buttons only, and leaves Enter on a link to its href. */
 export function getKeyboardActivationProps(onPress: () => void): DOMAttributes<HTMLElement> {
   return {
     onKeyDown: (event) => {
-      if (event.key !== ' ' || event.repeat) return;
+      const key = event.currentTarget.getAttribute('role') === 'link' ? 'Enter' : ' ';
+      if (event.key !== key || event.repeat) return;
       event.preventDefault();
       onPress();
     },
