@@ -10,7 +10,7 @@ async function openSession(driver, sessionId) {
   return launchApp({ ...driver.dependencies, url: `/session/${sessionId}` });
 }
 
-test('the summary of a stage lists its unmastered rhythms', async () => {
+test('the summary of a stage lists its unmastered rhythms, and what masters one', async () => {
   const driver = await launchStore();
   const sessionId = driver.playSession(
     { mode: 'rhythm', stage: 'junctional' },
@@ -19,7 +19,7 @@ test('the summary of a stage lists its unmastered rhythms', async () => {
 
   await openSession(driver, sessionId);
 
-  expect(screen.getByText('Still to master: Junctional escape.')).toBeVisible();
+  expect(screen.getByText(/^Still to master: Junctional escape\. Four right/)).toBeVisible();
 });
 
 test('the summary of a mastered stage opens the next step', async () => {

@@ -29,6 +29,7 @@ export function PathOutcome({ stage }: PathOutcomeProps): ReactElement {
   const completionText = findCurrentStage(listStages(record))
     ? SUMMARY_TEXT.stageComplete
     : SUMMARY_TEXT.pathComplete;
+  const remainderText = `${SUMMARY_TEXT.formatUnmastered(unmasteredNames)} ${LEARN_TEXT.path.practiceDetail}.`;
   return (
     <>
       <PointList
@@ -36,7 +37,7 @@ export function PathOutcome({ stage }: PathOutcomeProps): ReactElement {
           {
             icon: isComplete ? 'star' : 'star-outline',
             heading: `${LEARN_TEXT.stageNames[stage]}: ${countText}`,
-            body: isComplete ? completionText : SUMMARY_TEXT.formatUnmastered(unmasteredNames),
+            body: isComplete ? completionText : remainderText,
           },
         ]}
       />
