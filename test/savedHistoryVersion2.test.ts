@@ -11,7 +11,7 @@ function readFixture() {
 
 describe('a history saved by version 1.1.0', () => {
   test('loads with nothing set aside', async () => {
-    expect(await readFixture()).toMatchObject({ isWritable: true, isSalvaged: false });
+    expect(await readFixture()).toMatchObject({ isWritable: true, damagedKeys: new Set() });
   });
 
   test('keeps every field that version 1.1.0 decoded', async () => {

@@ -7,6 +7,8 @@ import {
   MAX_BACKUP_MEGABYTES,
   type Backup,
 } from '@/storage/backupFormat';
+import type { StorageSnapshot } from '@/storage/readSnapshot';
+import { repairData } from '@/storage/repairData';
 import type { SavedData } from '@/storage/savedData';
 import { tryWrite } from '@/storage/storageWriter';
 
@@ -24,12 +26,25 @@ function createFileName(nowMs: number, timeZone: TimeZone): string {
 }
 
 /** Resolves to null unless there is a readable copy with some progress in it. */
-export async function readAutomaticCopy({ automaticCopy }: BackupFiles): Promise<Backup | null> {
+async function readAutomaticCopy({ automaticCopy }: BackupFiles): Promise<Backup | null> {
   const text = await automaticCopy?.read().catch(() => null);
   const backup = decodeBackup(text ?? '');
   if (typeof backup === 'string') return null;
   const { history, profile } = backup.data;
   return history.flat().length + profile.studyDays.length > 0 ? backup : null;
+}
+
+/** Offers the automatic copy if `snapshot` is empty, and repairs it from the copy if it is damaged. */
+export async function recoverData(
+  snapshot: StorageSnapshot,
+  files: BackupFiles,
+): Promise<{ data: SavedData; recoveryBackup: Backup | null }> {
+  const { data, isWritable, damagedKeys } = snapshot;
+  if (!isWritable) return { data, recoveryBackup: null };
+  if (data.history.length === 0) return { data, recoveryBackup: await readAutomaticCopy(files) };
+  const isDamaged = damagedKeys.size > 0 || data.profile === DEFAULT_PROFILE;
+  const copy = isDamaged ? await readAutomaticCopy(files) : null;
+  return { data: copy ? repairData(snapshot, copy.data) : data, recoveryBackup: null };
 }
 
 export function createBackupActions(

@@ -9,7 +9,7 @@ import { createWriteQueue, type WriteQueue } from '@/storage/writeQueue';
 import { createInitialData, rebuildData, type DataUpdate } from './appData';
 import type { AppDependencies } from './appDependencies';
 import type { AppStore, AppStoreState } from './appStoreState';
-import { createBackupActions, readAutomaticCopy } from './backupActions';
+import { createBackupActions, recoverData } from './backupActions';
 import { createClockReader } from './clockReader';
 import { createHistoryActions } from './historyActions';
 import { createProfileActions } from './profileActions';
@@ -45,14 +45,13 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
 
     async function loadSnapshot(): Promise<void> {
       const snapshot = await readSnapshot(storage);
-      const { data, isWritable, isSalvaged } = snapshot;
-      const isEmpty = isWritable && data.history.length === 0;
-      const recoveryBackup = isEmpty ? await readAutomaticCopy(files) : null;
+      const { isWritable, damagedKeys } = snapshot;
+      const { data, recoveryBackup } = await recoverData(snapshot, files);
       set({
         ...advanceClock(rebuildData(get(), data), takeReading()),
         isLoaded: true,
         saveStatus: isWritable ? 'ok' : 'notSaving',
-        hasSalvageNotice: isSalvaged,
+        hasSalvageNotice: damagedKeys.size > 0,
         recoveryBackup,
       });
       if (!isWritable) return;

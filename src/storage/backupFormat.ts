@@ -4,7 +4,7 @@ import { FORMAT_VERSION } from './document';
 import { rowSchema, timestampSchema } from './fieldSchemas';
 import { decodePage, encodePage, joinPages } from './pageFormat';
 import { decodeBadges, decodeProfile } from './profileFormat';
-import { salvageRows, tryDecode } from './salvage';
+import { tryDecode } from './salvage';
 import type { SavedData } from './savedData';
 
 export const MAX_BACKUP_MEGABYTES = 50;
@@ -62,11 +62,8 @@ function decodeContent(json: unknown, version: number): Backup {
   const reportMalformed = (): void => {
     isSalvaged = true;
   };
-  const savedPages = salvageRows(
-    pages,
-    (page) => decodePage(page, reportMalformed, version),
-    reportMalformed,
-  );
+  const savedPages = pages.map((page) => tryDecode(() => decodePage(page, reportMalformed, version)));
+  if (savedPages.includes(null)) reportMalformed();
   const data = {
     profile: decodeProfile(profile, reportMalformed),
     badges: decodeBadges(badges, reportMalformed),

@@ -89,7 +89,7 @@ function isPlayable(session: Session): boolean {
 }
 
 /** Keeps the answers of an open session that cannot be resumed. */
-function abandonSession(session: Session): Session {
+export function abandonSession(session: Session): Session {
   const endedAtMs = session.attempts.at(-1)?.createdAtMs ?? session.startedAtMs;
   return { ...session, ...IDLE_PLAY_STATE, state: 'abandoned', endedAtMs };
 }

@@ -15,17 +15,17 @@ const END_GAP_PAGE_COUNT = 32;
 type PageResult = ReadResult<SavedPage>;
 
 export interface StorageSnapshot {
-  /** What could be read. */
+  /** What could be read. Its profile is DEFAULT_PROFILE itself if none could be. */
   readonly data: SavedData;
   /** False if a read failed or found a newer format, so that a write could destroy data. */
   readonly isWritable: boolean;
-  /** Whether part of `data` was malformed or missing. */
-  readonly isSalvaged: boolean;
+  /** The keys of missing pages, and of documents that were wholly or partly malformed. */
+  readonly damagedKeys: ReadonlySet<string>;
   /** How many superseded pages an unfinished reset or restore has left; null if there is none. */
   readonly supersededPageCount: number | null;
   /** The text of each malformed document, by key. */
   readonly malformedTexts: ReadonlyMap<string, string>;
-  /** The keys to rewrite even if nothing changes: those malformed, missing or in an older format. */
+  /** The keys to rewrite even if nothing changes: those damaged or in an older format. */
   readonly staleKeys: ReadonlySet<string>;
 }
 
@@ -94,7 +94,7 @@ export async function readSnapshot(storage: KeyValueStorage): Promise<StorageSna
       ...joinPages(pages.map(({ value }) => value)),
     },
     isWritable: results.every(isReadable) && scanned.every(isReadable),
-    isSalvaged: missing.length + malformed.length > 0,
+    damagedKeys: new Set([...missing, ...malformed].map(({ key }) => key)),
     supersededPageCount: replacement ? savedPages.length : null,
     malformedTexts: new Map(malformed.map(({ key, text }) => [key, text])),
     staleKeys: new Set([...missing, ...malformed, ...outdated].map(({ key }) => key)),
