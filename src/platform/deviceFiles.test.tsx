@@ -48,6 +48,33 @@ describe('saveFile', () => {
   });
 });
 
+describe('pickFile', () => {
+  /** Replaces the native picker, since it is the library's JavaScript that can hide a failure. */
+  function pickWithNativePicker(pickFileAsync) {
+    jest.resetModules();
+    const core = jest.requireMock('expo-modules-core');
+    const { requireNativeModule } = core;
+    core.requireNativeModule = (name) =>
+      Object.assign(requireNativeModule(name), { pickFileAsync });
+    return jest.requireActual('./deviceFiles').deviceFiles.pickFile();
+  }
+
+  test('returns the picked file', async () => {
+    const uri = 'file:///renamed.txt';
+    expect(await pickWithNativePicker(async () => ({ uri }))).toMatchObject({ uri });
+  });
+
+  test('returns null for a cancellation', async () => {
+    const error = { code: 'ERR_PICKER_CANCELLED' };
+    expect(await pickWithNativePicker(() => Promise.reject(error))).toBeNull();
+  });
+
+  test('rejects if the picker fails', async () => {
+    const error = new Error('No activity found');
+    await expect(pickWithNativePicker(() => Promise.reject(error))).rejects.toBe(error);
+  });
+});
+
 describe('the automatic copy', () => {
   beforeEach(() => automaticCopy.write('2027-01-07', 'first'));
   afterEach(() => automaticCopy.remove());

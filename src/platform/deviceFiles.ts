@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { AutomaticCopy, BackupFiles, PickedFile } from '@/storage/backupFiles';
 
-/** The directory picker rejects when it is cancelled, with one code on iOS and another on Android. */
+/** A picker rejects when it is cancelled, with one code on iOS and another on Android. */
 const CANCELLATION_CODES: readonly unknown[] = [
   'ERR_FILE_PICKING_CANCELLED',
   'ERR_PICKER_CANCELLED',
@@ -10,13 +10,9 @@ const CANCELLATION_CODES: readonly unknown[] = [
 
 const COPY_EXTENSION = '.json';
 
-async function pickDirectory(): Promise<Directory | null> {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    if (CANCELLATION_CODES.includes((error as { code?: unknown }).code)) return null;
-    throw error;
-  }
+function ignoreCancellation(error: { readonly code?: unknown }): null {
+  if (CANCELLATION_CODES.includes(error.code)) return null;
+  throw error;
 }
 
 /** Leaves no partial file if the write fails. */
@@ -30,14 +26,16 @@ function writeFile(file: File, text: string): void {
 }
 
 async function saveFile(fileName: string, text: string): Promise<boolean> {
-  const directory = await pickDirectory();
+  const directory = await Directory.pickDirectoryAsync().catch(ignoreCancellation);
   if (directory) writeFile(directory.createFile(fileName, 'application/json'), text);
   return directory !== null;
 }
 
-/** Offers every type, since a renamed backup has another. The library reports a failure as a cancellation. */
+/** Offers every type, since a renamed backup has another. */
 async function pickFile(): Promise<PickedFile | null> {
-  return (await File.pickFileAsync({ mimeTypes: ['*/*'] })).result;
+  // This overload is deprecated, but the newer one reports every failure as a cancellation.
+  const file = await File.pickFileAsync(undefined, '*/*').catch(ignoreCancellation);
+  return file as File | null;
 }
 
 function getCopyDirectory(): Directory {
