@@ -83,8 +83,9 @@ test('a lost session that was open in the copy ends with its answers', async () 
 
 test('a repair reaches storage after a kill at any write', async () => {
   items.set(getPageKey(0), '{');
-  for (const { relaunched } of await listKillOutcomes(items, undefined, { files: app.files })) {
-    const { getState } = await launchStore({ storage: relaunched.storage });
+  const { files, clock } = app;
+  for (const { relaunched } of await listKillOutcomes(items, undefined, { files, clock })) {
+    const { getState } = await launchStore({ storage: relaunched.storage, clock });
     expect(getState().history).toEqual(app.getState().history);
   }
 });
