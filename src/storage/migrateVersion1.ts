@@ -4,6 +4,8 @@ import { getLocalDate, countDaysBetween, type LocalDate } from '@/calendar/local
 import { createRateOptions } from '@/ecg/findings/rateOptions';
 import { generateStrip } from '@/ecg/generateStrip';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
+import type { Strip } from '@/ecg/strip';
+import { getMeanRateBpm } from '@/ecg/timing/intervals';
 import type { StepChoices } from '@/steps/gatedStep';
 
 import { decodeNumber, encodeStepChoices } from './answerCells';
@@ -114,10 +116,18 @@ function migrateChoices(optionIds: OptionIds, optionIndexes: readonly unknown[])
   );
 }
 
+/** Version 1 averaged every R-R of a Mobitz strip, which could move the right option's index. */
+function listRateOptionIds(strip: Strip): string[] {
+  const { options, correctId } = createRateOptions(strip);
+  const version1Step = createRateOptions({ ...strip, rateBpm: getMeanRateBpm(strip.rrMs) });
+  const correctIndex = version1Step.options.findIndex(({ id }) => id === version1Step.correctId);
+  const wrongIds = options.map(({ id }) => id).filter((id) => id !== correctId);
+  return [...wrongIds.slice(0, correctIndex), correctId, ...wrongIds.slice(correctIndex)];
+}
+
 function getOptionIds(question: v.InferOutput<typeof questionSchema>): OptionIds {
   if (question.kind === 'abg') return GAS_OPTION_IDS;
-  const { options } = createRateOptions(generateStrip(question.stripKey));
-  return { rate: options.map(({ id }) => id), ...READING_OPTION_IDS };
+  return { rate: listRateOptionIds(generateStrip(question.stripKey)), ...READING_OPTION_IDS };
 }
 
 function migratePlayState(data: unknown, date: LocalDate): unknown {

@@ -1,4 +1,7 @@
+import { createRateOptions } from '@/ecg/findings/rateOptions';
+import { generateStrip } from '@/ecg/generateStrip';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { IDLE_PLAY_STATE } from '@/quiz/session';
 
 import { decodePage, encodePage, joinPages } from './pageFormat';
 
@@ -114,3 +117,25 @@ describe.each([
     expect(JSON.stringify(encodePage(joinPages([page]), 0))).toBe(JSON.stringify(VERSION_2_PAGE));
   });
 });
+
+// Version 1.0.0 gave these strips another rate, and so another index for the right option.
+test.each([
+  ['mobitzI', 87, 0],
+  ['mobitzII', 585, 2],
+])(
+  'the open rate step of %s seed %i keeps its version 1 verdict',
+  (rhythmId, seed, correctIndex) => {
+    const question = { kind: 'strip', rhythmId, seed, durationS: 6 };
+    const { correctId } = createRateOptions(generateStrip({ ...question, level: 'textbook' }));
+    const correctIndexes = [0, 1, 2, 3].filter((optionIndex) => {
+      const playState = {
+        ...IDLE_PLAY_STATE,
+        pendingQuestions: [question],
+        stepChoices: [optionIndex],
+      };
+      const row = ['id', 0, 0, START_MS, null, null, 6, 0, { isStepByStep: true, playState }, []];
+      return decodePage([row], jest.fn(), 1).sessions[0].stepChoices.rate === correctId;
+    });
+    expect(correctIndexes).toEqual([correctIndex]);
+  },
+);
