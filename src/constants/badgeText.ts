@@ -2,7 +2,11 @@ import type { BadgeId } from '@/progress/badges';
 
 export const BADGE_TEXT = {
   firstSession: { name: 'First beat', icon: 'heart', requirement: 'Finish any session' },
-  perfectQuiz: { name: 'Clean sheet', icon: 'star', requirement: 'Score 10 in a Rhythm Quiz' },
+  perfectQuiz: {
+    name: 'Clean sheet',
+    icon: 'star',
+    requirement: 'Score 10 in a Rhythm Quiz on the Core 15 or more',
+  },
   tenInARow: { name: 'In rhythm', icon: 'pulse', requirement: 'Name 10 strips in a row' },
   twentyFiveInARow: {
     name: 'Marching out',
@@ -16,7 +20,11 @@ export const BADGE_TEXT = {
     icon: 'medkit',
     requirement: 'Name VT, VF and asystole 5 times each',
   },
-  speedTen: { name: 'Rapid response', icon: 'flash', requirement: 'Score 10 in a Speed Round' },
+  speedTen: {
+    name: 'Rapid response',
+    icon: 'flash',
+    requirement: 'Score 10 in a Speed Round on the Core 15 or more',
+  },
   bothRateMethods: {
     name: 'Box counter',
     icon: 'speedometer',

@@ -5,6 +5,7 @@ import { formatDayStart } from './dateText';
 export const START_TEXT = {
   timeLimit: 'Time limit',
   bestScore: 'Your best score',
+  coreBest: 'Core 15 best',
   daily: {
     overline: 'Five strips a day',
     action: 'Open today’s five',

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/calendar/localDate';
 import type { RhythmId } from '@/ecg/rhythmIds';
-import { MODES, type ModeId } from '@/quiz/modes';
+import { MODE_IDS, MODES, type ModeId } from '@/quiz/modes';
 import type { Attempt, MissState, RateMethod, StripAttempt } from '@/quiz/question';
 import { getScore } from '@/quiz/score';
 import type { Session } from '@/quiz/session';
@@ -13,6 +13,7 @@ import { addIntervalResult, EMPTY_INTERVAL_STATS, type IntervalStats } from './i
 import { addWatch, EMPTY_MONITOR_STATS, type MonitorStats } from './monitorStats';
 import { tallyReview, type ReviewCards } from './reviewSchedule';
 import { EMPTY_RHYTHM_STATS, tallyResult, type RhythmTally } from './rhythmStats';
+import { canSetBest } from './stripChoice';
 
 /** The reducer's accumulator. It is mutated so that a replay does not copy it for each attempt. */
 interface Tally {
@@ -34,7 +35,7 @@ interface Tally {
   monitorStats: MonitorStats;
   gasStats: GasStats;
   examStats: ExamStats;
-  /** The most correct answers in an ended session of each mode. */
+  /** The most correct answers in an ended session of each mode that can set a best. */
   bestScores: Record<ModeId, number>;
   /** The session that set each of `bestScores`. */
   bestSessionIds: Partial<Record<ModeId, string>>;
@@ -77,19 +78,7 @@ export const EMPTY_PROGRESS: Progress = {
   monitorStats: EMPTY_MONITOR_STATS,
   gasStats: EMPTY_GAS_STATS,
   examStats: {},
-  bestScores: {
-    rhythm: 0,
-    speed: 0,
-    monitor: 0,
-    rate: 0,
-    interval: 0,
-    abg: 0,
-    mock: 0,
-    daily: 0,
-    weak: 0,
-    review: 0,
-    dueReview: 0,
-  },
+  bestScores: Object.fromEntries(MODE_IDS.map((mode) => [mode, 0])) as Record<ModeId, number>,
   bestSessionIds: {},
   nextSequence: 0,
 };
@@ -185,8 +174,7 @@ function tallyScore(tally: Tally, session: Session): void {
   const { picker } = MODES[mode];
   if (picker === 'exam') tally.examStats = addExamResult(tally.examStats, session);
   if (picker === 'due' && state === 'completed') tally.lastReviewDate = attempts[0]?.date;
-  // Only the four-step quiz sets the ABG best, which earns a badge.
-  if (attempts.length <= tally.bestScores[mode] || session.config.gasKind) return;
+  if (attempts.length <= tally.bestScores[mode] || !canSetBest(session)) return;
   const { correctCount } = getScore(attempts);
   if (correctCount <= tally.bestScores[mode]) return;
   tally.bestScores[mode] = correctCount;

@@ -4,7 +4,7 @@ import { countDaysBetween, type LocalDate } from '@/calendar/localDate';
 import type { RhythmId } from '@/ecg/rhythmIds';
 
 /** A rhythm's latest study day. FSRS takes it as one review, whose grade later answers can change. */
-export interface ReviewCard {
+interface ReviewCard {
   readonly firstDate: LocalDate;
   readonly date: LocalDate;
   /** The state before `date`; null on `firstDate`. */

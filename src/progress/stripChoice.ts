@@ -21,9 +21,18 @@ function includesAll(pool: readonly RhythmId[], rhythmIds: readonly RhythmId[]):
   return rhythmIds.every((rhythmId) => pool.includes(rhythmId));
 }
 
+export function includesCore(pool: readonly RhythmId[]): boolean {
+  return includesAll(pool, CORE_RHYTHM_IDS);
+}
+
+/** Best scores earn badges, so the other kinds of gas, a stage or a few rhythms set none. */
+export function canSetBest({ mode, config }: Session): boolean {
+  if (MODES[mode].picker === 'abg') return config.gasKind === undefined;
+  return config.stage === undefined && includesCore(config.questionPool);
+}
+
 export function getRhythmSet(rhythmIds: readonly RhythmId[]): RhythmSet {
-  if (includesAll(rhythmIds, CORE_RHYTHM_IDS) && includesAll(CORE_RHYTHM_IDS, rhythmIds))
-    return 'core';
+  if (includesCore(rhythmIds) && includesAll(CORE_RHYTHM_IDS, rhythmIds)) return 'core';
   return includesAll(rhythmIds, RHYTHM_IDS) ? 'all' : 'custom';
 }
 

@@ -1,6 +1,6 @@
 import { getCoreRhythmIds, getRhythm } from '@/ecg/rhythmCatalog';
 import { BADGE_IDS, getBadgeProgress, listSessionBadges } from '@/progress/badges';
-import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { CORE_RHYTHM_IDS, RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
 
 const DAY_MS = 86_400_000;
@@ -87,6 +87,29 @@ describe.each(BADGE_IDS)('%s', (badgeId) => {
     play(target);
     expect(app.getState().badges).toHaveProperty(badgeId);
   });
+});
+
+describe.each([
+  ['rhythm', 'perfectQuiz'],
+  ['speed', 'speedTen'],
+])('ten right in %s mode', (mode, badgeId) => {
+  test(`does not earn ${badgeId} on a pick that lacks a core rhythm`, () => {
+    app.getState().updateSettings({ offeredRhythmIds: ['normalSinus', 'asystole'] });
+    playCorrect(mode, 10);
+    expect(getBadgeProgress(badgeId, app.getState()).current).toBe(0);
+  });
+
+  test(`earns ${badgeId} on all the rhythms`, () => {
+    app.getState().updateSettings({ offeredRhythmIds: RHYTHM_IDS });
+    playCorrect(mode, 10);
+    expect(app.getState().badges).toHaveProperty(badgeId);
+  });
+});
+
+test("a stage's practice does not earn perfectQuiz, though every core rhythm is in it", () => {
+  for (const rhythmId of CORE_RHYTHM_IDS) app.getState().markLessonRead(rhythmId);
+  playCorrect('rhythm', 10, { stage: 'blocks' });
+  expect(app.getState().badges).not.toHaveProperty('perfectQuiz');
 });
 
 test('95% with a lethal miss does not earn mockPass', () => {

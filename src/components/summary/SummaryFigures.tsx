@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 
 import { HeroFigures } from '@/components/controls/HeroFigures';
 import { formatSeconds } from '@/constants/sessionText';
+import { START_TEXT } from '@/constants/startText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
+import { canSetBest } from '@/progress/stripChoice';
 import { getAverageAnswerMs, getPercent, getScore, type Score } from '@/quiz/score';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
@@ -31,12 +33,13 @@ export function SpeedFigures({ session }: SummaryFiguresProps): ReactElement {
   const bestCount = useAppStore(({ progress }) => progress.bestScores.speed);
   const isBest = useAppStore(({ progress }) => progress.bestSessionIds.speed === session.id);
   const { correctCount, attemptCount } = getScore(session.attempts);
+  const bestLabel = canSetBest(session) ? SUMMARY_TEXT.best : START_TEXT.coreBest;
   return (
     <HeroFigures
       figures={[
         { value: String(correctCount), label: SUMMARY_TEXT.correct },
         { value: String(attemptCount), label: SUMMARY_TEXT.attempted },
-        { value: String(bestCount), label: isBest ? SUMMARY_TEXT.newBest : SUMMARY_TEXT.best },
+        { value: String(bestCount), label: isBest ? SUMMARY_TEXT.newBest : bestLabel },
       ]}
     />
   );
