@@ -15,12 +15,16 @@ export function formatUtcDate(timestampMs: number): LocalDate {
 }
 
 /** Before `dayStartHour` on the wall clock, it is still the previous date. */
+export function getWallClockDate(wallClockMs: number, dayStartHour: DayStartHour): LocalDate {
+  return formatUtcDate(wallClockMs - dayStartHour * MS_PER_HOUR);
+}
+
 export function getLocalDate(
   timestampMs: number,
   timeZone: TimeZone,
   dayStartHour: DayStartHour = 0,
 ): LocalDate {
-  return formatUtcDate(getWallClockMs(timestampMs, timeZone) - dayStartHour * MS_PER_HOUR);
+  return getWallClockDate(getWallClockMs(timestampMs, timeZone), dayStartHour);
 }
 
 /** A date-only string parses as UTC, where daylight saving never changes the length of a day. */

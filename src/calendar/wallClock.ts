@@ -2,7 +2,7 @@
 export type TimeZone = string | null;
 
 const MS_PER_SECOND = 1000;
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
 const HOURS_PER_HALF_DAY = 12;
 
 /** Constructing a formatter is slow. Null marks a zone that the engine does not know. */

@@ -98,6 +98,8 @@ interface LifecycleActions {
   readonly dismissSalvageNotice: () => void;
   /** Updates `today` and ends overdue sessions. */
   readonly refreshClock: () => void;
+  /** As refreshClock, which can take a minute to notice a new time zone. */
+  readonly refreshTimeZone: () => void;
   /** The injected clock, for countdowns. */
   readonly getNowMs: () => number;
   /** The injected source of seeds, for the examples in Learn. */

@@ -144,6 +144,12 @@ test("the date follows the device's time zone while the engine keeps the old one
   expect(app.getState().today).toBe('2027-01-08');
 });
 
+test("the device's time zone is read once a minute", () => {
+  const getTimeZone = jest.spyOn(app.clock, 'getTimeZone');
+  app.answerQuestions(app.startSession({ mode: 'rhythm' }), repeatResult(true, 10), 6000);
+  expect(getTimeZone).toHaveBeenCalledTimes(1);
+});
+
 describe('the day start', () => {
   const setDayStart = (dayStartHour) => app.getState().updateSettings({ dayStartHour });
 

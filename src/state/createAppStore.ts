@@ -18,7 +18,7 @@ import { advanceClock, updateOpenSessions } from './sessionUpdates';
 
 export function createAppStore(dependencies: AppDependencies): AppStore {
   const { storage, files, questionSource } = dependencies;
-  const { takeReading, getNowMs } = createClockReader(dependencies.clock);
+  const { takeReading, getNowMs, invalidateZone } = createClockReader(dependencies.clock);
 
   return createStore<AppStoreState>((set, get) => {
     let loadPromise: Promise<void> | undefined;
@@ -32,6 +32,15 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
       if (data === get()) return;
       set(data);
       void writeQueue?.flush();
+    }
+
+    function refreshClock(): void {
+      commitUpdate((data) => data);
+    }
+
+    function refreshTimeZone(): void {
+      invalidateZone();
+      refreshClock();
     }
 
     function setSaveStatus(saveStatus: SaveStatus): void {
@@ -84,7 +93,8 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
       flushWrites,
       declineRecovery: () => set({ recoveryBackup: null }),
       dismissSalvageNotice: () => set({ hasSalvageNotice: false }),
-      refreshClock: () => commitUpdate((data) => data),
+      refreshClock,
+      refreshTimeZone,
       getNowMs,
       createSeed: questionSource.createSeed,
     };

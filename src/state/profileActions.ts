@@ -1,9 +1,9 @@
+import { getLocalDate } from '@/calendar/localDate';
 import type { LearnerSettings, Profile } from '@/progress/profile';
 import { excuseNextDay } from '@/progress/studyStreak';
 
 import type { CommitUpdate } from './appData';
 import type { AppData, ProfileActions } from './appStoreState';
-import { updateToday } from './sessionUpdates';
 
 function applySettings(data: AppData, settings: Partial<LearnerSettings>, nowMs: number): AppData {
   const profile = { ...data.profile, ...settings };
@@ -11,7 +11,7 @@ function applySettings(data: AppData, settings: Partial<LearnerSettings>, nowMs:
   if (profile.dayStartHour < data.profile.dayStartHour) {
     profile.excusedDays = excuseNextDay(profile, data.today);
   }
-  return updateToday({ ...data, profile }, nowMs);
+  return { ...data, profile, today: getLocalDate(nowMs, data.timeZone, profile.dayStartHour) };
 }
 
 export function createProfileActions(commitUpdate: CommitUpdate): ProfileActions {

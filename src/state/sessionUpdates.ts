@@ -1,4 +1,4 @@
-import { getLocalDate } from '@/calendar/localDate';
+import { getWallClockDate } from '@/calendar/localDate';
 import { awardBadges } from '@/progress/badges';
 import { removeSession, replaceSession } from '@/progress/history';
 import { addEarnedDates } from '@/progress/profile';
@@ -84,17 +84,14 @@ export function updateOpenSessions(
   );
 }
 
-export function updateToday(data: AppData, nowMs: number): AppData {
-  const today = getLocalDate(nowMs, data.timeZone, data.profile.dayStartHour);
-  return today === data.today ? data : { ...data, today };
-}
-
 /** Sets `timeZone` and `today`, follows a clock that was set back, and ends overdue sessions. */
 export function advanceClock(
   data: AppData,
-  { nowMs, timeZone, rollbackMs }: ClockReading,
+  { nowMs, timeZone, utcOffsetMs, rollbackMs }: ClockReading,
 ): AppData {
-  const current = updateToday(timeZone === data.timeZone ? data : { ...data, timeZone }, nowMs);
+  const today = getWallClockDate(nowMs + utcOffsetMs, data.profile.dayStartHour);
+  const isUnchanged = today === data.today && timeZone === data.timeZone;
+  const current = isUnchanged ? data : { ...data, today, timeZone };
   return updateOpenSessions(current, nowMs, (session, time) =>
     enforceDeadline(followClockRollback(session, nowMs, rollbackMs), time),
   );

@@ -62,7 +62,9 @@ function decodeContent(json: unknown, version: number): Backup {
   const reportMalformed = (): void => {
     isSalvaged = true;
   };
-  const savedPages = pages.map((page) => tryDecode(() => decodePage(page, reportMalformed, version)));
+  const savedPages = pages.map((page) =>
+    tryDecode(() => decodePage(page, reportMalformed, version)),
+  );
   if (savedPages.includes(null)) reportMalformed();
   const data = {
     profile: decodeProfile(profile, reportMalformed),

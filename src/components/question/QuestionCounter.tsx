@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FocusTarget } from '@/components/controls/FocusTarget';
@@ -11,7 +11,7 @@ import { MODES } from '@/quiz/modes';
 import { getAverageAnswerMs, getScore } from '@/quiz/score';
 import { getQuestionCount, type Session } from '@/quiz/session';
 
-import { CountdownMeter, TimeLeft } from './Countdown';
+import { CountdownText, useRemainingSeconds } from './Countdown';
 import { getDisplayedIndex } from './getDisplayedIndex';
 
 interface QuestionCounterProps {
@@ -27,38 +27,54 @@ function formatStripPosition(session: Session): string {
   );
 }
 
-function SessionProgress({ session }: QuestionCounterProps): ReactElement {
-  const { config, deadlineAtMs, attempts } = session;
-  const questionCount = getQuestionCount(session);
-  if (deadlineAtMs !== null && config.timeLimitMs !== null) {
-    return <CountdownMeter deadlineAtMs={deadlineAtMs} timeLimitMs={config.timeLimitMs} />;
-  }
-  if (questionCount !== null) {
-    return <Meter fraction={(getDisplayedIndex(session) + 1) / questionCount} />;
-  }
+interface CounterLayoutProps extends QuestionCounterProps {
+  readonly figure: ReactNode;
+  readonly children: ReactNode;
+}
+
+function CounterLayout({ session, figure, children }: CounterLayoutProps): ReactElement {
   return (
-    <Typography variant="caption" color="muted">
-      {SESSION_TEXT.formatRollingScore(getScore(attempts), getAverageAnswerMs(attempts))}
-    </Typography>
+    <View style={styles.status}>
+      <FocusTarget focusKey={getDisplayedIndex(session)} style={styles.titleRow}>
+        <Typography variant="bodyStrong" headingLevel={1}>
+          {getSessionTitle(session)}
+        </Typography>
+        {figure}
+      </FocusTarget>
+      {children}
+    </View>
+  );
+}
+
+interface TimedCounterProps extends QuestionCounterProps {
+  readonly deadlineAtMs: number;
+}
+
+function TimedCounter({ session, deadlineAtMs }: TimedCounterProps): ReactElement {
+  const remainingS = useRemainingSeconds(deadlineAtMs);
+  return (
+    <CounterLayout session={session} figure={<CountdownText remainingS={remainingS} />}>
+      <Meter fraction={(remainingS * 1000) / (deadlineAtMs - session.startedAtMs)} />
+    </CounterLayout>
   );
 }
 
 /** The mode's name and its clock or question number, above a progress bar or the rolling score. */
 export function QuestionCounter({ session }: QuestionCounterProps): ReactElement {
-  const questionIndex = getDisplayedIndex(session);
+  const { deadlineAtMs, attempts } = session;
+  if (deadlineAtMs !== null) return <TimedCounter session={session} deadlineAtMs={deadlineAtMs} />;
+  const questionCount = getQuestionCount(session);
+  const figure = <Typography variant="figure">{formatStripPosition(session)}</Typography>;
   return (
-    <View style={styles.status}>
-      <FocusTarget focusKey={questionIndex} style={styles.titleRow}>
-        <Typography variant="bodyStrong" headingLevel={1}>
-          {getSessionTitle(session)}
+    <CounterLayout session={session} figure={figure}>
+      {questionCount === null ? (
+        <Typography variant="caption" color="muted">
+          {SESSION_TEXT.formatRollingScore(getScore(attempts), getAverageAnswerMs(attempts))}
         </Typography>
-        <TimeLeft session={session} />
-        {session.deadlineAtMs === null && (
-          <Typography variant="figure">{formatStripPosition(session)}</Typography>
-        )}
-      </FocusTarget>
-      <SessionProgress session={session} />
-    </View>
+      ) : (
+        <Meter fraction={(getDisplayedIndex(session) + 1) / questionCount} />
+      )}
+    </CounterLayout>
   );
 }
 

@@ -8,11 +8,12 @@ const CLOCK_REFRESH_INTERVAL_MS = 1000;
 /** Loads the store, keeps its date and deadlines current, and saves it on backgrounding. */
 export function useStoreLifecycle(store: AppStore): void {
   useEffect(() => {
-    const { loadState, refreshClock, flushWrites, saveAutomaticCopy } = store.getState();
+    const { loadState, refreshClock, refreshTimeZone, flushWrites, saveAutomaticCopy } =
+      store.getState();
     void loadState();
     const intervalId = setInterval(refreshClock, CLOCK_REFRESH_INTERVAL_MS);
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') refreshClock();
+      if (appState === 'active') refreshTimeZone();
       else void flushWrites().then(saveAutomaticCopy);
     });
     return () => {
