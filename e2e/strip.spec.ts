@@ -38,7 +38,7 @@ for (const [inputName, scrollStrip] of Object.entries(SCROLL_INPUTS)) {
 
 test('a vertical touch drag on the paper scrolls the page and not the strip', async ({ page }) => {
   await openApp(page, '/rhythm/normalSinus');
-  await getPaper(page).hover({ trial: true });
+  await expectStripDrawn(page);
   const initialY = await getPaperCenterY(page);
   const initialTickX = (await getText(page, '3 s').boundingBox()).x;
   await dragTouch(page, 200, -20, -150);

@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
 
 import { DURATION_MS, SIZE } from '@/design/metrics';
+import { hashText } from '@/random/hash';
 
 /** Returns a live list of console errors, uncaught errors and requests to another origin. */
 export function recordFaults(context: BrowserContext, baseURL: string) {
@@ -37,10 +38,28 @@ export function paceClicks(context: BrowserContext) {
   });
 }
 
-/** Playwright's `test`, which also fails on any fault that recordFaults lists. */
+/** Runs in the page. A cookie counts the documents, so that no two repeat a session id. */
+function seedMathRandom(seed: number) {
+  if (location.protocol !== 'http:') return;
+  const documentCount = Number(document.cookie.match(/documentCount=(\d+)/)?.[1] ?? 0) + 1;
+  document.cookie = `documentCount=${documentCount}; path=/`;
+  // The Park-Miller generator.
+  const modulus = 2 ** 31 - 1;
+  let state = ((seed + documentCount * 0x9e3779b9) % (modulus - 1)) + 1;
+  Math.random = () => {
+    state = (state * 48271) % modulus;
+    return state / modulus;
+  };
+}
+
+/**
+ * Playwright's `test`, which also fails on any fault that recordFaults lists. Its strips are seeded
+ * by its title and repeat index, so `--repeat-each` tries others.
+ */
 export const test = baseTest.extend<{ allowsDoubleTaps: boolean }>({
   allowsDoubleTaps: [false, { option: true }],
-  context: async ({ context, baseURL, allowsDoubleTaps }, runTest) => {
+  context: async ({ context, baseURL, allowsDoubleTaps }, runTest, { title, repeatEachIndex }) => {
+    await context.addInitScript(seedMathRandom, hashText(`${title}/${repeatEachIndex}`));
     if (!allowsDoubleTaps) await paceClicks(context);
     const faults = recordFaults(context, baseURL);
     await runTest(context);
