@@ -5,7 +5,6 @@ import { AnswerPicker } from '@/components/question/AnswerPicker';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
 import { useKeyedState } from '@/components/controls/useKeyedState';
-import { useQuestionStrip } from '@/components/question/useQuestionStrip';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
 import { getQuestion } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
@@ -25,14 +24,12 @@ function NamingDraftPlayer({
 }: NamingDraftPlayerProps): ReactElement {
   const answerQuestion = useAppStore((state) => state.answerQuestion);
   const { id, questionIndex, drafts } = session;
-  const strip = useQuestionStrip(session);
   const [group, setGroup] = useKeyedState<RhythmGroup | null>(questionIndex, null);
   const answer = drafts[questionIndex]?.answer;
   return (
     <StripQuestionFrame
       session={session}
       onFinish={onFinish}
-      strip={strip}
       learnGroup={group}
       footer={footer}
     >

@@ -25,12 +25,11 @@ interface IntervalQuestionFrameProps extends PlayerProps {
 
 /** A question screen that is zoomed on one beat, and whose calipers give the answer. */
 export function IntervalQuestionFrame(props: IntervalQuestionFrameProps): ReactElement {
-  const { beatIndex, input, attempt, ...frameProps } = props;
-  const { session, strip } = frameProps;
+  const { strip, beatIndex, input, attempt, ...frameProps } = props;
   const unit = useIntervalUnit();
   const markup = useBeatMarkup(strip, beatIndex, attempt);
   const caliperTask = {
-    key: getDisplayedIndex(session),
+    key: getDisplayedIndex(frameProps.session),
     initialMeasurement: input.caliperMeasurement,
     onMeasure: input.setCaliperMeasurement,
   };

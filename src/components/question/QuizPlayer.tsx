@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { HideableView } from '@/components/controls/HideableView';
+import { useKeyedState } from '@/components/controls/useKeyedState';
 import { StripExplanation } from '@/components/explanation/StripExplanation';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { getRhythm } from '@/ecg/rhythmCatalog';
@@ -14,7 +16,6 @@ import { getDisplayedIndex } from './getDisplayedIndex';
 import type { PlayerProps } from './playerProps';
 import { ReadingRecap, ReadingSteps } from './ReadingSteps';
 import { StripQuestionFrame } from './StripQuestionFrame';
-import { useKeyedState } from '@/components/controls/useKeyedState';
 import { useQuizQuestion } from './useQuizQuestion';
 
 interface QuizPlayerProps extends PlayerProps {
@@ -53,7 +54,6 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
     <StripQuestionFrame
       session={session}
       onFinish={onFinish}
-      strip={strip}
       form={attempt ? 'short' : 'full'}
       markup={markup}
       isRateHidden={isReading && stepCount === 0}
@@ -77,8 +77,7 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
             onChoose={(stepId, optionId) => answerStep(id, questionIndex, stepId, optionId)}
           />
         )}
-        {/* Hidden rather than unmounted, so that the next strip does not wait for its buttons. */}
-        <View style={(isReading || attempt) && styles.hidden}>
+<HideableView isHidden={isReading || attempt !== undefined}>
           <AnswerPicker
             answerPool={session.config.answerPool}
             group={group}
@@ -87,7 +86,7 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
             onSelect={setSelectedId}
           />
           {config.isStepByStep && !isReading && <ReadingRecap steps={steps} />}
-        </View>
+</HideableView>
       </View>
       {attempt?.kind === 'strip' && (
         <StripExplanation
@@ -100,7 +99,3 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
     </StripQuestionFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  hidden: { display: 'none' },
-});

@@ -1,16 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { LearnSheet } from '@/components/learn/LearnSheet';
-import { StripViewer, type StripViewerProps } from '@/components/strip/StripViewer';
 import { SIZE } from '@/design/metrics';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
 
 import type { PlayerProps } from './playerProps';
+import { QuestionStrip, type QuestionViewerProps } from './QuestionStrip';
 import { SessionFrame } from './SessionFrame';
 import { usePinnedStripHeight } from './usePinnedStripHeight';
 
 interface StripQuestionFrameProps
-  extends PlayerProps, Omit<StripViewerProps, 'hasCalipers' | 'maxHeight'> {
+  extends PlayerProps, Omit<QuestionViewerProps, 'maxHeight'> {
   /** The group that the learner filtered to. The Learn sheet follows it, never the strip. */
   readonly learnGroup: RhythmGroup | null;
   /** The method of a drill, which the Learn sheet shows above the rhythms. */
@@ -38,7 +38,7 @@ export function StripQuestionFrame({
     <SessionFrame
       onFinish={onFinish}
       session={session}
-      pinned={<StripViewer hasCalipers maxHeight={maxHeight} {...viewerProps} />}
+      pinned={<QuestionStrip session={session} maxHeight={maxHeight} {...viewerProps} />}
       footer={footer}
       onOpenLearn={() => setIsLearnOpen(true)}
     >

@@ -4,7 +4,9 @@ import { getStripKey } from '@/quiz/question';
 import { getQuestion, type Session } from '@/quiz/session';
 
 import { getDisplayedIndex } from './getDisplayedIndex';
-import { useStripCache } from './useStripCache';
+import { createStripCache, usePrefetch } from './stripCache';
+
+export const getCachedStrip = createStripCache(generateStrip);
 
 export function findStripKey(session: Session, questionIndex: number): StripKey | null {
   const question = getQuestion(session, questionIndex);
@@ -15,9 +17,9 @@ export function findStripKey(session: Session, questionIndex: number): StripKey 
 export function useQuestionStrip(session: Session): Strip {
   const questionIndex = getDisplayedIndex(session);
   const stripKey = findStripKey(session, questionIndex);
-  const getStrip = useStripCache(generateStrip, findStripKey(session, questionIndex + 1));
+  usePrefetch(getCachedStrip, findStripKey(session, questionIndex + 1));
   if (!stripKey) {
     throw new RangeError(`Session ${session.id} has no strip at questionIndex ${questionIndex}`);
   }
-  return getStrip(stripKey);
+  return getCachedStrip(stripKey);
 }

@@ -68,7 +68,6 @@ export function RatePlayer({ session, method, onFinish }: RatePlayerProps): Reac
     <StripQuestionFrame
       session={session}
       onFinish={onFinish}
-      strip={strip}
       markup={markup}
       isRateHidden={!attempt}
       learnGroup={null}

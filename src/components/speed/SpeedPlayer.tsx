@@ -7,7 +7,6 @@ import { AnswerPicker } from '@/components/question/AnswerPicker';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
 import { useKeyedState } from '@/components/controls/useKeyedState';
-import { useQuestionStrip } from '@/components/question/useQuestionStrip';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SIZE, SPACE } from '@/design/metrics';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
@@ -33,7 +32,6 @@ function SpeedVerdict({ attempt }: { readonly attempt: Attempt }): ReactElement 
 export function SpeedPlayer({ session, onFinish }: PlayerProps): ReactElement {
   const answerQuestion = useAppStore((state) => state.answerQuestion);
   const { id, questionIndex, attempts } = session;
-  const strip = useQuestionStrip(session);
   const [group, setGroup] = useKeyedState<RhythmGroup | null>(questionIndex, null);
   const lastAttempt = attempts.at(-1);
 
@@ -54,7 +52,6 @@ export function SpeedPlayer({ session, onFinish }: PlayerProps): ReactElement {
     <StripQuestionFrame
       session={session}
       onFinish={onFinish}
-      strip={strip}
       learnGroup={group}
       footer={scoreLine}
     >

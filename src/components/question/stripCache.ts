@@ -1,13 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { getStripId, type StripKey } from '@/ecg/strip';
 
 /** After the displayed strip has been painted, and before the learner starts to drag it. */
-const PREPARE_DELAY_MS = 100;
+const PREFETCH_DELAY_MS = 100;
 
 type Generate<Value> = (key: StripKey) => Value;
 
-function createCache<Value>(generate: Generate<Value>): Generate<Value> {
+/** Returns a `generate` that retains its two latest results. */
+export function createStripCache<Value>(generate: Generate<Value>): Generate<Value> {
   let entries: { stripId: string; value: Value }[] = [];
   return (key) => {
     const stripId = getStripId(key);
@@ -20,16 +21,10 @@ function createCache<Value>(generate: Generate<Value>): Generate<Value> {
   };
 }
 
-/** Returns a `generate` that retains its two latest results, and prepares that of `nextKey`. */
-export function useStripCache<Value>(
-  generate: Generate<Value>,
-  nextKey: StripKey | null,
-): Generate<Value> {
-  const [getValue] = useState(() => createCache(generate));
+export function usePrefetch(getCachedValue: Generate<unknown>, key: StripKey | null): void {
   useEffect(() => {
-    if (!nextKey) return;
-    const timeoutId = setTimeout(() => getValue(nextKey), PREPARE_DELAY_MS);
+    if (!key) return;
+    const timeoutId = setTimeout(() => getCachedValue(key), PREFETCH_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [getValue, nextKey]);
-  return getValue;
+  }, [getCachedValue, key]);
 }
