@@ -77,12 +77,12 @@ function StageList({ stages, ...sectionProps }: StageListProps): ReactElement {
 }
 
 export function LearnScreen(): ReactElement {
-  const record = useFocusedAppState();
-  const dueIds = listDueRhythms(record);
   const scrollViewRef = useRef<ScrollView>(null);
   const [query, setQuery] = useState('');
   // In coarse steps, so that scrolling seldom renders.
   const [scrollStep, setScrollStep] = useState(0);
+  const record = useFocusedAppState();
+  const dueIds = listDueRhythms(record);
   return (
     <TabPage
       ref={scrollViewRef}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHELL_TEXT } from '@/constants/shellText';
@@ -10,35 +10,23 @@ import { GlyphButton } from './GlyphButton';
 import { ModalLayer } from './ModalLayer';
 import { Typography } from './Typography';
 
-interface ModalSheetProps {
-  readonly isOpen: boolean;
+interface SheetFrameProps {
   readonly title: string;
   /** Shown beside the title, for something that the sheet would hide, such as a running clock. */
   readonly status?: ReactNode;
-  /** The main action, which stays in view under the scrolling content. */
-  readonly footer?: ReactNode;
   readonly onClose: () => void;
   readonly children: ReactNode;
 }
 
-/** A scrolling sheet attached to the bottom edge. */
-export function ModalSheet({
-  isOpen,
-  title,
-  status,
-  footer,
-  onClose,
-  children,
-}: ModalSheetProps): ReactElement | null {
+/** A sheet attached to the bottom edge, for content that brings its own scrolling list. */
+export function SheetFrame({ title, status, onClose, children }: SheetFrameProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  if (!isOpen) return null;
   const margins = {
     paddingTop: insets.top + SPACE.xxl,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const bottomPadding = { paddingBottom: insets.bottom + SPACE.lg };
   return (
     <ModalLayer label={title} onClose={onClose} style={[styles.layer, margins]}>
       <View style={[styles.sheet, { backgroundColor: colors.page, borderColor: colors.border }]}>
@@ -49,12 +37,36 @@ export function ModalSheet({
           {status}
           <GlyphButton icon="close" label={SHELL_TEXT.close} onPress={onClose} />
         </View>
-        <ScrollView tabIndex={0} contentContainerStyle={[styles.content, !footer && bottomPadding]}>
-          {children}
-        </ScrollView>
-        {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+        {children}
       </View>
     </ModalLayer>
+  );
+}
+
+/** The padding of whatever ends a sheet. */
+export function useSheetPadding(): ViewStyle {
+  return { paddingHorizontal: SPACE.lg, paddingBottom: useSafeAreaInsets().bottom + SPACE.lg };
+}
+
+interface ModalSheetProps extends SheetFrameProps {
+  readonly isOpen: boolean;
+  /** The main action, which stays in view under the scrolling content. */
+  readonly footer?: ReactNode;
+}
+
+/** A sheet whose content scrolls. */
+export function ModalSheet(props: ModalSheetProps): ReactElement | null {
+  const { isOpen, footer, children, ...frameProps } = props;
+  const padding = useSheetPadding();
+  if (!isOpen) return null;
+
+  return (
+    <SheetFrame {...frameProps}>
+      <ScrollView tabIndex={0} contentContainerStyle={[styles.content, !footer && padding]}>
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.footer, padding]}>{footer}</View>}
+    </SheetFrame>
   );
 }
 
@@ -77,6 +89,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.md,
   },
   title: { flex: 1 },
-  footer: { paddingTop: SPACE.md, paddingHorizontal: SPACE.lg },
+  footer: { paddingTop: SPACE.md },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
 });

@@ -27,12 +27,7 @@ function NamingDraftPlayer({
   const [group, setGroup] = useKeyedState<RhythmGroup | null>(questionIndex, null);
   const answer = drafts[questionIndex]?.answer;
   return (
-    <StripQuestionFrame
-      session={session}
-      onFinish={onFinish}
-      learnGroup={group}
-      footer={footer}
-    >
+    <StripQuestionFrame session={session} onFinish={onFinish} learnGroup={group} footer={footer}>
       <AnswerPicker
         answerPool={session.config.answerPool}
         group={group}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DeferredContent } from '@/components/controls/DeferredContent';
 import { Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
 import { HeartLink } from '@/components/heart/HeartLink';
@@ -58,9 +59,11 @@ export function StripExplanation({
         )}
         <Typography>{why}</Typography>
       </View>
-      <FindingsTable strip={strip} selectedKind={selectedKind} onSelectKind={onSelectKind} />
-      <HeartLink stripKey={strip} />
-      <LookAlikeLink {...lookAlike} />
+      <DeferredContent>
+        <FindingsTable strip={strip} selectedKind={selectedKind} onSelectKind={onSelectKind} />
+        <HeartLink stripKey={strip} />
+        <LookAlikeLink {...lookAlike} />
+      </DeferredContent>
     </View>
   );
 }

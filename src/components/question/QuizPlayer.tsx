@@ -77,7 +77,7 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
             onChoose={(stepId, optionId) => answerStep(id, questionIndex, stepId, optionId)}
           />
         )}
-<HideableView isHidden={isReading || attempt !== undefined}>
+        <HideableView isHidden={isReading || attempt !== undefined}>
           <AnswerPicker
             answerPool={session.config.answerPool}
             group={group}
@@ -86,7 +86,7 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
             onSelect={setSelectedId}
           />
           {config.isStepByStep && !isReading && <ReadingRecap steps={steps} />}
-</HideableView>
+        </HideableView>
       </View>
       {attempt?.kind === 'strip' && (
         <StripExplanation

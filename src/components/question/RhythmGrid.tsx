@@ -24,32 +24,47 @@ function getNameWeight(name: string): number {
   return Math.min(Math.max(name.length, 'Asystole'.length), 'First-degree'.length);
 }
 
+interface RhythmOptionProps extends Omit<RhythmGridProps, 'rhythmIds' | 'selectedIds'> {
+  readonly rhythmId: RhythmId;
+  readonly isSelected: boolean;
+}
+
+/** A component of its own, so that a selection renders only the options that it changes. */
+function RhythmOption(props: RhythmOptionProps): ReactElement {
+  const { rhythmId, isSelected, isSingleRow, optionRole, onSelect } = props;
+  const { name } = getRhythm(rhythmId);
+  return (
+    <OptionButton
+      isCompact
+      role={optionRole}
+      label={name}
+      isSelected={isSelected}
+      onPress={() => onSelect(rhythmId)}
+      style={isSingleRow ? { flex: getNameWeight(name) } : styles.option}
+    />
+  );
+}
+
 export function RhythmGrid({
   rhythmIds,
-  isSingleRow,
-  optionRole,
   selectedIds,
-  onSelect,
+  ...optionProps
 }: RhythmGridProps): ReactElement {
   // Four options in three columns would leave one on its own.
   const columnCount = useColumnCount(
     SIZE.answerMinWidth,
     rhythmIds.length === 4 ? 2 : COLUMN_COUNT,
   );
-  const options = rhythmIds
-    .map(getRhythm)
-    .map(({ id, name }) => (
-      <OptionButton
-        key={id}
-        isCompact
-        role={optionRole}
-        label={name}
-        isSelected={selectedIds.includes(id)}
-        onPress={() => onSelect(id)}
-        style={isSingleRow ? { flex: getNameWeight(name) } : styles.option}
-      />
-    ));
-  if (isSingleRow) return <View style={styles.row}>{options}</View>;
+  const options = rhythmIds.map((rhythmId) => (
+    <RhythmOption
+      key={rhythmId}
+      rhythmId={rhythmId}
+      isSelected={selectedIds.includes(rhythmId)}
+      {...optionProps}
+    />
+  ));
+
+  if (optionProps.isSingleRow) return <View style={styles.row}>{options}</View>;
   return (
     <ColumnGrid columnCount={columnCount} gap={SIZE.answerGap}>
       {options}

@@ -9,8 +9,7 @@ import { QuestionStrip, type QuestionViewerProps } from './QuestionStrip';
 import { SessionFrame } from './SessionFrame';
 import { usePinnedStripHeight } from './usePinnedStripHeight';
 
-interface StripQuestionFrameProps
-  extends PlayerProps, Omit<QuestionViewerProps, 'maxHeight'> {
+interface StripQuestionFrameProps extends PlayerProps, Omit<QuestionViewerProps, 'maxHeight'> {
   /** The group that the learner filtered to. The Learn sheet follows it, never the strip. */
   readonly learnGroup: RhythmGroup | null;
   /** The method of a drill, which the Learn sheet shows above the rhythms. */

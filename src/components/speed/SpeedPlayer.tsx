@@ -49,12 +49,7 @@ export function SpeedPlayer({ session, onFinish }: PlayerProps): ReactElement {
   );
 
   return (
-    <StripQuestionFrame
-      session={session}
-      onFinish={onFinish}
-      learnGroup={group}
-      footer={scoreLine}
-    >
+    <StripQuestionFrame session={session} onFinish={onFinish} learnGroup={group} footer={scoreLine}>
       <View>
         <AnswerPicker
           answerPool={session.config.answerPool}

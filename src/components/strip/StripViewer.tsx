@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { useKeyedState } from '@/components/controls/useKeyedState';
 import { STRIP_ZOOM } from '@/design/stripMetrics';
@@ -62,10 +64,22 @@ function findZoomCenterMs(
   return findViewCenterX(labels, centerX, viewWidth, closeUp.width) / closeUp.ptPerMs;
 }
 
+/**
+ * iOS starts its back swipe anywhere along the left edge, and react-native-screens can limit only
+ * the full-screen swipe to part of the screen.
+ */
+function useDisableBackSwipe(): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (Platform.OS === 'ios') navigation.setOptions({ gestureEnabled: false });
+  }, [navigation]);
+}
+
 /** A calibrated, scrolling ECG strip with its overview and tools. It fills its parent's width. */
 export function StripViewer(props: StripViewerProps): ReactElement {
   const { strip, markup, form = 'full', maxHeight, hasCalipers, isRateHidden = false } = props;
   const { isZoomed = false, zoomLevel = STRIP_ZOOM, onTap, caliperTask, description } = props;
+  useDisableBackSwipe();
   const viewKey = `${getStripId(strip)}/${form}/${isZoomed && zoomLevel}/${caliperTask?.key}`;
   const [zoom, setZoom] = useKeyedState<number>(viewKey, isZoomed ? zoomLevel : 1);
   const [isOn, setIsOn] = useKeyedState(`${viewKey}/${hasCalipers}`, caliperTask !== undefined);
