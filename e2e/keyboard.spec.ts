@@ -34,6 +34,14 @@ test('focus moves to each new question', async ({ page }) => {
   await expect(page.locator(':focus')).toHaveText(/^Rhythm Quiz\s*2 \/ 10$/);
 });
 
+test('Tab skips the next strip and the answers, which an explanation hides', async ({ page }) => {
+  await answerStrip(page, true);
+  for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
+    await page.keyboard.press('Tab');
+    expect(await page.locator('[aria-hidden="true"] :focus').count()).toBe(0);
+  }
+});
+
 test.describe('the Learn sheet', () => {
   test.beforeEach(async ({ page }) => {
     await activateByKeyboard(getButton(page, 'Learn'), 'Enter');
@@ -45,6 +53,13 @@ test.describe('the Learn sheet', () => {
       await page.keyboard.press('Tab');
       await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
     }
+  });
+
+  test('renders its last card as Tab nears it', async ({ page }) => {
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      expect(await page.locator(':focus').getAttribute('aria-label')).toMatch(/: Complete/);
+    }).toPass({ intervals: [100], timeout: 30_000 });
   });
 
   test('returns focus to its button on Escape', async ({ page }) => {

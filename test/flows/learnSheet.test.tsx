@@ -1,10 +1,9 @@
-import { Modal } from 'react-native';
-
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { FlatList, Modal } from 'react-native';
 
 import { getRhythm } from '@/ecg/rhythmCatalog';
-import { launchApp } from '@test/support/launchApp';
+import { advanceTimers, launchApp } from '@test/support/launchApp';
 import { pressButton, pressControl } from '@test/support/userActions';
 
 const CARD_TOGGLE_PATTERN = /^(Look-alikes and mistakes|Criteria and look-alikes): /;
@@ -15,6 +14,15 @@ function listCardNames() {
     .map(({ props }) => props.accessibilityLabel.replace(CARD_TOGGLE_PATTERN, ''));
 }
 
+/** Jest has no layout, so this gives the list a viewport that holds every card. */
+async function openWholeSheet() {
+  await pressButton('Learn');
+  const list = screen.UNSAFE_getByType(FlatList).findByType('RCTScrollView');
+  fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 4000 } } });
+  fireEvent(list, 'contentSizeChange', 390, 4000);
+  for (let batchIndex = 0; batchIndex < 4; batchIndex += 1) await advanceTimers(100);
+}
+
 describe('the Learn sheet in a quiz', () => {
   beforeEach(async () => {
     await launchApp();
@@ -22,19 +30,19 @@ describe('the Learn sheet in a quiz', () => {
   });
 
   test('shows every rhythm in the usual order, so it reveals nothing', async () => {
-    await pressButton('Learn');
+    await openWholeSheet();
     expect(listCardNames()).toEqual(CORE_RHYTHM_IDS.map((id) => getRhythm(id).name));
   });
 
   test('shows the group that the learner filtered to', async () => {
     await pressControl('radio', 'Atrial');
-    await pressButton('Learn');
+    await openWholeSheet();
     expect(listCardNames()).toEqual(['Atrial fibrillation', 'Atrial flutter', 'SVT']);
   });
 
   test('expands a card to its look-alikes and mistakes', async () => {
     const { lookAlikes, mistakes } = getRhythm('svt');
-    await pressButton('Learn');
+    await openWholeSheet();
     expect(screen.queryByText(mistakes[0])).toBeNull();
     await pressButton('Criteria and look-alikes: SVT');
     expect(screen.getByText(lookAlikes[0].decidingFeature)).toBeOnTheScreen();

@@ -264,8 +264,8 @@ describe('session history', () => {
     );
 
     test('share one row, which lists each', async () => {
+      expect(screen.getAllByText('Review Misses')).toHaveLength(1);
       await pressButton(/2 of 3 right, single retries/);
-      expect(screen.getAllByText('Review Misses', { includeHiddenElements: true })).toHaveLength(1);
 
       await pressButton(/Wrong. You chose/);
 

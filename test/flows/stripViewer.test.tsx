@@ -61,7 +61,7 @@ test("the explanation scrolls its marks' focus to within half a label of the cen
   const app = await launchOnSession(startQuizWithLateFocus, launchOnPhone);
   const expectedMs = getFocusScrollMs(await readStrip(app));
   // Jest has no layout, and the small overview waits for the width of its slot in the toolbar.
-  const slot = screen.UNSAFE_getByType(StripToolbar).find(({ props }) => props.onLayout);
+  const slot = screen.UNSAFE_getAllByType(StripToolbar)[0].find(({ props }) => props.onLayout);
   fireEvent(slot, 'layout', { nativeEvent: { layout: { width: 160 } } });
 
   await answerStrip(app, true);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 
 import type { Strip } from '@/ecg/strip';
 
@@ -9,7 +9,12 @@ export function getFigure(label: string): string {
   return figure.findAllByType('Text')[0].props.children;
 }
 
+/** The first match that is not on a covered screen or in the viewer of the next strip. */
+export function findShownElement(isMatch: (element) => boolean) {
+  return screen.UNSAFE_root.findAll(isMatch).find((element) => !isHiddenFromAccessibility(element));
+}
+
 /** No label or test id identifies a strip, so this reads it from the viewer's props. */
 export function getDisplayedStrip(): Strip {
-  return screen.UNSAFE_root.findAll(({ props }) => props.strip?.samples)[0].props.strip;
+  return findShownElement(({ props }) => props.strip?.samples).props.strip;
 }

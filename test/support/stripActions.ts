@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { DURATION_MS } from '@/design/metrics';
 
 import { advanceTimers, launchApp } from './launchApp';
+import { findShownElement } from './screenQueries';
 import { pressButton } from './userActions';
 
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -26,9 +27,15 @@ export async function startQuizOnPhone() {
   return app;
 }
 
+function getGesture(testId: string) {
+  const findGesture = ({ props }) =>
+    props.gesture?.toGestureArray().find(({ config }) => config.testId === testId);
+  return findGesture(findShownElement(findGesture));
+}
+
 export async function dragHorizontally(gestureTestId: string, fromX: number, toX: number) {
   act(() =>
-    fireGestureHandler(getByGestureTestId(gestureTestId), [
+    fireGestureHandler(getGesture(gestureTestId), [
       { state: State.BEGAN, x: fromX, absoluteX: fromX },
       { state: State.ACTIVE, x: fromX, absoluteX: fromX, translationX: 0 },
       { state: State.ACTIVE, x: toX, absoluteX: toX, translationX: toX - fromX },
@@ -39,7 +46,7 @@ export async function dragHorizontally(gestureTestId: string, fromX: number, toX
 }
 
 export async function tapPaper(x: number) {
-  act(() => fireGestureHandler(getByGestureTestId('strip-tap'), [{ state: State.ACTIVE, x }]));
+  act(() => fireGestureHandler(getGesture('strip-tap'), [{ state: State.ACTIVE, x }]));
   await advanceTimers(DURATION_MS.slow);
 }
 
