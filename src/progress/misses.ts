@@ -16,7 +16,7 @@ export function getMissId({ sessionId, attemptIndex }: AttemptKey): string {
   return `${sessionId}/${attemptIndex}`;
 }
 
-/** Newest session first. Scans all of `history`, so a caller that renders should memoize it. */
+/** Newest session first. Scans all of `history`, so it is too slow for a store selector. */
 export function listMisses(history: History, missState: 'open' | 'resolved'): Miss[] {
   const misses: Miss[] = [];
   for (const session of history.flat()) {

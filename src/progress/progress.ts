@@ -136,7 +136,7 @@ function tallyNaming(tally: Tally, day: DayStat, attempt: StripAttempt): void {
 /** A blank exam question makes only a miss, since it may never have been seen. */
 function tallyAttempts(tally: Tally, attempts: readonly Attempt[]): void {
   let day: DayStat | undefined;
-  // Hermes has no JIT, and an iterator would cost as much as the tallies.
+  // Indexed, since launch passes every answer through here and Hermes has no JIT.
   for (let index = 0; index < attempts.length; index += 1) {
     const attempt = attempts[index]!;
     if (attempt.missState !== 'none') tallyMiss(tally, attempt.missState, 1);
@@ -151,8 +151,8 @@ function tallyAttempts(tally: Tally, attempts: readonly Attempt[]): void {
         tally.correctRateCounts[attempt.method] += Number(attempt.isCorrect);
         break;
       case 'interval':
-        if (attempt.measurement)
-          tally.intervalStats = addIntervalResult(tally.intervalStats, attempt);
+        if (attempt.measurement === null) break;
+        tally.intervalStats = addIntervalResult(tally.intervalStats, attempt);
         break;
       case 'abg':
       case 'quickAbg':

@@ -5,7 +5,7 @@ import { STRIP_DURATIONS_S, STRIP_LEVELS, type StripKey } from '@/ecg/strip';
 import type { Answer, Question } from '@/quiz/question';
 import type { StepChoices } from '@/steps/gatedStep';
 
-import { MAX_TIMESTAMP_MS } from './fieldSchemas';
+import { decodeArray, decodeNullableNumber, decodeNumber } from './cells';
 import {
   CODED_STEP_IDS,
   COMPENSATION_CODES,
@@ -21,23 +21,6 @@ import {
 type ReadCell = () => unknown;
 
 const BLANK_ANSWER_CODE = -1;
-
-// Cells are checked by hand: a schema for each one triples the time to load history.
-export function decodeNumber(cell: unknown): number {
-  if (typeof cell !== 'number') throw new TypeError(`Expected a number cell; received ${cell}`);
-  return cell;
-}
-
-export function decodeTimestamp(cell: unknown, originMs: number): number {
-  const timestampMs = typeof cell === 'number' ? originMs + cell : NaN;
-  if (Math.abs(timestampMs) <= MAX_TIMESTAMP_MS) return timestampMs;
-  throw new RangeError(`Expected a time offset from ${originMs}; received ${cell}`);
-}
-
-export function decodeArray(cell: unknown): readonly unknown[] {
-  if (!Array.isArray(cell)) throw new TypeError(`Expected an array cell; received ${cell}`);
-  return cell;
-}
 
 type StripFormat = Pick<StripKey, 'level' | 'durationS'>;
 
@@ -64,10 +47,6 @@ export function decodeStripKey(rhythmCell: unknown, seed: unknown, formatCell: u
   if (!format) throw new RangeError(`Unknown level and duration ${formatCell}`);
   const { durationS, level } = format;
   return { rhythmId: RHYTHM_CODES.decode(rhythmCell), seed, durationS, level };
-}
-
-function decodeNullableNumber(cell: unknown): number | null {
-  return cell === null ? null : decodeNumber(cell);
 }
 
 function decodeMeasurement(cell: unknown): Measurement | null {
@@ -147,20 +126,20 @@ export function decodeChosenRhythm(cell: unknown): RhythmId | null {
 }
 
 /** Reads the cells in the order of encodeAnswer. Throws if one is malformed. */
-export function decodeAnswer(kind: RowKind, readCell: ReadCell): Question & Answer {
+export function decodeAnswer(
+  kind: Exclude<RowKind, 'strip'>,
+  readCell: ReadCell,
+): Question & Answer {
   switch (kind) {
-    case 'strip':
     case 'watchedStrip':
       return {
         kind: 'strip',
         stripKey: decodeStripKey(readCell(), readCell(), readCell()),
         chosen: decodeChosenRhythm(readCell()),
-        ...(kind === 'watchedStrip' && {
-          watch: {
-            falseAlarmCount: decodeNumber(readCell()),
-            noticeMs: decodeNullableNumber(readCell()),
-          },
-        }),
+        watch: {
+          falseAlarmCount: decodeNumber(readCell()),
+          noticeMs: decodeNullableNumber(readCell()),
+        },
       };
     case 'rate':
       return {

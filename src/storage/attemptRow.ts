@@ -1,15 +1,9 @@
 import { addDays, countDaysBetween, type LocalDate } from '@/calendar/localDate';
 import type { Answer, Attempt, Question } from '@/quiz/question';
 
-import {
-  decodeAnswer,
-  decodeChosenRhythm,
-  decodeNumber,
-  decodeStripKey,
-  decodeTimestamp,
-  encodeAnswer,
-} from './answerCells';
-import { KIND_CODES, MISS_STATE_CODES, VERDICT_CODES } from './savedCodes';
+import { decodeAnswer, decodeChosenRhythm, decodeStripKey, encodeAnswer } from './answerCells';
+import { decodeNumber, decodeTimestamp } from './cells';
+import { KIND_CODES, MISS_STATE_CODES, VERDICT_CODES, type RowKind } from './savedCodes';
 
 /** A row saves its sequence number, time and date as offsets from these values of its session. */
 export interface RowOrigin {
@@ -23,7 +17,6 @@ export type AttemptRow = readonly unknown[];
 
 const ANSWER_START_INDEX = 3;
 const STRIP_END_INDEX = 7;
-const STRIP_KIND_CODE = KIND_CODES.encode('strip');
 
 function omitTrailingZeros(cells: readonly number[]): number[] {
   return cells.slice(0, cells.findLastIndex((cell) => cell !== 0) + 1);
@@ -58,21 +51,25 @@ function applyTrailer(attempt: Trailer, cells: readonly unknown[]): void {
 }
 
 /** Returns the answer, and the index of the cell after it. */
-function readAnswer(row: AttemptRow): { answer: Question & Answer; endIndex: number } {
+function readAnswer(
+  kind: Exclude<RowKind, 'strip'>,
+  row: AttemptRow,
+): { answer: Question & Answer; endIndex: number } {
   let endIndex = ANSWER_START_INDEX;
-  const answer = decodeAnswer(KIND_CODES.decode(row[0]), () => row[endIndex++]);
+  const answer = decodeAnswer(kind, () => row[endIndex++]);
   return { answer, endIndex };
 }
 
 /** Throws if a cell of `row` is malformed or holds an unknown code. */
 export function decodeAttempt(row: unknown, rowIndex: number, origin: RowOrigin): Attempt {
   if (!Array.isArray(row)) throw new TypeError(`Expected an array for row; received ${row}`);
+  const kind = KIND_CODES.decode(row[0]);
   const createdAtMs = decodeTimestamp(row[1], origin.startedAtMs);
   // V8 holds the cells of a row with a large seed as floats, and would box this one in every attempt.
   const answeredMs = Math.round(decodeNumber(row[2]));
   const sequence = origin.firstSequence + rowIndex;
   const date = origin.firstDate;
-  const other = row[0] === STRIP_KIND_CODE ? null : readAnswer(row);
+  const other = kind === 'strip' ? null : readAnswer(kind, row);
   // Most rows are strips, and a cell reader and a spread for each would slow the load of history.
   const attempt: Attempt = other
     ? {

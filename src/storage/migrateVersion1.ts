@@ -8,8 +8,9 @@ import type { Strip } from '@/ecg/strip';
 import { getMeanRateBpm } from '@/ecg/timing/intervals';
 import type { StepChoices } from '@/steps/gatedStep';
 
-import { decodeNumber, encodeStepChoices } from './answerCells';
+import { encodeStepChoices } from './answerCells';
 import type { AttemptRow } from './attemptRow';
+import { decodeNumber } from './cells';
 import { encodePool } from './configFormat';
 import {
   localDateSchema,

@@ -5,8 +5,8 @@ import { DEFAULT_PROFILE } from '@/progress/profile';
 import { getQuestion, IDLE_PLAY_STATE, type Session } from '@/quiz/session';
 import { resolveConfig, type SessionConfig } from '@/quiz/sessionConfig';
 
-import { decodeArray, decodeNumber, decodeTimestamp } from './answerCells';
 import { decodeAttempt, encodeAttempt, type RowOrigin } from './attemptRow';
+import { decodeArray, decodeNumber, decodeTimestamp } from './cells';
 import { decodeConfig, encodeConfig } from './configFormat';
 import { localDateSchema, rowSchema, timestampSchema } from './fieldSchemas';
 import { migrateVersion1Page } from './migrateVersion1';
