@@ -151,6 +151,14 @@ test.describe('the Learn tab', () => {
     await expect(row.locator('canvas')).toHaveCount(1);
   });
 
+  test('takes the focus along when it jumps to the blood gases', async ({ page }) => {
+    await openApp(page, '/learn');
+
+    await pressButton(page, /Blood gases/);
+
+    await expect(getButton(page, /ABG method/)).toBeFocused();
+  });
+
   test('counts a rhythm page as read at its end', async ({ page }) => {
     await openApp(page, '/learn');
     await pressButton(page, /^SVT.*Not read yet$/);

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { GasLessonList } from '@/components/abg/GasLessonList';
+import { moveFocus } from '@/components/controls/moveFocus';
 import { PillButton } from '@/components/controls/PillButton';
 import { SearchField } from '@/components/controls/SearchField';
 import { SectionTitle } from '@/components/controls/SectionTitle';
@@ -78,11 +79,18 @@ function StageList({ stages, ...sectionProps }: StageListProps): ReactElement {
 
 export function LearnScreen(): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const gasRowRef = useRef<View>(null);
   const [query, setQuery] = useState('');
   // In coarse steps, so that scrolling seldom renders.
   const [scrollStep, setScrollStep] = useState(0);
   const record = useFocusedAppState();
   const dueIds = listDueRhythms(record);
+
+  function showGases(): void {
+    scrollViewRef.current?.scrollToEnd({ animated: false });
+    if (gasRowRef.current) moveFocus(gasRowRef.current);
+  }
+
   return (
     <TabPage
       ref={scrollViewRef}
@@ -101,14 +109,14 @@ export function LearnScreen(): ReactElement {
       {query.trim() === '' ? (
         <>
           <PathHero record={record} dueCount={dueIds.length} />
-          <Shortcuts onShowGases={() => scrollViewRef.current?.scrollToEnd({ animated: false })} />
+          <Shortcuts onShowGases={showGases} />
           <StageList
             stages={listStages(record)}
             dueIds={dueIds}
             scrollY={scrollStep * SIZE.listDrawDistance}
           />
           <SectionTitle>{LEARN_TEXT.abg.heading}</SectionTitle>
-          <GasLessonList />
+          <GasLessonList firstRowRef={gasRowRef} />
         </>
       ) : (
         <SearchResults query={query} dueIds={dueIds} onClear={() => setQuery('')} />

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import type { View } from 'react-native';
 
 import { ADVANCED_LESSON_IDS, createAdvancedLesson } from '@/abg/advanced/advancedLessons';
 import { Glyph } from '@/components/controls/Glyph';
@@ -9,12 +10,17 @@ import { LEARN_TEXT } from '@/constants/learnText';
 import { GAS_KIND_ICONS } from '@/constants/modeText';
 import { useGasUnit } from '@/state/useGasUnit';
 
-export function GasLessonList(): ReactElement {
+interface GasLessonListProps {
+  readonly firstRowRef?: Ref<View>;
+}
+
+export function GasLessonList({ firstRowRef }: GasLessonListProps): ReactElement {
   const unit = useGasUnit();
   const lessons = ADVANCED_LESSON_IDS.map((id) => createAdvancedLesson(id, unit));
   return (
     <RowPanel>
       <NavigationRow
+        ref={firstRowRef}
         title={LEARN_TEXT.abg.title}
         detail={LEARN_TEXT.abg.detail}
         leading={<Glyph name={GAS_KIND_ICONS.abg} />}
