@@ -39,7 +39,7 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 // Large styles grow less than body text, as the system's own do, so that words stay whole.
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  display: 1.25,
+  display: 1.2,
   title: 1.5,
   heading: 1.7,
   figureHero: 1.25,

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/controls/Typography';
-import { getLessonDetails } from '@/components/learn/lessonDetails';
 import { NewExampleButton } from '@/components/learn/NewExampleButton';
 import { RhythmExample } from '@/components/learn/RhythmExample';
 import { NextRhythmButton, RhythmNextSteps } from '@/components/learn/RhythmNextSteps';
@@ -14,6 +13,7 @@ import { LEARN_TEXT } from '@/constants/learnText';
 import { SPACE } from '@/design/metrics';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { isRhythmId, type RhythmId } from '@/ecg/rhythmIds';
+import { getStageId, STAGE_RHYTHM_IDS } from '@/quiz/stages';
 import { useAppStore } from '@/state/appStoreContext';
 
 import { NotFoundScreen } from './NotFoundScreen';
@@ -27,6 +27,17 @@ export function RhythmScreen(): ReactElement {
   );
 }
 
+function formatStagePosition(rhythmId: RhythmId): string {
+  const stageId = getStageId(rhythmId);
+  const rhythmIds = STAGE_RHYTHM_IDS[stageId];
+  const { formatLessonPosition, stageNames } = LEARN_TEXT;
+  return formatLessonPosition(
+    stageNames[stageId],
+    rhythmIds.indexOf(rhythmId) + 1,
+    rhythmIds.length,
+  );
+}
+
 interface RhythmPageProps {
   readonly rhythmId: RhythmId;
 }
@@ -35,11 +46,11 @@ function RhythmPage({ rhythmId }: RhythmPageProps): ReactElement {
   const markLessonRead = useAppStore((state) => state.markLessonRead);
   const { strip, replaceStrip } = useExampleStrip(rhythmId);
   const rhythm = getRhythm(rhythmId);
-  const { overline, title } = getLessonDetails(rhythmId);
+  const isAbbreviation = rhythm.name === rhythm.name.toUpperCase();
   return (
     <StackPage
-      overline={overline}
-      title={title}
+      overline={formatStagePosition(rhythmId)}
+      title={rhythm.name}
       onEndReached={() => markLessonRead(rhythmId)}
       resetKey={String(strip.seed)}
       action={
@@ -49,6 +60,11 @@ function RhythmPage({ rhythmId }: RhythmPageProps): ReactElement {
         </View>
       }
     >
+      {isAbbreviation && (
+        <Typography color="muted" style={styles.fullName}>
+          {rhythm.fullName}
+        </Typography>
+      )}
       <RhythmExample strip={strip} />
       <Typography variant="caption" color="muted">
         {LEARN_TEXT.rhythm.formatOtherNames(rhythm.otherNames)}
@@ -60,6 +76,7 @@ function RhythmPage({ rhythmId }: RhythmPageProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  fullName: { marginTop: -SPACE.md },
   actions: {
     flex: 1,
     flexDirection: 'row',

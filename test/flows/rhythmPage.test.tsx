@@ -25,6 +25,11 @@ describe('a rhythm page', () => {
     expect(texts.filter((text) => !screen.queryByText(text))).toEqual([]);
   });
 
+  test('spells out a name that is an abbreviation', async () => {
+    await launchApp({ url: '/rhythm/svt' });
+    expect(screen.getByText('Supraventricular tachycardia')).toBeOnTheScreen();
+  });
+
   test('opens a look-alike, from which Back returns', async () => {
     const app = await launchApp({ url: '/rhythm/junctional' });
     await pressButton(/^Sinus bradycardia/);
