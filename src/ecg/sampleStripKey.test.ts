@@ -28,6 +28,7 @@ test.each([
   ['normalSinus', 9, 'has a tremor that could be called artefact'],
   ['sinusBradycardia', 73_000_108, 'has a tremor that could be called artefact'],
   ['firstDegreeBlock', 73_002_515, 'has a tremor that hides the onset of its P waves'],
+  ['firstDegreeBlock', 793_199_086, 'has evenly spaced waves, like 3:1 flutter'],
   ['atrialFlutter', 6, 'shows one tooth in each cycle'],
 ])('Ward %s seed %d is replaced, because it %s', (rhythmId, seed) => {
   expect(findFairStripKey(createKey(rhythmId, seed, 'ward')).seed).not.toBe(seed);

@@ -17,6 +17,7 @@ const ALIKE_SIZE_RATIO: Range = [0.5, 2];
 const MIN_QRS_RATIO_TO_WAVES = 1.7;
 const BASELINE_MS = 110;
 const MAX_TREMOR_RATIO_TO_P = 0.6;
+const MIN_FLUTTER_RATE_BPM = 250;
 const MIN_TOOTH_MV = 0.08;
 /** A smaller reversal is a notch, and does not end a stroke. */
 const MIN_SWING_MV = 0.1;
@@ -56,6 +57,11 @@ function hasPLikeT(strip: Strip): boolean {
   const tWaves = strip.beats.map(({ tWave }) => tWave);
   const ratio = measureUprightSize(strip, tWaves) / measureUprightSize(strip, strip.pWaves);
   return isWithinRange(ratio, ALIKE_SIZE_RATIO);
+}
+
+/** A long PR spaces the P, QRS and T evenly. */
+function imitatesThreeToOneFlutter(strip: Strip): boolean {
+  return 3 * strip.rateBpm >= MIN_FLUTTER_RATE_BPM && hasPLikeT(strip);
 }
 
 function getSampleMv({ samples }: Strip, timeMs: number): number {
@@ -177,7 +183,7 @@ const AMBIGUITY_TESTS: Readonly<Record<StripLevel, AmbiguityTests>> = {
     sinusArrhythmia: [hasHeavyTremor],
     atrialFlutter: [hidesSawtooth],
     pvc: [hasHeavyTremor],
-    firstDegreeBlock: [hasHeavyTremor],
+    firstDegreeBlock: [imitatesThreeToOneFlutter, hasHeavyTremor],
     bundleBranchBlock: [hasHeavyTremor],
     preExcitation: [hasHeavyTremor],
   },
