@@ -30,7 +30,7 @@ export function DrawingCanvas(props: DrawingCanvasProps): ReactElement {
     <canvas
       ref={elementRef}
       width={Math.round(width * scale)}
-      height={Math.round(bitmapHeight * scale)}
+      height={Math.ceil(bitmapHeight * scale)}
       style={{ width, height, ...CANVAS_STYLE }}
     />
   );
