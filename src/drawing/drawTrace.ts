@@ -1,5 +1,9 @@
 import type { DrawingContext, LineStyle } from './drawingContext';
 import { getSpikeVoltages, projectVoltage, type Projection, type Signal } from './projection';
+import { simplifySamples } from './simplifySamples';
+
+/** An eighth of the close-up's line, and at most 0.005 mV there. Each vertex costs a native call. */
+const TOLERANCE_PT = 0.2;
 
 function drawSamples(
   context: DrawingContext,
@@ -9,15 +13,16 @@ function drawSamples(
 ): void {
   const ptPerSample = (projection.ptPerMs * 1000) / sampleRateHz;
   const firstIndex = Math.max(Math.floor((context.fromX - style.width) / ptPerSample), 0);
-  const lastIndex = Math.min(
-    Math.ceil((context.toX + style.width) / ptPerSample),
-    samples.length - 1,
-  );
+  const lastIndex = Math.ceil((context.toX + style.width) / ptPerSample);
+  const visibleSamples = samples.subarray(firstIndex, Math.max(lastIndex + 1, 0));
+  if (visibleSamples.length === 0) return;
+
   context.strokePath(style, (builder) => {
-    for (let index = firstIndex; index <= lastIndex; index += 1) {
-      const y = projectVoltage(projection, samples[index] ?? 0);
-      if (index === firstIndex) builder.moveTo(index * ptPerSample, y);
-      else builder.lineTo(index * ptPerSample, y);
+    for (const index of simplifySamples(visibleSamples, TOLERANCE_PT / projection.ptPerMv)) {
+      const x = (firstIndex + index) * ptPerSample;
+      const y = projectVoltage(projection, visibleSamples[index] ?? 0);
+      if (index === 0) builder.moveTo(x, y);
+      else builder.lineTo(x, y);
     }
   });
 }
