@@ -75,9 +75,15 @@ function getRevisionStep(record: LearnerRecord): NextStep {
   return { kind: 'mock', examId: profile.examId };
 }
 
+/** Partway through Basics with no rhythm mastered, a learner has only guesses to review. */
+function hasOnlyGuessed(record: PathRecord): boolean {
+  const stats = Object.values(record.progress.rhythmStats);
+  return isBeginner(record) && !stats.some(({ isMastered }) => isMastered);
+}
+
 /** In order: today's review, the exam plan, the guided path, then revision. */
 export function getNextStep(record: LearnerRecord): NextStep {
-  if (countDaysUntilReview(record) === 0) return { kind: 'dueReview' };
+  if (countDaysUntilReview(record) === 0 && !hasOnlyGuessed(record)) return { kind: 'dueReview' };
   const stage = findCurrentStage(listStages(record));
   const pathStep = stage && getStageStep(stage, record);
   const plan = getExamPlan(record);

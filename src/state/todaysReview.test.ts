@@ -35,6 +35,23 @@ test('does not start with nothing due', () => {
   expect(app.getState().startSession({ mode: 'dueReview' })).toBeNull();
 });
 
+describe('partway through Basics, with a rhythm due', () => {
+  beforeEach(() => {
+    app.getState().markLessonRead('paper');
+    nameRhythm(app, 'mobitzII', [false]);
+    advanceDays(1);
+  });
+
+  test('the next lesson comes first', () => {
+    expect(getNextStep(app.getState()).kind).toBe('lesson');
+  });
+
+  test('the review comes first once any rhythm is mastered', () => {
+    nameRhythm(app, 'asystole', repeatResult(true, 4));
+    expect(getNextStep(app.getState()).kind).toBe('dueReview');
+  });
+});
+
 test('mixes a due rhythm with the look-alikes that have been met', () => {
   meetRhythms(['mobitzI', 'asystole']);
   nameRhythm(app, 'mobitzII', [false]);
