@@ -34,6 +34,15 @@ test('focus moves to each new question', async ({ page }) => {
   await expect(page.locator(':focus')).toHaveText(/^Rhythm Quiz\s*2 \/ 10$/);
 });
 
+test('Back returns focus to the control that opened the screen', async ({ page }) => {
+  await answerStrip(page, true);
+  await activateByKeyboard(getButton(page, /^See it in the heart/), 'Enter');
+
+  await activateByKeyboard(getButton(page, 'Back'), 'Enter');
+
+  await expect(getButton(page, /^See it in the heart/)).toBeFocused();
+});
+
 test('Tab skips the next strip and the answers, which an explanation hides', async ({ page }) => {
   await answerStrip(page, true);
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FocusRestorer } from '@/components/shell/FocusRestorer';
 import { SaveWarning } from '@/components/shell/SaveWarning';
 import { SessionLauncher } from '@/components/shell/SessionLauncher';
 import { useColors } from '@/design/colorScheme';
@@ -45,7 +46,7 @@ export function RootNavigator(): ReactElement {
           <Stack
             screenLayout={({ children }) => {
               if (recoveryBackup) return <RecoveryScreen backup={recoveryBackup} />;
-              return isAccepted ? children : <WelcomeScreen />;
+              return isAccepted ? <FocusRestorer>{children}</FocusRestorer> : <WelcomeScreen />;
             }}
             unstable_screenErrorBoundary={CrashScreen}
             screenOptions={{

@@ -31,6 +31,7 @@ export function CaliperReadout({ calipers }: CaliperReadoutProps): ReactElement 
     <View style={[styles.bar, { backgroundColor: colors.paper, borderColor: colors.largeBox }]}>
       <AnimatedTextInput
         readOnly
+        tabIndex={-1}
         aria-label={CALIPER_TEXT.readout}
         maxFontSizeMultiplier={PAPER_MAX_FONT_SCALE}
         animatedProps={animatedProps}
