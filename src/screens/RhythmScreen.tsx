@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DeferredContent } from '@/components/controls/DeferredContent';
 import { Typography } from '@/components/controls/Typography';
 import { NewExampleButton } from '@/components/learn/NewExampleButton';
 import { RhythmExample } from '@/components/learn/RhythmExample';
@@ -69,8 +70,10 @@ function RhythmPage({ rhythmId }: RhythmPageProps): ReactElement {
       <Typography variant="caption" color="muted">
         {LEARN_TEXT.rhythm.formatOtherNames(rhythm.otherNames)}
       </Typography>
-      <RhythmNotes rhythm={rhythm} />
-      <RhythmNextSteps rhythm={rhythm} />
+      <DeferredContent>
+        <RhythmNotes rhythm={rhythm} />
+        <RhythmNextSteps rhythm={rhythm} />
+      </DeferredContent>
     </StackPage>
   );
 }
