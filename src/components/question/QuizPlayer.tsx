@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HideableView } from '@/components/controls/HideableView';
+import { Typography } from '@/components/controls/Typography';
 import { useKeyedState } from '@/components/controls/useKeyedState';
 import { StripExplanation } from '@/components/explanation/StripExplanation';
+import { SESSION_TEXT } from '@/constants/sessionText';
+import { SPACE } from '@/design/metrics';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmGroup, RhythmId } from '@/ecg/rhythmIds';
@@ -12,6 +15,7 @@ import { useAppStore } from '@/state/appStoreContext';
 
 import { AdvanceButton } from './AdvanceButton';
 import { AnswerPicker } from './AnswerPicker';
+import { listGroups } from './FamilyChips';
 import { getDisplayedIndex } from './getDisplayedIndex';
 import type { PlayerProps } from './playerProps';
 import { ReadingRecap, ReadingSteps } from './ReadingSteps';
@@ -39,6 +43,7 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
   const attempt = session.attempts[questionIndex];
   const { strip, steps, markup } = useQuizQuestion(session, selectedKind);
   const isReading = !attempt && !areStepsComplete(steps, stepChoices);
+  const hasRoomForPrompt = !config.isStepByStep && listGroups(config.answerPool).length === 1;
 
   /** Clears a selection that goes out of view, so that it is never submitted unseen. */
   function openGroup(newGroup: RhythmGroup | null): void {
@@ -78,6 +83,11 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
           />
         )}
         <HideableView isHidden={isReading || attempt !== undefined}>
+          {hasRoomForPrompt && (
+            <Typography variant="heading" headingLevel={2} style={styles.prompt}>
+              {SESSION_TEXT.answers}
+            </Typography>
+          )}
           <AnswerPicker
             answerPool={session.config.answerPool}
             group={group}
@@ -99,3 +109,7 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
     </StripQuestionFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: { marginVertical: SPACE.sm },
+});
