@@ -55,7 +55,7 @@ export const EXAM_PLAN_TEXT = {
       ? { heading: 'Every rhythm met', body: 'Today’s review keeps them fresh.' }
       : {
           heading: `${formatQuantity(unmetCount, 'rhythm')} to meet`,
-          body: `Practice will suggest up to ${newCountPerDay} a day, after your review.`,
+          body: `Practice will suggest about ${newCountPerDay} a day, after your review.`,
         },
   describeMocks: (mockDates: readonly LocalDate[]) => ({
     heading: formatQuantity(mockDates.length, 'Mock Exam'),

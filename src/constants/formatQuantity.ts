@@ -1,6 +1,6 @@
-/** Such as "1 strip" or "1,200 strips". `noun` must take a regular plural. */
-export function formatQuantity(count: number, noun: string): string {
+/** Such as "1 strip" or "1,200 strips". */
+export function formatQuantity(count: number, noun: string, plural = `${noun}s`): string {
   // toLocaleString constructs a formatter, which is too slow for the rows of a list.
   const digits = count < 1000 ? String(count) : count.toLocaleString('en-GB');
-  return `${digits} ${noun}${count === 1 ? '' : 's'}`;
+  return `${digits} ${count === 1 ? noun : plural}`;
 }

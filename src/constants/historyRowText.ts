@@ -51,7 +51,7 @@ export const HISTORY_ROW_TEXT = {
     `Delete ${describeSessions(sessions, timeZone)}`,
   describeDeletion: (sessions: SessionGroup, timeZone: TimeZone): DeletionWording => ({
     title: sessions.length > 1 ? 'Delete these retries?' : 'Delete this session?',
-    message: `The ${describeSessions(sessions, timeZone)} will be removed${sessions.length > 1 ? '' : ' with its answers and misses, and your progress worked out again'}. Badges and study days stay.`,
+    message: `The ${describeSessions(sessions, timeZone)} will be removed${sessions.length > 1 ? '' : ' with its answers and misses'}. Badges and study days stay.`,
     confirmLabel: sessions.length > 1 ? 'Delete retries' : 'Delete session',
   }),
 } as const;

@@ -52,7 +52,7 @@ export const PROGRESS_TEXT = {
   paused: 'Today’s review leaves it out, since it is not among your chosen rhythms.',
   formatOverline: (stripCount: number, gasCount: number): string => {
     const strips = formatQuantity(stripCount, 'strip');
-    const gases = formatQuantity(gasCount, 'ABG');
+    const gases = formatQuantity(gasCount, 'gas', 'gases');
     if (gasCount === 0) return `${strips} read`;
     return stripCount === 0 ? `${gases} read` : `${strips} and ${gases} read`;
   },

@@ -202,7 +202,7 @@ test('Progress opens on the gases of a learner who has read nothing else', async
     driver.playSession(GAS_SESSION_OPTIONS.advancedAbg, [true]);
   });
 
-  expect(screen.getByText('3 ABGs read')).toBeVisible();
+  expect(screen.getByText('3 gases read')).toBeVisible();
   expect(screen.getAllByRole('heading')[1]).toHaveTextContent('Blood gases');
 });
 

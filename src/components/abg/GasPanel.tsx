@@ -119,7 +119,10 @@ function Reading({ name, value, unit, children }: ReadingProps): ReactElement {
         </Typography>
         {isUnitBelow ? `\n${unit || NO_BREAK_SPACE}` : ` ${unit}`}
       </Typography>
-      <Typography variant="figureLarge">{value}</Typography>
+      {/* Already twice the size of body text. Any larger, and neighbouring values run together. */}
+      <Typography variant="figureLarge" allowFontScaling={false}>
+        {value}
+      </Typography>
       {children}
     </View>
   );

@@ -13,6 +13,8 @@ import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { LearnerRecord } from '@/progress/badges';
 import { listIntervalGaps, listRhythmGaps, type GapReason } from '@/progress/examReadiness';
+import { getRecentScore } from '@/progress/rhythmStats';
+import { getPercent } from '@/quiz/score';
 
 /** These mean only too little recent practice, and can cover every rhythm, so each is one row. */
 const GROUPED_REASONS = ['unmet', 'fewAttempts', 'due'] as const;
@@ -61,9 +63,13 @@ export function GapList({ record }: { readonly record: LearnerRecord }): ReactEl
   }
   const listIds = (reason: GapReason): RhythmId[] =>
     rhythmGaps.flatMap((gap) => (gap.reason === reason ? gap.rhythmId : []));
+  const getAccuracy = (id: RhythmId): number => getPercent(getRecentScore(rhythmStats[id]));
+  const lowAccuracyIds = listIds('lowAccuracy').sort(
+    (first, second) => getAccuracy(first) - getAccuracy(second),
+  );
   return (
     <RowPanel>
-      {listIds('lowAccuracy').map((id) => (
+      {lowAccuracyIds.map((id) => (
         <MissedRhythm key={id} rhythmId={id} detail={formatRecentScore(rhythmStats[id])} />
       ))}
       {listIds('lethalMiss').map((id) => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Typography } from '@/components/controls/Typography';
+import { BarContext, Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
 import { BACKUP_TEXT } from '@/constants/backupText';
 import { useColors } from '@/design/colorScheme';
@@ -37,37 +37,40 @@ export function BackupComparison({ backup }: BackupComparisonProps): ReactElemen
   const backupCounts = countContents(backup.data);
   return (
     <View style={styles.comparison}>
-      <View>
-        <View aria-hidden style={styles.row}>
-          <View style={styles.name} />
-          {[TEXT.backup, TEXT.current].map((title) => (
-            <Typography key={title} variant="label" color="muted" style={styles.count}>
-              {title}
-            </Typography>
+      {/* Three columns have no room for the largest text. */}
+      <BarContext value>
+        <View>
+          <View aria-hidden style={styles.row}>
+            <View style={styles.name} />
+            {[TEXT.backup, TEXT.current].map((title) => (
+              <Typography key={title} variant="label" color="muted" style={styles.count}>
+                {title}
+              </Typography>
+            ))}
+          </View>
+          {COUNT_IDS.map((countId) => (
+            <View
+              key={countId}
+              accessible
+              role="group"
+              aria-label={TEXT.formatRowLabel(
+                TEXT[countId],
+                backupCounts[countId],
+                currentCounts[countId],
+              )}
+              style={[styles.row, styles.separator, { borderColor: colors.border }]}
+            >
+              <Typography style={styles.name}>{TEXT[countId]}</Typography>
+              <Typography variant="figure" style={styles.count}>
+                {backupCounts[countId]}
+              </Typography>
+              <Typography variant="figure" color="muted" style={styles.count}>
+                {currentCounts[countId]}
+              </Typography>
+            </View>
           ))}
         </View>
-        {COUNT_IDS.map((countId) => (
-          <View
-            key={countId}
-            accessible
-            role="group"
-            aria-label={TEXT.formatRowLabel(
-              TEXT[countId],
-              backupCounts[countId],
-              currentCounts[countId],
-            )}
-            style={[styles.row, styles.separator, { borderColor: colors.border }]}
-          >
-            <Typography style={styles.name}>{TEXT[countId]}</Typography>
-            <Typography variant="figure" style={styles.count}>
-              {backupCounts[countId]}
-            </Typography>
-            <Typography variant="figure" color="muted" style={styles.count}>
-              {currentCounts[countId]}
-            </Typography>
-          </View>
-        ))}
-      </View>
+      </BarContext>
       <Typography variant="caption" color="muted">
         {TEXT.formatSavedAt(backup.savedAtMs, timeZone)}
       </Typography>
