@@ -172,6 +172,17 @@ describe('a measurement in an exam', () => {
     expect(screen.getByLabelText(/^(PR|QRS|QT)$/)).toHaveDisplayValue('160');
   });
 
+  test.each([
+    ['160', 1],
+    ['16', 0],
+  ])('typed as "%s" and entered, advances by %d', async (text, expectedStep) => {
+    const app = await openMeasurement();
+
+    await userEvent.type(screen.getByLabelText(/^(PR|QRS|QT)$/), text, { submitEditing: true });
+
+    expect((await app.readSession()).questionIndex).toBe(FIRST_MEASUREMENT_INDEX + expectedStep);
+  });
+
   test('is blank again once its text is not a time', async () => {
     const app = await openMeasurement();
     for (const name of ['1', '6', '0', 'Delete digit']) await pressButton(name);

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { IntervalDraftPlayer } from '@/components/interval/IntervalDraftPlayer';
 import { AnswerPicker } from '@/components/question/AnswerPicker';
@@ -12,16 +12,11 @@ import { useAppStore } from '@/state/appStoreContext';
 import { ExamToolbar } from './ExamToolbar';
 import { QuestionGridSheet } from './QuestionGridSheet';
 
-interface NamingDraftPlayerProps extends PlayerProps, PropsWithChildren {
+interface DraftPlayerProps extends PlayerProps {
   readonly footer: ReactNode;
 }
 
-function NamingDraftPlayer({
-  session,
-  onFinish,
-  footer,
-  children,
-}: NamingDraftPlayerProps): ReactElement {
+function NamingDraftPlayer({ session, onFinish, footer }: DraftPlayerProps): ReactElement {
   const answerQuestion = useAppStore((state) => state.answerQuestion);
   const { id, questionIndex, drafts } = session;
   const [group, setGroup] = useKeyedState<RhythmGroup | null>(questionIndex, null);
@@ -35,27 +30,17 @@ function NamingDraftPlayer({
         selectedId={answer?.kind === 'strip' ? answer.chosen : null}
         onSelect={(chosen) => answerQuestion(id, questionIndex, { kind: 'strip', chosen })}
       />
-      {children}
     </StripQuestionFrame>
   );
 }
 
-export function ExamPlayer({ session, onFinish }: PlayerProps): ReactElement {
-  const [isGridOpen, setIsGridOpen] = useState(false);
-  const question = getQuestion(session, session.questionIndex);
-  const playerProps = {
-    session,
-    onFinish,
-    footer: <ExamToolbar session={session} onOpenGrid={() => setIsGridOpen(true)} />,
-    children: isGridOpen && (
-      <QuestionGridSheet session={session} onClose={() => setIsGridOpen(false)} />
-    ),
-  };
+function DraftPlayer(props: DraftPlayerProps): ReactElement {
+  const question = getQuestion(props.session, props.session.questionIndex);
   switch (question?.kind) {
     case 'strip':
-      return <NamingDraftPlayer {...playerProps} />;
+      return <NamingDraftPlayer {...props} />;
     case 'interval':
-      return <IntervalDraftPlayer {...playerProps} question={question} />;
+      return <IntervalDraftPlayer {...props} question={question} />;
     case 'rate':
     case 'abg':
     case 'quickAbg':
@@ -63,4 +48,18 @@ export function ExamPlayer({ session, onFinish }: PlayerProps): ReactElement {
     case undefined:
       throw new RangeError(`An exam cannot ask a question of kind ${question?.kind}`);
   }
+}
+
+export function ExamPlayer({ session, onFinish }: PlayerProps): ReactElement {
+  const [isGridOpen, setIsGridOpen] = useState(false);
+  return (
+    <>
+      <DraftPlayer
+        session={session}
+        onFinish={onFinish}
+        footer={<ExamToolbar session={session} onOpenGrid={() => setIsGridOpen(true)} />}
+      />
+      {isGridOpen && <QuestionGridSheet session={session} onClose={() => setIsGridOpen(false)} />}
+    </>
+  );
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { PlayerProps } from '@/components/question/playerProps';
 import { useQuestionStrip } from '@/components/question/useQuestionStrip';
@@ -9,17 +9,18 @@ import { IntervalEntry } from './IntervalEntry';
 import { IntervalQuestionFrame } from './IntervalQuestionFrame';
 import { useIntervalInput } from './useIntervalInput';
 
-interface IntervalDraftPlayerProps extends PlayerProps, PropsWithChildren {
+interface IntervalDraftPlayerProps extends PlayerProps {
   readonly question: IntervalQuestion;
   readonly footer: ReactNode;
 }
 
 /** An exam's interval question. Every change is saved as its draft, and nothing is marked. */
 export function IntervalDraftPlayer(props: IntervalDraftPlayerProps): ReactElement {
-  const { question, children, ...frameProps } = props;
+  const { question, ...frameProps } = props;
   const { intervalId, beatIndex } = question;
   const { id, questionIndex, drafts } = frameProps.session;
   const answerQuestion = useAppStore((state) => state.answerQuestion);
+  const jumpToQuestion = useAppStore((state) => state.jumpToQuestion);
   const strip = useQuestionStrip(frameProps.session);
   const answer = drafts[questionIndex]?.answer;
   const input = useIntervalInput({
@@ -28,10 +29,19 @@ export function IntervalDraftPlayer(props: IntervalDraftPlayerProps): ReactEleme
     initialMeasurement: answer?.kind === 'interval' ? answer.measurement : null,
     onChange: (measurement) => answerQuestion(id, questionIndex, { kind: 'interval', measurement }),
   });
+
+  function submitMeasurement(): void {
+    if (input.measurement) jumpToQuestion(id, questionIndex + 1);
+  }
+
   return (
     <IntervalQuestionFrame {...frameProps} strip={strip} beatIndex={beatIndex} input={input}>
-      <IntervalEntry key={questionIndex} intervalId={intervalId} input={input} />
-      {children}
+      <IntervalEntry
+        key={questionIndex}
+        intervalId={intervalId}
+        input={input}
+        onSubmit={submitMeasurement}
+      />
     </IntervalQuestionFrame>
   );
 }
