@@ -51,6 +51,19 @@ test('Tab skips the next strip and the answers, which an explanation hides', asy
   }
 });
 
+test('the tab bar never covers the focused setting', async ({ page }) => {
+  await page.goto('/settings');
+  await page.getByRole('radio', { name: '6 seconds' }).focus();
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  const focused = page.locator(':focus');
+
+  while (!(await focused.textContent()).includes('About Marchout')) {
+    await page.keyboard.press('Tab');
+    const { y, height } = await focused.boundingBox();
+    expect(y + height).toBeLessThanOrEqual(tabBar.y);
+  }
+});
+
 test.describe('the Learn sheet', () => {
   test.beforeEach(async ({ page }) => {
     await activateByKeyboard(getButton(page, 'Learn'), 'Enter');

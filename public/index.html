@@ -53,6 +53,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A control that takes keyboard focus scrolls clear of the floating tab bar. */
+      :focus-visible:not([role='slider']) {
+        scroll-margin-bottom: calc(96px + env(safe-area-inset-bottom));
+      }
     </style>
     <script>
       // Applies a theme chosen in Settings to the first paint, which precedes the bundle.
