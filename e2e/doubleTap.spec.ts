@@ -57,7 +57,7 @@ test.describe('the second tap', () => {
     await expect(page.getByRole('dialog')).toBeHidden();
   });
 
-  test('on Review does not submit the exam', async ({ page }) => {
+  test('on Finish does not submit the exam', async ({ page }) => {
     await openSession(page, { mode: 'mock' }, 20);
 
     await doubleTap(getButton(page, 'Finish'), LONGEST_GAP_MS);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Glyph } from '@/components/controls/Glyph';
 import { Touchable } from '@/components/controls/Touchable';
 import { Typography } from '@/components/controls/Typography';
+import { WarningTag } from '@/components/controls/WarningTag';
 import { DUE_REVIEW_TEXT } from '@/constants/dueReviewText';
 import { PROGRESS_TEXT } from '@/constants/progressText';
 import { useColors } from '@/design/colorScheme';
@@ -44,7 +45,7 @@ export function RhythmRow({
       <View style={styles.line}>
         <Typography style={styles.name}>{name}</Typography>
         <View style={styles.trailing}>
-          {isWeak(stat) && <WeakFlag />}
+          {isWeak(stat) && <WarningTag icon="flag" label={PROGRESS_TEXT.weak} />}
           {isMet ? (
             <Typography variant="figure">
               {PROGRESS_TEXT.formatAccuracy(getRecentScore(stat))}
@@ -66,17 +67,6 @@ export function RhythmRow({
         </View>
       )}
     </Touchable>
-  );
-}
-
-function WeakFlag(): ReactElement {
-  return (
-    <View style={styles.flag}>
-      <Glyph name="flag" size="sm" color="incorrect" />
-      <Typography variant="caption" color="incorrect">
-        {PROGRESS_TEXT.weak}
-      </Typography>
-    </View>
   );
 }
 
@@ -109,7 +99,6 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginLeft: 'auto' },
-  flag: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
   dots: { flexDirection: 'row', gap: SPACE.xxs },
   dot: { width: SIZE.resultDot, height: SIZE.resultDot, borderRadius: CORNER.pill },
 });

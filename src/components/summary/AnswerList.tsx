@@ -8,6 +8,7 @@ import { SectionTitle } from '@/components/controls/SectionTitle';
 import { Touchable } from '@/components/controls/Touchable';
 import { Typography } from '@/components/controls/Typography';
 import { VerdictGlyph } from '@/components/controls/VerdictGlyph';
+import { WarningTag } from '@/components/controls/WarningTag';
 import { describeAttempt } from '@/constants/attemptText';
 import { EXAM_RESULT_TEXT } from '@/constants/examResultText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
@@ -22,17 +23,6 @@ import { AttemptTrace } from './AttemptTrace';
 
 /** The list is not virtualized, and a review can hold 200 answers. */
 const MAX_TRACE_COUNT = 40;
-
-function LethalTag(): ReactElement {
-  return (
-    <View style={styles.tag}>
-      <Glyph name="warning" size="sm" color="incorrect" />
-      <Typography variant="label" color="incorrect">
-        {EXAM_RESULT_TEXT.lethal}
-      </Typography>
-    </View>
-  );
-}
 
 interface AnswerRowProps {
   readonly session: Session;
@@ -57,7 +47,7 @@ function AnswerRow({ session, attempt, isLethal, isTraceAllowed }: AnswerRowProp
             <Typography variant="bodyStrong" style={styles.subject}>
               {`${attemptIndex + 1}. ${subject}`}
             </Typography>
-            {isLethal && <LethalTag />}
+            {isLethal && <WarningTag icon="warning" label={EXAM_RESULT_TEXT.lethal} />}
           </View>
           <Typography variant="caption" color="muted">
             {verdict}
@@ -108,5 +98,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   subject: { flexGrow: 1, flexShrink: 1 },
-  tag: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
 });
