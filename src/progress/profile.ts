@@ -4,6 +4,7 @@ import type { IntervalUnit } from '@/ecg/formatInterval';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { listStudyDays } from '@/quiz/endSession';
 import { DEFAULT_EXAM_RULES, type ExamId, type ExamSettings } from '@/quiz/exams';
+import type { Attempt } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 import type { StripSettings } from '@/quiz/sessionConfig';
 
@@ -68,23 +69,17 @@ export const DEFAULT_PROFILE: Profile = {
   lessonPositions: {},
 };
 
-/** Returns `dates` itself if it already holds every one of `earnedDates`. */
-function addDates(dates: readonly LocalDate[], earnedDates: LocalDate[]): readonly LocalDate[] {
-  if (earnedDates.length === 0) return dates;
-  const newDates = new Set(earnedDates);
-  for (const date of dates) newDates.delete(date);
-  return newDates.size === 0 ? dates : [...dates, ...newDates];
-}
-
 /** Adds the study days and Daily dates of `sessions`. Returns `profile` itself if it has them. */
 export function addEarnedDates(profile: Profile, sessions: readonly Session[]): Profile {
-  const studyDays = addDates(profile.studyDays, sessions.flatMap(listStudyDays));
-  const dailyDates = addDates(
-    profile.dailyDates,
-    sessions.flatMap(({ dailyDate, state }) =>
-      dailyDate && state === 'completed' ? dailyDate : [],
-    ),
-  );
-  const isUnchanged = studyDays === profile.studyDays && dailyDates === profile.dailyDates;
-  return isUnchanged ? profile : { ...profile, studyDays, dailyDates };
+  const studyDays = new Set(profile.studyDays);
+  const dailyDates = new Set(profile.dailyDates);
+  const initialCount = studyDays.size + dailyDates.size;
+  const hasNewDate = ({ date }: Attempt): boolean => !studyDays.has(date);
+  for (const session of sessions) {
+    if (session.dailyDate && session.state === 'completed') dailyDates.add(session.dailyDate);
+    if (!session.attempts.some(hasNewDate)) continue;
+    for (const date of listStudyDays(session)) studyDays.add(date);
+  }
+  if (studyDays.size + dailyDates.size === initialCount) return profile;
+  return { ...profile, studyDays: [...studyDays], dailyDates: [...dailyDates] };
 }

@@ -42,13 +42,7 @@ export function leaveSession(session: Session, time: EventTime): Session {
 export function listStudyDays(session: Session): LocalDate[] {
   const { state, attempts } = session;
   if (state !== 'completed' && state !== 'timedOut' && !hasEnoughAttempts(session)) return [];
-  const dates: LocalDate[] = [];
-  attempts.forEach((attempt) => {
-    const { date } = attempt;
-    // Launch passes every answer in history, and few sessions have a second date to search for.
-    if (date !== dates[0] && !dates.includes(date) && isAnswered(attempt)) dates.push(date);
-  });
-  return dates;
+  return [...new Set(attempts.filter(isAnswered).map(({ date }) => date))];
 }
 
 export function submitDrafts(session: Session, time: EventTime): Session {
