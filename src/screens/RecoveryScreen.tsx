@@ -48,12 +48,13 @@ export function RecoveryScreen({ backup }: RecoveryScreenProps): ReactElement {
           onPress={() => setPhase('declining')}
         />
       </View>
-      <ConfirmDialog
-        {...TEXT.declineDialog}
-        isOpen={phase === 'declining'}
-        onConfirm={declineRecovery}
-        onCancel={() => setPhase('idle')}
-      />
+      {phase === 'declining' && (
+        <ConfirmDialog
+          {...TEXT.declineDialog}
+          onConfirm={declineRecovery}
+          onCancel={() => setPhase('idle')}
+        />
+      )}
     </MessagePage>
   );
 }

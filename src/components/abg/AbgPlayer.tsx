@@ -58,15 +58,13 @@ export function AbgPlayer({ session, question, onFinish }: AbgPlayerProps): Reac
           <PendingCase session={session} question={question} />
         )}
       </SessionFrame>
-      <ModalSheet
-        isOpen={isMethodOpen}
-        title={ABG_TEXT.method.title}
-        onClose={() => setIsMethodOpen(false)}
-      >
-        {SECTION_FACTORIES[question.kind](unit).map((section) => (
-          <LessonPanel key={section.title} section={section} headingLevel={3} />
-        ))}
-      </ModalSheet>
+      {isMethodOpen && (
+        <ModalSheet title={ABG_TEXT.method.title} onClose={() => setIsMethodOpen(false)}>
+          {SECTION_FACTORIES[question.kind](unit).map((section) => (
+            <LessonPanel key={section.title} section={section} headingLevel={3} />
+          ))}
+        </ModalSheet>
+      )}
     </>
   );
 }

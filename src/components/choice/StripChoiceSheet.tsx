@@ -69,7 +69,6 @@ export function StripChoiceSheet({ onClose }: StripChoiceSheetProps): ReactEleme
 
   return (
     <ModalSheet
-      isOpen
       title={text.title}
       onClose={saveAndClose}
       footer={

@@ -10,7 +10,6 @@ import { PillButton } from './PillButton';
 import { Typography } from './Typography';
 
 interface ConfirmDialogProps {
-  readonly isOpen: boolean;
   readonly title: string;
   readonly message: string;
   readonly confirmLabel: string;
@@ -26,7 +25,6 @@ interface ConfirmDialogProps {
 
 /** Replaces React Native's Alert, which does nothing on the web. */
 export function ConfirmDialog({
-  isOpen,
   title,
   message,
   confirmLabel,
@@ -36,8 +34,7 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
   children,
-}: ConfirmDialogProps): ReactElement | null {
-  if (!isOpen) return null;
+}: ConfirmDialogProps): ReactElement {
   return (
     <ModalLayer label={title} onClose={onCancel} style={styles.layer}>
       <Panel style={styles.dialog}>

@@ -49,17 +49,13 @@ export function useSheetPadding(): ViewStyle {
 }
 
 interface ModalSheetProps extends SheetFrameProps {
-  readonly isOpen: boolean;
   /** The main action, which stays in view under the scrolling content. */
   readonly footer?: ReactNode;
 }
 
 /** A sheet whose content scrolls. */
-export function ModalSheet(props: ModalSheetProps): ReactElement | null {
-  const { isOpen, footer, children, ...frameProps } = props;
+export function ModalSheet({ footer, children, ...frameProps }: ModalSheetProps): ReactElement {
   const padding = useSheetPadding();
-  if (!isOpen) return null;
-
   return (
     <SheetFrame {...frameProps}>
       <ScrollView tabIndex={0} contentContainerStyle={[styles.content, !footer && padding]}>

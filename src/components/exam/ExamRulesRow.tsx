@@ -31,34 +31,35 @@ export function ExamRulesRow(): ReactElement {
         detail={text.formatRules(profile)}
         onPress={() => setIsOpen(true)}
       />
-      <ModalSheet
-        isOpen={isOpen}
-        title={text.rules}
-        footer={<PillButton label={text.done} onPress={closeSheet} />}
-        onClose={closeSheet}
-      >
-        <RowPanel>
-          <ChoiceRow
-            label={text.passMark}
-            options={PASS_OPTIONS}
-            selectedValue={profile.passPercent}
-            onSelect={(passPercent) => updateSettings({ passPercent })}
-          />
-          <SwitchRow
-            {...text.lethalRule}
-            isOn={profile.hasLethalRule}
-            onChange={(hasLethalRule) => updateSettings({ hasLethalRule })}
-          />
-          <SwitchRow
-            {...text.extraTime}
-            isOn={profile.hasExtraTime}
-            onChange={(hasExtraTime) => updateSettings({ hasExtraTime })}
-          />
-        </RowPanel>
-        <Typography variant="caption" color="muted">
-          {text.formatLethalRhythms(lethalNames)}
-        </Typography>
-      </ModalSheet>
+      {isOpen && (
+        <ModalSheet
+          title={text.rules}
+          footer={<PillButton label={text.done} onPress={closeSheet} />}
+          onClose={closeSheet}
+        >
+          <RowPanel>
+            <ChoiceRow
+              label={text.passMark}
+              options={PASS_OPTIONS}
+              selectedValue={profile.passPercent}
+              onSelect={(passPercent) => updateSettings({ passPercent })}
+            />
+            <SwitchRow
+              {...text.lethalRule}
+              isOn={profile.hasLethalRule}
+              onChange={(hasLethalRule) => updateSettings({ hasLethalRule })}
+            />
+            <SwitchRow
+              {...text.extraTime}
+              isOn={profile.hasExtraTime}
+              onChange={(hasExtraTime) => updateSettings({ hasExtraTime })}
+            />
+          </RowPanel>
+          <Typography variant="caption" color="muted">
+            {text.formatLethalRhythms(lethalNames)}
+          </Typography>
+        </ModalSheet>
+      )}
     </>
   );
 }

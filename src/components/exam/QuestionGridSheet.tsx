@@ -75,7 +75,6 @@ export function QuestionGridSheet({ session, onClose }: QuestionGridSheetProps):
   if (isConfirming) {
     return (
       <ModalSheet
-        isOpen
         title={blankCount > 0 ? EXAM_TEXT.blankWarningTitle : EXAM_TEXT.confirmTitle}
         status={<TimeLeft session={session} />}
         onClose={onClose}
@@ -97,7 +96,6 @@ export function QuestionGridSheet({ session, onClose }: QuestionGridSheetProps):
   }
   return (
     <ModalSheet
-      isOpen
       title={EXAM_TEXT.grid}
       footer={<PillButton label={EXAM_TEXT.submit} onPress={() => setIsConfirming(true)} />}
       status={<TimeLeft session={session} />}

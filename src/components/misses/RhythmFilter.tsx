@@ -40,9 +40,11 @@ export function RhythmFilter({ misses, rhythmId, onSelect }: RhythmFilterProps):
         aria-label={`${MISS_TEXT.rhythmFilter}: ${label}`}
         onPress={() => setIsOpen(true)}
       />
-      <ModalSheet isOpen={isOpen} title={MISS_TEXT.rhythmFilter} onClose={() => setIsOpen(false)}>
-        <RhythmOptions misses={misses} rhythmId={rhythmId} onSelect={selectRhythm} />
-      </ModalSheet>
+      {isOpen && (
+        <ModalSheet title={MISS_TEXT.rhythmFilter} onClose={() => setIsOpen(false)}>
+          <RhythmOptions misses={misses} rhythmId={rhythmId} onSelect={selectRhythm} />
+        </ModalSheet>
+      )}
     </>
   );
 }

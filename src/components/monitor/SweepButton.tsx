@@ -42,7 +42,7 @@ export function SweepButton({ strip, isOpen, setIsOpen }: SweepButtonProps): Rea
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ModalSheet isOpen title={MONITOR_TEXT.exampleTitle} onClose={() => setIsOpen(false)}>
+        <ModalSheet title={MONITOR_TEXT.exampleTitle} onClose={() => setIsOpen(false)}>
           <StripSweep strip={strip} />
         </ModalSheet>
       )}

@@ -31,22 +31,23 @@ export function ExamDateRow({ date, today, onChange }: ExamDateRowProps): ReactE
         detail={date ? formatDay(date) : EXAM_PLAN_TEXT.datePrompt}
         onPress={() => setIsOpen(true)}
       />
-      <ModalSheet
-        isOpen={isOpen}
-        title={EXAM_PLAN_TEXT.date}
-        footer={
-          date !== undefined && (
-            <PillButton
-              tone="outline"
-              label={EXAM_PLAN_TEXT.removeDate}
-              onPress={() => changeDate(undefined)}
-            />
-          )
-        }
-        onClose={() => setIsOpen(false)}
-      >
-        <MonthCalendar selectedDate={date} minDate={today} onSelect={changeDate} />
-      </ModalSheet>
+      {isOpen && (
+        <ModalSheet
+          title={EXAM_PLAN_TEXT.date}
+          footer={
+            date !== undefined && (
+              <PillButton
+                tone="outline"
+                label={EXAM_PLAN_TEXT.removeDate}
+                onPress={() => changeDate(undefined)}
+              />
+            )
+          }
+          onClose={() => setIsOpen(false)}
+        >
+          <MonthCalendar selectedDate={date} minDate={today} onSelect={changeDate} />
+        </ModalSheet>
+      )}
     </>
   );
 }

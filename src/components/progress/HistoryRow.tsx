@@ -47,7 +47,6 @@ export function HistoryRow({ sessions }: HistoryRowProps): ReactElement {
       {modal === 'retries' && <RetrySheet sessions={sessions} onClose={closeModal} />}
       {modal === 'delete' && (
         <ConfirmDialog
-          isOpen
           {...HISTORY_ROW_TEXT.describeDeletion(sessions, timeZone)}
           onCancel={closeModal}
           onConfirm={() => {
@@ -67,7 +66,7 @@ interface RetrySheetProps extends HistoryRowProps {
 function RetrySheet({ sessions, onClose }: RetrySheetProps): ReactElement {
   const unit = useIntervalUnit();
   return (
-    <ModalSheet isOpen title={HISTORY_ROW_TEXT.retries} onClose={onClose}>
+    <ModalSheet title={HISTORY_ROW_TEXT.retries} onClose={onClose}>
       <RowPanel>
         {sessions.flatMap(({ id, attempts }) =>
           attempts.map((attempt) => {

@@ -44,13 +44,14 @@ export function LeaveSessionButton({
   return (
     <>
       <GlyphButton icon="close" label={SESSION_TEXT.leave} onPress={handlePress} />
-      <ConfirmDialog
-        {...describeLeaveOffer(session)}
-        isOpen={isAsking}
-        onConfirm={leaveForLater}
-        onAlternative={() => quitSession(session.id)}
-        onCancel={() => setIsAsking(false)}
-      />
+      {isAsking && (
+        <ConfirmDialog
+          {...describeLeaveOffer(session)}
+          onConfirm={leaveForLater}
+          onAlternative={() => quitSession(session.id)}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
     </>
   );
 }

@@ -119,19 +119,19 @@ export function SavedProgressGroup(): ReactElement {
       {pickedBackup && (
         <ConfirmDialog
           {...BACKUP_TEXT.restoreDialog}
-          isOpen
           onConfirm={() => confirmRestore(pickedBackup)}
           onCancel={() => setPickedBackup(null)}
         >
           <BackupComparison backup={pickedBackup} />
         </ConfirmDialog>
       )}
-      <ConfirmDialog
-        {...BACKUP_TEXT.resetDialog}
-        isOpen={isConfirmingReset}
-        onConfirm={confirmReset}
-        onCancel={() => setIsConfirmingReset(false)}
-      />
+      {isConfirmingReset && (
+        <ConfirmDialog
+          {...BACKUP_TEXT.resetDialog}
+          onConfirm={confirmReset}
+          onCancel={() => setIsConfirmingReset(false)}
+        />
+      )}
     </>
   );
 }

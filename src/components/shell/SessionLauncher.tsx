@@ -49,7 +49,6 @@ export function SessionLauncher({ children }: PropsWithChildren): ReactElement {
       {children}
       {conflict && (
         <ConfirmDialog
-          isOpen
           {...describeResumeOffer(conflict.openSession)}
           onConfirm={() => showSession(conflict.openSession.id, conflict.navigationMethod)}
           onAlternative={() => replaceSession(conflict)}

@@ -61,7 +61,7 @@ export function DescribeButton(props: DescribeButtonProps): ReactElement {
         <ScreenReaderButton onActivate={openSheet} />
       )}
       {isOpen && (
-        <ModalSheet isOpen title={STRIP_TEXT.descriptionTitle} onClose={() => setIsOpen(false)}>
+        <ModalSheet title={STRIP_TEXT.descriptionTitle} onClose={() => setIsOpen(false)}>
           <Typography>{description ?? describeStrip(strip, unit, isRateHidden)}</Typography>
         </ModalSheet>
       )}
