@@ -30,8 +30,9 @@ export function MissesScreen(): ReactElement {
   const startSession = useStartSession();
   const [missState, setMissState] = useState<'open' | 'resolved'>('open');
   const [rhythmId, setRhythmId] = useState<RhythmId | null>(null);
+  // React Compiler alone would scan history again whenever rhythmId changes.
   const misses = useMemo(() => listMisses(history, missState), [history, missState]);
-  const filteredMisses = useMemo(() => filterMisses(misses, rhythmId), [misses, rhythmId]);
+  const filteredMisses = filterMisses(misses, rhythmId);
   // The filter is cleared with its last miss, so that it never hides the only misses left.
   if (rhythmId && filteredMisses.length === 0) setRhythmId(null);
 

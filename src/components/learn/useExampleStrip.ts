@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { generateStrip } from '@/ecg/generateStrip';
 import type { RhythmId } from '@/ecg/rhythmIds';
@@ -12,12 +12,8 @@ export const EXAMPLE_DURATION_S = 6;
 export function useExampleStrip(rhythmId: RhythmId): { strip: Strip; replaceStrip: () => void } {
   const createSeed = useAppStore((state) => state.createSeed);
   const [seed, setSeed] = useState(createSeed);
-  const strip = useMemo(
-    () =>
-      generateStrip(
-        findFairStripKey({ rhythmId, seed, durationS: EXAMPLE_DURATION_S, level: 'textbook' }),
-      ),
-    [rhythmId, seed],
+  const strip = generateStrip(
+    findFairStripKey({ rhythmId, seed, durationS: EXAMPLE_DURATION_S, level: 'textbook' }),
   );
   return { strip, replaceStrip: () => setSeed(createSeed()) };
 }

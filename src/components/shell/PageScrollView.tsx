@@ -1,11 +1,4 @@
-import {
-  createContext,
-  useCallback,
-  useLayoutEffect,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -42,10 +35,8 @@ export function PageScrollView({
     paddingHorizontal: useContentMargin(),
     paddingBottom: SPACE.xs + (hasFooter ? 0 : bottomMargin),
   };
-  const scrollToTop = useCallback(
-    () => scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced }),
-    [isMotionReduced],
-  );
+  const scrollToTop = (): void =>
+    scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
 
   useLayoutEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
