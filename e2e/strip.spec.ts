@@ -1,10 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { findTapPoint, sendTap } from './support/doubleTap';
 import { test } from './support/fixtures';
 import {
   dragMouse,
   dragTouch,
   findLargeBoxLineXs,
+  flickLeft,
   getOverview,
   getPaper,
   getPaperCenterY,
@@ -44,6 +46,17 @@ test('a vertical touch drag on the paper scrolls the page and not the strip', as
   await dragTouch(page, 200, -20, -150);
   await expect.poll(() => getPaperCenterY(page)).toBeLessThan(initialY - 100);
   expect((await getText(page, '3 s').boundingBox()).x).toBe(initialTickX);
+});
+
+test('the tap after a flick of the strip is not lost', async ({ page }) => {
+  await startQuiz(page);
+  const answer = page.getByRole('radio', { name: 'Normal sinus' });
+  const answerPoint = await findTapPoint(answer);
+
+  const flickEndMs = await flickLeft(page, { x: 350, y: await getPaperCenterY(page) });
+  await sendTap(page, answerPoint, flickEndMs + 200);
+
+  await expect(answer).toBeChecked();
 });
 
 test('a tablet shows thirty equal large boxes and no overview', async ({ page }) => {

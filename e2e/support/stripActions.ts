@@ -5,6 +5,7 @@ import { SCHEME_COLORS } from '@/design/colors';
 import { openApp, pressButton } from './userActions';
 
 const DRAG_STEP_COUNT = 10;
+const FRAME_MS = 16;
 
 export function getPaper(page: Page) {
   return page.getByRole('img', { name: /^ECG strip/ }).first();
@@ -86,6 +87,23 @@ export async function dragTouchFrom(page: Page, start, deltaX: number, deltaY = 
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Its events' timestamps set its speed, whatever the machine's. Returns the time of its end. */
+export async function flickLeft(page: Page, { x, y }) {
+  const session = await page.context().newCDPSession(page);
+  const types = ['touchStart', ...Array(5).fill('touchMove'), 'touchEnd'];
+  const startMs = Date.now();
+  await Promise.all(
+    types.map((type, step) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: type === 'touchEnd' ? [] : [{ x: x - 50 * step, y }],
+        timestamp: (startMs + FRAME_MS * step) / 1000,
+      }),
+    ),
+  );
+  return startMs + FRAME_MS * (types.length - 1);
 }
 
 export async function readScrollMs(page: Page) {

@@ -4,6 +4,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Glyph } from '@/components/controls/Glyph';
 import { Typography } from '@/components/controls/Typography';
+import { useFlingGuard } from '@/components/controls/useFlingGuard';
 import { MISS_TEXT } from '@/constants/missText';
 import { useColors } from '@/design/colorScheme';
 import { CORNER, SPACE } from '@/design/metrics';
@@ -18,6 +19,7 @@ interface SwipeToDeleteProps {
 export function SwipeToDelete({ onDelete, renderRow }: SwipeToDeleteProps): ReactElement {
   const [isSwiping, setIsSwiping] = useState(false);
   const [deleteCount, setDeleteCount] = useState(0);
+  const dragTargetRef = useFlingGuard();
 
   function handleOpen(): void {
     onDelete();
@@ -27,17 +29,19 @@ export function SwipeToDelete({ onDelete, renderRow }: SwipeToDeleteProps): Reac
   }
 
   return (
-    <Swipeable
-      key={deleteCount}
-      overshootRight={false}
-      renderRightActions={() => <DeleteBackdrop />}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableClose={() => setIsSwiping(false)}
-      onSwipeableOpen={handleOpen}
-      containerStyle={styles.container}
-    >
-      {renderRow(isSwiping)}
-    </Swipeable>
+    <View ref={dragTargetRef}>
+      <Swipeable
+        key={deleteCount}
+        overshootRight={false}
+        renderRightActions={() => <DeleteBackdrop />}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
+        onSwipeableOpen={handleOpen}
+        containerStyle={styles.container}
+      >
+        {renderRow(isSwiping)}
+      </Swipeable>
+    </View>
   );
 }
 

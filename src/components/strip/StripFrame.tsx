@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFlingGuard } from '@/components/controls/useFlingGuard';
+
 import { useWheelScroll } from './scroll/useWheelScroll';
 import { useBackGestureGuard } from './useBackGestureGuard';
 import type { StripView } from './useStripView';
@@ -12,10 +14,11 @@ interface StripFrameProps extends PropsWithChildren {
 /** Centers a strip in its parent, and keeps a swipe on it from navigating back. */
 export function StripFrame({ view, children }: StripFrameProps): ReactElement {
   const wheelTargetRef = useWheelScroll(view.viewport);
+  const dragTargetRef = useFlingGuard();
   const touchProps = useBackGestureGuard();
   return (
     <View ref={wheelTargetRef} onLayout={view.onLayout} style={styles.frame}>
-      <View {...touchProps} style={{ width: view.viewport.width }}>
+      <View ref={dragTargetRef} {...touchProps} style={{ width: view.viewport.width }}>
         {children}
       </View>
     </View>
