@@ -81,6 +81,15 @@ test.describe('a lesson task', () => {
   });
 });
 
+test('Show me moves the focus to the solution', async ({ page }) => {
+  await openApp(page, '/basics/waves');
+  await pressButton(page, 'Try it');
+
+  await getButton(page, 'Show me').press('Enter');
+
+  await expect(page.locator(':focus')).toContainText('P wave');
+});
+
 test('the lesson on the heart shows all of it under the strip on a small phone', async ({
   page,
 }) => {
@@ -157,6 +166,14 @@ test.describe('the Learn tab', () => {
     await pressButton(page, /Blood gases/);
 
     await expect(getButton(page, /ABG method/)).toBeFocused();
+  });
+
+  test('focuses the next step once Basics is skipped', async ({ page }) => {
+    await openApp(page, '/learn');
+
+    await getButton(page, /skip Basics$/).press('Enter');
+
+    await expect(getButton(page, 'Start lesson')).toBeFocused();
   });
 
   test('counts a rhythm page as read at its end', async ({ page }) => {

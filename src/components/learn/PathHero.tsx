@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type ReactElement, type RefObject } from 'react';
+import { StyleSheet, type View } from 'react-native';
 
 import { HeroPanel } from '@/components/controls/HeroPanel';
+import { moveFocus } from '@/components/controls/moveFocus';
 import { PillButton } from '@/components/controls/PillButton';
 import { Touchable } from '@/components/controls/Touchable';
 import { Typography } from '@/components/controls/Typography';
@@ -54,11 +55,19 @@ interface PathHeroProps {
   readonly dueCount: number;
 }
 
+interface ActionProps {
+  /** The main button. It outlives a panel, because a change of path can replace the panel. */
+  readonly actionRef: RefObject<View | null>;
+}
+
 /** The next step of the guided path. */
 export function PathHero({ record, dueCount }: PathHeroProps): ReactElement {
   const openStageStep = useOpenStageStep();
+  const actionRef = useRef<View>(null);
   const stage = findCurrentStage(listStages(record));
-  if (!stage) return <CompletedPathPanel record={record} dueCount={dueCount} />;
+  if (!stage) {
+    return <CompletedPathPanel record={record} dueCount={dueCount} actionRef={actionRef} />;
+  }
   const step = getStageStep(stage, record);
   const stageIds = ['basics', ...listPathStageIds(record.profile)];
   const stageNumber = stageIds.indexOf(stage.id) + 1;
@@ -68,13 +77,18 @@ export function PathHero({ record, dueCount }: PathHeroProps): ReactElement {
       overline={LEARN_TEXT.path.formatPosition(stageNumber, stageIds.length, stageName)}
       {...describeStepInProgress(step, record)}
       pathChange={findPathChange(stage, record.profile)}
+      actionRef={actionRef}
       onPress={() => openStageStep(step)}
     />
   );
 }
 
 /** Mastery is claimed only while no rhythm is due or lapsed. */
-function CompletedPathPanel({ record, dueCount }: PathHeroProps): ReactElement {
+function CompletedPathPanel({
+  record,
+  dueCount,
+  actionRef,
+}: PathHeroProps & ActionProps): ReactElement {
   const { enterMode } = useModeEntry('dueReview');
   const startSession = useStartSession();
   if (dueCount > 0) {
@@ -91,20 +105,30 @@ function CompletedPathPanel({ record, dueCount }: PathHeroProps): ReactElement {
     <StepPanel
       {...LEARN_TEXT.path.describeCompletion(rhythmCount, isCoreOnly(profile))}
       pathChange={findPathChange(undefined, profile)}
+      actionRef={actionRef}
       onPress={() => router.navigate('/start/mock')}
     />
   );
 }
 
-interface StepPanelProps extends StepDescription {
+interface StepPanelProps extends StepDescription, Partial<ActionProps> {
   readonly overline: string;
   readonly pathChange?: PathChange;
   readonly onPress: () => void;
 }
 
 function StepPanel(props: StepPanelProps): ReactElement {
-  const { overline, title, detail, actionLabel, pathChange, onPress } = props;
+  const { overline, title, detail, actionLabel, pathChange, actionRef, onPress } = props;
   const updateSettings = useAppStore((state) => state.updateSettings);
+
+  /** The link unmounts with the change, and would take the focus with it. */
+  function changePath({ settings }: PathChange): void {
+    updateSettings(settings);
+    requestAnimationFrame(() => {
+      if (actionRef?.current) moveFocus(actionRef.current);
+    });
+  }
+
   return (
     <HeroPanel style={[styles.panel, pathChange && styles.panelWithLink]}>
       <Typography variant="overline" color="onFillMuted">
@@ -114,9 +138,15 @@ function StepPanel(props: StepPanelProps): ReactElement {
         {title}
       </Typography>
       <Typography color="onFillMuted">{detail}</Typography>
-      <PillButton tone="onHero" label={actionLabel} onPress={onPress} style={styles.button} />
+      <PillButton
+        ref={actionRef}
+        tone="onHero"
+        label={actionLabel}
+        onPress={onPress}
+        style={styles.button}
+      />
       {pathChange && (
-        <Touchable onPress={() => updateSettings(pathChange.settings)}>
+        <Touchable onPress={() => changePath(pathChange)}>
           <Typography variant="label" color="onFill" style={styles.link}>
             {pathChange.label}
           </Typography>

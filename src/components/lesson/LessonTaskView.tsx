@@ -55,8 +55,7 @@ function TaskOptions({
 }
 
 /** A right option is selected just above, so the verdict does not repeat it. */
-function formatVerdict({ feedback: { isCorrect, heading }, optionLabel }: TaskOutcome): string {
-  if (!isCorrect) return heading;
+function formatCorrectVerdict({ feedback: { heading }, optionLabel }: TaskOutcome): string {
   return heading === optionLabel ? SESSION_TEXT.correct : `${SESSION_TEXT.correct}. ${heading}`;
 }
 
@@ -65,19 +64,30 @@ interface OutcomeViewProps {
   readonly zoom: number;
 }
 
-function OutcomeView({ outcome, zoom }: OutcomeViewProps): ReactElement {
-  const { isCorrect, heading, detail } = outcome.feedback;
-  const proseVariant = useProseVariant(zoom);
-  const liveRegionProps = useAnnouncement(outcome.isRevealed ? `${heading}. ${detail}` : detail);
+/** Leaves the focus where it is, for the next try. */
+function MistakeView({ outcome, zoom }: OutcomeViewProps): ReactElement {
+  const { heading, detail } = outcome.feedback;
+  const liveRegionProps = useAnnouncement(detail);
   return (
     <View {...liveRegionProps} style={styles.outcome}>
+      <Verdict isCorrect={false} text={heading} />
+      <Typography variant={useProseVariant(zoom)}>{detail}</Typography>
+    </View>
+  );
+}
+
+/** Takes the focus, because the buttons of an unsolved task unmount. */
+function SolutionView({ outcome, zoom }: OutcomeViewProps): ReactElement {
+  const { heading, detail } = outcome.feedback;
+  return (
+    <FocusTarget focusKey={heading} style={styles.outcome}>
       {outcome.isRevealed ? (
         <Typography variant="bodyStrong">{heading}</Typography>
       ) : (
-        <Verdict isCorrect={isCorrect} text={formatVerdict(outcome)} />
+        <Verdict isCorrect text={formatCorrectVerdict(outcome)} />
       )}
-      <Typography variant={proseVariant}>{detail}</Typography>
-    </View>
+      <Typography variant={useProseVariant(zoom)}>{detail}</Typography>
+    </FocusTarget>
   );
 }
 
@@ -127,6 +137,7 @@ function TaskPlayer({
   const { zoom, hasCalipers } = frameProps.part.task;
   const attempt = useTaskAttempt(givenTask, onSolve);
   const { task, outcome, isSolved, stripProps } = attempt;
+  const OutcomeView = isSolved ? SolutionView : MistakeView;
   const promptVariant = useIsTallWindow() ? 'heading' : 'button';
   return (
     <LessonFrame
