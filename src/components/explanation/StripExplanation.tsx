@@ -1,11 +1,15 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DeferredContent } from '@/components/controls/DeferredContent';
+import { Glyph } from '@/components/controls/Glyph';
+import { NavigationRow } from '@/components/controls/NavigationRow';
+import { RowPanel } from '@/components/controls/RowPanel';
 import { Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
-import { HeartLink } from '@/components/heart/HeartLink';
 import { FindingsTable } from '@/components/learn/FindingsTable';
+import { HEART_TEXT } from '@/constants/heartText';
 import { formatStripVerdict, SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
 import { isBroaderAnswer } from '@/ecg/broaderAnswers';
@@ -13,13 +17,45 @@ import { explainStrip } from '@/ecg/findings/explainStrip';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
 import { pickLookAlike } from '@/ecg/lookAlikes';
 import { getRhythm } from '@/ecg/rhythmCatalog';
+import type { LookAlike } from '@/ecg/rhythmDef';
 import type { RhythmId } from '@/ecg/rhythmIds';
-import type { Strip } from '@/ecg/strip';
+import type { Strip, StripKey } from '@/ecg/strip';
 import { useAppStore } from '@/state/appStoreContext';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
 
-import { LookAlikeLink } from './LookAlikeLink';
 import { WhyNotChosen } from './WhyNotChosen';
+
+function HeartLink({ stripKey }: { readonly stripKey: StripKey }): ReactElement {
+  const { rhythmId, seed, durationS, level } = stripKey;
+  const params = { rhythmId, seed, durationS, level };
+  return (
+    <RowPanel>
+      <NavigationRow
+        title={HEART_TEXT.link}
+        detail={HEART_TEXT.linkDetail}
+        leading={<Glyph name="heart-outline" size="lg" color="accent" />}
+        onPress={() => router.navigate({ pathname: '/heart/[rhythmId]', params })}
+      />
+    </RowPanel>
+  );
+}
+
+function LookAlikeLink({ rhythmId, decidingFeature }: LookAlike): ReactElement {
+  return (
+    <View style={styles.section}>
+      <Typography variant="overline" color="muted" headingLevel={3}>
+        {SESSION_TEXT.lookAlike}
+      </Typography>
+      <RowPanel>
+        <NavigationRow
+          title={getRhythm(rhythmId).name}
+          detail={decidingFeature}
+          onPress={() => router.navigate(`/rhythm/${rhythmId}`)}
+        />
+      </RowPanel>
+    </View>
+  );
+}
 
 interface StripExplanationProps {
   readonly strip: Strip;

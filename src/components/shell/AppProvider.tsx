@@ -1,5 +1,6 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
@@ -7,9 +8,28 @@ import { ColorSchemeProvider } from '@/design/ColorSchemeProvider';
 import { useAreFontsSettled } from '@/design/useAreFontsSettled';
 import type { AppDependencies } from '@/state/appDependencies';
 import { AppStoreContext } from '@/state/appStoreContext';
+import type { AppStore } from '@/state/appStoreState';
 import { createAppStore } from '@/state/createAppStore';
 
-import { useStoreLifecycle } from './useStoreLifecycle';
+const CLOCK_REFRESH_INTERVAL_MS = 1000;
+
+/** Loads the store, keeps its date and deadlines current, and saves it on backgrounding. */
+function useStoreLifecycle(store: AppStore): void {
+  useEffect(() => {
+    const { loadState, refreshClock, refreshTimeZone, flushWrites, saveAutomaticCopy } =
+      store.getState();
+    void loadState();
+    const intervalId = setInterval(refreshClock, CLOCK_REFRESH_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') refreshTimeZone();
+      else void flushWrites().then(saveAutomaticCopy);
+    });
+    return () => {
+      clearInterval(intervalId);
+      subscription.remove();
+    };
+  }, [store]);
+}
 
 interface AppProviderProps {
   readonly dependencies: AppDependencies;

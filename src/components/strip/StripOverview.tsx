@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { STRIP_TEXT } from '@/constants/stripText';
 import { useColors } from '@/design/colorScheme';
@@ -16,9 +16,37 @@ import { isOverviewMark, type StripMark } from '@/ecg/stripMark';
 
 import { TiledCanvas } from './canvas/TiledCanvas';
 import { MarkLabels } from './MarkLabels';
-import { useOverviewGesture } from './scroll/useOverviewGesture';
+import { createHorizontalPan } from './scroll/horizontalPan';
 import { usePositionSliderProps } from './scroll/usePositionSliderProps';
-import { convertXToTime, type Viewport } from './scroll/viewport';
+import {
+  animateToCenter,
+  clampCenterMs,
+  convertXToTime,
+  getCenterMs,
+  type Viewport,
+} from './scroll/viewport';
+
+/** A tap centers the window on the touch. A drag carries it, without a jump if it starts inside. */
+function useOverviewGesture(viewport: Viewport, overviewWidth: number): ComposedGesture {
+  const grabOffsetMs = useSharedValue(0);
+  const msPerPt = viewport.durationMs / overviewWidth;
+  const pan = createHorizontalPan()
+    .withTestId('strip-overview')
+    .onBegin(({ x }) => {
+      'worklet';
+      const offsetMs = x * msPerPt - getCenterMs(viewport);
+      grabOffsetMs.set(Math.abs(offsetMs) <= viewport.visibleMs / 2 ? offsetMs : 0);
+    })
+    .onUpdate(({ x }) => {
+      'worklet';
+      viewport.centerMs.set(clampCenterMs(viewport, x * msPerPt - grabOffsetMs.get()));
+    });
+  const tap = Gesture.Tap().onStart(({ x }) => {
+    'worklet';
+    animateToCenter(viewport, x * msPerPt);
+  });
+  return Gesture.Race(pan, tap);
+}
 
 interface StripOverviewProps {
   readonly strip: Strip;

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { STRIP_TEXT } from '@/constants/stripText';
 import { useColors } from '@/design/colorScheme';
@@ -10,10 +11,22 @@ import { drawPaper } from '@/drawing/drawPaper';
 
 import { TiledCanvas } from './canvas/TiledCanvas';
 import { MarkLabels } from './MarkLabels';
-import { ScrollLayer } from './scroll/ScrollLayer';
 import { createTapGesture, type TapListener } from './scroll/tapGesture';
 import { useScrollGesture } from './scroll/useScrollGesture';
+import { getScrollX, type Viewport } from './scroll/viewport';
 import type { StripView } from './useStripView';
+
+interface ScrollLayerProps {
+  readonly viewport: Viewport;
+  readonly children: ReactNode;
+}
+
+/** Holds children in paper coordinates. Scrolling translates the layer and redraws nothing. */
+function ScrollLayer({ viewport, children }: ScrollLayerProps): ReactElement {
+  const width = viewport.durationMs * viewport.ptPerMs;
+  const position = useAnimatedStyle(() => ({ transform: [{ translateX: -getScrollX(viewport) }] }));
+  return <Animated.View style={[styles.layer, { width }, position]}>{children}</Animated.View>;
+}
 
 interface StripPaperProps extends PropsWithChildren {
   readonly view: StripView;
@@ -60,4 +73,5 @@ export function StripPaper({
 
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
+  layer: { position: 'absolute', top: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });

@@ -21,11 +21,10 @@ import { hasWatchError } from '@/quiz/watch';
 import { useAppStore } from '@/state/appStoreContext';
 
 import { AnswerList } from './AnswerList';
-import { BasicsOutcome } from './BasicsOutcome';
 import { PathOutcome } from './PathOutcome';
 import { SummaryActions } from './SummaryActions';
 import { DrillFigures, ScoreFigures, SpeedFigures } from './SummaryFigures';
-import { DailyOutcome, ReviewOutcome, WeakOutcome } from './SummaryOutcomes';
+import { BasicsOutcome, DailyOutcome, ReviewOutcome, WeakOutcome } from './SummaryOutcomes';
 
 interface SessionSummaryProps {
   readonly session: Session;

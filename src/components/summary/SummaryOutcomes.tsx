@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { PointList } from '@/components/controls/PointList';
+import { describeDrillProgress } from '@/components/learn/describeStageStep';
+import { usePathRecord } from '@/components/learn/usePathRecord';
 import { DUE_REVIEW_TEXT } from '@/constants/dueReviewText';
+import { LEARN_TEXT } from '@/constants/learnText';
 import { MODE_ICONS } from '@/constants/modeText';
 import { formatRecentScore } from '@/constants/progressText';
+import { RATE_TEXT } from '@/constants/rateText';
 import { SUMMARY_TEXT } from '@/constants/summaryText';
 import { getRhythm } from '@/ecg/rhythmCatalog';
+import { getBasicsStage, isBasicsDrill } from '@/progress/guidedPath';
 import { listWeakRhythms } from '@/progress/rhythmStats';
 import { countDaysUntilReview, listDueRhythms } from '@/progress/todaysReview';
+import { RATE_METHODS } from '@/quiz/question';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -44,4 +50,21 @@ export function WeakOutcome({ session }: OutcomeProps): ReactElement {
   const scoreLines = weakIds.map((id) => `${getRhythm(id).name}: ${formatRecentScore(stats[id])}.`);
   const body = [...scoreLines, SUMMARY_TEXT.weakRule].join('\n');
   return <PointList points={[{ icon: MODE_ICONS.weak, heading: SUMMARY_TEXT.stillWeak, body }]} />;
+}
+
+/** How far a Rate Drill has taken Basics. */
+export function BasicsOutcome({ session }: OutcomeProps): ReactElement | null {
+  const record = usePathRecord();
+  if (!isBasicsDrill(session, record)) return null;
+  const { isComplete, readCount, lessonIds } = getBasicsStage(record);
+  const { completion, progressHeading, formatLessonCount } = LEARN_TEXT.basics;
+  const drillLines = RATE_METHODS.map(
+    (method) =>
+      `${RATE_TEXT.methods[method].name}: ${describeDrillProgress(record.progress.correctRateCounts[method])}`,
+  );
+  const body = [formatLessonCount(readCount, lessonIds.length), ...drillLines].join('\n');
+  const point = isComplete
+    ? completion
+    : ({ icon: 'star-outline', heading: progressHeading, body } as const);
+  return <PointList points={[point]} />;
 }
