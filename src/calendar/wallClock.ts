@@ -1,7 +1,7 @@
 /** An IANA name, or null for the JavaScript engine's own zone. */
 export type TimeZone = string | null;
 
-const MS_PER_SECOND = 1000;
+export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 const HOURS_PER_HALF_DAY = 12;
 

@@ -1,5 +1,6 @@
 import { getLengthMs, getPToQrsIntervals } from './findings/measurements';
 import { generateStrip } from './generateStrip';
+import { getLevelMv } from './intervals/traceLevel';
 import { COUNTING_WINDOW_MS } from './paperScale';
 import type { RhythmId } from './rhythmIds';
 import type { Strip, StripKey, StripLevel, WaveSpan } from './strip';
@@ -64,10 +65,6 @@ function imitatesThreeToOneFlutter(strip: Strip): boolean {
   return 3 * strip.rateBpm >= MIN_FLUTTER_RATE_BPM && hasPLikeT(strip);
 }
 
-function getSampleMv({ samples }: Strip, timeMs: number): number {
-  return samples[Math.round(timeMs / SAMPLE_PERIOD_MS)] as number;
-}
-
 function getSpanRangeMv({ samples }: Strip, fromMs: number, toMs: number): Range {
   return getVoltageRange(samples.subarray(fromMs / SAMPLE_PERIOD_MS, toMs / SAMPLE_PERIOD_MS + 1));
 }
@@ -98,7 +95,7 @@ function hasWaveLikeQrs(strip: Strip): boolean {
 function hasDepressedStT(strip: Strip): boolean {
   const netHeightsMv = strip.beats.slice(0, -1).map(({ qrs, tWave }) => {
     const [minMv, maxMv] = getSpanRangeMv(strip, qrs.endMs, tWave.endMs);
-    return minMv + maxMv - 2 * getSampleMv(strip, tWave.endMs);
+    return minMv + maxMv - 2 * getLevelMv(strip, tWave.endMs);
   });
   return sumValues(netHeightsMv) < 0;
 }
@@ -108,7 +105,7 @@ function measureToothMv(strip: Strip, wave: WaveSpan, gap: WaveSpan): number {
   const tipMs = getMidpointMs(wave);
   const [, crestBeforeMv] = getSpanRangeMv(strip, Math.max(wave.onsetMs, gap.onsetMs), tipMs);
   const [, crestAfterMv] = getSpanRangeMv(strip, tipMs, Math.min(wave.endMs, gap.endMs));
-  return Math.min(crestBeforeMv, crestAfterMv) - getSampleMv(strip, tipMs);
+  return Math.min(crestBeforeMv, crestAfterMv) - getLevelMv(strip, tipMs);
 }
 
 /** Where the QRS and T hide all but one tooth in most cycles, it reads as an inverted P wave. */

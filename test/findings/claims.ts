@@ -1,6 +1,7 @@
 import { sliceWholeGroups } from '@test/strips/wholeGroups';
+import { getDifferences, getRange } from '@test/strips/statistics';
 
-import { getGaps, getRange, getRateBpm, type Measurements } from './measureStrip';
+import { getRateBpm, type Measurements } from './measureStrip';
 import * as facts from './stripFacts';
 
 const { isClose } = facts;
@@ -57,7 +58,7 @@ const RATE_CLAIMS: Claim[] = [
   [
     /in the fast part/,
     ({ run }, [, runBpm]) =>
-      runBpm > 100 && runBpm === getRateBpm(getGaps(run.map(({ peakMs }) => peakMs))),
+      runBpm > 100 && runBpm === getRateBpm(getDifferences(run.map(({ peakMs }) => peakMs))),
   ],
   [
     /^Counting the/,
@@ -240,7 +241,7 @@ const PR_CLAIMS: Claim[] = [
     ({ prsMs }, figures) =>
       figures.length > 1 &&
       prsMs.join().includes(figures.join()) &&
-      getGaps(figures).every((gainMs) => gainMs > 0),
+      getDifferences(figures).every((gainMs) => gainMs > 0),
   ],
   [
     /^After the pause it is back to/,

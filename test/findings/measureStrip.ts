@@ -1,12 +1,7 @@
 import type { Strip } from '@/ecg/strip';
+import { getDifferences, getRange } from '@test/strips/statistics';
 
 const MAX_PR_MS = 520;
-
-export const getRange = (values: number[]) => Math.max(...values) - Math.min(...values);
-
-export function getGaps(timesMs: number[]) {
-  return timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
-}
 
 export function getRateBpm(gapsMs: number[]) {
   if (gapsMs.length === 0) return 0;
@@ -96,7 +91,7 @@ function measureSpikes({ pacingSpikes, beats, pWaves, durationS }: Strip) {
   ).length;
   return {
     count: timesMs.length,
-    gapsMs: getGaps(timesMs),
+    gapsMs: getDifferences(timesMs),
     inBeatCount,
     loneCount: idleMs.length - inBeatCount,
   };
@@ -109,8 +104,8 @@ function measureSpikes({ pacingSpikes, beats, pWaves, durationS }: Strip) {
 export function measureStrip(strip: Strip) {
   const { pWaves, flutterWaves, durationS } = strip;
   const beats = measureBeats(strip);
-  const rrMs = getGaps(beats.map(({ peakMs }) => peakMs));
-  const atrialGapsMs = getGaps([...pWaves, ...flutterWaves].map(({ onsetMs }) => onsetMs));
+  const rrMs = getDifferences(beats.map(({ peakMs }) => peakMs));
+  const atrialGapsMs = getDifferences([...pWaves, ...flutterWaves].map(({ onsetMs }) => onsetMs));
   const uprightPWaves = pWaves.filter(({ polarity }) => polarity === 'upright');
   const pToQrsMs = beats.map(({ gapMs }) => gapMs).filter((gapMs) => gapMs !== null);
   const isRegular = rrMs.length > 0 && getRange(rrMs) <= 95;

@@ -1,4 +1,6 @@
-import { getGaps, getRange, type Measurements } from './measureStrip';
+import { getDifferences, getRange } from '@test/strips/statistics';
+
+import type { Measurements } from './measureStrip';
 
 type Fact = (measured: Measurements) => boolean;
 
@@ -29,7 +31,7 @@ export function listPausesMs({ rrMs, shortestRrMs }: Measurements) {
 
 export const variesSmoothly: Fact = ({ rrMs }) =>
   getRange(rrMs) > 120 &&
-  getGaps(rrMs).every((changeMs, index) => Math.abs(changeMs) <= 0.25 * rrMs[index]);
+  getDifferences(rrMs).every((changeMs, index) => Math.abs(changeMs) <= 0.25 * rrMs[index]);
 
 export const hasNoVisiblePWaves: Fact = ({ strip, innerBeats }) =>
   strip.flutterWaves.length === 0 &&

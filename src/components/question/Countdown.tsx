@@ -1,12 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MS_PER_SECOND } from '@/calendar/wallClock';
 import { Typography } from '@/components/controls/Typography';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import type { Session } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';
-
-const MS_PER_SECOND = 1000;
 
 function getRemainingSeconds(deadlineAtMs: number, nowMs: number): number {
   return Math.max(0, Math.ceil((deadlineAtMs - nowMs) / MS_PER_SECOND));

@@ -1,6 +1,7 @@
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';
-import { getGaps, getRange, getRateBpm, measureStrip } from '@test/findings/measureStrip';
+import { getRateBpm, measureStrip } from '@test/findings/measureStrip';
 import { findStrip, sampleStrips } from '@test/findings/sampleStrips';
+import { getDifferences, getRange } from '@test/strips/statistics';
 
 import { describeStrip, explainStrip } from './explainStrip';
 
@@ -15,7 +16,7 @@ function listIntervalsMs({ rrMs, beats }) {
 }
 
 function listRatesBpm({ strip, atrialRateBpm, run, spikes, rrMs }) {
-  const runBpm = getRateBpm(getGaps(run.map(({ peakMs }) => peakMs)));
+  const runBpm = getRateBpm(getDifferences(run.map(({ peakMs }) => peakMs)));
   const sinusBpm = run.length > 0 ? rrMs.map((intervalMs) => getRateBpm([intervalMs])) : [];
   return [strip.rateBpm, atrialRateBpm, runBpm, getRateBpm(spikes.gapsMs), ...sinusBpm];
 }
