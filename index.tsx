@@ -27,7 +27,7 @@ const dependencies: AppDependencies = {
   questionSource: { createSeed: () => sampleSeed(Math.random), createAbgCase: generateCase },
 };
 
-export function App(): ReactElement {
+function App(): ReactElement {
   return (
     <SingleInstanceGate>
       <AppProvider dependencies={dependencies}>

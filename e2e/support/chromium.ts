@@ -10,7 +10,7 @@ function findChromiumOnPath() {
     .find(existsSync);
 }
 
-export function getLaunchOptions(extraArgs: string[] = []) {
+export function getLaunchOptions() {
   const executablePath = process.env.CHROMIUM_PATH || findChromiumOnPath();
   if (!executablePath) {
     throw new Error(
@@ -18,5 +18,5 @@ export function getLaunchOptions(extraArgs: string[] = []) {
     );
   }
   // Playwright already disables background networking, component updates and sync.
-  return { executablePath, args: ['--disable-quic', ...extraArgs] };
+  return { executablePath, args: ['--disable-quic'] };
 }

@@ -4,7 +4,7 @@ import { repeatResult, type StoreDriver } from '@test/standIns/storeDriver';
 
 import { openApp, pressButton } from './userActions';
 
-export interface Route {
+interface Route {
   /** The path in app/, without the extension. */
   readonly file: string;
   readonly heading: string | RegExp;

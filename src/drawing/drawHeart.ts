@@ -81,7 +81,7 @@ function drawPacingLead(context: DrawingContext, site: Site, color: string): voi
 }
 
 /** What one strip uses, without repeats. */
-export interface HeartParts {
+interface HeartParts {
   readonly pathways: readonly Pathway[];
   readonly firingSites: readonly Site[];
 }

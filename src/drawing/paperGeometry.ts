@@ -29,7 +29,7 @@ export interface PaperGeometry extends Projection {
   readonly insets: PaperInsets;
 }
 
-export interface PaperConstraints {
+interface PaperConstraints {
   readonly pixelRatio: number;
   readonly availableWidth: number;
   /** The tallest trace that any strip can have fits this height, down to the smallest scale. */

@@ -19,7 +19,7 @@ import type { Progress } from './progress';
 /** The practice of Basics: this many correct rates by each method. */
 export const BASICS_RATE_TARGET = MODES.rate.attemptsToComplete;
 
-export type StageId = 'basics' | RhythmStageId;
+type StageId = 'basics' | RhythmStageId;
 
 export interface Stage {
   readonly id: StageId;

@@ -7,7 +7,7 @@ import type { Score } from '@/quiz/score';
 
 import { addRecentResult, type RecentTally } from './rhythmStats';
 
-export interface IntervalStat extends Score, RecentTally {
+interface IntervalStat extends Score, RecentTally {
   readonly lastDate?: LocalDate;
   /** The sum of the signed errors, and how many it holds. */
   readonly errorSumMs: number;

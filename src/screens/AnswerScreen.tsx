@@ -41,7 +41,7 @@ export function AnswerScreen(): ReactElement {
 
   return (
     <PageSurface>
-      <BackBar action={pager}>
+      <BackBar>
         <FocusTarget focusKey={answerNumber} style={styles.title}>
           <Typography variant="overline" color="muted">
             {getSessionTitle(session)}
@@ -50,6 +50,7 @@ export function AnswerScreen(): ReactElement {
             {SUMMARY_TEXT.formatAnswerTitle(answerNumber)}
           </Typography>
         </FocusTarget>
+        {pager}
       </BackBar>
       <AnswerDetail key={answerNumber} attempt={attempt} />
     </PageSurface>

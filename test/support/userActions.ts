@@ -1,6 +1,6 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
-import { TAB_ROLE } from '@/components/shell/PillTabBar';
 import { DURATION_MS } from '@/design/metrics';
 
 import { advanceTimers, type TestApp } from './launchApp';
@@ -17,7 +17,7 @@ export function pressButton(name: string | RegExp) {
 }
 
 export function openTab(name: string) {
-  return pressControl(TAB_ROLE, name);
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 /** Selects the right answer or its look-alike, without checking it. */

@@ -22,7 +22,7 @@ interface QuestionGridProps {
   readonly onOpenQuestion: (questionIndex: number) => void;
 }
 
-export function QuestionGrid({ drafts, onOpenQuestion }: QuestionGridProps): ReactElement {
+function QuestionGrid({ drafts, onOpenQuestion }: QuestionGridProps): ReactElement {
   const columnCount = useColumnCount(SIZE.touchTarget + SPACE.sm, MAX_COLUMN_COUNT);
   const answeredCount = drafts.filter(({ answer }) => answer !== null).length;
   const flagCount = drafts.filter(({ isFlagged }) => isFlagged).length;

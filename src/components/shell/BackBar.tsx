@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { SHELL_TEXT } from '@/constants/shellText';
@@ -10,18 +10,11 @@ export function BackButton(): ReactElement {
   return <GlyphButton icon="arrow-back" label={SHELL_TEXT.back} onPress={navigateBack} />;
 }
 
-interface BackBarProps {
-  readonly action?: ReactNode;
-  /** Shown between the back button and the action. */
-  readonly children?: ReactNode;
-}
-
-export function BackBar({ action, children }: BackBarProps): ReactElement {
+export function BackBar({ children }: PropsWithChildren): ReactElement {
   return (
     <TopBar>
       <BackButton />
       {children}
-      {action}
     </TopBar>
   );
 }

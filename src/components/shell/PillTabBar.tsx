@@ -21,7 +21,7 @@ export const TAB_ROUTES = [
 ] as const;
 
 // React Native maps the tab role to no iOS trait, so VoiceOver would not present it as a control.
-export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function PillTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const colors = useColors();

@@ -30,7 +30,7 @@ export function StackPage({
 }: StackPageProps): ReactElement {
   return (
     <PageSurface>
-      <BackBar action={action} />
+      <BackBar>{action}</BackBar>
       <PageScrollView resetKey={resetKey} onEndReached={onEndReached} hasFooter={Boolean(footer)}>
         <FocusTarget focusKey={title}>
           <Headline overline={overline} title={title} />

@@ -1,5 +1,5 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/design/colorScheme';
 import { STRIP_SIZE } from '@/design/stripMetrics';
@@ -26,42 +26,39 @@ function createExcerpt(stripKey: StripKey, width: number): Signal {
 
 interface ExcerptTraceProps extends StripKey {
   readonly width: number;
-  readonly height: number;
 }
 
 /** Takes the key's fields, so that an equal key in a new object generates nothing. */
 function ExcerptTrace(props: ExcerptTraceProps): ReactElement {
-  const { rhythmId, seed, durationS, level, width, height } = props;
+  const { rhythmId, seed, durationS, level, width } = props;
   const colors = useColors();
   return (
     <FittedTrace
       signal={createExcerpt({ rhythmId, seed, durationS, level }, width)}
       width={width}
-      height={height}
+      height={STRIP_SIZE.smallTraceHeight}
       color={colors.text}
       lineWidth={STRIP_SIZE.overviewLine}
     />
   );
 }
 
-interface SmallTraceProps {
-  readonly stripKey: StripKey;
-  readonly height?: number;
-}
-
 /**
  * A strip's trace without paper, for a list row. It fills its parent's width. It is generated in a
  * deferred render, which scrolling can interrupt, and a recycled row hides its old trace until then.
  */
-export function SmallTrace(props: SmallTraceProps): ReactElement {
-  const { stripKey, height = STRIP_SIZE.smallTraceHeight } = props;
+export function SmallTrace({ stripKey }: { readonly stripKey: StripKey }): ReactElement {
   const { width, onLayout } = useLayoutWidth(0);
   const drawnWidth = useDeferredValue(width);
   const drawnKey = useDeferredValue(stripKey);
   const opacity = getStripId(drawnKey) === getStripId(stripKey) ? 1 : 0;
   return (
-    <View aria-hidden onLayout={onLayout} style={{ width: '100%', height, opacity }}>
-      {drawnWidth > 0 && <ExcerptTrace {...drawnKey} width={drawnWidth} height={height} />}
+    <View aria-hidden onLayout={onLayout} style={[styles.trace, { opacity }]}>
+      {drawnWidth > 0 && <ExcerptTrace {...drawnKey} width={drawnWidth} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  trace: { width: '100%', height: STRIP_SIZE.smallTraceHeight },
+});

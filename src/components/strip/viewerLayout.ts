@@ -29,7 +29,7 @@ export interface ViewerConstraints {
   readonly hasTopLabels?: boolean;
 }
 
-export interface ViewerGeometry {
+interface ViewerGeometry {
   readonly closeUp: PaperGeometry;
   /** Null where the overview is not above the close-up. */
   readonly overview: PaperGeometry | null;

@@ -3,7 +3,7 @@ import type { WaveSpan } from '@/ecg/strip';
 import { isActiveAt, type BlockSite, type Chambers, type Pathway, type Site } from './heartEvents';
 import type { HeartTimeline } from './heartTimeline';
 
-export interface Wavefront {
+interface Wavefront {
   /** From 0 at its site to 1 where it has crossed both chambers. */
   readonly spread: number;
   /** 1 until repolarization starts, and 0 when it ends. */

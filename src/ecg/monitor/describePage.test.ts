@@ -29,7 +29,8 @@ describe.each(MONITOR_RHYTHM_IDS.filter((id) => id !== 'normalSinus'))('%s', (rh
 
 test('standstill has P waves and no QRS', () => {
   const trace = findTrace('ventricularStandstill', 1);
-  expect(describeFrom(trace, trace.stripStartMs)).toMatch(/^no QRS, \d P waves with no QRS$/);
+  const stripStartMs = trace.durationMs - 1000 * trace.stripKey.durationS;
+  expect(describeFrom(trace, stripStartMs)).toMatch(/^no QRS, \d P waves with no QRS$/);
 });
 
 test('a pause across the edge of a page makes it irregular', () => {

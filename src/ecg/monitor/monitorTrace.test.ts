@@ -52,27 +52,29 @@ test('measureStepMv finds a step of 1 mm', () => {
   expect(measureStepMv(samples, 200)).toBeCloseTo(0.1);
 });
 
+const getStripStartMs = ({ durationMs, stripKey }) => durationMs - 1000 * stripKey.durationS;
+
 describe.each(MONITOR_RHYTHM_IDS)('%s', (rhythmId) => {
   test('the trace ends with exactly the samples of the ordinary strip', () => {
-    for (const { samples, stripKey, stripStartMs } of listTraces(rhythmId)) {
-      const expected = generateStrip(stripKey).samples;
-      const actual = samples.slice(getSampleIndex(stripStartMs));
+    for (const trace of listTraces(rhythmId)) {
+      const expected = generateStrip(trace.stripKey).samples;
+      const actual = trace.samples.slice(getSampleIndex(getStripStartMs(trace)));
       expect(Buffer.from(actual.buffer).equals(Buffer.from(expected.buffer))).toBe(true);
     }
   });
 
   test('the trace has the beats of the strip, and no others after its left edge', () => {
-    for (const { beats, stripKey, stripStartMs } of listTraces(rhythmId)) {
-      const peaksMs = beats.map(({ peakMs }) => Math.round(peakMs - stripStartMs));
+    for (const trace of listTraces(rhythmId)) {
+      const peaksMs = trace.beats.map(({ peakMs }) => Math.round(peakMs - getStripStartMs(trace)));
       expect(peaksMs.filter((peakMs) => peakMs >= 0)).toEqual(
-        generateStrip(stripKey).beats.map(({ peakMs }) => Math.round(peakMs)),
+        generateStrip(trace.stripKey).beats.map(({ peakMs }) => Math.round(peakMs)),
       );
     }
   });
 
   test('the join has no step of half a millimeter', () => {
-    const stepsMv = listTraces(rhythmId).map(({ samples, stripStartMs }) =>
-      measureStepMv(samples, stripStartMs),
+    const stepsMv = listTraces(rhythmId).map((trace) =>
+      measureStepMv(trace.samples, getStripStartMs(trace)),
     );
     expectWithin(stepsMv, -Infinity, 0.05);
   });

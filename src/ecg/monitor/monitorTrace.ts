@@ -32,7 +32,6 @@ export interface MonitorTrace
   extends MonitorSignal, Pick<Strip, 'pWaves' | 'flutterWaves' | 'artifacts'> {
   /** The strip's samples are the last of `samples`, exactly. */
   readonly stripKey: StripKey;
-  readonly stripStartMs: number;
   readonly durationMs: number;
   /** The first event that differs from the sinus rhythm; null if the trace stays normal sinus. */
   readonly changeMs: number | null;
@@ -152,7 +151,6 @@ function tryCreateTrace(key: StripKey): MonitorTrace | null {
   return {
     rhythmId: key.rhythmId,
     stripKey: key,
-    stripStartMs: leadInMs,
     durationMs: leadInMs + endMs,
     changeMs: changeMs === null ? null : leadInMs + changeMs,
     ...getTraceEvents(traceLayout, recording),
