@@ -17,7 +17,7 @@ import { createSkiaContext } from '@/drawing/skiaContext';
 import { generateStrip } from '@/ecg/generateStrip';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import { CORE_RHYTHM_IDS, isRhythmId, RHYTHM_IDS, type RhythmId } from '@/ecg/rhythmIds';
-import { findFairStripKey } from '@/ecg/sampleStripKey';
+import { findUnambiguousStripKey } from '@/ecg/sampleStripKey';
 import { STRIP_LEVELS, type Strip, type StripLevel } from '@/ecg/strip';
 
 interface SheetCell {
@@ -31,7 +31,10 @@ const FONT_PATH = require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_60
 const COLUMN_COUNT = 3;
 const PAPER_OPTIONS = { pixelRatio: 1, availableWidth: 750 };
 /** The paper of every six-second strip has this size. */
-const PAPER = createPaperGeometry(generateFairStrip('asystole', 'textbook', 0), PAPER_OPTIONS);
+const PAPER = createPaperGeometry(
+  generateUnambiguousStrip('asystole', 'textbook', 0),
+  PAPER_OPTIONS,
+);
 const SIZE_PX = { gap: 20, captionRow: 32, font: 22 };
 const COLUMN_WIDTH_PX = PAPER.width + SIZE_PX.gap;
 const ROW_HEIGHT_PX = SIZE_PX.captionRow + PAPER.height + SIZE_PX.gap;
@@ -78,8 +81,8 @@ function writeSheet(
   console.log(outputPath);
 }
 
-function generateFairStrip(rhythmId: RhythmId, level: StripLevel, seed: number): Strip {
-  return generateStrip(findFairStripKey({ rhythmId, seed, durationS: 6, level }));
+function generateUnambiguousStrip(rhythmId: RhythmId, level: StripLevel, seed: number): Strip {
+  return generateStrip(findUnambiguousStripKey({ rhythmId, seed, durationS: 6, level }));
 }
 
 function writeRhythmSheet(
@@ -89,7 +92,7 @@ function writeRhythmSheet(
   firstSeed: number,
 ): void {
   const cells = Array.from({ length: STRIPS_PER_RHYTHM }, (_, index) => {
-    const strip = generateFairStrip(rhythmId, level, firstSeed + index);
+    const strip = generateUnambiguousStrip(rhythmId, level, firstSeed + index);
     return { caption: `${getRhythm(rhythmId).name}, seed ${strip.seed}`, strip };
   });
   writeSheet(`sheets/${level}/${rhythmId}.png`, font, cells);
@@ -98,7 +101,7 @@ function writeRhythmSheet(
 function writeOverviews(font: SkFont): void {
   const createCell = (rhythmId: RhythmId, level: StripLevel): SheetCell => ({
     caption: getRhythm(rhythmId).fullName,
-    strip: generateFairStrip(rhythmId, level, OVERVIEW_SEED + RHYTHM_IDS.indexOf(rhythmId)),
+    strip: generateUnambiguousStrip(rhythmId, level, OVERVIEW_SEED + RHYTHM_IDS.indexOf(rhythmId)),
   });
   const coreCells = CORE_RHYTHM_IDS.map((rhythmId) => createCell(rhythmId, 'textbook'));
   writeSheet('docs/images/rhythms.png', font, coreCells);

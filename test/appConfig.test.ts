@@ -15,10 +15,10 @@ function resolveNativeConfig(variant) {
 }
 
 function listLibraryPermissions() {
-  const autolink = (command) =>
+  const runAutolinking = (command) =>
     runJsonCommand(`npx expo-modules-autolinking ${command} --platform android --json`);
-  const expoProjects = autolink('resolve').modules.flatMap(({ projects }) => projects);
-  const otherProjects = Object.values(autolink('react-native-config').dependencies).map(
+  const expoProjects = runAutolinking('resolve').modules.flatMap(({ projects }) => projects);
+  const otherProjects = Object.values(runAutolinking('react-native-config').dependencies).map(
     ({ platforms }) => platforms.android,
   );
   return [...expoProjects, ...otherProjects]

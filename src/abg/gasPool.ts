@@ -36,9 +36,9 @@ export const GAS_POOL: readonly LabeledGas[] = listIntegers(GENERATED_RANGES.pac
     const outcome = classifyGas(gas);
     return outcome ? [{ ...gas, ...outcome }] : [];
   })
-  .filter((gas) => isFairQuestion(gas) && isPlausible(gas) && isNearExpectedBand(gas));
+  .filter((gas) => isUnambiguousGas(gas) && isPlausible(gas) && isNearExpectedBand(gas));
 
-function isFairQuestion({ pH, hco3 }: GasValues): boolean {
+function isUnambiguousGas({ pH, hco3 }: GasValues): boolean {
   return (
     isInRange(pH, GENERATED_RANGES.pH) &&
     !isInRange(pH, AMBIGUOUS_PH_RANGE) &&

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { GAS_POOL } from './gasPool';
 import { interpretGas } from './interpretGas';
 
-const interpret = (pH, paco2, hco3, gap = 10, duration = undefined) =>
+const interpretValues = (pH, paco2, hco3, gap = 10, duration = undefined) =>
   interpretGas({ pH, paco2, hco3, sodium: 140, chloride: 140 - hco3 - gap, duration });
 
 describe('interpretGas', () => {
@@ -32,11 +32,11 @@ describe('interpretGas', () => {
     ['a raised gap that uses up chronic compensation', [7.22, 60, 24, 20, 'chronic'], ['respiratoryAcidosis', 'raisedGapAcidosis']],
     ['a triple disorder', [7.12, 48, 15, 34], ['raisedGapAcidosis', 'respiratoryAcidosis', 'metabolicAlkalosis']],
   ])('reads %s', (_, values, expected) => {
-    expect(interpret(...values).components).toEqual(expected);
+    expect(interpretValues(...values).components).toEqual(expected);
   });
 
   test('lists two kinds of metabolic acidosis as one process', () => {
-    expect(interpret(7.29, 26, 12, 19).processes).toEqual(['metabolicAcidosis']);
+    expect(interpretValues(7.29, 26, 12, 19).processes).toEqual(['metabolicAcidosis']);
   });
 
   test('gives a gap of exactly 18 from decimals', () => {
@@ -46,7 +46,7 @@ describe('interpretGas', () => {
 
   test('names the same primary disorder as the four-step method', () => {
     const primaries = GAS_POOL.map(
-      ({ pH, paco2, hco3 }) => interpret(pH, paco2, hco3).processes[0],
+      ({ pH, paco2, hco3 }) => interpretValues(pH, paco2, hco3).processes[0],
     );
     expect(primaries).toEqual(GAS_POOL.map(({ primary }) => primary));
   });
@@ -65,7 +65,7 @@ describe('interpretGas, on any plausible gas,', () => {
       durations,
       (paco2, hco3, gap, duration) => {
         const pH = 6.1 + Math.log10(hco3 / (0.03 * paco2));
-        return predicate({ pH, gap, ...interpret(pH, paco2, hco3, gap, duration) });
+        return predicate({ pH, gap, ...interpretValues(pH, paco2, hco3, gap, duration) });
       },
     );
     fc.assert(property, { seed: 1, numRuns: 3000 });

@@ -60,8 +60,8 @@ export function drawAcidBaseMap(
 
   const { x, y } = projectMapPoint(gas, width);
   const { markerRadius: radius, markerRingWidth } = ACID_BASE_MAP;
-  const marker: BuildPath = (builder) =>
+  const buildMarker: BuildPath = (builder) =>
     builder.addOval({ x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius });
-  context.fillPath({ color: colors.measurement }, marker);
-  context.strokePath({ color: colors.card, width: markerRingWidth }, marker);
+  context.fillPath({ color: colors.measurement }, buildMarker);
+  context.strokePath({ color: colors.card, width: markerRingWidth }, buildMarker);
 }

@@ -118,9 +118,9 @@ function findBaselineY(
 ): number {
   const { minMv, maxMv } = findVoltageRange(signal);
   const traceHeight = (maxMv - minMv) * ptPerMv;
-  const spareHeight = frame.height - frame.topMargin - frame.bottomMargin - traceHeight;
-  const labelHeight = Math.max(Math.min(spareHeight, STRIP_SIZE.labelLane), minLabelHeight);
-  const preferredTopY = frame.topMargin + Math.max(spareHeight / 2, labelHeight, TRACE_PADDING);
+  const remainingHeight = frame.height - frame.topMargin - frame.bottomMargin - traceHeight;
+  const labelHeight = Math.max(Math.min(remainingHeight, STRIP_SIZE.labelLane), minLabelHeight);
+  const preferredTopY = frame.topMargin + Math.max(remainingHeight / 2, labelHeight, TRACE_PADDING);
   return Math.min(preferredTopY, frame.height - TRACE_PADDING - traceHeight) + maxMv * ptPerMv;
 }
 
@@ -169,7 +169,7 @@ export function createOverviewGeometry(
   const { minMv, maxMv } = findVoltageRange(signal);
   const ptPerMm = width / getLengthMm(signal);
   const ptPerMv = ptPerMm * PAPER_GAIN_MM_PER_MV;
-  const spareHeight = height - (maxMv - minMv) * ptPerMv;
+  const remainingHeight = height - (maxMv - minMv) * ptPerMv;
   return {
     pixelRatio,
     insets: { top: 0, bottom: 0 },
@@ -179,6 +179,6 @@ export function createOverviewGeometry(
     width,
     height,
     // Below the middle, since the ticks and any counts are above the trace.
-    baselineY: (3 * spareHeight) / 4 + maxMv * ptPerMv,
+    baselineY: (3 * remainingHeight) / 4 + maxMv * ptPerMv,
   };
 }

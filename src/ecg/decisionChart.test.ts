@@ -8,7 +8,9 @@ import { RHYTHM_IDS } from './rhythmIds';
 function followChart(findings, answers = []) {
   const question = findNextQuestion(answers);
   if (!question) return listFittingRhythms(answers);
-  const branch = question.branches.find(({ answer }) => answer.covers(findings[answer.kind].value));
+  const branch = question.branches.find(({ answer }) =>
+    answer.coversValue(findings[answer.kind].value),
+  );
   return branch ? followChart(findings, [...answers, branch.answer]) : [];
 }
 

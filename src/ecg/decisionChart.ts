@@ -14,7 +14,7 @@ import { RHYTHM_IDS, type RhythmId } from './rhythmIds';
 export interface ChartAnswer {
   readonly kind: FindingKind;
   readonly label: UnitText;
-  readonly covers: (value: Findings[FindingKind]) => boolean;
+  readonly coversValue: (value: Findings[FindingKind]) => boolean;
   readonly isAllowedBy: (criteria: Criteria) => boolean;
 }
 
@@ -33,7 +33,7 @@ function createRateAnswer(label: string, minBpm: number, maxBpm: number): ChartA
   return {
     kind: 'rate',
     label,
-    covers: (value) => typeof value === 'number' && value >= minBpm && value <= maxBpm,
+    coversValue: (value) => typeof value === 'number' && value >= minBpm && value <= maxBpm,
     isAllowedBy: ({ rate }) => rate.minBpm <= maxBpm && rate.maxBpm >= Math.min(minBpm + 1, maxBpm),
   };
 }
@@ -45,9 +45,14 @@ function createAnswers<Kind extends NamedKind>(
 ): ChartAnswer[] {
   const entries = Object.entries<UnitText>(labels);
   return [...new Set(entries.map(([, label]) => label))].map((label) => {
-    const covers = (value: unknown): boolean =>
+    const coversValue = (value: unknown): boolean =>
       entries.some((entry) => entry[0] === value && entry[1] === label);
-    return { kind, label, covers, isAllowedBy: (criteria) => criteria[kind].allowed.some(covers) };
+    return {
+      kind,
+      label,
+      coversValue,
+      isAllowedBy: (criteria) => criteria[kind].allowed.some(coversValue),
+    };
   });
 }
 
@@ -128,7 +133,7 @@ export function listFittingRhythms(answers: readonly ChartAnswer[]): RhythmId[] 
 /** The criteria allow each finding on its own, but a regular rhythm has no early beats. */
 function isContradictory(answers: readonly ChartAnswer[]): boolean {
   const isCovered = (value: Findings[NamedKind]): boolean =>
-    answers.some(({ covers }) => covers(value));
+    answers.some(({ coversValue }) => coversValue(value));
   const earlyValues = ['sinusBeatsOnly', 'earlyEctopic', 'earlyInverted'] as const;
   return isCovered('regular') && earlyValues.some(isCovered);
 }

@@ -61,7 +61,7 @@ export interface RhythmDef {
   readonly criteria: Criteria;
   /** The findings that are marked on its strips by default. */
   readonly decidingFindings: readonly [FindingKind, ...FindingKind[]];
-  /** The criteria to test first when it is the wrong answer, the most convincing first. */
+  /** The criteria to test first when it is the wrong answer, the most decisive first. */
   readonly ruleOutOrder: readonly FindingKind[];
   /** Why `strip`, which has this rhythm, has it. Names the variant that it shows. */
   readonly explain: (strip: Strip, unit: IntervalUnit) => string;

@@ -1,7 +1,7 @@
 import { createRandom } from '@/random/mulberry32';
 
 import { RHYTHM_IDS } from './rhythmIds';
-import { findFairStripKey, sampleStripKey } from './sampleStripKey';
+import { findUnambiguousStripKey, sampleStripKey } from './sampleStripKey';
 import { isAmbiguousStrip } from './screenStrip';
 import { STRIP_DURATIONS_S, STRIP_LEVELS } from './strip';
 
@@ -18,7 +18,7 @@ test.each([
   ['ventricularFibrillation', 5, 'twists like torsades'],
   ['ventricularFibrillation', 15, 'twists like torsades'],
 ])('%s seed %d is replaced, because it %s', (rhythmId, seed) => {
-  expect(findFairStripKey(createKey(rhythmId, seed)).seed).not.toBe(seed);
+  expect(findUnambiguousStripKey(createKey(rhythmId, seed)).seed).not.toBe(seed);
 });
 
 test.each([
@@ -31,7 +31,7 @@ test.each([
   ['firstDegreeBlock', 793_199_086, 'has evenly spaced waves, like 3:1 flutter'],
   ['atrialFlutter', 6, 'shows one tooth in each cycle'],
 ])('Ward %s seed %d is replaced, because it %s', (rhythmId, seed) => {
-  expect(findFairStripKey(createKey(rhythmId, seed, 'ward')).seed).not.toBe(seed);
+  expect(findUnambiguousStripKey(createKey(rhythmId, seed, 'ward')).seed).not.toBe(seed);
 });
 
 test.each([
@@ -40,7 +40,7 @@ test.each([
   ['sinusTachycardia', 4],
   ['ventricularFibrillation', 14],
 ])('%s seed %d is fair, and is kept', (rhythmId, seed) => {
-  expect(findFairStripKey(createKey(rhythmId, seed))).toEqual(createKey(rhythmId, seed));
+  expect(findUnambiguousStripKey(createKey(rhythmId, seed))).toEqual(createKey(rhythmId, seed));
 });
 
 test('sampleStripKey gives only fair strips', () => {

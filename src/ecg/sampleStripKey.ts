@@ -9,11 +9,11 @@ export function sampleStripKey(
   random: Random,
   { rhythmId, durationS, level }: Omit<StripKey, 'seed'>,
 ): StripKey {
-  return findFairStripKey({ rhythmId, seed: sampleSeed(random), durationS, level });
+  return findUnambiguousStripKey({ rhythmId, seed: sampleSeed(random), durationS, level });
 }
 
-/** `key` itself if its strip is fair to show; otherwise a fair one, the same on every device. */
-export function findFairStripKey(key: StripKey): StripKey {
+/** `key` itself unless its strip is ambiguous; then a key with a new seed, the same on every device. */
+export function findUnambiguousStripKey(key: StripKey): StripKey {
   if (!isAmbiguousStrip(key)) return key;
   const random = createRandom(key.seed);
   return sampleUntilAccepted(() => {

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/calendar/localDate';
 import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
-import { findFairStripKey } from '@/ecg/sampleStripKey';
+import { findUnambiguousStripKey } from '@/ecg/sampleStripKey';
 import { hashText } from '@/random/hash';
 
 import { MODES } from './modes';
@@ -13,7 +13,7 @@ export function createDailySet(date: LocalDate): StripQuestion[] {
     .slice(0, MODES.daily.questionLimit)
     .map((rhythmId, index) => ({
       kind: 'strip',
-      stripKey: findFairStripKey({
+      stripKey: findUnambiguousStripKey({
         rhythmId,
         seed: hashText(`${date}:${index}`),
         durationS: 6,

@@ -26,12 +26,12 @@ import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 const { chart: CHART_TEXT } = LEARN_TEXT;
 
-interface AnswerTrailProps {
+interface ChosenFindingsProps {
   readonly answers: readonly ChartAnswer[];
   readonly onChange: (answers: readonly ChartAnswer[]) => void;
 }
 
-function AnswerTrail({ answers, onChange }: AnswerTrailProps): ReactElement {
+function ChosenFindings({ answers, onChange }: ChosenFindingsProps): ReactElement {
   const unit = useIntervalUnit();
   return (
     <>
@@ -120,7 +120,7 @@ export function DecisionChartScreen(): ReactElement {
       ) : (
         <ChartResult rhythmIds={rhythmIds} />
       )}
-      {answers.length > 0 && <AnswerTrail answers={answers} onChange={setAnswers} />}
+      {answers.length > 0 && <ChosenFindings answers={answers} onChange={setAnswers} />}
     </StackPage>
   );
 }

@@ -5,7 +5,7 @@ import { getSavedContent, listKillOutcomes } from '@test/support/killPoints';
 
 const DAY_MS = 86_400_000;
 
-const launchOver = (items) => launchStore({ storage: createMemoryStorage(new Map(items)) });
+const launchWithItems = (items) => launchStore({ storage: createMemoryStorage(new Map(items)) });
 const listKeys = (app) => [...app.storage.items.keys()].sort();
 const playQuiz = (app) => app.playSession({ mode: 'rhythm' }, repeatResult(true, 10));
 
@@ -19,7 +19,7 @@ let shortItems;
 let longItems;
 beforeAll(async () => {
   longItems = await createHistory(600);
-  const app = await launchOver(await createHistory(0));
+  const app = await launchWithItems(await createHistory(0));
   app.clock.advanceBy(-DAY_MS);
   app.getState().updateSettings({ theme: 'dark' });
   playQuiz(app);
@@ -53,14 +53,14 @@ describe.each([
   let backup;
   beforeAll(async () => {
     [oldItems] = getItems();
-    [oldApp, source] = await Promise.all(getItems().map(launchOver));
+    [oldApp, source] = await Promise.all(getItems().map(launchWithItems));
     backup = await createBackup(source);
   });
 
   const restoreBackup = (app) => app.getState().restoreBackup(backup);
 
   test('gives its history, badges, settings and progress at once', async () => {
-    const app = await launchOver(oldItems);
+    const app = await launchWithItems(oldItems);
     await restoreBackup(app);
     expect(getSavedContent(app)).toEqual(getSavedContent(source));
   });
@@ -85,7 +85,7 @@ describe.each([
   });
 
   test('changes nothing if its commit takes effect but reports failure', async () => {
-    const app = await launchOver(oldItems);
+    const app = await launchWithItems(oldItems);
     const { setItem } = app.storage;
     jest.spyOn(app.storage, 'setItem').mockImplementation(async (key, value) => {
       await setItem(key, value);
@@ -97,26 +97,28 @@ describe.each([
 });
 
 test('a restore that runs out of space frees the pages that it staged', async () => {
-  const app = await launchOver(shortItems);
+  const app = await launchWithItems(shortItems);
   app.storage.failWhen(({ method, key }) => method === 'setItem' && key.endsWith('staged/2'));
-  expect(await app.getState().restoreBackup(await createBackup(await launchOver(longItems)))).toBe(
-    false,
-  );
+  expect(
+    await app.getState().restoreBackup(await createBackup(await launchWithItems(longItems))),
+  ).toBe(false);
   expect(app.storage.items).toEqual(shortItems);
 });
 
 test('a second restore cannot overwrite the staged pages of an unfinished one', async () => {
   const [app, first, second] = await Promise.all(
-    [shortItems, longItems, shortItems].map(launchOver),
+    [shortItems, longItems, shortItems].map(launchWithItems),
   );
   app.storage.failWhen((call) => isWrite(call) && call.key.includes('history'));
   await app.getState().restoreBackup(await createBackup(first));
   expect(await app.getState().restoreBackup(await createBackup(second))).toBe(false);
-  expect(getSavedContent(await launchOver(app.storage.items))).toEqual(getSavedContent(first));
+  expect(getSavedContent(await launchWithItems(app.storage.items))).toEqual(getSavedContent(first));
 });
 
 test('Reset all leaves everything or nothing, as reported, after a kill at any write', async () => {
-  const [oldApp, emptyApp] = await Promise.all([longItems, await createHistory(0)].map(launchOver));
+  const [oldApp, emptyApp] = await Promise.all(
+    [longItems, await createHistory(0)].map(launchWithItems),
+  );
   const outcomes = await listKillOutcomes(longItems, (app) => app.getState().resetAll());
   for (const { result: isReset, relaunched } of outcomes) {
     expect(getSavedContent(relaunched)).toEqual(getSavedContent(isReset ? emptyApp : oldApp));
@@ -126,7 +128,7 @@ test('Reset all leaves everything or nothing, as reported, after a kill at any w
 describe('the automatic copy', () => {
   let app;
   beforeEach(async () => {
-    app = await launchOver(shortItems);
+    app = await launchWithItems(shortItems);
     app.getState().saveAutomaticCopy();
   });
 
@@ -163,7 +165,7 @@ describe('the automatic copy', () => {
   });
 
   test('follows a restore on the same day', async () => {
-    await app.getState().restoreBackup(await createBackup(await launchOver(longItems)));
+    await app.getState().restoreBackup(await createBackup(await launchWithItems(longItems)));
     expect(await getOfferedHistory()).toHaveLength(3);
   });
 

@@ -50,8 +50,8 @@ function createOracle(initialState) {
       expect([...savedFacts].filter((fact) => !facts.has(fact))).toEqual([]);
       expect([...removedFacts].filter((fact) => facts.has(fact))).toEqual([]);
       for (const resetFacts of unsavedResets) {
-        const survivorCount = resetFacts.filter((fact) => facts.has(fact)).length;
-        expect([0, resetFacts.length]).toContain(survivorCount);
+        const remainingCount = resetFacts.filter((fact) => facts.has(fact)).length;
+        expect([0, resetFacts.length]).toContain(remainingCount);
       }
       // An interrupted removal has now either happened or not, for good.
       for (const fact of unsavedRemovals) (facts.has(fact) ? savedFacts : removedFacts).add(fact);

@@ -36,7 +36,7 @@ test('deleting a session restores the progress from before it', () => {
 
 describe('deleting a session between two runs of six', () => {
   const playRun = () => app.playSession({ mode: 'rhythm' }, repeatResult(true, 6));
-  const playBadQuiz = () => app.playSession({ mode: 'rhythm' }, [true, false, false]);
+  const playQuizWithMisses = () => app.playSession({ mode: 'rhythm' }, [true, false, false]);
 
   function deleteBetweenRuns(playDeletedSession) {
     playRun();
@@ -46,12 +46,12 @@ describe('deleting a session between two runs of six', () => {
   }
 
   test('does not join them if it has a wrong naming', () => {
-    deleteBetweenRuns(playBadQuiz);
+    deleteBetweenRuns(playQuizWithMisses);
     expect(app.getState().progress).toMatchObject({ bestStreak: 6, currentStreak: 6 });
   });
 
   test('earns no badge on the next wrong answer after a relaunch', async () => {
-    deleteBetweenRuns(playBadQuiz);
+    deleteBetweenRuns(playQuizWithMisses);
     app = await relaunchStore(app);
     app.playSession({ mode: 'rhythm' }, [false]);
     expect(app.getState().badges).not.toHaveProperty('tenInARow');
@@ -59,7 +59,7 @@ describe('deleting a session between two runs of six', () => {
 
   test('does not join them if it is deleted before the second begins', async () => {
     playRun();
-    app.getState().deleteSession(playBadQuiz());
+    app.getState().deleteSession(playQuizWithMisses());
     app = await relaunchStore(app);
     playRun();
     expect((await relaunchStore(app)).getState().progress.bestStreak).toBe(6);
@@ -68,7 +68,7 @@ describe('deleting a session between two runs of six', () => {
   test('does not join them if both are in one session', async () => {
     const roundId = app.startSession({ mode: 'speed' });
     app.answerQuestions(roundId, repeatResult(true, 6));
-    app.getState().deleteSession(playBadQuiz());
+    app.getState().deleteSession(playQuizWithMisses());
     app.answerQuestions(roundId, repeatResult(true, 6));
     expect((await relaunchStore(app)).getState().progress.bestStreak).toBe(6);
   });
@@ -93,7 +93,8 @@ describe('deleting a session between two runs of six', () => {
   });
 
   test('does not split a later run once the first is deleted too', async () => {
-    for (const sessionId of [playRun(), playBadQuiz()]) app.getState().deleteSession(sessionId);
+    for (const sessionId of [playRun(), playQuizWithMisses()])
+      app.getState().deleteSession(sessionId);
     playRun();
     playRun();
     expect((await relaunchStore(app)).getState().progress.bestStreak).toBe(12);
@@ -101,7 +102,7 @@ describe('deleting a session between two runs of six', () => {
 
   test('is one write, which a kill cannot divide', async () => {
     playRun();
-    const sessionId = playBadQuiz();
+    const sessionId = playQuizWithMisses();
     await app.getState().flushWrites();
     const setItem = jest.spyOn(app.storage, 'setItem');
     app.getState().deleteSession(sessionId);

@@ -13,11 +13,11 @@ beforeAll(async () => {
   longItems = await createHistory(100_000);
 }, SETUP_TIMEOUT_MS);
 
-const launchOver = (items) => launchStore({ storage: createMemoryStorage(new Map(items)) });
+const launchWithItems = (items) => launchStore({ storage: createMemoryStorage(new Map(items)) });
 
 /** Returns the length of each page write over 500 answers, on pages that hold only quizzes. */
 async function measurePageWrites(items) {
-  const app = await launchOver(items);
+  const app = await launchWithItems(items);
   const pageCount = app.getState().history.length;
   while (app.getState().history.length === pageCount) {
     app.playSession({ mode: 'rhythm' }, repeatResult(true, 10));
@@ -36,7 +36,7 @@ async function measurePageWrites(items) {
 }
 
 test('100,000 answers survive a restart', async () => {
-  const { history } = (await launchOver(longItems)).getState();
+  const { history } = (await launchWithItems(longItems)).getState();
   expect(history.flat().flatMap(({ attempts }) => attempts.filter(isAnswered)).length).toBe(
     100_000,
   );

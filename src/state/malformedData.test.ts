@@ -20,7 +20,7 @@ const listAttempts = (app) =>
 const getSessionRows = (page) => page.sessions ?? page;
 const getFirstAttemptRows = (page) => getSessionRows(page)[0][ATTEMPTS_COLUMN];
 
-async function launchOver(items) {
+async function launchWithItems(items) {
   const app = await launchStore({
     storage: createMemoryStorage(new Map(items)),
     clock: createManualClock(version1Fixture.savedAtMs),
@@ -32,7 +32,7 @@ async function launchOver(items) {
 function launchEdited(items, key, editData) {
   const document = JSON.parse(items.get(key));
   editData(document.data);
-  return launchOver([...items, [key, JSON.stringify(document)]]);
+  return launchWithItems([...items, [key, JSON.stringify(document)]]);
 }
 
 describe.each([1, 2])('in format %i', (version) => {
@@ -40,7 +40,7 @@ describe.each([1, 2])('in format %i', (version) => {
   let intact;
   beforeAll(async () => {
     const version1Items = new Map(Object.entries(version1Fixture.items));
-    intact = await launchOver(version1Items);
+    intact = await launchWithItems(version1Items);
     items = version === 1 ? version1Items : intact.storage.items;
   });
 
@@ -142,7 +142,7 @@ describe('an open quiz with three answers', () => {
   let items;
   let sessionId;
   beforeAll(async () => {
-    const app = await launchOver([]);
+    const app = await launchWithItems([]);
     sessionId = app.startSession({ mode: 'rhythm' });
     app.answerQuestions(sessionId, repeatResult(true, 3));
     await app.getState().flushWrites();

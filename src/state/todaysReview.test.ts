@@ -84,7 +84,7 @@ test('repeating an earlier review offers every rhythm that is due now', () => {
 
 test('starts when the mean answer time exceeds the length of a review', () => {
   const sessionId = app.startSession({ mode: 'mock' });
-  for (let visitIndex = 0; visitIndex < 3; visitIndex += 1) {
+  for (let reviewIndex = 0; reviewIndex < 3; reviewIndex += 1) {
     app.clock.advanceBy(180_000);
     app.getState().jumpToQuestion(sessionId, 0);
   }

@@ -59,7 +59,7 @@ export async function quarantineText(
   text: string,
 ): Promise<void> {
   const quarantineKey = getQuarantineKey(key);
-  const keptText = await storage.getItem(quarantineKey);
-  if (keptText?.endsWith(text)) return;
-  await storage.setItem(quarantineKey, keptText === null ? text : `${keptText}\n${text}`);
+  const existingText = await storage.getItem(quarantineKey);
+  if (existingText?.endsWith(text)) return;
+  await storage.setItem(quarantineKey, existingText === null ? text : `${existingText}\n${text}`);
 }

@@ -1,5 +1,5 @@
-import { sliceWholeGroups } from '@test/strips/wholeGroups';
 import { getDifferences, getRange } from '@test/strips/statistics';
+import { sliceWholeGroups } from '@test/strips/wholeGroups';
 
 import { getRateBpm, type Measurements } from './measureStrip';
 import * as facts from './stripFacts';

@@ -26,7 +26,7 @@ function isOscillating(strip: Strip) {
 
 function measureBeats(strip: Strip) {
   const { beats, pWaves, pacingSpikes } = strip;
-  const follows = (pWave, { qrs }) =>
+  const isRetrogradeP = (pWave, { qrs }) =>
     pWave.polarity === 'inverted' && pWave.onsetMs > qrs.onsetMs && pWave.onsetMs < qrs.endMs + 80;
   const hasSpikeAt = (atMs) => pacingSpikes.some(({ timeMs }) => Math.abs(timeMs - atMs) < 5);
   return beats.map((beat, index) => {
@@ -35,10 +35,10 @@ function measureBeats(strip: Strip) {
     const lastP = pWaves.findLast(
       (p) =>
         p.onsetMs < qrs.onsetMs &&
-        !(previous && (p.onsetMs < previous.qrs.onsetMs || follows(p, previous))),
+        !(previous && (p.onsetMs < previous.qrs.onsetMs || isRetrogradeP(p, previous))),
     );
     const gapMs = lastP ? Math.round(qrs.onsetMs - lastP.onsetMs) : null;
-    const trailingP = pWaves.find((p) => follows(p, beat));
+    const trailingP = pWaves.find((p) => isRetrogradeP(p, beat));
     const maxPrMs = lastP?.polarity === 'inverted' ? 200 : MAX_PR_MS;
     const leadingP = lastP && gapMs <= maxPrMs && !trailingP ? lastP : undefined;
     return {

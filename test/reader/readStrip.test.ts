@@ -1,5 +1,5 @@
 import { generateStrip } from '@/ecg/generateStrip';
-import { findFairStripKey } from '@/ecg/sampleStripKey';
+import { findUnambiguousStripKey } from '@/ecg/sampleStripKey';
 
 import { eraseSpans, scaleVoltage, stretchTime } from './distortStrip';
 import { getPaper } from './paper';
@@ -27,7 +27,9 @@ test.each([250, 360, 500])(
 
 describe.each([1, 2, 3])('a distorted strip of seed %d', (seed) => {
   function drawStrip(rhythmId) {
-    return generateStrip(findFairStripKey({ rhythmId, seed, durationS: 6, level: 'textbook' }));
+    return generateStrip(
+      findUnambiguousStripKey({ rhythmId, seed, durationS: 6, level: 'textbook' }),
+    );
   }
 
   test.each([

@@ -62,14 +62,14 @@ export function AcidBaseMap({ gas }: { readonly gas: AdvancedCase }): ReactEleme
 }
 
 function MapLabels({ width }: { readonly width: number }): ReactElement {
-  const project = (point: Partial<MapPoint>): { x: number; y: number } =>
+  const projectPoint = (point: Partial<MapPoint>): { x: number; y: number } =>
     projectMapPoint({ pH: MAP_RANGES.pH.min, hco3: MAP_RANGES.hco3.min, ...point }, width);
   return (
     <>
       {MAP_BANDS.map((band) => (
         <MapLabel
           key={getBandName(band)}
-          {...project(band.labelPoint)}
+          {...projectPoint(band.labelPoint)}
           text={getBandName(band).replaceAll(' ', band.isLabelOnOneLine ? ' ' : '\n')}
         />
       ))}
@@ -77,13 +77,19 @@ function MapLabels({ width }: { readonly width: number }): ReactElement {
         <MapLabel
           key={pH}
           isTick
-          x={project({ pH }).x}
+          x={projectPoint({ pH }).x}
           y={height - (3 * axisBottom) / 4}
           text={pH.toFixed(1)}
         />
       ))}
       {MAP_TICKS.hco3.map((hco3) => (
-        <MapLabel key={hco3} isTick x={axisLeft / 2} y={project({ hco3 }).y} text={`${hco3}`} />
+        <MapLabel
+          key={hco3}
+          isTick
+          x={axisLeft / 2}
+          y={projectPoint({ hco3 }).y}
+          text={`${hco3}`}
+        />
       ))}
       <MapLabel x={width / 2} y={height - axisBottom / 4} text={ANALYTE_NAMES.pH} />
     </>

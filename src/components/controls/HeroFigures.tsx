@@ -25,12 +25,12 @@ interface HeroFiguresProps {
 export function HeroFigures({ figures, note }: HeroFiguresProps): ReactElement {
   const isOneRow = figures.length <= MAX_ROW_LENGTH;
   const characterCount = figures.reduce((count, { value }) => count + value.length, 0);
-  const isCrowded = isOneRow && characterCount > MAX_ROW_CHARACTER_COUNT;
+  const exceedsRowWidth = isOneRow && characterCount > MAX_ROW_CHARACTER_COUNT;
   return (
     <HeroPanel style={styles.row}>
       {figures.map(({ value, label }) => (
         <View key={label} accessible style={!isOneRow && styles.halfRow}>
-          <Typography variant={isCrowded ? 'figureLarge' : 'figureHero'} color="onFill">
+          <Typography variant={exceedsRowWidth ? 'figureLarge' : 'figureHero'} color="onFill">
             {value}
           </Typography>
           <Typography variant="caption" color="onFill">

@@ -14,7 +14,7 @@ import { ruleOutRhythm } from '@/ecg/findings/ruleOutRhythm';
 import { generateStrip } from '@/ecg/generateStrip';
 import { getRhythm } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
-import { findFairStripKey } from '@/ecg/sampleStripKey';
+import { findUnambiguousStripKey } from '@/ecg/sampleStripKey';
 import type { Strip } from '@/ecg/strip';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
 
@@ -28,7 +28,7 @@ export function WhyNotChosen({ strip, chosenId }: WhyNotChosenProps): ReactEleme
   const unit = useIntervalUnit();
   const { kind, heading, reason } = ruleOutRhythm(strip, chosenId, unit);
   const example = generateStrip(
-    findFairStripKey({
+    findUnambiguousStripKey({
       rhythmId: chosenId,
       seed: strip.seed,
       durationS: EXAMPLE_DURATION_S,

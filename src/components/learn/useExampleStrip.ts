@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { generateStrip } from '@/ecg/generateStrip';
 import type { RhythmId } from '@/ecg/rhythmIds';
-import { findFairStripKey } from '@/ecg/sampleStripKey';
+import { findUnambiguousStripKey } from '@/ecg/sampleStripKey';
 import type { Strip } from '@/ecg/strip';
 import { useAppStore } from '@/state/appStoreContext';
 
@@ -13,7 +13,7 @@ export function useExampleStrip(rhythmId: RhythmId): { strip: Strip; replaceStri
   const createSeed = useAppStore((state) => state.createSeed);
   const [seed, setSeed] = useState(createSeed);
   const strip = generateStrip(
-    findFairStripKey({ rhythmId, seed, durationS: EXAMPLE_DURATION_S, level: 'textbook' }),
+    findUnambiguousStripKey({ rhythmId, seed, durationS: EXAMPLE_DURATION_S, level: 'textbook' }),
   );
   return { strip, replaceStrip: () => setSeed(createSeed()) };
 }

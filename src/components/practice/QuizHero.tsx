@@ -37,7 +37,7 @@ function StripChoiceLink(): ReactElement {
   );
 }
 
-/** In a short window it gives up its trace, so that every mode stays in view. */
+/** In a short window it omits its trace, so that every mode stays in view. */
 export function QuizHero(): ReactElement {
   const { isResumable, enterMode } = useModeEntry('rhythm');
   const isTall = useIsTallWindow();

@@ -20,7 +20,7 @@ export function DeletableRow({
   ...rowProps
 }: DeletableRowProps): ReactElement {
   const colors = useColors();
-  // At large text sizes the icon gives up its width, so that words stay whole.
+  // At large text sizes the icon is omitted, so that words stay whole.
   const hasRoomForIcon = useColumnCount(SIZE.tileMinWidth, 2) === 2;
   return (
     <Panel style={styles.card}>

@@ -14,7 +14,7 @@ interface StripQuestionFrameProps extends PlayerProps, Omit<QuestionViewerProps,
   readonly learnGroup: RhythmGroup | null;
   /** The method of a drill, which the Learn sheet shows above the rhythms. */
   readonly learnContent?: ReactNode;
-  /** One line above `children`. The strip gives up the room for it. */
+  /** One line above `children`. Its height is subtracted from the strip's. */
   readonly note?: ReactNode;
   readonly footer?: ReactNode;
   readonly children: ReactNode;

@@ -39,8 +39,8 @@ interface ViewerGeometry {
 
 /** Labels on every beat of a fast rhythm need a second row. */
 function getMarkLanesHeight({ rrMs }: Strip, ptPerMs: number): number {
-  const isCrowded = rrMs.some((intervalMs) => intervalMs * ptPerMs < STRIP_SIZE.labelWidth);
-  return STRIP_SIZE.bracketLane + (isCrowded ? STRIP_SIZE.labelLane : 0);
+  const hasLabelOverlap = rrMs.some((intervalMs) => intervalMs * ptPerMs < STRIP_SIZE.labelWidth);
+  return STRIP_SIZE.bracketLane + (hasLabelOverlap ? STRIP_SIZE.labelLane : 0);
 }
 
 function getFullOverviewHeight(strip: Strip, width: number): number {

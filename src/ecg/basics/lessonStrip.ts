@@ -3,7 +3,7 @@ import { generateStrip } from '@/ecg/generateStrip';
 import { isMeasurableBeat } from '@/ecg/intervals/measurableBeat';
 import { measureNoiseMv } from '@/ecg/intervals/traceLevel';
 import type { RhythmId } from '@/ecg/rhythmIds';
-import { findFairStripKey } from '@/ecg/sampleStripKey';
+import { findUnambiguousStripKey } from '@/ecg/sampleStripKey';
 import type { Strip } from '@/ecg/strip';
 import { createRandom } from '@/random/mulberry32';
 import { sampleItem, sampleSeed } from '@/random/sampling';
@@ -46,7 +46,7 @@ export function createLessonStrip(
   const rhythmId = sampleItem(random, rhythmIds);
   for (let seed = firstSeed; ; seed = sampleSeed(random)) {
     const strip = generateStrip(
-      findFairStripKey({ rhythmId, seed, durationS: 6, level: 'textbook' }),
+      findUnambiguousStripKey({ rhythmId, seed, durationS: 6, level: 'textbook' }),
     );
     if (isSuitable?.(strip) ?? true) return strip;
   }

@@ -83,21 +83,21 @@ const QTC_TASK: TaskDef = {
     const qtMs = roundToHundredthMs(getLengthMs(getQtInterval(beat)));
     const rrS = roundToHundredthMs(getLengthMs(findRrInterval(strip, beat))) / 1000;
     const root = Number(Math.sqrt(rrS).toFixed(2));
-    const format = (durationMs: number): string =>
+    const formatDuration = (durationMs: number): string =>
       formatInterval(roundToHundredthMs(durationMs), unit);
     return createChoiceTask({
-      prompt: `The QT is ${format(qtMs)}, and the square root of the R-R is ${root}. What is the QTc?`,
+      prompt: `The QT is ${formatDuration(qtMs)}, and the square root of the R-R is ${root}. What is the QTc?`,
       markup: markQtAndRr(strip, unit),
-      working: `${format(qtMs)} ÷ ${root} is about ${format(qtMs / root)}.`,
+      working: `${formatDuration(qtMs)} ÷ ${root} is about ${formatDuration(qtMs / root)}.`,
       choices: shuffleItems(createRandom(strip.seed), [
-        { label: format(qtMs / root), mistake: null },
-        { label: format(qtMs), mistake: 'That is the QT before it is corrected.' },
+        { label: formatDuration(qtMs / root), mistake: null },
+        { label: formatDuration(qtMs), mistake: 'That is the QT before it is corrected.' },
         {
-          label: format(qtMs * root),
+          label: formatDuration(qtMs * root),
           mistake: 'That multiplies by the square root. Divide by it.',
         },
         {
-          label: format(qtMs / rrS),
+          label: formatDuration(qtMs / rrS),
           mistake: 'That divides by the R-R itself. Use its square root.',
         },
       ]),

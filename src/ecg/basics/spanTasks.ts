@@ -112,7 +112,7 @@ export function defineIntervalTask(
 }
 
 function judgeRrSpan(strip: Strip, span: Interval, unit: IntervalUnit): TaskFeedback {
-  const reject = (heading: string): TaskFeedback => ({
+  const rejectSpan = (heading: string): TaskFeedback => ({
     isCorrect: false,
     heading,
     detail: RR_ADVICE,
@@ -120,19 +120,19 @@ function judgeRrSpan(strip: Strip, span: Interval, unit: IntervalUnit): TaskFeed
   });
   const first = findNearestBeat(strip, span.fromMs);
   const second = findNearestBeat(strip, span.toMs);
-  const strayLeg = [
+  const misplacedLeg = [
     { side: 'left', atMs: span.fromMs, peakMs: first.peakMs },
     { side: 'right', atMs: span.toMs, peakMs: second.peakMs },
   ].find(({ atMs, peakMs }) => Math.abs(atMs - peakMs) > LEG_REACH_MS);
-  if (strayLeg) {
-    const part = findTracePart(strip, strayLeg.atMs);
+  if (misplacedLeg) {
+    const part = findTracePart(strip, misplacedLeg.atMs);
     const position =
       part && part.id !== 'qrs' ? `on ${PART_WORDING[part.id].name}` : 'off the peak';
-    return reject(`The ${strayLeg.side} leg is ${position}`);
+    return rejectSpan(`The ${misplacedLeg.side} leg is ${position}`);
   }
   const beatCount = strip.beats.indexOf(second) - strip.beats.indexOf(first);
-  if (beatCount === 0) return reject('Both legs are on one peak');
-  if (beatCount > 1) return reject(`That spans ${spellCount(beatCount)} beats`);
+  if (beatCount === 0) return rejectSpan('Both legs are on one peak');
+  if (beatCount > 1) return rejectSpan(`That spans ${spellCount(beatCount)} beats`);
   const interval = { fromMs: first.peakMs, toMs: second.peakMs };
   return {
     isCorrect: true,

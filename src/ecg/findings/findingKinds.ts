@@ -47,7 +47,7 @@ export interface Findings {
     | 'flat';
   readonly pWaves:
     | 'upright'
-    /** Upright, except where artefact hides them. */
+    /** Upright, except where artifact hides them. */
     | 'obscured'
     | 'sinusBeatsOnly'
     /** An early beat has a P wave of another shape, with a PR that is not short. */

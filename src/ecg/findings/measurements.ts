@@ -80,7 +80,7 @@ export function isInArtifact({ artifacts }: Strip, { onsetMs, endMs }: WaveSpan)
   return artifacts.some((artifact) => endMs > artifact.onsetMs && onsetMs < artifact.endMs);
 }
 
-/** The beats that are not early, and whose P wave and QRS are clear of any artefact. */
+/** The beats that are not early, and whose P wave and QRS are clear of any artifact. */
 export function getUnderlyingBeats(strip: Strip): Beat[] {
   return strip.beats.filter(
     ({ isPremature, qrs, prMs }) =>

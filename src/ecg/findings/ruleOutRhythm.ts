@@ -34,24 +34,24 @@ export function meetsCriterion(
 }
 
 /** False within counting error of a limit, and where a fast run makes the average misleading. */
-function isRateConvincing({ rate, regularity }: StripFindings, criteria: Criteria): boolean {
+function isRateDecisive({ rate, regularity }: StripFindings, criteria: Criteria): boolean {
   return (
     regularity.value !== 'run' &&
     !RATE_ERROR_FACTORS.some((factor) => isRateAllowed(rate.value * factor, criteria))
   );
 }
 
-/** The most convincing first. Pacing spikes and an absent QRS outrank a rhythm's own order. */
+/** The most decisive first. Pacing spikes and an absent QRS outrank a rhythm's own order. */
 function orderKinds(findings: StripFindings, { criteria, ruleOutOrder }: RhythmDef): FindingKind[] {
   const absentKinds: FindingKind[] = findings.qrs.value === 'none' ? ['qrs'] : [];
   const kinds: FindingKind[] = ['pacing', ...absentKinds, ...ruleOutOrder, ...FINDING_KINDS];
-  return isRateConvincing(findings, criteria)
+  return isRateDecisive(findings, criteria)
     ? kinds
     : [...kinds.filter((kind) => kind !== 'rate'), 'rate'];
 }
 
 /**
- * The most convincing criterion of `chosenId` that `strip` fails. Should it fail none, the result
+ * The most decisive criterion of `chosenId` that `strip` fails. Should it fail none, the result
  * gives the case for the strip's own rhythm.
  */
 export function ruleOutRhythm(strip: Strip, chosenId: RhythmId, unit: IntervalUnit): RuleOut {

@@ -15,7 +15,7 @@ import {
 /** Fractions are of one flutter wave, from its onset. */
 interface Circuit {
   readonly pathway: Pathway;
-  /** Where and when each lap enters the septum and spreads to the left atrium. */
+  /** Where and when each cycle enters the septum and spreads to the left atrium. */
   readonly exitFocus: AtrialFocus;
   readonly exitFraction: number;
   readonly avNodeFraction: number;
@@ -57,14 +57,14 @@ export function listFlutterAtrialWaves(layout: RhythmLayout): AtrialWave[] {
   }));
 }
 
-/** `lap` runs from one arrival at the AV node to the next. */
-function listLapEvents(lap: WaveSpan, beats: readonly Beat[]): HeartEvent[] {
-  const { onsetMs, endMs } = lap;
-  const beat = beats.find(({ qrs }) => isActiveAt(lap, qrs.onsetMs));
+/** `cycle` runs from one arrival at the AV node to the next. */
+function listCycleEvents(cycle: WaveSpan, beats: readonly Beat[]): HeartEvent[] {
+  const { onsetMs, endMs } = cycle;
+  const beat = beats.find(({ qrs }) => isActiveAt(cycle, qrs.onsetMs));
   if (beat) {
     return [...listNodalImpulses(onsetMs, beat), createPhase('flutterConducted', onsetMs, endMs)];
   }
-  const blockEndMs = sliceWave(lap, 0, BLOCK_FRACTION).endMs;
+  const blockEndMs = sliceWave(cycle, 0, BLOCK_FRACTION).endMs;
   return [
     createImpulse('avNode', onsetMs, blockEndMs),
     createBlock('avNode', onsetMs, blockEndMs),
@@ -76,6 +76,6 @@ export function listFlutterEvents(layout: RhythmLayout, beats: readonly Beat[]):
   const { pathway, avNodeFraction } = getCircuit(layout);
   return (layout.flutterWaves ?? []).flatMap((wave) => [
     createImpulse(pathway, wave.onsetMs, wave.endMs),
-    ...listLapEvents(sliceWave(wave, avNodeFraction, 1), beats),
+    ...listCycleEvents(sliceWave(wave, avNodeFraction, 1), beats),
   ]);
 }

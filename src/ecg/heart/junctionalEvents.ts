@@ -65,7 +65,7 @@ export function listNodalReentryEvents(
   beats: readonly Beat[],
   pWaves: readonly PWave[],
 ): HeartEvent[] {
-  const lapEvents = beats.flatMap((beat, index) => {
+  const cycleEvents = beats.flatMap((beat, index) => {
     const wave = findRetrogradeWave(beat, pWaves);
     const nextQrsMs = beats[index + 1]?.qrs.onsetMs ?? beat.tWave.endMs;
     return [
@@ -75,5 +75,5 @@ export function listNodalReentryEvents(
       createRetrogradePhase(wave, beat),
     ];
   });
-  return [...lapEvents, createPhase('nodalReentry')];
+  return [...cycleEvents, createPhase('nodalReentry')];
 }

@@ -1,6 +1,6 @@
 import { judgeInterval } from './judgeInterval';
 
-function judge(
+function judgeBeat(
   intervalId,
   { prMs = 160, qrsMs = 80, qtMs = 400, rrMs = [1000, 1000], unit = 'ms' },
 ) {
@@ -31,27 +31,27 @@ test.each([
   ['qt', { qtMs: 460, rrMs: [700, 1000] }, 'possibly long'],
   ['qt', { qtMs: 480, qrsMs: 160 }, 'with a wide QRS'],
 ])('the %s of %j is %s', (intervalId, values, expectedSummary) => {
-  expect(judge(intervalId, values).summary).toBe(expectedSummary);
+  expect(judgeBeat(intervalId, values).summary).toBe(expectedSummary);
 });
 
 test.each([
   ['ms', 'QTc = 380 ÷ √0.74 = 442 ms'],
   ['s', 'QTc = 0.38 ÷ √0.74 = 0.442 s'],
 ])('the working in %s is %s', (unit, expectedWorking) => {
-  expect(judge('qt', { qtMs: 380, rrMs: [740, 740], unit }).working).toBe(expectedWorking);
+  expect(judgeBeat('qt', { qtMs: 380, rrMs: [740, 740], unit }).working).toBe(expectedWorking);
 });
 
 test('an irregular strip gets no QTc', () => {
-  expect(judge('qt', { rrMs: [700, 1000] }).working).toBeUndefined();
+  expect(judgeBeat('qt', { rrMs: [700, 1000] }).working).toBeUndefined();
 });
 
 test('a QTc over 500 ms warns of torsades', () => {
-  expect(judge('qt', { qtMs: 510 }).reason).toContain('torsades');
+  expect(judgeBeat('qt', { qtMs: 510 }).reason).toContain('torsades');
 });
 
 test.each([
   [500, 'probably shorter'],
   [1500, 'probably longer'],
 ])('at an R-R of %d ms the true QTc is %s', (rrMs, expectedText) => {
-  expect(judge('qt', { rrMs: [rrMs, rrMs] }).reason).toContain(expectedText);
+  expect(judgeBeat('qt', { rrMs: [rrMs, rrMs] }).reason).toContain(expectedText);
 });

@@ -51,21 +51,21 @@ function judgeQrs(qrsMs: number, unit: IntervalUnit): Judgment {
 
 function judgeQtc(qtcMs: number, unit: IntervalUnit): Judgment {
   const { men, women } = MAX_NORMAL_QTC_MS;
-  const cite = (...limitsMs: number[]): string => formatLimits(limitsMs, unit);
+  const citeLimits = (...limitsMs: number[]): string => formatLimits(limitsMs, unit);
   if (qtcMs > HIGH_RISK_QTC_MS) {
-    const reason = `That QTc is prolonged. The risk of torsades climbs above ${cite(HIGH_RISK_QTC_MS)}.`;
+    const reason = `That QTc is prolonged. The risk of torsades climbs above ${citeLimits(HIGH_RISK_QTC_MS)}.`;
     return { summary: 'prolonged', reason };
   }
   if (qtcMs > women) {
-    return { summary: 'prolonged', reason: `That QTc is prolonged: over ${cite(women)}.` };
+    return { summary: 'prolonged', reason: `That QTc is prolonged: over ${citeLimits(women)}.` };
   }
   if (qtcMs > men) {
     const reason = `That QTc is borderline: the limit is ${formatInterval(men, unit)} in men and ${formatInterval(women, unit)} in women.`;
     return { summary: 'borderline', reason };
   }
   return qtcMs < MIN_NORMAL_QTC_MS
-    ? { summary: 'short', reason: `That QTc is short: under ${cite(MIN_NORMAL_QTC_MS)}.` }
-    : { summary: 'normal', reason: `That QTc is normal: ${cite(MIN_NORMAL_QTC_MS, men)}.` };
+    ? { summary: 'short', reason: `That QTc is short: under ${citeLimits(MIN_NORMAL_QTC_MS)}.` }
+    : { summary: 'normal', reason: `That QTc is normal: ${citeLimits(MIN_NORMAL_QTC_MS, men)}.` };
 }
 
 /** Bazett's formula. */

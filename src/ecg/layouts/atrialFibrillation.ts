@@ -33,7 +33,7 @@ const WAVE_RANGES: FibrillationRanges = {
   minPeakToPeakMv: 0.04,
 };
 
-function isPlainlyIrregular(
+function isVisiblyIrregular(
   complexes: readonly VentricularEvent[],
   minSpreadMs: number,
   visibleChangeMs: number,
@@ -61,7 +61,7 @@ function layOutTextbook(context: LayoutContext): RhythmLayout | null {
     onsetMs += getRrMs(sampleQuantiles(random, RR_FRACTION_OF_MEAN));
   }
   if (!isWithinRange(getStripRateBpm(complexes, durationMs), MEAN_RATE_BPM)) return null;
-  if (!isPlainlyIrregular(complexes, MIN_RR_SPREAD_MS, VISIBLE_RR_CHANGE_MS)) return null;
+  if (!isVisiblyIrregular(complexes, MIN_RR_SPREAD_MS, VISIBLE_RR_CHANGE_MS)) return null;
   const fibrillation = sampleFibrillation(random, WAVE_RANGES);
   return { complexes, pWaves: [], fibrillation, tWaveGain: T_WAVE_GAIN };
 }
@@ -118,7 +118,7 @@ function layOutWard(context: LayoutContext): RhythmLayout | null {
   );
   const rateBpm = getStripRateBpm(complexes, durationMs);
   const cycleMs = MS_PER_MINUTE / rateBpm;
-  const isIrregular = isPlainlyIrregular(
+  const isIrregular = isVisiblyIrregular(
     complexes,
     Math.max(WARD_MIN_RR_SPREAD.ms, WARD_MIN_RR_SPREAD.fractionOfCycle * cycleMs),
     WARD_VISIBLE_CHANGE_FRACTION * cycleMs,

@@ -37,11 +37,11 @@ function layOut(context: LayoutContext, ranges: Ranges): RhythmLayout | null {
   const ectopic = sampleEctopicConduction(context, sinus, sampleItem(random, ranges.foci), PR_MS);
   const couplingMs = cycleMs * sampleRange(random, ranges.couplingFractionOfCycle);
   const returnMs = cycleMs * sampleRange(random, ranges.returnFractionOfCycle);
-  const isPlainlyPac =
+  const isUnambiguousPac =
     couplingMs >= sinus.prMs + sinus.timing.qtMs + ranges.tClearanceMs &&
     couplingMs + ectopic.prMs - sinus.prMs <= MAX_RR_FRACTION_OF_CYCLE * cycleMs &&
     couplingMs + returnMs <= 2 * cycleMs - MIN_RESET_MS;
-  if (!isPlainlyPac) return null;
+  if (!isUnambiguousPac) return null;
   const early = { ...ectopic, timing: { ...ectopic.timing, isPremature: true } };
   return layOutSinusResets(context, {
     sinus,

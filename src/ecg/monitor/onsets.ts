@@ -138,7 +138,7 @@ const beginWithROnT: SampleOnset = (context, layout) => {
 };
 
 /** Another pacemaker fires when one of its own cycles has passed since the last sinus beat. */
-function takeOverFrom(sinus: LeadInSinus, layout: RhythmLayout): Onset {
+function createEscapeOnset(sinus: LeadInSinus, layout: RhythmLayout): Onset {
   const beats = layout.complexes.map(({ beat }) => beat);
   const lastQrsMs =
     getFirstEventMs(layout) + (beats[0]?.prMs ?? 0) - Math.min(...getRrIntervalsMs(beats));
@@ -146,13 +146,13 @@ function takeOverFrom(sinus: LeadInSinus, layout: RhythmLayout): Onset {
 }
 
 const beginAsEscape: SampleOnset = (context, layout) =>
-  takeOverFrom(sampleSinus(context, layout, RESTING_RATE_BPM), layout);
+  createEscapeOnset(sampleSinus(context, layout, RESTING_RATE_BPM), layout);
 
 const beginPacing: SampleOnset = (context, layout) => {
   const intervalsMs = getRrIntervalsMs(layout.complexes.map(({ beat }) => beat));
   const pacedBpm = MS_PER_MINUTE / Math.min(...intervalsMs);
   const [minExcess, maxExcess] = INHIBITING_EXCESS_BPM;
-  return takeOverFrom(
+  return createEscapeOnset(
     sampleSinus(context, layout, [pacedBpm + minExcess, pacedBpm + maxExcess]),
     layout,
   );

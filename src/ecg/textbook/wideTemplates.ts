@@ -58,7 +58,7 @@ export const SUSTAINED_TEMPLATES: readonly ComplexShape[] = [
     terminal: [[0.45, 0.42], [0.85, -0.1]],
     repolarization: [[0, -0.26], [0.42, -0.52], [0.8, -0.2]],
   },
-  { // Broad summit, with a shoulder before the T wave.
+  { // Broad peak, with a shoulder before the T wave.
     initial: [[0, -0.04], [0.2, 0.2], [0.55, 0.66], [1, 1]],
     terminal: [[0.4, 0.6], [0.84, -0.04]],
     repolarization: [[0, -0.24], [0.2, -0.32], [0.52, -0.52], [0.84, -0.14]],

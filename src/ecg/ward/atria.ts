@@ -37,13 +37,13 @@ function sampleSinusPShape(random: Random, allowsNotch: boolean): WaveShape {
   const isNotched = random() < NOTCHED_P_PROBABILITY && allowsNotch;
   const sampleShoulder = (): number => flankLevel + sampleUniform(random, 0.26, 0.46);
   // prettier-ignore
-  const summit: WaveShape = isNotched
+  const peakPoints: WaveShape = isNotched
     ? [[0.33, 0.92], [0.49, 0.76], [0.65, 1]]
     : [[peak - 0.14, sampleShoulder()], [peak, 1], [peak + 0.11, sampleShoulder()]];
   return [
     [0, 0],
     [0.13, flankLevel],
-    ...summit,
+    ...peakPoints,
     [0.85, flankLevel],
     [1, repolarizationLevel * 0.35], // P end
     [1.7, repolarizationLevel],

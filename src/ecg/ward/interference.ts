@@ -37,19 +37,19 @@ type BandKind = Pick<NoiseBand, 'profile'> & { readonly spacingMs: Range };
 
 const BANDS = {
   drift: { profile: 'even', spacingMs: [1100, 2200] },
-  sway: { profile: 'sporadic', spacingMs: [300, 480] },
+  fastWander: { profile: 'sporadic', spacingMs: [300, 480] },
   slowRipple: { profile: 'even', spacingMs: [90, 150] },
   fastRipple: { profile: 'even', spacingMs: [26, 40] },
   tremor: { profile: 'rhythmic', spacingMs: [60, 100] },
   bursts: { profile: 'bursts', spacingMs: [200, 800] },
   collapseDrift: { profile: 'rhythmic', spacingMs: [1400, 2800] },
-  collapseSway: { profile: 'even', spacingMs: [110, 220] },
+  collapseWander: { profile: 'even', spacingMs: [110, 220] },
   collapseNotches: { profile: 'sporadic', spacingMs: [11, 20] },
 } satisfies Record<string, BandKind>;
 
 const DRIFT_LIMIT_MV: Quantiles = [0.008, 0.016, 0.024, 0.034, 0.05, 0.08, 0.14, 0.3];
-const SWAY_FLOOR_MV: Range = [0.012, 0.05];
-const SWAY_FRACTION_OF_DRIFT: Range = [0.2, 0.85];
+const FAST_WANDER_FLOOR_MV: Range = [0.012, 0.05];
+const FAST_WANDER_FRACTION_OF_DRIFT: Range = [0.2, 0.85];
 const MUSCLE_RMS_MV: Quantiles = [0.0025, 0.0045, 0.006, 0.008, 0.0105, 0.0135, 0.019, 0.034];
 /** A clean flat line suggests a loose lead rather than asystole. */
 const MIN_ARREST_MUSCLE_RMS_MV = 0.006;
@@ -63,8 +63,8 @@ const HUM = { probability: 0.1, mv: [0.006, 0.024] } as const;
 
 /** A patient with small P waves gets a cleaner trace, so that noise does not hide them. */
 const MAX_FRACTIONS_OF_P = {
-  usual: { muscleRms: 0.2, burstRms: 0.3, ripple: 0.18, sway: 1.6 },
-  quiet: { muscleRms: 0.12, burstRms: 0.17, ripple: 0.11, sway: 0.7 },
+  usual: { muscleRms: 0.2, burstRms: 0.3, ripple: 0.18, fastWander: 1.6 },
+  quiet: { muscleRms: 0.12, burstRms: 0.17, ripple: 0.11, fastWander: 0.7 },
 };
 
 /** The limits in millivolts of the bands that a collapse adds. */
@@ -73,7 +73,7 @@ const COLLAPSE_BANDS: Record<LegibilityLimits['collapse'], readonly [BandKind, Q
   driftOnly: [[BANDS.collapseDrift, [0.08, 0.13, 0.26]]],
   full: [
     [BANDS.collapseDrift, [0.04, 0.12, 0.25, 0.55]],
-    [BANDS.collapseSway, [0.03, 0.08, 0.17]],
+    [BANDS.collapseWander, [0.03, 0.08, 0.17]],
     [BANDS.collapseNotches, [0.03, 0.08, 0.14, 0.25]],
   ],
 };
@@ -88,14 +88,15 @@ function sampleBand(random: Random, { profile, spacingMs }: BandKind, limit: num
   };
 }
 
-/** Slow drift from breathing, and the quicker sway of an electrode. */
-function sampleWanderBands(random: Random, maxSwayMv: number): NoiseBand[] {
+/** Slow drift from breathing, and faster wander from electrode motion. */
+function sampleWanderBands(random: Random, maxFastWanderMv: number): NoiseBand[] {
   const driftMv = sampleQuantiles(random, DRIFT_LIMIT_MV);
-  const swayMv =
-    sampleRange(random, SWAY_FLOOR_MV) + driftMv * sampleRange(random, SWAY_FRACTION_OF_DRIFT);
+  const fastWanderMv =
+    sampleRange(random, FAST_WANDER_FLOOR_MV) +
+    driftMv * sampleRange(random, FAST_WANDER_FRACTION_OF_DRIFT);
   return [
     sampleBand(random, BANDS.drift, driftMv),
-    sampleBand(random, BANDS.sway, Math.min(swayMv, maxSwayMv)),
+    sampleBand(random, BANDS.fastWander, Math.min(fastWanderMv, maxFastWanderMv)),
   ];
 }
 
@@ -144,7 +145,7 @@ export function sampleInterference(
     bursts: sampleBand(random, BANDS.bursts, Math.min(burstGain, maxRippleGain)),
     humMv: sampleRange(random, HUM.mv) * Number(random() < HUM.probability),
     steadyBands: [
-      ...sampleWanderBands(random, max.sway * pMv),
+      ...sampleWanderBands(random, max.fastWander * pMv),
       ...COLLAPSE_BANDS[collapse].map(([kind, limitMv]) => ({
         ...sampleBand(random, kind, sampleQuantiles(random, limitMv)),
         startsAtLeftEdge: true,

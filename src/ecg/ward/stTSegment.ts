@@ -24,7 +24,7 @@ export interface StTSegment {
   readonly riseFraction: number;
   readonly fallFraction: number;
   /** How far the T wave has got halfway along each limb. Higher is rounder. */
-  readonly fullness: number;
+  readonly flankHeightFraction: number;
   /** How far the J point sinks at the fastest rates. */
   readonly rateDepressionMv: number;
 }
@@ -77,7 +77,7 @@ export function sampleStTSegment(
     uMv: sampleRange(random, U_MV),
     riseFraction: sampleUniform(random, 0.32, 0.48),
     fallFraction: sampleUniform(random, 0.23, 0.34),
-    fullness: sampleUniform(random, 0.36, 0.52),
+    flankHeightFraction: sampleUniform(random, 0.36, 0.52),
     rateDepressionMv: gain * sampleQuantiles(random, RATE_DEPRESSION_MV),
   };
 }
@@ -94,7 +94,7 @@ export function getJPointMv({ jMv, rateDepressionMv }: StTSegment, jtMs: number)
 
 /** From the J point on. At a fast rate the T wave flattens, and absorbs the ST segment. */
 export function getStTShape(segment: StTSegment, jtMs: number, tWaveGain: number): WaveShape {
-  const { riseFraction, fallFraction, fullness } = segment;
+  const { riseFraction, fallFraction, flankHeightFraction } = segment;
   const widening = Math.sqrt(RESTING_JT_MS / Math.max(SHORTEST_JT_MS, jtMs));
   const fall = fallFraction * widening;
   const peak = 1 - fall;
@@ -108,10 +108,10 @@ export function getStTShape(segment: StTSegment, jtMs: number, tWaveGain: number
   return [
     [0, jMv],
     [peak - rise, stMv], // ST end
-    [peak - 0.47 * rise, stMv + (tMv - stMv) * fullness],
+    [peak - 0.47 * rise, stMv + (tMv - stMv) * flankHeightFraction],
     [peak - 0.17 * rise, stMv + (tMv - stMv) * 0.9],
     [peak, tMv],
-    [peak + 0.64 * fall, tMv * fullness],
+    [peak + 0.64 * fall, tMv * flankHeightFraction],
     [1, 0.06 * tMv], // T end
     [1.14, 0.6 * uMv],
     [1.4, uMv],

@@ -50,7 +50,7 @@ function getNarrowShape({ qrs, stT }: Ventricles, beat: Beat, tWaveGain: number)
   const jMv = getJPointMv(stT, jtMs);
   return {
     initial: qrs.initial,
-    // The last deflection moves with the J point, or a shifted ST segment would swallow it.
+    // The last deflection moves with the J point, or a shifted ST segment would hide it.
     terminal: qrs.terminal.map((point) => [point[0], point[1] + jMv * Math.min(1, 1.5 * point[0])]),
     repolarization: getStTShape(stT, jtMs, tWaveGain),
   };

@@ -50,7 +50,7 @@ interface Match {
   readonly concordance: number;
 }
 
-/** The index within maxShiftMs of nearIndex whose surroundings are most like referenceIndex's. */
+/** The index within maxShiftMs of nearIndex whose neighborhood is most like referenceIndex's. */
 export function findMatch(
   signal: Signal,
   referenceIndex: number,

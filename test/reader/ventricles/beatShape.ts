@@ -10,7 +10,7 @@ import { measureTWave, type TWave } from './measureTWave';
 const BEAT_RADIUS_MS = 680;
 const MAX_MERGED_CYCLE_MS = 520;
 /** A narrow QRS has over half of its height in waves as brief as itself. */
-const MAX_WIDE_BREVITY = 0.45;
+const MAX_WIDE_BRIEF_WAVE_RATIO = 0.45;
 
 /** Sample counts from the tip of a complex. */
 export interface BeatShape extends QrsBounds {
@@ -56,8 +56,8 @@ export function measureMergedShape(
 ): BeatShape | null {
   if (cycleMs > MAX_MERGED_CYCLE_MS) return null;
   const beat = averageWindows(trace, tips, MAX_MERGED_CYCLE_MS / 2);
-  const brevity = getRange(getBriefWaves(beat)) / getRange(beat);
-  if (brevity > MAX_WIDE_BREVITY) return null;
+  const briefWaveRatio = getRange(getBriefWaves(beat)) / getRange(beat);
+  if (briefWaveRatio > MAX_WIDE_BRIEF_WAVE_RATIO) return null;
   const qrs = measureMergedQrs(beat);
   return { ...qrs, tWave: { endOffset: qrs.onsetOffset + toSampleCount(cycleMs), sizeMv: 0 } };
 }

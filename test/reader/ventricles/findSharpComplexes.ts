@@ -63,11 +63,11 @@ function findTip(trace: Signal, index: number): number {
   return getHeightMv(rTip) >= MIN_R_TO_S_RATIO * Math.abs(getHeightMv(largest)) ? rTip : largest;
 }
 
-/** How many times sharper the trace is at `index` than in the quiet part of its surroundings. */
+/** How many times sharper the trace is at `index` than in the quiet part of its neighborhood. */
 function getContrast(sharpness: Signal, index: number): number {
   const radius = toSampleCount(SURROUNDINGS_RADIUS_MS);
-  const surroundings = sharpness.subarray(Math.max(0, index - radius), index + radius);
-  return getSample(sharpness, index) / getQuantile(decimateSignal(surroundings), 0.3);
+  const neighborhood = sharpness.subarray(Math.max(0, index - radius), index + radius);
+  return getSample(sharpness, index) / getQuantile(decimateSignal(neighborhood), 0.3);
 }
 
 function getSizeMv(trace: Signal, index: number): number {
@@ -125,9 +125,11 @@ export function findSharpComplexes(trace: Signal): number[] {
     const tips = findAlikeTips(trace, envelopes, reference, candidates);
     const sizeMv = getMedian(tips.map((tip) => getSizeMv(trace, tip)));
     if (tips.length < 2 || sizeMv < MIN_QRS_MV.size) continue;
-    const minRivalMv = MIN_FRACTION_OF_SHARPNESS * getSample(sharpness, reference);
-    const rivals = candidates.filter((index) => getSample(sharpness, index) >= minRivalMv);
-    const isAlone = tips.length > 3 && tips.length >= rivals.length - 1;
+    const minSharpnessMv = MIN_FRACTION_OF_SHARPNESS * getSample(sharpness, reference);
+    const sharpCandidates = candidates.filter(
+      (index) => getSample(sharpness, index) >= minSharpnessMv,
+    );
+    const isAlone = tips.length > 3 && tips.length >= sharpCandidates.length - 1;
     const contrast = getMedian(tips.map((tip) => getContrast(sharpness, tip)));
     return contrast >= MIN_BASELINE_CONTRAST[isAlone ? 'alone' : 'amongOtherWaves'] ? tips : [];
   }

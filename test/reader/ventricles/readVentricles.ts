@@ -62,9 +62,11 @@ function measureAroundEctopy(
 ): BeatShape {
   const shape = measureShape(trace, cleanTips, cycleMs);
   if (ectopicRuns.length === 0) return shape;
-  const obstacles = [...ectopicRuns.flat(), trace.length];
+  const boundaryIndexes = [...ectopicRuns.flat(), trace.length];
   const clearTips = cleanTips.filter((tip, tipIndex) =>
-    obstacles.every((index) => index < tip || index > (cleanTips[tipIndex + 1] ?? trace.length)),
+    boundaryIndexes.every(
+      (index) => index < tip || index > (cleanTips[tipIndex + 1] ?? trace.length),
+    ),
   );
   return clearTips.length === 0
     ? shape

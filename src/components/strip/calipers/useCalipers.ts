@@ -89,8 +89,8 @@ export function useCalipers(options: CaliperOptions): Calipers {
     toggleCalipers: () => {
       const centerMs = getCenterMs(viewport);
       const distanceMs = Math.abs(getPartTimeMs(settledSpan, 'bar') - centerMs);
-      const isKept = settledSpan.activePart !== null && distanceMs < viewport.visibleMs / 2;
-      if (!isOn) setSpan(isKept ? settledSpan : createInitialSpan(centerMs));
+      const isSpanReused = settledSpan.activePart !== null && distanceMs < viewport.visibleMs / 2;
+      if (!isOn) setSpan(isSpanReused ? settledSpan : createInitialSpan(centerMs));
       setIsOn(!isOn);
     },
     toggleMarch: () => setIsMarching(!isMarching),
