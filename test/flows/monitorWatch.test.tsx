@@ -264,11 +264,30 @@ describe('after a round', () => {
   });
 });
 
+/** On a phone a write reaches the UI thread later, whereas under Jest it applies at once. */
+function deferSharedValueWrites() {
+  const reanimated = jest.requireMock('react-native-reanimated');
+  const { useSharedValue } = reanimated;
+  return jest.spyOn(reanimated, 'useSharedValue').mockImplementation(function useDeferred(initial) {
+    const sharedValue = useSharedValue(initial);
+    useEffect(() => {
+      const { set } = Object.getOwnPropertyDescriptor(sharedValue, 'value');
+      Object.defineProperty(sharedValue, 'value', { set: (value) => setTimeout(set, 0, value) });
+    }, [sharedValue]);
+    return sharedValue;
+  });
+}
+
 describe('on a rhythm page', () => {
+  let sharedValueSpy;
+
   beforeEach(async () => {
+    sharedValueSpy = deferSharedValueWrites();
     await launchOnPhone({ url: '/rhythm/firstDegreeBlock' });
     await pressButton('Monitor');
   });
+
+  afterEach(() => sharedValueSpy.mockRestore());
 
   test('the example plays as a sweep', async () => {
     expect(await measureSpeedPtPerS()).toBeCloseTo(100, -1);

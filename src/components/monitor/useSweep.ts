@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import {
   cancelAnimation,
@@ -63,10 +63,11 @@ function easeLinearly(progress: number): number {
 /** It follows the frame clock, so a dropped frame does not slow the trace. */
 function advanceInRealTime(
   positionMs: SharedValue<number>,
+  startMs: number,
   endMs: number,
   onEnd: () => void,
 ): void {
-  const duration = endMs - positionMs.get();
+  const duration = endMs - startMs;
   const timing = { duration, easing: easeLinearly, reduceMotion: ReduceMotion.Never };
   positionMs.set(
     withTiming(endMs, timing, (isFinished) => {
@@ -81,6 +82,8 @@ export function useSweep(options: SweepOptions): Sweep {
   const { geometry, onLayout } = useSweepLayout(maxHeight);
   const positionMs = useSharedValue(pausedAtMs ?? 0);
   const [state, setState] = useState<SweepState>(pausedAtMs === undefined ? 'running' : 'paused');
+  // On a phone, `get` returns the old value until the UI thread has applied a `set`.
+  const isRewindPendingRef = useRef(false);
   const isRunning = useIsFocused() && state === 'running';
   const pageCount = countPages(geometry, durationMs);
   // A short last page is held for as long as the others, and stays in view at the end.
@@ -94,7 +97,9 @@ export function useSweep(options: SweepOptions): Sweep {
   useEffect(() => {
     if (!isRunning) return;
     reportCheckpoint();
-    advanceInRealTime(positionMs, endMs, () => reportEnd());
+    const startMs = isRewindPendingRef.current ? 0 : positionMs.get();
+    isRewindPendingRef.current = false;
+    advanceInRealTime(positionMs, startMs, endMs, () => reportEnd());
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') setState('paused');
     });
@@ -114,7 +119,10 @@ export function useSweep(options: SweepOptions): Sweep {
     hasEnded: state === 'ended',
     pause: () => setState('paused'),
     resume: () => {
-      if (state === 'ended') positionMs.set(0);
+      if (state === 'ended') {
+        positionMs.set(0);
+        isRewindPendingRef.current = true;
+      }
       setState('running');
     },
   };
