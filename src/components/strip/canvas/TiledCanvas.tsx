@@ -19,7 +19,8 @@ interface TiledCanvasProps {
 /** A zoomed strip is wider than the largest GPU texture, so it is drawn as a row of tiles. */
 export function TiledCanvas({ draw, geometry, originX = 0 }: TiledCanvasProps): ReactElement {
   const tileCount = Math.ceil(geometry.width / MAX_TILE_WIDTH);
-  const tileWidth = roundToPixel(geometry.width / tileCount, geometry.pixelRatio);
+  // On iOS, Skia truncates a view's size to whole points, which would leave a gap between tiles.
+  const tileWidth = roundToPixel(Math.ceil(geometry.width / tileCount), geometry.pixelRatio);
   return (
     <View style={styles.row}>
       {Array.from({ length: tileCount }, (_, index) => (
@@ -27,7 +28,7 @@ export function TiledCanvas({ draw, geometry, originX = 0 }: TiledCanvasProps): 
           key={index}
           draw={draw}
           originX={originX + index * tileWidth}
-          width={tileWidth}
+          width={Math.min(tileWidth, geometry.width - index * tileWidth)}
           height={geometry.height}
         />
       ))}
