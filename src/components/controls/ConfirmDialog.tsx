@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHELL_TEXT } from '@/constants/shellText';
 import { SIZE, SPACE } from '@/design/metrics';
@@ -35,9 +36,10 @@ export function ConfirmDialog({
   onCancel,
   children,
 }: ConfirmDialogProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <ModalLayer label={title} onClose={onCancel} style={styles.layer}>
-      <Panel style={styles.dialog}>
+      <Panel style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <Typography variant="heading" headingLevel={2}>
             {title}
