@@ -61,6 +61,23 @@ test.describe('before the bundle runs', () => {
   });
 });
 
+test("the theme follows the system's while routes are rendering", async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('tablist').evaluate((tabList) => {
+    const { port1, port2 } = new MessageChannel();
+    // Polls between frames, so that a route renders after the change and before its event.
+    port1.onmessage = () => {
+      if (!matchMedia('(prefers-color-scheme: dark)').matches) port2.postMessage(null);
+      else tabList.children[1].click();
+    };
+    port2.postMessage(null);
+  });
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+});
+
 test('on plain http the page says that it needs https', async ({ page }) => {
   // The test server's loopback address is a secure context, so this removes what http lacks.
   await page.addInitScript(() => {

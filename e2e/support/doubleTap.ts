@@ -38,6 +38,7 @@ export async function findTapPoint(target: Locator): Promise<Point> {
 /** The URL and the accessibility tree, without clocks, once they have stopped changing. */
 async function readSettledScreen(page: Page, previous?: string): Promise<string> {
   await page.waitForTimeout(SETTLE_INTERVAL_MS);
+  await page.evaluate(() => new Promise(requestIdleCallback));
   const tree = await page.locator('body').ariaSnapshot();
   const screen = `${page.url()}\n${tree.replace(/- '?timer.*/g, '')}`;
   return screen === previous ? screen : readSettledScreen(page, screen);

@@ -2,11 +2,11 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { SCHEME_COLORS, type ColorScheme } from './colors';
 import { ColorSchemeContext } from './colorScheme';
 import { setSystemChromeScheme } from './setSystemChromeScheme';
+import { useIsSystemDark } from './useIsSystemDark';
 
 interface ColorSchemeProviderProps {
   readonly setting: ColorScheme | 'system';
@@ -14,7 +14,7 @@ interface ColorSchemeProviderProps {
 }
 
 export function ColorSchemeProvider({ setting, children }: ColorSchemeProviderProps): ReactElement {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useIsSystemDark() ? 'dark' : 'light';
   const scheme = setting === 'system' ? systemScheme : setting;
   const barContentStyle = scheme === 'dark' ? 'light' : 'dark';
 

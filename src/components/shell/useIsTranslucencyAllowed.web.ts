@@ -1,12 +1,5 @@
-import { useSyncExternalStore } from 'react';
-
-const reducedTransparencyQuery = window.matchMedia('(prefers-reduced-transparency: reduce)');
-
-function subscribeToQuery(onChange: () => void): () => void {
-  reducedTransparencyQuery.addEventListener('change', onChange);
-  return () => reducedTransparencyQuery.removeEventListener('change', onChange);
-}
+import { useMediaQuery } from '@/design/useMediaQuery.web';
 
 export function useIsTranslucencyAllowed(): boolean {
-  return useSyncExternalStore(subscribeToQuery, () => !reducedTransparencyQuery.matches);
+  return !useMediaQuery('(prefers-reduced-transparency: reduce)');
 }
