@@ -1,11 +1,16 @@
 import { expect } from '@playwright/test';
 
+import { createReadingSteps } from '@/ecg/findings/readingSteps';
+import { generateStrip } from '@/ecg/generateStrip';
 import { CORE_RHYTHM_IDS, RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { getStripKey } from '@/quiz/question';
 
 import { test } from './support/fixtures';
 import { emulatePhone, expectAllInView, PHONES } from './support/phones';
-import { getPaper } from './support/stripActions';
+import { readQuestion } from './support/savedState';
+import { getPaper, startQuiz } from './support/stripActions';
 import {
+  answerStepCorrectly,
   answerStrip,
   getButton,
   getText,
@@ -13,6 +18,11 @@ import {
   pressButton,
   startSpeedRound,
 } from './support/userActions';
+
+const POOLS_BY_NAME_LENGTH = {
+  short: ['mobitzI', 'mobitzII'],
+  long: ['ventricularTachycardia', 'ventricularFibrillation'],
+} as const;
 
 for (const [phoneName, phone] of Object.entries(PHONES)) {
   test.describe(`on a ${phoneName} phone`, () => {
@@ -39,20 +49,20 @@ for (const [phoneName, phone] of Object.entries(PHONES)) {
       });
     }
 
-    test("a wrong answer shows the strip and the chosen rhythm's example together", async ({
-      page,
-    }) => {
-      await openApp(page, '/', (driver) =>
-        driver.startSession({ mode: 'rhythm', questionPool: ['mobitzI', 'mobitzII'] }),
-      );
-      await pressButton(page, 'Resume quiz');
+    for (const [nameLength, questionPool] of Object.entries(POOLS_BY_NAME_LENGTH)) {
+      test(`a wrong answer with ${nameLength} names shows the strip and the example together`, async ({
+        page,
+      }) => {
+        await openApp(page, '/', (driver) => driver.startSession({ mode: 'rhythm', questionPool }));
+        await pressButton(page, 'Resume quiz');
 
-      await answerStrip(page, false);
+        await answerStrip(page, false);
 
-      const strips = page.getByRole('img', { name: /^ECG strip/ });
-      await expect(strips).toHaveCount(2);
-      await expectAllInView(strips);
-    });
+        const strips = page.getByRole('img', { name: /^ECG strip/ });
+        await expect(strips).toHaveCount(2);
+        await expectAllInView(strips);
+      });
+    }
   });
 }
 
@@ -67,6 +77,35 @@ for (const phoneName of ['tall', 'small', 'narrow']) {
     expect(lastTile.y + lastTile.height).toBeLessThanOrEqual(tabBar.y);
   });
 }
+
+test('Step by step hides no answer under the main action', async ({ page }) => {
+  await emulatePhone(page, PHONES.tall);
+  await openApp(page, '/', (driver) => driver.startSession({ mode: 'rhythm', isStepByStep: true }));
+  await pressButton(page, 'Resume quiz');
+  const strip = generateStrip(getStripKey(await readQuestion(page)));
+
+  for (const step of createReadingSteps(strip, 'ms', CORE_RHYTHM_IDS)) {
+    await answerStepCorrectly(page, step);
+  }
+
+  await expectAllInView(page.getByRole('radio'));
+});
+
+test("the Learn sheet's last family shares its row on a narrow phone", async ({ page }) => {
+  await emulatePhone(page, PHONES.narrow);
+  await startQuiz(page, ({ getState }) =>
+    getState().updateSettings({ offeredRhythmIds: RHYTHM_IDS }),
+  );
+
+  await pressButton(page, 'Learn');
+
+  const lastChips = page.getByRole('dialog').getByRole('radio', { name: /Blocks|Paced/ });
+  await expect(lastChips).toHaveCount(2);
+  const [blocksY, pacedY] = await lastChips.evaluateAll((chips) =>
+    chips.map((chip) => chip.getBoundingClientRect().y),
+  );
+  expect(pacedY).toBe(blocksY);
+});
 
 test.describe('a quiz on a phone with a notch', () => {
   test.beforeEach(async ({ page }) => {

@@ -38,6 +38,8 @@ export const SIZE = {
   questionNote: 34,
   tallAnswerArea: 316,
   shortAnswerArea: 206,
+  /** The mean content width that a row of family chips needs for each. */
+  familyChipWidth: 51,
   numberInputMinWidth: 86,
   rowAnswerMinWidth: 82,
   answerGap: 6,

@@ -25,6 +25,7 @@ interface ChipGroupProps<Value> {
   readonly selectedValue: Value;
   readonly onSelect: (value: Value) => void;
   readonly style?: StyleProp<ViewStyle>;
+  readonly optionStyle?: StyleProp<ViewStyle>;
 }
 
 /** A single choice from a wrapping row of chips. */
@@ -34,6 +35,7 @@ export function ChipGroup<Value>({
   selectedValue,
   onSelect,
   style,
+  optionStyle,
 }: ChipGroupProps<Value>): ReactElement {
   const colors = useColors();
   const padding = { paddingHorizontal: SPACE.xs * useWindowDimensions().fontScale };
@@ -47,7 +49,7 @@ export function ChipGroup<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
-            style={styles.target}
+            style={[styles.target, optionStyle]}
           >
             <View style={[styles.chip, padding, isSelected && { backgroundColor: colors.text }]}>
               <Typography variant="label" color={isSelected ? 'page' : 'muted'}>

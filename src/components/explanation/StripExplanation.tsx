@@ -9,6 +9,7 @@ import { RowPanel } from '@/components/controls/RowPanel';
 import { Typography } from '@/components/controls/Typography';
 import { Verdict } from '@/components/controls/Verdict';
 import { FindingsTable } from '@/components/learn/FindingsTable';
+import { useTitleVariant } from '@/components/shell/contentLayout';
 import { HEART_TEXT } from '@/constants/heartText';
 import { formatStripVerdict, SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
@@ -84,7 +85,7 @@ export function StripExplanation({
           isClose={isBroaderAnswer(strip, chosenId)}
           text={formatStripVerdict(strip, chosenId)}
         />
-        <Typography variant="title" headingLevel={2}>
+        <Typography variant={useTitleVariant()} headingLevel={2}>
           {SESSION_TEXT.formatAnswer(nameInSentence)}
         </Typography>
         {isMisnamed && <WhyNotChosen strip={strip} chosenId={chosenId} />}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Typography } from '@/components/controls/Typography';
 import { EXAMPLE_DURATION_S } from '@/components/learn/useExampleStrip';
 import { usePinnedStripHeight } from '@/components/question/usePinnedStripHeight';
+import { useIsTallWindow } from '@/components/shell/contentLayout';
 import { FullBleed } from '@/components/shell/FullBleed';
 import { ComparisonStrip } from '@/components/strip/ComparisonStrip';
 import { SESSION_TEXT } from '@/constants/sessionText';
@@ -26,6 +27,8 @@ interface WhyNotChosenProps {
 /** An example of the chosen rhythm, marked with the finding that `strip` does not share. */
 export function WhyNotChosen({ strip, chosenId }: WhyNotChosenProps): ReactElement {
   const unit = useIntervalUnit();
+  // In a short window, a sentence above the example would push it out of view.
+  const isHeadingFirst = useIsTallWindow();
   const { kind, heading, reason } = ruleOutRhythm(strip, chosenId, unit);
   const example = generateStrip(
     findUnambiguousStripKey({
@@ -37,7 +40,7 @@ export function WhyNotChosen({ strip, chosenId }: WhyNotChosenProps): ReactEleme
   );
   return (
     <View style={styles.section}>
-      <Typography>{`${heading}:`}</Typography>
+      {isHeadingFirst && <Typography>{`${heading}:`}</Typography>}
       <FullBleed>
         <ComparisonStrip
           strip={example}
@@ -46,6 +49,7 @@ export function WhyNotChosen({ strip, chosenId }: WhyNotChosenProps): ReactEleme
           maxHeight={usePinnedStripHeight()}
         />
       </FullBleed>
+      {!isHeadingFirst && <Typography>{`${heading}.`}</Typography>}
       <Typography variant="overline" color="muted" headingLevel={3} style={styles.heading}>
         {SESSION_TEXT.whyNot}
       </Typography>

@@ -23,6 +23,8 @@ interface AnswerPickerProps {
   /** Omitted where one tap submits the answer, so that nothing is ever selected. */
   readonly selectedId?: RhythmId | null;
   readonly onSelect: (rhythmId: RhythmId) => void;
+  /** Content above it takes the height that a row for each family needs. */
+  readonly isCompact?: boolean;
 }
 
 /** Shows a row for each family where all of them fit, and otherwise one family at a time. */
@@ -32,11 +34,12 @@ export function AnswerPicker({
   onSelectGroup,
   selectedId,
   onSelect,
+  isCompact = false,
 }: AnswerPickerProps): ReactElement {
   const isTall = useIsTallWindow();
   const isWide = useColumnCount(SIZE.rowAnswerMinWidth, WIDEST_ROW_COUNT) === WIDEST_ROW_COUNT;
   const groups = listGroups(answerPool);
-  const hasHeight = isTall || groups.length <= SHORT_WINDOW_ROW_COUNT;
+  const hasHeight = !isCompact && (isTall || groups.length <= SHORT_WINDOW_ROW_COUNT);
   const canShowAll = hasHeight && isWide && answerPool.every((id) => CORE_RHYTHM_IDS.includes(id));
   const defaultGroup = selectedId ? getRhythm(selectedId).group : groups[0];
   const openGroup = group ?? (canShowAll ? null : (defaultGroup ?? null));

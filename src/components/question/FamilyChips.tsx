@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ChipGroup, type ChipOption } from '@/components/controls/ChipGroup';
+import { useColumnCount } from '@/components/shell/contentLayout';
 import { SESSION_TEXT } from '@/constants/sessionText';
-import { SPACE } from '@/design/metrics';
+import { SIZE, SPACE } from '@/design/metrics';
 import { filterByGroup } from '@/ecg/rhythmCatalog';
 import { GROUP_NAMES } from '@/ecg/rhythmGroups';
 import { RHYTHM_GROUPS, type RhythmGroup, type RhythmId } from '@/ecg/rhythmIds';
@@ -25,6 +26,7 @@ function createOption(group: RhythmGroup | null): ChipOption<RhythmGroup | null>
 }
 
 export function FamilyChips({ groups, selectedGroup, onSelect }: FamilyChipsProps): ReactElement {
+  const isWrapped = useColumnCount(SIZE.familyChipWidth, groups.length) < groups.length;
   return (
     <ChipGroup
       label={SESSION_TEXT.groupFilter}
@@ -32,6 +34,7 @@ export function FamilyChips({ groups, selectedGroup, onSelect }: FamilyChipsProp
       selectedValue={selectedGroup}
       onSelect={onSelect}
       style={styles.chips}
+      optionStyle={isWrapped && styles.wrappedChip}
     />
   );
 }
@@ -39,4 +42,6 @@ export function FamilyChips({ groups, selectedGroup, onSelect }: FamilyChipsProp
 const styles = StyleSheet.create({
   // Six families fit a 360 pt phone only by using its margins.
   chips: { marginHorizontal: -SPACE.md },
+  // At most four to a row, so that the last is not left on its own.
+  wrappedChip: { minWidth: '21%' },
 });

@@ -94,18 +94,19 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
             onSelectGroup={openGroup}
             selectedId={selectedId}
             onSelect={setSelectedId}
+            isCompact={config.isStepByStep}
           />
           {config.isStepByStep && !isReading && <ReadingRecap steps={steps} />}
         </HideableView>
+        {attempt?.kind === 'strip' && (
+          <StripExplanation
+            strip={strip}
+            chosenId={attempt.chosen}
+            selectedKind={selectedKind}
+            onSelectKind={setSelectedKind}
+          />
+        )}
       </View>
-      {attempt?.kind === 'strip' && (
-        <StripExplanation
-          strip={strip}
-          chosenId={attempt.chosen}
-          selectedKind={selectedKind}
-          onSelectKind={setSelectedKind}
-        />
-      )}
     </StripQuestionFrame>
   );
 }

@@ -50,3 +50,8 @@ export function useIsTallWindow(): boolean {
   const insets = useSafeAreaInsets();
   return height - insets.top - insets.bottom >= SIZE.tallSafeHeight;
 }
+
+/** For a title under a pinned strip, where a short window has no room for a second line. */
+export function useTitleVariant(): 'title' | 'heading' {
+  return useIsTallWindow() ? 'title' : 'heading';
+}

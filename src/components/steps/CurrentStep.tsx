@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ColumnGrid } from '@/components/controls/ColumnGrid';
 import { OptionButton } from '@/components/controls/OptionButton';
 import { Typography } from '@/components/controls/Typography';
-import { useColumnCount } from '@/components/shell/contentLayout';
+import { useColumnCount, useTitleVariant } from '@/components/shell/contentLayout';
 import { SIZE, SPACE } from '@/design/metrics';
 import type { GatedStep } from '@/steps/gatedStep';
 
@@ -28,7 +28,7 @@ export function CurrentStep({ step, overline, onChoose }: CurrentStepProps): Rea
         <Typography variant="overline" color="muted">
           {overline}
         </Typography>
-        <Typography variant="title" headingLevel={2}>
+        <Typography variant={useTitleVariant()} headingLevel={2}>
           {step.prompt}
         </Typography>
       </View>
