@@ -19,5 +19,5 @@ export const HEART_SIZE = {
   /** Beside the picture, at the default text size. */
   minCaptionWidth: 130,
   /** Leaves room for the picture under the strip on a small phone. */
-  shortWindowStripHeight: 290,
+  shortWindowStripHeight: 282,
 } as const;

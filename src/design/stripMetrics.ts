@@ -26,6 +26,8 @@ export const STRIP_SIZE = {
   labelLane: 22,
   /** The lane at the bottom of the paper for the caliper handles. */
   handleLane: 32,
+  /** The same for the cursor's handle. */
+  cursorLane: 20,
   /** A typical label, such as "R-R 800 ms". */
   labelWidth: 84,
   minCroppedTrace: 44,

@@ -83,7 +83,14 @@ export function StripViewer(props: StripViewerProps): ReactElement {
   const viewKey = `${getStripId(strip)}/${form}/${isZoomed && zoomLevel}/${caliperTask?.key}`;
   const [zoom, setZoom] = useKeyedState<number>(viewKey, isZoomed ? zoomLevel : 1);
   const [isOn, setIsOn] = useKeyedState(`${viewKey}/${hasCalipers}`, caliperTask !== undefined);
-  const view = useStripView(strip, markup, { form, maxHeight, zoom, isMeasuring: isOn, viewKey });
+  const view = useStripView(strip, markup, {
+    form,
+    maxHeight,
+    zoom,
+    isMeasuring: isOn,
+    hasCursor: props.cursor !== undefined,
+    viewKey,
+  });
   const { closeUp, overview, viewport } = view;
   const calipers = useCalipers({
     strip,

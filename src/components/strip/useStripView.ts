@@ -26,7 +26,7 @@ export interface StripView {
 
 interface ViewOptions extends Pick<
   ViewerConstraints,
-  'form' | 'maxHeight' | 'zoom' | 'isMeasuring'
+  'form' | 'maxHeight' | 'zoom' | 'isMeasuring' | 'hasCursor'
 > {
   /** A change jumps to the markup's focus. */
   readonly viewKey?: string;
@@ -53,14 +53,23 @@ function useScrollToFocus(
 export function useStripView(
   strip: Strip,
   markup: StripMarkup | undefined,
-  { form, maxHeight, zoom, isMeasuring, viewKey = getStripId(strip) }: ViewOptions,
+  { form, maxHeight, zoom, isMeasuring, hasCursor, viewKey = getStripId(strip) }: ViewOptions,
 ): StripView {
   const { width: windowWidth, scale: pixelRatio, fontScale } = useWindowDimensions();
   const { width, onLayout } = useLayoutWidth(Math.min(windowWidth, SIZE.stripMaxWidth));
   // Counts need the room above the trace instead. A cropped form keeps one height for all marks.
   const hasMarks = markup !== undefined && (form !== 'full' || !markup.marks.every(isOverviewMark));
   const hasTopLabels = markup?.marks.some(({ kind }) => kind === 'caption' || kind === 'band');
-  const constraints = { form, width, maxHeight, pixelRatio, zoom, isMeasuring, hasMarks };
+  const constraints = {
+    form,
+    width,
+    maxHeight,
+    pixelRatio,
+    zoom,
+    isMeasuring,
+    hasCursor,
+    hasMarks,
+  };
   const { closeUp, overview, visibleWidth } = layOutViewer(strip, { ...constraints, hasTopLabels });
   const viewport = useViewport(closeUp, visibleWidth);
   const fontSize = STRIP_SIZE.labelFont * Math.min(fontScale, PAPER_MAX_FONT_SCALE);

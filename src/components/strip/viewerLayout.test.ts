@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { SIZE } from '@/design/metrics';
+import { SIZE, SPACE } from '@/design/metrics';
 import { STRIP_SIZE } from '@/design/stripMetrics';
 import { findViewCenterX } from '@/drawing/markFocus';
 import { layOutMarks } from '@/drawing/markLayout';
@@ -118,6 +118,13 @@ test.each([
     const isCovered = ({ rect }) =>
       rect.y < STRIP_SIZE.textLane || rect.y + rect.height > handleTopY;
     expect(markLayout.labels.filter(isCovered)).toEqual([]);
+  });
+});
+
+test("no label covers the cursor's handle", () => {
+  checkEveryLayout({ hasCursor: true, hasMarks: true }, ({ closeUp, markLayout }) => {
+    const handleTopY = closeUp.height - SPACE.xxs - STRIP_SIZE.caliperHandle;
+    expect(markLayout.labels.filter(({ rect }) => rect.y + rect.height > handleTopY)).toEqual([]);
   });
 });
 

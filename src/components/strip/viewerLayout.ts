@@ -23,6 +23,8 @@ export interface ViewerConstraints {
   readonly pixelRatio: number;
   readonly zoom?: number;
   readonly isMeasuring?: boolean;
+  /** Adds a lane under the paper, beyond maxHeight, so that no label covers the cursor's handle. */
+  readonly hasCursor?: boolean;
   /** Keeps room under the trace for brackets and their labels. */
   readonly hasMarks?: boolean;
   /** Keeps room above a zoomed trace for captions and the labels of bands. */
@@ -53,6 +55,15 @@ function getCroppedOverviewHeight(strip: Strip, width: number): number {
   const fullHeight = getFullOverviewHeight(strip, width);
   const traceHeight = Math.ceil((fullHeight * (maxMv - minMv)) / (TRACE_MAX_MV - TRACE_MIN_MV));
   return Math.min(Math.max(traceHeight + SPACE.md, SIZE.touchTarget), fullHeight);
+}
+
+function addCursorLane(geometry: PaperGeometry): PaperGeometry {
+  const { height, insets } = geometry;
+  return {
+    ...geometry,
+    height: height + STRIP_SIZE.cursorLane,
+    insets: { ...insets, bottom: Math.max(insets.bottom, STRIP_SIZE.cursorLane) },
+  };
 }
 
 export function layOutViewer(strip: Strip, constraints: ViewerConstraints): ViewerGeometry {
@@ -86,7 +97,7 @@ export function layOutViewer(strip: Strip, constraints: ViewerConstraints): View
     zoom,
   });
   return {
-    closeUp,
+    closeUp: constraints.hasCursor ? addCursorLane(closeUp) : closeUp,
     overview:
       overviewHeight > 0 ? createOverviewGeometry(strip, width, overviewHeight, pixelRatio) : null,
     visibleWidth: Math.min(width, closeUp.width / zoom),
