@@ -34,7 +34,7 @@ function countsAsAccelerated({ beats }: Strip): boolean {
   return beats.filter(({ peakMs }) => peakMs < COUNTING_WINDOW_MS).length > MAX_ESCAPE_BEAT_COUNT;
 }
 
-/** Each P-to-QRS distance is either longer than the last, or back at a believable PR. */
+/** Each P-to-QRS distance is either longer than the last, or back at a plausible PR. */
 function imitatesWenckebach(strip: Strip): boolean {
   const distancesMs = getPToQrsIntervals(strip).map(getLengthMs);
   return distancesMs.every(
@@ -188,7 +188,7 @@ const AMBIGUITY_TESTS: Readonly<Record<StripLevel, AmbiguityTests>> = {
 
 /**
  * Whether the strip could pass for another rhythm. A released key's strip cannot change, so these
- * are skipped and not redrawn. Only a rhythm with a test pays for generating the strip.
+ * are skipped and not redrawn. The strip is generated only if its rhythm has a test.
  */
 export function isAmbiguousStrip(key: StripKey): boolean {
   const tests = AMBIGUITY_TESTS[key.level][key.rhythmId];

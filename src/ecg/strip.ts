@@ -4,7 +4,7 @@ export const STRIP_DURATIONS_S = [6, 10] as const;
 
 export type StripDurationS = (typeof STRIP_DURATIONS_S)[number];
 
-/** Textbook strips are tidy and well inside each limit. Ward strips look like real patients. */
+/** Textbook strips have little noise and are well inside each limit. Ward strips look like real patients. */
 export const STRIP_LEVELS = ['textbook', 'ward'] as const;
 
 export type StripLevel = (typeof STRIP_LEVELS)[number];

@@ -15,7 +15,7 @@ export interface GasSelection {
   readonly getGasWeight: (outcomeId: string) => number;
 }
 
-/** Pictures with the same disorders share an id, so a miss brings back the reading, not one story. */
+/** Pictures with the same disorders share an id, so a miss raises the weight of them all. */
 function getPictureOutcomeId(pictureId: PictureId): string {
   return getPicture(pictureId).components.join('+');
 }

@@ -1,9 +1,8 @@
+import { MS_PER_DAY } from '@/calendar/localDate';
 import { createHistory } from '@test/standIns/createHistory';
 import { createMemoryStorage, isWrite } from '@test/standIns/memoryStorage';
 import { launchStore, relaunchStore, repeatResult } from '@test/standIns/storeDriver';
 import { getSavedContent, listKillOutcomes } from '@test/support/killPoints';
-
-const DAY_MS = 86_400_000;
 
 const launchWithItems = (items) => launchStore({ storage: createMemoryStorage(new Map(items)) });
 const listKeys = (app) => [...app.storage.items.keys()].sort();
@@ -20,7 +19,7 @@ let longItems;
 beforeAll(async () => {
   longItems = await createHistory(600);
   const app = await launchWithItems(await createHistory(0));
-  app.clock.advanceBy(-DAY_MS);
+  app.clock.advanceBy(-MS_PER_DAY);
   app.getState().updateSettings({ theme: 'dark' });
   playQuiz(app);
   app.getState().deleteSession(app.playSession({ mode: 'rhythm' }, [false]));
@@ -146,7 +145,7 @@ describe('the automatic copy', () => {
 
   test('is written once a day', () => {
     const write = jest.spyOn(app.files.automaticCopy, 'write');
-    for (const elapsedMs of [0, DAY_MS, 0]) {
+    for (const elapsedMs of [0, MS_PER_DAY, 0]) {
       app.clock.advanceBy(elapsedMs);
       playQuiz(app);
       app.getState().saveAutomaticCopy();
@@ -158,7 +157,7 @@ describe('the automatic copy', () => {
     ['an empty history', () => []],
     ['a partly read history', () => [...longItems, ['marchout/history/1', '{"version":99}']]],
   ])('is not replaced by %s', async (_, getItems) => {
-    app.clock.advanceBy(DAY_MS);
+    app.clock.advanceBy(MS_PER_DAY);
     const storage = createMemoryStorage(new Map(getItems()));
     (await launchStore({ ...app.dependencies, storage })).getState().saveAutomaticCopy();
     expect(await getOfferedHistory()).toEqual(app.getState().history);

@@ -1,9 +1,9 @@
+import { MS_PER_DAY } from '@/calendar/localDate';
 import { getCoreRhythmIds, getRhythm } from '@/ecg/rhythmCatalog';
 import { BADGE_IDS, getBadgeProgress, listSessionBadges } from '@/progress/badges';
 import { CORE_RHYTHM_IDS, RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
 
-const DAY_MS = 86_400_000;
 const ARREST_IDS = ['ventricularTachycardia', 'ventricularFibrillation', 'asystole'];
 
 let app;
@@ -28,7 +28,7 @@ function nameRhythms(questionPool, count) {
 
 function playDailies(dayCount) {
   for (let day = 0; day < dayCount; day += 1) {
-    app.clock.advanceBy(DAY_MS);
+    app.clock.advanceBy(MS_PER_DAY);
     playCorrect('daily', 5);
   }
 }

@@ -205,7 +205,7 @@ describe('the day start', () => {
     expect(getStreak()).toBe(2);
   });
 
-  test('does not revive a streak that has lapsed', () => {
+  test('does not restore a streak that has lapsed', () => {
     setDayStart(12);
     studyAt('2027-01-07T13:00');
     setLocalTime('2027-01-09T13:00');

@@ -1,10 +1,10 @@
+import { MS_PER_DAY } from '@/calendar/localDate';
 import { EMPTY_PROGRESS } from '@/progress/progress';
 import { getAverageAnswerMs } from '@/quiz/score';
 import { createSuppliedQuestionSource } from '@test/standIns/questionSources';
 import { launchStore, relaunchStore, repeatResult } from '@test/standIns/storeDriver';
 
 const RATE_DRILL = { mode: 'rate', rateMethod: 'largeBoxes' };
-const DAY_MS = 86_400_000;
 const ABG_CASE = {
   pH: 7.3,
   paco2: 55,
@@ -70,7 +70,7 @@ describe('Rate Drill', () => {
   test('a strip left overnight counts as three minutes in the average time', () => {
     const sessionId = app.startSession(RATE_DRILL);
     app.answerQuestions(sessionId, [true], 20_000);
-    app.answerQuestions(sessionId, [true], DAY_MS);
+    app.answerQuestions(sessionId, [true], MS_PER_DAY);
     expect(getAverageAnswerMs(app.getSession(sessionId).attempts)).toBe(100_000);
   });
 });

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@/calendar/localDate';
 import { createHistory } from '@test/standIns/createHistory';
 import { createMemoryStorage } from '@test/standIns/memoryStorage';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
@@ -5,7 +6,6 @@ import { getSavedContent, listKillOutcomes } from '@test/support/killPoints';
 
 import { BADGES_KEY, getPageKey, PROFILE_KEY } from './storageKeys';
 
-const DAY_MS = 86_400_000;
 const ATTEMPTS_COLUMN = 9;
 const LAST_PAGE_KEY = getPageKey(2);
 
@@ -92,7 +92,7 @@ test('a repair reaches storage after a kill at any write', async () => {
 
 test("the next day's copy still holds a page that was damaged", async () => {
   items.set(getPageKey(0), '{');
-  app.clock.advanceBy(DAY_MS);
+  app.clock.advanceBy(MS_PER_DAY);
   (await launchStore(app.dependencies)).getState().saveAutomaticCopy();
   const { recoveryBackup } = (await launchStore({ files: app.files })).getState();
   expect(recoveryBackup.savedAtMs).toBe(app.clock.getNowMs());

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_DAY } from '@/calendar/localDate';
 import { repeatResult } from '@test/standIns/storeDriver';
 import { launchAfterSessions, launchOnSession } from '@test/support/launchAfterSessions';
 import { readSessions } from '@test/support/savedSessions';
 import { answerStrip, pressButton } from '@test/support/userActions';
-
-const DAY_MS = 86_400_000;
 
 function launchWithOpenSession(url, mode, results) {
   return launchAfterSessions(url, (driver) =>
@@ -66,7 +65,7 @@ test('retrying a miss leaves the quiz open', async () => {
 describe('a result that the learner has not seen', () => {
   test('is offered after an exam times out with the app closed', async () => {
     const app = await launchWithOpenSession('/', 'mock', [true]);
-    await app.relaunch({ afterMs: DAY_MS });
+    await app.relaunch({ afterMs: MS_PER_DAY });
 
     await pressButton('See your results');
 
@@ -87,7 +86,7 @@ describe('a result that the learner has not seen', () => {
 test("an earlier day's unfinished Daily Challenge has a row in History", async () => {
   const app = await launchWithOpenSession('/', 'daily', [true, false]);
 
-  await app.relaunch({ url: '/progress?part=history', afterMs: DAY_MS });
+  await app.relaunch({ url: '/progress?part=history', afterMs: MS_PER_DAY });
 
   expect(screen.getByText(/1 of 2 right, unfinished/)).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ const WAVES = [
   { onsetMs: 540, widthMs: 180, heightMv: 0.3 },
 ];
 
-/** A trace that owes nothing to the generator: 75 bpm, PR 160 ms, QRS 80 ms and QT 360 ms. */
+/** A trace that is independent of the generator: 75 bpm, PR 160 ms, QRS 80 ms and QT 360 ms. */
 export function drawTriangularPaper(sampleRateHz: number): Paper {
   const samples = Array.from({ length: 6 * sampleRateHz }, (_, index) => {
     const timeMs = ((index * 1000) / sampleRateHz) % CYCLE_MS;

@@ -12,7 +12,7 @@ import { sampleItem, sampleSeed } from '@/random/sampling';
 export const LESSON_ZOOM = { strip: 1, cycle: 2, beat: 3 } as const;
 
 const MIN_CLOSE_UP_RANGE_MV = 0.9;
-/** A taller trace would squash the boxes of a small phone at the largest zoom. */
+/** A taller trace would shrink the boxes of a small phone at the largest zoom. */
 const MAX_CLOSE_UP_RANGE_MV = 1.4;
 /** Magnified, more noise than this looks like waves to a beginner. */
 const MAX_CLOSE_UP_NOISE_MV = 0.0075;

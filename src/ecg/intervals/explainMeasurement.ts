@@ -93,7 +93,7 @@ export function describeMethod(intervalId: IntervalId): string {
   return joinSentences(...ENDS.map((end) => LANDMARK_ADVICE[intervalId][end]));
 }
 
-/** Says which end was off, and what it was taken for. Empty if there is nothing to mend. */
+/** Says which end was off, and what it was taken for. Empty if neither was. */
 export function explainMeasurement(strip: Strip, beat: Beat, measured: MeasuredInterval): string {
   const { intervalId, measurement, isCorrect } = measured;
   const expected = findBeatInterval(beat, intervalId);

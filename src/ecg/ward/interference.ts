@@ -23,7 +23,7 @@ export interface MuscleNoise {
   readonly poleCosine: number;
 }
 
-/** Every part is a function of time, so a trace can be extended to the left without a seam. */
+/** Every part is a function of time, so a trace stays continuous when extended to the left. */
 export interface Interference {
   readonly steadyBands: readonly NoiseBand[];
   readonly rippleBands: readonly NoiseBand[];

@@ -25,7 +25,7 @@ export interface StTSegment {
   readonly fallFraction: number;
   /** How far the T wave has got halfway along each limb. Higher is rounder. */
   readonly flankHeightFraction: number;
-  /** How far the J point sinks at the fastest rates. */
+  /** The J point depression at the fastest rates. */
   readonly rateDepressionMv: number;
 }
 

@@ -17,7 +17,7 @@ import { sampleItem, sampleWeightedItem } from '@/random/sampling';
 type WaveRanges = readonly (readonly [fraction: Range | number, level: Range | number])[];
 
 interface ShapeFamily {
-  /** The limbs before and after the peak. However wide a real complex is, part of it is brisk. */
+  /** The limbs before and after the peak. However wide a real complex is, part of it is steep. */
   readonly outlines: readonly { readonly initial: WaveRanges; readonly terminal: WaveRanges }[];
   /** As a fraction of the main deflection. */
   readonly tLevel: Range;

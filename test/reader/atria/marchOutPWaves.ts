@@ -19,7 +19,7 @@ const QRS_CLEARANCE_MS = 48;
 /** One small box. */
 const ON_TIME_TOLERANCE_MS = 40;
 const MIN_WAVE_COUNT = 3;
-/** With no QRS to show where to look, a P wave must be taller to be believed. */
+/** With no QRS to show where to look, a P wave must be taller to be accepted. */
 const MIN_LONE_P_MV = { anchor: 0.065, due: 0.048 };
 const MAX_MISSING_FRACTION = 0.2;
 

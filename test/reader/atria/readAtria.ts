@@ -39,7 +39,7 @@ function readSecondDegreeBlock(
   atrialTrace: Signal,
   beats: readonly LocatedBeat[],
 ): AtrialReading | null {
-  // Before the first beat, the P wave can be cut off, or outdone by the T wave of an unseen beat.
+  // Before the first beat, the P wave can be cut off, or smaller than the T wave of an unseen beat.
   const grouped =
     findGroupedBeats(atrialTrace, beats) ?? findGroupedBeats(atrialTrace, beats.slice(1));
   if (!grouped) return null;
@@ -87,7 +87,7 @@ function findPacedPrMs(
   return 2 * delaysMs.length > qrsOnsets.length ? getMedian(delaysMs) : null;
 }
 
-/** Reads one kind of P wave that leads each punctual beat by one PR. */
+/** Reads one kind of P wave that leads each non-premature beat by one PR. */
 function readLeadingPWaves(
   atrialTrace: Signal,
   spikes: readonly number[],

@@ -31,7 +31,7 @@ const TIP_TO_MID_BEAT_MS = 80;
 const MIN_DISTURBANCE_MV = 0.038;
 const MIN_PEAK_DISTURBANCE_MV = 0.053;
 const MIN_RATIO_TO_CLEAN = 2;
-/** Waves that dwarf the QRS are complexes themselves. */
+/** Waves much larger than the QRS are complexes themselves. */
 const MAX_FRACTION_OF_QRS = 0.3;
 
 interface Artifact {

@@ -25,7 +25,7 @@ const MAX_R_TO_S_MS = 60;
 const MIN_R_TO_S_RATIO = 0.7;
 const MIN_BASELINE_CONTRAST = { amongOtherWaves: 4.8, alone: 3.4 };
 const MIN_FRACTION_OF_SHARPNESS = 0.6;
-/** Noise can spoil the match of a like beat. A broader beat must match closely, or it is a PVC. */
+/** Noise can lower the similarity of a like beat. A broader beat must match closely, or it is a PVC. */
 const SAME_SHAPE_LIMITS = [
   { minConcordance: 0.72, maxBreadthRatio: 1.2 },
   { minConcordance: 0.85, maxBreadthRatio: 1.4 },

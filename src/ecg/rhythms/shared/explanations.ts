@@ -16,7 +16,7 @@ const PATTERNS_BY_PERIOD: Readonly<Record<number, { ordinal: string; name: strin
   3: { ordinal: 'third', name: 'trigeminy' },
   4: { ordinal: 'fourth', name: 'quadrigeminy' },
 };
-/** A pattern has to repeat before it earns its name. */
+/** With fewer early beats than this, a pattern is named only conditionally. */
 const MIN_PATTERN_BEAT_COUNT = 3;
 
 function describeJunctionalPWaves(strip: Strip, unit: IntervalUnit): string {
