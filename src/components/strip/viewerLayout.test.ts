@@ -122,7 +122,7 @@ test.each([
 });
 
 test("no label covers the cursor's handle", () => {
-  checkEveryLayout({ hasCursor: true, hasMarks: true }, ({ closeUp, markLayout }) => {
+  checkEveryLayout({ form: 'full', hasCursor: true, hasMarks: true }, ({ closeUp, markLayout }) => {
     const handleTopY = closeUp.height - SPACE.xxs - STRIP_SIZE.caliperHandle;
     expect(markLayout.labels.filter(({ rect }) => rect.y + rect.height > handleTopY)).toEqual([]);
   });

@@ -23,7 +23,7 @@ export interface ViewerConstraints {
   readonly pixelRatio: number;
   readonly zoom?: number;
   readonly isMeasuring?: boolean;
-  /** Adds a lane under the paper, beyond maxHeight, so that no label covers the cursor's handle. */
+  /** Adds a lane to the full form, beyond maxHeight, so that no label covers the cursor's handle. */
   readonly hasCursor?: boolean;
   /** Keeps room under the trace for brackets and their labels. */
   readonly hasMarks?: boolean;
@@ -97,7 +97,7 @@ export function layOutViewer(strip: Strip, constraints: ViewerConstraints): View
     zoom,
   });
   return {
-    closeUp: constraints.hasCursor ? addCursorLane(closeUp) : closeUp,
+    closeUp: isFull && constraints.hasCursor ? addCursorLane(closeUp) : closeUp,
     overview:
       overviewHeight > 0 ? createOverviewGeometry(strip, width, overviewHeight, pixelRatio) : null,
     visibleWidth: Math.min(width, closeUp.width / zoom),
