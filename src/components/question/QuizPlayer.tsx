@@ -5,6 +5,7 @@ import { HideableView } from '@/components/controls/HideableView';
 import { Typography } from '@/components/controls/Typography';
 import { useKeyedState } from '@/components/controls/useKeyedState';
 import { StripExplanation } from '@/components/explanation/StripExplanation';
+import { useIsTallWindow } from '@/components/shell/contentLayout';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SPACE } from '@/design/metrics';
 import type { FindingKind } from '@/ecg/findings/findingKinds';
@@ -43,7 +44,9 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
   const attempt = session.attempts[questionIndex];
   const { strip, steps, markup } = useQuizQuestion(session, selectedKind);
   const isReading = !attempt && !areStepsComplete(steps, stepChoices);
-  const hasRoomForPrompt = !config.isStepByStep && listGroups(config.answerPool).length === 1;
+  const isTall = useIsTallWindow();
+  const hasRoomForPrompt =
+    listGroups(config.answerPool).length === 1 || (isTall && config.isStepByStep);
 
   /** Clears a selection that goes out of view, so that it is never submitted unseen. */
   function openGroup(newGroup: RhythmGroup | null): void {
@@ -85,7 +88,7 @@ export function QuizPlayer({ session, onFinish, note }: QuizPlayerProps): ReactE
         <HideableView isHidden={isReading || attempt !== undefined}>
           {hasRoomForPrompt && (
             <Typography variant="heading" headingLevel={2} style={styles.prompt}>
-              {SESSION_TEXT.answers}
+              {config.isStepByStep ? SESSION_TEXT.nameAfterSteps : SESSION_TEXT.answers}
             </Typography>
           )}
           <AnswerPicker
