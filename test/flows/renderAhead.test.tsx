@@ -4,7 +4,12 @@ import { StripViewer } from '@/components/strip/StripViewer';
 import { getStripId } from '@/ecg/strip';
 import { advanceTimers, launchApp } from '@test/support/launchApp';
 import { findShownElement, getDisplayedStrip } from '@test/support/screenQueries';
-import { startQuizOnPhone } from '@test/support/stripActions';
+import {
+  dragHorizontally,
+  launchOnPhone,
+  readScrollMs,
+  startQuizOnPhone,
+} from '@test/support/stripActions';
 import { answerStrip, pressButton } from '@test/support/userActions';
 
 const hasPicture = ({ props }) => props.picture;
@@ -21,6 +26,18 @@ describe('the next strip', () => {
 
     expect(getStripId(getDisplayedStrip())).not.toBe(answeredId);
     expect(pictures.includes(findShownElement(hasPicture).props.picture)).toBe(true);
+  });
+
+  test('opens at its start although its buffer was scrolled', async () => {
+    await launchOnPhone();
+    for (const name of [/^Mock Exam/, 'Start exam', 'Skip']) await pressButton(name);
+    await dragHorizontally('strip-scroll', 300, 100);
+    expect(await readScrollMs()).toBeGreaterThan(0);
+    await pressButton('Previous question');
+
+    await pressButton('Skip');
+
+    expect(await readScrollMs()).toBe(0);
   });
 
   test('is out of reach of a screen reader until then', async () => {

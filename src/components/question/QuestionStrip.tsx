@@ -45,7 +45,12 @@ export function QuestionStrip({
   return [0, 1].map((bufferIndex) => (
     <ViewerBuffer key={bufferIndex} isFront={bufferIndex === frontIndex}>
       {bufferIndex === frontIndex ? (
-        <KeyedViewer stripKey={findStripKey(session, questionIndex)} {...viewerProps} />
+        // A drag that outlasts its question goes on scrolling the back buffer.
+        <KeyedViewer
+          resetKey="front"
+          stripKey={findStripKey(session, questionIndex)}
+          {...viewerProps}
+        />
       ) : (
         <KeyedViewer stripKey={nextKey} maxHeight={viewerProps.maxHeight} />
       )}

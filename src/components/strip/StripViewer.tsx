@@ -33,6 +33,8 @@ export interface StripViewerProps {
    * it only after an answer. A change of form or strip resets scroll, zoom and calipers.
    */
   readonly form?: 'full' | 'short';
+  /** A change resets them too, without drawing the paper again. */
+  readonly resetKey?: string;
   /** With the toolbar. The scale shrinks to fit it, down to the legible minimum. */
   readonly maxHeight?: number;
   readonly hasCalipers?: boolean;
@@ -80,7 +82,7 @@ export function StripViewer(props: StripViewerProps): ReactElement {
   const { strip, markup, form = 'full', maxHeight, hasCalipers, isRateHidden = false } = props;
   const { isZoomed = false, zoomLevel = STRIP_ZOOM, onTap, caliperTask, description } = props;
   useDisableBackSwipe();
-  const viewKey = `${getStripId(strip)}/${form}/${isZoomed && zoomLevel}/${caliperTask?.key}`;
+  const viewKey = `${getStripId(strip)}/${form}/${isZoomed && zoomLevel}/${caliperTask?.key}/${props.resetKey}`;
   const [zoom, setZoom] = useKeyedState<number>(viewKey, isZoomed ? zoomLevel : 1);
   const [isOn, setIsOn] = useKeyedState(`${viewKey}/${hasCalipers}`, caliperTask !== undefined);
   const view = useStripView(strip, markup, {
