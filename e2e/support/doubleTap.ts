@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 const HOLD_MS = 60;
 const SETTLE_INTERVAL_MS = 100;
+const IDLE_TIMEOUT_MS = 2000;
 
 interface Point {
   readonly x: number;
@@ -38,7 +39,11 @@ export async function findTapPoint(target: Locator): Promise<Point> {
 /** The URL and the accessibility tree, without clocks, once they have stopped changing. */
 async function readSettledScreen(page: Page, previous?: string): Promise<string> {
   await page.waitForTimeout(SETTLE_INTERVAL_MS);
-  await page.evaluate(() => new Promise(requestIdleCallback));
+  // After a touch that changes nothing, Chromium may start no idle period.
+  await page.evaluate(
+    (timeout) => new Promise((resolve) => requestIdleCallback(resolve, { timeout })),
+    IDLE_TIMEOUT_MS,
+  );
   const tree = await page.locator('body').ariaSnapshot();
   const screen = `${page.url()}\n${tree.replace(/- '?timer.*/g, '')}`;
   return screen === previous ? screen : readSettledScreen(page, screen);
