@@ -8,6 +8,7 @@ import { readTouch, type TouchSample } from './readTouch';
 // times are the events' own, so a slow render between the taps does not separate them.
 let lastRelease: TouchSample | null = null;
 let pressStart: TouchSample | null = null;
+let isGestureSecondTap = false;
 
 function isSecondTap(touch: TouchSample): boolean {
   if (!lastRelease) return false;
@@ -30,4 +31,16 @@ export function acceptPress(event: GestureResponderEvent, { isRepeatable = false
   if (isSecondTap(start)) return false;
   lastRelease = isRepeatable ? null : release;
   return true;
+}
+
+/** For onStartShouldSetResponderCapture above a tap gesture, whose own events have no timestamp. */
+export function recordGestureStart(event: GestureResponderEvent): false {
+  const touch = readTouch(event);
+  isGestureSecondTap = touch !== null && isSecondTap(touch);
+  return false;
+}
+
+/** Returns false if the gesture is the second tap of a double tap on a control. */
+export function acceptGestureTap(): boolean {
+  return !isGestureSecondTap;
 }

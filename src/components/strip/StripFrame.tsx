@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { recordGestureStart } from '@/components/controls/doubleTapFilter';
 import { useFlingGuard } from '@/components/controls/useFlingGuard';
 
 import { useWheelScroll } from './scroll/useWheelScroll';
@@ -18,7 +19,12 @@ export function StripFrame({ view, children }: StripFrameProps): ReactElement {
   const touchProps = useBackGestureGuard();
   return (
     <View ref={wheelTargetRef} onLayout={view.onLayout} style={styles.frame}>
-      <View ref={dragTargetRef} {...touchProps} style={{ width: view.viewport.width }}>
+      <View
+        ref={dragTargetRef}
+        onStartShouldSetResponderCapture={recordGestureStart}
+        {...touchProps}
+        style={{ width: view.viewport.width }}
+      >
         {children}
       </View>
     </View>

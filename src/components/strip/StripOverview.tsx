@@ -17,6 +17,7 @@ import { isOverviewMark, type StripMark } from '@/ecg/stripMark';
 import { TiledCanvas } from './canvas/TiledCanvas';
 import { MarkLabels } from './MarkLabels';
 import { createHorizontalPan } from './scroll/horizontalPan';
+import { createFilteredTap } from './scroll/tapGesture';
 import { usePositionSliderProps } from './scroll/usePositionSliderProps';
 import {
   animateToCenter,
@@ -41,10 +42,7 @@ function useOverviewGesture(viewport: Viewport, overviewWidth: number): Composed
       'worklet';
       viewport.centerMs.set(clampCenterMs(viewport, x * msPerPt - grabOffsetMs.get()));
     });
-  const tap = Gesture.Tap().onStart(({ x }) => {
-    'worklet';
-    animateToCenter(viewport, x * msPerPt);
-  });
+  const tap = createFilteredTap((x) => animateToCenter(viewport, x * msPerPt));
   return Gesture.Race(pan, tap);
 }
 

@@ -8,6 +8,7 @@ import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE, SPACE } from '@/design/metrics';
 import { STRIP_SIZE } from '@/design/stripMetrics';
 
+import { createFilteredTap } from '../scroll/tapGesture';
 import { convertXToTime, getScrollX, type Viewport } from '../scroll/viewport';
 import { getSliderProps } from '../sliderProps';
 import { moveCursor, type StripCursor } from './stripCursor';
@@ -45,8 +46,7 @@ function getTargetX(viewport: Viewport, timeMs: number): number {
 export function CursorControl({ cursor, viewport }: CursorProps): ReactElement {
   const { timeMs } = cursor;
   // The target covers the waves beside the cursor, so it takes their taps.
-  const tap = Gesture.Tap().onStart(({ x }) => {
-    'worklet';
+  const tap = createFilteredTap((x) => {
     timeMs.set(convertXToTime(viewport, getTargetX(viewport, timeMs.get()) + x));
   });
   const gesture = Gesture.Race(useCursorGesture(cursor, viewport), tap);

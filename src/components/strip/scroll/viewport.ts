@@ -58,7 +58,6 @@ export function scrollByDistance(viewport: Viewport, distance: number): void {
 }
 
 export function animateToCenter(viewport: Viewport, centerMs: number): void {
-  'worklet';
   viewport.centerMs.set(getCenterMs(viewport));
   viewport.centerMs.set(
     withTiming(clampCenterMs(viewport, centerMs), { duration: DURATION_MS.fast }),
