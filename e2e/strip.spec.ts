@@ -38,6 +38,13 @@ for (const [inputName, scrollStrip] of Object.entries(SCROLL_INPUTS)) {
   });
 }
 
+test('the scale is hidden once scrolling would cut it', async ({ page }) => {
+  await startQuiz(page);
+  await expect(getText(page, /^Lead II/)).toHaveCSS('opacity', '1');
+  await getOverview(page).press('ArrowRight');
+  await expect(getText(page, /^Lead II/)).toHaveCSS('opacity', '0');
+});
+
 test('a vertical touch drag on the paper scrolls the page and not the strip', async ({ page }) => {
   await openApp(page, '/rhythm/normalSinus');
   await expectStripDrawn(page);

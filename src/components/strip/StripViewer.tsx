@@ -93,7 +93,7 @@ export function StripViewer(props: StripViewerProps): ReactElement {
     hasCursor: props.cursor !== undefined,
     viewKey,
   });
-  const { closeUp, overview, viewport } = view;
+  const { overview, viewport } = view;
   const calipers = useCalipers({
     strip,
     viewport,
@@ -114,7 +114,7 @@ export function StripViewer(props: StripViewerProps): ReactElement {
     setZoom(nextZoom);
   };
 
-  const legend = form === 'full' && <PaperLegend strip={strip} geometry={closeUp} />;
+  const legend = form === 'full' && <PaperLegend strip={strip} viewport={viewport} />;
   const scrollingContent = (
     <>
       {isOn ? <CaliperShape calipers={calipers} viewport={viewport} /> : legend}
