@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { HeroFigures } from '@/components/controls/HeroFigures';
 import { PillButton } from '@/components/controls/PillButton';
 import { PointList } from '@/components/controls/PointList';
-import { HeroFigures } from '@/components/controls/HeroFigures';
 import { StackPage } from '@/components/shell/StackPage';
 import { useStartSession } from '@/components/shell/useStartSession';
 import { MODE_NAMES } from '@/constants/modeText';

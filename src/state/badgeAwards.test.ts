@@ -1,7 +1,7 @@
 import { MS_PER_DAY } from '@/calendar/localDate';
 import { getCoreRhythmIds, getRhythm } from '@/ecg/rhythmCatalog';
-import { BADGE_IDS, getBadgeProgress, listSessionBadges } from '@/progress/badges';
 import { CORE_RHYTHM_IDS, RHYTHM_IDS } from '@/ecg/rhythmIds';
+import { BADGE_IDS, getBadgeProgress, listSessionBadges } from '@/progress/badges';
 import { launchStore, repeatResult } from '@test/standIns/storeDriver';
 
 const ARREST_IDS = ['ventricularTachycardia', 'ventricularFibrillation', 'asystole'];

@@ -1,10 +1,10 @@
-import { ComparisonStrip } from '@/components/strip/ComparisonStrip';
-import { launchOnSession } from '@test/support/launchAfterSessions';
 import { screen } from '@testing-library/react-native';
 
+import { ComparisonStrip } from '@/components/strip/ComparisonStrip';
 import { generateStrip } from '@/ecg/generateStrip';
 import { pickLookAlike } from '@/ecg/lookAlikes';
 import { getRhythm } from '@/ecg/rhythmCatalog';
+import { launchOnSession } from '@test/support/launchAfterSessions';
 import { launchApp } from '@test/support/launchApp';
 import { answerStrip, chooseRhythms, pressButton, pressControl } from '@test/support/userActions';
 

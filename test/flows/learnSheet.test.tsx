@@ -1,8 +1,8 @@
-import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { FlatList, Modal } from 'react-native';
 
 import { getRhythm } from '@/ecg/rhythmCatalog';
+import { CORE_RHYTHM_IDS } from '@/ecg/rhythmIds';
 import { advanceTimers, launchApp } from '@test/support/launchApp';
 import { pressButton, pressControl } from '@test/support/userActions';
 

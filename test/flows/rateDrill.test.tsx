@@ -1,9 +1,9 @@
-import { DEFAULT_PROFILE } from '@/progress/profile';
-import { resolveConfig } from '@/quiz/sessionConfig';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { generateStrip } from '@/ecg/generateStrip';
+import { DEFAULT_PROFILE } from '@/progress/profile';
 import { pickRateQuestion } from '@/quiz/pickRateQuestion';
+import { resolveConfig } from '@/quiz/sessionConfig';
 import { createRandom } from '@/random/mulberry32';
 import { createSuppliedQuestionSource } from '@test/standIns/questionSources';
 import { launchApp } from '@test/support/launchApp';

@@ -1,10 +1,10 @@
-import { pickOption } from '@test/support/stepOptions';
 import { screen } from '@testing-library/react-native';
 
 import { createReadingSteps } from '@/ecg/findings/readingSteps';
 import { generateStrip } from '@/ecg/generateStrip';
 import { launchStore } from '@test/standIns/storeDriver';
 import { launchApp } from '@test/support/launchApp';
+import { pickOption } from '@test/support/stepOptions';
 import { answerStrip, pressButton } from '@test/support/userActions';
 
 async function startReading() {

@@ -1,10 +1,10 @@
-import { StripToolbar } from '@/components/strip/StripToolbar';
-import { launchOnSession } from '@test/support/launchAfterSessions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { StripToolbar } from '@/components/strip/StripToolbar';
 import { describeStrip } from '@/ecg/findings/explainStrip';
 import { markStrip } from '@/ecg/findings/markStrip';
 import { generateStrip } from '@/ecg/generateStrip';
+import { launchOnSession } from '@test/support/launchAfterSessions';
 import {
   dragHorizontally,
   getSlider,

@@ -3,6 +3,7 @@
 import { fork } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
+
 import * as v from 'valibot';
 
 import { RHYTHM_IDS } from '@/ecg/rhythmIds';

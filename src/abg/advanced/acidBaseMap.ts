@@ -3,6 +3,7 @@ import { getDistanceOutsideBand, getExpectedBand, isMetabolic } from '../expecte
 import { calculatePh } from '../gasEquations';
 import { DISORDER_NAMES } from '../gasWording';
 import { isInRange, NORMAL_RANGES, type ValueRange } from '../normalRanges';
+
 import { getCaseDuration, interpretCase, type AdvancedCase } from './advancedCase';
 import { DURATION_NAMES } from './caseReading';
 

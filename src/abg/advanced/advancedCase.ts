@@ -1,6 +1,7 @@
 import type { Duration } from '../abgCase';
 import { interpretGas, type AcidBaseValues, type GasInterpretation } from '../interpretGas';
 import type { OxygenValues } from '../oxygenation';
+
 import { getPicture, type PictureId } from './clinicalPictures';
 
 export interface AdvancedCase extends Omit<AcidBaseValues, 'duration'>, OxygenValues {

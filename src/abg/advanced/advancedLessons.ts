@@ -16,6 +16,7 @@ import { DISORDER_NAMES, GAS_STEP_TITLES } from '../gasWording';
 import { DELTA_RATIO_LIMITS, MAX_NORMAL_GAP, MIN_RAISED_GAP } from '../interpretGas';
 import { BASELINE_HCO3, BASELINE_PACO2, NORMAL_RANGES } from '../normalRanges';
 import { FAILURE_PAO2, formatFailurePfRatio, formatNormalPao2 } from '../oxygenation';
+
 import { ADVANCED_STEP_IDS, type AdvancedStepId } from './advancedSteps';
 import type { PictureId } from './clinicalPictures';
 import { formatHco3Formula, formatPaco2Formula } from './formulaText';

@@ -1,6 +1,7 @@
 import { getCorrectLabel } from '@test/support/stepOptions';
 
 import { GAS_UNITS } from '../gasUnits';
+
 import { describeMapPosition } from './acidBaseMap';
 import { createAdvancedStep, createAdvancedSteps } from './advancedSteps';
 import { formatDisorders, listLikelyCauses } from './caseReading';

@@ -10,6 +10,7 @@ import {
   isOnRoomAir,
   type Oxygenation,
 } from '../oxygenation';
+
 import { interpretCase, type AdvancedCase } from './advancedCase';
 import {
   explainAnionGap,

@@ -3,6 +3,7 @@ import { DISORDER_PROFILES } from '../disorderProfiles';
 import { getDistanceOutsideBand, getExpectedBand, isMetabolic } from '../expectedCompensation';
 import { DISORDER_NAMES, joinNames } from '../gasWording';
 import type { Component } from '../interpretGas';
+
 import { getCaseDuration, interpretCase, type AdvancedCase } from './advancedCase';
 
 export const COMPONENT_NAMES: Readonly<Record<Component, string>> = {

@@ -14,6 +14,7 @@ import { CONCENTRATION_UNITS, formatPressure, type GasUnit } from '../gasUnits';
 import { ANALYTE_NAMES, DISORDER_NAMES, LEVEL_PREPOSITIONS, quoteValue } from '../gasWording';
 import { DELTA_RATIO_LIMITS, getSecondDisorder, MAX_NORMAL_GAP } from '../interpretGas';
 import { BASELINE_HCO3, BASELINE_PACO2, getLevel, type Level } from '../normalRanges';
+
 import { getCaseDuration, interpretCase, type AdvancedCase } from './advancedCase';
 import { formatExpectedPaco2, formatHco3Formula, formatPaco2Formula } from './formulaText';
 

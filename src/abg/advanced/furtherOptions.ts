@@ -4,6 +4,7 @@ import { PRIMARY_DISORDERS, type PrimaryDisorder } from '../abgCase';
 import { isMetabolic } from '../expectedCompensation';
 import { DISORDER_NAMES, joinNames } from '../gasWording';
 import { getProcess, type GasInterpretation } from '../interpretGas';
+
 import { COMPONENT_NAMES } from './caseReading';
 
 /** The disorders that each label of one axis stands for. */

@@ -5,6 +5,7 @@ import { calculateAlveolarOxygenMmHg, createGas } from '../gasEquations';
 import type { Component } from '../interpretGas';
 import { isInRange, type ValueRange } from '../normalRanges';
 import { assessOxygenation } from '../oxygenation';
+
 import { interpretCase, type AdvancedCase } from './advancedCase';
 import { getPicture, type Limits, type PictureId } from './clinicalPictures';
 import { isDisputed } from './isDisputed';

@@ -11,6 +11,7 @@ import {
   NORMAL_RANGES,
 } from '../normalRanges';
 import { FAILURE_PAO2, getPfRatio, isOnRoomAir } from '../oxygenation';
+
 import { getCaseDuration, interpretCase, type AdvancedCase } from './advancedCase';
 
 const DISPUTED_PAO2_RANGES = [

@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { useKeyedState } from '@/components/controls/useKeyedState';
 import { IntervalDraftPlayer } from '@/components/interval/IntervalDraftPlayer';
 import { AnswerPicker } from '@/components/question/AnswerPicker';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
-import { useKeyedState } from '@/components/controls/useKeyedState';
 import type { RhythmGroup } from '@/ecg/rhythmIds';
 import { getQuestion } from '@/quiz/session';
 import { useAppStore } from '@/state/appStoreContext';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { useFocusRef } from '@/components/controls/useFocusRef';
 import { Typography } from '@/components/controls/Typography';
+import { useFocusRef } from '@/components/controls/useFocusRef';
 import { useColors } from '@/design/colorScheme';
 import { CORNER, SIZE, SPACE } from '@/design/metrics';
 import { MAX_FONT_SCALES, TEXT_STYLES } from '@/design/typography';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/controls/Typography';
+import { useKeyedState } from '@/components/controls/useKeyedState';
 import { Verdict } from '@/components/controls/Verdict';
 import { AnswerPicker } from '@/components/question/AnswerPicker';
 import type { PlayerProps } from '@/components/question/playerProps';
 import { StripQuestionFrame } from '@/components/question/StripQuestionFrame';
-import { useKeyedState } from '@/components/controls/useKeyedState';
 import { SESSION_TEXT } from '@/constants/sessionText';
 import { SIZE, SPACE } from '@/design/metrics';
 import type { RhythmGroup } from '@/ecg/rhythmIds';

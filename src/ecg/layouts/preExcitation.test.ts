@@ -1,8 +1,7 @@
+import { getWidthMs } from '@/ecg/waveSpan';
 import { sliceSamples } from '@test/strips/signalAnalysis';
 import { getMean } from '@test/strips/statistics';
 import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions';
-
-import { getWidthMs } from '@/ecg/waveSpan';
 
 function measureSlope(strip, onsetMs, endMs) {
   const wave = sliceSamples(strip, onsetMs, endMs);

@@ -1,6 +1,5 @@
-import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions';
-
 import { getRrIntervalsMs, getSpread } from '@/ecg/timing/intervals';
+import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions';
 
 test('the R-R interval spreads by at least 180 ms in the marked six seconds', () => {
   assertForBothLevels('sinusArrhythmia', ({ beats }) => {

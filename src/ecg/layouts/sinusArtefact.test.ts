@@ -1,8 +1,7 @@
-import { sliceSamples } from '@test/strips/signalAnalysis';
-import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions';
-
 import { getSpread } from '@/ecg/timing/intervals';
 import { isWithinWave } from '@/ecg/waveSpan';
+import { sliceSamples } from '@test/strips/signalAnalysis';
+import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions';
 
 test('two clean beats precede the burst, two lie in it, and one follows it in six seconds', () => {
   assertForBothLevels('sinusArtefact', ({ beats, artifacts: [burst] }) => {

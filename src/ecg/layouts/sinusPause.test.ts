@@ -1,7 +1,6 @@
+import { isWithinWave } from '@/ecg/waveSpan';
 import { getMean } from '@test/strips/statistics';
 import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions';
-
-import { isWithinWave } from '@/ecg/waveSpan';
 
 function findPause({ beats, rrMs }) {
   const pauseMs = Math.max(...rrMs);

@@ -1,6 +1,5 @@
-import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions';
-
 import { getDifferences, getSpread } from '@/ecg/timing/intervals';
+import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions';
 
 test('conducted and blocked P waves alternate', () => {
   assertForBothLevels('twoToOneBlock', ({ pWaves }) => {

@@ -1,7 +1,6 @@
-import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions';
-
 import { getMeanRateBpm, getRrIntervalsMs } from '@/ecg/timing/intervals';
 import { getWidthMs } from '@/ecg/waveSpan';
+import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions';
 
 test('one run of at least three beats has two sinus beats on each side within six seconds', () => {
   assertForBothLevels('vtRun', ({ beats }) => {

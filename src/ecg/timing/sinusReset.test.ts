@@ -1,7 +1,6 @@
+import { getWidthMs } from '@/ecg/waveSpan';
 import { getMean } from '@test/strips/statistics';
 import { assertForBothLevels, expectWithin } from '@test/strips/stripAssertions';
-
-import { getWidthMs } from '@/ecg/waveSpan';
 
 /** Each early beat with its neighbors, and the sinus cycle. */
 function listEarlyBeats({ beats, rrMs }) {

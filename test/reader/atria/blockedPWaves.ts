@@ -12,6 +12,7 @@ import {
 } from '../signal/signal';
 import type { LocatedBeat } from '../ventricles/beatShape';
 import { areRegular } from '../ventricles/readRegularity';
+
 import type { LeadingPWave } from './findLeadingPWave';
 import { MIN_P_HEIGHT_MV, PEAK_TO_QRS_MS, getPHeights, measureRise } from './pWaveHeights';
 

@@ -12,6 +12,7 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
+
 import {
   MAX_RISE_MS,
   MIN_P_HEIGHT_MV,

@@ -11,6 +11,7 @@ import {
   type Signal,
 } from '../signal/signal';
 import type { LocatedBeat } from '../ventricles/beatShape';
+
 import { getPHeights } from './pWaveHeights';
 
 const SINUS_CYCLE_MS = { min: 460, max: 1340 };

@@ -11,6 +11,7 @@ import {
   type Signal,
 } from '../signal/signal';
 import type { LocatedBeat } from '../ventricles/beatShape';
+
 import { measureRise } from './pWaveHeights';
 
 const PR_WINDOW_MS = 200;

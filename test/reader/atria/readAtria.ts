@@ -6,6 +6,7 @@ import { SAMPLE_MS, toRateBpm, toSampleCount, type Signal } from '../signal/sign
 import { locateBeat, type LocatedBeat } from '../ventricles/beatShape';
 import { areRegular } from '../ventricles/readRegularity';
 import { isPartlyCovered, type Ventricles } from '../ventricles/readVentricles';
+
 import { getAtrialTrace } from './atrialTrace';
 import { findGroupedBeats, hasAlternateBlockedPWaves } from './blockedPWaves';
 import { findLeadingPWave, hasConstantOutline, type LeadingPWave } from './findLeadingPWave';

@@ -1,6 +1,7 @@
 import { getMin } from '@test/strips/statistics';
 
 import { getSample, getSegment, listIndices, toSampleCount } from '../signal/signal';
+
 import { findNarrowStepEnd, findStepEnd, findUpstrokeEnd, type StrokeSearch } from './strokes';
 
 const S_WAVE = { delayMs: 8, durationMs: 32 };

@@ -2,6 +2,7 @@ import { getMax } from '@test/strips/statistics';
 
 import { findBestIndex } from '../signal/search';
 import { getSample, getSegment, toSampleCount } from '../signal/signal';
+
 import { MIN_STROKE_SLOPE, findNarrowStepEnd, findUpstrokeEnd, type StrokeSearch } from './strokes';
 
 const Q_WAVE = { delayMs: 4, durationMs: 32 };

@@ -1,5 +1,6 @@
 import { findBestIndex, findFoot } from '../signal/search';
 import { getSample, toSampleCount, type Signal } from '../signal/signal';
+
 import { getLimbs, type QrsBounds } from './limbs';
 
 const T_APEX_SEARCH_MS = 248;

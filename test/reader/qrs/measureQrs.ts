@@ -2,6 +2,7 @@ import { getMedian } from '@test/strips/statistics';
 
 import { detrendSignal, rectifySignal, scaleSignal, subtractSignal } from '../signal/filters';
 import { SAMPLE_MS, decimateSignal, getSample, toSampleCount, type Signal } from '../signal/signal';
+
 import { findQrsEnd } from './findQrsEnd';
 import { findQrsOnset } from './findQrsOnset';
 import { getLimbs, type QrsBounds } from './limbs';

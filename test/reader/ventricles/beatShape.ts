@@ -4,6 +4,7 @@ import type { QrsBounds } from '../qrs/limbs';
 import { measureMergedQrs } from '../qrs/measureMergedQrs';
 import { measureQrs } from '../qrs/measureQrs';
 import { SAMPLE_MS, averageWindows, toSampleCount, type Signal } from '../signal/signal';
+
 import { getBriefWaves } from './findSharpComplexes';
 import { measureTWave, type TWave } from './measureTWave';
 

@@ -18,6 +18,7 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
+
 import { getBriefWaves } from './findSharpComplexes';
 import { areRegular } from './readRegularity';
 

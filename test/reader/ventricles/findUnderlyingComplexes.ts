@@ -16,6 +16,7 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
+
 import { findSharpComplexes } from './findSharpComplexes';
 import { areRegular } from './readRegularity';
 

@@ -17,6 +17,7 @@ import {
   toSampleCount,
   type Signal,
 } from '../signal/signal';
+
 import { areRegular } from './readRegularity';
 
 const CYCLE_MS = { min: 60_000 / 350, max: 60_000 / 245 };

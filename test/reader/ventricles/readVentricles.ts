@@ -1,6 +1,7 @@
 import { getDifferences, getMedian, getMin } from '@test/strips/statistics';
 
 import { SAMPLE_MS, type Signal } from '../signal/signal';
+
 import { measureMergedShape, measureShape, type BeatShape } from './beatShape';
 import { findArtifact } from './findArtifact';
 import { findEctopicRuns } from './findEctopicRuns';

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { SIZE } from '@/design/metrics';
 
 import { getScrollX, type Viewport } from '../scroll/viewport';
+
 import { getTouchTarget } from './caliperHandles';
 import { CaliperReadout } from './CaliperReadout';
 import { CaliperSlider } from './CaliperSlider';

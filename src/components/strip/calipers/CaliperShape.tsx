@@ -7,6 +7,7 @@ import { CORNER, SPACE } from '@/design/metrics';
 import { STRIP_SIZE } from '@/design/stripMetrics';
 
 import type { Viewport } from '../scroll/viewport';
+
 import { getHandleX } from './caliperHandles';
 import { getPartTimeMs, type CaliperSpan } from './caliperSpan';
 import { MarchLines } from './MarchLines';

@@ -8,6 +8,7 @@ import { formatSpokenInterval } from '@/ecg/formatInterval';
 
 import { getScrollX, type Viewport } from '../scroll/viewport';
 import { getSliderProps } from '../sliderProps';
+
 import { getHandleX } from './caliperHandles';
 import { getPartTimeMs, type CaliperPart } from './caliperSpan';
 import { formatReading } from './formatReading';

@@ -4,6 +4,7 @@ import { GlyphButton } from '@/components/controls/GlyphButton';
 import { CALIPER_TEXT } from '@/constants/stripText';
 
 import { ToolToggle } from '../ToolToggle';
+
 import type { Calipers } from './useCalipers';
 
 interface CaliperToolsProps {

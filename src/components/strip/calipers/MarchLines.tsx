@@ -7,6 +7,7 @@ import { CORNER, SPACE } from '@/design/metrics';
 import { STRIP_SIZE } from '@/design/stripMetrics';
 
 import { getCenterMs, type Viewport } from '../scroll/viewport';
+
 import { getMarchTimeMs, type CaliperSpan } from './caliperSpan';
 import type { Calipers } from './useCalipers';
 

@@ -4,6 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { createHorizontalPan } from '../scroll/horizontalPan';
 import { convertXToTime, getScrollX, scrollByDistance, type Viewport } from '../scroll/viewport';
+
 import {
   beginDrag,
   findEdgeDirection,

@@ -8,6 +8,7 @@ import { getStripId, type Strip } from '@/ecg/strip';
 import { useIntervalUnit } from '@/state/useIntervalUnit';
 
 import { getCenterMs, revealTime, type Viewport } from '../scroll/viewport';
+
 import {
   CALIPER_STEP_MS,
   createInitialSpan,

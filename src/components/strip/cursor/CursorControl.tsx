@@ -11,6 +11,7 @@ import { STRIP_SIZE } from '@/design/stripMetrics';
 import { createFilteredTap } from '../scroll/tapGesture';
 import { convertXToTime, getScrollX, type Viewport } from '../scroll/viewport';
 import { getSliderProps } from '../sliderProps';
+
 import { moveCursor, type StripCursor } from './stripCursor';
 import { clampToView, useCursorGesture } from './useCursorGesture';
 

@@ -8,6 +8,7 @@ import { PillButton } from '@/components/controls/PillButton';
 import { CURSOR_TEXT } from '@/constants/stripText';
 
 import { getCenterMs, scrollByDistance } from '../scroll/viewport';
+
 import type { CursorProps } from './CursorControl';
 import { moveCursor } from './stripCursor';
 

@@ -7,6 +7,7 @@ import { STRIP_SIZE } from '@/design/stripMetrics';
 
 import { createHorizontalPan } from '../scroll/horizontalPan';
 import { convertXToTime, getScrollX, scrollByDistance, type Viewport } from '../scroll/viewport';
+
 import type { StripCursor } from './stripCursor';
 
 const EDGE_ZONE_WIDTH = SIZE.touchTarget;

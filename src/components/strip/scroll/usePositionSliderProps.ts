@@ -7,6 +7,7 @@ import { STRIP_TEXT } from '@/constants/stripText';
 import { DURATION_MS } from '@/design/metrics';
 
 import { getSliderProps } from '../sliderProps';
+
 import { convertXToTime, scrollByDistance, type Viewport } from './viewport';
 
 const SCROLL_STEP_MS = 400;
