@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '@/components/controls/ChipGroup';
 import { FocusTarget } from '@/components/controls/FocusTarget';
 import { PillButton } from '@/components/controls/PillButton';
-import { filterMisses } from '@/components/misses/filterMisses';
 import { MissList } from '@/components/misses/MissList';
 import { RhythmFilter } from '@/components/misses/RhythmFilter';
 import { useFocusedAppState } from '@/components/progress/useFocusedAppState';
@@ -17,13 +16,20 @@ import { MISS_TEXT } from '@/constants/missText';
 import { MODE_NAMES } from '@/constants/modeText';
 import { SPACE } from '@/design/metrics';
 import type { RhythmId } from '@/ecg/rhythmIds';
-import { listMisses } from '@/progress/misses';
+import { listMisses, type Miss } from '@/progress/misses';
 import { getStripKey } from '@/quiz/question';
 
 const STATE_OPTIONS = [
   { value: 'open', label: MISS_TEXT.states.open },
   { value: 'resolved', label: MISS_TEXT.states.resolved },
 ] as const;
+
+/** A null `rhythmId` keeps every miss. */
+function filterMisses(misses: readonly Miss[], rhythmId: RhythmId | null): readonly Miss[] {
+  return rhythmId
+    ? misses.filter(({ attempt }) => getStripKey(attempt)?.rhythmId === rhythmId)
+    : misses;
+}
 
 export function MissesScreen(): ReactElement {
   const { history, progress } = useFocusedAppState();

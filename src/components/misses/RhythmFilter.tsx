@@ -11,8 +11,7 @@ import { SIZE, SPACE } from '@/design/metrics';
 import { getRhythm, RHYTHMS } from '@/ecg/rhythmCatalog';
 import type { RhythmId } from '@/ecg/rhythmIds';
 import type { Miss } from '@/progress/misses';
-
-import { filterMisses } from './filterMisses';
+import { getStripKey } from '@/quiz/question';
 
 interface RhythmFilterProps {
   /** Before filtering. Only their rhythms are offered. */
@@ -49,11 +48,22 @@ export function RhythmFilter({ misses, rhythmId, onSelect }: RhythmFilterProps):
   );
 }
 
+function countMissesByRhythm(misses: readonly Miss[]): Partial<Record<RhythmId, number>> {
+  const counts: Partial<Record<RhythmId, number>> = {};
+  for (const { attempt } of misses) {
+    const rhythmId = getStripKey(attempt)?.rhythmId;
+    if (rhythmId) counts[rhythmId] = (counts[rhythmId] ?? 0) + 1;
+  }
+  return counts;
+}
+
 function RhythmOptions({ misses, rhythmId, onSelect }: RhythmFilterProps): ReactElement {
   const columnCount = useColumnCount(SIZE.tileMinWidth, 3);
-  const options = [{ id: null, name: MISS_TEXT.allRhythms }, ...RHYTHMS]
-    .map(({ id, name }) => ({ id, name, missCount: filterMisses(misses, id).length }))
-    .filter(({ missCount }) => missCount > 0);
+  const missCounts = countMissesByRhythm(misses);
+  const options = [
+    { id: null, name: MISS_TEXT.allRhythms, missCount: misses.length },
+    ...RHYTHMS.map(({ id, name }) => ({ id, name, missCount: missCounts[id] ?? 0 })),
+  ].filter(({ missCount }) => missCount > 0);
   return (
     <ColumnGrid
       role="radiogroup"
