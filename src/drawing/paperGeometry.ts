@@ -9,8 +9,8 @@ import {
 
 import { findVoltageRange, getDurationMs, type Projection, type Signal } from './projection';
 
-const TALLEST_TRACE_MM = (TRACE_MAX_MV - TRACE_MIN_MV) * PAPER_GAIN_MM_PER_MV;
-const COUNTING_WINDOW_MM = COUNTING_WINDOW_MS / SMALL_BOX_MS;
+export const TALLEST_TRACE_MM = (TRACE_MAX_MV - TRACE_MIN_MV) * PAPER_GAIN_MM_PER_MV;
+export const COUNTING_WINDOW_MM = COUNTING_WINDOW_MS / SMALL_BOX_MS;
 /** Keeps the trace's line inside the paper. */
 const TRACE_PADDING = 1;
 

@@ -1,14 +1,8 @@
 import { MONITOR_OPACITY, MONITOR_SIZE } from '@/design/monitorMetrics';
 import { STRIP_SIZE } from '@/design/stripMetrics';
-import { roundToPixel } from '@/drawing/paperGeometry';
+import { COUNTING_WINDOW_MM, roundToPixel, TALLEST_TRACE_MM } from '@/drawing/paperGeometry';
 import type { Projection } from '@/drawing/projection';
-import {
-  COUNTING_WINDOW_MS,
-  PAPER_GAIN_MM_PER_MV,
-  SMALL_BOX_MS,
-  TRACE_MAX_MV,
-  TRACE_MIN_MV,
-} from '@/ecg/paperScale';
+import { PAPER_GAIN_MM_PER_MV, SMALL_BOX_MS, TRACE_MAX_MV } from '@/ecg/paperScale';
 
 /** A trace is cut into pages, each as wide as the monitor. */
 export interface SweepGeometry extends Projection {
@@ -28,10 +22,9 @@ interface SweepConstraints extends Pick<SweepGeometry, 'width' | 'pixelRatio' | 
 /** It takes no signal, so neither scale nor baseline can hint at the rhythm to come. */
 export function createSweepGeometry({ maxHeight, ...display }: SweepConstraints): SweepGeometry {
   const { readoutLane, traceMargin } = MONITOR_SIZE;
-  const traceHeightMm = (TRACE_MAX_MV - TRACE_MIN_MV) * PAPER_GAIN_MM_PER_MV;
   const fittingPtPerMm = Math.min(
-    (display.width * SMALL_BOX_MS) / COUNTING_WINDOW_MS,
-    (maxHeight - readoutLane - 2 * traceMargin) / traceHeightMm,
+    display.width / COUNTING_WINDOW_MM,
+    (maxHeight - readoutLane - 2 * traceMargin) / TALLEST_TRACE_MM,
     STRIP_SIZE.maxMillimeter,
   );
   const ptPerMm = Math.max(fittingPtPerMm, STRIP_SIZE.minMillimeter);
@@ -42,7 +35,7 @@ export function createSweepGeometry({ maxHeight, ...display }: SweepConstraints)
     ptPerMs: ptPerMm / SMALL_BOX_MS,
     pageMs: (display.width * SMALL_BOX_MS) / ptPerMm,
     baselineY: traceMargin + TRACE_MAX_MV * ptPerMv,
-    height: Math.round(traceHeightMm * ptPerMm) + 2 * traceMargin,
+    height: Math.round(TALLEST_TRACE_MM * ptPerMm) + 2 * traceMargin,
   };
 }
 
